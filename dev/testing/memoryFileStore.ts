@@ -1,0 +1,56 @@
+import { joinUri } from '@/lib/files/joinUri';
+import type { FileStore } from '@/lib/services/fileStore';
+
+const FREE_BYTE_COUNT = 64e9;
+
+export interface MemoryFileStore extends FileStore {
+  /** Returns the sorted URIs of every file in every directory. */
+  listAllFiles(): string[];
+}
+
+export function createMemoryFileStore(): MemoryFileStore {
+  const contents = new Map<string, Uint8Array>();
+
+  function getBytes(uri: string): Uint8Array {
+    const bytes = contents.get(uri);
+    if (!bytes) throw new Error(`file does not exist: ${uri}`);
+    return bytes;
+  }
+
+  function copyBytes(sourceUri: string, destinationUri: string): void {
+    if (contents.has(destinationUri)) throw new Error(`destinationUri exists: ${destinationUri}`);
+    contents.set(destinationUri, getBytes(sourceUri));
+  }
+
+  function listDescendants(directoryUri: string): string[] {
+    return [...contents.keys()].filter((uri) => uri.startsWith(joinUri(directoryUri, '')));
+  }
+
+  return {
+    getDocumentUri: (path) => joinUri('file:///documents', path),
+    getCacheUri: (path) => joinUri('file:///cache', path),
+    readBytes: async (uri) => getBytes(uri),
+    readBase64: async (uri) => Buffer.from(getBytes(uri)).toString('base64'),
+    async writeBytes(uri, bytes) {
+      contents.set(uri, new Uint8Array(bytes));
+    },
+    copyFile: async (sourceUri, destinationUri) => copyBytes(sourceUri, destinationUri),
+    async moveFile(sourceUri, destinationUri) {
+      copyBytes(sourceUri, destinationUri);
+      contents.delete(sourceUri);
+    },
+    async deleteFile(uri) {
+      contents.delete(uri);
+    },
+    getFileSize: async (uri) => contents.get(uri)?.length ?? null,
+    async listFiles(directoryUri) {
+      const prefixLength = joinUri(directoryUri, '').length;
+      return listDescendants(directoryUri).filter((uri) => !uri.includes('/', prefixLength));
+    },
+    async deleteDirectory(directoryUri) {
+      listDescendants(directoryUri).forEach((uri) => contents.delete(uri));
+    },
+    getFreeByteCount: async () => FREE_BYTE_COUNT,
+    listAllFiles: () => [...contents.keys()].sort(),
+  };
+}

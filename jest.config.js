@@ -1,0 +1,34 @@
+const sharedOptions = {
+  roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/benchmarks'],
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/src/$1',
+    '^@assets/(.*)$': '<rootDir>/assets/$1',
+    '^@dev/(.*)$': '<rootDir>/dev/$1',
+    '^@modules/(.*)$': '<rootDir>/modules/$1',
+  },
+};
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    {
+      ...sharedOptions,
+      displayName: 'node',
+      testEnvironment: 'node',
+      testMatch: ['**/*.test.ts'],
+    },
+    {
+      ...sharedOptions,
+      displayName: 'ios',
+      preset: 'jest-expo/ios',
+      testMatch: ['**/*.test.tsx'],
+      resolver: 'react-native-worklets/jest/resolver.js',
+      setupFiles: ['react-native-gesture-handler/jestSetup.js'],
+      transform: { '\\.mjs$': 'babel-jest' },
+      transformIgnorePatterns: [
+        '/node_modules/(?!(.*react-native|@?expo|@gorhom|standard-navigation))',
+        '/node_modules/(react-native-reanimated/plugin|@react-native/babel-preset)/',
+      ],
+    },
+  ],
+};

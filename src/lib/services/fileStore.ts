@@ -1,0 +1,26 @@
+/**
+ * File access by URI. Every method that creates a file also creates its parent directories, and
+ * rejects with `StorageFullError` when the disk is full.
+ */
+export interface FileStore {
+  /** Resolves `path` against the documents directory. The database stores only such paths. */
+  getDocumentUri(path: string): string;
+  /** Resolves `path` against the cache directory, which the system can empty. */
+  getCacheUri(path: string): string;
+  readBytes(uri: string): Promise<Uint8Array>;
+  readBase64(uri: string): Promise<string>;
+  writeBytes(uri: string, bytes: Uint8Array): Promise<void>;
+  /** Rejects if `destinationUri` exists. */
+  copyFile(sourceUri: string, destinationUri: string): Promise<void>;
+  /** Rejects if `destinationUri` exists. */
+  moveFile(sourceUri: string, destinationUri: string): Promise<void>;
+  /** Does nothing if `uri` does not exist. */
+  deleteFile(uri: string): Promise<void>;
+  /** Returns the size in bytes, or null if `uri` does not exist. */
+  getFileSize(uri: string): Promise<number | null>;
+  /** Returns the URIs of the files directly inside `directoryUri`, which need not exist. */
+  listFiles(directoryUri: string): Promise<string[]>;
+  /** Deletes `directoryUri` and its contents. Does nothing if it does not exist. */
+  deleteDirectory(directoryUri: string): Promise<void>;
+  getFreeByteCount(): Promise<number>;
+}
