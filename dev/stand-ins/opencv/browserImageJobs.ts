@@ -1,0 +1,49 @@
+import { once } from 'es-toolkit';
+
+import type { FileStore } from '@/lib/services/fileStore';
+import type { ImageJobs } from '@/lib/services/imageJobs';
+
+import { createWasmImageJobs } from './wasmImageJobs';
+import type { RawImage, WasmModule } from './wasmOpenCv';
+
+const SCRIPT_URL = '/vendor/opencv.js';
+
+const loadWasmModule = once(
+  () =>
+    new Promise<WasmModule>((resolve, reject) => {
+      const script = document.createElement('script');
+      script.src = SCRIPT_URL;
+      script.onload = () => resolve(Reflect.get(window, 'cv'));
+      script.onerror = () => reject(new Error(`failed to load ${SCRIPT_URL}`));
+      document.head.append(script);
+    }),
+);
+
+function createCanvasContext(width: number, height: number): OffscreenCanvasRenderingContext2D {
+  return new OffscreenCanvas(width, height).getContext('2d', { willReadFrequently: true })!;
+}
+
+async function decodeJpeg(base64: string): Promise<RawImage> {
+  const response = await fetch(`data:image/jpeg;base64,${base64}`);
+  const bitmap = await createImageBitmap(await response.blob(), { colorSpaceConversion: 'none' });
+  const { width, height } = bitmap;
+  const context = createCanvasContext(width, height);
+  context.drawImage(bitmap, 0, 0);
+  bitmap.close();
+  const { data } = context.getImageData(0, 0, width, height);
+  return { width, height, channels: 4, bytes: new Uint8Array(data.buffer) };
+}
+
+async function encodeJpeg(
+  { width, height, bytes }: RawImage,
+  quality: number,
+): Promise<Uint8Array> {
+  const context = createCanvasContext(width, height);
+  context.putImageData(new ImageData(new Uint8ClampedArray(bytes), width, height), 0, 0);
+  const blob = await context.canvas.convertToBlob({ type: 'image/jpeg', quality });
+  return new Uint8Array(await blob.arrayBuffer());
+}
+
+export function createBrowserImageJobs(files: FileStore): ImageJobs {
+  return createWasmImageJobs({ loadWasmModule, decodeJpeg, encodeJpeg }, files);
+}

@@ -1,0 +1,53 @@
+import type { Point, Quadrilateral, Size } from '@/shared/types/geometry';
+
+export const FULL_FRAME_CORNERS: Quadrilateral = [
+  { x: 0, y: 0 },
+  { x: 1, y: 0 },
+  { x: 1, y: 1 },
+  { x: 0, y: 1 },
+];
+
+/** The minimum normalized distance from a corner to the diagonal between its two neighbors. */
+const MIN_CORNER_HEIGHT = 0.03;
+
+export function getDistance(start: Point, end: Point): number {
+  'worklet';
+  return Math.hypot(end.x - start.x, end.y - start.y);
+}
+
+/** The result is positive when the vertices are clockwise in image coordinates. */
+export function getTriangleArea(first: Point, second: Point, third: Point): number {
+  'worklet';
+  return (
+    ((second.x - first.x) * (third.y - first.y) - (second.y - first.y) * (third.x - first.x)) / 2
+  );
+}
+
+export function getArea([topLeft, topRight, bottomRight, bottomLeft]: Quadrilateral): number {
+  'worklet';
+  return (
+    getTriangleArea(topLeft, topRight, bottomRight) +
+    getTriangleArea(topLeft, bottomRight, bottomLeft)
+  );
+}
+
+export function denormalizeCorners(corners: Quadrilateral, size: Size): Quadrilateral {
+  'worklet';
+  return corners.map(({ x, y }) => ({ x: x * size.width, y: y * size.height })) as Quadrilateral;
+}
+
+export function normalizeCorners(corners: Quadrilateral, size: Size): Quadrilateral {
+  'worklet';
+  return denormalizeCorners(corners, { width: 1 / size.width, height: 1 / size.height });
+}
+
+/** Returns whether the normalized `corners` are clockwise, convex and not degenerate. */
+export function isValidCrop(corners: Quadrilateral): boolean {
+  'worklet';
+  return corners.every((corner, index) => {
+    const previous = corners[(index + 3) % 4];
+    const next = corners[(index + 1) % 4];
+    const height = (2 * getTriangleArea(previous, corner, next)) / getDistance(previous, next);
+    return height >= MIN_CORNER_HEIGHT;
+  });
+}

@@ -1,0 +1,72 @@
+import type { Quadrilateral, Size } from '@/shared/types/geometry';
+
+import { getTriangleArea } from './quadrilateral';
+
+// Focal lengths are in image diagonals. A phone's main camera (28 mm equivalent) has 0.65.
+const TYPICAL_FOCAL_LENGTH = 0.65;
+const MIN_FOCAL_LENGTH = 0.5;
+const MAX_FOCAL_LENGTH = 1.8;
+const TYPICAL_FOCAL_LENGTH_WEIGHT = 0.002;
+
+export interface SheetShape {
+  /** Width divided by height. */
+  aspectRatio: number;
+  /** The deviation of the sheet's corners from a right angle, in radians. */
+  skewAngle: number;
+}
+
+/** A side of the sheet in camera space. `z` is in focal lengths. */
+interface SideVector {
+  x: number;
+  y: number;
+  z: number;
+}
+
+/** Returns the top and left sides of the parallelogram whose projection is `corners`. */
+function unprojectSides(corners: Quadrilateral, imageSize: Size): SideVector[] {
+  'worklet';
+  const diagonal = Math.hypot(imageSize.width, imageSize.height);
+  const [topLeft, topRight, bottomRight, bottomLeft] = corners.map(({ x, y }) => ({
+    x: (x - imageSize.width / 2) / diagonal,
+    y: (y - imageSize.height / 2) / diagonal,
+  }));
+  // The depth of each corner is proportional to the area of the triangle of the other three.
+  const topLeftDepth = getTriangleArea(topRight, bottomRight, bottomLeft);
+  return [
+    { corner: topRight, depth: getTriangleArea(topLeft, bottomRight, bottomLeft) / topLeftDepth },
+    { corner: bottomLeft, depth: getTriangleArea(topLeft, topRight, bottomRight) / topLeftDepth },
+  ].map(({ corner, depth }) => ({
+    x: corner.x * depth - topLeft.x,
+    y: corner.y * depth - topLeft.y,
+    z: depth - 1,
+  }));
+}
+
+/**
+ * Solves for the focal length that makes `top` and `left` perpendicular. The equation is singular
+ * when either is parallel to the sensor, so it is regularized toward `TYPICAL_FOCAL_LENGTH`.
+ */
+function estimateFocalLength(top: SideVector, left: SideVector): number {
+  'worklet';
+  const scale = Math.hypot(top.x, top.y) * Math.hypot(left.x, left.y);
+  const planarProduct = (top.x * left.x + top.y * left.y) / scale;
+  const depthProduct = (top.z * left.z) / scale;
+  const squaredLength =
+    (TYPICAL_FOCAL_LENGTH_WEIGHT * TYPICAL_FOCAL_LENGTH ** 2 - planarProduct * depthProduct) /
+    (TYPICAL_FOCAL_LENGTH_WEIGHT + depthProduct ** 2);
+  return Math.min(Math.sqrt(Math.max(squaredLength, MIN_FOCAL_LENGTH ** 2)), MAX_FOCAL_LENGTH);
+}
+
+/** Recovers the physical shape of a sheet from its `corners` in pixels, with a pinhole camera. */
+export function estimateSheetShape(corners: Quadrilateral, imageSize: Size): SheetShape {
+  'worklet';
+  const [top, left] = unprojectSides(corners, imageSize);
+  const focalLength = estimateFocalLength(top, left);
+  const width = Math.hypot(top.x, top.y, top.z * focalLength);
+  const height = Math.hypot(left.x, left.y, left.z * focalLength);
+  const dotProduct = top.x * left.x + top.y * left.y + top.z * left.z * focalLength ** 2;
+  return {
+    aspectRatio: width / height,
+    skewAngle: Math.abs(Math.asin(dotProduct / (width * height))),
+  };
+}

@@ -1,0 +1,64 @@
+import {
+  BORDER_REPLICATE,
+  CV_8U,
+  DECOMP_LU,
+  INTER_LINEAR,
+  type Mat,
+  type OpenCv,
+} from '@/lib/services/openCv';
+import type { Quadrilateral, Size } from '@/shared/types/geometry';
+
+import { denormalizeCorners, FULL_FRAME_CORNERS } from '../geometry/quadrilateral';
+import type { MatImage } from '../types';
+
+export function createEmptyMat(openCv: OpenCv): Mat {
+  'worklet';
+  return openCv.createObject('mat', 0, 0, CV_8U);
+}
+
+export function convertColor(openCv: OpenCv, source: Mat, conversionCode: number): Mat {
+  'worklet';
+  const converted = createEmptyMat(openCv);
+  openCv.invoke('cvtColor', source, converted, conversionCode);
+  return converted;
+}
+
+export function resizeMat(openCv: OpenCv, source: Mat, size: Size, interpolation: number): Mat {
+  'worklet';
+  const resized = createEmptyMat(openCv);
+  const sizeHandle = openCv.createObject('size', size.width, size.height);
+  openCv.invoke('resize', source, resized, sizeHandle, 0, 0, interpolation);
+  return resized;
+}
+
+/** Maps the normalized `corners` of `image` onto a rectangle of `outputSize`. */
+export function warpToRectangle(
+  openCv: OpenCv,
+  image: MatImage,
+  corners: Quadrilateral,
+  outputSize: Size,
+): Mat {
+  'worklet';
+  // OpenCV puts integer coordinates at pixel centers, half a pixel from the image's border.
+  const [sourcePoints, outputPoints] = [
+    denormalizeCorners(corners, image),
+    denormalizeCorners(FULL_FRAME_CORNERS, outputSize),
+  ].map((points) =>
+    openCv.createObject(
+      'point2f_vector',
+      points.map(({ x, y }) => openCv.createObject('point2f', x - 0.5, y - 0.5)),
+    ),
+  );
+  const warped = createEmptyMat(openCv);
+  openCv.invoke(
+    'warpPerspective',
+    image.mat,
+    warped,
+    openCv.invoke('getPerspectiveTransform', sourcePoints, outputPoints, DECOMP_LU),
+    openCv.createObject('size', outputSize.width, outputSize.height),
+    INTER_LINEAR,
+    BORDER_REPLICATE,
+    openCv.createObject('scalar', 0),
+  );
+  return warped;
+}

@@ -1,0 +1,5 @@
+export { isSameContent } from './fingerprint/isSameContent';
+export { FULL_FRAME_CORNERS, isValidCrop } from './geometry/quadrilateral';
+export { analyzeFrame } from './services/analyzeFrame';
+export { scanPhoto, straightenPhoto } from './services/scanPhoto';
+export type { Frame, FrameAnalysis, ScannerServices } from './types';

@@ -1,0 +1,84 @@
+/** A reference to a native object. It is valid until the image job that created it returns. */
+export interface Handle<Type extends string> {
+  id: string;
+  type: Type;
+}
+
+export type Mat = Handle<'mat'>;
+
+export interface MatBuffer {
+  rows: number;
+  cols: number;
+  channels: number;
+  buffer: Uint8Array;
+}
+
+/** The functions that the app passes to `invoke`. Every listed parameter is required. */
+export interface OpenCvFunctions {
+  Canny(source: Mat, destination: Mat, lowThreshold: number, highThreshold: number): void;
+  cvtColor(source: Mat, destination: Mat, conversionCode: number): void;
+  GaussianBlur(source: Mat, destination: Mat, kernelSize: Handle<'size'>, sigma: number): void;
+  getPerspectiveTransform(
+    sourcePoints: Handle<'point2f_vector'>,
+    destinationPoints: Handle<'point2f_vector'>,
+    solveMethod: number,
+  ): Mat;
+  getStructuringElement(shape: number, kernelSize: Handle<'size'>): Mat;
+  morphologyEx(source: Mat, destination: Mat, operation: number, kernel: Mat): void;
+  resize(
+    source: Mat,
+    destination: Mat,
+    size: Handle<'size'>,
+    scaleX: number,
+    scaleY: number,
+    interpolation: number,
+  ): void;
+  warpPerspective(
+    source: Mat,
+    destination: Mat,
+    homography: Mat,
+    size: Handle<'size'>,
+    interpolation: number,
+    borderMode: number,
+    borderValue: Handle<'scalar'>,
+  ): void;
+}
+
+/** The subset of react-native-fast-opencv 0.4.8 that the app calls. */
+export interface OpenCv {
+  createObject(type: 'mat', rows: number, cols: number, dataType: number, data?: number[]): Mat;
+  createObject(type: 'point2f', x: number, y: number): Handle<'point2f'>;
+  createObject(type: 'point2f_vector', points: Handle<'point2f'>[]): Handle<'point2f_vector'>;
+  createObject(type: 'scalar', value: number): Handle<'scalar'>;
+  createObject(type: 'size', width: number, height: number): Handle<'size'>;
+  invoke<Name extends keyof OpenCvFunctions>(
+    name: Name,
+    ...parameters: Parameters<OpenCvFunctions[Name]>
+  ): ReturnType<OpenCvFunctions[Name]>;
+  /** Ignores EXIF orientation. Returns BGR or grayscale, and an empty Mat for invalid data. */
+  base64ToMat(base64: string): Mat;
+  /** Reads out of bounds if `bytes` is shorter than `rows * cols * channels`. */
+  bufferToMat(
+    type: 'uint8',
+    rows: number,
+    cols: number,
+    channels: 1 | 3 | 4,
+    bytes: Uint8Array,
+  ): Mat;
+  matToBuffer(mat: Mat, type: 'uint8'): MatBuffer;
+  /** Does not percent-decode `path`. `quality` is from 0 to 1. */
+  saveMatToFile(mat: Mat, path: string, format: 'jpeg', quality: number): void;
+  clearBuffers(): void;
+}
+
+// The package's own enums cannot be imported without loading its native module.
+export const BORDER_REPLICATE = 1;
+export const COLOR_BGRA2BGR = 1;
+export const COLOR_GRAY2BGR = 8;
+export const CV_8U = 0;
+export const CV_32F = 5;
+export const DECOMP_LU = 0;
+export const INTER_LINEAR = 1;
+export const INTER_AREA = 3;
+export const MORPH_CLOSE = 3;
+export const MORPH_RECT = 0;
