@@ -1,7 +1,9 @@
 module.exports = function configureBabel(api) {
   // Under Jest, a module loads on first use. A service test can then import a feature's index.ts
-  // without loading that feature's screens and React Native.
-  const presetOptions = api.env('test') ? { lazyImports: () => true } : {};
+  // without loading that feature's screens and React Native. The testing library registers Jest
+  // hooks as it loads, which is not allowed inside a test.
+  const isLazyImport = (specifier) => !specifier.includes('testing-library');
+  const presetOptions = api.env('test') ? { lazyImports: isLazyImport } : {};
 
   return {
     presets: ['babel-preset-expo'],

@@ -69,5 +69,12 @@ module.exports = defineConfig([
       '@typescript-eslint/no-explicit-any': 'error',
     },
   },
-  { files: ['**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
+  {
+    files: ['dev/**'],
+    rules: { 'react/no-unknown-property': ['error', { ignore: ['onScrollEnd'] }] },
+  },
+  {
+    files: ['**/*.config.js'],
+    languageOptions: { globals: { __dirname: 'readonly', __filename: 'readonly' } },
+  },
 ]);

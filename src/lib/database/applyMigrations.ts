@@ -1,0 +1,23 @@
+import generated from './migrations/migrations';
+import { runTransaction } from './runTransaction';
+import type { SqliteConnection } from './types';
+
+const MIGRATION_SCRIPTS: string[] = Object.values(generated.migrations);
+
+/** Applies each pending migration in its own transaction. `user_version` counts those applied. */
+export async function applyMigrations(connection: SqliteConnection): Promise<void> {
+  const [[userVersion]] = await connection.executeStatement('PRAGMA user_version', []);
+  const appliedCount = Number(userVersion);
+  if (appliedCount > MIGRATION_SCRIPTS.length) {
+    throw new Error(
+      `user_version must be at most ${MIGRATION_SCRIPTS.length}, received ${appliedCount}`,
+    );
+  }
+
+  for (let index = appliedCount; index < MIGRATION_SCRIPTS.length; index++) {
+    await runTransaction(connection, async () => {
+      await connection.executeScript(MIGRATION_SCRIPTS[index]);
+      await connection.executeScript(`PRAGMA user_version = ${index + 1}`);
+    });
+  }
+}

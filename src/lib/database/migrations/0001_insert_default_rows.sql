@@ -1,0 +1,3 @@
+INSERT INTO `settings` DEFAULT VALUES;
+--> statement-breakpoint
+INSERT INTO `entitlement` DEFAULT VALUES;

@@ -1,0 +1,90 @@
+import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+import type { Quadrilateral, Rotation } from '@/shared/types/geometry';
+import type { CalendarDate } from '@/shared/utils/calendarDate';
+
+// The tables whose rows sync. Timestamps are epoch milliseconds, and paths are relative to the
+// documents directory. There are no foreign keys, because sync delivers records in any order.
+
+const recordColumns = {
+  id: text().primaryKey(),
+  deleted: integer({ mode: 'boolean' }).notNull(),
+  /** The maximum of `fieldUpdatedAt`. */
+  updatedAt: integer().notNull(),
+  fieldUpdatedAt: text({ mode: 'json' }).$type<Record<string, number>>().notNull(),
+};
+
+export const artists = sqliteTable('artists', {
+  ...recordColumns,
+  name: text().notNull(),
+  birthday: text().$type<CalendarDate>(),
+  avatarKind: text({ enum: ['preset', 'photo'] }).notNull(),
+  /** A preset name or a photo path, according to `avatarKind`. */
+  avatarRef: text().notNull(),
+  createdAt: integer().notNull(),
+});
+
+export const drawings = sqliteTable(
+  'drawings',
+  {
+    ...recordColumns,
+    artistId: text().notNull(),
+    position: real().notNull(),
+    originalPath: text().notNull(),
+    originalWidth: integer().notNull(),
+    originalHeight: integer().notNull(),
+    corners: text({ mode: 'json' }).$type<Quadrilateral>().notNull(),
+    /** The detected corners, or null if no paper was found. Never changes. */
+    autoCorners: text({ mode: 'json' }).$type<Quadrilateral>(),
+    rotation: integer().$type<Rotation>().notNull(),
+    title: text().notNull(),
+    note: text().notNull(),
+    drawnAt: text().$type<CalendarDate>().notNull(),
+    savedAt: integer().notNull(),
+    favorite: integer({ mode: 'boolean' }).notNull(),
+    needsReview: integer({ mode: 'boolean' }).notNull(),
+    voiceNoteId: text(),
+    deletedAt: integer(),
+    purgedAt: integer(),
+
+    // Each device derives the remaining columns.
+    /** Null, like `thumbPath`, until this device has the original and has rendered it. */
+    imagePath: text(),
+    thumbPath: text(),
+    imageWidth: integer().notNull(),
+    imageHeight: integer().notNull(),
+    /** True while `imagePath` is null or predates the current `corners` or `rotation`. */
+    needsRender: integer({ mode: 'boolean' }).notNull(),
+    /** `title` and `note` without case or accents. */
+    searchText: text().notNull(),
+  },
+  (table) => [
+    index('drawings_page_order').on(
+      table.deleted,
+      table.artistId,
+      table.position,
+      table.savedAt,
+      table.id,
+    ),
+    index('drawings_drawn_date').on(table.deleted, table.artistId, table.drawnAt),
+    index('drawings_favorite').on(table.favorite, table.deleted, table.artistId, table.drawnAt),
+    index('drawings_needs_review').on(table.needsReview, table.deleted, table.artistId),
+    index('drawings_needs_render').on(table.needsRender, table.deleted),
+  ],
+);
+
+export const voiceNotes = sqliteTable(
+  'voice_notes',
+  {
+    ...recordColumns,
+    drawingId: text().notNull(),
+    path: text().notNull(),
+    durationMs: integer().notNull(),
+    createdAt: integer().notNull(),
+  },
+  (table) => [index('voice_notes_drawing').on(table.drawingId)],
+);
+
+export type Artist = typeof artists.$inferSelect;
+export type Drawing = typeof drawings.$inferSelect;
+export type VoiceNote = typeof voiceNotes.$inferSelect;

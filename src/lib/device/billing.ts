@@ -1,0 +1,5 @@
+import type { Billing } from '@/lib/services/billing';
+
+export function createBilling(): Billing {
+  throw new Error('PLACEHOLDER');
+}

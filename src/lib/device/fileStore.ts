@@ -1,0 +1,58 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { getFreeDiskStorageAsync } from 'expo-file-system/legacy';
+
+import { joinUri } from '@/lib/files/joinUri';
+import type { FileStore } from '@/lib/services/fileStore';
+import { StorageFullError } from '@/shared/errors';
+
+/** Native write errors have no code. One raised with less free space than this is a full disk. */
+const FULL_DISK_BYTE_COUNT = 50_000_000;
+
+export function createFileStore(): FileStore {
+  return {
+    getDocumentUri: (path) => joinUri(Paths.document.uri, path),
+    getCacheUri: (path) => joinUri(Paths.cache.uri, path),
+    readBytes: (uri) => new File(uri).bytes(),
+    readBase64: (uri) => new File(uri).base64(),
+    writeBytes: (uri, bytes) => createFile(uri, (file) => file.write(bytes)),
+    copyFile: (sourceUri, destinationUri) =>
+      createFile(destinationUri, (file) => new File(sourceUri).copy(file)),
+    moveFile: (sourceUri, destinationUri) =>
+      createFile(destinationUri, (file) => new File(sourceUri).move(file)),
+    deleteFile: async (uri) => deleteEntry(new File(uri)),
+    deleteDirectory: async (directoryUri) => deleteEntry(new Directory(directoryUri)),
+    async getFileSize(uri) {
+      const file = new File(uri);
+      return file.exists ? file.size : null;
+    },
+    async listFiles(directoryUri) {
+      const directory = new Directory(directoryUri);
+      const entries = directory.exists ? directory.list() : [];
+      return entries.filter((entry) => entry instanceof File).map((file) => file.uri);
+    },
+    // Unlike `Paths.availableDiskSpace`, this includes the space that the system can purge.
+    getFreeByteCount: getFreeDiskStorageAsync,
+  };
+}
+
+async function createFile(
+  uri: string,
+  writeFile: (file: File) => Promise<void> | void,
+): Promise<void> {
+  try {
+    const file = new File(uri);
+    if (!file.parentDirectory.exists) file.parentDirectory.create({ intermediates: true });
+    await writeFile(file);
+  } catch (error) {
+    throw convertWriteError(error);
+  }
+}
+
+/** Returns a `StorageFullError` if the disk is full, and otherwise `error`. */
+export function convertWriteError(error: unknown): unknown {
+  return Paths.availableDiskSpace < FULL_DISK_BYTE_COUNT ? new StorageFullError(error) : error;
+}
+
+function deleteEntry(entry: File | Directory): void {
+  if (entry.exists) entry.delete();
+}

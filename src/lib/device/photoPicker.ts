@@ -1,0 +1,5 @@
+import type { PhotoPicker } from '@/lib/services/photoPicker';
+
+export function createPhotoPicker(): PhotoPicker {
+  return {}; // PLACEHOLDER
+}

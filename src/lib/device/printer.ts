@@ -1,0 +1,5 @@
+import type { Printer } from '@/lib/services/printer';
+
+export function createPrinter(): Printer {
+  return {}; // PLACEHOLDER
+}

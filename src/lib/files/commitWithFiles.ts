@@ -1,0 +1,32 @@
+import type { Transaction } from '@/lib/database/types';
+import type { Services } from '@/lib/services/types';
+
+export interface StagedFile {
+  /** The complete file, in the cache directory. */
+  stagedUri: string;
+  /** The new, unused path in the documents directory. */
+  path: string;
+}
+
+/**
+ * Moves `stagedFiles` to the documents directory, then commits `writeRows`. A failure at any step
+ * deletes all of them, so no row refers to a missing file and no file is left without a row.
+ */
+export async function commitWithFiles<Result>(
+  { database, files }: Pick<Services, 'database' | 'files'>,
+  stagedFiles: StagedFile[],
+  writeRows: (transaction: Transaction) => Promise<Result>,
+): Promise<Result> {
+  const movedUris: string[] = [];
+  try {
+    for (const { stagedUri, path } of stagedFiles) {
+      await files.moveFile(stagedUri, files.getDocumentUri(path));
+      movedUris.push(files.getDocumentUri(path));
+    }
+    return await database.write(writeRows);
+  } catch (error) {
+    const createdUris = [...movedUris, ...stagedFiles.map((file) => file.stagedUri)];
+    await Promise.allSettled(createdUris.map((uri) => files.deleteFile(uri)));
+    throw error;
+  }
+}

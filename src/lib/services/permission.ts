@@ -1,0 +1,1 @@
+export type PermissionStatus = 'undetermined' | 'granted' | 'denied';

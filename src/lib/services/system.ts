@@ -1,0 +1,34 @@
+import type { ComponentType } from 'react';
+
+import type { CalendarDate } from '@/shared/utils/calendarDate';
+
+export interface Confirmation {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel: string;
+  isDestructive: boolean;
+}
+
+export interface DatePickerProps {
+  value: CalendarDate;
+  maximumDate: CalendarDate;
+  textColor: string;
+  onChange: (value: CalendarDate) => void;
+}
+
+export type HapticKind = 'selection' | 'lightImpact' | 'mediumImpact' | 'success';
+
+/** Interface elements and feedback that the operating system provides. */
+export interface System {
+  DatePicker: ComponentType<DatePickerProps>;
+  /** Resolves when the user dismisses the alert. */
+  showAlert(title: string, message: string): Promise<void>;
+  /** Resolves to true if the user confirms. */
+  requestConfirmation(confirmation: Confirmation): Promise<boolean>;
+  openAppSettings(): Promise<void>;
+  openUrl(url: string): Promise<void>;
+  playHaptic(kind: HapticKind): void;
+  /** Keeps the screen on until the returned function is called. */
+  acquireWakeLock(): () => void;
+}
