@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { Text, type TextProps } from 'react-native';
+
+import { type ColorName, fontWeights, maxFontScales, typography } from '@/shared/theme/tokens';
+import { useColors } from '@/shared/theme/useColors';
+
+interface AppTextProps extends TextProps {
+  variant?: keyof typeof typography;
+  weight?: keyof typeof fontWeights;
+  color?: ColorName;
+  isCentered?: boolean;
+}
+
+export function AppText({
+  variant = 'label',
+  weight,
+  color = 'textPrimary',
+  isCentered = false,
+  style,
+  ...textProps
+}: AppTextProps): ReactElement {
+  const colors = useColors();
+
+  return (
+    <Text
+      maxFontSizeMultiplier={maxFontScales.content}
+      style={[
+        typography[variant],
+        { color: colors[color] },
+        weight && { fontWeight: fontWeights[weight] },
+        isCentered && { textAlign: 'center' },
+        style,
+      ]}
+      {...textProps}
+    />
+  );
+}

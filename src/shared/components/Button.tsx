@@ -1,0 +1,64 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { ActivityIndicator } from 'react-native';
+
+import { createThemedStyles } from '@/shared/theme/createThemedStyles';
+import { radii, sizes, spacing } from '@/shared/theme/tokens';
+import { useColors } from '@/shared/theme/useColors';
+
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Touchable, type TouchableProps } from './Touchable';
+
+interface ButtonProps extends TouchableProps {
+  label: string;
+  variant?: 'filled' | 'outlined';
+  icon?: LucideIcon;
+  /** Shows a spinner and ignores presses. */
+  isBusy?: boolean;
+}
+
+export function Button({
+  label,
+  variant = 'filled',
+  icon,
+  isBusy = false,
+  onPress,
+  style,
+  ...touchableProps
+}: ButtonProps): ReactElement {
+  const colors = useColors();
+  const styles = useStyles();
+  const contentColor = variant === 'filled' ? 'textInverse' : 'textPrimary';
+
+  return (
+    <Touchable
+      aria-busy={isBusy}
+      onPress={isBusy ? undefined : onPress}
+      style={[styles.button, styles[variant], style]}
+      {...touchableProps}
+    >
+      {isBusy && <ActivityIndicator color={colors[contentColor]} />}
+      {icon && !isBusy && <Icon icon={icon} size={20} color={contentColor} />}
+      <AppText weight="bold" color={contentColor} isCentered style={styles.label}>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  button: {
+    minHeight: sizes.controlHeight,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.sm,
+  },
+  filled: { backgroundColor: colors.textPrimary },
+  outlined: { borderWidth: 1, borderColor: colors.controlBorder },
+  label: { flexShrink: 1 },
+}));

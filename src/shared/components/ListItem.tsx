@@ -1,0 +1,77 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { createThemedStyles } from '@/shared/theme/createThemedStyles';
+import { type ColorName, sizes, spacing } from '@/shared/theme/tokens';
+
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
+
+interface ListItemProps {
+  title: string;
+  subtitle?: string;
+  icon?: LucideIcon;
+  color?: ColorName;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  hasChevron?: boolean;
+  hasSeparator?: boolean;
+  disabled?: boolean;
+  onPress?: () => void;
+}
+
+export function ListItem({
+  title,
+  subtitle,
+  icon,
+  color,
+  leading,
+  trailing,
+  hasChevron = false,
+  hasSeparator = true,
+  disabled,
+  onPress,
+}: ListItemProps): ReactElement {
+  const styles = useStyles();
+  const rowStyle = [styles.row, hasSeparator && styles.separator];
+  const content = (
+    <>
+      {leading}
+      {icon && <Icon icon={icon} color={color} />}
+      <View style={styles.text}>
+        <AppText weight="medium" color={color}>
+          {title}
+        </AppText>
+        {subtitle !== undefined && (
+          <AppText variant="caption" color="textSecondary">
+            {subtitle}
+          </AppText>
+        )}
+      </View>
+      {trailing}
+      {hasChevron && <Icon icon={ChevronRight} size={sizes.smallIcon} color="controlBorder" />}
+    </>
+  );
+
+  return onPress ? (
+    <Touchable disabled={disabled} onPress={() => onPress()} style={rowStyle}>
+      {content}
+    </Touchable>
+  ) : (
+    <View style={rowStyle}>{content}</View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  row: {
+    minHeight: sizes.controlHeight,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
+  separator: { borderBottomWidth: 1, borderBottomColor: colors.separator },
+  text: { flex: 1, paddingVertical: spacing.sm },
+}));

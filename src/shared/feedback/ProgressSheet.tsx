@@ -1,0 +1,67 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { AppText } from '@/shared/components/AppText';
+import { BottomSheet } from '@/shared/components/BottomSheet';
+import { Button } from '@/shared/components/Button';
+import { ProgressBar } from '@/shared/components/ProgressBar';
+import { useWakeLock } from '@/shared/hooks/useWakeLock';
+import { commonStrings } from '@/shared/strings/common';
+import { spacing } from '@/shared/theme/tokens';
+
+import { progressStore, type RunningTask } from './progress';
+
+/** Shows the task that `runWithProgress` is running, and keeps the screen on until it ends. */
+export function ProgressSheet(): ReactElement {
+  const task = useStore(progressStore, (state) => state.tasks.at(-1));
+  // The last task stays visible while the sheet closes.
+  const [visibleTask, setVisibleTask] = useState(task);
+  if (task && task !== visibleTask) setVisibleTask(task);
+
+  useWakeLock(task !== undefined);
+
+  return (
+    <BottomSheet isOpen={task !== undefined} title={visibleTask?.title}>
+      {visibleTask && <TaskProgress task={visibleTask} />}
+    </BottomSheet>
+  );
+}
+
+interface TaskProgressProps {
+  task: RunningTask;
+}
+
+function TaskProgress({ task }: TaskProgressProps): ReactElement {
+  const { completedCount, totalCount, abortController } = task;
+  const [abortedController, setAbortedController] = useState<AbortController | null>(null);
+
+  function handleCancel(): void {
+    abortController.abort();
+    setAbortedController(abortController);
+  }
+
+  return (
+    <View style={styles.content}>
+      <AppText color="textSecondary" style={styles.count}>
+        {totalCount === 0
+          ? commonStrings.preparing
+          : commonStrings.formatProgress(completedCount, totalCount)}
+      </AppText>
+      <ProgressBar fraction={totalCount === 0 ? 0 : completedCount / totalCount} />
+      <Button
+        variant="outlined"
+        label={commonStrings.cancel}
+        isBusy={abortedController === abortController}
+        onPress={handleCancel}
+        style={styles.cancelButton}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.sm },
+  count: { fontVariant: ['tabular-nums'] },
+  cancelButton: { marginTop: spacing.md },
+});

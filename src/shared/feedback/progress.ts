@@ -1,0 +1,43 @@
+import { createStore } from 'zustand/vanilla';
+
+/** What a long operation needs to report progress and to stop early. */
+export interface TaskControl {
+  signal: AbortSignal;
+  reportProgress: (completedCount: number, totalCount: number) => void;
+}
+
+export interface RunningTask {
+  title: string;
+  completedCount: number;
+  /** Zero until the task first reports progress. */
+  totalCount: number;
+  abortController: AbortController;
+}
+
+export const progressStore = createStore<{ tasks: RunningTask[] }>(() => ({ tasks: [] }));
+
+/** Runs `runTask` behind the progress sheet, whose Cancel button aborts `signal`. */
+export async function runWithProgress<Result>(
+  title: string,
+  runTask: (control: TaskControl) => Promise<Result>,
+): Promise<Result> {
+  const abortController = new AbortController();
+
+  function getOtherTasks(): RunningTask[] {
+    return progressStore
+      .getState()
+      .tasks.filter((task) => task.abortController !== abortController);
+  }
+
+  function reportProgress(completedCount: number, totalCount: number): void {
+    const task = { title, completedCount, totalCount, abortController };
+    progressStore.setState({ tasks: [...getOtherTasks(), task] });
+  }
+
+  reportProgress(0, 0);
+  try {
+    return await runTask({ signal: abortController.signal, reportProgress });
+  } finally {
+    progressStore.setState({ tasks: getOtherTasks() });
+  }
+}

@@ -1,0 +1,93 @@
+export const lightColors = {
+  background: '#F7F1E8',
+  surface: '#FFFBF5',
+  surfaceInset: '#EFE6DA',
+  textPrimary: '#33475B',
+  textSecondary: '#52687E',
+  /** Text and icons on a `textPrimary` fill. */
+  textInverse: '#FFFBF5',
+  separator: '#E2DACB',
+  controlBorder: '#6F869C',
+  highlight: '#F2B53A',
+  highlightOutline: '#A86A12',
+  textOnHighlight: '#171E27',
+  destructive: '#B3362F',
+  switchTrack: '#33475B',
+  paper: '#FFFFFF',
+  imageOutline: 'rgba(51, 71, 91, 0.14)',
+  backdrop: 'rgba(23, 30, 39, 0.45)',
+};
+
+export type Colors = typeof lightColors;
+export type ColorName = keyof Colors;
+
+export const darkColors: Colors = {
+  ...lightColors,
+  background: '#1C1F24',
+  surface: '#282D34',
+  surfaceInset: '#31373F',
+  textPrimary: '#E8EAED',
+  textSecondary: '#A8B0BA',
+  textInverse: '#1C1F24',
+  separator: '#3A414A',
+  destructive: '#F0857C',
+  switchTrack: '#6F869C',
+  imageOutline: 'rgba(232, 234, 237, 0.14)',
+  backdrop: 'rgba(0, 0, 0, 0.6)',
+};
+
+/** Capture, Re-crop and zoom, in both system appearances. */
+export const viewerColors: Colors = { ...darkColors, background: '#171E27' };
+
+/** The preset avatars' colors. Each has a contrast of 3 on both `surface` values. */
+export const avatarColors = {
+  orange: '#D9622B',
+  pink: '#CF5496',
+  green: '#35914D',
+  blue: '#2A88B8',
+  indigo: '#6B7AD6',
+  teal: '#1F9484',
+  purple: '#A862C4',
+  brown: '#A8744C',
+  gold: '#B07D12',
+};
+
+export const spacing = { xs: 4, sm: 8, md: 16, lg: 24, xl: 40 };
+
+export const radii = { sm: 10, md: 14, lg: 20, full: 999 };
+
+export const sizes = {
+  screenMargin: 24,
+  headerHeight: 56,
+  controlHeight: 54,
+  touchTarget: 44,
+  icon: 22,
+  smallIcon: 18,
+  /** The widest column of text and controls on an iPad. */
+  maxContentWidth: 560,
+};
+
+export const typography = {
+  display: { fontSize: 28, lineHeight: 34, fontWeight: '700', letterSpacing: -0.6 },
+  title: { fontSize: 24, lineHeight: 30, fontWeight: '700', letterSpacing: -0.5 },
+  heading: { fontSize: 20, lineHeight: 26, fontWeight: '700', letterSpacing: -0.4 },
+  body: { fontSize: 17, lineHeight: 24, fontWeight: '400', letterSpacing: -0.2 },
+  label: { fontSize: 15, lineHeight: 21, fontWeight: '400', letterSpacing: -0.1 },
+  caption: { fontSize: 13, lineHeight: 18, fontWeight: '400', letterSpacing: 0 },
+} as const;
+
+export const fontWeights = {
+  light: '300',
+  regular: '400',
+  medium: '500',
+  semibold: '600',
+  bold: '700',
+} as const;
+
+/** Dynamic Type limits: for text that can wrap, and for text in bars of fixed width. */
+export const maxFontScales = { content: 2, bar: 1.3 };
+
+export const shadows = {
+  image: '0 2px 6px rgba(23, 30, 39, 0.14)',
+  raised: '0 6px 18px rgba(23, 30, 39, 0.18)',
+};
