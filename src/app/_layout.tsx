@@ -1,0 +1,12 @@
+import { SplashScreen } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { RootNavigator } from '@/RootNavigator';
+
+export { ErrorScreen as ErrorBoundary } from '@/shared/components/ErrorScreen';
+
+void SplashScreen.preventAutoHideAsync();
+
+export default function RootLayout(): ReactElement {
+  return <RootNavigator />;
+}

@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+
+import { GalleryScreen } from '@/features/gallery';
+
+export default function GalleryRoute(): ReactElement {
+  return <GalleryScreen />;
+}

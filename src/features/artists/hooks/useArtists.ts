@@ -1,0 +1,29 @@
+import { findRecord } from '@/lib/database/records';
+import type { Artist } from '@/lib/database/schema/records';
+import { useDatabaseQuery } from '@/lib/query/useDatabaseQuery';
+
+import { findActiveArtist, listArtists } from '../services/artistQueries';
+
+export function useArtists(): Artist[] | undefined {
+  return useDatabaseQuery({
+    queryKey: ['artists', 'list'],
+    dependencies: [{ table: 'artists' }],
+    read: listArtists,
+  });
+}
+
+export function useArtist(id: string): Artist | null | undefined {
+  return useDatabaseQuery({
+    queryKey: ['artists', 'record', id],
+    dependencies: [{ table: 'artists', id }],
+    read: (context) => findRecord(context, 'artists', id),
+  });
+}
+
+export function useActiveArtist(): Artist | null | undefined {
+  return useDatabaseQuery({
+    queryKey: ['artists', 'active'],
+    dependencies: [{ table: 'artists' }, { table: 'settings', fields: ['activeArtistId'] }],
+    read: findActiveArtist,
+  });
+}

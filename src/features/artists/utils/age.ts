@@ -1,0 +1,26 @@
+import { getDaysInMonth } from 'date-fns/getDaysInMonth';
+
+import { artistStrings } from '@/shared/strings/artists';
+import { type CalendarDate, parseCalendarDate } from '@/shared/utils/calendarDate';
+
+/**
+ * Returns the completed months from `birthday` to `drawnAt`, or null if `drawnAt` is earlier.
+ * A birthday on the 29th to 31st completes a month on a shorter month's last day.
+ */
+function calculateAgeInMonths(birthday: CalendarDate, drawnAt: CalendarDate): number | null {
+  if (drawnAt < birthday) return null;
+
+  const start = parseCalendarDate(birthday);
+  const end = parseCalendarDate(drawnAt);
+  const monthCount =
+    (end.getFullYear() - start.getFullYear()) * 12 + end.getMonth() - start.getMonth();
+  const completionDay = Math.min(start.getDate(), getDaysInMonth(end));
+  return end.getDate() >= completionDay ? monthCount : monthCount - 1;
+}
+
+/** Returns the age line, such as "4 yrs 3 mo", or null if there is no age to show. */
+export function formatAge(birthday: CalendarDate | null, drawnAt: CalendarDate): string | null {
+  const ageInMonths = birthday === null ? null : calculateAgeInMonths(birthday, drawnAt);
+  if (ageInMonths === null) return null;
+  return artistStrings.formatAge(Math.floor(ageInMonths / 12), ageInMonths % 12);
+}

@@ -1,0 +1,84 @@
+import { Image } from 'expo-image';
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
+import type { ReactElement } from 'react';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
+
+import type { Drawing } from '@/lib/database/schema/records';
+import { useServices } from '@/lib/services/context';
+import { AppText } from '@/shared/components/AppText';
+import { Icon } from '@/shared/components/Icon';
+import { drawingStrings } from '@/shared/strings/drawings';
+import { createThemedStyles } from '@/shared/theme/createThemedStyles';
+import { shadows, spacing } from '@/shared/theme/tokens';
+import type { Size } from '@/shared/types/geometry';
+import { fitSize } from '@/shared/utils/fitSize';
+
+interface DrawingImageProps {
+  drawing: Drawing;
+  resolution: 'full' | 'thumbnail';
+  /** The drawing is shown whole, as large as fits in this size. */
+  bounds: Size;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function DrawingImage({
+  drawing,
+  resolution,
+  bounds,
+  style,
+}: DrawingImageProps): ReactElement {
+  const styles = useStyles();
+  const { files } = useServices();
+  const { imagePath, thumbPath } = drawing;
+  const size = fitSize({ width: drawing.imageWidth, height: drawing.imageHeight }, bounds);
+
+  if (imagePath === null || thumbPath === null) {
+    return (
+      <View style={[styles.placeholder, size, style]}>
+        <Icon icon={CloudDownload} color="textSecondary" />
+        {resolution === 'full' && (
+          <AppText variant="caption" color="textSecondary" isCentered>
+            {drawingStrings.imagePending}
+          </AppText>
+        )}
+      </View>
+    );
+  }
+
+  const thumbnail = { uri: files.getDocumentUri(thumbPath) };
+  return (
+    <View style={[styles.paper, size, style]}>
+      <Image
+        source={resolution === 'full' ? { uri: files.getDocumentUri(imagePath) } : thumbnail}
+        placeholder={resolution === 'full' ? thumbnail : undefined}
+        placeholderContentFit="fill"
+        contentFit="fill"
+        cachePolicy="memory"
+        recyclingKey={imagePath}
+        accessibilityLabel={drawing.title || drawingStrings.untitled}
+        accessibilityIgnoresInvertColors
+        style={styles.image}
+      />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  paper: {
+    borderRadius: 2,
+    backgroundColor: colors.surfaceInset,
+    boxShadow: `0 0 0 0.5px ${colors.imageOutline}, ${shadows.image}`,
+    pointerEvents: 'none',
+  },
+  image: { flex: 1, borderRadius: 2 },
+  placeholder: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    padding: spacing.sm,
+    borderRadius: 2,
+    borderWidth: 1,
+    borderColor: colors.separator,
+    backgroundColor: colors.surfaceInset,
+  },
+}));

@@ -1,0 +1,33 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+
+import { findRecord } from '@/lib/database/records';
+import type { Drawing } from '@/lib/database/schema/records';
+import { useDatabaseQuery } from '@/lib/query/useDatabaseQuery';
+import { useServices } from '@/lib/services/context';
+
+import type { DrawingEdit } from '../schema';
+import { editDrawings } from '../services/drawingMutations';
+import { listDrawingIds, PAGE_ORDER_FIELDS } from '../services/drawingQueries';
+
+/** Lists hold only ids, and each visible item reads its own record, so an edit reloads one row. */
+export function useDrawingIds(artistId: string): string[] | undefined {
+  return useDatabaseQuery({
+    queryKey: ['drawings', 'ids', artistId],
+    dependencies: [{ table: 'drawings', fields: PAGE_ORDER_FIELDS }],
+    read: (context) => listDrawingIds(context, artistId),
+  });
+}
+
+/** Returns the drawing with `id`, deleted or not, or null if there is none. */
+export function useDrawing(id: string): Drawing | null | undefined {
+  return useDatabaseQuery({
+    queryKey: ['drawings', 'record', id],
+    dependencies: [{ table: 'drawings', id }],
+    read: (context) => findRecord(context, 'drawings', id),
+  });
+}
+
+export function useEditDrawing(id: string): UseMutationResult<void, Error, DrawingEdit> {
+  const services = useServices();
+  return useMutation({ mutationFn: (edit) => editDrawings(services, [id], edit) });
+}

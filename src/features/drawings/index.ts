@@ -1,0 +1,17 @@
+export { DrawingDates } from './components/DrawingDates';
+export { DrawingImage } from './components/DrawingImage';
+export { FavoriteButton } from './components/FavoriteButton';
+export * from './deletion';
+export { useDrawing, useDrawingIds, useEditDrawing } from './hooks/useDrawings';
+export * from './pipeline';
+export { createSearchText, MAX_NOTE_LENGTH, MAX_TITLE_LENGTH } from './schema';
+export { editDrawings, getEditableDrawings, insertDrawing } from './services/drawingMutations';
+export {
+  getDrawing,
+  getNextPosition,
+  isInSketchbook,
+  listDrawingIds,
+  PAGE_ORDER,
+  PAGE_ORDER_FIELDS,
+} from './services/drawingQueries';
+export { openPage } from './utils/openPage';

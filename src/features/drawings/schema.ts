@@ -1,0 +1,12 @@
+import type { Drawing } from '@/lib/database/schema/records';
+import { normalizeSearchText } from '@/shared/utils/text';
+
+export const MAX_TITLE_LENGTH = 80;
+export const MAX_NOTE_LENGTH = 2000;
+
+/** The fields that change without an effect on the page order or the image. */
+export type DrawingEdit = Partial<Pick<Drawing, 'title' | 'note' | 'drawnAt' | 'favorite'>>;
+
+export function createSearchText({ title, note }: Pick<Drawing, 'title' | 'note'>): string {
+  return normalizeSearchText(`${title}\n${note}`);
+}

@@ -1,0 +1,65 @@
+import { setTestPremium } from '@dev/stand-ins/billing/nodeBilling';
+import { createTestServices } from '@dev/testing/createTestServices';
+import { addTestArtist, addTestDrawing, addTestDrawings } from '@dev/testing/fixtures';
+
+import { editDrawings } from './drawingMutations';
+import { getDrawing } from './drawingQueries';
+
+describe('insertDrawing', () => {
+  test('gives a new drawing the maximum position plus 1', async () => {
+    const services = createTestServices();
+    const artist = await addTestArtist(services);
+    await addTestDrawings(services, artist.id, 2);
+
+    const drawing = await addTestDrawing(services, artist.id);
+
+    expect(drawing.position).toBe(3);
+  });
+
+  test('defaults drawnAt to the saved date', async () => {
+    const services = createTestServices();
+    const artist = await addTestArtist(services);
+
+    const drawing = await addTestDrawing(services, artist.id);
+
+    expect(drawing.drawnAt).toBe('2025-06-15');
+  });
+
+  test('accepts only one of two concurrent drawings when one free page remains', async () => {
+    const services = createTestServices();
+    const artist = await addTestArtist(services);
+    await addTestDrawings(services, artist.id, 29);
+
+    const results = await Promise.allSettled([
+      addTestDrawing(services, artist.id),
+      addTestDrawing(services, artist.id),
+    ]);
+
+    expect(results.map((result) => result.status)).toEqual(['fulfilled', 'rejected']);
+  });
+});
+
+describe('editDrawings', () => {
+  test('derives searchText from the title and the note', async () => {
+    const services = createTestServices();
+    const { id } = await addTestDrawing(services, (await addTestArtist(services)).id);
+
+    await editDrawings(services, [id], { title: 'Café' });
+    await editDrawings(services, [id], { note: 'Zoë’s' });
+
+    const drawing = await services.database.read((context) => getDrawing(context, id));
+    expect(drawing.searchText).toBe("cafe\nzoe's");
+  });
+
+  test('rejects an edit to a second artist’s drawing after a lapse', async () => {
+    const services = createTestServices();
+    await setTestPremium(services, true);
+    await addTestArtist(services, 'Mia');
+    const { id } = await addTestDrawing(services, (await addTestArtist(services, 'Leo')).id);
+    await setTestPremium(services, false);
+
+    await expect(editDrawings(services, [id], { favorite: true })).rejects.toMatchObject({
+      reason: 'readOnlyArtist',
+    });
+  });
+});

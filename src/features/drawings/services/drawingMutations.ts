@@ -1,0 +1,83 @@
+import { assertCanAddDrawing, assertCanEditArtist, readAccess } from '@/features/premium';
+import { insertRecord, updateRecord } from '@/lib/database/records';
+import type { Drawing } from '@/lib/database/schema/records';
+import type { ReadContext, Transaction } from '@/lib/database/types';
+import type { Services } from '@/lib/services/types';
+import { type CalendarDate, toCalendarDate } from '@/shared/utils/calendarDate';
+
+import { createSearchText, type DrawingEdit } from '../schema';
+import { getDrawing, getNextPosition } from './drawingQueries';
+
+type RequiredField =
+  | 'id'
+  | 'artistId'
+  | 'originalPath'
+  | 'originalWidth'
+  | 'originalHeight'
+  | 'corners'
+  | 'autoCorners'
+  | 'imagePath'
+  | 'thumbPath'
+  | 'imageWidth'
+  | 'imageHeight';
+
+export interface NewDrawing extends Pick<Drawing, RequiredField> {
+  /** Defaults to the saved date. */
+  drawnAt?: CalendarDate;
+}
+
+/** Adds a drawing after the last page of its artist's sketchbook. */
+export async function insertDrawing(
+  transaction: Transaction,
+  newDrawing: NewDrawing,
+): Promise<Drawing> {
+  assertCanAddDrawing(await readAccess(transaction), newDrawing.artistId);
+
+  return insertRecord(transaction, 'drawings', {
+    ...newDrawing,
+    position: await getNextPosition(transaction, newDrawing.artistId),
+    rotation: 0,
+    title: '',
+    note: '',
+    searchText: '',
+    drawnAt: newDrawing.drawnAt ?? toCalendarDate(transaction.now),
+    savedAt: transaction.now,
+    favorite: false,
+    needsReview: newDrawing.autoCorners === null,
+    needsRender: false,
+    voiceNoteId: null,
+    deleted: false,
+    deletedAt: null,
+    purgedAt: null,
+  });
+}
+
+/** Returns the drawings with `ids`. Throws `PremiumRequiredError` if any of them is read-only. */
+export async function getEditableDrawings(context: ReadContext, ids: string[]): Promise<Drawing[]> {
+  const access = await readAccess(context);
+  const editableDrawings: Drawing[] = [];
+  for (const id of ids) {
+    const drawing = await getDrawing(context, id);
+    assertCanEditArtist(access, drawing.artistId);
+    editableDrawings.push(drawing);
+  }
+  return editableDrawings;
+}
+
+/** Applies `edit` to every drawing in `ids`, or to none if one fails. */
+export function editDrawings(
+  { database }: Services,
+  ids: string[],
+  edit: DrawingEdit,
+): Promise<void> {
+  const changesText = 'title' in edit || 'note' in edit;
+
+  return database.write(async (transaction) => {
+    for (const drawing of await getEditableDrawings(transaction, ids)) {
+      const fields = changesText
+        ? { ...edit, searchText: createSearchText({ ...drawing, ...edit }) }
+        : edit;
+      await updateRecord(transaction, 'drawings', drawing, fields);
+    }
+  });
+}

@@ -1,0 +1,2 @@
+export { PageDetailScreen } from './screens/PageDetailScreen';
+export { CropScreen } from './screens/CropScreen';

@@ -1,0 +1,2 @@
+export { GalleryScreen } from './screens/GalleryScreen';
+export { RecentlyDeletedScreen } from './screens/RecentlyDeletedScreen';

@@ -1,0 +1,2 @@
+export { SettingsScreen } from './screens/SettingsScreen';
+export { PrivacyScreen } from './screens/PrivacyScreen';

@@ -1,0 +1,1 @@
+export { SketchbookScreen } from './screens/SketchbookScreen';

@@ -1,0 +1,1 @@
+export { YearInReviewScreen } from './screens/YearInReviewScreen';
