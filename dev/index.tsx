@@ -1,0 +1,28 @@
+import '@expo/metro-runtime';
+import './preview.css';
+
+import { registerRootComponent } from 'expo';
+import type { ReactElement } from 'react';
+
+import { AppRoot } from '@/AppRoot';
+
+import { exposeAutomation } from './automation';
+import { ControlPanel } from './control-panel/ControlPanel';
+import { createPreviewServices } from './createPreviewServices';
+import { startFileServer } from './stand-ins/files/browserFileStore';
+
+const services = createPreviewServices();
+
+function Preview(): ReactElement {
+  return (
+    <>
+      <AppRoot services={services} />
+      <ControlPanel services={services} />
+    </>
+  );
+}
+
+void startFileServer().then(() => {
+  registerRootComponent(Preview);
+  exposeAutomation(services);
+});

@@ -1,0 +1,43 @@
+:root {
+  color-scheme: light dark;
+  --system-background: light-dark(#f2f2f7, #1c1c1e);
+  --system-surface: light-dark(#ffffff, #2c2c2e);
+  --system-fill: light-dark(#7878801f, #7878803d);
+  --system-separator: light-dark(#c6c6c8, #48484a);
+  --system-label: light-dark(#000000, #ffffff);
+  --system-secondary-label: light-dark(#6c6c70, #aeaeb2);
+  --system-blue: light-dark(#0068d6, #409cff);
+  --system-red: light-dark(#d70015, #ff6961);
+}
+
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+  overflow: clip;
+  overscroll-behavior: none;
+}
+
+#root {
+  display: flex;
+  position: relative;
+  user-select: none;
+}
+
+/* Inter stands in for San Francisco. */
+body * {
+  font-family: Inter, sans-serif !important;
+  scrollbar-width: none;
+  -webkit-tap-highlight-color: transparent;
+  -webkit-user-drag: none;
+}
+
+/* As on the phone, a field has no focus ring and a multiline field grows with its text. */
+#root :is(input, textarea) {
+  outline: none;
+}
+
+#root textarea {
+  field-sizing: content;
+}

@@ -1,0 +1,88 @@
+import { range } from 'es-toolkit/math';
+
+import type { Services } from '@/lib/services/types';
+import type { Quadrilateral } from '@/shared/types/geometry';
+
+import { encodeJpeg } from './encodeJpeg';
+import { loadSampleBitmap, renderSamplePhoto } from './renderSamplePhoto';
+import { SAMPLE_DRAWINGS, type SampleDrawing } from './sampleDrawings';
+
+const THUMBNAIL_SCALE = 0.32;
+const PATH_FIELDS = ['originalPath', 'imagePath', 'thumbPath'] as const;
+
+type FilePaths = Record<'id' | (typeof PATH_FIELDS)[number], string>;
+
+interface FileFields extends FilePaths {
+  originalWidth: number;
+  originalHeight: number;
+  imageWidth: number;
+  imageHeight: number;
+  corners: Quadrilateral;
+}
+
+/** Writes the files of `drawingCount` drawings. Each sample is rendered once and then copied. */
+export async function writeSampleFiles(
+  services: Services,
+  drawingCount: number,
+): Promise<FileFields[]> {
+  const rendered = await Promise.all(
+    SAMPLE_DRAWINGS.slice(0, drawingCount).map((sample) => renderFiles(services, sample)),
+  );
+  const copies = await Promise.all(
+    range(rendered.length, drawingCount).map((index) =>
+      copyFiles(services, rendered[index % rendered.length]),
+    ),
+  );
+  return [...rendered, ...copies];
+}
+
+function createPaths(id: string): FilePaths {
+  return {
+    id,
+    originalPath: `originals/${id}.jpg`,
+    imagePath: `pages/${id}.jpg`,
+    thumbPath: `thumbnails/${id}.jpg`,
+  };
+}
+
+async function renderFiles(
+  { files, createId }: Services,
+  sample: SampleDrawing,
+): Promise<FileFields> {
+  const sheet = await loadSampleBitmap(sample);
+  const photo = renderSamplePhoto(sheet);
+  const thumbnail = new OffscreenCanvas(
+    sheet.width * THUMBNAIL_SCALE,
+    sheet.height * THUMBNAIL_SCALE,
+  );
+  const context = thumbnail.getContext('2d')!;
+  context.imageSmoothingQuality = 'high';
+  context.drawImage(sheet, 0, 0, thumbnail.width, thumbnail.height);
+
+  const paths = createPaths(createId());
+  const contents = {
+    originalPath: await encodeJpeg(photo.canvas),
+    imagePath: await (await fetch(sample.uri)).bytes(),
+    thumbPath: await encodeJpeg(thumbnail),
+  };
+  for (const field of PATH_FIELDS) {
+    await files.writeBytes(files.getDocumentUri(paths[field]), contents[field]);
+  }
+
+  return {
+    ...paths,
+    originalWidth: photo.canvas.width,
+    originalHeight: photo.canvas.height,
+    imageWidth: sheet.width,
+    imageHeight: sheet.height,
+    corners: photo.corners,
+  };
+}
+
+async function copyFiles({ files, createId }: Services, source: FileFields): Promise<FileFields> {
+  const paths = createPaths(createId());
+  for (const field of PATH_FIELDS) {
+    await files.copyFile(files.getDocumentUri(source[field]), files.getDocumentUri(paths[field]));
+  }
+  return { ...source, ...paths };
+}

@@ -1,0 +1,3 @@
+export function AudioControls(): null {
+  return null; // PLACEHOLDER
+}

@@ -1,0 +1,3 @@
+export function BillingControls(): null {
+  return null; // PLACEHOLDER
+}

@@ -1,0 +1,3 @@
+export function CameraControls(): null {
+  return null; // PLACEHOLDER
+}

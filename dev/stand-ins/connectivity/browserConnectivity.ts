@@ -1,0 +1,5 @@
+import type { Connectivity } from '@/lib/services/connectivity';
+
+export function createBrowserConnectivity(): Connectivity {
+  return {}; // PLACEHOLDER
+}

@@ -1,0 +1,67 @@
+import { type DBSchema, type IDBPTransaction, openDB } from 'idb';
+
+/** Entries share contents, so a copy takes no space, as on the phone's file system. */
+interface FileSchema extends DBSchema {
+  entries: { key: string; value: { contentId: string }; indexes: { contentId: string } };
+  contents: { key: string; value: Blob };
+}
+
+type FileTransaction = IDBPTransaction<FileSchema, ['entries', 'contents'], 'readwrite'>;
+
+export const fileDatabase = openDB<FileSchema>('cornersun-files', 1, {
+  upgrade(database) {
+    database.createObjectStore('entries').createIndex('contentId', 'contentId');
+    database.createObjectStore('contents');
+  },
+});
+
+export async function readContent(uri: string): Promise<Blob | undefined> {
+  const transaction = (await fileDatabase).transaction(['entries', 'contents']);
+  const entry = await transaction.objectStore('entries').get(uri);
+  return entry && transaction.objectStore('contents').get(entry.contentId);
+}
+
+export async function listUris(prefix: string): Promise<string[]> {
+  return (await fileDatabase).getAllKeys('entries', IDBKeyRange.bound(prefix, `${prefix}\uffff`));
+}
+
+export function writeContent(uri: string, content: Blob): Promise<void> {
+  return runTransaction(async (transaction) => {
+    const contentId = crypto.randomUUID();
+    await unlinkEntry(transaction, uri);
+    await transaction.objectStore('contents').add(content, contentId);
+    await transaction.objectStore('entries').add({ contentId }, uri);
+  });
+}
+
+export function copyEntry(sourceUri: string, destinationUri: string): Promise<void> {
+  return runTransaction(async (transaction) => {
+    const entry = await transaction.objectStore('entries').get(sourceUri);
+    if (!entry) throw new Error(`sourceUri does not exist: ${sourceUri}`);
+    await transaction.objectStore('entries').add(entry, destinationUri);
+  });
+}
+
+export function deleteEntries(uris: string[]): Promise<void> {
+  return runTransaction(async (transaction) => {
+    for (const uri of uris) await unlinkEntry(transaction, uri);
+  });
+}
+
+async function runTransaction(
+  callback: (transaction: FileTransaction) => Promise<void>,
+): Promise<void> {
+  const database = await fileDatabase;
+  const transaction: FileTransaction = database.transaction(['entries', 'contents'], 'readwrite');
+  await Promise.all([callback(transaction), transaction.done]);
+}
+
+async function unlinkEntry(transaction: FileTransaction, uri: string): Promise<void> {
+  const entries = transaction.objectStore('entries');
+  const entry = await entries.get(uri);
+  if (!entry) return;
+
+  await entries.delete(uri);
+  const otherUri = await entries.index('contentId').getKey(entry.contentId);
+  if (!otherUri) await transaction.objectStore('contents').delete(entry.contentId);
+}

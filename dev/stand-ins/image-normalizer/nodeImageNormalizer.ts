@@ -1,0 +1,6 @@
+import type { FileStore } from '@/lib/services/fileStore';
+import type { ImageNormalizer } from '@/lib/services/imageNormalizer';
+
+export function createNodeImageNormalizer(_files: FileStore): ImageNormalizer {
+  return {}; // PLACEHOLDER
+}

@@ -1,0 +1,3 @@
+export function PhotoPickerControls(): null {
+  return null; // PLACEHOLDER
+}

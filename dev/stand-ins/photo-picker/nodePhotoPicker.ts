@@ -1,0 +1,6 @@
+import type { FileStore } from '@/lib/services/fileStore';
+import type { PhotoPicker } from '@/lib/services/photoPicker';
+
+export function createNodePhotoPicker(_files: FileStore): PhotoPicker {
+  return {}; // PLACEHOLDER
+}

@@ -1,0 +1,3 @@
+export function SyncStoreControls(): null {
+  return null; // PLACEHOLDER
+}

@@ -1,0 +1,6 @@
+import type { FileStore } from '@/lib/services/fileStore';
+import type { SyncStore } from '@/lib/services/syncStore';
+
+export function createBrowserSyncStore(_files: FileStore): SyncStore {
+  return {}; // PLACEHOLDER
+}

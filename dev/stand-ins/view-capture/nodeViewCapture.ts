@@ -1,0 +1,6 @@
+import type { FileStore } from '@/lib/services/fileStore';
+import type { ViewCapture } from '@/lib/services/viewCapture';
+
+export function createNodeViewCapture(_files: FileStore): ViewCapture {
+  return {}; // PLACEHOLDER
+}

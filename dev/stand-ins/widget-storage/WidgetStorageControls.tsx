@@ -1,0 +1,3 @@
+export function WidgetStorageControls(): null {
+  return null; // PLACEHOLDER
+}

@@ -1,0 +1,6 @@
+import type { FileStore } from '@/lib/services/fileStore';
+import type { WidgetStorage } from '@/lib/services/widgetStorage';
+
+export function createNodeWidgetStorage(_files: FileStore): WidgetStorage {
+  return {}; // PLACEHOLDER
+}

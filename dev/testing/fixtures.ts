@@ -1,0 +1,52 @@
+import { createArtist } from '@/features/artists';
+import { insertDrawing } from '@/features/drawings';
+import { FULL_FRAME_CORNERS } from '@/features/scanner';
+import type { Artist, Drawing } from '@/lib/database/schema/records';
+import type { Services } from '@/lib/services/types';
+
+/** Creates an artist. Any after the first requires Premium. */
+export function addTestArtist(services: Services, name = 'Mia'): Promise<Artist> {
+  return createArtist(services, { name, birthday: null, avatarKind: 'preset', avatarRef: 'cat' });
+}
+
+/** Adds a drawing without image processing. Its three files contain `bytes`. */
+export async function addTestDrawing(
+  { createId, database, files }: Services,
+  artistId: string,
+  bytes: Uint8Array = Uint8Array.of(1, 2, 3),
+): Promise<Drawing> {
+  const id = createId();
+  const paths = {
+    originalPath: `originals/${id}.jpg`,
+    imagePath: `pages/${id}.jpg`,
+    thumbPath: `thumbnails/${id}.jpg`,
+  };
+  for (const path of Object.values(paths)) {
+    await files.writeBytes(files.getDocumentUri(path), bytes);
+  }
+
+  return database.write((transaction) =>
+    insertDrawing(transaction, {
+      ...paths,
+      id,
+      artistId,
+      originalWidth: 400,
+      originalHeight: 300,
+      imageWidth: 400,
+      imageHeight: 300,
+      corners: FULL_FRAME_CORNERS,
+      autoCorners: FULL_FRAME_CORNERS,
+    }),
+  );
+}
+
+/** Adds `drawingCount` drawings and returns their ids in page order. */
+export async function addTestDrawings(
+  services: Services,
+  artistId: string,
+  drawingCount: number,
+): Promise<string[]> {
+  const ids: string[] = [];
+  while (ids.length < drawingCount) ids.push((await addTestDrawing(services, artistId)).id);
+  return ids;
+}

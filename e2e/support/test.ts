@@ -1,0 +1,52 @@
+import { test as baseTest, type BrowserContext, expect } from '@playwright/test';
+
+import { App } from './App';
+
+interface Fixtures {
+  /** The app after a fresh install. */
+  app: App;
+  /** Installs the app on another device, which has its own storage. */
+  launchOtherDevice: () => Promise<App>;
+  /** Console errors, uncaught exceptions and external requests. Any entry fails the test. */
+  violations: string[];
+}
+
+function recordViolations(context: BrowserContext, violations: string[]) {
+  context.on('console', (message) => {
+    if (message.type() === 'error') violations.push(`${message.text()} ${message.location().url}`);
+  });
+  context.on('weberror', (webError) => violations.push(String(webError.error().stack)));
+  context.on('request', (request) => {
+    const { hostname } = new URL(request.url());
+    if (hostname && hostname !== 'localhost') violations.push(`request to ${request.url()}`);
+  });
+}
+
+export const test = baseTest.extend<Fixtures>({
+  violations: [
+    async ({ context }, provide) => {
+      const violations: string[] = [];
+      recordViolations(context, violations);
+      await provide(violations);
+      expect(violations).toEqual([]);
+    },
+    { auto: true },
+  ],
+
+  app: async ({ page }, provide) => {
+    await provide(await App.launch(page));
+  },
+
+  launchOtherDevice: async ({ browser, violations }, provide) => {
+    const contexts: BrowserContext[] = [];
+    await provide(async () => {
+      const context = await browser.newContext();
+      contexts.push(context);
+      recordViolations(context, violations);
+      return App.launch(await context.newPage());
+    });
+    await Promise.all(contexts.map((context) => context.close()));
+  },
+});
+
+export { expect };
