@@ -32,7 +32,7 @@ export function createPreviewServices(): Services {
     billing: createBrowserBilling(),
     camera: createBrowserCamera(files),
     connectivity: createBrowserConnectivity(),
-    directoryPicker: createBrowserDirectoryPicker(files),
+    directoryPicker: createBrowserDirectoryPicker(),
     imageJobs: createBrowserImageJobs(files),
     imageNormalizer: createBrowserImageNormalizer(files),
     photoLibrary: createBrowserPhotoLibrary(files),

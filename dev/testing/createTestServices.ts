@@ -59,7 +59,7 @@ export function createTestServices(): TestServices {
     billing: createNodeBilling(),
     camera: createNodeCamera(files),
     connectivity: createNodeConnectivity(),
-    directoryPicker: createNodeDirectoryPicker(files),
+    directoryPicker: createNodeDirectoryPicker(),
     imageJobs: createNodeImageJobs(files),
     imageNormalizer: createNodeImageNormalizer(files),
     photoLibrary: createNodePhotoLibrary(files),

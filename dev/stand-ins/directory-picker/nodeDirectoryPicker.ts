@@ -1,6 +1,14 @@
-import type { FileStore } from '@/lib/services/fileStore';
 import type { DirectoryPicker } from '@/lib/services/directoryPicker';
 
-export function createNodeDirectoryPicker(_files: FileStore): DirectoryPicker {
-  return {}; // PLACEHOLDER
+interface NodeDirectoryPicker extends DirectoryPicker {
+  /** The result of every pick. Null cancels. */
+  pickedUri: string | null;
+}
+
+export function createNodeDirectoryPicker(): NodeDirectoryPicker {
+  const picker: NodeDirectoryPicker = {
+    pickedUri: 'file:///picked/',
+    pickDirectory: async () => picker.pickedUri,
+  };
+  return picker;
 }
