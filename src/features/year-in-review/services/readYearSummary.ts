@@ -1,0 +1,81 @@
+import { and, asc, between, count, desc, eq, type SQL } from 'drizzle-orm';
+
+import { isInSketchbook } from '@/features/drawings';
+import { type Drawing, drawings } from '@/lib/database/schema/records';
+import type { ReadContext } from '@/lib/database/types';
+import { parseCalendarDate } from '@/shared/utils/calendarDate';
+
+const FEATURED_DRAWING_COUNT = 3;
+
+export interface YearSummary {
+  year: number;
+  /** Twelve counts, starting with January. */
+  monthlyCounts: number[];
+  /** The year's latest favorites, followed by its latest other drawings. */
+  featuredDrawings: Drawing[];
+  /** The year of the artist's earliest drawing, or null if the sketchbook is empty. */
+  firstDrawnYear: number | null;
+  lastDrawnYear: number | null;
+}
+
+export async function readYearSummary(
+  context: ReadContext,
+  artistId: string,
+  year: number,
+): Promise<YearSummary> {
+  const isInYear = and(
+    isInSketchbook(artistId),
+    between(drawings.drawnAt, `${year}-01-01`, `${year}-12-31`),
+  );
+
+  return {
+    year,
+    monthlyCounts: await countByMonth(context, isInYear),
+    featuredDrawings: await listFeaturedDrawings(context, isInYear),
+    firstDrawnYear: await findDrawnYear(context, artistId, asc(drawings.drawnAt)),
+    lastDrawnYear: await findDrawnYear(context, artistId, desc(drawings.drawnAt)),
+  };
+}
+
+async function countByMonth({ sql }: ReadContext, condition?: SQL): Promise<number[]> {
+  // Grouping by day follows the index. Grouping by month would sort every row.
+  const dailyCounts = await sql
+    .select({ drawnAt: drawings.drawnAt, drawingCount: count() })
+    .from(drawings)
+    .where(condition)
+    .groupBy(drawings.drawnAt);
+
+  const monthlyCounts = Array<number>(12).fill(0);
+  for (const { drawnAt, drawingCount } of dailyCounts) {
+    monthlyCounts[parseCalendarDate(drawnAt).getMonth()] += drawingCount;
+  }
+  return monthlyCounts;
+}
+
+async function listFeaturedDrawings({ sql }: ReadContext, condition?: SQL): Promise<Drawing[]> {
+  function listLatest(favorite: boolean, limit: number): Promise<Drawing[]> {
+    return sql
+      .select()
+      .from(drawings)
+      .where(and(condition, eq(drawings.favorite, favorite)))
+      .orderBy(desc(drawings.drawnAt))
+      .limit(limit);
+  }
+
+  const favorites = await listLatest(true, FEATURED_DRAWING_COUNT);
+  return [...favorites, ...(await listLatest(false, FEATURED_DRAWING_COUNT - favorites.length))];
+}
+
+async function findDrawnYear(
+  { sql }: ReadContext,
+  artistId: string,
+  order: SQL,
+): Promise<number | null> {
+  const [drawing] = await sql
+    .select({ drawnAt: drawings.drawnAt })
+    .from(drawings)
+    .where(isInSketchbook(artistId))
+    .orderBy(order)
+    .limit(1);
+  return drawing ? parseCalendarDate(drawing.drawnAt).getFullYear() : null;
+}
