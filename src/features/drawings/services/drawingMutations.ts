@@ -6,7 +6,7 @@ import type { Services } from '@/lib/services/types';
 import { type CalendarDate, toCalendarDate } from '@/shared/utils/calendarDate';
 
 import { createSearchText, type DrawingEdit } from '../schema';
-import { getDrawing, getNextPosition } from './drawingQueries';
+import { getDrawings, getNextPosition } from './drawingQueries';
 
 type RequiredField =
   | 'id'
@@ -55,12 +55,8 @@ export async function insertDrawing(
 /** Returns the drawings with `ids`. Throws `PremiumRequiredError` if any of them is read-only. */
 export async function getEditableDrawings(context: ReadContext, ids: string[]): Promise<Drawing[]> {
   const access = await readAccess(context);
-  const editableDrawings: Drawing[] = [];
-  for (const id of ids) {
-    const drawing = await getDrawing(context, id);
-    assertCanEditArtist(access, drawing.artistId);
-    editableDrawings.push(drawing);
-  }
+  const editableDrawings = await getDrawings(context, ids);
+  for (const { artistId } of editableDrawings) assertCanEditArtist(access, artistId);
   return editableDrawings;
 }
 

@@ -40,6 +40,13 @@ export async function getDrawing(context: ReadContext, id: string): Promise<Draw
   return drawing;
 }
 
+/** Returns the drawings with `ids`, deleted or not, in the order of `ids`. */
+export async function getDrawings(context: ReadContext, ids: string[]): Promise<Drawing[]> {
+  const foundDrawings: Drawing[] = [];
+  for (const id of ids) foundDrawings.push(await getDrawing(context, id));
+  return foundDrawings;
+}
+
 /** Returns the position that follows the last page of `artistId`. */
 export async function getNextPosition({ sql }: ReadContext, artistId: string): Promise<number> {
   const [{ maxPosition }] = await sql

@@ -1,0 +1,42 @@
+import { presentError } from '@/features/premium';
+import { useServices } from '@/lib/services/context';
+import type { Services } from '@/lib/services/types';
+import { showToast } from '@/shared/feedback/toast';
+import { commonStrings } from '@/shared/strings/common';
+import { deletionStrings } from '@/shared/strings/deletion';
+
+import { getEditableDrawings } from '../services/drawingMutations';
+import { deleteDrawings } from './deleteDrawings';
+import { undoDeletion } from './restoreDrawings';
+
+/** The returned function confirms, deletes and offers Undo. It resolves to true if it deleted. */
+export function useDeleteDrawings(): (ids: string[]) => Promise<boolean> {
+  const services = useServices();
+
+  return (ids) =>
+    deleteWithConfirmation(services, ids).catch((error) => {
+      presentError(error);
+      return false;
+    });
+}
+
+async function deleteWithConfirmation(services: Services, ids: string[]): Promise<boolean> {
+  // A read-only drawing opens the Paywall before the confirmation instead of after it.
+  await services.database.read((context) => getEditableDrawings(context, ids.slice(0, 1)));
+
+  const isConfirmed = await services.system.requestConfirmation({
+    title: deletionStrings.formatDeleteTitle(ids.length),
+    message: deletionStrings.formatDeleteMessage(ids.length),
+    confirmLabel: commonStrings.delete,
+    cancelLabel: commonStrings.cancel,
+    isDestructive: true,
+  });
+  if (!isConfirmed) return false;
+
+  const deletion = await deleteDrawings(services, ids);
+  showToast(deletionStrings.formatDeleted(ids.length), {
+    label: commonStrings.undo,
+    onPress: () => void undoDeletion(services, deletion).catch(presentError),
+  });
+  return true;
+}
