@@ -1,1 +1,5 @@
 export function useAutomaticSync(): void {} // PLACEHOLDER
+
+export function SyncSettingsSection(): null {
+  return null; // PLACEHOLDER
+}

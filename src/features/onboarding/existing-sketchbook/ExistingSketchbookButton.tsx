@@ -1,0 +1,3 @@
+export function ExistingSketchbookButton(): null {
+  return null; // PLACEHOLDER
+}
