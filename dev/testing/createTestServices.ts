@@ -56,7 +56,7 @@ export function createTestServices(): TestServices {
     database: createDatabase(openNodeSqliteConnection, getCurrentTime),
     files,
     audio: createNodeAudio(files),
-    billing: createNodeBilling(),
+    billing: createNodeBilling(getCurrentTime),
     camera: createNodeCamera(files),
     connectivity: createNodeConnectivity(),
     directoryPicker: createNodeDirectoryPicker(),

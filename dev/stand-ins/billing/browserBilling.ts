@@ -1,21 +1,25 @@
 import { createSwitches } from '@dev/control-panel/createSwitches';
 
-import { saveEntitlement } from '@/features/premium';
+import { refreshEntitlement } from '@/features/premium';
+import { createStoreBilling } from '@/lib/billing/createStoreBilling';
 import type { Billing } from '@/lib/services/billing';
 import type { Services } from '@/lib/services/types';
 
-export const billingSwitches = createSwitches('billing', { isPremium: false });
+import { FakeStoreKit, INITIAL_STORE_STATE } from './FakeStoreKit';
+
+const getCurrentTime = (): number => Date.now();
+
+export const previewStoreKit = new FakeStoreKit(
+  createSwitches('billing', INITIAL_STORE_STATE),
+  getCurrentTime,
+);
 
 export function createBrowserBilling(): Billing {
-  return {
-    getCurrentEntitlement: async () =>
-      billingSwitches.getState().isPremium ? { productId: 'lifetime', expiresAt: null } : null,
-    subscribeToEntitlement: (listener) => billingSwitches.subscribe(listener),
-  };
+  return createStoreBilling(previewStoreKit, getCurrentTime);
 }
 
-/** Grants or ends Premium, and resolves when the app has stored the entitlement. */
+/** Starts or ends a yearly subscription, and resolves when the app has stored the entitlement. */
 export async function setPreviewPremium(services: Services, isPremium: boolean): Promise<void> {
-  billingSwitches.setState({ isPremium });
-  await saveEntitlement(services.database, await services.billing.getCurrentEntitlement());
+  previewStoreKit.setOwnedProduct(isPremium ? 'yearly' : null);
+  await refreshEntitlement(services);
 }

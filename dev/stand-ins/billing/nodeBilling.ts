@@ -1,15 +1,27 @@
-import { saveEntitlement } from '@/features/premium';
-import type { Billing } from '@/lib/services/billing';
-import type { Services } from '@/lib/services/types';
+import { createStore } from 'zustand/vanilla';
 
-export function createNodeBilling(): Billing {
-  return { getCurrentEntitlement: async () => null, subscribeToEntitlement: () => () => {} }; // PLACEHOLDER
+import { refreshEntitlement } from '@/features/premium';
+import { createStoreBilling } from '@/lib/billing/createStoreBilling';
+import type { Database } from '@/lib/database/types';
+import type { Billing } from '@/lib/services/billing';
+
+import { FakeStoreKit, INITIAL_STORE_STATE } from './FakeStoreKit';
+
+interface NodeBilling extends Billing {
+  storeKit: FakeStoreKit;
 }
 
-/** Grants or ends Premium, and resolves when the entitlement is stored. */
-export function setTestPremium(services: Services, isPremium: boolean): Promise<void> {
-  return saveEntitlement(
-    services.database,
-    isPremium ? { productId: 'lifetime', expiresAt: null } : null,
-  );
+export function createNodeBilling(getCurrentTime: () => number): NodeBilling {
+  const state = createStore(() => INITIAL_STORE_STATE);
+  const storeKit = new FakeStoreKit(state, getCurrentTime);
+  return { ...createStoreBilling(storeKit, getCurrentTime), storeKit };
+}
+
+/** Grants or ends lifetime Premium, and resolves when the entitlement is stored. */
+export async function setTestPremium(
+  services: { billing: NodeBilling; database: Database },
+  isPremium: boolean,
+): Promise<void> {
+  services.billing.storeKit.setOwnedProduct(isPremium ? 'lifetime' : null);
+  await refreshEntitlement(services);
 }

@@ -6,9 +6,13 @@ export {
   PremiumRequiredError,
 } from './accessAssertions';
 export { type Access, canAddArtist, canEditArtist, getRemainingDrawingCount } from './accessRules';
+export { AccessNotice } from './components/AccessNotice';
+export { PremiumSettingsSection } from './components/PremiumSettingsSection';
 export { useAccess } from './hooks/useAccess';
+export { useAccessGuard } from './hooks/useAccessGuard';
 export { useEntitlementRefresh } from './hooks/useEntitlementRefresh';
-export { saveEntitlement } from './services/entitlementStorage';
+export { useRestorePurchases } from './hooks/useRestorePurchases';
+export { refreshEntitlement } from './services/entitlement';
 export { presentError, requestPremium } from './services/paywall';
 export { readAccess } from './services/readAccess';
 export { PaywallScreen } from './screens/PaywallScreen';

@@ -1,5 +1,8 @@
+import { requireStoreBillingModule } from '@modules/store-billing';
+
+import { createStoreBilling } from '@/lib/billing/createStoreBilling';
 import type { Billing } from '@/lib/services/billing';
 
 export function createBilling(): Billing {
-  throw new Error('PLACEHOLDER');
+  return createStoreBilling(requireStoreBillingModule(), Date.now);
 }

@@ -6,10 +6,21 @@ import { showToast } from '@/shared/feedback/toast';
 import { PremiumRequiredError } from '../accessAssertions';
 import type { PaywallReason } from '../accessRules';
 
-/** Opens the Paywall. Resolves when it has closed, to true if Premium is then active. */
-export async function requestPremium(reason?: PaywallReason): Promise<boolean> {
-  router.push({ pathname: '/paywall', params: { reason } });
-  return false; // PLACEHOLDER
+const pendingResolvers = new Set<(isPremium: boolean) => void>();
+
+/**
+ * Opens the Paywall. Resolves when it has closed, to true if Premium is then active. Concurrent
+ * calls share one Paywall.
+ */
+export function requestPremium(reason?: PaywallReason): Promise<boolean> {
+  router.navigate({ pathname: '/paywall', params: { reason } });
+  return new Promise((resolve) => pendingResolvers.add(resolve));
+}
+
+/** Resolves every pending `requestPremium` call. The Paywall calls it when it unmounts. */
+export function resolvePremiumRequests(isPremium: boolean): void {
+  pendingResolvers.forEach((resolve) => resolve(isPremium));
+  pendingResolvers.clear();
 }
 
 /** Opens the Paywall for an access rule's error, and shows a toast for any other. */

@@ -3,12 +3,12 @@ import { eq } from 'drizzle-orm';
 import { artists, drawings } from '@/lib/database/schema/records';
 import type { ReadContext } from '@/lib/database/types';
 
-import { type Access, FREE_DRAWING_LIMIT, isEntitlementActive } from '../accessRules';
-import { readEntitlement } from './entitlementStorage';
+import { type Access, FREE_DRAWING_LIMIT } from '../accessRules';
+import { findActiveEntitlement } from './entitlement';
 
 export async function readAccess(context: ReadContext): Promise<Access> {
-  const { sql, now } = context;
-  const entitlement = await readEntitlement(context);
+  const { sql } = context;
+  const entitlement = await findActiveEntitlement(context);
   const countedDrawings = await sql
     .select({ id: drawings.id })
     .from(drawings)
@@ -22,7 +22,7 @@ export async function readAccess(context: ReadContext): Promise<Access> {
     .limit(1);
 
   return {
-    isPremium: isEntitlementActive(entitlement, now),
+    isPremium: entitlement !== null,
     usedDrawingCount: countedDrawings.length,
     firstArtistId: firstArtist?.id ?? null,
   };

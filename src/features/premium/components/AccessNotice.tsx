@@ -1,0 +1,55 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
+
+import { AppText } from '@/shared/components/AppText';
+import { Icon } from '@/shared/components/Icon';
+import { Touchable } from '@/shared/components/Touchable';
+import { premiumStrings } from '@/shared/strings/premium';
+import { createThemedStyles } from '@/shared/theme/createThemedStyles';
+import { maxFontScales, radii, sizes, spacing } from '@/shared/theme/tokens';
+
+import { useAccess } from '../hooks/useAccess';
+import { requestPremium } from '../services/paywall';
+import { getAccessNotice } from '../utils/getAccessNotice';
+
+interface AccessNoticeProps {
+  artistId: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Shows the last free pages or why the artist is read-only. A tap opens the Paywall. */
+export function AccessNotice({ artistId, style }: AccessNoticeProps): ReactElement | null {
+  const styles = useStyles();
+  const access = useAccess();
+  const notice = access && getAccessNotice(access, artistId);
+
+  if (!notice) return null;
+
+  return (
+    <Touchable onPress={() => requestPremium(notice.reason)} style={[styles.notice, style]}>
+      <AppText variant="caption" maxFontSizeMultiplier={maxFontScales.bar} style={styles.message}>
+        {notice.message}
+      </AppText>
+      <AppText variant="caption" weight="semibold" maxFontSizeMultiplier={maxFontScales.bar}>
+        {premiumStrings.getPremium}
+      </AppText>
+      <Icon icon={ChevronRight} size={16} />
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  notice: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 2,
+    paddingLeft: spacing.md,
+    paddingRight: 12,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.md,
+    backgroundColor: colors.surfaceInset,
+  },
+  message: { flex: 1, marginRight: spacing.sm },
+}));
