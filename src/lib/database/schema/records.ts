@@ -70,6 +70,7 @@ export const drawings = sqliteTable(
     index('drawings_favorite').on(table.favorite, table.deleted, table.artistId, table.drawnAt),
     index('drawings_needs_review').on(table.needsReview, table.deleted, table.artistId),
     index('drawings_needs_render').on(table.needsRender, table.deleted),
+    index('drawings_deletion').on(table.deleted, table.purgedAt, table.deletedAt),
   ],
 );
 
