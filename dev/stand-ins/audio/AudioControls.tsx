@@ -1,3 +1,16 @@
-export function AudioControls(): null {
-  return null; // PLACEHOLDER
+import { ControlGroup, ToggleControl } from '@dev/control-panel/controls';
+import type { ReactElement } from 'react';
+
+import { audioSwitches } from './browserAudio';
+
+export function AudioControls(): ReactElement {
+  return (
+    <ControlGroup title="Audio">
+      <ToggleControl
+        label="Phone call in progress"
+        switches={audioSwitches}
+        field="isInterrupted"
+      />
+    </ControlGroup>
+  );
 }

@@ -1,0 +1,61 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/shared/components/AppText';
+import { Icon } from '@/shared/components/Icon';
+import { Touchable } from '@/shared/components/Touchable';
+import { sizes, spacing } from '@/shared/theme/tokens';
+
+import { CircleIcon } from './CircleIcon';
+import { useRowStyles } from './useRowStyles';
+
+interface PromptRowProps {
+  icon: LucideIcon;
+  title: string;
+  message: string;
+  actionLabel?: string;
+  trailingIcon?: LucideIcon;
+  onPress?: () => void;
+}
+
+/** The row while there is nothing to play. */
+export function PromptRow({
+  icon,
+  title,
+  message,
+  actionLabel,
+  trailingIcon,
+  onPress,
+}: PromptRowProps): ReactElement {
+  const rowStyles = useRowStyles();
+  const content = (
+    <>
+      <CircleIcon icon={icon} />
+      <View style={styles.text}>
+        <AppText weight="medium">{title}</AppText>
+        <AppText variant="caption" color="textSecondary">
+          {message}
+        </AppText>
+        {actionLabel !== undefined && (
+          <AppText weight="semibold" style={styles.action}>
+            {actionLabel}
+          </AppText>
+        )}
+      </View>
+      {trailingIcon && <Icon icon={trailingIcon} size={sizes.smallIcon} color="textSecondary" />}
+    </>
+  );
+
+  if (!onPress) return <View style={rowStyles.row}>{content}</View>;
+  return (
+    <Touchable onPress={() => onPress()} style={rowStyles.row}>
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { flex: 1 },
+  action: { marginVertical: spacing.xs, textDecorationLine: 'underline' },
+});

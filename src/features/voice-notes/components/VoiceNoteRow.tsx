@@ -1,0 +1,98 @@
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
+import Lock from 'lucide-react-native/icons/lock';
+import Mic from 'lucide-react-native/icons/mic';
+import MicOff from 'lucide-react-native/icons/mic-off';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { canEditArtist, requestPremium, useAccess } from '@/features/premium';
+import type { Drawing } from '@/lib/database/schema/records';
+import { useServices } from '@/lib/services/context';
+import { commonStrings } from '@/shared/strings/common';
+import { voiceNoteStrings } from '@/shared/strings/voiceNotes';
+
+import { useRecording } from '../hooks/useRecording';
+import { useVoiceNote } from '../hooks/useVoiceNote';
+import { PlayerRow } from './PlayerRow';
+import { PromptRow } from './PromptRow';
+import { RecorderRow } from './RecorderRow';
+import { useRowStyles } from './useRowStyles';
+
+interface VoiceNoteRowProps {
+  drawing: Drawing;
+}
+
+export function VoiceNoteRow({ drawing }: VoiceNoteRowProps): ReactElement {
+  const rowStyles = useRowStyles();
+  const access = useAccess();
+  const { status, voiceNote } = useVoiceNote(drawing.voiceNoteId);
+  const recording = useRecording(drawing.id);
+
+  if (recording.progress) {
+    return (
+      <RecorderRow
+        progress={recording.progress}
+        onStop={recording.stopRecording}
+        onCancel={voiceNote && recording.discardRecording}
+      />
+    );
+  }
+  if (!access || status === 'loading') return <View style={rowStyles.row} />;
+  if (voiceNote) {
+    return (
+      <View>
+        <PlayerRow
+          key={voiceNote.id}
+          voiceNote={voiceNote}
+          isEditable={canEditArtist(access, drawing.artistId)}
+          isPremium={access.isPremium}
+          onRecordAgain={recording.startRecording}
+        />
+        {recording.isMicrophoneDenied && <MicrophoneDeniedRow />}
+      </View>
+    );
+  }
+  if (status === 'pending') {
+    return (
+      <PromptRow
+        icon={CloudDownload}
+        title={voiceNoteStrings.title}
+        message={voiceNoteStrings.pending}
+      />
+    );
+  }
+  if (!access.isPremium) {
+    return (
+      <PromptRow
+        icon={Mic}
+        title={voiceNoteStrings.title}
+        message={voiceNoteStrings.lockedHint}
+        trailingIcon={Lock}
+        onPress={() => requestPremium('voiceNote')}
+      />
+    );
+  }
+  if (recording.isMicrophoneDenied) return <MicrophoneDeniedRow />;
+  return (
+    <PromptRow
+      icon={Mic}
+      title={voiceNoteStrings.record}
+      message={voiceNoteStrings.recordHint}
+      onPress={recording.startRecording}
+    />
+  );
+}
+
+function MicrophoneDeniedRow(): ReactElement {
+  const { system } = useServices();
+
+  return (
+    <PromptRow
+      icon={MicOff}
+      title={voiceNoteStrings.deniedTitle}
+      message={voiceNoteStrings.deniedMessage}
+      actionLabel={commonStrings.openSettings}
+      onPress={system.openAppSettings}
+    />
+  );
+}

@@ -1,0 +1,45 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+
+import { presentError } from '@/features/premium';
+import type { VoiceNote } from '@/lib/database/schema/records';
+import { useServices } from '@/lib/services/context';
+import { useIsScreenActive } from '@/shared/hooks/useIsScreenActive';
+
+import { playVoiceNote } from '../services/playVoiceNote';
+
+interface Playback {
+  isPlaying: boolean;
+  positionMs: number;
+  togglePlayback: () => void;
+}
+
+/** Pauses when `isEnabled` turns false, the screen loses focus or the app leaves the foreground. */
+export function usePlayback(voiceNote: VoiceNote | undefined, isEnabled = true): Playback {
+  const services = useServices();
+  const canPlay = useIsScreenActive() && isEnabled && voiceNote !== undefined;
+  const [isPlaying, setIsPlaying] = useState(false);
+  const [positionMs, setPositionMs] = useState(0);
+  if (isPlaying && !canPlay) setIsPlaying(false);
+
+  const playFromPosition = useEffectEvent(async (stopSignal: AbortSignal) => {
+    if (!voiceNote) return;
+    await playVoiceNote(services, voiceNote, {
+      startPositionMs: positionMs,
+      stopSignal,
+      onProgress: (nextPositionMs) => setPositionMs(Math.min(nextPositionMs, voiceNote.durationMs)),
+    }).catch(presentError);
+  });
+
+  useEffect(() => {
+    if (!isPlaying) return;
+    const controller = new AbortController();
+    void playFromPosition(controller.signal).then(() => {
+      if (controller.signal.aborted) return;
+      setIsPlaying(false);
+      setPositionMs(0);
+    });
+    return () => controller.abort();
+  }, [isPlaying]);
+
+  return { isPlaying, positionMs, togglePlayback: () => setIsPlaying(!isPlaying) };
+}

@@ -1,0 +1,2 @@
+export { ListenButton } from './components/ListenButton';
+export { VoiceNoteRow } from './components/VoiceNoteRow';
