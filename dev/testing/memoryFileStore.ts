@@ -1,3 +1,5 @@
+import { createHash } from 'node:crypto';
+
 import { joinUri } from '@/lib/files/joinUri';
 import type { FileStore } from '@/lib/services/fileStore';
 
@@ -43,6 +45,7 @@ export function createMemoryFileStore(): MemoryFileStore {
       contents.delete(uri);
     },
     getFileSize: async (uri) => contents.get(uri)?.length ?? null,
+    getFileChecksum: async (uri) => createHash('sha256').update(getBytes(uri)).digest('hex'),
     async listFiles(directoryUri) {
       const prefixLength = joinUri(directoryUri, '').length;
       return listDescendants(directoryUri).filter((uri) => !uri.includes('/', prefixLength));

@@ -49,6 +49,10 @@ export function createBrowserFileStore(): FileStore {
     },
     deleteFile: (uri) => deleteEntries([uri]),
     getFileSize: async (uri) => (await readContent(uri))?.size ?? null,
+    async getFileChecksum(uri) {
+      const hash = await crypto.subtle.digest('SHA-256', await readBytes(uri));
+      return new Uint8Array(hash).toHex();
+    },
     async listFiles(directoryUri) {
       const prefix = joinUri(directoryUri, '');
       return (await listUris(prefix)).filter((uri) => !uri.includes('/', prefix.length));
@@ -73,7 +77,7 @@ export async function startFileServer(): Promise<void> {
   });
 }
 
-async function readBytes(uri: string): Promise<Uint8Array> {
+async function readBytes(uri: string): Promise<Uint8Array<ArrayBuffer>> {
   const content = await readContent(uri);
   if (!content) throw new Error(`file does not exist: ${uri}`);
   return new Uint8Array(await content.arrayBuffer());

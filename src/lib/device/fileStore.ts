@@ -1,3 +1,4 @@
+import { CryptoDigestAlgorithm, digest } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 import { getFreeDiskStorageAsync } from 'expo-file-system/legacy';
 
@@ -24,6 +25,12 @@ export function createFileStore(): FileStore {
     async getFileSize(uri) {
       const file = new File(uri);
       return file.exists ? file.size : null;
+    },
+    async getFileChecksum(uri) {
+      const hash = await digest(CryptoDigestAlgorithm.SHA256, await new File(uri).bytes());
+      return Array.from(new Uint8Array(hash), (byte) => byte.toString(16).padStart(2, '0')).join(
+        '',
+      );
     },
     async listFiles(directoryUri) {
       const directory = new Directory(directoryUri);

@@ -18,6 +18,8 @@ export interface FileStore {
   deleteFile(uri: string): Promise<void>;
   /** Returns the size in bytes, or null if `uri` does not exist. */
   getFileSize(uri: string): Promise<number | null>;
+  /** Returns the SHA-256 digest of the file, in lowercase hexadecimal. */
+  getFileChecksum(uri: string): Promise<string>;
   /** Returns the URIs of the files directly inside `directoryUri`, which need not exist. */
   listFiles(directoryUri: string): Promise<string[]>;
   /** Deletes `directoryUri` and its contents. Does nothing if it does not exist. */

@@ -29,5 +29,5 @@ function countCommonPrefix(shorter: string[], longer: string[]): number {
 
 /** Removes the differences that search ignores: case, accents and the style of quotation marks. */
 export function normalizeSearchText(text: string): string {
-  return deburr(text).toLowerCase().replace(/[‘’]/g, "'").replace(/[“”]/g, '"');
+  return deburr(text.normalize('NFD')).toLowerCase().replace(/[‘’]/g, "'").replace(/[“”]/g, '"');
 }
