@@ -1,5 +1,36 @@
-import type { PhotoPicker } from '@/lib/services/photoPicker';
+import { type ImagePickerAsset, launchImageLibraryAsync } from 'expo-image-picker';
 
+import { PhotoLoadError, type PhotoPicker, type PickedPhoto } from '@/lib/services/photoPicker';
+
+import { convertWriteError } from './fileStore';
+
+/** The system picker runs in its own process and needs no permission. */
 export function createPhotoPicker(): PhotoPicker {
-  return {}; // PLACEHOLDER
+  return {
+    async pickPhotos({ allowsMultiple }) {
+      try {
+        const { assets } = await launchImageLibraryAsync({
+          mediaTypes: ['images'],
+          allowsMultipleSelection: allowsMultiple,
+          orderedSelection: allowsMultiple,
+          // At full quality the picker copies each file instead of decoding it.
+          quality: 1,
+          exif: true,
+        });
+        return assets?.map(convertAsset) ?? [];
+      } catch (error) {
+        throw convertWriteError(new PhotoLoadError(error));
+      }
+    },
+  };
+}
+
+function convertAsset({ uri, width, height, fileName, exif }: ImagePickerAsset): PickedPhoto {
+  return {
+    uri,
+    width,
+    height,
+    fileName: fileName ?? null,
+    dateTimeOriginal: exif?.DateTimeOriginal ?? null,
+  };
 }

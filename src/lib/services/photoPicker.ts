@@ -1,1 +1,25 @@
-export type PhotoPicker = object; // PLACEHOLDER
+import { UserFacingError } from '@/shared/errors';
+import { photoStrings } from '@/shared/strings/photos';
+
+import type { ImageFile } from './imageNormalizer';
+
+/** An unconverted copy in the cache directory. Its size is 0 × 0 if the header is unreadable. */
+export interface PickedPhoto extends ImageFile {
+  fileName: string | null;
+  /** The EXIF value: local time in the form `YYYY:MM:DD HH:MM:SS`. */
+  dateTimeOriginal: string | null;
+}
+
+export interface PhotoPicker {
+  /**
+   * Resolves to the photos in selection order, or to none if the user cancels. The caller deletes
+   * the files. Rejects with `PhotoLoadError` or `StorageFullError` if any one cannot be copied.
+   */
+  pickPhotos(options: { allowsMultiple: boolean }): Promise<PickedPhoto[]>;
+}
+
+export class PhotoLoadError extends UserFacingError {
+  constructor(cause?: unknown) {
+    super('failed to load a selected photo', photoStrings.loadFailed, cause);
+  }
+}

@@ -1,0 +1,37 @@
+import { formatCount } from './common';
+
+const MAX_LISTED_NAME_COUNT = 3;
+
+export const photoStrings = {
+  unreadable: 'This file is damaged or isn’t a photo that Cornersun can open.',
+  formatTooLarge: (maxMegapixels: number) =>
+    `This photo is too large. Cornersun opens photos of up to ${maxMegapixels} megapixels.`,
+  loadFailed:
+    'A photo may still be in iCloud. Check your connection, or open it in Photos first, then try again.',
+
+  importing: 'Importing photos',
+  importFailed: 'Your photos couldn’t be imported',
+  formatFailureTitle: (photoCount: number) =>
+    `${formatCount(photoCount, 'photo')} couldn’t be imported`,
+  formatPhotoName: (photoNumber: number) => `Photo ${photoNumber}`,
+  formatNameList(names: string[]): string {
+    const listedNames = names.slice(0, MAX_LISTED_NAME_COUNT).join(', ');
+    const unlistedCount = names.length - MAX_LISTED_NAME_COUNT;
+    return unlistedCount > 0 ? `${listedNames} and ${unlistedCount} more` : listedNames;
+  },
+  formatAdded: (savedCount: number, pickedCount: number) =>
+    savedCount === pickedCount
+      ? `Added ${formatCount(savedCount, 'drawing')}.`
+      : `Added ${savedCount} of ${formatCount(pickedCount, 'photo')}.`,
+  formatUncropped: (photoCount: number) =>
+    `No paper edges were found in ${formatCount(photoCount, 'photo')}.`,
+
+  formatOlderDatesTitle: (photoCount: number) =>
+    photoCount === 1 ? 'Use the photo’s date?' : 'Use the photos’ dates?',
+  formatOlderDatesMessage: (photoCount: number, oldestDate: string) =>
+    photoCount === 1
+      ? `One photo was taken on ${oldestDate}. Its drawing can be dated that day.`
+      : `${photoCount} photos were taken earlier, as far back as ${oldestDate}. Each drawing can be dated the day of its photo.`,
+  formatUseDates: (photoCount: number) => (photoCount === 1 ? 'Use date' : 'Use dates'),
+  declineDates: 'No thanks',
+};

@@ -1,0 +1,27 @@
+import { UserFacingError } from '@/shared/errors';
+import { photoStrings } from '@/shared/strings/photos';
+import type { Size } from '@/shared/types/geometry';
+
+/** The phone decodes at full size, which takes up to 8 MB of memory per megapixel. */
+const MAX_MEGAPIXELS = 50;
+
+/** Throws a `UserFacingError` for an image that is too large to decode. */
+export function assertDecodableSize({ width, height }: Size): void {
+  // Rounding admits the 8192 × 6144 photos of "50 MP" cameras.
+  const megapixels = Math.round((width * height) / 1e6);
+  if (megapixels > MAX_MEGAPIXELS) {
+    throw new UserFacingError(
+      `image must have at most ${MAX_MEGAPIXELS} megapixels, received ${width} × ${height}`,
+      photoStrings.formatTooLarge(MAX_MEGAPIXELS),
+    );
+  }
+}
+
+/** Scales a size down, in whole pixels, until neither side exceeds `maxDimension`. */
+export function limitImageSize({ width, height }: Size, maxDimension: number): Size {
+  const scale = Math.min(1, maxDimension / Math.max(width, height));
+  return {
+    width: Math.max(1, Math.round(width * scale)),
+    height: Math.max(1, Math.round(height * scale)),
+  };
+}
