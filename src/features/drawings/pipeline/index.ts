@@ -1,1 +1,2 @@
-export const PIPELINE = 'PLACEHOLDER';
+export { saveDrawing } from './saveDrawing';
+export { recropDrawing, renderDrawing, rotateDrawing } from './updateImage';

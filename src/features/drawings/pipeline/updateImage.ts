@@ -1,0 +1,96 @@
+import { compact } from 'es-toolkit/array';
+import { isEqual } from 'es-toolkit/predicate';
+
+import { updateRecord } from '@/lib/database/records';
+import type { Drawing } from '@/lib/database/schema/records';
+import type { ReadContext } from '@/lib/database/types';
+import { commitWithFiles } from '@/lib/files/commitWithFiles';
+import type { Services } from '@/lib/services/types';
+import type { Quadrilateral, Rotation } from '@/shared/types/geometry';
+
+import { getEditableDrawings } from '../services/drawingMutations';
+import { getDrawing } from '../services/drawingQueries';
+import { stagePageFiles } from './pageFiles';
+import { renderFromOriginal } from './renderFromOriginal';
+import { runImageTask, type Staging } from './runImageTask';
+
+/** A render is valid only while these fields keep the values that it started from. */
+const RENDER_INPUT_FIELDS = ['originalPath', 'corners', 'rotation', 'purgedAt'] as const;
+
+interface ImageUpdate {
+  /** Called before the render, and again in the transaction that commits it. */
+  readDrawing: (context: ReadContext) => Promise<Drawing>;
+  createEdit: (drawing: Drawing) => Partial<Pick<Drawing, 'corners' | 'rotation' | 'needsReview'>>;
+}
+
+class StaleRenderError extends Error {}
+
+/** Turns the page 90° clockwise. */
+export function rotateDrawing(services: Services, id: string): Promise<void> {
+  return updateImage(services, {
+    readDrawing: (context) => getEditableDrawing(context, id),
+    createEdit: ({ rotation }) => ({ rotation: ((rotation + 90) % 360) as Rotation }),
+  });
+}
+
+/** Crops the page to `corners`, which are relative to the original, and clears `needsReview`. */
+export function recropDrawing(
+  services: Services,
+  id: string,
+  corners: Quadrilateral,
+): Promise<void> {
+  return updateImage(services, {
+    readDrawing: (context) => getEditableDrawing(context, id),
+    createEdit: () => ({ corners, needsReview: false }),
+  });
+}
+
+/** Renders a row that has `needsRender`. Checks no access rule and changes no synced field. */
+export function renderDrawing(services: Services, id: string): Promise<void> {
+  return updateImage(services, {
+    readDrawing: (context) => getDrawing(context, id),
+    createEdit: () => ({}),
+  });
+}
+
+async function getEditableDrawing(context: ReadContext, id: string): Promise<Drawing> {
+  const [drawing] = await getEditableDrawings(context, [id]);
+  return drawing;
+}
+
+/** Sync or a purge can change the row during a render. The update then restarts from the new row. */
+async function updateImage(services: Services, update: ImageUpdate): Promise<void> {
+  try {
+    await runImageTask(services, (staging) => renderAndCommit(services, staging, update));
+  } catch (error) {
+    if (!(error instanceof StaleRenderError)) throw error;
+    await updateImage(services, update);
+  }
+}
+
+async function renderAndCommit(
+  services: Services,
+  staging: Staging,
+  { readDrawing, createEdit }: ImageUpdate,
+): Promise<void> {
+  const { database, files } = services;
+  const drawing = await database.read(readDrawing);
+  if (drawing.purgedAt !== null) return;
+
+  const edit = createEdit(drawing);
+  const page = await renderFromOriginal(services, staging, { ...drawing, ...edit });
+  const { stagedFiles, imageFields } = await stagePageFiles(services, staging, page);
+
+  const replacedPaths = await commitWithFiles(services, stagedFiles, async (transaction) => {
+    const current = await readDrawing(transaction);
+    if (RENDER_INPUT_FIELDS.some((field) => !isEqual(current[field], drawing[field]))) {
+      throw new StaleRenderError(`drawing ${drawing.id} changed during its render`);
+    }
+    const fields = { ...edit, ...imageFields, needsRender: false };
+    await updateRecord(transaction, 'drawings', current, fields);
+    return compact([current.imagePath, current.thumbPath]);
+  });
+  await Promise.allSettled(
+    replacedPaths.map((path) => files.deleteFile(files.getDocumentUri(path))),
+  );
+}
