@@ -1,0 +1,54 @@
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { router } from 'expo-router';
+
+import { findActiveArtist } from '@/features/artists';
+import { openPage } from '@/features/drawings';
+import { assertCanAddDrawing, requestPremium, useAccessGuard } from '@/features/premium';
+import { useServices } from '@/lib/services/context';
+import { getUserMessage } from '@/shared/errors';
+import { dismissToast } from '@/shared/feedback/toast';
+import { photoStrings } from '@/shared/strings/photos';
+import type { CalendarDate } from '@/shared/utils/calendarDate';
+
+import { importPhotos } from '../services/importPhotos';
+import { reportImport } from '../services/reportImport';
+
+const MUTATION_KEY = ['importPhotos'];
+
+interface ImportOptions {
+  /** Defaults to the saved date. */
+  drawnAt?: CalendarDate;
+}
+
+/** Returns the function that imports photos for the active artist and opens the first new page. */
+export function useImportPhotos(): (options?: ImportOptions) => void {
+  const services = useServices();
+  const queryClient = useQueryClient();
+  const checkAccess = useAccessGuard();
+
+  async function runImport({ drawnAt }: ImportOptions): Promise<void> {
+    const artist = await services.database.read(findActiveArtist);
+    if (!artist) throw new Error('import requires an active artist');
+    if (!(await checkAccess((access) => assertCanAddDrawing(access, artist.id)))) return;
+
+    // An earlier toast would cover the progress sheet.
+    dismissToast();
+    const result = await importPhotos(services, { artistId: artist.id, drawnAt, requestPremium });
+    if (result.imported.length > 0) openPage(result.imported[0].drawing.id);
+    await reportImport(services, result, openCropReview);
+  }
+
+  const { mutate } = useMutation({
+    mutationKey: MUTATION_KEY,
+    mutationFn: runImport,
+    onError: (error) => services.system.showAlert(photoStrings.importFailed, getUserMessage(error)),
+  });
+
+  return (options = {}) => {
+    if (queryClient.isMutating({ mutationKey: MUTATION_KEY }) === 0) mutate(options);
+  };
+}
+
+function openCropReview(id: string): void {
+  router.push({ pathname: '/drawings/[id]/crop', params: { id, review: 'true' } });
+}

@@ -1,0 +1,1 @@
+export { useImportPhotos } from './hooks/useImportPhotos';
