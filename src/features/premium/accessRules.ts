@@ -11,9 +11,17 @@ export interface Access {
   firstArtistId: string | null;
 }
 
+export const PAYWALL_REASONS = [
+  'drawingLimit',
+  'additionalArtist',
+  'readOnlyArtist',
+  'voiceNote',
+  'pdfAlbum',
+  'sync',
+] as const;
+
 /** The rule that an action needs Premium to pass. */
-export type PaywallReason =
-  'drawingLimit' | 'additionalArtist' | 'readOnlyArtist' | 'voiceNote' | 'pdfAlbum' | 'sync';
+export type PaywallReason = (typeof PAYWALL_REASONS)[number];
 
 export function isEntitlementActive({ premium, expiresAt }: Entitlement, now: number): boolean {
   return premium && (expiresAt === null || now < expiresAt);

@@ -15,8 +15,8 @@ import { FREE_DRAWING_LIMIT } from '../accessRules';
 import { useAccess } from '../hooks/useAccess';
 import { useActiveEntitlement } from '../hooks/useActiveEntitlement';
 import { useRestorePurchases } from '../hooks/useRestorePurchases';
-import { MANAGE_SUBSCRIPTIONS_URL } from '../links';
-import { presentError, requestPremium } from '../services/paywall';
+import { openSubscriptionManagement } from '../services/links';
+import { requestPremium } from '../services/paywall';
 
 export function PremiumSettingsSection(): ReactElement {
   const colors = useColors();
@@ -75,7 +75,7 @@ function StatusRows(): ReactElement | null {
         subtitle={premiumSettingsStrings.formatActiveUntil(expirationDate)}
         trailing={<AppText color="textSecondary">{premiumSettingsStrings.manage}</AppText>}
         hasChevron
-        onPress={() => system.openUrl(MANAGE_SUBSCRIPTIONS_URL).catch(presentError)}
+        onPress={() => openSubscriptionManagement(system)}
       />
       <ListItem
         title={premiumSettingsStrings.switchToLifetime}

@@ -1,12 +1,14 @@
 import { router } from 'expo-router';
 
+import type { Database } from '@/lib/database/types';
 import { getUserMessage } from '@/shared/errors';
 import { showToast } from '@/shared/feedback/toast';
 
 import { PremiumRequiredError } from '../accessAssertions';
 import type { PaywallReason } from '../accessRules';
+import { findActiveEntitlement } from './entitlement';
 
-const pendingResolvers = new Set<(isPremium: boolean) => void>();
+const pendingResolvers: ((isPremium: boolean) => void)[] = [];
 
 /**
  * Opens the Paywall. Resolves when it has closed, to true if Premium is then active. Concurrent
@@ -14,13 +16,14 @@ const pendingResolvers = new Set<(isPremium: boolean) => void>();
  */
 export function requestPremium(reason?: PaywallReason): Promise<boolean> {
   router.navigate({ pathname: '/paywall', params: { reason } });
-  return new Promise((resolve) => pendingResolvers.add(resolve));
+  return new Promise((resolve) => pendingResolvers.push(resolve));
 }
 
 /** Resolves every pending `requestPremium` call. The Paywall calls it when it unmounts. */
-export function resolvePremiumRequests(isPremium: boolean): void {
-  pendingResolvers.forEach((resolve) => resolve(isPremium));
-  pendingResolvers.clear();
+export async function resolvePremiumRequests(database: Database): Promise<void> {
+  const resolvers = pendingResolvers.splice(0);
+  const entitlement = await database.read(findActiveEntitlement).catch(() => null);
+  resolvers.forEach((resolve) => resolve(entitlement !== null));
 }
 
 /** Opens the Paywall for an access rule's error, and shows a toast for any other. */

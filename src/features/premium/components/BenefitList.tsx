@@ -1,0 +1,47 @@
+import BookOpen from 'lucide-react-native/icons/book-open';
+import Cloud from 'lucide-react-native/icons/cloud';
+import InfinityIcon from 'lucide-react-native/icons/infinity';
+import Mic from 'lucide-react-native/icons/mic';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { AppText } from '@/shared/components/AppText';
+import { Icon } from '@/shared/components/Icon';
+import { paywallStrings } from '@/shared/strings/premium';
+import { spacing } from '@/shared/theme/tokens';
+
+/** In a shorter window the rows move closer, so that the products fit without scrolling. */
+const MIN_REGULAR_WINDOW_HEIGHT = 800;
+
+const BENEFITS = [
+  { icon: InfinityIcon, label: paywallStrings.benefits.drawings },
+  { icon: Users, label: paywallStrings.benefits.artists },
+  { icon: Mic, label: paywallStrings.benefits.voiceNotes },
+  { icon: Cloud, label: paywallStrings.benefits.sync },
+  { icon: BookOpen, label: paywallStrings.benefits.albums },
+];
+
+export function BenefitList(): ReactElement {
+  const isCompact = useWindowDimensions().height < MIN_REGULAR_WINDOW_HEIGHT;
+
+  return (
+    <View style={isCompact ? styles.compactList : styles.regularList}>
+      {BENEFITS.map(({ icon, label }) => (
+        <View key={label} style={styles.row}>
+          <Icon icon={icon} size={20} />
+          <AppText weight="medium" style={styles.label}>
+            {label}
+          </AppText>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  regularList: { gap: 14, paddingVertical: spacing.md },
+  compactList: { gap: 5, paddingVertical: 6 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 14 },
+  label: { flexShrink: 1 },
+});

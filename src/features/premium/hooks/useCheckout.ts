@@ -1,0 +1,57 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+import type { ProductId } from '@/lib/services/billing';
+import { useServices } from '@/lib/services/context';
+import { getUserMessage } from '@/shared/errors';
+import { paywallStrings, premiumStrings } from '@/shared/strings/premium';
+
+import { purchasePremium, restorePremium } from '../services/purchases';
+
+export interface Checkout {
+  purchaseProduct: (productId: ProductId) => void;
+  restorePurchases: () => void;
+  isPurchasing: boolean;
+  isRestoring: boolean;
+  /** Why the last request did not grant Premium. Null if the user cancelled it. */
+  message: string | null;
+}
+
+/** Runs the Paywall's store requests. Their success shows as a change of the entitlement. */
+export function useCheckout(): Checkout {
+  const services = useServices();
+  const [message, setMessage] = useState<string | null>(null);
+
+  function showMessage(text: string): void {
+    setMessage(text);
+    AccessibilityInfo.announceForAccessibility(text);
+  }
+
+  const sharedOptions = {
+    onMutate: () => setMessage(null),
+    onError: (error: Error) => showMessage(getUserMessage(error)),
+  };
+  const purchase = useMutation({
+    ...sharedOptions,
+    mutationFn: (productId: ProductId) => purchasePremium(services, productId),
+    onSuccess(outcome) {
+      if (outcome === 'pending') showMessage(paywallStrings.pending);
+    },
+  });
+  const restore = useMutation({
+    ...sharedOptions,
+    mutationFn: () => restorePremium(services),
+    onSuccess(outcome) {
+      if (outcome === 'nothingToRestore') showMessage(premiumStrings.nothingToRestore);
+    },
+  });
+
+  return {
+    purchaseProduct: purchase.mutate,
+    restorePurchases: () => restore.mutate(),
+    isPurchasing: purchase.isPending,
+    isRestoring: restore.isPending,
+    message,
+  };
+}
