@@ -1,3 +1,4 @@
+export { Avatar } from './components/Avatar';
 export { useActiveArtist, useArtist, useArtists } from './hooks/useArtists';
 export { createArtist, setActiveArtist } from './services/artistMutations';
 export { findActiveArtist, listArtists } from './services/artistQueries';

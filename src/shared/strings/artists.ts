@@ -5,4 +5,53 @@ export const artistStrings = {
     if (years === 0) return `${months} mo`;
     return months === 0 ? formatCount(years, 'yr') : `${formatCount(years, 'yr')} ${months} mo`;
   },
+
+  setupTagline: 'Every drawing, kept.',
+  setupQuestion: 'Who is the artist?',
+  setupPrivacy: 'No account. Drawings stay on your device.',
+  formatStartLabel: (name: string) => (name ? `Start ${name}’s sketchbook` : 'Start a sketchbook'),
+
+  name: 'Name',
+  namePlaceholder: 'Your child’s name',
+  nameRequired: 'Enter a name for the artist.',
+  birthday: 'Birthday',
+  birthdayHint: 'Optional. Shows their age on each page.',
+  add: 'Add',
+  addBirthday: 'Add birthday',
+  removeBirthday: 'Remove birthday',
+  formatBirthdayLabel: (date: string) => `Birthday, ${date}`,
+  picture: 'Picture',
+  choosePhoto: 'Choose a photo',
+  presetLabels: {
+    cat: 'Cat',
+    rabbit: 'Rabbit',
+    turtle: 'Turtle',
+    fish: 'Fish',
+    rocket: 'Rocket',
+    bird: 'Bird',
+    flower: 'Flower',
+    dog: 'Dog',
+    sun: 'Sun',
+  },
+
+  addArtist: 'Add artist',
+  editArtist: 'Edit artist',
+  discardTitle: 'Discard your changes?',
+  discardMessage: 'What you entered hasn’t been saved.',
+  discard: 'Discard',
+  keepEditing: 'Keep editing',
+  missingTitle: 'This artist was deleted',
+  missingMessage: 'Your other sketchbooks haven’t changed.',
+  backToSketchbook: 'Back to the sketchbook',
+
+  deleteArtist: 'Delete artist',
+  formatDeleteTitle: (name: string) => `Delete ${name}?`,
+  deleteMessage: 'Their sketchbook is empty, so no drawings will be lost.',
+  deletionBlockers: {
+    lastArtist: 'Your only artist can’t be deleted.',
+    hasDrawings: 'To delete this artist, first move or delete their drawings.',
+    hasRecentlyDeleted:
+      'This artist still has drawings in Recently deleted. Restore them or delete them there first.',
+  },
+  openRecentlyDeleted: 'Open Recently deleted',
 };

@@ -1,13 +1,91 @@
-import type { ReactElement } from 'react';
+import { router } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { NavigationHeader } from '@/shared/components/NavigationHeader';
+import { useActiveArtist } from '@/features/artists';
+import { useDrawingIds } from '@/features/drawings';
+import { useImportPhotos } from '@/features/photo-import';
+import { AccessNotice, assertCanAddDrawing, useAccessGuard } from '@/features/premium';
+import type { Artist } from '@/lib/database/schema/records';
 import { Screen } from '@/shared/components/Screen';
+import { spacing } from '@/shared/theme/tokens';
 
-// PLACEHOLDER
+import { ArtistSwitcherSheet } from '../components/ArtistSwitcherSheet';
+import { Book } from '../components/Book';
+import { EmptyBook } from '../components/EmptyBook';
+import { MenuSheet } from '../components/MenuSheet';
+import { SketchbookHeader } from '../components/SketchbookHeader';
+import { useLastViewedDrawingId } from '../hooks/useLastViewedPage';
+import { usePageRequest } from '../hooks/usePageRequest';
+
 export function SketchbookScreen(): ReactElement {
+  const artist = useActiveArtist();
+  return <Screen>{artist && <Sketchbook artist={artist} />}</Screen>;
+}
+
+interface SketchbookProps {
+  artist: Artist;
+}
+
+function Sketchbook({ artist }: SketchbookProps): ReactElement {
+  const drawingIds = useDrawingIds(artist.id);
+  const lastViewedDrawingId = useLastViewedDrawingId(artist.id);
+  const requestedDrawingId = usePageRequest(drawingIds);
+  const checkAccess = useAccessGuard();
+  const importPhotos = useImportPhotos();
+  const [openSheet, setOpenSheet] = useState<'switcher' | 'menu' | 'export' | null>(null);
+  const isLoaded = drawingIds !== undefined && lastViewedDrawingId !== undefined;
+
+  async function openCapture(): Promise<void> {
+    const isAllowed = await checkAccess((access) => assertCanAddDrawing(access, artist.id));
+    if (isAllowed) router.navigate('/capture');
+  }
+
+  function closeSheet(): void {
+    setOpenSheet(null);
+  }
+
   return (
-    <Screen>
-      <NavigationHeader title="Sketchbook" />
-    </Screen>
+    <>
+      <SketchbookHeader
+        artist={artist}
+        onOpenSwitcher={() => setOpenSheet('switcher')}
+        onCapture={openCapture}
+        onOpenMenu={() => setOpenSheet('menu')}
+      />
+      <AccessNotice artistId={artist.id} style={styles.notice} />
+      {isLoaded && drawingIds.length === 0 && (
+        <EmptyBook
+          artistName={artist.name}
+          onCapture={openCapture}
+          onImport={() => importPhotos()}
+        />
+      )}
+      {isLoaded && drawingIds.length > 0 && (
+        <Book
+          key={artist.id}
+          artist={artist}
+          drawingIds={drawingIds}
+          initialDrawingId={lastViewedDrawingId}
+          requestedDrawingId={requestedDrawingId}
+        />
+      )}
+      <ArtistSwitcherSheet
+        isOpen={openSheet === 'switcher'}
+        activeArtistId={artist.id}
+        onClose={closeSheet}
+      />
+      <MenuSheet
+        isOpen={openSheet === 'menu'}
+        artistName={artist.name}
+        onImport={() => importPhotos()}
+        onExport={() => setOpenSheet('export')}
+        onClose={closeSheet}
+      />
+    </>
   );
 }
+
+const styles = StyleSheet.create({
+  notice: { marginHorizontal: spacing.md, marginTop: spacing.xs },
+});

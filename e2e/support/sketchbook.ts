@@ -1,0 +1,66 @@
+import { expect } from '@playwright/test';
+
+import type { App } from './App';
+import { dragTouch } from './touch';
+
+type Direction = 'forward' | 'backward';
+
+/** The previous and the next page are mounted too, so look for a page's content inside this. */
+export function getCurrentPage(app: App) {
+  return app.page.getByTestId('current-page').filter({ visible: true });
+}
+
+/** Reads "3 of 12". */
+export function getPageCounter(app: App) {
+  return app.page.getByTestId('page-counter').filter({ visible: true });
+}
+
+export async function swipePage(app: App, direction: Direction) {
+  await getCurrentPage(app).tap({ trial: true });
+  const { x, y, width, height } = (await getCurrentPage(app).boundingBox())!;
+  const left = { x: x + width * 0.15, y: y + height * 0.3 };
+  const right = { x: x + width * 0.9, y: left.y };
+  if (direction === 'forward') await dragTouch(app.page, right, left);
+  else await dragTouch(app.page, left, right);
+}
+
+/** Turns one page and waits until it has stopped moving. */
+export async function turnPage(app: App, direction: Direction = 'forward') {
+  const previousCounterText = await getPageCounter(app).innerText();
+  await swipePage(app, direction);
+  await expect(getPageCounter(app)).not.toHaveText(previousCounterText);
+  await getCurrentPage(app).tap({ trial: true });
+}
+
+export function openPageDetail(app: App) {
+  return getCurrentPage(app)
+    .getByRole('button', { name: /^Open / })
+    .tap();
+}
+
+/** Taps the header's Capture button. An empty sketchbook has a second one. */
+export function tapCapture(app: App) {
+  return app.page.getByTestId('sketchbook-header').locator(app.getButton('Capture')).tap();
+}
+
+export async function openMenuItem(app: App, label: string) {
+  const menu = app.page
+    .getByRole('dialog', { name: /’s sketchbook$/ })
+    .filter({ hasText: 'Year in Review' });
+  await app.getButton('Menu').tap();
+  await menu.locator(app.getButton(label)).tap();
+  await expect(menu).toHaveCount(0);
+}
+
+/** Opens the Artist switcher and returns it. */
+export async function openArtistSwitcher(app: App) {
+  await app.getButton(/, switch artist$/).tap();
+  return app.page.getByRole('dialog', { name: 'Artists' });
+}
+
+export async function switchArtist(app: App, name: string) {
+  const switcher = await openArtistSwitcher(app);
+  await switcher.getByRole('radio', { name }).tap();
+  await expect(switcher).toHaveCount(0);
+  await expect(app.getButton(`${name}, switch artist`)).toBeVisible();
+}

@@ -1,0 +1,43 @@
+import Camera from 'lucide-react-native/icons/camera';
+import Images from 'lucide-react-native/icons/images';
+import type { ReactElement } from 'react';
+
+import { Button } from '@/shared/components/Button';
+import { CornerSun } from '@/shared/components/CornerSun';
+import { EmptyState } from '@/shared/components/EmptyState';
+import { sketchbookStrings } from '@/shared/strings/sketchbook';
+
+import { BookFrame } from './BookFrame';
+import { PageSurface } from './PageSurface';
+
+const SUN_TO_PAGE_HEIGHT_RATIO = 0.22;
+
+interface EmptyBookProps {
+  artistName: string;
+  onCapture: () => void;
+  onImport: () => void;
+}
+
+export function EmptyBook({ artistName, onCapture, onImport }: EmptyBookProps): ReactElement {
+  return (
+    <BookFrame
+      renderPages={({ height }) => (
+        <PageSurface>
+          <CornerSun size={height * SUN_TO_PAGE_HEIGHT_RATIO} />
+          <EmptyState
+            title={sketchbookStrings.emptyTitle}
+            message={sketchbookStrings.formatEmptyMessage(artistName)}
+          >
+            <Button icon={Camera} label={sketchbookStrings.capture} onPress={onCapture} />
+            <Button
+              variant="outlined"
+              icon={Images}
+              label={sketchbookStrings.import}
+              onPress={onImport}
+            />
+          </EmptyState>
+        </PageSurface>
+      )}
+    />
+  );
+}

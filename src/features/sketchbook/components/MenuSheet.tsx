@@ -1,0 +1,64 @@
+import { router } from 'expo-router';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import Images from 'lucide-react-native/icons/images';
+import Settings from 'lucide-react-native/icons/settings';
+import Share from 'lucide-react-native/icons/share';
+import type { ReactElement } from 'react';
+
+import { BottomSheet } from '@/shared/components/BottomSheet';
+import { ListItem } from '@/shared/components/ListItem';
+import { sketchbookStrings } from '@/shared/strings/sketchbook';
+
+interface MenuSheetProps {
+  isOpen: boolean;
+  artistName: string;
+  onImport: () => void;
+  onExport: () => void;
+  /** Called before an item's action, and when the user dismisses the sheet. */
+  onClose: () => void;
+}
+
+export function MenuSheet({
+  isOpen,
+  artistName,
+  onImport,
+  onExport,
+  onClose,
+}: MenuSheetProps): ReactElement {
+  function selectItem(runAction: () => void): void {
+    onClose();
+    runAction();
+  }
+
+  return (
+    <BottomSheet
+      isOpen={isOpen}
+      title={sketchbookStrings.formatMenuTitle(artistName)}
+      onDismiss={onClose}
+    >
+      <ListItem
+        icon={Images}
+        title={sketchbookStrings.import}
+        onPress={() => selectItem(onImport)}
+      />
+      <ListItem
+        icon={ChartColumn}
+        title={sketchbookStrings.yearInReview}
+        hasChevron
+        onPress={() => selectItem(() => router.navigate('/year-in-review'))}
+      />
+      <ListItem
+        icon={Share}
+        title={sketchbookStrings.export}
+        onPress={() => selectItem(onExport)}
+      />
+      <ListItem
+        icon={Settings}
+        title={sketchbookStrings.settings}
+        hasChevron
+        hasSeparator={false}
+        onPress={() => selectItem(() => router.navigate('/settings'))}
+      />
+    </BottomSheet>
+  );
+}

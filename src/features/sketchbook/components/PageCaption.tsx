@@ -1,0 +1,91 @@
+import { router } from 'expo-router';
+import Crop from 'lucide-react-native/icons/crop';
+import type { ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { DrawingDates, FavoriteButton } from '@/features/drawings';
+import { ListenButton } from '@/features/voice-notes';
+import type { Drawing } from '@/lib/database/schema/records';
+import { AppText } from '@/shared/components/AppText';
+import { Icon } from '@/shared/components/Icon';
+import { Touchable } from '@/shared/components/Touchable';
+import { drawingStrings } from '@/shared/strings/drawings';
+import { createThemedStyles } from '@/shared/theme/createThemedStyles';
+import { maxFontScales, radii, sizes, spacing } from '@/shared/theme/tokens';
+import type { CalendarDate } from '@/shared/utils/calendarDate';
+
+import { formatNoteExcerpt } from '../utils/noteExcerpt';
+
+interface PageCaptionProps {
+  drawing: Drawing;
+  birthday: CalendarDate | null;
+  isCurrent: boolean;
+}
+
+export function PageCaption({ drawing, birthday, isCurrent }: PageCaptionProps): ReactElement {
+  const styles = useStyles();
+  // Large text gets fewer lines, so that the drawing keeps its share of the page.
+  const maxLineCount = useWindowDimensions().fontScale > maxFontScales.bar ? 1 : 2;
+  const title = drawing.title.trim();
+  const noteExcerpt = formatNoteExcerpt(drawing.note);
+
+  return (
+    <View style={styles.caption}>
+      <View style={styles.titleRow}>
+        <View style={styles.titleColumn}>
+          <AppText
+            variant="heading"
+            weight={title ? 'bold' : 'medium'}
+            color={title ? 'textPrimary' : 'textSecondary'}
+            numberOfLines={maxLineCount}
+          >
+            {title || drawingStrings.addTitle}
+          </AppText>
+          <DrawingDates drawing={drawing} birthday={birthday} />
+        </View>
+        <FavoriteButton drawing={drawing} />
+      </View>
+      {noteExcerpt !== null && (
+        <AppText color="textSecondary" numberOfLines={maxLineCount}>
+          {noteExcerpt}
+        </AppText>
+      )}
+      {(drawing.voiceNoteId !== null || drawing.needsReview) && (
+        <View style={styles.actions}>
+          <ListenButton drawing={drawing} isActive={isCurrent} />
+          {drawing.needsReview && (
+            <Touchable
+              onPress={() => router.navigate(`/drawings/${drawing.id}/crop`)}
+              style={styles.chip}
+            >
+              <Icon icon={Crop} size={sizes.smallIcon} color="textOnHighlight" />
+              <AppText
+                weight="semibold"
+                color="textOnHighlight"
+                maxFontSizeMultiplier={maxFontScales.bar}
+              >
+                {drawingStrings.checkCrop}
+              </AppText>
+            </Touchable>
+          )}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  caption: { gap: spacing.sm },
+  titleRow: { flexDirection: 'row', alignItems: 'center', marginRight: -10 },
+  titleColumn: { flex: 1, gap: 2 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  chip: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.full,
+    backgroundColor: colors.highlight,
+  },
+}));

@@ -1,0 +1,93 @@
+import { router } from 'expo-router';
+import Camera from 'lucide-react-native/icons/camera';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Avatar } from '@/features/artists';
+import type { Artist } from '@/lib/database/schema/records';
+import { AppText } from '@/shared/components/AppText';
+import { Icon } from '@/shared/components/Icon';
+import { IconButton } from '@/shared/components/IconButton';
+import { Touchable } from '@/shared/components/Touchable';
+import { sketchbookStrings } from '@/shared/strings/sketchbook';
+import { createThemedStyles } from '@/shared/theme/createThemedStyles';
+import { maxFontScales, radii, sizes, spacing } from '@/shared/theme/tokens';
+
+interface SketchbookHeaderProps {
+  artist: Artist;
+  onOpenSwitcher: () => void;
+  onCapture: () => void;
+  onOpenMenu: () => void;
+}
+
+export function SketchbookHeader({
+  artist,
+  onOpenSwitcher,
+  onCapture,
+  onOpenMenu,
+}: SketchbookHeaderProps): ReactElement {
+  const styles = useStyles();
+
+  return (
+    <View testID="sketchbook-header" style={styles.header}>
+      <Touchable
+        aria-label={sketchbookStrings.formatSwitcherLabel(artist.name)}
+        onPress={onOpenSwitcher}
+        style={[styles.button, styles.artistButton]}
+      >
+        <Avatar artist={artist} size={36} />
+        <AppText
+          variant="body"
+          weight="semibold"
+          numberOfLines={1}
+          maxFontSizeMultiplier={maxFontScales.bar}
+          style={styles.name}
+        >
+          {artist.name}
+        </AppText>
+        <Icon icon={ChevronDown} size={sizes.smallIcon} />
+      </Touchable>
+      <Touchable onPress={() => router.navigate('/all')} style={[styles.button, styles.allButton]}>
+        <Icon icon={LayoutGrid} size={sizes.smallIcon} />
+        <AppText weight="semibold" maxFontSizeMultiplier={maxFontScales.bar}>
+          {sketchbookStrings.all}
+        </AppText>
+      </Touchable>
+      <IconButton
+        variant="filled"
+        icon={Camera}
+        label={sketchbookStrings.capture}
+        onPress={onCapture}
+      />
+      <IconButton
+        variant="surface"
+        icon={Ellipsis}
+        label={sketchbookStrings.menu}
+        onPress={onOpenMenu}
+      />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  header: {
+    minHeight: sizes.headerHeight,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingHorizontal: spacing.md,
+  },
+  button: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    backgroundColor: colors.surface,
+  },
+  artistButton: { flexShrink: 1, paddingLeft: 5, paddingRight: 10, borderRadius: radii.md },
+  name: { flexShrink: 1 },
+  allButton: { marginLeft: 'auto', paddingHorizontal: 14, borderRadius: radii.full },
+}));

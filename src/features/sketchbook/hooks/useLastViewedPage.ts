@@ -1,0 +1,25 @@
+import { useEffect } from 'react';
+
+import { useDatabaseQuery } from '@/lib/query/useDatabaseQuery';
+import { useServices } from '@/lib/services/context';
+
+import { findLastViewedDrawingId, saveLastViewedPage } from '../services/lastViewedPage';
+
+export function useLastViewedDrawingId(artistId: string): string | null | undefined {
+  return useDatabaseQuery({
+    queryKey: ['sketchbook', 'lastViewedPage', artistId],
+    dependencies: [{ table: 'lastViewedPages', id: artistId }],
+    read: (context) => findLastViewedDrawingId(context, artistId),
+  });
+}
+
+/** Stores each `drawingId` other than null as the artist's last viewed page. */
+export function useSaveLastViewedPage(artistId: string, drawingId: string | null): void {
+  const services = useServices();
+
+  useEffect(() => {
+    if (drawingId === null) return;
+    // A full disk must not interrupt browsing with a message at every page.
+    saveLastViewedPage(services, artistId, drawingId).catch(console.warn);
+  }, [services, artistId, drawingId]);
+}

@@ -1,0 +1,36 @@
+import { useLocalSearchParams, useNavigation } from 'expo-router';
+import type { NavigationProp } from 'expo-router/react-navigation';
+import { useEffect } from 'react';
+
+import { presentError } from '@/features/premium';
+import { useServices } from '@/lib/services/context';
+
+import { selectDrawingArtist } from '../services/selectDrawingArtist';
+
+type SketchbookParams = { drawingId?: string };
+
+/**
+ * Handles the `drawingId` route parameter: selects that drawing's artist, returns the id once
+ * `drawingIds` contains it, and then clears the parameter so that the same id can arrive again.
+ */
+export function usePageRequest(drawingIds: string[] | undefined): string | null {
+  const services = useServices();
+  const navigation = useNavigation<NavigationProp<{ index: SketchbookParams }>>();
+  const { drawingId } = useLocalSearchParams<SketchbookParams>();
+  const isLoaded = drawingId !== undefined && drawingIds?.includes(drawingId);
+
+  useEffect(() => {
+    if (drawingId === undefined) return;
+    const clearRequest = (): void => navigation.setParams({ drawingId: undefined });
+
+    if (isLoaded) {
+      clearRequest();
+    } else {
+      selectDrawingArtist(services, drawingId).then((isFound) => {
+        if (!isFound) clearRequest();
+      }, presentError);
+    }
+  }, [services, navigation, drawingId, isLoaded]);
+
+  return isLoaded ? drawingId : null;
+}
