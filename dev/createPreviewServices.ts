@@ -38,7 +38,7 @@ export function createPreviewServices(): Services {
     photoLibrary: createBrowserPhotoLibrary(files),
     photoPicker: createBrowserPhotoPicker(files),
     printer: createBrowserPrinter(files),
-    shareSheet: createBrowserShareSheet(files),
+    shareSheet: createBrowserShareSheet(),
     syncStore: createBrowserSyncStore(files),
     system: createBrowserSystem(),
     viewCapture: createBrowserViewCapture(files),

@@ -68,7 +68,7 @@ export function createTestServices(): TestServices {
     shareSheet: createNodeShareSheet(files),
     syncStore: createNodeSyncStore(files),
     system: createNodeSystem(),
-    viewCapture: createNodeViewCapture(files),
+    viewCapture: createNodeViewCapture(),
     widgetStorage: createNodeWidgetStorage(files),
   };
 }

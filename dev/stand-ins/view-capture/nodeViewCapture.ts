@@ -1,6 +1,5 @@
-import type { FileStore } from '@/lib/services/fileStore';
 import type { ViewCapture } from '@/lib/services/viewCapture';
 
-export function createNodeViewCapture(_files: FileStore): ViewCapture {
-  return {}; // PLACEHOLDER
+export function createNodeViewCapture(): ViewCapture {
+  return { captureView: () => Promise.reject(new Error('captureView requires a browser')) };
 }

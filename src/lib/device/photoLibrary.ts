@@ -1,5 +1,21 @@
+import { Asset, requestPermissionsAsync } from 'expo-media-library';
+
 import type { PhotoLibrary } from '@/lib/services/photoLibrary';
 
+import { convertWriteError } from './fileStore';
+
 export function createPhotoLibrary(): PhotoLibrary {
-  return {}; // PLACEHOLDER
+  return {
+    async requestPermission() {
+      const isWriteOnly = true;
+      return (await requestPermissionsAsync(isWriteOnly)).granted;
+    },
+    async saveImage(uri) {
+      try {
+        await Asset.create(uri);
+      } catch (error) {
+        throw convertWriteError(error);
+      }
+    },
+  };
 }

@@ -1,6 +1,0 @@
-import type { FileStore } from '@/lib/services/fileStore';
-import type { ShareSheet } from '@/lib/services/shareSheet';
-
-export function createBrowserShareSheet(_files: FileStore): ShareSheet {
-  return {}; // PLACEHOLDER
-}
