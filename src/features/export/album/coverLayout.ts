@@ -1,0 +1,46 @@
+import { partition } from 'es-toolkit/array';
+
+import type { Drawing } from '@/lib/database/schema/records';
+import { fitSize } from '@/shared/utils/fitSize';
+
+/** From front to back. Lengths are fractions of the square's side, and angles are degrees. */
+const SLOTS_BY_DRAWING_COUNT = [
+  [],
+  [{ centerX: 0.5, centerY: 0.5, maxLength: 0.72, angle: -3 }],
+  [
+    { centerX: 0.62, centerY: 0.62, maxLength: 0.54, angle: 4 },
+    { centerX: 0.37, centerY: 0.38, maxLength: 0.54, angle: -6 },
+  ],
+  [
+    { centerX: 0.5, centerY: 0.64, maxLength: 0.56, angle: -1.5 },
+    { centerX: 0.29, centerY: 0.35, maxLength: 0.44, angle: -8 },
+    { centerX: 0.71, centerY: 0.38, maxLength: 0.44, angle: 7 },
+  ],
+];
+
+interface CoverImage<Item> {
+  drawing: Item;
+  frame: { left: number; top: number; width: number; height: number };
+  angle: number;
+}
+
+/** Places up to three drawings, favorites first, in a square. Returns them from back to front. */
+export function layOutCoverImages<Item extends Drawing>(
+  drawings: Item[],
+  sideLength: number,
+): CoverImage<Item>[] {
+  const candidates = partition(drawings, (drawing) => drawing.favorite).flat();
+  const slots = SLOTS_BY_DRAWING_COUNT[Math.min(candidates.length, 3)];
+
+  const images = slots.map(({ centerX, centerY, maxLength, angle }, index) => {
+    const drawing = candidates[index];
+    const { width, height } = fitSize(
+      { width: drawing.imageWidth, height: drawing.imageHeight },
+      { width: maxLength * sideLength, height: maxLength * sideLength },
+    );
+    const left = centerX * sideLength - width / 2;
+    const top = centerY * sideLength - height / 2;
+    return { drawing, frame: { left, top, width, height }, angle };
+  });
+  return images.reverse();
+}

@@ -1,0 +1,39 @@
+import Lock from 'lucide-react-native/icons/lock';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '@/shared/components/AppText';
+import { Icon } from '@/shared/components/Icon';
+import { albumStrings } from '@/shared/strings/export';
+import { createThemedStyles } from '@/shared/theme/createThemedStyles';
+import { maxFontScales, radii, spacing } from '@/shared/theme/tokens';
+
+export function PremiumBadge(): ReactElement {
+  const styles = useStyles();
+
+  return (
+    <View style={styles.badge}>
+      <Icon icon={Lock} size={13} color="textInverse" />
+      <AppText
+        variant="caption"
+        weight="semibold"
+        color="textInverse"
+        maxFontSizeMultiplier={maxFontScales.bar}
+      >
+        {albumStrings.premium}
+      </AppText>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  badge: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: 3,
+    borderRadius: radii.full,
+    backgroundColor: colors.textPrimary,
+  },
+}));

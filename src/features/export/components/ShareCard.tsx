@@ -1,0 +1,108 @@
+import { Image } from 'expo-image';
+import { type ReactElement, useRef } from 'react';
+import { StyleSheet, Text, type TextStyle, View } from 'react-native';
+
+import { formatAge } from '@/features/artists';
+import type { Artist, Drawing } from '@/lib/database/schema/records';
+import { useServices } from '@/lib/services/context';
+import { CornerSun } from '@/shared/components/CornerSun';
+import { useLayoutSize } from '@/shared/hooks/useLayoutSize';
+import { exportStrings } from '@/shared/strings/export';
+import { fontWeights, lightColors } from '@/shared/theme/tokens';
+import { formatCalendarDate } from '@/shared/utils/calendarDate';
+import { fitSize } from '@/shared/utils/fitSize';
+
+import type { CaptureHandlers } from '../hooks/useShareCard';
+
+/** In points. A capture is 1,080 × 1,350 pixels on a 2x screen. */
+export const CARD_SIZE = { width: 540, height: 675 };
+
+const MAX_LARGE_TITLE_LENGTH = 40;
+
+interface ShareCardProps extends Partial<CaptureHandlers> {
+  drawing: Drawing;
+  artist: Artist;
+  /** Every length scales with it, so the preview and the capture have the same layout. */
+  width: number;
+  imagePath: string | null;
+}
+
+/** An exported picture: it ignores the system appearance and Dynamic Type. */
+export function ShareCard({
+  drawing,
+  artist,
+  width,
+  imagePath,
+  onReady,
+  onError,
+}: ShareCardProps): ReactElement {
+  const { files } = useServices();
+  const cardRef = useRef<View>(null);
+  const [imageBounds, handleLayout] = useLayoutSize();
+  const { title, drawnAt, imageWidth, imageHeight } = drawing;
+  const scale = width / CARD_SIZE.width;
+  const titleSize = title.length > MAX_LARGE_TITLE_LENGTH ? 24 : 32;
+
+  return (
+    <View
+      ref={cardRef}
+      collapsable={false}
+      style={[styles.card, { width, height: CARD_SIZE.height * scale, padding: 36 * scale }]}
+    >
+      <CornerSun size={150 * scale} />
+      <View onLayout={handleLayout} style={[styles.imageArea, { marginVertical: 20 * scale }]}>
+        {imageBounds && imagePath !== null && (
+          <Image
+            source={{ uri: files.getDocumentUri(imagePath) }}
+            contentFit="fill"
+            cachePolicy="none"
+            accessibilityIgnoresInvertColors
+            onDisplay={() => cardRef.current && onReady?.(cardRef.current)}
+            onError={({ error }) => onError?.(new Error(`failed to load ${imagePath}: ${error}`))}
+            style={[styles.image, fitSize({ width: imageWidth, height: imageHeight }, imageBounds)]}
+          />
+        )}
+      </View>
+      {title !== '' && <CardText text={title} fontSize={titleSize * scale} style={styles.title} />}
+      <CardText
+        text={exportStrings.formatByline(artist.name, formatAge(artist.birthday, drawnAt))}
+        fontSize={21 * scale}
+        style={styles.byline}
+      />
+      <View style={[styles.footer, { marginTop: 16 * scale, paddingTop: 12 * scale }]}>
+        <CardText text={formatCalendarDate(drawnAt)} fontSize={15 * scale} style={styles.date} />
+        <CardText text={exportStrings.appName} fontSize={15 * scale} style={styles.appName} />
+      </View>
+    </View>
+  );
+}
+
+interface CardTextProps {
+  text: string;
+  fontSize: number;
+  style: TextStyle;
+}
+
+function CardText({ text, fontSize, style }: CardTextProps): ReactElement {
+  return (
+    <Text allowFontScaling={false} style={[style, { fontSize, lineHeight: fontSize * 1.3 }]}>
+      {text}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { backgroundColor: lightColors.background },
+  imageArea: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  image: { borderWidth: StyleSheet.hairlineWidth, borderColor: lightColors.separator },
+  title: { color: lightColors.textPrimary, fontWeight: fontWeights.bold },
+  byline: { color: lightColors.textPrimary },
+  footer: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderTopColor: lightColors.separator,
+  },
+  date: { color: lightColors.textSecondary },
+  appName: { color: lightColors.textSecondary, fontWeight: fontWeights.semibold },
+});

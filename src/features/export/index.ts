@@ -1,0 +1,3 @@
+export { ExportSheet } from './components/ExportSheet';
+export { SharePageSheet } from './components/SharePageSheet';
+export { useShareDrawings } from './hooks/useShareDrawings';

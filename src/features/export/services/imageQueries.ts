@@ -1,0 +1,68 @@
+import { count, desc, eq, inArray, type SQL } from 'drizzle-orm';
+
+import { PAGE_ORDER } from '@/features/drawings';
+import { artists, type Drawing, drawings } from '@/lib/database/schema/records';
+import type { ReadContext } from '@/lib/database/types';
+
+import { createFileName, padNumber } from '../utils/fileNames';
+import type { ImageCounts } from './confirmMissingImages';
+
+/** Every artist's non-deleted drawings, or the drawings with these ids, deleted or not. */
+export type ImageSelection = 'all' | string[];
+
+export interface ExportImage {
+  imagePath: string;
+  fileName: string;
+}
+
+interface ImageList extends ImageCounts {
+  images: ExportImage[];
+}
+
+/** Lists by artist, then in page order. A missing image leaves a gap in the numbering. */
+export async function listImages(
+  { sql }: ReadContext,
+  selection: ImageSelection,
+): Promise<ImageList> {
+  const rows = await sql
+    .select({
+      imagePath: drawings.imagePath,
+      title: drawings.title,
+      drawnAt: drawings.drawnAt,
+      artistName: artists.name,
+    })
+    .from(drawings)
+    // Sync can deliver a drawing before its artist.
+    .leftJoin(artists, eq(artists.id, drawings.artistId))
+    .where(isSelected(selection))
+    .orderBy(artists.createdAt, drawings.artistId, ...PAGE_ORDER);
+
+  const images = rows.flatMap(({ imagePath, title, drawnAt, artistName }, index) => {
+    if (imagePath === null) return [];
+    const number = rows.length > 1 ? padNumber(index + 1, rows.length) : '';
+    const fileName = createFileName([number, artistName, drawnAt, title].join(' '), '.jpg');
+    return [{ imagePath, fileName }];
+  });
+  return { images, availableCount: images.length, missingCount: rows.length - images.length };
+}
+
+export async function countAllDrawings({ sql }: ReadContext): Promise<number> {
+  const [{ drawingCount }] = await sql
+    .select({ drawingCount: count() })
+    .from(drawings)
+    .where(isSelected('all'));
+  return drawingCount;
+}
+
+export function listLatestDrawings({ sql }: ReadContext, limit: number): Promise<Drawing[]> {
+  return sql
+    .select()
+    .from(drawings)
+    .where(isSelected('all'))
+    .orderBy(desc(drawings.savedAt))
+    .limit(limit);
+}
+
+function isSelected(selection: ImageSelection): SQL {
+  return selection === 'all' ? eq(drawings.deleted, false) : inArray(drawings.id, selection);
+}
