@@ -8,6 +8,7 @@ export { createSearchText, MAX_NOTE_LENGTH, MAX_TITLE_LENGTH } from './schema';
 export { editDrawings, getEditableDrawings, insertDrawing } from './services/drawingMutations';
 export {
   getDrawing,
+  getDrawings,
   getNextPosition,
   isInSketchbook,
   listDrawingIds,

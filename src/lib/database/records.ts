@@ -70,23 +70,18 @@ export async function insertRecord<Table extends RecordTable>(
   return record;
 }
 
-/** Returns `now`, or a timestamp later than all of `record`'s if the clock has moved back. */
-export function getNextTimestamp(now: number, record: { updatedAt: number }): number {
-  return Math.max(now, record.updatedAt + 1);
-}
-
 /**
  * Writes `fields` to `record`, which must have been read in `transaction`. Each synced field gets
- * `timestamp`.
+ * a timestamp later than all of the record's others, even if the clock has moved back.
  */
 export async function updateRecord<Table extends RecordTable>(
   transaction: Transaction,
   tableName: Table,
   record: RecordTypes[Table],
   fields: Partial<RecordFields<Table>>,
-  timestamp = getNextTimestamp(transaction.now, record),
 ): Promise<void> {
   const table = RECORD_TABLES[tableName as RecordTable];
+  const timestamp = Math.max(transaction.now, record.updatedAt + 1);
   const fieldUpdatedAt = {
     ...record.fieldUpdatedAt,
     ...createFieldTimestamps(tableName, fields, timestamp),

@@ -1,16 +1,30 @@
 import { formatCount } from './common';
 
-function formatSubject(count: number): string {
+function formatObject(count: number): string {
   return count === 1 ? 'this drawing' : formatCount(count, 'drawing');
 }
 
-function formatResult(count: number): string {
+function formatSubject(count: number): string {
   return count === 1 ? 'Drawing' : formatCount(count, 'drawing');
 }
 
 export const deletionStrings = {
-  formatDeleteTitle: (count: number) => `Delete ${formatSubject(count)}?`,
+  formatDeleteTitle: (count: number) => `Delete ${formatObject(count)}?`,
   formatDeleteMessage: (count: number) =>
     `You can bring ${count === 1 ? 'it' : 'them'} back from Recently deleted for 30 days.`,
-  formatDeleted: (count: number) => `${formatResult(count)} deleted`,
+  formatDeleted: (count: number) => `${formatSubject(count)} deleted`,
+
+  title: 'Recently deleted',
+  retention: 'Drawings stay here for 30 days, then they’re gone for good.',
+  emptyTitle: 'Nothing here',
+  emptyMessage: 'Drawings you delete wait here for 30 days, in case you change your mind.',
+  formatRemainingDays: (dayCount: number) => `${formatCount(dayCount, 'day')} left`,
+  formatArtist: (name: string) => `By ${name}`,
+  restore: 'Restore',
+  formatRestored: (count: number, artistName?: string) =>
+    `${formatSubject(count)} restored${artistName ? ` to ${artistName}’s sketchbook` : ''}`,
+  purge: 'Delete now',
+  formatPurgeTitle: (count: number) => `Delete ${formatObject(count)} for good?`,
+  purgeMessage: 'The picture, story and voice note go too. This can’t be undone.',
+  formatPurged: (count: number) => `${formatSubject(count)} deleted for good`,
 };

@@ -1,39 +1,32 @@
-import { and, eq, isNotNull, lte } from 'drizzle-orm';
+import { and, eq, gt, isNotNull, lte, not, or, type SQL } from 'drizzle-orm';
+import { compact } from 'es-toolkit/array';
 
 import { updateRecord } from '@/lib/database/records';
 import { drawings, voiceNotes } from '@/lib/database/schema/records';
 import { readSettings } from '@/lib/database/settings';
+import { isUnsynced } from '@/lib/database/syncQueue';
+import type { ReadContext } from '@/lib/database/types';
 import type { Services } from '@/lib/services/types';
 
 import { RETENTION_MS } from './retention';
 
-/** Deletes the files of purged drawings and deleted voice notes. */
+/**
+ * Deletes the images and audio of purged drawings. The transaction keeps a sync from restoring a
+ * drawing meanwhile, and `imagePath` is cleared last, so the next call repeats interrupted work.
+ */
 export function deletePurgedFiles({ database, files }: Services): Promise<void> {
   return database.write(async (transaction) => {
-    const { sql, now } = transaction;
-    const { syncEnabled, lastSyncAt } = await readSettings(transaction);
-    const cutoff = syncEnabled ? Math.max(lastSyncAt ?? 0, now - RETENTION_MS) : now;
+    const { sql } = transaction;
+    const condition = await createCleanupCondition(transaction);
 
-    const deletedVoiceNotes = await sql
-      .select()
-      .from(voiceNotes)
-      .where(and(eq(voiceNotes.deleted, true), lte(voiceNotes.updatedAt, cutoff)));
-    for (const { path } of deletedVoiceNotes) await files.deleteFile(files.getDocumentUri(path));
-
-    const purgedDrawings = await sql
-      .select()
-      .from(drawings)
-      .where(
-        and(
-          eq(drawings.deleted, true),
-          lte(drawings.purgedAt, cutoff),
-          isNotNull(drawings.imagePath),
-        ),
-      );
-    for (const drawing of purgedDrawings) {
-      for (const path of [drawing.originalPath, drawing.imagePath, drawing.thumbPath]) {
-        if (path !== null) await files.deleteFile(files.getDocumentUri(path));
+    for (const drawing of await sql.select().from(drawings).where(condition)) {
+      const notes = await sql.select().from(voiceNotes).where(eq(voiceNotes.drawingId, drawing.id));
+      const imagePaths = compact([drawing.originalPath, drawing.imagePath, drawing.thumbPath]);
+      for (const path of [...imagePaths, ...notes.map((note) => note.path)]) {
+        await files.deleteFile(files.getDocumentUri(path));
       }
+      if (drawing.imagePath === null) continue;
+      // A restore from another device can still bring the row back, to be rendered again.
       await updateRecord(transaction, 'drawings', drawing, {
         imagePath: null,
         thumbPath: null,
@@ -41,4 +34,21 @@ export function deletePurgedFiles({ database, files }: Services): Promise<void> 
       });
     }
   });
+}
+
+/** Selects the purged drawings that can still have files, and whose files may be deleted now. */
+async function createCleanupCondition(context: ReadContext): Promise<SQL | undefined> {
+  const { syncEnabled } = await readSettings(context);
+  const retentionStart = context.now - RETENTION_MS;
+  const isPurged = and(eq(drawings.deleted, true), isNotNull(drawings.purgedAt));
+  const isRendered = isNotNull(drawings.imagePath);
+
+  // An unrendered drawing can have an original. With sync on, sync deletes that one.
+  return syncEnabled
+    ? and(
+        isPurged,
+        isRendered,
+        or(not(isUnsynced('drawings')), lte(drawings.purgedAt, retentionStart)),
+      )
+    : and(isPurged, or(isRendered, gt(drawings.purgedAt, retentionStart)));
 }

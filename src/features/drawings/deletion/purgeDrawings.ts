@@ -1,21 +1,24 @@
-import { and, eq, lte } from 'drizzle-orm';
-import { pickBy } from 'es-toolkit/object';
+import { and, lte } from 'drizzle-orm';
 
-import { getNextTimestamp, updateRecord } from '@/lib/database/records';
-import { type Drawing, drawings, voiceNotes } from '@/lib/database/schema/records';
-import type { Transaction } from '@/lib/database/types';
+import { updateRecord } from '@/lib/database/records';
+import { drawings } from '@/lib/database/schema/records';
 import type { Services } from '@/lib/services/types';
 
-import { createSearchText } from '../schema';
 import { getDrawings } from '../services/drawingQueries';
 import { deletePurgedFiles } from './deletePurgedFiles';
 import { IS_RECENTLY_DELETED, isRecentlyDeleted, RETENTION_MS } from './retention';
 
-/** Permanently deletes those of `ids` that are in Recently deleted. */
+/**
+ * Permanently deletes those of `ids` that are in Recently deleted. It writes neither `deleted` nor
+ * a voice note, because those timestamps would win over a restore made on another device.
+ */
 export async function purgeDrawings(services: Services, ids: string[]): Promise<void> {
   await services.database.write(async (transaction) => {
     const deletedDrawings = (await getDrawings(transaction, ids)).filter(isRecentlyDeleted);
-    for (const drawing of deletedDrawings) await purgeRecord(transaction, drawing);
+    const fields = { purgedAt: transaction.now, title: '', note: '', searchText: '' };
+    for (const drawing of deletedDrawings) {
+      await updateRecord(transaction, 'drawings', drawing, fields);
+    }
   });
   await deletePurgedFiles(services);
 }
@@ -30,32 +33,4 @@ export async function purgeExpiredDrawings(services: Services): Promise<void> {
   );
   const expiredIds = expiredDrawings.map(({ id }) => id);
   await (expiredIds.length > 0 ? purgeDrawings(services, expiredIds) : deletePurgedFiles(services));
-}
-
-/**
- * Writes with the timestamp of the deletion instead of the current time. Any restore that wins
- * over the deletion in a sync therefore also wins over the purge, however late it arrives.
- */
-async function purgeRecord(transaction: Transaction, drawing: Drawing): Promise<void> {
-  const timestamp = drawing.fieldUpdatedAt.deleted;
-  // Text that another device edited after the deletion stays: a timestamp must never decrease.
-  const clearedText = pickBy(
-    { title: '', note: '' },
-    (_text, field) => drawing.fieldUpdatedAt[field] < timestamp,
-  );
-  const fields = {
-    ...clearedText,
-    searchText: createSearchText({ ...drawing, ...clearedText }),
-    purgedAt: transaction.now,
-  };
-  await updateRecord(transaction, 'drawings', drawing, fields, timestamp);
-
-  const liveVoiceNotes = await transaction.sql
-    .select()
-    .from(voiceNotes)
-    .where(and(eq(voiceNotes.drawingId, drawing.id), eq(voiceNotes.deleted, false)));
-  for (const voiceNote of liveVoiceNotes) {
-    const voiceNoteTimestamp = getNextTimestamp(timestamp, voiceNote);
-    await updateRecord(transaction, 'voiceNotes', voiceNote, { deleted: true }, voiceNoteTimestamp);
-  }
 }

@@ -1,5 +1,3 @@
-import { pick } from 'es-toolkit/object';
-
 import { findActiveArtist } from '@/features/artists';
 import {
   type Access,
@@ -9,7 +7,7 @@ import {
   PremiumRequiredError,
   readAccess,
 } from '@/features/premium';
-import { findRecord, getNextTimestamp, SYNCED_FIELDS, updateRecord } from '@/lib/database/records';
+import { findRecord, updateRecord } from '@/lib/database/records';
 import type { Drawing } from '@/lib/database/schema/records';
 import type { ReadContext, Transaction } from '@/lib/database/types';
 import type { Services } from '@/lib/services/types';
@@ -50,7 +48,6 @@ async function assertRemainingQuota(context: ReadContext, drawingCount: number):
   }
 }
 
-/** Rewrites every synced field, so that each is newer than a purge made on another device. */
 async function restoreRecords(
   transaction: Transaction,
   deletedDrawings: Drawing[],
@@ -59,45 +56,28 @@ async function restoreRecords(
   const artistIds: string[] = [];
 
   for (const drawing of deletedDrawings) {
-    const destination = await findDestination(transaction, access, drawing);
-    assertCanEditArtist(access, destination.artistId);
-    const timestamp = getNextTimestamp(transaction.now, drawing);
-    const fields = {
-      ...pick(drawing, SYNCED_FIELDS.drawings),
-      ...destination,
-      deleted: false,
-      deletedAt: null,
-    };
-    await updateRecord(transaction, 'drawings', drawing, fields, timestamp);
-    if (drawing.voiceNoteId) await rewriteVoiceNote(transaction, drawing.voiceNoteId, timestamp);
-    artistIds.push(destination.artistId);
+    const relocation = await findRelocation(transaction, access, drawing);
+    const { artistId } = relocation ?? drawing;
+    assertCanEditArtist(access, artistId);
+    const fields = { ...relocation, deleted: false, deletedAt: null, purgedAt: null };
+    await updateRecord(transaction, 'drawings', drawing, fields);
+    artistIds.push(artistId);
   }
   return artistIds;
 }
 
-/** Returns the drawing's former page or, if its artist is deleted, the end of an editable book. */
-async function findDestination(
+/** Returns the end of an editable sketchbook if the drawing's artist is deleted, or else null. */
+async function findRelocation(
   context: ReadContext,
   access: Access,
   drawing: Drawing,
-): Promise<Pick<Drawing, 'artistId' | 'position'>> {
+): Promise<Pick<Drawing, 'artistId' | 'position'> | null> {
   const artist = await findRecord(context, 'artists', drawing.artistId);
-  if (artist && !artist.deleted) return pick(drawing, ['artistId', 'position']);
+  if (artist && !artist.deleted) return null;
 
   const activeArtist = await findActiveArtist(context);
   const artistId =
     activeArtist && canEditArtist(access, activeArtist.id) ? activeArtist.id : access.firstArtistId;
   if (artistId === null) throw new Error(`no artist exists to receive drawing ${drawing.id}`);
   return { artistId, position: await getNextPosition(context, artistId) };
-}
-
-async function rewriteVoiceNote(
-  transaction: Transaction,
-  voiceNoteId: string,
-  minTimestamp: number,
-): Promise<void> {
-  const voiceNote = await findRecord(transaction, 'voiceNotes', voiceNoteId);
-  if (!voiceNote) return;
-  const timestamp = getNextTimestamp(minTimestamp, voiceNote);
-  await updateRecord(transaction, 'voiceNotes', voiceNote, { deleted: false }, timestamp);
 }
