@@ -10,6 +10,7 @@ import { exposeAutomation } from './automation';
 import { ControlPanel } from './control-panel/ControlPanel';
 import { createPreviewServices } from './createPreviewServices';
 import { startFileServer } from './stand-ins/files/browserFileStore';
+import { installTouchArbitration } from './stand-ins/system/touchArbitration';
 
 const services = createPreviewServices();
 
@@ -24,5 +25,6 @@ function Preview(): ReactElement {
 
 void startFileServer().then(() => {
   registerRootComponent(Preview);
+  installTouchArbitration(document.getElementById('root')!);
   exposeAutomation(services);
 });
