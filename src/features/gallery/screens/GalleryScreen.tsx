@@ -1,13 +1,94 @@
-import type { ReactElement } from 'react';
+import { Stack, useLocalSearchParams } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { NavigationHeader } from '@/shared/components/NavigationHeader';
+import { useActiveArtist } from '@/features/artists';
+import { useDrawingIds } from '@/features/drawings';
+import { AccessNotice, canEditArtist, useAccess } from '@/features/premium';
 import { Screen } from '@/shared/components/Screen';
+import { useKeyboardHeight } from '@/shared/hooks/useKeyboardHeight';
+import { sizes, spacing } from '@/shared/theme/tokens';
 
-// PLACEHOLDER
+import { BrowseHeader } from '../components/BrowseHeader';
+import { GalleryEmptyState } from '../components/GalleryEmptyState';
+import { GalleryGrid } from '../components/GalleryGrid';
+import { ReorderHeader, SelectionHeader } from '../components/ModeHeader';
+import { SelectionToolbar } from '../components/SelectionToolbar';
+import { useMatchingIds } from '../hooks/useGalleryQueries';
+import { useReorder } from '../hooks/useReorder';
+import { useSelection } from '../hooks/useSelection';
+import { ALL_DRAWINGS_QUERY, isFiltered } from '../types';
+
 export function GalleryScreen(): ReactElement {
+  const artistId = useActiveArtist()?.id ?? '';
+  const storedIds = useDrawingIds(artistId);
+
+  if (!storedIds) return <Screen />;
+  return <ArtistGallery key={artistId} artistId={artistId} storedIds={storedIds} />;
+}
+
+interface ArtistGalleryProps {
+  artistId: string;
+  storedIds: string[];
+}
+
+function ArtistGallery({ artistId, storedIds }: ArtistGalleryProps): ReactElement {
+  const { drawingId } = useLocalSearchParams<{ drawingId?: string }>();
+  const keyboardHeight = useKeyboardHeight();
+  const access = useAccess();
+  const isReadOnly = access !== undefined && !canEditArtist(access, artistId);
+
+  const [query, setQuery] = useState(ALL_DRAWINGS_QUERY);
+  const matchingIds = useMatchingIds(artistId, query);
+  const reorder = useReorder(artistId, storedIds);
+  const ids = isFiltered(query) && matchingIds ? matchingIds : reorder.orderedIds;
+  const selection = useSelection(ids);
+  const isBrowsing = !selection.isActive && !reorder.isActive;
+
+  function enterReorderMode(): void {
+    setQuery(ALL_DRAWINGS_QUERY);
+    reorder.enterMode();
+  }
+
   return (
-    <Screen>
-      <NavigationHeader title="Gallery" />
+    <Screen hasBottomInset={selection.isActive}>
+      {/* The back swipe would compete with a selection swipe, or discard unsaved moves. */}
+      <Stack.Screen options={{ gestureEnabled: isBrowsing }} />
+      {selection.isActive && <SelectionHeader selection={selection} />}
+      {reorder.isActive && <ReorderHeader reorder={reorder} />}
+      {isBrowsing && (
+        <BrowseHeader
+          artistId={artistId}
+          drawingCount={storedIds.length}
+          query={query}
+          canSelect={ids.length > 0}
+          onQueryChange={setQuery}
+          onSelect={selection.enterMode}
+          onReorder={enterReorderMode}
+        />
+      )}
+      {isReadOnly && <AccessNotice artistId={artistId} style={styles.notice} />}
+      {ids.length === 0 ? (
+        <GalleryEmptyState
+          query={query}
+          keyboardHeight={keyboardHeight}
+          onShowAll={() => setQuery(ALL_DRAWINGS_QUERY)}
+        />
+      ) : (
+        <GalleryGrid
+          ids={ids}
+          query={query}
+          initialId={drawingId}
+          isReadOnly={isReadOnly}
+          selection={selection}
+          reorder={reorder}
+        />
+      )}
+      {selection.isActive && <SelectionToolbar artistId={artistId} selection={selection} />}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  notice: { marginHorizontal: sizes.screenMargin, marginVertical: spacing.sm },
+});

@@ -1,0 +1,61 @@
+import { compact } from 'es-toolkit/array';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Avatar, useArtists } from '@/features/artists';
+import { AppText } from '@/shared/components/AppText';
+import { deletionStrings } from '@/shared/strings/deletion';
+import { drawingStrings } from '@/shared/strings/drawings';
+
+import { useDeletedDrawing } from '../hooks/useDeletedDrawing';
+import type { CellBehavior } from '../utils/cellBehavior';
+import { Thumbnail, Tile } from './Thumbnail';
+
+const WARNING_DAY_COUNT = 3;
+
+interface DeletedDrawingCellProps extends CellBehavior {
+  id: string;
+  tileSize: number;
+}
+
+export function DeletedDrawingCell({
+  id,
+  tileSize,
+  ...behavior
+}: DeletedDrawingCellProps): ReactElement {
+  const deletedDrawing = useDeletedDrawing(id);
+  const artistCount = useArtists()?.length ?? 0;
+  if (!deletedDrawing) return <Tile size={tileSize} />;
+
+  const { drawing, artist, remainingDayCount } = deletedDrawing;
+  const remainingDays = deletionStrings.formatRemainingDays(remainingDayCount);
+  const labelParts = [
+    drawing.title || drawingStrings.untitled,
+    artist && deletionStrings.formatArtist(artist.name),
+    remainingDays,
+  ];
+
+  return (
+    <Thumbnail
+      drawing={drawing}
+      tileSize={tileSize}
+      label={compact(labelParts).join(', ')}
+      {...behavior}
+    >
+      <AppText
+        variant="caption"
+        weight="medium"
+        color={remainingDayCount <= WARNING_DAY_COUNT ? 'destructive' : 'textSecondary'}
+        numberOfLines={1}
+        style={styles.caption}
+      >
+        {remainingDays}
+      </AppText>
+      {artist && artistCount > 1 && <Avatar artist={artist} size={20} />}
+    </Thumbnail>
+  );
+}
+
+const styles = StyleSheet.create({
+  caption: { flex: 1 },
+});

@@ -1,0 +1,84 @@
+import { router } from 'expo-router';
+import CalendarArrowDown from 'lucide-react-native/icons/calendar-arrow-down';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Move from 'lucide-react-native/icons/move';
+import Trash from 'lucide-react-native/icons/trash';
+import { type ReactElement, useState } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+
+import { assertCanEditArtist, useAccessGuard } from '@/features/premium';
+import { BottomSheet } from '@/shared/components/BottomSheet';
+import { IconButton } from '@/shared/components/IconButton';
+import { ListItem } from '@/shared/components/ListItem';
+import { deletionStrings } from '@/shared/strings/deletion';
+import { galleryStrings } from '@/shared/strings/gallery';
+import { sizes } from '@/shared/theme/tokens';
+import { useColors } from '@/shared/theme/useColors';
+
+import { useSortByDate } from '../hooks/useSortByDate';
+
+interface GalleryMenuProps {
+  artistId: string;
+  drawingCount: number;
+  onReorder: () => void;
+}
+
+/** The "More options" button and its sheet. */
+export function GalleryMenu({ artistId, drawingCount, onReorder }: GalleryMenuProps): ReactElement {
+  const colors = useColors();
+  const [isOpen, setIsOpen] = useState(false);
+  const { isSorting, sortPages } = useSortByDate(artistId);
+  const requestAccess = useAccessGuard();
+
+  async function startEdit(editPages: () => void): Promise<void> {
+    setIsOpen(false);
+    if (await requestAccess((access) => assertCanEditArtist(access, artistId))) editPages();
+  }
+
+  function openRecentlyDeleted(): void {
+    setIsOpen(false);
+    router.navigate('/recently-deleted');
+  }
+
+  return (
+    <>
+      {isSorting ? (
+        <ActivityIndicator
+          aria-label={galleryStrings.saving}
+          color={colors.textPrimary}
+          style={styles.spinner}
+        />
+      ) : (
+        <IconButton
+          icon={Ellipsis}
+          label={galleryStrings.moreOptions}
+          onPress={() => setIsOpen(true)}
+        />
+      )}
+      <BottomSheet isOpen={isOpen} onDismiss={() => setIsOpen(false)}>
+        <ListItem
+          icon={CalendarArrowDown}
+          title={galleryStrings.sort}
+          disabled={drawingCount < 2}
+          onPress={() => startEdit(sortPages)}
+        />
+        <ListItem
+          icon={Move}
+          title={galleryStrings.reorder}
+          disabled={drawingCount < 2}
+          onPress={() => startEdit(onReorder)}
+        />
+        <ListItem
+          icon={Trash}
+          title={deletionStrings.title}
+          hasSeparator={false}
+          onPress={openRecentlyDeleted}
+        />
+      </BottomSheet>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  spinner: { width: sizes.touchTarget },
+});

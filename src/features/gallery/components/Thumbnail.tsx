@@ -1,0 +1,115 @@
+import Check from 'lucide-react-native/icons/check';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { DrawingImage } from '@/features/drawings';
+import type { Drawing } from '@/lib/database/schema/records';
+import { Icon } from '@/shared/components/Icon';
+import { Touchable } from '@/shared/components/Touchable';
+import { createThemedStyles } from '@/shared/theme/createThemedStyles';
+import { radii, spacing } from '@/shared/theme/tokens';
+
+import { CAPTION_GAP } from '../grid/gridLayout';
+import type { CellBehavior } from '../utils/cellBehavior';
+
+const TILE_PADDING = 6;
+
+interface ThumbnailProps extends CellBehavior {
+  drawing: Drawing;
+  tileSize: number;
+  /** The accessibility label. */
+  label: string;
+  /** The caption. */
+  children: ReactNode;
+}
+
+export function Thumbnail({
+  drawing,
+  tileSize,
+  label,
+  children,
+  isSelected,
+  pageLabel,
+  isDragged,
+  actions = [],
+  onPress,
+  onLongPress,
+}: ThumbnailProps): ReactElement {
+  const styles = useStyles();
+  const imageSize = tileSize - 2 * TILE_PADDING;
+  const isSelectable = isSelected !== undefined;
+
+  return (
+    <Touchable
+      testID="thumbnail"
+      role={isSelectable ? 'checkbox' : 'button'}
+      aria-checked={isSelected}
+      aria-label={pageLabel ? `${label}, ${pageLabel}` : label}
+      accessibilityActions={actions.map((action) => ({ name: action.label, label: action.label }))}
+      onAccessibilityAction={({ nativeEvent }) =>
+        actions.find((action) => action.label === nativeEvent.actionName)?.onSelect()
+      }
+      onPress={onPress}
+      onLongPress={onLongPress}
+    >
+      <Tile size={tileSize}>
+        <DrawingImage
+          drawing={drawing}
+          resolution="thumbnail"
+          bounds={{ width: imageSize, height: imageSize }}
+          style={isDragged && styles.hidden}
+        />
+        {isSelected && <View style={styles.selectionOutline} />}
+        {isSelectable && (
+          <View style={[styles.checkbox, isSelected && styles.checkedCheckbox]}>
+            {isSelected && <Icon icon={Check} size={15} color="textInverse" />}
+          </View>
+        )}
+      </Tile>
+      <View style={[styles.caption, isDragged && styles.hidden]}>{children}</View>
+    </Touchable>
+  );
+}
+
+interface TileProps {
+  size: number;
+  children?: ReactNode;
+}
+
+/** The square behind a thumbnail. Alone, it stands for one that is loading. */
+export function Tile({ size, children }: TileProps): ReactElement {
+  const styles = useStyles();
+  return <View style={[styles.tile, { width: size, height: size }]}>{children}</View>;
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  tile: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.sm,
+    backgroundColor: colors.surfaceInset,
+  },
+  selectionOutline: {
+    position: 'absolute',
+    inset: 0,
+    borderRadius: radii.sm,
+    borderWidth: 2.5,
+    borderColor: colors.textPrimary,
+  },
+  checkbox: {
+    position: 'absolute',
+    right: TILE_PADDING,
+    bottom: TILE_PADDING,
+    width: 24,
+    height: 24,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.full,
+    borderWidth: 1.5,
+    borderColor: colors.controlBorder,
+    backgroundColor: colors.surface,
+  },
+  hidden: { opacity: 0 },
+  checkedCheckbox: { borderColor: colors.surface, backgroundColor: colors.textPrimary },
+  caption: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, marginTop: CAPTION_GAP },
+}));

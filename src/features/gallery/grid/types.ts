@@ -1,0 +1,22 @@
+import type Animated from 'react-native-reanimated';
+import type { AnimatedRef } from 'react-native-reanimated';
+
+import type { GridLayout } from './gridLayout';
+
+export interface GridViewport {
+  scrollRef: AnimatedRef<Animated.ScrollView>;
+  layout: GridLayout;
+  height: number;
+  maxScrollOffset: number;
+  itemCount: number;
+}
+
+/** Receives a drag across the grid as item indexes. */
+export interface GridDragHandler {
+  activation: 'longPress' | 'horizontalSwipe';
+  onStart: (index: number) => void;
+  /** Called when the pointer enters another cell, by moving or because the grid scrolls. */
+  onMove: (index: number) => void;
+  /** Called when the drag preview has settled on its cell. */
+  onEnd?: () => void;
+}

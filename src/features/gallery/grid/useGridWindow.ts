@@ -1,0 +1,58 @@
+import { clamp } from 'es-toolkit/math';
+import { useDeferredValue, useEffectEvent, useLayoutEffect, useState } from 'react';
+import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
+
+import type { GridLayout } from './gridLayout';
+import type { GridViewport } from './types';
+
+const OVERSCAN_ROW_COUNT = 4;
+
+interface GridWindow {
+  startIndex: number;
+  endIndex: number;
+  handleScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) => void;
+}
+
+/**
+ * Returns the range of items to mount. Scrolls to `initialIndex` for each new `listKey`, and keeps
+ * the first visible item in view when the layout changes.
+ */
+export function useGridWindow(
+  { scrollRef, layout, height, itemCount }: GridViewport,
+  listKey: string,
+  initialIndex: number,
+): GridWindow {
+  const { columnCount, rowHeight } = layout;
+  const initialAnchor = { listKey, index: getInitialAnchorIndex(layout, height, initialIndex) };
+  const [anchor, setAnchor] = useState(initialAnchor);
+  if (anchor.listKey !== listKey) setAnchor(initialAnchor);
+  const anchorRow = Math.floor(anchor.index / columnCount);
+
+  const scrollToAnchor = useEffectEvent(() =>
+    scrollRef.current?.scrollTo({ y: anchorRow * rowHeight, animated: false }),
+  );
+  useLayoutEffect(() => scrollToAnchor(), [listKey, columnCount, rowHeight]);
+
+  function handleScroll(event: NativeSyntheticEvent<NativeScrollEvent>): void {
+    const row = Math.floor(Math.max(0, event.nativeEvent.contentOffset.y) / rowHeight);
+    if (row !== anchorRow) setAnchor({ listKey, index: row * columnCount });
+  }
+
+  // A new list mounts its visible rows first, and the rows around them in a later render.
+  const overscanRowCount = useDeferredValue(listKey, null) === listKey ? OVERSCAN_ROW_COUNT : 0;
+  const visibleRowCount = Math.ceil(height / rowHeight);
+  const maxFirstRow = Math.max(0, Math.ceil(itemCount / columnCount) - visibleRowCount);
+  const firstRow = clamp(anchorRow, 0, maxFirstRow);
+
+  return {
+    startIndex: Math.max(0, firstRow - overscanRowCount) * columnCount,
+    endIndex: (firstRow + visibleRowCount + overscanRowCount) * columnCount,
+    handleScroll,
+  };
+}
+
+/** Returns 0 if `index` is on the first screen, or else an index in the row above it. */
+function getInitialAnchorIndex(layout: GridLayout, viewportHeight: number, index: number): number {
+  const firstScreenItemCount = Math.floor(viewportHeight / layout.rowHeight) * layout.columnCount;
+  return index < firstScreenItemCount ? 0 : Math.max(0, index - layout.columnCount);
+}

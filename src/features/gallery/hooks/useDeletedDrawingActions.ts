@@ -1,0 +1,55 @@
+import { useMutation } from '@tanstack/react-query';
+
+import { useArtists } from '@/features/artists';
+import { purgeDrawings, restoreDrawings } from '@/features/drawings';
+import { useServices } from '@/lib/services/context';
+import { showToast } from '@/shared/feedback/toast';
+import { commonStrings } from '@/shared/strings/common';
+import { deletionStrings } from '@/shared/strings/deletion';
+
+interface DeletedDrawingActions {
+  isPending: boolean;
+  restoreDrawings: (ids: string[]) => void;
+  confirmPurge: (ids: string[]) => Promise<void>;
+}
+
+/** Calls `onSuccess` when the drawings have left Recently deleted. */
+export function useDeletedDrawingActions(onSuccess: () => void): DeletedDrawingActions {
+  const services = useServices();
+  const artists = useArtists();
+
+  const restore = useMutation({
+    mutationFn: (ids: string[]) => restoreDrawings(services, ids),
+    onSuccess(artistIds) {
+      const soleArtist = artists?.find(({ id }) => artistIds.every((artistId) => artistId === id));
+      services.system.playHaptic('success');
+      showToast(deletionStrings.formatRestored(artistIds.length, soleArtist?.name));
+      onSuccess();
+    },
+  });
+
+  const purge = useMutation({
+    mutationFn: (ids: string[]) => purgeDrawings(services, ids),
+    onSuccess(_result, ids) {
+      showToast(deletionStrings.formatPurged(ids.length));
+      onSuccess();
+    },
+  });
+
+  async function confirmPurge(ids: string[]): Promise<void> {
+    const isConfirmed = await services.system.requestConfirmation({
+      title: deletionStrings.formatPurgeTitle(ids.length),
+      message: deletionStrings.purgeMessage,
+      confirmLabel: commonStrings.delete,
+      cancelLabel: commonStrings.cancel,
+      isDestructive: true,
+    });
+    if (isConfirmed) purge.mutate(ids);
+  }
+
+  return {
+    isPending: restore.isPending || purge.isPending,
+    restoreDrawings: restore.mutate,
+    confirmPurge,
+  };
+}

@@ -1,0 +1,49 @@
+import { and, desc, eq, type SQL, sql as sqlTemplate } from 'drizzle-orm';
+
+import {
+  IS_RECENTLY_DELETED,
+  isInSketchbook,
+  listDrawingIds,
+  PAGE_ORDER,
+} from '@/features/drawings';
+import { drawings } from '@/lib/database/schema/records';
+import type { ReadContext } from '@/lib/database/types';
+import { normalizeSearchText } from '@/shared/utils/text';
+
+import type { GalleryFilter, GalleryQuery } from '../types';
+
+const FILTER_CONDITIONS: Record<GalleryFilter, SQL | undefined> = {
+  all: undefined,
+  favorites: eq(drawings.favorite, true),
+  needsReview: eq(drawings.needsReview, true),
+};
+
+/** Returns, in page order, the drawings in `filter` that contain every word of `searchText`. */
+export function searchDrawingIds(
+  context: ReadContext,
+  artistId: string,
+  { filter, searchText }: GalleryQuery,
+): Promise<string[]> {
+  const words = normalizeSearchText(searchText ?? '').match(/\S+/g) ?? [];
+  // Unlike LIKE, instr gives no character a special meaning.
+  const wordConditions = words.map((word) => sqlTemplate`instr(${drawings.searchText}, ${word})`);
+  return listDrawingIds(context, artistId, and(FILTER_CONDITIONS[filter], ...wordConditions));
+}
+
+export async function countDrawingsInFilter(
+  { sql }: ReadContext,
+  artistId: string,
+  filter: GalleryFilter,
+): Promise<number> {
+  return sql.$count(drawings, and(isInSketchbook(artistId), FILTER_CONDITIONS[filter]));
+}
+
+/** Returns the restorable drawings of all artists, the latest deletion first. */
+export async function listRecentlyDeletedIds({ sql }: ReadContext): Promise<string[]> {
+  const rows = await sql
+    .select({ id: drawings.id })
+    .from(drawings)
+    .where(IS_RECENTLY_DELETED)
+    .orderBy(desc(drawings.deletedAt), ...PAGE_ORDER);
+  return rows.map(({ id }) => id);
+}
