@@ -47,9 +47,10 @@ async function createFile(
   writeFile: (file: File) => Promise<void> | void,
 ): Promise<void> {
   try {
-    const file = new File(uri);
-    if (!file.parentDirectory.exists) file.parentDirectory.create({ intermediates: true });
-    await writeFile(file);
+    // `File.parentDirectory` decodes the URI and does not encode square brackets again.
+    const directory = new Directory(uri.slice(0, uri.lastIndexOf('/')));
+    if (!directory.exists) directory.create({ intermediates: true });
+    await writeFile(new File(uri));
   } catch (error) {
     throw convertWriteError(error);
   }

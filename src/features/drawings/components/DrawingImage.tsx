@@ -18,6 +18,8 @@ interface DrawingImageProps {
   resolution: 'full' | 'thumbnail';
   /** The drawing is shown whole, as large as fits in this size. */
   bounds: Size;
+  /** Pass false when the image can be zoomed beyond `bounds`. */
+  allowDownscaling?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -25,6 +27,7 @@ export function DrawingImage({
   drawing,
   resolution,
   bounds,
+  allowDownscaling = true,
   style,
 }: DrawingImageProps): ReactElement {
   const styles = useStyles();
@@ -53,6 +56,7 @@ export function DrawingImage({
         placeholder={resolution === 'full' ? thumbnail : undefined}
         placeholderContentFit="fill"
         contentFit="fill"
+        allowDownscaling={allowDownscaling}
         cachePolicy="memory"
         recyclingKey={imagePath}
         accessibilityLabel={drawing.title || drawingStrings.untitled}
