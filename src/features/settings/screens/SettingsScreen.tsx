@@ -1,13 +1,58 @@
+import Constants from 'expo-constants';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
+import { BackupRows } from '@/features/backup';
+import { PremiumSettingsSection } from '@/features/premium';
+import { SyncSettingsSection } from '@/features/sync';
+import { AppText } from '@/shared/components/AppText';
+import { ListItem } from '@/shared/components/ListItem';
+import { ListSection } from '@/shared/components/ListSection';
 import { NavigationHeader } from '@/shared/components/NavigationHeader';
 import { Screen } from '@/shared/components/Screen';
+import { ScrollContent } from '@/shared/components/ScrollContent';
+import { settingsStrings } from '@/shared/strings/settings';
+import { spacing } from '@/shared/theme/tokens';
 
-// PLACEHOLDER
 export function SettingsScreen(): ReactElement {
   return (
-    <Screen>
-      <NavigationHeader title="Settings" />
+    <Screen hasBottomInset={false}>
+      <NavigationHeader />
+      <ScrollContent>
+        <AppText role="heading" variant="display">
+          {settingsStrings.title}
+        </AppText>
+        <PremiumSettingsSection />
+        <SyncSettingsSection />
+        <ListSection title={settingsStrings.drawingsSection}>
+          <BackupRows />
+          <ListItem
+            title={settingsStrings.recentlyDeleted}
+            subtitle={settingsStrings.recentlyDeletedHint}
+            hasChevron
+            onPress={() => router.navigate('/recently-deleted')}
+          />
+        </ListSection>
+        <ListSection title={settingsStrings.privacy}>
+          <AppText color="textSecondary" style={styles.privacySummary}>
+            {settingsStrings.privacySummary}
+          </AppText>
+          <ListItem
+            title={settingsStrings.privacyPolicy}
+            hasChevron
+            onPress={() => router.navigate('/privacy')}
+          />
+        </ListSection>
+        <AppText variant="caption" color="textSecondary" isCentered style={styles.version}>
+          {settingsStrings.formatVersion(Constants.expoConfig?.version ?? '')}
+        </AppText>
+      </ScrollContent>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  privacySummary: { marginTop: spacing.sm },
+  version: { marginTop: spacing.lg },
+});

@@ -1,0 +1,32 @@
+import { expect, test } from './support/test';
+
+test('Retry opens the stored sketchbook after the database failed to open', async ({
+  app,
+  violations,
+}) => {
+  await app.loadSketchbook({ drawings: 2 });
+  await app.setControl('Database fails to open', true);
+  await app.restart();
+  await expect(app.getText(/^Your sketchbook couldn’t be opened/)).toBeVisible();
+  // React logs the error that its boundary caught.
+  expect(violations.splice(0)).toEqual([expect.stringContaining('failed to open the database')]);
+
+  await app.setControl('Database fails to open', false);
+  await app.getButton('Retry').tap();
+
+  await expect(app.getText(/^\d of 2$/)).toBeVisible();
+});
+
+test('an unknown link opens the Sketchbook', async ({ app }) => {
+  await app.loadSketchbook({ drawings: 1 });
+
+  await app.openLink('/no/such/route');
+
+  await expect(app.getText('Our house')).toBeVisible();
+});
+
+test('a link opens Artist setup on a fresh install', async ({ app }) => {
+  await app.openLink('/capture');
+
+  await expect(app.getText(/Who is the artist\?/)).toBeVisible();
+});
