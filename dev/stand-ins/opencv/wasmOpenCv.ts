@@ -29,6 +29,7 @@ const PARAMETER_TYPES: Record<keyof OpenCvFunctions, (HandleType | 'number')[]> 
   getStructuringElement: ['number', 'size'],
   morphologyEx: ['mat', 'mat', 'number', 'mat'],
   resize: ['mat', 'mat', 'size', 'number', 'number', 'number'],
+  transform: ['mat', 'mat', 'mat'],
   warpPerspective: ['mat', 'mat', 'mat', 'size', 'number', 'number', 'scalar'],
 };
 

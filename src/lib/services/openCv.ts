@@ -33,6 +33,7 @@ export interface OpenCvFunctions {
     scaleY: number,
     interpolation: number,
   ): void;
+  transform(source: Mat, destination: Mat, colorMatrix: Mat): void;
   warpPerspective(
     source: Mat,
     destination: Mat,

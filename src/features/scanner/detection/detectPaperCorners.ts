@@ -1,36 +1,106 @@
-import { INTER_AREA, type OpenCv } from '@/lib/services/openCv';
-import type { Point, Quadrilateral } from '@/shared/types/geometry';
+import type { OpenCv } from '@/lib/services/openCv';
+import type { Quadrilateral } from '@/shared/types/geometry';
 
-import { FULL_FRAME_CORNERS, getArea, isValidCrop } from '../geometry/quadrilateral';
-import { resizeMat } from '../imaging/matOperations';
+import {
+  denormalizeCorners,
+  isValidCrop,
+  normalizeCorners,
+  orderFromTopLeft,
+} from '../geometry/quadrilateral';
+import { removeStrokes } from '../imaging/matOperations';
 import type { MatImage } from '../types';
+import { findCandidates } from './findCandidates';
+import { findSegments } from './findSegments';
+import { groupIntoLines } from './groupIntoLines';
+import { attachSupport } from './lineSupport';
+import { enhanceImage, resizeImage } from './prepareImage';
+import { refineCorners } from './refineCorners';
+import { scoreCandidate } from './scoreCandidate';
+import { selectSheet } from './selectSheet';
+import { traceEdges } from './traceEdges';
 
-const GRID_LENGTH = 200;
+/** The long side of the working image. Lengths in every stage before refinement are its pixels. */
+const WORKING_LENGTH = 240;
+const STROKE_KERNEL_WIDTH = 5;
+/** The maximum error of an unrefined side, in pixels of the working image. */
+const REFINEMENT_RADIUS = 2.5;
 
-/** Returns the extreme points of the bright region of `image`, or null if it is not a sheet. */
-export function detectPaperCorners(openCv: OpenCv, image: MatImage): Quadrilateral | null {
+interface DetectionSettings {
+  /** The long side of a second image that keeps thin edges, or null to skip it. */
+  detailLength: number | null;
+  lineCount: number;
+  /** The long side of the image on which the corners are refined. */
+  refinementLength: number;
+  /** The number of positions at which each side is refined. */
+  probeCount: number;
+}
+
+export const PHOTO_SETTINGS: DetectionSettings = {
+  detailLength: 360,
+  lineCount: 40,
+  refinementLength: 960,
+  probeCount: 24,
+};
+
+export const FRAME_SETTINGS: DetectionSettings = {
+  detailLength: null,
+  lineCount: 20,
+  refinementLength: 480,
+  probeCount: 10,
+};
+
+/** Returns the approximate normalized corners of the sheet. docs/detection.md has the stages. */
+function locateSheet(
+  openCv: OpenCv,
+  image: MatImage,
+  settings: DetectionSettings,
+): Quadrilateral | null {
   'worklet';
-  const grid = resizeMat(
+  const workingImage = resizeImage(openCv, image, WORKING_LENGTH);
+  const surfaceMat = enhanceImage(
     openCv,
-    image.mat,
-    { width: GRID_LENGTH, height: GRID_LENGTH },
-    INTER_AREA,
+    removeStrokes(openCv, workingImage.mat, STROKE_KERNEL_WIDTH),
   );
-  const blueValues = openCv.matToBuffer(grid, 'uint8').buffer.filter((_, index) => index % 3 === 0);
-  const threshold = 0.75 * blueValues.reduce((maximum, value) => Math.max(maximum, value));
-  const points: Point[] = [];
-  blueValues.forEach((value, index) => {
-    if (value < threshold) return;
-    points.push({
-      x: ((index % GRID_LENGTH) + 0.5) / GRID_LENGTH,
-      y: (Math.floor(index / GRID_LENGTH) + 0.5) / GRID_LENGTH,
-    });
-  });
-  const corners = FULL_FRAME_CORNERS.map(({ x, y }) =>
-    points.reduce((best, point) =>
-      (point.x - best.x) * (x - 0.5) + (point.y - best.y) * (y - 0.5) > 0 ? point : best,
-    ),
-  ) as Quadrilateral;
-  const area = getArea(corners);
-  return isValidCrop(corners) && area >= 0.2 && area < 0.9 ? corners : null;
+  const surfaces = openCv.matToBuffer(surfaceMat, 'uint8');
+
+  let chains = traceEdges(openCv, surfaceMat, 1);
+  if (settings.detailLength) {
+    // Removing strokes also removes the thin shadow that outlines white paper on a white surface.
+    const detailMat = enhanceImage(openCv, resizeImage(openCv, image, settings.detailLength).mat);
+    chains = chains.concat(traceEdges(openCv, detailMat, WORKING_LENGTH / settings.detailLength));
+  }
+
+  const segments = findSegments(chains, surfaces);
+  const lines = groupIntoLines(segments, settings.lineCount).map((line) =>
+    attachSupport(line, segments),
+  );
+  const candidates = findCandidates(lines, workingImage).map((candidate) =>
+    scoreCandidate(candidate, workingImage),
+  );
+  const corners = selectSheet(candidates, surfaces);
+  return corners && normalizeCorners(corners, workingImage);
+}
+
+/**
+ * Returns the normalized corners of the sheet in the BGR `image`, or null if there is no convincing
+ * sheet. A corner that the image cuts off is outside 0–1.
+ */
+export function detectPaperCorners(
+  openCv: OpenCv,
+  image: MatImage,
+  settings: DetectionSettings,
+): Quadrilateral | null {
+  'worklet';
+  const reducedImage = resizeImage(openCv, image, settings.refinementLength);
+  const approximateCorners = locateSheet(openCv, reducedImage, settings);
+  if (!approximateCorners) return null;
+
+  const pixelCorners = refineCorners(
+    openCv.matToBuffer(reducedImage.mat, 'uint8'),
+    denormalizeCorners(approximateCorners, reducedImage),
+    Math.round((REFINEMENT_RADIUS * settings.refinementLength) / WORKING_LENGTH),
+    settings.probeCount,
+  );
+  const corners = normalizeCorners(orderFromTopLeft(pixelCorners), reducedImage);
+  return isValidCrop(corners) ? corners : null;
 }

@@ -1,5 +1,7 @@
 import type { Point, Quadrilateral, Size } from '@/shared/types/geometry';
 
+import { createSegment, getDistance, type Segment } from './line';
+
 export const FULL_FRAME_CORNERS: Quadrilateral = [
   { x: 0, y: 0 },
   { x: 1, y: 0 },
@@ -9,11 +11,6 @@ export const FULL_FRAME_CORNERS: Quadrilateral = [
 
 /** The minimum normalized distance from a corner to the diagonal between its two neighbors. */
 const MIN_CORNER_HEIGHT = 0.03;
-
-export function getDistance(start: Point, end: Point): number {
-  'worklet';
-  return Math.hypot(end.x - start.x, end.y - start.y);
-}
 
 /** The result is positive when the vertices are clockwise in image coordinates. */
 export function getTriangleArea(first: Point, second: Point, third: Point): number {
@@ -29,6 +26,20 @@ export function getArea([topLeft, topRight, bottomRight, bottomLeft]: Quadrilate
     getTriangleArea(topLeft, topRight, bottomRight) +
     getTriangleArea(topLeft, bottomRight, bottomLeft)
   );
+}
+
+/** Returns the side that starts at each corner. The inside is to the right of every side. */
+export function getSides(corners: Quadrilateral): Segment[] {
+  'worklet';
+  return corners.map((corner, index) => createSegment(corner, corners[(index + 1) % 4]));
+}
+
+/** Rotates the clockwise `corners` so that the first side is the one that points most rightward. */
+export function orderFromTopLeft(corners: Quadrilateral): Quadrilateral {
+  'worklet';
+  const directions = getSides(corners).map((side) => side.dx);
+  const startIndex = directions.indexOf(Math.max(...directions));
+  return corners.map((_, index) => corners[(startIndex + index) % 4]) as Quadrilateral;
 }
 
 export function denormalizeCorners(corners: Quadrilateral, size: Size): Quadrilateral {

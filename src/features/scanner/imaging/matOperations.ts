@@ -3,6 +3,8 @@ import {
   CV_8U,
   DECOMP_LU,
   INTER_LINEAR,
+  MORPH_CLOSE,
+  MORPH_RECT,
   type Mat,
   type OpenCv,
 } from '@/lib/services/openCv';
@@ -29,6 +31,16 @@ export function resizeMat(openCv: OpenCv, source: Mat, size: Size, interpolation
   const sizeHandle = openCv.createObject('size', size.width, size.height);
   openCv.invoke('resize', source, resized, sizeHandle, 0, 0, interpolation);
   return resized;
+}
+
+/** Fills dark strokes narrower than `kernelWidth` pixels with the color around them. */
+export function removeStrokes(openCv: OpenCv, source: Mat, kernelWidth: number): Mat {
+  'worklet';
+  const kernelSize = openCv.createObject('size', kernelWidth, kernelWidth);
+  const kernel = openCv.invoke('getStructuringElement', MORPH_RECT, kernelSize);
+  const closed = createEmptyMat(openCv);
+  openCv.invoke('morphologyEx', source, closed, MORPH_CLOSE, kernel);
+  return closed;
 }
 
 /** Maps the normalized `corners` of `image` onto a rectangle of `outputSize`. */

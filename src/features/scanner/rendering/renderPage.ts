@@ -1,7 +1,7 @@
 import type { OpenCv } from '@/lib/services/openCv';
 import type { Quadrilateral, Size } from '@/shared/types/geometry';
 
-import { denormalizeCorners, getDistance } from '../geometry/quadrilateral';
+import { denormalizeCorners, getSides } from '../geometry/quadrilateral';
 import { estimateSheetShape } from '../geometry/sheetShape';
 import { warpToRectangle } from '../imaging/matOperations';
 import type { MatImage } from '../types';
@@ -16,9 +16,7 @@ function calculatePageSize(corners: Quadrilateral, photoSize: Size): Size {
   'worklet';
   const pixelCorners = denormalizeCorners(corners, photoSize);
   const { aspectRatio } = estimateSheetShape(pixelCorners, photoSize);
-  const [top, right, bottom, left] = pixelCorners.map((corner, index) =>
-    getDistance(corner, pixelCorners[(index + 1) % 4]),
-  );
+  const [top, right, bottom, left] = getSides(pixelCorners).map((side) => side.length);
   const maxHeight = Math.max(photoSize.width, photoSize.height) / Math.max(aspectRatio, 1);
   const height = Math.min(
     Math.max(left, right, top / aspectRatio, bottom / aspectRatio),

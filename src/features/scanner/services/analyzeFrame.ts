@@ -1,6 +1,6 @@
 import type { OpenCv } from '@/lib/services/openCv';
 
-import { detectPaperCorners } from '../detection/detectPaperCorners';
+import { detectPaperCorners, FRAME_SETTINGS } from '../detection/detectPaperCorners';
 import { createFingerprint } from '../fingerprint/createFingerprint';
 import { decodeFrame } from '../imaging/decodeImage';
 import type { Frame, FrameAnalysis, ScannerServices } from '../types';
@@ -8,7 +8,7 @@ import type { Frame, FrameAnalysis, ScannerServices } from '../types';
 function runFrameJob(openCv: OpenCv, frame: Frame): FrameAnalysis | null {
   'worklet';
   const image = decodeFrame(openCv, frame);
-  const corners = detectPaperCorners(openCv, image);
+  const corners = detectPaperCorners(openCv, image, FRAME_SETTINGS);
   return corners && { corners, fingerprint: createFingerprint(openCv, image, corners) };
 }
 

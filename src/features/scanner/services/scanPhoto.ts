@@ -2,7 +2,7 @@ import type { FileStore } from '@/lib/services/fileStore';
 import type { OpenCv } from '@/lib/services/openCv';
 import type { Quadrilateral, Size } from '@/shared/types/geometry';
 
-import { detectPaperCorners } from '../detection/detectPaperCorners';
+import { detectPaperCorners, PHOTO_SETTINGS } from '../detection/detectPaperCorners';
 import { isValidCrop } from '../geometry/quadrilateral';
 import { decodePhoto } from '../imaging/decodeImage';
 import { copyIccProfile } from '../rendering/iccProfile';
@@ -33,7 +33,7 @@ type JobInput<Request> = Request & { jpegBase64: string };
 function runScanJob(openCv: OpenCv, input: JobInput<ScanRequest>): ScannedPage | null {
   'worklet';
   const photo = decodePhoto(openCv, input.jpegBase64, input.size);
-  const corners = detectPaperCorners(openCv, photo);
+  const corners = detectPaperCorners(openCv, photo, PHOTO_SETTINGS);
   return corners && { corners, size: renderPage(openCv, photo, corners, input.outputUri) };
 }
 

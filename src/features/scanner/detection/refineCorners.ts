@@ -1,0 +1,77 @@
+import type { MatBuffer } from '@/lib/services/openCv';
+import type { Quadrilateral } from '@/shared/types/geometry';
+
+import { createSegment, getPoint, intersectLines, type Segment } from '../geometry/line';
+import { getSides } from '../geometry/quadrilateral';
+import { getQuantile } from '../geometry/statistics';
+import { type Color, getColorDistance, sampleColor } from '../imaging/color';
+
+const PROBE_LENGTH = 6;
+const PROBE_SAMPLE_COUNT = 2;
+/** As a fraction of the search radius. A larger median residual means that no edge was found. */
+const MAX_RESIDUAL_RATIO = 0.3;
+/** A curved edge is cut on the inner side of this fraction of its probes. */
+const INSET_QUANTILE = 0.85;
+/** Removes the pixels in which blur mixes the sheet and the table. */
+const BLUR_INSET = 1.5;
+
+/** Returns the offset from `probe` of the largest color change within `searchRadius`. */
+function findEdgeOffset(pixels: MatBuffer, probe: Segment, searchRadius: number): number {
+  'worklet';
+  const colors: Color[] = [];
+  for (let offset = -searchRadius - 1; offset <= searchRadius + 1; offset++) {
+    colors.push(sampleColor(pixels, probe, offset, PROBE_SAMPLE_COUNT));
+  }
+  const contrasts = colors.slice(2).map((color, index) => getColorDistance(color, colors[index]));
+  return contrasts.indexOf(Math.max(...contrasts)) - searchRadius;
+}
+
+function refineSide(
+  pixels: MatBuffer,
+  side: Segment,
+  searchRadius: number,
+  probeCount: number,
+): Segment {
+  'worklet';
+  const spacing = side.length / probeCount;
+  const positions = Array.from(
+    { length: probeCount },
+    (_, index) => (index + 0.5) * spacing - side.length / 2,
+  );
+  const offsets = positions.map((position) => {
+    const { x, y } = getPoint(side, position, 0);
+    return findEdgeOffset(
+      pixels,
+      { x, y, dx: side.dx, dy: side.dy, length: PROBE_LENGTH },
+      searchRadius,
+    );
+  });
+
+  // A Theil–Sen fit uses medians, so it ignores the probes that hit a thumb or a stroke.
+  const slopes = offsets.flatMap((offset, index) =>
+    offsets
+      .slice(0, index)
+      .map((other, otherIndex) => (offset - other) / ((index - otherIndex) * spacing)),
+  );
+  const slope = getQuantile(slopes, 0.5);
+  const intercepts = offsets.map((offset, index) => offset - slope * positions[index]);
+  const intercept = getQuantile(intercepts, 0.5);
+
+  const maxResidual = MAX_RESIDUAL_RATIO * searchRadius;
+  const inliers = intercepts.filter((value) => Math.abs(value - intercept) <= maxResidual);
+  if (inliers.length < probeCount / 2) return side;
+  const inset = getQuantile(inliers, INSET_QUANTILE) + BLUR_INSET;
+  return createSegment(getPoint(side, 0, inset), getPoint(side, 1, inset + slope));
+}
+
+/** Moves each side of `corners` to just inside the strongest edge within `searchRadius` pixels. */
+export function refineCorners(
+  pixels: MatBuffer,
+  corners: Quadrilateral,
+  searchRadius: number,
+  probeCount: number,
+): Quadrilateral {
+  'worklet';
+  const sides = getSides(corners).map((side) => refineSide(pixels, side, searchRadius, probeCount));
+  return sides.map((side, index) => intersectLines(sides[(index + 3) % 4], side)) as Quadrilateral;
+}

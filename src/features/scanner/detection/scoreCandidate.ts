@@ -1,0 +1,111 @@
+import type { Quadrilateral, Size } from '@/shared/types/geometry';
+
+import { getSine } from '../geometry/line';
+import { estimateSheetShape } from '../geometry/sheetShape';
+import { getMean } from '../geometry/statistics';
+import { addScaledColor, type Color, getDotProduct } from '../imaging/color';
+import type { Candidate, Side } from './findCandidates';
+import { getPolarity, getSupport } from './lineSupport';
+
+const SIZE_WEIGHT = 2.6;
+const MEAN_SUPPORT_WEIGHT = 0.4;
+const MIN_SUPPORT_WEIGHT = 0.5;
+const CORNER_SUPPORT_WEIGHT = 2.4;
+const POLARITY_AGREEMENT_WEIGHT = 0.8;
+const BRIGHTNESS_WEIGHT = 0.5;
+const OVERSHOOT_WEIGHT = 3.2;
+const SKEW_WEIGHT = 5;
+const CONVERGENCE_WEIGHT = 3;
+const ASPECT_RATIO_WEIGHT = 2;
+
+/** The length of edge that is examined before and after each corner. */
+const CORNER_LENGTH = 12;
+/** Blur extends an edge by up to this length beyond its corner. */
+const CORNER_MARGIN = 3;
+/** The aspect ratios of Letter, A4 and drawing pads are in this range. */
+const MIN_TYPICAL_ASPECT_RATIO = 1.27;
+const MAX_TYPICAL_ASPECT_RATIO = 1.5;
+
+export interface ScoredCandidate {
+  corners: Quadrilateral;
+  score: number;
+  /** The mean support of the sides, from 0 to 1. */
+  support: number;
+  /** From -1 (darker than its surroundings on every side) to 1 (brighter on every side). */
+  brightness: number;
+}
+
+/** Returns the support next to the start and the end of `side`, `inset` pixels toward its middle. */
+function getEndSupports({ line, start, end }: Side, inset: number): [number, number] {
+  'worklet';
+  const near = Math.sign(end - start) * inset;
+  const far = Math.sign(end - start) * (inset + CORNER_LENGTH);
+  return [getSupport(line, start + near, start + far), getSupport(line, end - far, end - near)];
+}
+
+/** Rewards corners where both edges arrive, and penalizes edges that continue past a corner. */
+function scoreCorners(sides: Side[]): number {
+  'worklet';
+  const inner = sides.map((side) => getEndSupports(side, 1));
+  const outer = sides.map((side) => getEndSupports(side, -CORNER_MARGIN - CORNER_LENGTH));
+  const cornerSupport = getMean(
+    inner.map((ends, index) => Math.min(ends[1], inner[(index + 1) % 4][0])),
+  );
+  const overshoot = getMean(outer.map((ends) => ends[0] + ends[1]));
+  return CORNER_SUPPORT_WEIGHT * cornerSupport - OVERSHOOT_WEIGHT * overshoot;
+}
+
+/** Returns 0 for a standard sheet seen from above, and more for a less probable shape. */
+function getShapePenalty({ corners, sides }: Candidate, size: Size): number {
+  'worklet';
+  const { aspectRatio, skewAngle } = estimateSheetShape(corners, size);
+  const elongation = Math.max(aspectRatio, 1 / aspectRatio);
+  const aspectRatioError = Math.log(
+    Math.max(MIN_TYPICAL_ASPECT_RATIO / elongation, elongation / MAX_TYPICAL_ASPECT_RATIO, 1),
+  );
+  const convergence =
+    getSine(sides[0].line, sides[2].line) ** 2 + getSine(sides[1].line, sides[3].line) ** 2;
+  return (
+    SKEW_WEIGHT * skewAngle +
+    CONVERGENCE_WEIGHT * convergence +
+    ASPECT_RATIO_WEIGHT * aspectRatioError
+  );
+}
+
+/** Measures whether the color changes in the same way from outside to inside on all `sides`. */
+function comparePolarities(sides: Side[]): { agreement: number; brightness: number } {
+  'worklet';
+  const polarities = sides.map(({ line, start, end }) => getPolarity(line, start, end));
+  const meanPolarity = polarities.reduce<Color>(
+    (total, polarity, index) => addScaledColor(total, polarity, sides[index].support / 4),
+    [0, 0, 0],
+  );
+  const minProduct = Math.min(
+    ...polarities.map(
+      (polarity, index) => getDotProduct(polarity, meanPolarity) * sides[index].support,
+    ),
+  );
+  return {
+    agreement: minProduct > 0 ? minProduct / Math.hypot(...meanPolarity) : 0,
+    brightness: meanPolarity[0],
+  };
+}
+
+/** Rates how closely `candidate` resembles the outline of a sheet. A clear one scores about 5. */
+export function scoreCandidate(candidate: Candidate, size: Size): ScoredCandidate {
+  'worklet';
+  const { corners, sides } = candidate;
+  const supports = sides.map((side) => side.support);
+  const support = getMean(supports);
+  const sideLength = getMean(sides.map(({ start, end }) => Math.abs(end - start)));
+  const { agreement, brightness } = comparePolarities(sides);
+  const score =
+    (SIZE_WEIGHT * sideLength) / Math.max(size.width, size.height) +
+    MEAN_SUPPORT_WEIGHT * support +
+    MIN_SUPPORT_WEIGHT * Math.min(...supports) +
+    POLARITY_AGREEMENT_WEIGHT * agreement +
+    BRIGHTNESS_WEIGHT * brightness +
+    scoreCorners(sides) -
+    getShapePenalty(candidate, size);
+  return { corners, score, support, brightness };
+}

@@ -1,0 +1,12 @@
+// es-toolkit has these functions, but a worklet cannot call them.
+
+export function getMean(values: number[]): number {
+  'worklet';
+  return values.reduce((total, value) => total + value, 0) / values.length;
+}
+
+/** Returns the value at `fraction` (0 to 1) of the sorted `values`. */
+export function getQuantile(values: number[], fraction: number): number {
+  'worklet';
+  return new Float64Array(values).sort()[Math.round(fraction * (values.length - 1))];
+}
