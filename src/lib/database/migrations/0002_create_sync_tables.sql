@@ -9,7 +9,7 @@ CREATE INDEX `server_records_readable` ON `server_records` (`isReadable`);--> st
 CREATE TABLE `sync_files` (
 	`path` text PRIMARY KEY NOT NULL,
 	`usage` text,
-	`drawingId` text,
+	`recordId` text,
 	`isInCloud` integer DEFAULT false NOT NULL,
 	`isPending` integer DEFAULT false NOT NULL
 );

@@ -70,6 +70,17 @@ export const drawings = sqliteTable(
     index('drawings_favorite').on(table.favorite, table.deleted, table.artistId, table.drawnAt),
     index('drawings_needs_review').on(table.needsReview, table.deleted, table.artistId),
     index('drawings_needs_render').on(table.needsRender, table.deleted),
+    // Covers search and the filters, so that they read no table rows.
+    index('drawings_search').on(
+      table.deleted,
+      table.artistId,
+      table.position,
+      table.savedAt,
+      table.id,
+      table.favorite,
+      table.needsReview,
+      table.searchText,
+    ),
     index('drawings_deletion').on(table.deleted, table.purgedAt, table.deletedAt),
   ],
 );

@@ -20,6 +20,7 @@ export const syncState = sqliteTable('sync_state', {
       'restricted',
       'accountChanged',
       'zoneDeleted',
+      'failed',
     ],
   }),
 });
@@ -59,8 +60,8 @@ export const syncFiles = sqliteTable(
     path: text().primaryKey(),
     /** Null while no record says whether the file is in use. */
     usage: text({ enum: ['required', 'obsolete'] }),
-    /** The drawing to render from this file, if it is an original. */
-    drawingId: text(),
+    /** The record that refers, or referred, to the file. */
+    recordId: text(),
     isInCloud: integer({ mode: 'boolean' }).notNull().default(false),
     /** True until the file has been compared with `usage`, on this device and in iCloud. */
     isPending: integer({ mode: 'boolean' }).notNull().default(false),
