@@ -1,3 +1,37 @@
-export function CameraControls(): null {
-  return null; // PLACEHOLDER
+import {
+  ActionControl,
+  ControlGroup,
+  OptionControl,
+  ToggleControl,
+} from '@dev/control-panel/controls';
+import type { ReactElement } from 'react';
+
+import { cameraSwitches, FAULTS, SCENES } from './cameraSwitches';
+import { coverSheet, passHand, swapSheet } from './scene';
+
+export function CameraControls(): ReactElement {
+  return (
+    <ControlGroup title="Camera">
+      <ToggleControl
+        label="Swap sheets after each shot"
+        switches={cameraSwitches}
+        field="swapsSheets"
+      />
+      <OptionControl
+        label="Camera scene"
+        switches={cameraSwitches}
+        field="scene"
+        options={SCENES}
+      />
+      <OptionControl
+        label="Camera fault"
+        switches={cameraSwitches}
+        field="fault"
+        options={FAULTS}
+      />
+      <ActionControl label="Next sheet" onRun={swapSheet} />
+      <ActionControl label="Lay the next sheet exactly on top" onRun={coverSheet} />
+      <ActionControl label="Pass a hand over the sheet" onRun={passHand} />
+    </ControlGroup>
+  );
 }

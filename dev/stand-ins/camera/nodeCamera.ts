@@ -1,6 +1,35 @@
-import type { FileStore } from '@/lib/services/fileStore';
-import type { Camera } from '@/lib/services/camera';
+import { randomUUID } from 'node:crypto';
 
-export function createNodeCamera(_files: FileStore): Camera {
-  return {}; // PLACEHOLDER
+import sharp from 'sharp';
+
+import type { Camera, CameraFeed } from '@/lib/services/camera';
+import type { FileStore } from '@/lib/services/fileStore';
+import type { Rotation } from '@/shared/types/geometry';
+
+const BLANK_PHOTO = { width: 120, height: 160, channels: 3, background: 'gray' } as const;
+
+interface NodeCamera extends Camera {
+  previewRotation: Rotation;
+  /** Has no frames, and takes blank portrait photos, as a device held flat does. */
+  feed: CameraFeed;
+}
+
+export function createNodeCamera(files: FileStore): NodeCamera {
+  const camera: NodeCamera = {
+    previewRotation: 90,
+    feed: {
+      readLatestFrame: async () => null,
+      async takePhoto() {
+        const uri = files.getCacheUri(`Camera/${randomUUID()}.jpg`);
+        await files.writeBytes(uri, await sharp({ create: BLANK_PHOTO }).jpeg().toBuffer());
+        return { uri, exifRotation: 90 };
+      },
+    },
+    Preview: () => null,
+    getPermission: async () => 'granted',
+    requestPermission: async () => 'granted',
+    getPreviewRotation: async () => camera.previewRotation,
+    hasTorch: () => true,
+  };
+  return camera;
 }

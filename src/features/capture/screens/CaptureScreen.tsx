@@ -1,13 +1,16 @@
 import type { ReactElement } from 'react';
 
-import { NavigationHeader } from '@/shared/components/NavigationHeader';
+import { useActiveArtist } from '@/features/artists';
 import { Screen } from '@/shared/components/Screen';
 
-// PLACEHOLDER
+import { CaptureContent } from '../components/CaptureContent';
+
 export function CaptureScreen(): ReactElement {
+  const artist = useActiveArtist();
+
   return (
-    <Screen>
-      <NavigationHeader title="Capture" />
+    <Screen appearance="viewer">
+      {artist && <CaptureContent key={artist.id} artistId={artist.id} />}
     </Screen>
   );
 }

@@ -1,0 +1,87 @@
+import {
+  getShotCounter,
+  openCapture,
+  SINGLE_SHEET,
+  waitForFrames,
+  waitForShotCount,
+} from '../support/capture';
+import { expect, test } from './test';
+
+test('capture session', async ({ app, saveScreenshot }) => {
+  await app.loadSketchbook({ drawings: 0 });
+  await openCapture(app, { ...SINGLE_SHEET, 'Camera scene': 'moving sheet' });
+  await expect(app.getText('Hold still…')).toBeVisible();
+  await waitForFrames(app, 5);
+  await saveScreenshot('capture-holding');
+
+  await app.setControl('Camera scene', 'still sheet');
+  await waitForShotCount(app, 1);
+  await waitForFrames(app, 5);
+  await saveScreenshot('capture-saved');
+
+  await getShotCounter(app).tap();
+  await expect(app.getButton('Discard')).toBeVisible();
+  await saveScreenshot('capture-last-shot');
+  await app.getButton('Keep').tap();
+
+  await app.getButton('Drawn today').tap();
+  await expect(app.getText('When were these drawn?')).toBeVisible();
+  await saveScreenshot('capture-date');
+  await app.pickDate('September', 28, 2024);
+
+  await app.getButton('Turn the light on').tap();
+  await app.setControl('Camera scene', 'no paper');
+  await expect(app.getText('Try a surface that contrasts with the paper')).toBeVisible();
+  await saveScreenshot('capture-no-paper');
+
+  await app.setControl('Camera fault', 'no frames');
+  await app.setControl('Camera scene', 'still sheet');
+  await expect(app.getText(/^Auto capture isn’t working/)).toBeVisible();
+  await saveScreenshot('capture-no-frames');
+
+  await app.setControl('Disk is full', true);
+  await app.getButton('Take photo').tap();
+  await expect(app.getText('This drawing wasn’t saved')).toBeVisible();
+  await saveScreenshot('capture-failed');
+});
+
+test('capture without a camera', async ({ app, saveScreenshot }) => {
+  await app.loadSketchbook({ drawings: 0 });
+  await openCapture(app, { 'Camera permission': 'undetermined', 'Camera fault': 'unavailable' });
+  await expect(app.getButton('Continue')).toBeVisible();
+  await saveScreenshot('capture-permission');
+
+  await app.getButton('Continue').tap();
+  await app.answerAlert('Don’t Allow');
+  await expect(app.getButton('Open Settings')).toBeVisible();
+  await saveScreenshot('capture-denied');
+
+  await app.setControl('Camera permission', 'granted');
+  await app.setVisibility('visible');
+  await expect(app.getText('The camera isn’t available')).toBeVisible();
+  await saveScreenshot('capture-unavailable');
+});
+
+test('capture near the free limit', async ({ app, saveScreenshot }) => {
+  await app.loadSketchbook({ drawings: 28 });
+  await openCapture(app, SINGLE_SHEET);
+  await waitForShotCount(app, 1);
+  await waitForFrames(app, 5);
+  await saveScreenshot('capture-last-free-page');
+
+  await app.runControl('Next sheet');
+  await app.getButton('Close').tap();
+  await expect(app.getButton('Get Premium')).toBeVisible();
+  await saveScreenshot('capture-limit');
+});
+
+test('capture for a read-only artist', async ({ app, saveScreenshot }) => {
+  await app.setPremium(true);
+  await app.loadSketchbook({ drawings: 0 });
+  await app.loadSketchbook({ artistName: 'Leo', drawings: 0 });
+  await app.setPremium(false);
+  await app.openLink('/capture');
+  await app.getButton('Close').tap();
+  await expect(app.getText('This sketchbook is read-only')).toBeVisible();
+  await saveScreenshot('capture-read-only');
+});

@@ -1,0 +1,32 @@
+import { expect } from '@playwright/test';
+
+import type { App } from './App';
+import { tapCapture } from './sketchbook';
+
+/** Control panel settings that keep one sheet on the table. */
+export const SINGLE_SHEET = { 'Swap sheets after each shot': false };
+
+/** Grants the camera permission, applies control panel settings and opens Capture. */
+export async function openCapture(app: App, controls: Record<string, boolean | string> = {}) {
+  for (const [label, value] of Object.entries({ 'Camera permission': 'granted', ...controls })) {
+    await app.setControl(label, value);
+  }
+  await tapCapture(app);
+}
+
+/** Its text is the number of shots saved in this session. It is absent before the first. */
+export function getShotCounter(app: App) {
+  return app.getButton(/^\d+ drawings? saved$/);
+}
+
+export async function waitForShotCount(app: App, shotCount: number) {
+  await expect(getShotCounter(app)).toHaveText(String(shotCount));
+}
+
+/** Waits until the app has read `frameCount` more frames. It reads at most ten per second. */
+export async function waitForFrames(app: App, frameCount: number) {
+  const preview = app.page.locator('[data-frame-count]');
+  const readFrameCount = async () => Number(await preview.getAttribute('data-frame-count'));
+  const expectedCount = (await readFrameCount()) + frameCount;
+  await expect.poll(readFrameCount, { timeout: 60_000 }).toBeGreaterThanOrEqual(expectedCount);
+}

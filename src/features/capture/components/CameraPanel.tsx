@@ -1,0 +1,121 @@
+import Images from 'lucide-react-native/icons/images';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { AccessNotice } from '@/features/premium';
+import type { CameraFeed } from '@/lib/services/camera';
+import { useServices } from '@/lib/services/context';
+import { ToolbarButton } from '@/shared/components/Toolbar';
+import { useIsScreenActive } from '@/shared/hooks/useIsScreenActive';
+import { useWakeLock } from '@/shared/hooks/useWakeLock';
+import { captureStrings } from '@/shared/strings/capture';
+import { sizes, spacing } from '@/shared/theme/tokens';
+import type { CalendarDate } from '@/shared/utils/calendarDate';
+
+import { useStabilization } from '../hooks/useStabilization';
+import { type CaptureSession, isPendingShot } from '../services/createCaptureSession';
+import type { CaptureMode, SavedShot } from '../types';
+import { getCaptureStatus, getHoldProgress, shouldTakeShot } from '../utils/autoCapture';
+import type { Stabilization } from '../utils/stabilization';
+import { LastShotSheet } from './LastShotSheet';
+import { ModeSelector } from './ModeSelector';
+import { ShotCounter } from './ShotCounter';
+import { ShutterButton } from './ShutterButton';
+import { ShutterFlash } from './ShutterFlash';
+import { Viewfinder } from './Viewfinder';
+
+interface CameraPanelProps {
+  session: CaptureSession;
+  artistId: string;
+  settings: { mode: CaptureMode; isTorchOn: boolean; drawnAt: CalendarDate | undefined };
+  /** Stops detection and shots while something covers the camera. */
+  isPaused: boolean;
+  onModeChange: (mode: CaptureMode) => void;
+  onImport: () => void;
+  onUnavailable: () => void;
+}
+
+export function CameraPanel({
+  session,
+  artistId,
+  settings: { mode, isTorchOn, drawnAt },
+  isPaused,
+  onModeChange,
+  onImport,
+  onUnavailable,
+}: CameraPanelProps): ReactElement {
+  const { Preview } = useServices().camera;
+  const { width, height } = useWindowDimensions();
+  const isLandscape = width > height;
+  const isScreenActive = useIsScreenActive();
+  const shots = useStore(session.store, (state) => state.shots);
+  const lastShot = shots.at(-1);
+  const [feed, setFeed] = useState<CameraFeed | null>(null);
+  const [reviewedShot, setReviewedShot] = useState<SavedShot | null>(null);
+  const activeFeed = isScreenActive && !isPaused && !reviewedShot ? feed : null;
+
+  function takeShot({ sheet }: Stabilization): void {
+    if (!activeFeed) return;
+    void session.takeShot({ feed: activeFeed, fingerprint: sheet?.fingerprint ?? null, drawnAt });
+  }
+
+  const stabilization = useStabilization(activeFeed, (update) => {
+    if (shouldTakeShot({ stabilization: update, mode, lastShot })) takeShot(update);
+  });
+  const status = getCaptureStatus({ stabilization, mode, lastShot });
+  useWakeLock(isScreenActive);
+
+  return (
+    <View style={[styles.panel, isLandscape && styles.landscapePanel]}>
+      <Viewfinder
+        status={status}
+        corners={status === 'noFrames' ? undefined : stabilization.sheet?.corners}
+        notice={<AccessNotice artistId={artistId} />}
+      >
+        <Preview isTorchOn={isTorchOn} onReady={setFeed} onUnavailable={onUnavailable} />
+        <ShutterFlash isExposing={lastShot?.status === 'exposing'} />
+      </Viewfinder>
+      <View style={[styles.controls, isLandscape && styles.landscapeControls]}>
+        <ModeSelector mode={mode} onChange={onModeChange} />
+        <View style={isLandscape ? styles.buttonColumn : styles.buttonRow}>
+          <ShotCounter
+            savedShots={shots.filter((shot) => shot.status === 'saved')}
+            isSaving={shots.some(isPendingShot)}
+            onPress={setReviewedShot}
+          />
+          <ShutterButton
+            progress={getHoldProgress({ stabilization, mode, lastShot })}
+            disabled={!feed}
+            onPress={() => takeShot(stabilization)}
+          />
+          <ToolbarButton icon={Images} label={captureStrings.import} onPress={onImport} />
+        </View>
+      </View>
+      {reviewedShot && (
+        <LastShotSheet
+          drawing={reviewedShot.drawing}
+          onDiscard={() => session.discardShot(reviewedShot)}
+          onClosed={() => setReviewedShot(null)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { flex: 1 },
+  landscapePanel: { flexDirection: 'row', paddingLeft: spacing.lg },
+  controls: { alignItems: 'center' },
+  landscapeControls: { justifyContent: 'center', paddingHorizontal: spacing.lg },
+  buttonRow: {
+    width: '100%',
+    maxWidth: sizes.maxContentWidth,
+    height: 136,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingHorizontal: sizes.screenMargin,
+  },
+  buttonColumn: { alignItems: 'center', gap: spacing.xl, paddingVertical: spacing.xl },
+});

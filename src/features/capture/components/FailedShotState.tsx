@@ -1,0 +1,95 @@
+import { Image } from 'expo-image';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { PremiumRequiredError } from '@/features/premium';
+import { AppText } from '@/shared/components/AppText';
+import { Button } from '@/shared/components/Button';
+import { Icon } from '@/shared/components/Icon';
+import { UserFacingError } from '@/shared/errors';
+import { captureStrings } from '@/shared/strings/capture';
+import { createThemedStyles } from '@/shared/theme/createThemedStyles';
+import { radii, sizes, spacing } from '@/shared/theme/tokens';
+
+import { useAnnouncement } from '../hooks/useAnnouncement';
+import type { FailedShot } from '../types';
+
+interface FailedShotStateProps {
+  shot: FailedShot;
+  onRetry: () => void;
+  onCaptureAgain: () => void;
+}
+
+/** Replaces the camera. It shows the photo, because the next sheet may already be on the table. */
+export function FailedShotState({
+  shot: { photo, error },
+  onRetry,
+  onCaptureAgain,
+}: FailedShotStateProps): ReactElement {
+  const styles = useStyles();
+  useAnnouncement(`${captureStrings.failureTitle}. ${captureStrings.keepPaper}`);
+
+  return (
+    <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.container}>
+      <View style={styles.banner}>
+        <Icon icon={TriangleAlert} size={32} color="textInverse" />
+        <AppText role="heading" variant="heading" color="textInverse" isCentered>
+          {captureStrings.failureTitle}
+        </AppText>
+        <AppText variant="body" weight="medium" color="textInverse" isCentered>
+          {captureStrings.keepPaper}
+        </AppText>
+      </View>
+      {photo && (
+        <Image
+          source={{ uri: photo.sourceUri }}
+          contentFit="contain"
+          cachePolicy="none"
+          accessibilityLabel={captureStrings.failedPhoto}
+          accessibilityIgnoresInvertColors
+          style={[styles.photo, { transform: [{ rotate: `${photo.rotation}deg` }] }]}
+        />
+      )}
+      <AppText color="textSecondary" isCentered>
+        {getFailureReason(error)}
+      </AppText>
+      <View style={styles.actions}>
+        {photo && <Button label={captureStrings.retrySave} onPress={onRetry} />}
+        <Button
+          variant={photo ? 'outlined' : 'filled'}
+          label={captureStrings.captureAgain}
+          onPress={onCaptureAgain}
+        />
+      </View>
+    </ScrollView>
+  );
+}
+
+/** The app's generic error message says that every drawing is safe, which is untrue here. */
+function getFailureReason(error: unknown): string {
+  if (error instanceof PremiumRequiredError) return captureStrings.limitFailure;
+  return error instanceof UserFacingError ? error.userMessage : captureStrings.unexpectedFailure;
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  container: {
+    flexGrow: 1,
+    width: '100%',
+    maxWidth: 420,
+    alignSelf: 'center',
+    justifyContent: 'center',
+    gap: spacing.md,
+    paddingHorizontal: sizes.screenMargin,
+    paddingBottom: spacing.lg,
+  },
+  banner: {
+    alignItems: 'center',
+    gap: spacing.xs,
+    padding: spacing.md,
+    borderRadius: radii.lg,
+    backgroundColor: colors.destructive,
+  },
+  photo: { width: 220, height: 220, alignSelf: 'center' },
+  actions: { gap: 10 },
+}));

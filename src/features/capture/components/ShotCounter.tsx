@@ -1,0 +1,82 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator, View } from 'react-native';
+import Animated, { ZoomIn } from 'react-native-reanimated';
+
+import { DrawingImage } from '@/features/drawings';
+import { AppText } from '@/shared/components/AppText';
+import { Touchable } from '@/shared/components/Touchable';
+import { captureStrings } from '@/shared/strings/capture';
+import { createThemedStyles } from '@/shared/theme/createThemedStyles';
+import { maxFontScales, radii } from '@/shared/theme/tokens';
+import { useColors } from '@/shared/theme/useColors';
+
+import { useAnnouncement } from '../hooks/useAnnouncement';
+import type { SavedShot } from '../types';
+
+const THUMBNAIL_BOUNDS = { width: 62, height: 62 };
+
+interface ShotCounterProps {
+  savedShots: SavedShot[];
+  isSaving: boolean;
+  onPress: (lastShot: SavedShot) => void;
+}
+
+/** The last saved shot, with the number of shots that have been committed in this session. */
+export function ShotCounter({ savedShots, isSaving, onPress }: ShotCounterProps): ReactElement {
+  const colors = useColors();
+  const styles = useStyles();
+  const lastShot = savedShots.at(-1);
+  const label = captureStrings.formatShotCount(savedShots.length);
+  useAnnouncement(lastShot ? label : null);
+
+  return (
+    <View style={styles.container}>
+      {lastShot && (
+        <Touchable
+          aria-label={label}
+          accessibilityHint={captureStrings.reviewHint}
+          disabled={isSaving}
+          onPress={() => onPress(lastShot)}
+          style={styles.container}
+        >
+          <Animated.View key={lastShot.id} entering={ZoomIn.duration(200)}>
+            <DrawingImage
+              drawing={lastShot.drawing}
+              resolution="thumbnail"
+              bounds={THUMBNAIL_BOUNDS}
+              style={styles.thumbnail}
+            />
+            <View style={styles.badge}>
+              <AppText
+                variant="caption"
+                weight="bold"
+                color="textOnHighlight"
+                maxFontSizeMultiplier={maxFontScales.bar}
+              >
+                {savedShots.length}
+              </AppText>
+            </View>
+          </Animated.View>
+        </Touchable>
+      )}
+      {isSaving && <ActivityIndicator aria-hidden color={colors.paper} style={styles.spinner} />}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  container: { width: 64, height: 64, alignItems: 'center', justifyContent: 'center' },
+  thumbnail: { transform: [{ rotate: '-4deg' }] },
+  badge: {
+    position: 'absolute',
+    top: -9,
+    right: -10,
+    minWidth: 24,
+    alignItems: 'center',
+    paddingHorizontal: 6,
+    paddingVertical: 3,
+    borderRadius: radii.full,
+    backgroundColor: colors.highlight,
+  },
+  spinner: { position: 'absolute' },
+}));

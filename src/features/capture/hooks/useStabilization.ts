@@ -1,0 +1,33 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+
+import type { CameraFeed } from '@/lib/services/camera';
+import { useServices } from '@/lib/services/context';
+
+import { watchFrames } from '../services/watchFrames';
+import { INITIAL_STABILIZATION, type Stabilization } from '../utils/stabilization';
+
+/** Tracks the sheet in `feed`. A null `feed` pauses tracking, which then starts from zero. */
+export function useStabilization(
+  feed: CameraFeed | null,
+  onUpdate: (stabilization: Stabilization) => void,
+): Stabilization {
+  const services = useServices();
+  const [stabilization, setStabilization] = useState(INITIAL_STABILIZATION);
+
+  const handleUpdate = useEffectEvent((nextStabilization: Stabilization) => {
+    setStabilization(nextStabilization);
+    onUpdate(nextStabilization);
+  });
+
+  useEffect(() => {
+    if (!feed) return;
+    const controller = new AbortController();
+    void watchFrames(services, feed, controller.signal, (update) => handleUpdate(update));
+    return () => {
+      controller.abort();
+      setStabilization(INITIAL_STABILIZATION);
+    };
+  }, [services, feed]);
+
+  return stabilization;
+}

@@ -1,0 +1,40 @@
+import { delay } from 'es-toolkit/promise';
+
+import { analyzeFrame } from '@/features/scanner';
+import type { CameraFeed } from '@/lib/services/camera';
+import type { Services } from '@/lib/services/types';
+
+import {
+  type FrameSample,
+  INITIAL_STABILIZATION,
+  type Stabilization,
+  updateStabilization,
+} from '../utils/stabilization';
+
+export const POLL_INTERVAL_MS = 100;
+
+/** Analyzes the latest frame of `feed`, one frame at a time, until `stopSignal` is aborted. */
+export async function watchFrames(
+  services: Services,
+  feed: CameraFeed,
+  stopSignal: AbortSignal,
+  onUpdate: (stabilization: Stabilization) => void,
+): Promise<void> {
+  let stabilization = INITIAL_STABILIZATION;
+
+  while (!stopSignal.aborted) {
+    const nextPoll = delay(POLL_INTERVAL_MS);
+    // A failure counts as a missing frame, so a lasting one ends in the `noFrames` status.
+    const sample = await readSample(services, feed).catch(() => null);
+    if (stopSignal.aborted) return;
+
+    stabilization = updateStabilization(stabilization, sample);
+    onUpdate(stabilization);
+    await nextPoll;
+  }
+}
+
+async function readSample(services: Services, feed: CameraFeed): Promise<FrameSample | null> {
+  const frame = await feed.readLatestFrame();
+  return frame && { timestampMs: frame.timestampMs, sheet: await analyzeFrame(services, frame) };
+}

@@ -1,0 +1,29 @@
+import type { Drawing } from '@/lib/database/schema/records';
+import type { Rotation } from '@/shared/types/geometry';
+import type { CalendarDate } from '@/shared/utils/calendarDate';
+
+export type CaptureMode = 'auto' | 'manual';
+
+export interface ShotPhoto {
+  sourceUri: string;
+  /** Turns the photo to match the preview. */
+  rotation: Rotation;
+  drawnAt: CalendarDate | undefined;
+}
+
+export type ShotState =
+  | { status: 'exposing' }
+  | { status: 'saving' }
+  | { status: 'saved'; drawing: Drawing }
+  /** `photo` is null if the camera produced none. */
+  | { status: 'failed'; error: unknown; photo: ShotPhoto | null }
+  | { status: 'discarded' };
+
+export type Shot = ShotState & {
+  id: string;
+  /** The content of the sheet in view at the shutter, or null if none was detected. */
+  fingerprint: number[] | null;
+};
+
+export type SavedShot = Extract<Shot, { status: 'saved' }>;
+export type FailedShot = Extract<Shot, { status: 'failed' }>;
