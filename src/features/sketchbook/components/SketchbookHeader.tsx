@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import Camera from 'lucide-react-native/icons/camera';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
@@ -19,6 +18,7 @@ import { maxFontScales, radii, sizes, spacing } from '@/shared/theme/tokens';
 interface SketchbookHeaderProps {
   artist: Artist;
   onOpenSwitcher: () => void;
+  onOpenGallery: () => void;
   onCapture: () => void;
   onOpenMenu: () => void;
 }
@@ -26,6 +26,7 @@ interface SketchbookHeaderProps {
 export function SketchbookHeader({
   artist,
   onOpenSwitcher,
+  onOpenGallery,
   onCapture,
   onOpenMenu,
 }: SketchbookHeaderProps): ReactElement {
@@ -50,7 +51,7 @@ export function SketchbookHeader({
         </AppText>
         <Icon icon={ChevronDown} size={sizes.smallIcon} />
       </Touchable>
-      <Touchable onPress={() => router.navigate('/all')} style={[styles.button, styles.allButton]}>
+      <Touchable onPress={onOpenGallery} style={[styles.button, styles.allButton]}>
         <Icon icon={LayoutGrid} size={sizes.smallIcon} />
         <AppText weight="semibold" maxFontSizeMultiplier={maxFontScales.bar}>
           {sketchbookStrings.all}

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { useActiveArtist } from '@/features/artists';
 import { useDrawingIds } from '@/features/drawings';
+import { ExportSheet } from '@/features/export';
 import { useImportPhotos } from '@/features/photo-import';
 import { AccessNotice, assertCanAddDrawing, useAccessGuard } from '@/features/premium';
 import type { Artist } from '@/lib/database/schema/records';
@@ -15,12 +16,14 @@ import { Book } from '../components/Book';
 import { EmptyBook } from '../components/EmptyBook';
 import { MenuSheet } from '../components/MenuSheet';
 import { SketchbookHeader } from '../components/SketchbookHeader';
+import { useDuplicateRouteRedirect } from '../hooks/useDuplicateRouteRedirect';
 import { useLastViewedDrawingId } from '../hooks/useLastViewedPage';
 import { usePageRequest } from '../hooks/usePageRequest';
 
 export function SketchbookScreen(): ReactElement {
   const artist = useActiveArtist();
-  return <Screen>{artist && <Sketchbook artist={artist} />}</Screen>;
+  const isRedirecting = useDuplicateRouteRedirect();
+  return <Screen>{artist && !isRedirecting && <Sketchbook artist={artist} />}</Screen>;
 }
 
 interface SketchbookProps {
@@ -41,6 +44,10 @@ function Sketchbook({ artist }: SketchbookProps): ReactElement {
     if (isAllowed) router.navigate('/capture');
   }
 
+  function openGallery(): void {
+    router.navigate({ pathname: '/all', params: { drawingId: lastViewedDrawingId ?? undefined } });
+  }
+
   function closeSheet(): void {
     setOpenSheet(null);
   }
@@ -50,6 +57,7 @@ function Sketchbook({ artist }: SketchbookProps): ReactElement {
       <SketchbookHeader
         artist={artist}
         onOpenSwitcher={() => setOpenSheet('switcher')}
+        onOpenGallery={openGallery}
         onCapture={openCapture}
         onOpenMenu={() => setOpenSheet('menu')}
       />
@@ -82,6 +90,7 @@ function Sketchbook({ artist }: SketchbookProps): ReactElement {
         onExport={() => setOpenSheet('export')}
         onClose={closeSheet}
       />
+      <ExportSheet isOpen={openSheet === 'export'} onClose={closeSheet} />
     </>
   );
 }
