@@ -1,4 +1,6 @@
+export { ArtistFields } from './components/ArtistFields';
 export { Avatar } from './components/Avatar';
+export { useArtistForm } from './hooks/useArtistForm';
 export { useActiveArtist, useArtist, useArtists } from './hooks/useArtists';
 export { createArtist, setActiveArtist } from './services/artistMutations';
 export { findActiveArtist, listArtists } from './services/artistQueries';

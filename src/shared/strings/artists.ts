@@ -40,18 +40,13 @@ export const artistStrings = {
   discardMessage: 'What you entered hasn’t been saved.',
   discard: 'Discard',
   keepEditing: 'Keep editing',
-  missingTitle: 'This artist was deleted',
-  missingMessage: 'Your other sketchbooks haven’t changed.',
-  backToSketchbook: 'Back to the sketchbook',
 
   deleteArtist: 'Delete artist',
   formatDeleteTitle: (name: string) => `Delete ${name}?`,
-  deleteMessage: 'Their sketchbook is empty, so no drawings will be lost.',
+  deleteMessage:
+    'Their sketchbook is empty. Any of their drawings in Recently deleted stay there, and can be restored to another sketchbook.',
   deletionBlockers: {
     lastArtist: 'Your only artist can’t be deleted.',
     hasDrawings: 'To delete this artist, first move or delete their drawings.',
-    hasRecentlyDeleted:
-      'This artist still has drawings in Recently deleted. Restore them or delete them there first.',
   },
-  openRecentlyDeleted: 'Open Recently deleted',
 };

@@ -1,13 +1,11 @@
 import type { ReactElement } from 'react';
 
-import { NavigationHeader } from '@/shared/components/NavigationHeader';
-import { Screen } from '@/shared/components/Screen';
+import { artistStrings } from '@/shared/strings/artists';
 
-// PLACEHOLDER
+import { ArtistFormLayout } from '../components/ArtistFormLayout';
+import { useArtistForm } from '../hooks/useArtistForm';
+
 export function NewArtistScreen(): ReactElement {
-  return (
-    <Screen>
-      <NavigationHeader title="NewArtist" />
-    </Screen>
-  );
+  const form = useArtistForm();
+  return <ArtistFormLayout title={artistStrings.addArtist} form={form} />;
 }

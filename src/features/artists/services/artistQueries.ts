@@ -1,6 +1,6 @@
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 
-import { type Artist, artists } from '@/lib/database/schema/records';
+import { type Artist, artists, drawings } from '@/lib/database/schema/records';
 import { readSettings } from '@/lib/database/settings';
 import type { ReadContext } from '@/lib/database/types';
 
@@ -18,4 +18,19 @@ export async function findActiveArtist(context: ReadContext): Promise<Artist | n
   const { activeArtistId } = await readSettings(context);
   const allArtists = await listArtists(context);
   return allArtists.find((artist) => artist.id === activeArtistId) ?? allArtists.at(0) ?? null;
+}
+
+/** Returns the rule that prevents deleting the artist, or null if they can be deleted. */
+export async function findDeletionBlocker(
+  context: ReadContext,
+  artistId: string,
+): Promise<'lastArtist' | 'hasDrawings' | null> {
+  const allArtists = await listArtists(context);
+  if (allArtists.every(({ id }) => id === artistId)) return 'lastArtist';
+
+  const drawingCount = await context.sql.$count(
+    drawings,
+    and(eq(drawings.deleted, false), eq(drawings.artistId, artistId)),
+  );
+  return drawingCount > 0 ? 'hasDrawings' : null;
 }

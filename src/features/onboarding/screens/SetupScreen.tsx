@@ -1,13 +1,60 @@
+import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { NavigationHeader } from '@/shared/components/NavigationHeader';
+import { ArtistFields, useArtistForm } from '@/features/artists';
+import { AppText } from '@/shared/components/AppText';
+import { Button } from '@/shared/components/Button';
+import { Icon } from '@/shared/components/Icon';
 import { Screen } from '@/shared/components/Screen';
+import { ScrollContent } from '@/shared/components/ScrollContent';
+import { artistStrings } from '@/shared/strings/artists';
+import { spacing } from '@/shared/theme/tokens';
 
-// PLACEHOLDER
+import { SetupIllustration } from '../components/SetupIllustration';
+import { ExistingSketchbookButton } from '../existing-sketchbook/ExistingSketchbookButton';
+
 export function SetupScreen(): ReactElement {
+  const form = useArtistForm();
+
   return (
     <Screen>
-      <NavigationHeader title="Setup" />
+      <ScrollContent contentContainerStyle={styles.content}>
+        <SetupIllustration />
+        <AppText variant="title" weight="light">
+          {artistStrings.setupTagline}
+        </AppText>
+        <AppText role="heading" variant="title">
+          {artistStrings.setupQuestion}
+        </AppText>
+        <ArtistFields form={form} />
+        <View style={styles.spacer} />
+        <View style={styles.privacyNote}>
+          <Icon icon={Lock} size={14} color="textSecondary" />
+          <AppText variant="caption" color="textSecondary" style={styles.privacyText}>
+            {artistStrings.setupPrivacy}
+          </AppText>
+        </View>
+        <Button
+          label={artistStrings.formatStartLabel(form.profile.name.trim())}
+          isBusy={form.isSubmitting}
+          onPress={form.submitForm}
+        />
+        <ExistingSketchbookButton />
+      </ScrollContent>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { justifyContent: 'center', paddingBottom: spacing.xs },
+  spacer: { flexGrow: 1, minHeight: spacing.md, maxHeight: 96 },
+  privacyNote: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    marginBottom: 10,
+  },
+  privacyText: { flexShrink: 1 },
+});

@@ -1,0 +1,58 @@
+import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { NavigationHeader } from '@/shared/components/NavigationHeader';
+import { Screen } from '@/shared/components/Screen';
+import { ScrollContent } from '@/shared/components/ScrollContent';
+import { TextButton } from '@/shared/components/TextButton';
+import { commonStrings } from '@/shared/strings/common';
+import { spacing } from '@/shared/theme/tokens';
+import { navigateBack } from '@/shared/utils/navigation';
+
+import type { ArtistForm } from '../hooks/useArtistForm';
+import { useDiscardConfirmation } from '../hooks/useDiscardConfirmation';
+import { ArtistFields } from './ArtistFields';
+import { AvatarPreview } from './AvatarPreview';
+
+interface ArtistFormLayoutProps {
+  title: string;
+  form: ArtistForm;
+  /** Shown below the fields. */
+  children?: ReactNode;
+}
+
+/** The screen that Add artist and Edit artist share. It closes after a save. */
+export function ArtistFormLayout({ title, form, children }: ArtistFormLayoutProps): ReactElement {
+  useDiscardConfirmation(form.hasUnsavedChanges);
+
+  useEffect(() => {
+    if (form.isSaved) navigateBack();
+  }, [form.isSaved]);
+
+  return (
+    <Screen hasBottomInset={false}>
+      <NavigationHeader
+        title={title}
+        leading={<TextButton label={commonStrings.cancel} weight="medium" onPress={navigateBack} />}
+        trailing={
+          <TextButton
+            label={commonStrings.save}
+            disabled={form.isSubmitting}
+            onPress={form.submitForm}
+          />
+        }
+      />
+      <ScrollContent>
+        <View style={styles.preview}>
+          <AvatarPreview form={form} size={104} />
+        </View>
+        <ArtistFields form={form} />
+        {children}
+      </ScrollContent>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  preview: { alignItems: 'center', marginTop: spacing.md },
+});

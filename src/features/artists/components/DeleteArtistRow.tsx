@@ -1,0 +1,66 @@
+import { useMutation } from '@tanstack/react-query';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import type { Artist } from '@/lib/database/schema/records';
+import { useDatabaseQuery } from '@/lib/query/useDatabaseQuery';
+import { useServices } from '@/lib/services/context';
+import { ListItem } from '@/shared/components/ListItem';
+import { artistStrings } from '@/shared/strings/artists';
+import { commonStrings } from '@/shared/strings/common';
+import { createThemedStyles } from '@/shared/theme/createThemedStyles';
+import { spacing } from '@/shared/theme/tokens';
+
+import { deleteArtist } from '../services/artistMutations';
+import { findDeletionBlocker } from '../services/artistQueries';
+
+interface DeleteArtistRowProps {
+  artist: Artist;
+}
+
+export function DeleteArtistRow({ artist }: DeleteArtistRowProps): ReactElement | null {
+  const styles = useStyles();
+  const services = useServices();
+  const blocker = useDatabaseQuery({
+    queryKey: ['artists', 'deletionBlocker', artist.id],
+    dependencies: [{ table: 'artists' }, { table: 'drawings', fields: ['artistId', 'deleted'] }],
+    read: (context) => findDeletionBlocker(context, artist.id),
+  });
+  const confirmDeletion = useMutation({
+    async mutationFn() {
+      const isConfirmed = await services.system.requestConfirmation({
+        title: artistStrings.formatDeleteTitle(artist.name),
+        message: artistStrings.deleteMessage,
+        confirmLabel: commonStrings.delete,
+        cancelLabel: commonStrings.cancel,
+        isDestructive: true,
+      });
+      if (isConfirmed) await deleteArtist(services, artist.id);
+    },
+  });
+
+  if (blocker === undefined || blocker === 'lastArtist') return null;
+
+  return (
+    <View style={styles.section}>
+      <ListItem
+        icon={Trash}
+        title={artistStrings.deleteArtist}
+        subtitle={blocker ? artistStrings.deletionBlockers[blocker] : undefined}
+        color={blocker ? 'textSecondary' : 'destructive'}
+        hasSeparator={false}
+        onPress={blocker ? undefined : confirmDeletion.mutate}
+      />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  section: {
+    marginTop: spacing.lg,
+    paddingTop: spacing.xs,
+    borderTopWidth: 1,
+    borderTopColor: colors.separator,
+  },
+}));

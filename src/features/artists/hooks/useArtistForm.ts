@@ -1,0 +1,92 @@
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import { Keyboard } from 'react-native';
+
+import type { Artist } from '@/lib/database/schema/records';
+import { useServices } from '@/lib/services/context';
+
+import { type ArtistProfile, artistProfileSchema } from '../schema';
+import { createArtist, updateArtist } from '../services/artistMutations';
+import { deleteUnusedPhoto, type PendingPhoto } from '../services/avatarPhotos';
+import { DEFAULT_AVATAR_PRESET } from '../utils/avatarPresets';
+import { getProfileChanges } from '../utils/profileChanges';
+
+const BLANK_PROFILE: ArtistProfile = {
+  name: '',
+  birthday: null,
+  avatarKind: 'preset',
+  avatarRef: DEFAULT_AVATAR_PRESET.name,
+};
+
+export interface ArtistForm {
+  profile: ArtistProfile;
+  pendingPhoto: PendingPhoto | null;
+  /** The submissions rejected for a missing name since the name last changed. */
+  nameErrorCount: number;
+  hasUnsavedChanges: boolean;
+  /** Stays true after a successful save, while the screen closes. */
+  isSubmitting: boolean;
+  isSaved: boolean;
+  setName: (name: string) => void;
+  setBirthday: (birthday: ArtistProfile['birthday']) => void;
+  selectPreset: (presetName: string) => void;
+  selectPhoto: (photo: PendingPhoto) => void;
+  submitForm: () => void;
+}
+
+/** Holds the form that edits `artist`, or that creates an artist if none is given. */
+export function useArtistForm(artist?: Artist): ArtistForm {
+  const services = useServices();
+  const [initialProfile] = useState<ArtistProfile>(artist ?? BLANK_PROFILE);
+  const [profile, setProfile] = useState(initialProfile);
+  const [pendingPhoto, setPendingPhoto] = useState<PendingPhoto | null>(null);
+  const [nameErrorCount, setNameErrorCount] = useState(0);
+  const changes = getProfileChanges(initialProfile, profile);
+
+  const saveArtist = useMutation({
+    async mutationFn() {
+      if (artist) await updateArtist(services, artist.id, changes, pendingPhoto);
+      else await createArtist(services, profile, pendingPhoto);
+    },
+    onSuccess: () => services.system.playHaptic('success'),
+  });
+  const isSubmitting = saveArtist.isPending || saveArtist.isSuccess;
+
+  useEffect(() => {
+    if (pendingPhoto) return () => void deleteUnusedPhoto(services, pendingPhoto.uri);
+  }, [services, pendingPhoto]);
+
+  function updateProfile(fields: Partial<ArtistProfile>): void {
+    setProfile((current) => ({ ...current, ...fields }));
+  }
+
+  return {
+    profile,
+    pendingPhoto,
+    nameErrorCount,
+    hasUnsavedChanges: Object.keys(changes).length > 0 && !saveArtist.isSuccess,
+    isSubmitting,
+    isSaved: saveArtist.isSuccess,
+    setName(name) {
+      updateProfile({ name });
+      setNameErrorCount(0);
+    },
+    setBirthday: (birthday) => updateProfile({ birthday }),
+    selectPreset(presetName) {
+      updateProfile({ avatarKind: 'preset', avatarRef: presetName });
+      setPendingPhoto(null);
+    },
+    selectPhoto(photo) {
+      updateProfile({ avatarKind: 'photo', avatarRef: photo.avatarRef });
+      setPendingPhoto(photo);
+    },
+    submitForm() {
+      if (!artistProfileSchema.shape.name.safeParse(profile.name).success) {
+        setNameErrorCount(nameErrorCount + 1);
+        return;
+      }
+      Keyboard.dismiss();
+      saveArtist.mutate();
+    },
+  };
+}

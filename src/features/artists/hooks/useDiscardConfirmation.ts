@@ -1,0 +1,22 @@
+import { useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
+
+import { useServices } from '@/lib/services/context';
+import { artistStrings } from '@/shared/strings/artists';
+
+/** Asks before any navigation closes the screen while `hasUnsavedChanges` is true. */
+export function useDiscardConfirmation(hasUnsavedChanges: boolean): void {
+  const { system } = useServices();
+  const navigation = useNavigation();
+
+  usePreventRemove(hasUnsavedChanges, async ({ data }) => {
+    const isConfirmed = await system.requestConfirmation({
+      title: artistStrings.discardTitle,
+      message: artistStrings.discardMessage,
+      confirmLabel: artistStrings.discard,
+      cancelLabel: artistStrings.keepEditing,
+      isDestructive: true,
+    });
+    if (isConfirmed) navigation.dispatch(data.action);
+  });
+}
