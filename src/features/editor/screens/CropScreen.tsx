@@ -1,13 +1,38 @@
-import type { ReactElement } from 'react';
+import { router, useLocalSearchParams } from 'expo-router';
+import { type ReactElement, useState } from 'react';
 
-import { NavigationHeader } from '@/shared/components/NavigationHeader';
+import { useDrawing } from '@/features/drawings';
 import { Screen } from '@/shared/components/Screen';
+import { pageDetailStrings } from '@/shared/strings/editor';
+import { navigateBack } from '@/shared/utils/navigation';
 
-// PLACEHOLDER
+import { CropEditor } from '../components/CropEditor';
+import { CropReview } from '../components/CropReview';
+import { MissingDrawingScreen } from './MissingDrawingScreen';
+
+/** With `review=true`, Save steps to the next `needsReview` page instead of closing the screen. */
 export function CropScreen(): ReactElement {
+  const { id, review } = useLocalSearchParams<{ id: string; review?: string }>();
+  const isReview = review === 'true';
+  const drawing = useDrawing(id);
+  const [previousIds, setPreviousIds] = useState<string[]>([]);
+  const visitedIds = [...previousIds, id];
+
+  function visitDrawing(nextId: string): void {
+    setPreviousIds(visitedIds);
+    router.setParams({ id: nextId });
+  }
+
+  if (drawing === null || drawing?.deleted) return <MissingDrawingScreen drawing={drawing} />;
+
   return (
-    <Screen>
-      <NavigationHeader title="Crop" />
+    <Screen appearance="viewer">
+      {drawing && isReview && (
+        <CropReview drawing={drawing} visitedIds={visitedIds} onVisit={visitDrawing} />
+      )}
+      {drawing && !isReview && (
+        <CropEditor drawing={drawing} title={pageDetailStrings.recrop} onSaved={navigateBack} />
+      )}
     </Screen>
   );
 }

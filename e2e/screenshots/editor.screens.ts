@@ -1,0 +1,82 @@
+import { getCornerHandle } from '../support/editor';
+import { getCenter, startTouch } from '../support/touch';
+import { expect, test } from './test';
+
+const LONGEST_TITLE =
+  'The very long dinosaur who ate all of the flowers in Grandma’s garden on Tuesday';
+
+test('page detail', async ({ app, saveScreenshot }) => {
+  const states = {
+    default: {},
+    empty: { title: '', note: '' },
+    'longest-text': { title: LONGEST_TITLE, note: 'And then we all went home. '.repeat(74) },
+    'right-to-left': { title: 'הפרפר שלי', note: 'הוא עף אל סבתא.', drawnAt: '2025-11-14' },
+    'image-pending': { imagePath: null, thumbPath: null },
+  };
+  const { drawingIds } = await app.loadSketchbook({ drawings: Object.values(states) });
+
+  for (const [index, state] of Object.keys(states).entries()) {
+    await app.openLink(`/drawings/${drawingIds[index]}`);
+    await expect(app.getText('Voice note')).toBeVisible();
+    await saveScreenshot(`editor-detail-${state}`);
+  }
+});
+
+test('zoom, date, deletion and missing drawings', async ({ app, saveScreenshot }) => {
+  const { drawingIds } = await app.loadSketchbook({ drawings: 1 });
+  await app.openLink(`/drawings/${drawingIds[0]}`);
+
+  await app.getButton('View full screen').tap();
+  await expect(app.page.getByRole('dialog')).toHaveCSS('opacity', '1');
+  await saveScreenshot('editor-full-screen');
+  await app.getButton('Close').tap();
+
+  await app.getButton(/^Drawn on/).tap();
+  await expect(app.getButton('Done')).toBeVisible();
+  await saveScreenshot('editor-drawn-date');
+  await app.getButton('Done').tap();
+
+  await app.getButton('Delete').tap();
+  await app.answerAlert('Delete');
+  await expect(app.getToast()).toBeVisible();
+  await app.openLink(`/drawings/${drawingIds[0]}`);
+  await expect(app.getText('This drawing was deleted')).toBeVisible();
+  await saveScreenshot('editor-deleted');
+
+  await app.openLink('/drawings/unknown');
+  await expect(app.getText('This drawing isn’t here')).toBeVisible();
+  await saveScreenshot('editor-not-found');
+});
+
+test('read-only page', async ({ app, saveScreenshot }) => {
+  await app.setPremium(true);
+  await app.loadSketchbook({ drawings: 0 });
+  const { drawingIds } = await app.loadSketchbook({ artistName: 'Leo', drawings: 1 });
+  await app.setPremium(false);
+
+  await app.openLink(`/drawings/${drawingIds[0]}`);
+  await expect(app.getButton('Rotate')).toBeDisabled();
+  await saveScreenshot('editor-detail-read-only');
+});
+
+test('re-crop', async ({ app, saveScreenshot }) => {
+  const { drawingIds } = await app.loadSketchbook({
+    drawings: [{ imagePath: null, thumbPath: null }, {}, {}, {}],
+  });
+  await app.openLink(`/drawings/${drawingIds[3]}/crop`);
+  await expect(getCornerHandle(app, 'Top left')).toBeVisible();
+  await saveScreenshot('editor-crop');
+
+  for (const position of ['Bottom right', 'Top left']) {
+    const start = await getCenter(getCornerHandle(app, position));
+    const touch = await startTouch(app.page, start);
+    await touch.moveTo({ x: start.x - 2, y: start.y - 2 });
+    await expect(app.page.getByTestId('magnifier')).toHaveCSS('opacity', '1');
+    await saveScreenshot(`editor-crop-magnifier-${position.split(' ')[0].toLowerCase()}`);
+    await touch.release();
+  }
+
+  await app.openLink(`/drawings/${drawingIds[0]}/crop`);
+  await expect(app.getText('The photo isn’t here yet')).toBeVisible();
+  await saveScreenshot('editor-crop-pending');
+});

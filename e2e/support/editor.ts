@@ -1,0 +1,25 @@
+import type { App } from './App';
+import { dragTouch, getCenter } from './touch';
+
+export function getTitleField(app: App) {
+  return app.page.getByRole('textbox', { name: 'Title' });
+}
+
+export function getNoteField(app: App) {
+  return app.page.getByRole('textbox', { name: /^What .* said$/ });
+}
+
+export function getPreviewImage(app: App) {
+  return app.getButton('View full screen').locator('img[src*="/pages/"]');
+}
+
+export function getCornerHandle(app: App, position: string) {
+  return app.page.getByRole('slider', { name: `${position} corner` });
+}
+
+export async function dragCorner(app: App, position: string, offsetX: number, offsetY: number) {
+  const handle = getCornerHandle(app, position);
+  await handle.hover({ trial: true });
+  const start = await getCenter(handle);
+  await dragTouch(app.page, start, { x: start.x + offsetX, y: start.y + offsetY });
+}

@@ -1,0 +1,144 @@
+import { useMutation } from '@tanstack/react-query';
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
+import Maximize from 'lucide-react-native/icons/maximize';
+import SkipForward from 'lucide-react-native/icons/skip-forward';
+import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
+import type { ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { recropDrawing } from '@/features/drawings';
+import { FULL_FRAME_CORNERS } from '@/features/scanner';
+import type { Drawing } from '@/lib/database/schema/records';
+import { useServices } from '@/lib/services/context';
+import { AppText } from '@/shared/components/AppText';
+import { EmptyState } from '@/shared/components/EmptyState';
+import { NavigationHeader } from '@/shared/components/NavigationHeader';
+import { TextButton } from '@/shared/components/TextButton';
+import { ToolbarButton } from '@/shared/components/Toolbar';
+import { commonStrings } from '@/shared/strings/common';
+import { drawingStrings } from '@/shared/strings/drawings';
+import { cropStrings } from '@/shared/strings/editor';
+import { sizes, spacing, viewerColors } from '@/shared/theme/tokens';
+import { navigateBack } from '@/shared/utils/navigation';
+
+import { useCropState } from '../hooks/useCropState';
+import { CropCanvas } from './CropCanvas';
+
+interface CropEditorProps {
+  drawing: Drawing;
+  title: string;
+  subtitle?: string;
+  onSaved: () => void;
+  onSkip?: () => void;
+}
+
+export function CropEditor({
+  drawing,
+  title,
+  subtitle,
+  onSaved,
+  onSkip,
+}: CropEditorProps): ReactElement {
+  const services = useServices();
+  const crop = useCropState(drawing);
+  const recrop = useMutation({
+    mutationFn: () => recropDrawing(services, drawing.id, crop.corners),
+  });
+  const isSaving = recrop.isPending || recrop.isSuccess;
+  const hasPhoto = drawing.imagePath !== null;
+
+  function saveCrop(): void {
+    recrop.mutate(undefined, {
+      onSuccess() {
+        services.system.playHaptic('success');
+        onSaved();
+      },
+    });
+  }
+
+  return (
+    <>
+      <NavigationHeader
+        title={title}
+        leading={
+          <TextButton
+            label={commonStrings.cancel}
+            weight="medium"
+            disabled={isSaving}
+            onPress={navigateBack}
+          />
+        }
+        trailing={
+          isSaving ? (
+            <ActivityIndicator
+              aria-label={cropStrings.saving}
+              color={viewerColors.textPrimary}
+              style={styles.spinner}
+            />
+          ) : (
+            <TextButton label={commonStrings.save} disabled={!hasPhoto} onPress={saveCrop} />
+          )
+        }
+      />
+      {subtitle !== undefined && (
+        <AppText variant="caption" color="textSecondary" isCentered style={styles.subtitle}>
+          {subtitle}
+        </AppText>
+      )}
+      {hasPhoto ? (
+        <>
+          <CropCanvas drawing={drawing} crop={crop} />
+          <AppText variant="caption" color="textSecondary" isCentered style={styles.hint}>
+            {drawing.autoCorners ? cropStrings.hint : cropStrings.noPaperHint}
+          </AppText>
+        </>
+      ) : (
+        <EmptyState
+          icon={CloudDownload}
+          title={cropStrings.pendingTitle}
+          message={drawingStrings.imagePending}
+        />
+      )}
+      <View style={styles.actions}>
+        <ToolbarButton
+          icon={WandSparkles}
+          label={cropStrings.resetToAuto}
+          disabled={!hasPhoto || isSaving}
+          onPress={() => crop.setCorners(drawing.autoCorners ?? FULL_FRAME_CORNERS)}
+          style={styles.action}
+        />
+        <ToolbarButton
+          icon={Maximize}
+          label={cropStrings.wholePhoto}
+          disabled={!hasPhoto || isSaving}
+          onPress={() => crop.setCorners(FULL_FRAME_CORNERS)}
+          style={styles.action}
+        />
+        {onSkip && (
+          <ToolbarButton
+            icon={SkipForward}
+            label={cropStrings.skip}
+            disabled={isSaving}
+            onPress={onSkip}
+            style={styles.action}
+          />
+        )}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  spinner: { width: sizes.touchTarget },
+  subtitle: { marginTop: -spacing.sm, pointerEvents: 'none' },
+  hint: { paddingHorizontal: sizes.screenMargin },
+  actions: {
+    width: '100%',
+    maxWidth: sizes.maxContentWidth,
+    alignSelf: 'center',
+    flexDirection: 'row',
+    paddingTop: spacing.md,
+    paddingBottom: spacing.sm,
+  },
+  action: { flex: 1 },
+});

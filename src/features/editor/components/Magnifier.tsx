@@ -1,0 +1,101 @@
+import { Image } from 'expo-image';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { clamp, useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
+import Svg, { Circle, Path } from 'react-native-svg';
+
+import { radii, shadows, viewerColors } from '@/shared/theme/tokens';
+
+import type { CropState } from '../hooks/useCropState';
+import { type Rectangle, toViewPoint } from '../utils/cropGeometry';
+
+const RADIUS = 54;
+const DIAMETER = 2 * RADIUS;
+const MAGNIFICATION = 2.5;
+/** From the corner to the magnifier's center, which keeps it clear of the finger. */
+const DISTANCE = 100;
+const CROSSHAIR_PATH = `M${RADIUS - 8} ${RADIUS}h16M${RADIUS} ${RADIUS - 8}v16`;
+
+interface MagnifierProps {
+  crop: CropState;
+  photoUri: string;
+  photoFrame: Rectangle;
+  viewportWidth: number;
+}
+
+/** Shows the photo under the dragged corner. It stays mounted, so that its image is decoded. */
+export function Magnifier({
+  crop: { liveCorners, draggedIndex },
+  photoUri,
+  photoFrame,
+  viewportWidth,
+}: MagnifierProps): ReactElement {
+  const width = photoFrame.width * MAGNIFICATION;
+  const height = photoFrame.height * MAGNIFICATION;
+  const corner = useDerivedValue(() => liveCorners.get()[draggedIndex.get() ?? 0]);
+
+  const positionStyle = useAnimatedStyle(() => {
+    const { x, y } = toViewPoint(corner.get(), photoFrame);
+    // Near the top edge, it moves along an arc from above the finger to beside it.
+    const offsetY = clamp(y - RADIUS, -DISTANCE, DISTANCE);
+    const offsetX = Math.sqrt(DISTANCE ** 2 - offsetY ** 2) * (x < viewportWidth / 2 ? 1 : -1);
+    return {
+      opacity: draggedIndex.get() === null ? 0 : 1,
+      transform: [
+        { translateX: clamp(x + offsetX - RADIUS, 0, viewportWidth - DIAMETER) },
+        { translateY: y - offsetY - RADIUS },
+      ],
+    };
+  });
+
+  const photoStyle = useAnimatedStyle(() => ({
+    transform: [
+      { translateX: RADIUS - corner.get().x * width },
+      { translateY: RADIUS - corner.get().y * height },
+    ],
+  }));
+
+  return (
+    <Animated.View aria-hidden testID="magnifier" style={[styles.magnifier, positionStyle]}>
+      <View style={styles.clip}>
+        <Animated.View style={[{ width, height }, photoStyle]}>
+          <Image
+            source={{ uri: photoUri }}
+            contentFit="fill"
+            cachePolicy="none"
+            accessibilityIgnoresInvertColors
+            style={{ width, height }}
+          />
+        </Animated.View>
+      </View>
+      <Svg width={DIAMETER} height={DIAMETER} style={StyleSheet.absoluteFill}>
+        <Circle
+          cx={RADIUS}
+          cy={RADIUS}
+          r={RADIUS - 1.5}
+          fill="none"
+          stroke={viewerColors.paper}
+          strokeWidth={3}
+        />
+        <Path
+          d={CROSSHAIR_PATH}
+          stroke={viewerColors.paper}
+          strokeWidth={3.5}
+          strokeLinecap="round"
+        />
+        <Path d={CROSSHAIR_PATH} stroke={viewerColors.background} strokeWidth={1.5} />
+      </Svg>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  magnifier: {
+    position: 'absolute',
+    borderRadius: radii.full,
+    backgroundColor: viewerColors.background,
+    boxShadow: shadows.raised,
+    pointerEvents: 'none',
+  },
+  clip: { width: DIAMETER, height: DIAMETER, borderRadius: radii.full, overflow: 'hidden' },
+});

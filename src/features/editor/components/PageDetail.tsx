@@ -1,0 +1,73 @@
+import { Stack } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import { useArtist } from '@/features/artists';
+import { FavoriteButton, useDrawingIds } from '@/features/drawings';
+import { canEditArtist, useAccess } from '@/features/premium';
+import type { Drawing } from '@/lib/database/schema/records';
+import { NavigationHeader } from '@/shared/components/NavigationHeader';
+import { Screen } from '@/shared/components/Screen';
+import { TextButton } from '@/shared/components/TextButton';
+import { useKeyboardHeight } from '@/shared/hooks/useKeyboardHeight';
+import { commonStrings } from '@/shared/strings/common';
+import { pageDetailStrings } from '@/shared/strings/editor';
+
+import { FullScreenViewer } from './FullScreenViewer';
+import { PageDetailLayout } from './PageDetailLayout';
+import { PageFields } from './PageFields';
+import { PagePreview } from './PagePreview';
+import { PageToolbar } from './PageToolbar';
+
+interface PageDetailProps {
+  drawing: Drawing;
+  onDelete: () => void;
+}
+
+export function PageDetail({ drawing, onDelete }: PageDetailProps): ReactElement {
+  const artist = useArtist(drawing.artistId);
+  const access = useAccess();
+  const pageIndex = useDrawingIds(drawing.artistId)?.indexOf(drawing.id) ?? -1;
+  const isKeyboardVisible = useKeyboardHeight() > 0;
+  const [isViewerOpen, setIsViewerOpen] = useState(false);
+  // Editable while `access` loads, which avoids a flash. Each write checks the rule itself.
+  const isEditable = access === undefined || canEditArtist(access, drawing.artistId);
+
+  function openViewer(): void {
+    Keyboard.dismiss();
+    setIsViewerOpen(true);
+  }
+
+  return (
+    <View style={styles.container}>
+      {/* The swipe back would otherwise start during a pan of the zoomed drawing. */}
+      <Stack.Screen options={{ gestureEnabled: !isViewerOpen }} />
+      <Screen>
+        <NavigationHeader
+          title={pageIndex >= 0 ? pageDetailStrings.formatTitle(pageIndex + 1) : undefined}
+          trailing={
+            isKeyboardVisible ? (
+              <TextButton label={commonStrings.done} onPress={() => Keyboard.dismiss()} />
+            ) : (
+              <FavoriteButton drawing={drawing} />
+            )
+          }
+        />
+        <PageDetailLayout
+          imageSize={{ width: drawing.imageWidth, height: drawing.imageHeight }}
+          preview={<PagePreview drawing={drawing} onOpenViewer={openViewer} />}
+        >
+          {artist && <PageFields drawing={drawing} artist={artist} isEditable={isEditable} />}
+        </PageDetailLayout>
+        <PageToolbar drawing={drawing} isEditable={isEditable} onDelete={onDelete} />
+      </Screen>
+      {isViewerOpen && (
+        <FullScreenViewer drawing={drawing} onClose={() => setIsViewerOpen(false)} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+});

@@ -1,0 +1,60 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { ScrollContent } from '@/shared/components/ScrollContent';
+import { sizes, spacing } from '@/shared/theme/tokens';
+import type { Size } from '@/shared/types/geometry';
+import { fitSize } from '@/shared/utils/fitSize';
+
+import { PREVIEW_INSET } from './PagePreview';
+
+const MIN_TWO_COLUMN_WIDTH = 800;
+const FIELD_COLUMN_WIDTH = 400;
+/** Keeps the title and the start of the note on the first screen. */
+const MAX_PREVIEW_HEIGHT_FRACTION = 0.42;
+
+interface PageDetailLayoutProps {
+  imageSize: Size;
+  preview: ReactNode;
+  /** The fields. They stay mounted, with their drafts and focus, when the device rotates. */
+  children: ReactNode;
+}
+
+/** Puts the preview above the fields, or beside them in a wide landscape window. */
+export function PageDetailLayout({
+  imageSize,
+  preview,
+  children,
+}: PageDetailLayoutProps): ReactElement {
+  const { width, height } = useWindowDimensions();
+  const hasTwoColumns = width > height && width >= MIN_TWO_COLUMN_WIDTH;
+  const previewSize = fitSize(imageSize, {
+    width: Math.min(width, sizes.maxContentWidth) - 2 * sizes.screenMargin,
+    height: height * MAX_PREVIEW_HEIGHT_FRACTION,
+  });
+
+  return (
+    <View style={styles.row}>
+      {hasTwoColumns && <View style={styles.previewColumn}>{preview}</View>}
+      <View style={hasTwoColumns ? styles.fieldColumn : styles.singleColumn}>
+        <ScrollContent contentContainerStyle={hasTwoColumns && styles.centeredFields}>
+          {!hasTwoColumns && (
+            <View style={[styles.previewRow, { height: previewSize.height + 2 * PREVIEW_INSET }]}>
+              {preview}
+            </View>
+          )}
+          {children}
+        </ScrollContent>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flex: 1, flexDirection: 'row' },
+  singleColumn: { flex: 1 },
+  previewRow: { marginHorizontal: -PREVIEW_INSET, marginBottom: spacing.xs },
+  previewColumn: { flex: 1, paddingLeft: spacing.lg, paddingBottom: spacing.lg },
+  fieldColumn: { width: FIELD_COLUMN_WIDTH },
+  centeredFields: { justifyContent: 'center' },
+});

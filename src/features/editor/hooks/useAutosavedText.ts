@@ -1,0 +1,51 @@
+import { useEffect, useState } from 'react';
+import { useStore } from 'zustand';
+
+import { editDrawings, getDrawing } from '@/features/drawings';
+import type { Drawing } from '@/lib/database/schema/records';
+import { useServices } from '@/lib/services/context';
+import { showToast } from '@/shared/feedback/toast';
+import { useAppStateChange } from '@/shared/hooks/useAppStateChange';
+import { commonStrings } from '@/shared/strings/common';
+import { pageDetailStrings } from '@/shared/strings/editor';
+
+import { createAutosave, getLatestText } from '../utils/createAutosave';
+
+const FAILURE_MESSAGES = {
+  title: pageDetailStrings.titleNotSaved,
+  note: pageDetailStrings.noteNotSaved,
+};
+
+export type TextField = 'title' | 'note';
+
+interface AutosavedText {
+  text: string;
+  setText: (text: string) => void;
+  saveDraft: () => void;
+}
+
+/**
+ * Saves typed text after a pause, on backgrounding and on unmount. `drawing.id` and `field` must
+ * not change while the caller is mounted.
+ */
+export function useAutosavedText(drawing: Drawing, field: TextField): AutosavedText {
+  const services = useServices();
+  const [{ draftStore, setText, saveDraft }] = useState(() =>
+    createAutosave({
+      async saveText(text) {
+        await editDrawings(services, [drawing.id], { [field]: text });
+        const saved = await services.database.read((context) => getDrawing(context, drawing.id));
+        return saved.fieldUpdatedAt[field];
+      },
+      onError: (retrySave) =>
+        showToast(FAILURE_MESSAGES[field], { label: commonStrings.retry, onPress: retrySave }),
+    }),
+  );
+  const draft = useStore(draftStore, (state) => state.draft);
+
+  useAppStateChange(saveDraft);
+  useEffect(() => () => void saveDraft(), [saveDraft]);
+
+  const stored = { text: drawing[field], updatedAt: drawing.fieldUpdatedAt[field] };
+  return { text: getLatestText(stored, draft), setText, saveDraft };
+}

@@ -1,0 +1,62 @@
+import { debounce } from 'es-toolkit/function';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+const SAVE_DELAY_MS = 600;
+
+/** A text and its `fieldUpdatedAt` timestamp. */
+export interface TextVersion {
+  text: string;
+  /** Infinity for typed text that is not saved yet, which is newer than any stored text. */
+  updatedAt: number;
+}
+
+interface AutosaveOptions {
+  /** Resolves to the timestamp of the saved text. */
+  saveText: (text: string) => Promise<number>;
+  onError: (retrySave: () => Promise<void>) => void;
+}
+
+interface Autosave {
+  /** The last typed text, or null before the first keystroke. */
+  draftStore: StoreApi<{ draft: TextVersion | null }>;
+  setText: (text: string) => void;
+  /** Saves without waiting for a pause in typing. Writes nothing if there is no unsaved text. */
+  saveDraft: () => Promise<void>;
+}
+
+export function createAutosave({ saveText, onError }: AutosaveOptions): Autosave {
+  const draftStore = createStore<{ draft: TextVersion | null }>(() => ({ draft: null }));
+  const scheduleSave = debounce(saveDraft, SAVE_DELAY_MS);
+  let isDirty = false;
+
+  function setText(text: string): void {
+    isDirty = true;
+    draftStore.setState({ draft: { text, updatedAt: Infinity } });
+    scheduleSave();
+  }
+
+  async function saveDraft(): Promise<void> {
+    const { draft } = draftStore.getState();
+    if (!draft || !isDirty) return;
+
+    isDirty = false;
+    scheduleSave.cancel();
+    const updatedAt = await saveText(draft.text).catch(() => null);
+    // Text typed during the save has its own save.
+    if (draftStore.getState().draft !== draft) return;
+
+    if (updatedAt === null) {
+      isDirty = true;
+      onError(saveDraft);
+    } else {
+      draftStore.setState({ draft: { text: draft.text, updatedAt } });
+    }
+  }
+
+  return { draftStore, setText, saveDraft };
+}
+
+/** Returns the text that a field shows. The query for `stored` can lag behind a saved `draft`. */
+export function getLatestText(stored: TextVersion, draft: TextVersion | null): string {
+  return draft && draft.updatedAt > stored.updatedAt ? draft.text : stored.text;
+}

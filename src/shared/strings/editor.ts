@@ -1,0 +1,45 @@
+export const pageDetailStrings = {
+  formatTitle: (pageNumber: number) => `Page ${pageNumber.toLocaleString()}`,
+  titleLabel: 'Title',
+  formatNoteLabel: (artistName: string) => `What ${artistName} said`,
+  notePlaceholder: 'Add the story behind this drawing',
+  drawnOn: 'Drawn on',
+  viewFullScreen: 'View full screen',
+  recrop: 'Re-crop',
+  rotate: 'Rotate',
+  share: 'Share',
+  titleNotSaved: 'The title couldn’t be saved. Check that this device has free space.',
+  noteNotSaved: 'The note couldn’t be saved. Check that this device has free space.',
+};
+
+export const missingDrawingStrings = {
+  deletedTitle: 'This drawing was deleted',
+  deletedMessage: 'It’s still in Recently deleted, where you can restore it.',
+  openRecentlyDeleted: 'Open Recently deleted',
+  notFoundTitle: 'This drawing isn’t here',
+  notFoundMessage: 'It was deleted for good, or it hasn’t reached this device yet.',
+  openSketchbook: 'Go to the sketchbook',
+};
+
+export const cropStrings = {
+  hint: 'Drag each corner to a corner of the paper.',
+  noPaperHint: 'No paper edges were found. Drag the corners, or save the whole photo.',
+  resetToAuto: 'Reset to auto',
+  wholePhoto: 'Whole photo',
+  skip: 'Skip',
+  saving: 'Saving',
+  reviewFinished: 'All crops are checked.',
+  pendingTitle: 'The photo isn’t here yet',
+  cornerLabels: [
+    'Top left corner',
+    'Top right corner',
+    'Bottom right corner',
+    'Bottom left corner',
+  ],
+  formatCornerValue: (leftPercent: number, topPercent: number) =>
+    `${leftPercent}% from the left, ${topPercent}% from the top`,
+  moveLeft: 'Move left',
+  moveRight: 'Move right',
+  moveUp: 'Move up',
+  moveDown: 'Move down',
+};
