@@ -1,0 +1,169 @@
+import { setTestPremium } from '@dev/stand-ins/billing/nodeBilling';
+import type { PhotoFile } from '@dev/stand-ins/photo-picker/nodePhotoPicker';
+import { createTestServices, type TestServices } from '@dev/testing/createTestServices';
+import { addTestArtist, addTestDrawings } from '@dev/testing/fixtures';
+import { createPhotoFile, renderTablePhoto } from '@dev/testing/testPhotos';
+
+import { PhotoLoadError } from '@/lib/services/photoPicker';
+import { progressStore } from '@/shared/feedback/progress';
+
+import type { ImportResult } from '../types';
+import { importPhotos } from './importPhotos';
+
+const TEXT_FILE = { fileName: 'notes.jpg', bytes: Buffer.from('not an image') };
+
+/** The width identifies the photo after the import. */
+function createPhotos(widths: number[]) {
+  return Promise.all(
+    widths.map((width) => createPhotoFile(`${width}.jpg`, renderTablePhoto().resize(width).jpeg())),
+  );
+}
+
+function listImportedWidths({ imported }: ImportResult) {
+  return imported.map(({ drawing }) => drawing.originalWidth);
+}
+
+function listCacheFiles({ files }: TestServices) {
+  return files.listAllFiles().filter((uri) => uri.startsWith('file:///cache'));
+}
+
+function pressCancel() {
+  progressStore.getState().tasks[0].abortController.abort();
+}
+
+async function createImportFixture(selection: PhotoFile[], existingDrawingCount = 0) {
+  const services = createTestServices();
+  const { id: artistId } = await addTestArtist(services);
+  await addTestDrawings(services, artistId, existingDrawingCount);
+  services.photoPicker.selection = selection;
+  return { services, request: { artistId, requestPremium: jest.fn(async () => false) } };
+}
+
+test('saves the photos in selection order', async () => {
+  const { services, request } = await createImportFixture(await createPhotos([300, 100, 200]));
+
+  const { imported } = await importPhotos(services, request);
+
+  expect(imported.map(({ drawing }) => [drawing.position, drawing.originalWidth])).toEqual([
+    [1, 300],
+    [2, 100],
+    [3, 200],
+  ]);
+});
+
+test('reports the number of the photo that is being saved', async () => {
+  const { services, request } = await createImportFixture(await createPhotos([100, 200]));
+  const reports: string[] = [];
+  const unsubscribe = progressStore.subscribe(({ tasks }) =>
+    reports.push(...tasks.map((task) => `${task.completedCount}/${task.totalCount}`)),
+  );
+
+  await importPhotos(services, request);
+
+  unsubscribe();
+  expect(reports).toEqual(['0/0', '1/2', '2/2']);
+});
+
+test('returns the EXIF day without using it as drawnAt', async () => {
+  const image = renderTablePhoto().withExif({ IFD2: { DateTimeOriginal: '2023:12:31 23:59:00' } });
+  const { services, request } = await createImportFixture([
+    await createPhotoFile('old.jpg', image.jpeg()),
+  ]);
+
+  const { imported } = await importPhotos(services, request);
+
+  expect(imported).toMatchObject([{ takenAt: '2023-12-31', drawing: { drawnAt: '2025-06-15' } }]);
+});
+
+test('deletes the copies of saved, failed and unsaved photos', async () => {
+  const selection = [TEXT_FILE, ...(await createPhotos([100, 200]))];
+  const { services, request } = await createImportFixture(selection, 29);
+
+  await importPhotos(services, request);
+
+  expect(listCacheFiles(services)).toEqual([]);
+});
+
+test('rejects when the picker cannot load the selection', async () => {
+  const { services, request } = await createImportFixture([]);
+  services.photoPicker.pickPhotos = () => Promise.reject(new PhotoLoadError());
+
+  await expect(importPhotos(services, request)).rejects.toBeInstanceOf(PhotoLoadError);
+});
+
+describe('a photo that fails', () => {
+  test('does not stop the batch', async () => {
+    const [first, last] = await createPhotos([100, 200]);
+    const { services, request } = await createImportFixture([first, TEXT_FILE, last]);
+
+    expect(listImportedWidths(await importPhotos(services, request))).toEqual([100, 200]);
+  });
+
+  test.each([
+    ['empty', 0],
+    ['truncated', 400],
+  ])('is reported as damaged when it is %s', async (_name, byteCount) => {
+    const [{ fileName, bytes }] = await createPhotos([640]);
+    const { services, request } = await createImportFixture([
+      { fileName, bytes: bytes.subarray(0, byteCount) },
+    ]);
+
+    const { failures } = await importPhotos(services, request);
+
+    expect(failures).toMatchObject([
+      { photoName: '640.jpg', error: { userMessage: expect.stringContaining('is damaged') } },
+    ]);
+  });
+
+  test('is refused without a decode when it has over 50 MP', async () => {
+    const { services, request } = await createImportFixture(await createPhotos([8400]));
+    const createJpeg = jest.spyOn(services.imageNormalizer, 'createJpeg');
+
+    const { failures } = await importPhotos(services, request);
+
+    expect(failures).toMatchObject([
+      { error: { userMessage: expect.stringContaining('up to 50 megapixels') } },
+    ]);
+    expect(createJpeg).not.toHaveBeenCalled();
+  });
+});
+
+describe('Cancel', () => {
+  test('keeps the photos that are already saved and skips the rest', async () => {
+    const { services, request } = await createImportFixture(await createPhotos([100, 200, 300]));
+    services.database.subscribeToChanges(pressCancel);
+
+    expect(listImportedWidths(await importPhotos(services, request))).toEqual([100]);
+  });
+
+  test('does not wait for the picker to finish its downloads', async () => {
+    const { services, request } = await createImportFixture([]);
+    services.photoPicker.pickPhotos = () => new Promise(() => {});
+
+    const result = importPhotos(services, request);
+    pressCancel();
+
+    expect(await result).toEqual({ pickedCount: 0, imported: [], failures: [] });
+  });
+});
+
+describe('at the free limit', () => {
+  test('saves the photos that fit and requests Premium once', async () => {
+    const selection = await createPhotos([100, 200, 300]);
+    const { services, request } = await createImportFixture(selection, 29);
+
+    expect(listImportedWidths(await importPhotos(services, request))).toEqual([100]);
+    expect(request.requestPremium.mock.calls).toEqual([['drawingLimit']]);
+  });
+
+  test('continues with the remaining photos after a purchase', async () => {
+    const selection = [TEXT_FILE, ...(await createPhotos([100, 200, 300]))];
+    const { services, request } = await createImportFixture(selection, 29);
+    request.requestPremium.mockImplementation(async () => {
+      await setTestPremium(services, true);
+      return true;
+    });
+
+    expect(listImportedWidths(await importPhotos(services, request))).toEqual([100, 200, 300]);
+  });
+});

@@ -1,0 +1,98 @@
+import { createTestServices, type TestServices } from '@dev/testing/createTestServices';
+import { addTestArtist, addTestDrawing } from '@dev/testing/fixtures';
+
+import { drawings } from '@/lib/database/schema/records';
+import { UnreadableImageError } from '@/lib/services/imageNormalizer';
+import { StorageFullError } from '@/shared/errors';
+import { dismissToast, toastStore } from '@/shared/feedback/toast';
+
+import type { ImportResult } from '../types';
+import { reportImport } from './reportImport';
+
+/** Creates one drawing, saved on 2025-06-15, for each EXIF day in `takenDates`. */
+async function createReportFixture(takenDates: (string | null)[]) {
+  const services = createTestServices();
+  const artist = await addTestArtist(services);
+  const result: ImportResult = { pickedCount: takenDates.length, imported: [], failures: [] };
+  for (const takenAt of takenDates) {
+    result.imported.push({ drawing: await addTestDrawing(services, artist.id), takenAt });
+  }
+  return { services, result };
+}
+
+async function listDrawnDates({ database }: TestServices) {
+  const rows = await database.read(({ sql }) =>
+    sql.select().from(drawings).orderBy(drawings.position),
+  );
+  return rows.map((drawing) => drawing.drawnAt);
+}
+
+beforeEach(dismissToast);
+
+test('dates only the older photos by their EXIF day when the user accepts', async () => {
+  const { services, result } = await createReportFixture(['2023-03-04', null, '2031-01-01']);
+
+  await reportImport(services, result, jest.fn());
+
+  expect(await listDrawnDates(services)).toEqual(['2023-03-04', '2025-06-15', '2025-06-15']);
+});
+
+test('keeps the saved date when the user declines', async () => {
+  const { services, result } = await createReportFixture(['2023-03-04']);
+  services.system.confirms = false;
+
+  await reportImport(services, result, jest.fn());
+
+  expect(await listDrawnDates(services)).toEqual(['2025-06-15']);
+});
+
+test('asks nothing about photos taken today', async () => {
+  const { services, result } = await createReportFixture(['2025-06-15']);
+
+  await reportImport(services, result, jest.fn());
+
+  expect(services.system.alerts).toEqual([]);
+});
+
+test('shows nothing after a cancelled picker', async () => {
+  const { services, result } = await createReportFixture([]);
+
+  await reportImport(services, result, jest.fn());
+
+  expect([services.system.alerts, toastStore.getState().toast]).toEqual([[], null]);
+});
+
+test('groups the failed photos by cause', async () => {
+  const { services, result } = await createReportFixture([]);
+  result.failures = [
+    { photoName: 'a.jpg', error: new UnreadableImageError('a.jpg') },
+    ...['b', 'c', 'd', 'e', 'f'].map((photoName) => ({ photoName, error: new StorageFullError() })),
+  ];
+
+  await reportImport(services, result, jest.fn());
+
+  expect(services.system.alerts[0].message.split('\n')).toEqual([
+    'a.jpg',
+    expect.stringContaining('is damaged'),
+    '',
+    'b, c, d and 2 more',
+    expect.stringContaining('enough space'),
+  ]);
+});
+
+test('shows the failures, the dates question and the toast for one import', async () => {
+  const { services, result } = await createReportFixture(['2023-03-04']);
+  result.pickedCount = 2;
+  result.imported[0].drawing.needsReview = true;
+  result.failures = [{ photoName: 'a.jpg', error: new StorageFullError() }];
+
+  await reportImport(services, result, jest.fn());
+
+  expect(services.system.alerts.map((alert) => alert.title)).toEqual([
+    '1 photo couldn’t be imported',
+    'Use the photo’s date?',
+  ]);
+  expect(toastStore.getState().toast?.message).toBe(
+    'Added 1 of 2 photos. No paper edges were found in 1 photo.',
+  );
+});
