@@ -13,6 +13,6 @@ export { useAccessGuard } from './hooks/useAccessGuard';
 export { useEntitlementRefresh } from './hooks/useEntitlementRefresh';
 export { useRestorePurchases } from './hooks/useRestorePurchases';
 export { refreshEntitlement } from './services/entitlement';
-export { presentError, requestPremium } from './services/paywall';
+export { presentError, presentErrorWithRetry, requestPremium } from './services/paywall';
 export { readAccess } from './services/readAccess';
 export { PaywallScreen } from './screens/PaywallScreen';

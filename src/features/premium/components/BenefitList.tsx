@@ -41,7 +41,7 @@ export function BenefitList(): ReactElement {
 
 const styles = StyleSheet.create({
   regularList: { gap: 14, paddingVertical: spacing.md },
-  compactList: { gap: 5, paddingVertical: 6 },
+  compactList: { gap: 5, paddingTop: 6, paddingBottom: 10 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 14 },
   label: { flexShrink: 1 },
 });

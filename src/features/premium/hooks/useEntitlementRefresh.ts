@@ -1,4 +1,3 @@
-import { noop } from 'es-toolkit/function';
 import { useEffect } from 'react';
 
 import { useServices } from '@/lib/services/context';
@@ -35,5 +34,5 @@ export function useEntitlementRefresh(): void {
 
 function refreshInBackground(services: BillingServices): void {
   // After a database failure the stored entitlement stays in effect until the next refresh.
-  refreshEntitlement(services).catch(noop);
+  refreshEntitlement(services).catch(console.warn);
 }

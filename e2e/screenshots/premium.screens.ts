@@ -1,0 +1,60 @@
+import { getSubscribeButton, getSuccessHeading } from '../support/paywall';
+import { getCurrentPage } from '../support/sketchbook';
+import { expect, test } from './test';
+
+test('from the free limit to Premium', async ({ app, saveScreenshot }) => {
+  async function saveState(name: string, text: string | RegExp) {
+    await expect(app.getText(text)).toBeVisible();
+    await saveScreenshot(`premium-${name}`);
+  }
+
+  await app.loadSketchbook({ drawings: 27 });
+  await expect(getCurrentPage(app)).toContainText('Our house');
+  await saveState('remaining-pages', '3 free pages left');
+
+  await app.loadSketchbook({ drawings: 3 });
+  await app.setControl('Pause store requests', true);
+  await app.getText('No free pages left').tap();
+  await saveState('paywall-loading', 'Getting prices…');
+
+  await app.setControl('Store outcome', 'unreachable');
+  await app.setControl('Pause store requests', false);
+  await saveState('paywall-unreachable', 'Retry');
+
+  await app.setControl('Store outcome', 'pending');
+  await app.getButton('Retry').tap();
+  await saveState('paywall', 'Yearly');
+
+  await app.getButton('Restore purchases').tap();
+  await saveState('paywall-nothing-to-restore', /^No Premium purchase/);
+
+  await app.setControl('Pause store requests', true);
+  await getSubscribeButton(app).tap();
+  await saveState('paywall-purchasing', 'Waiting for the App Store…');
+
+  await app.setControl('Pause store requests', false);
+  await saveState('paywall-pending', /^Waiting for approval/);
+
+  await app.runControl('Approve the pending purchase');
+  await saveState('paywall-success', 'Welcome to Premium');
+});
+
+test('from a subscription to Lifetime', async ({ app, saveScreenshot }) => {
+  await app.loadSketchbook({ drawings: 0 });
+  await app.setPremium(true);
+  await app.openLink('/settings');
+  await expect(app.getText('Yearly')).toBeVisible();
+  await saveScreenshot('premium-settings-subscription');
+
+  await app.getButton('Switch to Lifetime').tap();
+  await expect(app.getButton('Buy for $49.99')).toBeVisible();
+  await saveScreenshot('premium-paywall-upgrade');
+
+  await app.getButton('Buy for $49.99').tap();
+  await expect(getSuccessHeading(app)).toBeVisible();
+  await saveScreenshot('premium-paywall-cancel-subscription');
+
+  await app.getButton('Continue').tap();
+  await expect(app.getText('Yours for good')).toBeVisible();
+  await saveScreenshot('premium-settings-lifetime');
+});
