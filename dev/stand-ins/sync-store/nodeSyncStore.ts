@@ -1,6 +1,31 @@
+import { adaptCloudSync } from '@/lib/device/syncStore';
 import type { FileStore } from '@/lib/services/fileStore';
 import type { SyncStore } from '@/lib/services/syncStore';
 
-export function createNodeSyncStore(_files: FileStore): SyncStore {
-  return {}; // PLACEHOLDER
+import { createFakeCloudSync } from './fakeCloudSync';
+import { FakeZone } from './FakeZone';
+import type { CloudSwitches } from './types';
+
+interface NodeSyncStore extends SyncStore, CloudSwitches {
+  /** The zone of each account. Devices that hold the same zone sync with each other. */
+  zones: Record<'primary' | 'secondary', FakeZone>;
+  /** False fails requests, as when the network drops before `Connectivity` reports it. */
+  isReachable: boolean;
+}
+
+export function createNodeSyncStore(files: FileStore): NodeSyncStore {
+  const cloudSync = createFakeCloudSync({
+    files,
+    isOnline: () => syncStore.isReachable,
+    getSwitches: () => syncStore,
+    getZone: (account) => syncStore.zones[account],
+  });
+  const syncStore: NodeSyncStore = {
+    ...adaptCloudSync(cloudSync),
+    account: 'primary',
+    condition: 'normal',
+    zones: { primary: new FakeZone(), secondary: new FakeZone() },
+    isReachable: true,
+  };
+  return syncStore;
 }
