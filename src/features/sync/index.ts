@@ -1,5 +1,20 @@
-export function useAutomaticSync(): void {} // PLACEHOLDER
-
-export function SyncSettingsSection(): null {
-  return null; // PLACEHOLDER
-}
+export { SyncSettingsSection } from './components/SyncSettingsSection';
+export { SyncStatusIcon } from './components/SyncStatusIcon';
+export { useAutomaticSync } from './hooks/useAutomaticSync';
+export { useSyncStatus } from './hooks/useSyncStatus';
+export { addDocumentFile, hasDocumentFile, renderIfOutdated } from './records/documentFiles';
+export { findRequiredPath } from './records/fileUsage';
+export {
+  deleteEmptyDuplicateArtists,
+  relinkVoiceNotes,
+  restoreArtistsWithDrawings,
+} from './records/repairs';
+export { importRecord } from './records/saveMergedRecord';
+export {
+  createPathSchema,
+  hasInvalidPath,
+  syncRecordSchema,
+  toSyncRecord,
+} from './records/syncRecord';
+export { enableSync } from './services/syncSettings';
+export { describeSyncStatus } from './utils/describeSyncStatus';

@@ -1,0 +1,48 @@
+import { setTestPremium } from '@dev/stand-ins/billing/nodeBilling';
+
+import { runSync } from '@/features/sync/engine/runSync';
+import { enableSync } from '@/features/sync/services/syncSettings';
+import type { Drawing } from '@/lib/database/schema/records';
+import type { Services } from '@/lib/services/types';
+
+import { createTestServices, type TestServices } from './createTestServices';
+import { addTestArtist, addTestDrawing } from './fixtures';
+import { createTextImageServices } from './textImageServices';
+
+/** Creates a device that can render the drawings of `addTestDrawing`, whose files are not JPEGs. */
+export function createTestDevice(): TestServices {
+  const services = createTestServices();
+  return { ...services, ...createTextImageServices(services) };
+}
+
+/** Creates a Premium device with sync on. It shares the iCloud account of `otherDevice`. */
+export async function createSyncDevice(otherDevice?: TestServices): Promise<TestServices> {
+  const device = createTestDevice();
+  if (otherDevice) device.syncStore.zones = otherDevice.syncStore.zones;
+  await setTestPremium(device, true);
+  await enableSync(device);
+  return device;
+}
+
+/** Syncs `devices` in order, and rejects with the error of the first one that fails. */
+export async function syncDevices(...devices: Services[]): Promise<void> {
+  for (const device of devices) {
+    const { outcome, error } = await runSync(device);
+    if (outcome !== 'success') throw error ?? new Error(`sync ended with outcome ${outcome}`);
+  }
+}
+
+interface SyncedPair {
+  phone: TestServices;
+  tablet: TestServices;
+  drawing: Drawing;
+}
+
+/** Creates two devices that both have Mia and one drawing. */
+export async function createSyncedPair(): Promise<SyncedPair> {
+  const phone = await createSyncDevice();
+  const tablet = await createSyncDevice(phone);
+  const drawing = await addTestDrawing(phone, (await addTestArtist(phone)).id);
+  await syncDevices(phone, tablet);
+  return { phone, tablet, drawing };
+}

@@ -1,0 +1,42 @@
+import type { LucideIcon } from 'lucide-react-native';
+import CirclePause from 'lucide-react-native/icons/circle-pause';
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
+import CloudCheck from 'lucide-react-native/icons/cloud-check';
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import type { ReactElement } from 'react';
+import { ActivityIndicator } from 'react-native';
+
+import { Icon } from '@/shared/components/Icon';
+import { useColors } from '@/shared/theme/useColors';
+
+import type { SyncStatusKind } from '../services/syncStatus';
+
+const ICONS: Record<Exclude<SyncStatusKind, 'syncing'>, LucideIcon> = {
+  upToDate: CloudCheck,
+  awaitingFiles: CloudDownload,
+  updateRequired: CloudAlert,
+  offline: CloudOff,
+  unavailable: CloudOff,
+  throttled: CloudOff,
+  quotaExceeded: CloudAlert,
+  signedOut: CloudOff,
+  premiumEnded: CirclePause,
+  restricted: CirclePause,
+  storageFull: CirclePause,
+  accountChanged: CirclePause,
+  zoneDeleted: CirclePause,
+  failed: CloudAlert,
+};
+
+interface SyncStatusIconProps {
+  kind: SyncStatusKind;
+  size?: number;
+}
+
+export function SyncStatusIcon({ kind, size }: SyncStatusIconProps): ReactElement {
+  const colors = useColors();
+
+  if (kind === 'syncing') return <ActivityIndicator aria-hidden color={colors.textPrimary} />;
+  return <Icon icon={ICONS[kind]} size={size} />;
+}

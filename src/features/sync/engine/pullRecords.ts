@@ -1,0 +1,76 @@
+import { isNotNull, ne } from 'drizzle-orm';
+
+import { syncFiles } from '@/lib/database/schema/sync';
+import type { Transaction } from '@/lib/database/types';
+import type { FileStore } from '@/lib/services/fileStore';
+import { type ChangePage, hasErrorCode } from '@/lib/services/syncStore';
+
+import { restoreArtistsWithDrawings } from '../records/repairs';
+import { applyServerRecords, readServerRecords } from './applyServerRecords';
+import { sendRequest, type SyncSession } from './syncSession';
+import { clearServerState, readSyncState, updateSyncState } from './syncState';
+
+/** Merges every change that iCloud has received since the stored token. */
+export async function pullRecords(session: SyncSession): Promise<void> {
+  try {
+    await pullPages(session);
+  } catch (error) {
+    if (!hasErrorCode(error, 'tokenExpired')) throw error;
+    await session.services.database.write(clearServerState);
+    await pullPages(session);
+  }
+}
+
+async function pullPages(session: SyncSession): Promise<void> {
+  const { database, files } = session.services;
+
+  let hasMore = true;
+  while (hasMore) {
+    const { changeToken, outcome } = await database.read(readSyncState);
+    const page = await sendRequest(session, (syncStore) => syncStore.pullChanges(changeToken));
+    await database.write(async (transaction) => {
+      await applyPage(transaction, files, page);
+      // iCloud has answered, so the status must stop showing the previous run's failure.
+      if (outcome !== 'success') await updateSyncState(transaction, { outcome: null });
+    });
+    hasMore = page.hasMore;
+  }
+}
+
+/** The token commits with the rows, so a crash cannot skip a page. */
+async function applyPage(
+  transaction: Transaction,
+  files: FileStore,
+  page: ChangePage,
+): Promise<void> {
+  const keys = page.records.map(({ key }) => key);
+  const knownRecords = await readServerRecords(transaction, keys);
+  // A skipped record can have a newer version. The conflict at its next push then stores that.
+  const changedRecords = page.records.filter(
+    ({ key, payload }) => knownRecords.get(key)?.payload !== payload,
+  );
+
+  await applyServerRecords(transaction, files, changedRecords);
+  await setCloudPresence(transaction, page.uploadedPaths, true);
+  await setCloudPresence(transaction, page.deletedPaths, false);
+  // On an earlier page, the deletions of the artist's drawings could still follow.
+  if (!page.hasMore) await restoreArtistsWithDrawings(transaction);
+  await updateSyncState(transaction, { changeToken: page.token });
+}
+
+async function setCloudPresence(
+  { sql, reportChange }: Transaction,
+  paths: string[],
+  isInCloud: boolean,
+): Promise<void> {
+  if (paths.length === 0) return;
+  await sql
+    .insert(syncFiles)
+    .values(paths.map((path) => ({ path, isInCloud })))
+    .onConflictDoUpdate({
+      target: syncFiles.path,
+      set: { isInCloud, isPending: isNotNull(syncFiles.usage) },
+      setWhere: ne(syncFiles.isInCloud, isInCloud),
+    });
+  reportChange({ table: 'syncFiles', fields: ['isInCloud', 'isPending'] });
+}

@@ -1,0 +1,123 @@
+import { and, eq, getTableColumns, gt, type SQL, sql as sqlTemplate } from 'drizzle-orm';
+
+import { type SyncFile, syncFiles } from '@/lib/database/schema/sync';
+import { hasErrorCode, SyncStoreError } from '@/lib/services/syncStore';
+import { StorageFullError } from '@/shared/errors';
+
+import { addDocumentFile, hasDocumentFile, renderIfOutdated } from '../records/documentFiles';
+import { assertNotAborted, sendRequest, SyncBlockedError, type SyncSession } from './syncSession';
+
+const BATCH_SIZE = 100;
+
+/** Downloads stop at this much free space, which stays available for new drawings. */
+const RESERVED_BYTE_COUNT = 200_000_000;
+
+const ROW_ID = sqlTemplate<number>`rowid`;
+const IS_REQUIRED = eq(syncFiles.usage, 'required');
+
+/** Resolves to whether iCloud has the file afterwards. */
+type FileTransfer = (session: SyncSession, file: SyncFile) => Promise<boolean>;
+
+export function deleteObsoleteFiles(session: SyncSession): Promise<void> {
+  return processPendingFiles(session, eq(syncFiles.usage, 'obsolete'), deleteFile);
+}
+
+export function uploadFiles(session: SyncSession): Promise<void> {
+  return processPendingFiles(session, and(IS_REQUIRED, eq(syncFiles.isInCloud, false)), uploadFile);
+}
+
+export function downloadFiles(session: SyncSession): Promise<void> {
+  return processPendingFiles(
+    session,
+    and(IS_REQUIRED, eq(syncFiles.isInCloud, true)),
+    downloadFile,
+  );
+}
+
+async function deleteFile(session: SyncSession, { path, isInCloud }: SyncFile): Promise<boolean> {
+  const { files } = session.services;
+  await files.deleteFile(files.getDocumentUri(path));
+  if (isInCloud) await sendRequest(session, (syncStore) => syncStore.deleteFile(path));
+  return false;
+}
+
+/** A file that this device lacks becomes pending again when another device uploads it. */
+async function uploadFile(session: SyncSession, { path }: SyncFile): Promise<boolean> {
+  const { files } = session.services;
+  if (!(await hasDocumentFile(files, path))) return false;
+  await sendRequest(session, (syncStore) => syncStore.uploadFile(path, files.getDocumentUri(path)));
+  return true;
+}
+
+async function downloadFile(session: SyncSession, { path }: SyncFile): Promise<boolean> {
+  const { files } = session.services;
+  if (await hasDocumentFile(files, path)) return true;
+  if ((await files.getFreeByteCount()) < RESERVED_BYTE_COUNT) throw new StorageFullError();
+
+  await addDocumentFile(session.services, path, (stagedUri) =>
+    sendRequest(session, (syncStore) => syncStore.downloadFile(path, stagedUri)),
+  );
+  return true;
+}
+
+/** A file that fails by itself stays pending and does not delay the others. */
+async function processPendingFiles(
+  session: SyncSession,
+  condition: SQL | undefined,
+  transferFile: FileTransfer,
+): Promise<void> {
+  let batch = await readPendingFiles(session, condition, 0);
+  while (batch.length > 0) {
+    for (const file of batch) {
+      assertNotAborted(session);
+      try {
+        await processFile(session, file, transferFile);
+      } catch (error) {
+        if (affectsEveryFile(error)) throw error;
+        session.deferredError ??= error;
+      }
+    }
+    if (batch.length < BATCH_SIZE) return;
+    batch = await readPendingFiles(session, condition, batch[BATCH_SIZE - 1].rowId);
+  }
+}
+
+function readPendingFiles(
+  { services }: SyncSession,
+  condition: SQL | undefined,
+  afterRowId: number,
+): Promise<(SyncFile & { rowId: number })[]> {
+  return services.database.read(({ sql }) =>
+    sql
+      .select({ ...getTableColumns(syncFiles), rowId: ROW_ID })
+      .from(syncFiles)
+      .where(and(eq(syncFiles.isPending, true), condition, gt(ROW_ID, afterRowId)))
+      .orderBy(ROW_ID)
+      .limit(BATCH_SIZE),
+  );
+}
+
+async function processFile(
+  session: SyncSession,
+  file: SyncFile,
+  transferFile: FileTransfer,
+): Promise<void> {
+  const isInCloud = await transferFile(session, file).catch((error) => {
+    if (hasErrorCode(error, 'notFound')) return false;
+    throw error;
+  });
+  if (file.recordId !== null) await renderIfOutdated(session.services, file.recordId);
+
+  await session.services.database.write(async ({ sql, reportChange }) => {
+    await sql
+      .update(syncFiles)
+      .set({ isInCloud, isPending: false })
+      .where(eq(syncFiles.path, file.path));
+    reportChange({ table: 'syncFiles', fields: ['isInCloud', 'isPending'] });
+  });
+}
+
+function affectsEveryFile(error: unknown): boolean {
+  if (error instanceof SyncStoreError) return error.code !== 'rejected';
+  return error instanceof SyncBlockedError || error instanceof StorageFullError;
+}

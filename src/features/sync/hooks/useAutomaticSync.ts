@@ -1,0 +1,25 @@
+import { useEffect, useRef } from 'react';
+
+import { useServices } from '@/lib/services/context';
+import { useAppStateChange } from '@/shared/hooks/useAppStateChange';
+
+import { renderOutdatedPages } from '../records/documentFiles';
+import { startSyncScheduler, type SyncScheduler } from '../services/syncScheduler';
+
+/** Keeps this device in sync for as long as the calling component is mounted. */
+export function useAutomaticSync(): void {
+  const services = useServices();
+  const schedulerRef = useRef<SyncScheduler>(null);
+
+  useEffect(() => {
+    // The next launch retries a failure, and the page keeps its previous image until then.
+    renderOutdatedPages(services).catch((error) => console.warn('page rendering failed', error));
+    const scheduler = startSyncScheduler(services);
+    schedulerRef.current = scheduler;
+    return () => scheduler.stop();
+  }, [services]);
+
+  useAppStateChange((status) => {
+    if (status !== 'inactive') schedulerRef.current?.setForeground(status === 'active');
+  });
+}

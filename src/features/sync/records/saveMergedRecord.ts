@@ -1,0 +1,108 @@
+import { eq } from 'drizzle-orm';
+import { pick } from 'es-toolkit/object';
+import { isEqual } from 'es-toolkit/predicate';
+
+import { createSearchText } from '@/features/drawings';
+import {
+  RECORD_TABLES,
+  type RecordTable,
+  type RecordTypes,
+  SYNCED_FIELDS,
+} from '@/lib/database/records';
+import type { Drawing } from '@/lib/database/schema/records';
+import type { Transaction } from '@/lib/database/types';
+
+import { markRequiredFiles } from './fileUsage';
+import { mergeRecords } from './mergeRecords';
+import { findSyncRecord, type SyncRecord } from './syncRecord';
+
+/** Merges `record` with this device's copy, if there is one, and saves the result. */
+export async function importRecord(
+  transaction: Transaction,
+  record: SyncRecord,
+): Promise<{ merged: SyncRecord; isNew: boolean }> {
+  const local = await findSyncRecord(transaction, record.table, record.id);
+  const merged = local ? mergeRecords(local, record) : record;
+  await saveMergedRecord(transaction, local, merged);
+  return { merged, isNew: local === null };
+}
+
+/** Replaces `local` with `merged`, keeping its timestamps. No access rule applies. */
+export async function saveMergedRecord(
+  transaction: Transaction,
+  local: SyncRecord | null,
+  merged: SyncRecord,
+): Promise<void> {
+  await (local ? updateRow(transaction, local, merged) : insertRow(transaction, merged));
+  await markRequiredFiles(transaction, local, merged);
+}
+
+async function insertRow({ sql, reportChange }: Transaction, record: SyncRecord): Promise<void> {
+  const { table, id } = record;
+  const row = {
+    id,
+    ...pick(record.fields, SYNCED_FIELDS[table]),
+    ...getTimestampColumns(record),
+    ...getInitialDerivedColumns(record),
+  };
+  await sql.insert(RECORD_TABLES[table]).values(row as RecordTypes[RecordTable]);
+  reportChange({ table, id });
+}
+
+async function updateRow(
+  { sql, reportChange }: Transaction,
+  local: SyncRecord,
+  merged: SyncRecord,
+): Promise<void> {
+  const { table, id } = merged;
+  const timestampColumns = getTimestampColumns(merged);
+  const changedFields = SYNCED_FIELDS[table].filter(
+    (field) => !isEqual(local.fields[field], merged.fields[field]),
+  );
+  const hasSameTimestamps = isEqual(local.fieldUpdatedAt, timestampColumns.fieldUpdatedAt);
+  if (changedFields.length === 0 && hasSameTimestamps) return;
+
+  const columns = {
+    ...pick(merged.fields, changedFields),
+    ...getChangedDerivedColumns(merged, changedFields),
+  };
+  await sql
+    .update(RECORD_TABLES[table])
+    .set({ ...columns, ...timestampColumns } as Partial<RecordTypes[RecordTable]>)
+    .where(eq(RECORD_TABLES[table].id, id));
+  reportChange({ table, id, fields: Object.keys(columns) });
+}
+
+function getTimestampColumns(record: SyncRecord): Pick<Drawing, 'fieldUpdatedAt' | 'updatedAt'> {
+  const fieldUpdatedAt = pick(record.fieldUpdatedAt, SYNCED_FIELDS[record.table]);
+  return { fieldUpdatedAt, updatedAt: Math.max(0, ...Object.values(fieldUpdatedAt)) };
+}
+
+/** Until the page is rendered, its placeholder has the proportions of the rotated original. */
+function getInitialDerivedColumns({ table, fields }: SyncRecord): Partial<Drawing> {
+  if (table !== 'drawings') return {};
+  const isSideways = fields.rotation % 180 !== 0;
+  return {
+    imagePath: null,
+    thumbPath: null,
+    imageWidth: isSideways ? fields.originalHeight : fields.originalWidth,
+    imageHeight: isSideways ? fields.originalWidth : fields.originalHeight,
+    needsRender: true,
+    searchText: createSearchText(fields),
+  };
+}
+
+function getChangedDerivedColumns(
+  { table, fields }: SyncRecord,
+  changedFields: string[],
+): Partial<Drawing> {
+  if (table !== 'drawings') return {};
+  const columns: Partial<Drawing> = {};
+  if (changedFields.includes('title') || changedFields.includes('note')) {
+    columns.searchText = createSearchText(fields);
+  }
+  if (changedFields.includes('corners') || changedFields.includes('rotation')) {
+    columns.needsRender = true;
+  }
+  return columns;
+}

@@ -1,0 +1,47 @@
+import { requestPremium } from '@/features/premium';
+import type { Services } from '@/lib/services/types';
+import { commonStrings } from '@/shared/strings/common';
+import { syncStrings } from '@/shared/strings/sync';
+
+import { acceptCurrentAccount, enableSync } from './syncSettings';
+import type { SyncStatusKind } from './syncStatus';
+
+export interface StatusAction {
+  label: string;
+  run: (services: Services) => Promise<unknown>;
+}
+
+/** Returns the parent's next step, or null if sync continues by itself. */
+export function findStatusAction(kind: SyncStatusKind): StatusAction | null {
+  switch (kind) {
+    case 'premiumEnded':
+      return { label: syncStrings.renewPremium, run: () => requestPremium('sync') };
+    case 'signedOut':
+    case 'restricted':
+      return { label: commonStrings.openSettings, run: ({ system }) => system.openAppSettings() };
+    case 'accountChanged':
+    case 'zoneDeleted':
+      return { label: syncStrings[kind].action, run: (services) => confirmUpload(services, kind) };
+    case 'unavailable':
+    case 'quotaExceeded':
+    case 'storageFull':
+    case 'failed':
+      return { label: syncStrings.retry, run: enableSync };
+    default:
+      return null;
+  }
+}
+
+async function confirmUpload(
+  services: Services,
+  kind: 'accountChanged' | 'zoneDeleted',
+): Promise<void> {
+  const isConfirmed = await services.system.requestConfirmation({
+    title: syncStrings[kind].title,
+    message: syncStrings[kind].message,
+    confirmLabel: syncStrings.upload,
+    cancelLabel: commonStrings.cancel,
+    isDestructive: false,
+  });
+  if (isConfirmed) await acceptCurrentAccount(services);
+}

@@ -1,0 +1,82 @@
+import { and, eq, isNull } from 'drizzle-orm';
+
+import { readAccess } from '@/features/premium';
+import type { Dependency } from '@/lib/database/dependencies';
+import { drawings } from '@/lib/database/schema/records';
+import { serverRecords, syncFiles, type SyncOutcome, syncQueue } from '@/lib/database/schema/sync';
+import { readSettings } from '@/lib/database/settings';
+import type { ReadContext } from '@/lib/database/types';
+
+import { readSyncState } from '../engine/syncState';
+
+export type SyncStatusKind =
+  | 'premiumEnded'
+  | 'syncing'
+  | 'upToDate'
+  /** Records have arrived whose originals no device has uploaded yet. */
+  | 'awaitingFiles'
+  /** iCloud has records that this version cannot read. */
+  | 'updateRequired'
+  | Exclude<SyncOutcome, 'success'>;
+
+export interface SyncStatus {
+  kind: SyncStatusKind;
+  /**
+   * For `syncing`, the remaining records and files. For `awaitingFiles`, the drawings without an
+   * image. After a failure, the records and files that remain to be sent.
+   */
+  itemCount: number;
+  lastSyncAt: number | null;
+}
+
+export const SYNC_STATUS_DEPENDENCIES: Dependency[] = [
+  { table: 'settings', fields: ['syncEnabled', 'lastSyncAt'] },
+  { table: 'entitlement' },
+  { table: 'syncState', fields: ['outcome'] },
+  { table: 'syncFiles' },
+  // The queue changes with each of these.
+  { table: 'serverRecords' },
+  { table: 'artists' },
+  { table: 'drawings' },
+  { table: 'voiceNotes' },
+];
+
+const IS_PENDING = eq(syncFiles.isPending, true);
+const IS_PENDING_UPLOAD = and(
+  IS_PENDING,
+  eq(syncFiles.usage, 'required'),
+  eq(syncFiles.isInCloud, false),
+);
+const IS_AWAITING_IMAGE = and(
+  eq(drawings.needsRender, true),
+  eq(drawings.deleted, false),
+  isNull(drawings.imagePath),
+);
+
+/** Returns null while sync is off. Each count reads an index range that is empty when idle. */
+export async function readSyncStatus(context: ReadContext): Promise<SyncStatus | null> {
+  const { sql } = context;
+  const { syncEnabled, lastSyncAt } = await readSettings(context);
+
+  function createStatus(kind: SyncStatusKind, itemCount = 0): SyncStatus {
+    return { kind, itemCount, lastSyncAt };
+  }
+
+  if (!syncEnabled) return null;
+  if (!(await readAccess(context)).isPremium) return createStatus('premiumEnded');
+
+  const { outcome } = await readSyncState(context);
+  const queuedCount = await sql.$count(syncQueue);
+  if (outcome !== null && outcome !== 'success') {
+    return createStatus(outcome, queuedCount + (await sql.$count(syncFiles, IS_PENDING_UPLOAD)));
+  }
+
+  const unreadableCount = await sql.$count(serverRecords, eq(serverRecords.isReadable, false));
+  if (outcome !== null && unreadableCount > 0) return createStatus('updateRequired');
+
+  const remainingCount = queuedCount + (await sql.$count(syncFiles, IS_PENDING));
+  if (outcome === null || remainingCount > 0) return createStatus('syncing', remainingCount);
+
+  const awaitedCount = await sql.$count(drawings, IS_AWAITING_IMAGE);
+  return awaitedCount > 0 ? createStatus('awaitingFiles', awaitedCount) : createStatus('upToDate');
+}

@@ -1,0 +1,53 @@
+import { formatCount } from './common';
+
+export const syncStrings = {
+  sectionTitle: 'iCloud',
+  toggle: 'Sync with iCloud',
+  toggleHint: 'Keep the same sketchbook on your iPhone and iPad',
+  togglePremiumHint: 'With Premium, for your iPhone and iPad',
+
+  upToDate: 'Up to date',
+  syncing: 'Syncing…',
+  waiting: 'Waiting for connection',
+  paused: 'Sync is paused',
+  signedOut: 'Signed out of iCloud',
+  awaitingFiles: 'Waiting for your other device',
+  updateRequired: 'Update Cornersun to finish syncing',
+  failed: 'Sync didn’t finish',
+
+  neverSynced: 'Not synced yet',
+  formatLastSync: (time: string) => `Last synced ${time}`,
+  formatRemaining: (count: number) => `${formatCount(count, 'item')} left`,
+  formatUnsent: (count: number) => `${formatCount(count, 'change')} to send`,
+  formatAwaited: (count: number) => `${formatCount(count, 'drawing')} still to come`,
+
+  reasons: {
+    premiumEnded: 'Premium has ended. Every drawing stays on this device.',
+    unavailable: 'iCloud isn’t accepting changes right now.',
+    throttled: 'iCloud is busy. Sync continues in a moment.',
+    quotaExceeded: 'Your iCloud storage is full. Free up some space in the Settings app.',
+    storageFull: 'This device is nearly full. Free up some space to get the rest of your drawings.',
+    signedOut: 'Your drawings are still here. Sign in from the Settings app to keep syncing.',
+    restricted: 'Screen Time or a device profile is blocking iCloud.',
+    accountChanged: 'This device now uses a different iCloud account. Nothing has been sent to it.',
+    zoneDeleted: 'Your sketchbook was removed from iCloud. It’s still on this device.',
+    awaitingFiles: 'Open Cornersun there so it can finish uploading.',
+    updateRequired: 'Some changes came from a newer version of the app.',
+    failed: 'Your drawings are safe, and Cornersun will try again.',
+  },
+
+  renewPremium: 'Renew Premium',
+  retry: 'Try again',
+  upload: 'Upload',
+  accountChanged: {
+    action: 'Sync with this account',
+    title: 'Upload to this iCloud account?',
+    message:
+      'Every drawing, story and voice note on this device will be copied to the account that’s signed in now, and combined with any sketchbook already there.',
+  },
+  zoneDeleted: {
+    action: 'Upload everything again',
+    title: 'Upload to iCloud again?',
+    message: 'Every drawing, story and voice note on this device will be copied to your iCloud.',
+  },
+};
