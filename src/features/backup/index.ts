@@ -1,3 +1,2 @@
-export function BackupRows(): null {
-  return null; // PLACEHOLDER
-}
+export { BackupRows } from './components/BackupRows';
+export { useRestoreBackup } from './hooks/useBackup';

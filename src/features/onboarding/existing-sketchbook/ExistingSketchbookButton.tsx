@@ -1,3 +1,89 @@
-export function ExistingSketchbookButton(): null {
-  return null; // PLACEHOLDER
+import { useMutation } from '@tanstack/react-query';
+import Cloud from 'lucide-react-native/icons/cloud';
+import FolderOpen from 'lucide-react-native/icons/folder-open';
+import { type ReactElement, useState } from 'react';
+
+import { useRestoreBackup } from '@/features/backup';
+import { refreshEntitlement, requestPremium } from '@/features/premium';
+import { enableSync } from '@/features/sync';
+import { useServices } from '@/lib/services/context';
+import { BottomSheet } from '@/shared/components/BottomSheet';
+import { ListItem } from '@/shared/components/ListItem';
+import { TextButton } from '@/shared/components/TextButton';
+import { existingSketchbookStrings as strings } from '@/shared/strings/existingSketchbook';
+
+import { CloudSearchStep } from './CloudSearchStep';
+import { PremiumStep } from './PremiumStep';
+
+type Step = 'source' | 'premium' | 'cloudSearch';
+
+/** Brings a sketchbook to a fresh install. The navigator leaves setup when an artist arrives. */
+export function ExistingSketchbookButton(): ReactElement {
+  const services = useServices();
+  const [isOpen, setIsOpen] = useState(false);
+  const [step, setStep] = useState<Step>('source');
+  const restoreBackup = useRestoreBackup();
+
+  const startSync = useMutation({
+    async mutationFn(): Promise<Step> {
+      if (!(await refreshEntitlement(services))) return 'premium';
+      await enableSync(services);
+      return 'cloudSearch';
+    },
+    onSuccess: openStep,
+  });
+
+  function openStep(nextStep: Step): void {
+    setStep(nextStep);
+    setIsOpen(true);
+  }
+
+  function handleBackupPress(): void {
+    setIsOpen(false);
+    restoreBackup.mutate();
+  }
+
+  async function handlePaywallPress(): Promise<void> {
+    setIsOpen(false);
+    if (await requestPremium('sync')) startSync.mutate();
+  }
+
+  return (
+    <>
+      <TextButton label={strings.button} onPress={() => openStep('source')} />
+      <BottomSheet
+        isOpen={isOpen}
+        title={step === 'source' ? strings.title : undefined}
+        onDismiss={() => setIsOpen(false)}
+      >
+        {step === 'source' && (
+          <>
+            <ListItem
+              icon={Cloud}
+              title={strings.cloud}
+              subtitle={strings.cloudHint}
+              hasChevron
+              disabled={startSync.isPending}
+              onPress={startSync.mutate}
+            />
+            <ListItem
+              icon={FolderOpen}
+              title={strings.backup}
+              subtitle={strings.backupHint}
+              hasChevron
+              hasSeparator={false}
+              disabled={startSync.isPending}
+              onPress={handleBackupPress}
+            />
+          </>
+        )}
+        {step === 'premium' && (
+          <PremiumStep onRestored={startSync.mutate} onPaywallPress={handlePaywallPress} />
+        )}
+        {step === 'cloudSearch' && (
+          <CloudSearchStep onRetry={startSync.mutate} onBack={() => setStep('source')} />
+        )}
+      </BottomSheet>
+    </>
+  );
 }

@@ -1,0 +1,108 @@
+import type { z } from 'zod';
+
+import { hasInvalidPath } from '@/features/sync';
+import { joinUri } from '@/lib/files/joinUri';
+import type { FileStore } from '@/lib/services/fileStore';
+import { UserFacingError } from '@/shared/errors';
+import { backupStrings } from '@/shared/strings/backup';
+
+import {
+  type BackupEntry,
+  type BackupFile,
+  CHECKSUM_PATH,
+  continuationSchema,
+  FORMAT_VERSION,
+  headerSchema,
+  INCOMPLETE_MARKER_PATH,
+  type Manifest,
+  MANIFEST_PATH,
+  manifestSchema,
+} from '../schema';
+
+type BackupProblem = keyof typeof backupStrings.problems;
+
+class InvalidBackupError extends UserFacingError {
+  readonly problem: BackupProblem;
+
+  constructor(problem: BackupProblem, cause?: unknown) {
+    super(`backup is invalid, problem: ${problem}`, backupStrings.problems[problem], cause);
+    this.problem = problem;
+  }
+}
+
+/** Returns the validated manifest. Rejects with an error whose `userMessage` names the cause. */
+export async function readManifest(files: FileStore, backupUri: string): Promise<Manifest> {
+  const manifestUri = joinUri(backupUri, MANIFEST_PATH);
+  const checksumUri = joinUri(backupUri, CHECKSUM_PATH);
+  const hasMarker = await hasFile(files, joinUri(backupUri, INCOMPLETE_MARKER_PATH));
+  const hasChecksum = await hasFile(files, checksumUri);
+  if (hasMarker) throw new InvalidBackupError('incomplete');
+  if (!(await hasFile(files, manifestUri))) {
+    throw new InvalidBackupError(hasChecksum ? 'incomplete' : 'notABackup');
+  }
+
+  // The version comes first, because a newer format can differ in everything else.
+  const json = await readJson(files, manifestUri);
+  const header = headerSchema.safeParse(json);
+  if (!header.success) throw new InvalidBackupError(hasChecksum ? 'damaged' : 'notABackup');
+  if (header.data.version > FORMAT_VERSION) throw new InvalidBackupError('newerVersion');
+
+  const manifest = validateJson(manifestSchema, json);
+  if (!hasChecksum) throw new InvalidBackupError('incomplete');
+  const expectedChecksum = (await readText(files, checksumUri)).trim();
+  if ((await files.getFileChecksum(manifestUri)) !== expectedChecksum) {
+    throw new InvalidBackupError('damaged');
+  }
+  return manifest;
+}
+
+/** Yields every entry in order, and holds one continuation in memory at a time. */
+export async function* iterateEntries(
+  files: FileStore,
+  backupUri: string,
+  manifest: Manifest,
+): AsyncGenerator<BackupEntry> {
+  yield* manifest.entries;
+  for (const continuation of manifest.continuations) {
+    const uri = joinUri(backupUri, continuation.path);
+    if (!(await hasFile(files, uri))) throw new InvalidBackupError('incomplete');
+    if (!(await isFileIntact(files, backupUri, continuation))) {
+      throw new InvalidBackupError('damaged');
+    }
+    yield* validateJson(continuationSchema, await readJson(files, uri)).entries;
+  }
+}
+
+export async function isFileIntact(
+  files: FileStore,
+  backupUri: string,
+  { path, byteCount, sha256 }: BackupFile,
+): Promise<boolean> {
+  const uri = joinUri(backupUri, path);
+  if ((await files.getFileSize(uri)) !== byteCount) return false;
+  // A file that cannot be read, as on a failing drive, counts as damaged.
+  return (await files.getFileChecksum(uri).catch(() => null)) === sha256;
+}
+
+function validateJson<Value>(schema: z.ZodType<Value>, json: unknown): Value {
+  const { success, data, error } = schema.safeParse(json);
+  if (success) return data;
+  throw new InvalidBackupError(hasInvalidPath(error) ? 'invalidPath' : 'damaged', error);
+}
+
+async function readJson(files: FileStore, uri: string): Promise<unknown> {
+  const text = await readText(files, uri);
+  try {
+    return JSON.parse(text);
+  } catch (error) {
+    throw new InvalidBackupError('damaged', error);
+  }
+}
+
+async function readText(files: FileStore, uri: string): Promise<string> {
+  return new TextDecoder().decode(await files.readBytes(uri));
+}
+
+async function hasFile(files: FileStore, uri: string): Promise<boolean> {
+  return (await files.getFileSize(uri)) !== null;
+}

@@ -1,0 +1,94 @@
+import { difference } from 'es-toolkit/array';
+
+import { listArtists } from '@/features/artists';
+import {
+  addDocumentFile,
+  deleteEmptyDuplicateArtists,
+  findRequiredPath,
+  hasDocumentFile,
+  importRecord,
+  relinkVoiceNotes,
+  renderIfOutdated,
+  restoreArtistsWithDrawings,
+} from '@/features/sync';
+import type { Transaction } from '@/lib/database/types';
+import { joinUri } from '@/lib/files/joinUri';
+import type { Services } from '@/lib/services/types';
+import { StorageFullError } from '@/shared/errors';
+import type { TaskControl } from '@/shared/feedback/progress';
+
+import type { BackupEntry } from '../schema';
+import { iterateEntries } from './readManifest';
+import type { VerifiedBackup } from './verifyBackup';
+
+/**
+ * Merges `backup` into this device's data and resolves to the number of drawings added, or to null
+ * if cancelled. Each record commits with its file, so a stopped restore can simply be repeated.
+ */
+export async function restoreBackup(
+  services: Services,
+  backup: VerifiedBackup,
+  { signal, reportProgress }: TaskControl,
+): Promise<number | null> {
+  const { database, files } = services;
+  let addedDrawingCount = 0;
+  let completedCount = 0;
+
+  for await (const entry of iterateEntries(files, backup.backupUri, backup.manifest)) {
+    if (signal.aborted) return null;
+    const { table, id, fields } = entry.record;
+    const isNew = await database.write((transaction) =>
+      restoreEntry(services, transaction, backup, entry),
+    );
+    if (table === 'drawings') {
+      await renderPage(services, id);
+      if (isNew && !fields.deleted) addedDrawingCount++;
+    }
+    reportProgress(++completedCount, backup.manifest.entryCount);
+  }
+  return addedDrawingCount;
+}
+
+/** Resolves to whether the record is new to this device. */
+async function restoreEntry(
+  services: Services,
+  transaction: Transaction,
+  backup: VerifiedBackup,
+  { record, file }: BackupEntry,
+): Promise<boolean> {
+  const { merged, isNew } = await importRecord(transaction, record);
+  if (file && file.path === (await findRequiredPath(transaction, merged))) {
+    await restoreFile(services, backup, file.path);
+  }
+
+  await relinkVoiceNotes(transaction, [merged]);
+  await restoreArtistsWithDrawings(transaction);
+  if (isNew && record.table === 'artists') {
+    const artistIds = (await listArtists(transaction)).map(({ id }) => id);
+    const localOnlyIds = difference(artistIds, backup.artistIds);
+    await deleteEmptyDuplicateArtists(transaction, { localOnlyIds, addedIds: [record.id] });
+  }
+  return isNew;
+}
+
+async function restoreFile(
+  services: Services,
+  { backupUri, damagedPaths }: VerifiedBackup,
+  path: string,
+): Promise<void> {
+  const { files } = services;
+  if (damagedPaths.has(path) || (await hasDocumentFile(files, path))) return;
+  await addDocumentFile(services, path, (stagedUri) =>
+    files.copyFile(joinUri(backupUri, path), stagedUri),
+  );
+}
+
+/** One original that cannot be rendered must not keep the later drawings from being restored. */
+async function renderPage(services: Services, drawingId: string): Promise<void> {
+  try {
+    await renderIfOutdated(services, drawingId);
+  } catch (error) {
+    if (error instanceof StorageFullError) throw error;
+    console.warn(`rendering failed for drawingId ${drawingId}`, error);
+  }
+}
