@@ -24,7 +24,7 @@ const CONTROL_GROUPS: ComponentType<ControlsProps>[] = [
   WidgetStorageControls,
 ];
 
-export function ControlPanel({ services }: ControlsProps): ReactElement {
+export function ControlPanel({ services }: Pick<ControlsProps, 'services'>): ReactElement {
   function openPanel(): Promise<void> {
     return presentDialog<void>('sheet', 'Control panel', (close) => (
       <>
@@ -33,7 +33,7 @@ export function ControlPanel({ services }: ControlsProps): ReactElement {
           <button onClick={() => close()}>Done</button>
         </header>
         {CONTROL_GROUPS.map((Controls, index) => (
-          <Controls key={index} services={services} />
+          <Controls key={index} services={services} closePanel={() => close()} />
         ))}
       </>
     ));

@@ -5,6 +5,7 @@ import type { Services } from '@/lib/services/types';
 
 export interface ControlsProps {
   services: Services;
+  closePanel: () => void;
 }
 
 interface ControlGroupProps {

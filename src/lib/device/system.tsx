@@ -15,6 +15,7 @@ const HAPTIC_PLAYERS: Record<HapticKind, () => Promise<void>> = {
   lightImpact: () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light),
   mediumImpact: () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Medium),
   success: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success),
+  error: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Error),
 };
 
 export function createSystem(): System {

@@ -17,7 +17,7 @@ export interface DatePickerProps {
   onChange: (value: CalendarDate) => void;
 }
 
-export type HapticKind = 'selection' | 'lightImpact' | 'mediumImpact' | 'success';
+export type HapticKind = 'selection' | 'lightImpact' | 'mediumImpact' | 'success' | 'error';
 
 /** Interface elements and feedback that the operating system provides. */
 export interface System {

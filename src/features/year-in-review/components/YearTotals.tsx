@@ -44,7 +44,7 @@ function Statistic({ value, caption }: StatisticProps): ReactElement {
 
   return (
     <View accessible aria-label={`${value} ${caption}`} style={styles.cell}>
-      <AppText variant="display" numberOfLines={1} adjustsFontSizeToFit isCentered>
+      <AppText variant="title" numberOfLines={1} adjustsFontSizeToFit isCentered>
         {value}
       </AppText>
       <AppText variant="caption" color="textSecondary" isCentered>
