@@ -1,6 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
 
 import { AppText } from '@/shared/components/AppText';
 import { Icon } from '@/shared/components/Icon';
@@ -27,20 +27,25 @@ export function AccessNotice({ artistId, style }: AccessNoticeProps): ReactEleme
   if (!notice) return null;
 
   return (
-    <Touchable onPress={() => requestPremium(notice.reason)} style={[styles.notice, style]}>
-      <AppText variant="caption" maxFontSizeMultiplier={maxFontScales.bar} style={styles.message}>
-        {notice.message}
-      </AppText>
-      <AppText variant="caption" weight="semibold" maxFontSizeMultiplier={maxFontScales.bar}>
-        {premiumStrings.getPremium}
-      </AppText>
-      <Icon icon={ChevronRight} size={16} />
-    </Touchable>
+    <View style={style}>
+      <Touchable onPress={() => requestPremium(notice.reason)} style={styles.notice}>
+        <AppText variant="caption" maxFontSizeMultiplier={maxFontScales.bar} style={styles.message}>
+          {notice.message}
+        </AppText>
+        <AppText variant="caption" weight="semibold" maxFontSizeMultiplier={maxFontScales.bar}>
+          {premiumStrings.getPremium}
+        </AppText>
+        <Icon icon={ChevronRight} size={16} />
+      </Touchable>
+    </View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
   notice: {
+    width: '100%',
+    maxWidth: sizes.maxContentWidth,
+    alignSelf: 'center',
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
