@@ -42,6 +42,6 @@ export function createPreviewServices(): Services {
     syncStore: createBrowserSyncStore(files),
     system: createBrowserSystem(),
     viewCapture: createBrowserViewCapture(files),
-    widgetStorage: createBrowserWidgetStorage(files),
+    widgetStorage: createBrowserWidgetStorage(),
   };
 }

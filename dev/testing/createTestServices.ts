@@ -69,6 +69,6 @@ export function createTestServices(): TestServices {
     syncStore: createNodeSyncStore(files),
     system: createNodeSystem(),
     viewCapture: createNodeViewCapture(),
-    widgetStorage: createNodeWidgetStorage(files),
+    widgetStorage: createNodeWidgetStorage(),
   };
 }

@@ -1,6 +1,15 @@
-import type { FileStore } from '@/lib/services/fileStore';
-import type { WidgetStorage } from '@/lib/services/widgetStorage';
+import { createSwitches } from '@dev/control-panel/createSwitches';
+import { FILE_ROOT_URI } from '@dev/stand-ins/files/browserFileStore';
 
-export function createBrowserWidgetStorage(_files: FileStore): WidgetStorage {
-  return {}; // PLACEHOLDER
+import type { WidgetSchedule, WidgetStorage } from '@/lib/services/widgetStorage';
+
+export const widgetStore = createSwitches<{ schedule: WidgetSchedule | null }>('widget', {
+  schedule: null,
+});
+
+export function createBrowserWidgetStorage(): WidgetStorage {
+  return {
+    getImageDirectoryUri: () => `${FILE_ROOT_URI}/app-group/widget-images`,
+    saveSchedule: (schedule) => widgetStore.setState({ schedule }),
+  };
 }

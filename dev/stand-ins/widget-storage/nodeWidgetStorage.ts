@@ -1,6 +1,16 @@
-import type { FileStore } from '@/lib/services/fileStore';
-import type { WidgetStorage } from '@/lib/services/widgetStorage';
+import type { WidgetSchedule, WidgetStorage } from '@/lib/services/widgetStorage';
 
-export function createNodeWidgetStorage(_files: FileStore): WidgetStorage {
-  return {}; // PLACEHOLDER
+interface NodeWidgetStorage extends WidgetStorage {
+  /** Every saved schedule, oldest first. */
+  savedSchedules: WidgetSchedule[];
+}
+
+export function createNodeWidgetStorage(): NodeWidgetStorage {
+  const savedSchedules: WidgetSchedule[] = [];
+
+  return {
+    savedSchedules,
+    getImageDirectoryUri: () => 'file:///app-group/widget-images',
+    saveSchedule: (schedule) => savedSchedules.push(schedule),
+  };
 }

@@ -1,1 +1,3 @@
-export function useWidgetUpdates(): void {} // PLACEHOLDER
+export { useWidgetUpdates } from './hooks/useWidgetUpdates';
+export { getDayNumber } from './utils/dailySelection';
+export { redirectWidgetLink } from './utils/widgetLink';

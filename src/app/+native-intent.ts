@@ -1,0 +1,1 @@
+export { redirectWidgetLink as redirectSystemPath } from '@/features/widget';
