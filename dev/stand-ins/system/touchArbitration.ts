@@ -18,13 +18,17 @@ export function installTouchArbitration(root: HTMLElement): void {
     hasDragged = Math.hypot(clientX - start.x, clientY - start.y) > TOUCH_SLOP;
   });
 
+  function handleTouchMove(event: TouchEvent): void {
+    const { clientX, clientY } = event.touches[0];
+    const isHorizontal = Math.abs(clientX - start.x) > Math.abs(clientY - start.y);
+    if (event.cancelable && !hasScrollableAncestor(event, isHorizontal)) event.preventDefault();
+  }
+
+  // The listener is on the touched element, whose events stop bubbling if it unmounts.
   root.addEventListener(
-    'touchmove',
-    (event) => {
-      const { clientX, clientY } = event.touches[0];
-      const isHorizontal = Math.abs(clientX - start.x) > Math.abs(clientY - start.y);
-      if (event.cancelable && !hasScrollableAncestor(event, isHorizontal)) event.preventDefault();
-    },
+    'touchstart',
+    ({ target }) =>
+      (target as HTMLElement).addEventListener('touchmove', handleTouchMove, { passive: false }),
     { passive: false },
   );
 

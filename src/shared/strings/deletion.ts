@@ -15,7 +15,7 @@ export const deletionStrings = {
   formatDeleted: (count: number) => `${formatSubject(count)} deleted`,
 
   title: 'Recently deleted',
-  retention: 'Drawings stay here for 30 days, then they’re gone for good.',
+  retention: 'After 30 days, drawings are deleted for good.',
   emptyTitle: 'Nothing here',
   emptyMessage: 'Drawings you delete wait here for 30 days, in case you change your mind.',
   formatRemainingDays: (dayCount: number) => `${formatCount(dayCount, 'day')} left`,

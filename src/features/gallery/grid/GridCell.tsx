@@ -17,14 +17,22 @@ export type RenderGridItem = (item: GridItem) => ReactNode;
 interface GridCellProps {
   id: string;
   index: number;
+  /** Differs from `index` while the item makes room for a dragged one. */
+  cellIndex: number;
   layout: GridLayout;
   renderItem: RenderGridItem;
 }
 
-/** Positions one item, and slides it to its new cell when `index` changes. */
-export function GridCell({ id, index, layout, renderItem }: GridCellProps): ReactElement {
+/** Positions one item, and slides it to its new cell when `cellIndex` changes. */
+export function GridCell({
+  id,
+  index,
+  cellIndex,
+  layout,
+  renderItem,
+}: GridCellProps): ReactElement {
   const isMotionReduced = useReducedMotion();
-  const { x, y } = getCellOrigin(layout, index);
+  const { x, y } = getCellOrigin(layout, cellIndex);
 
   return (
     <Animated.View

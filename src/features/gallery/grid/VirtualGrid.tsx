@@ -6,6 +6,7 @@ import Animated, { useAnimatedRef, useAnimatedStyle } from 'react-native-reanima
 import { useLayoutSize } from '@/shared/hooks/useLayoutSize';
 import type { Size } from '@/shared/types/geometry';
 
+import { getDisplacedIndex } from './dragGeometry';
 import { GridCell, type RenderGridItem } from './GridCell';
 import { calculateGridLayout, getContentHeight } from './gridLayout';
 import type { GridDragHandler } from './types';
@@ -52,7 +53,8 @@ function MeasuredGrid({
   const maxScrollOffset = Math.max(0, contentHeight - height);
   const viewport = { scrollRef, layout, height, maxScrollOffset, itemCount: ids.length };
   const { startIndex, endIndex, handleScroll } = useGridWindow(viewport, listKey, initialIndex);
-  const { gesture, isDragging, previewOrigin } = useGridDrag(viewport, dragHandler);
+  const { gesture, dragRange, previewOrigin } = useGridDrag(viewport, dragHandler);
+  const pendingMove = dragHandler?.kind === 'reorder' ? dragRange : null;
 
   const previewStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: previewOrigin.get().x }, { translateY: previewOrigin.get().y }],
@@ -64,7 +66,7 @@ function MeasuredGrid({
         <Animated.ScrollView
           ref={scrollRef}
           testID="grid"
-          scrollEnabled={!isDragging}
+          scrollEnabled={dragRange === null}
           scrollEventThrottle={16}
           automaticallyAdjustKeyboardInsets
           keyboardShouldPersistTaps="handled"
@@ -77,6 +79,7 @@ function MeasuredGrid({
               key={id}
               id={id}
               index={startIndex + offset}
+              cellIndex={getDisplacedIndex(startIndex + offset, pendingMove)}
               layout={layout}
               renderItem={renderItem}
             />

@@ -11,12 +11,18 @@ export interface GridViewport {
   itemCount: number;
 }
 
+export interface DragRange {
+  fromIndex: number;
+  toIndex: number;
+}
+
 /** Receives a drag across the grid as item indexes. */
 export interface GridDragHandler {
-  activation: 'longPress' | 'horizontalSwipe';
+  /** `reorder` starts with a long press and moves cells aside. `selection` starts sideways. */
+  kind: 'reorder' | 'selection';
   onStart: (index: number) => void;
   /** Called when the pointer enters another cell, by moving or because the grid scrolls. */
   onMove: (index: number) => void;
   /** Called when the drag preview has settled on its cell. */
-  onEnd?: () => void;
+  onEnd?: (index: number) => void;
 }

@@ -13,9 +13,9 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import type { Point } from '@/shared/types/geometry';
 
-import { calculateEdgeScrollVelocity } from './edgeScroll';
+import { calculateEdgeScrollVelocity } from './dragGeometry';
 import { getCellIndex, getCellOrigin } from './gridLayout';
-import type { GridDragHandler, GridViewport } from './types';
+import type { DragRange, GridDragHandler, GridViewport } from './types';
 
 const LONG_PRESS_DURATION_MS = 300;
 const DROP_DURATION_MS = 160;
@@ -33,7 +33,7 @@ interface ActiveDrag {
 
 interface GridDrag {
   gesture: ComposedGesture;
-  isDragging: boolean;
+  dragRange: DragRange | null;
   /** The top left corner of the drag preview, in viewport coordinates. */
   previewOrigin: SharedValue<Point>;
 }
@@ -43,7 +43,8 @@ export function useGridDrag(
   { scrollRef, layout, height, maxScrollOffset, itemCount }: GridViewport,
   handler: GridDragHandler | undefined,
 ): GridDrag {
-  const [isDragging, setIsDragging] = useState(false);
+  const [dragRange, setDragRange] = useState<DragRange | null>(null);
+  const isDragging = dragRange !== null;
   const scrollOffset = useScrollOffset(scrollRef);
   // A swipe activates some distance away from where it began, possibly in the next cell.
   const touchDownPoint = useSharedValue({ x: 0, y: 0 });
@@ -52,17 +53,18 @@ export function useGridDrag(
   const edgeScrollSeconds = useSharedValue(0);
 
   function notifyStart(index: number): void {
-    setIsDragging(true);
+    setDragRange({ fromIndex: index, toIndex: index });
     handler?.onStart(index);
   }
 
   function notifyMove(index: number): void {
+    setDragRange((range) => range && { ...range, toIndex: index });
     handler?.onMove(index);
   }
 
-  function notifyEnd(): void {
-    setIsDragging(false);
-    handler?.onEnd?.();
+  function notifyEnd(index: number): void {
+    setDragRange(null);
+    handler?.onEnd?.(index);
   }
 
   function startDrag({ x, y }: Point): void {
@@ -95,7 +97,7 @@ export function useGridDrag(
     const { x, y } = getCellOrigin(layout, drag.index);
     previewOrigin.set(
       withTiming({ x, y: y - scrollOffset.get() }, { duration: DROP_DURATION_MS }, () =>
-        scheduleOnRN(notifyEnd),
+        scheduleOnRN(notifyEnd, drag.index),
       ),
     );
   }
@@ -117,9 +119,9 @@ export function useGridDrag(
     edgeScroll.setActive(isDragging);
   }, [edgeScroll, edgeScrollSeconds, isDragging]);
 
-  function createPanGesture(activation: GridDragHandler['activation']): PanGesture {
+  function createPanGesture(kind: GridDragHandler['kind']): PanGesture {
     return Gesture.Pan()
-      .enabled(handler?.activation === activation)
+      .enabled(handler?.kind === kind)
       .maxPointers(1)
       .onBegin(({ x, y }) => touchDownPoint.set({ x, y }))
       .onStart(() => startDrag(touchDownPoint.get()))
@@ -128,11 +130,11 @@ export function useGridDrag(
   }
 
   const gesture = Gesture.Race(
-    createPanGesture('longPress').activateAfterLongPress(LONG_PRESS_DURATION_MS),
-    createPanGesture('horizontalSwipe')
+    createPanGesture('reorder').activateAfterLongPress(LONG_PRESS_DURATION_MS),
+    createPanGesture('selection')
       .activeOffsetX([-TOUCH_SLOP, TOUCH_SLOP])
       .failOffsetY([-TOUCH_SLOP, TOUCH_SLOP]),
   );
 
-  return { gesture, isDragging, previewOrigin };
+  return { gesture, dragRange, previewOrigin };
 }

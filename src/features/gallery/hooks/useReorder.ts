@@ -49,18 +49,11 @@ export function useReorder(artistId: string, storedIds: string[]): Reorder {
     services.system.playHaptic('mediumImpact');
     setIsActive(true);
     setDraggedId(orderedIds[index]);
-    addMove({ id: orderedIds[index], toIndex: index });
   }
 
-  function updateLastMove(toIndex: number): void {
-    services.system.playHaptic('selection');
-    setMoves((previousMoves) =>
-      previousMoves.map((move) => (move === previousMoves.at(-1) ? { ...move, toIndex } : move)),
-    );
-  }
-
-  function endDrag(): void {
+  function dropDrawing(toIndex: number): void {
     services.system.playHaptic('lightImpact');
+    if (draggedId !== null) addMove({ id: draggedId, toIndex });
     setDraggedId(null);
   }
 
@@ -80,10 +73,10 @@ export function useReorder(artistId: string, storedIds: string[]): Reorder {
     orderedIds,
     draggedId,
     dragHandler: {
-      activation: 'longPress',
+      kind: 'reorder',
       onStart: startDrag,
-      onMove: updateLastMove,
-      onEnd: endDrag,
+      onMove: () => services.system.playHaptic('selection'),
+      onEnd: dropDrawing,
     },
     enterMode: () => setIsActive(true),
     addMove,

@@ -71,7 +71,7 @@ export function useSelection(ids: string[]): Selection {
     isActive,
     selectedIds,
     isAllSelected: selectedIds.length === ids.length,
-    dragHandler: { activation: 'horizontalSwipe', onStart: toggleItem, onMove: extendRange },
+    dragHandler: { kind: 'selection', onStart: toggleItem, onMove: extendRange },
     isSelected: (id) => state.selectedIds.has(id),
     enterMode: () => setIsActive(true),
     exitMode,

@@ -1,3 +1,5 @@
+import type { DragRange } from './types';
+
 const EDGE_HEIGHT = 72;
 /** In points per second, with the pointer at the edge itself. */
 const BASE_SPEED = 600;
@@ -14,4 +16,13 @@ export function calculateEdgeScrollVelocity(
   const topDepth = Math.min(Math.max(1 - pointerY / EDGE_HEIGHT, 0), 1);
   const bottomDepth = Math.min(Math.max(1 - (viewportHeight - pointerY) / EDGE_HEIGHT, 0), 1);
   return (bottomDepth - topDepth) * BASE_SPEED * Math.min(1 + elapsedSeconds, MAX_SPEED_FACTOR);
+}
+
+/** Returns the index that the item at `index` will have if `move` is completed. */
+export function getDisplacedIndex(index: number, move: DragRange | null): number {
+  if (!move) return index;
+  if (index === move.fromIndex) return move.toIndex;
+  if (index > move.fromIndex && index <= move.toIndex) return index - 1;
+  if (index < move.fromIndex && index >= move.toIndex) return index + 1;
+  return index;
 }

@@ -1,0 +1,161 @@
+import {
+  chooseGalleryOption,
+  dragThumbnail,
+  expectThumbnailTitles,
+  getFilterTab,
+  getThumbnail,
+  getThumbnails,
+  openGallery,
+  searchGallery,
+  selectThumbnails,
+  startThumbnailDrag,
+  swipeThumbnails,
+} from './support/gallery';
+import { getCurrentPage, getPageCounter, switchArtist, turnPage } from './support/sketchbook';
+import { expect, test } from './support/test';
+
+const SIX_PAGES = ['A', 'B', 'C', 'D', 'E', 'F'].map((title) => ({ title, favorite: false }));
+
+test(
+  'page 5 dragged to the first slot is the first page, also after a restart',
+  { tag: '@acceptance-6' },
+  async ({ app }) => {
+    await app.loadSketchbook({ drawings: SIX_PAGES });
+    await openGallery(app);
+
+    await dragThumbnail(app, 4, 0);
+    await app.getButton('Done').tap();
+    await app.getButton('Back').tap();
+
+    await turnPage(app, 'backward');
+    await expect(getPageCounter(app)).toHaveText('1 of 6');
+    await expect(getCurrentPage(app).getByText('E', { exact: true })).toBeVisible();
+    await app.restart();
+    await openGallery(app);
+    await expectThumbnailTitles(app, ['E', 'A', 'B', 'C', 'D', 'F']);
+  },
+);
+
+test(
+  'Favorites shows only the 2 starred drawings of 6',
+  { tag: '@acceptance-7' },
+  async ({ app }) => {
+    await app.loadSketchbook({ drawings: SIX_PAGES });
+    await getCurrentPage(app).locator(app.getButton('Add to favorites')).tap();
+    await turnPage(app);
+    await getCurrentPage(app).locator(app.getButton('Add to favorites')).tap();
+    await openGallery(app);
+
+    await getFilterTab(app, 'Favorites 2').tap();
+
+    await expectThumbnailTitles(app, ['A', 'B']);
+  },
+);
+
+test('tapping a search result opens its page', async ({ app }) => {
+  await app.loadSketchbook({ drawings: 6 });
+  await openGallery(app);
+  await searchGallery(app, 'FLOWERS');
+  await expectThumbnailTitles(app, ['Spotty']);
+
+  await getThumbnail(app, 'Spotty').tap();
+
+  await expect(getPageCounter(app)).toHaveText('5 of 6');
+});
+
+test('Cancel discards the moves', async ({ app }) => {
+  await app.loadSketchbook({ drawings: SIX_PAGES });
+  await openGallery(app);
+  await dragThumbnail(app, 0, 2);
+  await expectThumbnailTitles(app, ['B', 'C', 'A', 'D', 'E', 'F']);
+
+  await app.getButton('Cancel').tap();
+
+  await expectThumbnailTitles(app, ['A', 'B', 'C', 'D', 'E', 'F']);
+});
+
+test('a failed save keeps the moves for another try', async ({ app }) => {
+  await app.loadSketchbook({ drawings: SIX_PAGES });
+  await openGallery(app);
+  await dragThumbnail(app, 0, 2);
+  await app.setControl('Disk is full', true);
+
+  await app.getButton('Done').tap();
+
+  await expect(app.getToast()).toContainText('There isn’t enough space');
+  await expectThumbnailTitles(app, ['B', 'C', 'A', 'D', 'E', 'F']);
+  await expect(app.getButton('Done')).toBeEnabled();
+});
+
+test('a drawing held at the bottom edge scrolls past unmounted rows to the end', async ({
+  app,
+}) => {
+  await app.loadSketchbook({
+    drawings: [{ title: 'Dragged' }, ...Array(58).fill({}), { title: 'Last' }],
+  });
+  await openGallery(app);
+
+  const touch = await startThumbnailDrag(app, 0);
+  await touch.moveTo({ x: 330, y: 835 });
+  await expect(getThumbnail(app, 'Last')).toBeInViewport({ ratio: 1 });
+  await touch.release();
+
+  await expect(getThumbnail(app, 'Dragged')).toHaveAccessibleName(/Page 60 of 60$/);
+  expect(await getThumbnails(app).count()).toBeLessThan(40);
+});
+
+test('a swiped range that gets an earlier date sorts to the front', async ({ app }) => {
+  await app.loadSketchbook({ drawings: SIX_PAGES });
+  await openGallery(app);
+  await app.getButton('Select').tap();
+
+  await swipeThumbnails(app, 2, 4);
+  await app.getButton('Date').tap();
+  await app.pickDate('March', 5, 2021);
+  await expect(app.getToast()).toHaveText('3 drawings dated Mar 5, 2021');
+  await app.getButton('Done').tap();
+  await chooseGalleryOption(app, 'Sort by date drawn');
+
+  await expectThumbnailTitles(app, ['C', 'D', 'E', 'A', 'B', 'F']);
+});
+
+test('Undo returns a sorted sketchbook to its previous order', async ({ app }) => {
+  await app.loadSketchbook({
+    drawings: [{ title: 'New' }, { title: 'Old', drawnAt: '2020-01-01' }],
+  });
+  await openGallery(app);
+  await chooseGalleryOption(app, 'Sort by date drawn');
+  await expectThumbnailTitles(app, ['Old', 'New']);
+
+  await app.getButton('Undo').tap();
+
+  await expectThumbnailTitles(app, ['New', 'Old']);
+});
+
+test('selected drawings move to another artist', async ({ app }) => {
+  await app.setPremium(true);
+  await app.loadSketchbook({ drawings: 1 });
+  await app.loadSketchbook({ artistName: 'Leo', drawings: SIX_PAGES });
+  await openGallery(app);
+  await selectThumbnails(app, ['D', 'B']);
+
+  await app.getButton('Move').tap();
+  await app.getButton('Mia').tap();
+
+  await expectThumbnailTitles(app, ['A', 'C', 'E', 'F']);
+  await app.restart();
+  await switchArtist(app, 'Mia');
+  await openGallery(app);
+  await expectThumbnailTitles(app, ['Our house', 'B', 'D']);
+});
+
+test('a tap in Check crop opens Re-crop', async ({ app }) => {
+  await app.loadSketchbook({ drawings: [{}, { needsReview: true }, {}] });
+  await openGallery(app);
+  await getFilterTab(app, 'Check crop 1').tap();
+  await expectThumbnailTitles(app, ['To the moon']);
+
+  await getThumbnail(app, 'To the moon').tap();
+
+  await expect(app.page).toHaveURL(/\/crop\?review=true$/);
+});

@@ -1,0 +1,97 @@
+import { setTestPremium } from '@dev/stand-ins/billing/nodeBilling';
+import { createTestServices } from '@dev/testing/createTestServices';
+import { addTestArtist, addTestDrawing, addTestDrawings } from '@dev/testing/fixtures';
+
+import { updateRecord } from '@/lib/database/records';
+
+import { listDrawingIds } from '../services/drawingQueries';
+import { deleteDrawings } from './deleteDrawings';
+import { purgeDrawings } from './purgeDrawings';
+import { restoreDrawings, undoDeletion } from './restoreDrawings';
+
+/** The account is on the free plan afterward, whatever `drawingCount` is. */
+async function createSketchbook(drawingCount: number) {
+  const services = createTestServices();
+  await setTestPremium(services, true);
+  const { id: artistId } = await addTestArtist(services);
+  const ids = await addTestDrawings(services, artistId, drawingCount);
+  await setTestPremium(services, false);
+  const readIds = () => services.database.read((context) => listDrawingIds(context, artistId));
+  return { services, artistId, ids, readIds };
+}
+
+describe('restoreDrawings', () => {
+  test('returns a drawing to its former page', async () => {
+    const { services, ids, readIds } = await createSketchbook(3);
+    await deleteDrawings(services, [ids[1]]);
+
+    await restoreDrawings(services, [ids[1]]);
+
+    expect(await readIds()).toEqual(ids);
+  });
+
+  test('appends a deleted artist’s drawing to the active sketchbook', async () => {
+    const { services, ids, readIds } = await createSketchbook(2);
+    await setTestPremium(services, true);
+    const leo = await addTestArtist(services, 'Leo');
+    const { id } = await addTestDrawing(services, leo.id);
+    await deleteDrawings(services, [id]);
+    await services.database.write((transaction) =>
+      updateRecord(transaction, 'artists', leo, { deleted: true }),
+    );
+
+    await restoreDrawings(services, [id]);
+
+    expect(await readIds()).toEqual([...ids, id]);
+  });
+
+  test('restores none of the drawings when they exceed the remaining quota', async () => {
+    const { services, ids, readIds } = await createSketchbook(31);
+    await deleteDrawings(services, ids.slice(0, 2));
+
+    await expect(restoreDrawings(services, ids.slice(0, 2))).rejects.toMatchObject({
+      reason: 'drawingLimit',
+    });
+    expect(await readIds()).toHaveLength(29);
+  });
+
+  test('can use the last free page', async () => {
+    const { services, ids, readIds } = await createSketchbook(30);
+    await deleteDrawings(services, [ids[0]]);
+
+    await restoreDrawings(services, [ids[0]]);
+
+    expect(await readIds()).toHaveLength(30);
+  });
+
+  test('ignores a purged drawing', async () => {
+    const { services, ids, readIds } = await createSketchbook(1);
+    await deleteDrawings(services, ids);
+    await purgeDrawings(services, ids);
+
+    await restoreDrawings(services, ids);
+
+    expect(await readIds()).toEqual([]);
+  });
+});
+
+describe('undoDeletion', () => {
+  test('works above the free limit', async () => {
+    const { services, ids, readIds } = await createSketchbook(40);
+    const deletion = await deleteDrawings(services, [ids[0]]);
+
+    await undoDeletion(services, deletion);
+
+    expect(await readIds()).toHaveLength(40);
+  });
+
+  test('applies the free limit when a drawing was added after the deletion', async () => {
+    const { services, artistId, ids } = await createSketchbook(30);
+    const deletion = await deleteDrawings(services, [ids[0]]);
+    await addTestDrawing(services, artistId);
+
+    await expect(undoDeletion(services, deletion)).rejects.toMatchObject({
+      reason: 'drawingLimit',
+    });
+  });
+});

@@ -1,0 +1,76 @@
+import { setTestPremium } from '@dev/stand-ins/billing/nodeBilling';
+import { createTestServices } from '@dev/testing/createTestServices';
+import { addTestArtist, addTestDrawing, addTestDrawings } from '@dev/testing/fixtures';
+import sharp from 'sharp';
+
+import { getDrawings, listDrawingIds } from '@/features/drawings';
+
+import { moveDrawingsToArtist, rotateDrawings } from './bulkActions';
+
+describe('moveDrawingsToArtist', () => {
+  async function createTwoSketchbooks() {
+    const services = createTestServices();
+    await setTestPremium(services, true);
+    const mia = await addTestArtist(services, 'Mia');
+    const leo = await addTestArtist(services, 'Leo');
+    const miaIds = await addTestDrawings(services, mia.id, 2);
+    const leoIds = await addTestDrawings(services, leo.id, 2);
+    return { services, mia, leo, miaIds, leoIds };
+  }
+
+  test('appends the drawings to the other sketchbook in order', async () => {
+    const { services, leo, miaIds, leoIds } = await createTwoSketchbooks();
+
+    await moveDrawingsToArtist(services, miaIds, leo.id);
+
+    const ids = await services.database.read((context) => listDrawingIds(context, leo.id));
+    expect(ids).toEqual([...leoIds, ...miaIds]);
+  });
+
+  test('rejects a move to a read-only artist', async () => {
+    const { services, leo, miaIds } = await createTwoSketchbooks();
+    await setTestPremium(services, false);
+
+    await expect(moveDrawingsToArtist(services, miaIds, leo.id)).rejects.toMatchObject({
+      reason: 'readOnlyArtist',
+    });
+  });
+
+  test('rejects a move from a read-only artist', async () => {
+    const { services, mia, leoIds } = await createTwoSketchbooks();
+    await setTestPremium(services, false);
+
+    await expect(moveDrawingsToArtist(services, leoIds, mia.id)).rejects.toMatchObject({
+      reason: 'readOnlyArtist',
+    });
+  });
+
+  test('rejects an artist id that does not exist', async () => {
+    const { services, miaIds } = await createTwoSketchbooks();
+
+    await expect(moveDrawingsToArtist(services, miaIds, 'unknown')).rejects.toThrow(
+      'no non-deleted artist has id unknown',
+    );
+  });
+});
+
+describe('rotateDrawings', () => {
+  test('finishes the current drawing and skips the rest when aborted', async () => {
+    const services = createTestServices();
+    const artist = await addTestArtist(services);
+    const image = { width: 400, height: 300, channels: 3, background: 'white' } as const;
+    const jpeg = await sharp({ create: image }).jpeg().toBuffer();
+    const first = await addTestDrawing(services, artist.id, jpeg);
+    const second = await addTestDrawing(services, artist.id, jpeg);
+    const ids = [first.id, second.id];
+    const controller = new AbortController();
+
+    await rotateDrawings(services, ids, {
+      signal: controller.signal,
+      reportProgress: () => controller.abort(),
+    });
+
+    const drawings = await services.database.read((context) => getDrawings(context, ids));
+    expect(drawings.map(({ rotation }) => rotation)).toEqual([90, 0]);
+  });
+});

@@ -1,0 +1,168 @@
+import { setTestPremium } from '@dev/stand-ins/billing/nodeBilling';
+import { createTestServices } from '@dev/testing/createTestServices';
+import { addTestArtist, addTestDrawing, addTestDrawings } from '@dev/testing/fixtures';
+import fc from 'fast-check';
+
+import { deleteDrawings, editDrawings, getDrawings, listDrawingIds } from '@/features/drawings';
+import { updateRecord } from '@/lib/database/records';
+
+import { restorePageOrder, saveMoves, sortByDrawnDate } from './pageOrder';
+
+/** Creates one drawing at each of the ascending `positions`. */
+async function createSketchbook(positions: number[]) {
+  const services = createTestServices();
+  const { id: artistId } = await addTestArtist(services);
+  const ids = await addTestDrawings(services, artistId, positions.length);
+  await services.database.write(async (transaction) => {
+    for (const [index, drawing] of (await getDrawings(transaction, ids)).entries()) {
+      await updateRecord(transaction, 'drawings', drawing, { position: positions[index] });
+    }
+  });
+
+  return {
+    services,
+    artistId,
+    ids,
+    readOrder: () => services.database.read((context) => listDrawingIds(context, artistId)),
+    /** In the order of `ids`. */
+    async readPositions() {
+      const drawings = await services.database.read((context) => getDrawings(context, ids));
+      return drawings.map(({ position }) => position);
+    },
+  };
+}
+
+describe('saveMoves', () => {
+  test.each([
+    ['the midpoint of its new neighbors', 3, 1, [1, 2, 3, 1.5]],
+    ['the minimum minus 1 at the start', 2, 0, [1, 2, 0, 4]],
+    ['the maximum plus 1 at the end', 0, 3, [5, 2, 3, 4]],
+  ])('gives a moved page %s', async (_title, fromIndex, toIndex, expectedPositions) => {
+    const { services, artistId, ids, readPositions } = await createSketchbook([1, 2, 3, 4]);
+
+    await saveMoves(services, artistId, [{ id: ids[fromIndex], toIndex }]);
+
+    expect(await readPositions()).toEqual(expectedPositions);
+  });
+
+  test('keeps the position of a page that is dropped where it was', async () => {
+    const { services, artistId, ids, readPositions } = await createSketchbook([1, 2, 9]);
+
+    await saveMoves(services, artistId, [{ id: ids[1], toIndex: 1 }]);
+
+    expect(await readPositions()).toEqual([1, 2, 9]);
+  });
+
+  test('keeps a gap of exactly 1e-6', async () => {
+    const { services, artistId, ids, readPositions } = await createSketchbook([0, 2e-6, 9]);
+
+    await saveMoves(services, artistId, [{ id: ids[2], toIndex: 1 }]);
+
+    expect(await readPositions()).toEqual([0, 2e-6, 1e-6]);
+  });
+
+  test('renumbers the pages when the gap would fall below 1e-6', async () => {
+    const { services, artistId, ids, readPositions } = await createSketchbook([0, 1.9e-6, 9]);
+
+    await saveMoves(services, artistId, [{ id: ids[2], toIndex: 1 }]);
+
+    expect(await readPositions()).toEqual([1, 3, 2]);
+  });
+
+  test('renumbers the pages when the neighbors have equal positions', async () => {
+    const { services, artistId, ids, readPositions } = await createSketchbook([7, 7, 9]);
+
+    await saveMoves(services, artistId, [{ id: ids[2], toIndex: 1 }]);
+
+    expect(await readPositions()).toEqual([1, 3, 2]);
+  });
+
+  test('ignores the move of a drawing that was deleted meanwhile', async () => {
+    const { services, artistId, ids, readPositions } = await createSketchbook([1, 2, 3]);
+    await deleteDrawings(services, [ids[2]]);
+
+    await saveMoves(services, artistId, [{ id: ids[2], toIndex: 0 }]);
+
+    expect(await readPositions()).toEqual([1, 2, 3]);
+  });
+
+  test('rejects the moves of a read-only artist', async () => {
+    const { services } = await createSketchbook([]);
+    await setTestPremium(services, true);
+    const secondArtist = await addTestArtist(services, 'Leo');
+    const [id] = await addTestDrawings(services, secondArtist.id, 2);
+    await setTestPremium(services, false);
+
+    await expect(saveMoves(services, secondArtist.id, [{ id, toIndex: 1 }])).rejects.toMatchObject({
+      reason: 'readOnlyArtist',
+    });
+  });
+
+  test('stores the expected order after any sequence of moves', async () => {
+    const pageCount = 6;
+    // Equal and nearly equal positions make renumbering frequent.
+    const position = fc.constantFrom(-3, 1, 1 + 1e-6, 1 + 8e-6, 2, 50);
+    const positions = fc.array(position, { minLength: pageCount, maxLength: pageCount });
+    const pageIndex = fc.nat(pageCount - 1);
+    const batches = fc.array(fc.array(fc.tuple(pageIndex, pageIndex)), { maxLength: 4 });
+
+    const property = fc.asyncProperty(positions, batches, async (initialPositions, moveBatches) => {
+      const sortedPositions = [...initialPositions].sort((first, second) => first - second);
+      const { services, artistId, ids, readOrder } = await createSketchbook(sortedPositions);
+      const expectedIds = [...ids];
+
+      for (const batch of moveBatches) {
+        const moves = batch.map(([fromIndex, toIndex]) => {
+          const [id] = expectedIds.splice(fromIndex, 1);
+          expectedIds.splice(toIndex, 0, id);
+          return { id, toIndex };
+        });
+        await saveMoves(services, artistId, moves);
+
+        expect(await readOrder()).toEqual(expectedIds);
+      }
+    });
+    await fc.assert(property, { seed: 4, numRuns: 60 });
+  });
+});
+
+describe('sortByDrawnDate', () => {
+  test('puts the oldest drawing first', async () => {
+    const { services, artistId, ids, readOrder } = await createSketchbook([1, 2, 3]);
+    await editDrawings(services, [ids[1]], { drawnAt: '2023-12-31' });
+    await editDrawings(services, [ids[2]], { drawnAt: '2023-02-01' });
+
+    await sortByDrawnDate(services, artistId);
+
+    expect(await readOrder()).toEqual([ids[2], ids[1], ids[0]]);
+  });
+
+  test('keeps the page order of drawings with the same date', async () => {
+    const { services, artistId, ids, readOrder } = await createSketchbook([1, 2, 3]);
+    await saveMoves(services, artistId, [{ id: ids[1], toIndex: 0 }]);
+    await editDrawings(services, [ids[2]], { drawnAt: '2023-02-01' });
+
+    await sortByDrawnDate(services, artistId);
+
+    expect(await readOrder()).toEqual([ids[2], ids[1], ids[0]]);
+  });
+
+  test('returns null when the pages are already sorted', async () => {
+    const { services, artistId } = await createSketchbook([1, 2, 3]);
+
+    expect(await sortByDrawnDate(services, artistId)).toBeNull();
+  });
+});
+
+describe('restorePageOrder', () => {
+  test('keeps a drawing that was added after the sort at the end', async () => {
+    const { services, artistId, ids, readOrder } = await createSketchbook([10, 20]);
+    await editDrawings(services, [ids[1]], { drawnAt: '2023-02-01' });
+    const previousIds = await sortByDrawnDate(services, artistId);
+    const addedDrawing = await addTestDrawing(services, artistId);
+
+    await restorePageOrder(services, artistId, previousIds!);
+
+    expect(await readOrder()).toEqual([ids[0], ids[1], addedDrawing.id]);
+  });
+});
