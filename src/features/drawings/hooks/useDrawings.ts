@@ -1,5 +1,6 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
+import { presentErrorWithRetry } from '@/features/premium';
 import { findRecord } from '@/lib/database/records';
 import type { Drawing } from '@/lib/database/schema/records';
 import { useDatabaseQuery } from '@/lib/query/useDatabaseQuery';
@@ -29,5 +30,9 @@ export function useDrawing(id: string): Drawing | null | undefined {
 
 export function useEditDrawing(id: string): UseMutationResult<void, Error, DrawingEdit> {
   const services = useServices();
-  return useMutation({ mutationFn: (edit) => editDrawings(services, [id], edit) });
+  const mutation: UseMutationResult<void, Error, DrawingEdit> = useMutation({
+    mutationFn: (edit) => editDrawings(services, [id], edit),
+    onError: (error, edit) => presentErrorWithRetry(error, () => mutation.mutate(edit)),
+  });
+  return mutation;
 }
