@@ -1,17 +1,16 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import {
-  cancelAnimation,
   clamp,
   Easing,
   ReduceMotion,
   useAnimatedReaction,
   useReducedMotion,
   useSharedValue,
+  withTiming,
 } from 'react-native-reanimated';
 import {
   Carousel,
-  type CarouselAnimation,
   type CarouselPanGesture,
   type CarouselRenderItemInfo,
 } from 'react-native-reanimated-carousel';
@@ -21,14 +20,14 @@ import { useServices } from '@/lib/services/context';
 import type { Size } from '@/shared/types/geometry';
 
 import { CAROUSEL_SLOTS, getSlotPageOffset } from '../utils/carouselSlots';
+import { findSnapOffset } from '../utils/snapOffset';
 import { PAGE_CORNERS, PageSurface } from './PageSurface';
 import { TurningPage } from './TurningPage';
 
 /** The horizontal distance at which a touch becomes a page turn instead of a tap. */
 export const MIN_SWIPE_DISTANCE = 10;
 
-const SNAP_ANIMATION: CarouselAnimation = {
-  type: 'timing',
+const SNAP_TIMING = {
   duration: 380,
   easing: Easing.out(Easing.cubic),
   // With Reduce Motion, the slide replaces the rotation and must still run to its end.
@@ -75,7 +74,11 @@ export function Pager({
     },
   );
 
-  /** Stops the loop at the first and the last page. */
+  function handleSnap(): void {
+    system.playHaptic('lightImpact');
+  }
+
+  /** These callbacks run after the carousel's own, and stop its loop at the first and last page. */
   function configurePanGesture(gesture: CarouselPanGesture): void {
     gesture
       .activeOffsetX([-MIN_SWIPE_DISTANCE, MIN_SWIPE_DISTANCE])
@@ -83,10 +86,14 @@ export function Pager({
         'worklet';
         scrollOffset.set(clamp(scrollOffset.get(), minScrollOffset, maxScrollOffset));
       })
-      .onEnd(() => {
+      .onEnd(({ velocityX }) => {
         'worklet';
-        const offset = scrollOffset.get();
-        if (offset <= minScrollOffset || offset >= maxScrollOffset) cancelAnimation(scrollOffset);
+        const snapOffset = findSnapOffset(scrollOffset.get(), velocityX, width);
+        scrollOffset.set(
+          withTiming(snapOffset, SNAP_TIMING, (isFinished) => {
+            if (isFinished) scheduleOnRN(handleSnap);
+          }),
+        );
       });
   }
 
@@ -123,11 +130,9 @@ export function Pager({
       data={CAROUSEL_SLOTS}
       itemSize={width}
       scrollOffsetValue={scrollOffset}
-      animation={SNAP_ANIMATION}
       itemAnimation={getSlotStyle}
       renderItem={renderSlot}
       onConfigurePanGesture={configurePanGesture}
-      onSnapToItem={() => system.playHaptic('lightImpact')}
       style={[pageSize, isMotionReduced ? PAGE_CORNERS : styles.unclipped]}
       contentContainerStyle={styles.unclipped}
     />

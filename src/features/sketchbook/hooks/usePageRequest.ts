@@ -11,26 +11,26 @@ type SketchbookParams = { drawingId?: string };
 
 /**
  * Handles the `drawingId` route parameter: selects that drawing's artist, returns the id once
- * `drawingIds` contains it, and then clears the parameter so that the same id can arrive again.
+ * `shownDrawingIds` has it, and then clears the parameter so that the same id can arrive again.
  */
-export function usePageRequest(drawingIds: string[] | undefined): string | null {
+export function usePageRequest(shownDrawingIds: string[]): string | null {
   const services = useServices();
   const navigation = useNavigation<NavigationProp<{ index: SketchbookParams }>>();
   const { drawingId } = useLocalSearchParams<SketchbookParams>();
-  const isLoaded = drawingId !== undefined && drawingIds?.includes(drawingId);
+  const isShown = drawingId !== undefined && shownDrawingIds.includes(drawingId);
 
   useEffect(() => {
     if (drawingId === undefined) return;
     const clearRequest = (): void => navigation.setParams({ drawingId: undefined });
 
-    if (isLoaded) {
+    if (isShown) {
       clearRequest();
     } else {
       selectDrawingArtist(services, drawingId).then((isFound) => {
         if (!isFound) clearRequest();
       }, presentError);
     }
-  }, [services, navigation, drawingId, isLoaded]);
+  }, [services, navigation, drawingId, isShown]);
 
-  return isLoaded ? drawingId : null;
+  return isShown ? drawingId : null;
 }

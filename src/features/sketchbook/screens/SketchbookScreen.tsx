@@ -33,11 +33,11 @@ interface SketchbookProps {
 function Sketchbook({ artist }: SketchbookProps): ReactElement {
   const drawingIds = useDrawingIds(artist.id);
   const lastViewedDrawingId = useLastViewedDrawingId(artist.id);
-  const requestedDrawingId = usePageRequest(drawingIds);
+  const isLoaded = drawingIds !== undefined && lastViewedDrawingId !== undefined;
+  const requestedDrawingId = usePageRequest(isLoaded ? drawingIds : []);
   const checkAccess = useAccessGuard();
   const importPhotos = useImportPhotos();
   const [openSheet, setOpenSheet] = useState<'switcher' | 'menu' | 'export' | null>(null);
-  const isLoaded = drawingIds !== undefined && lastViewedDrawingId !== undefined;
 
   async function openCapture(): Promise<void> {
     const isAllowed = await checkAccess((access) => assertCanAddDrawing(access, artist.id));

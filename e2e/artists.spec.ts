@@ -1,0 +1,116 @@
+import { pickSamplePhotos, RECENT_PHOTOS, selectSamplePhotos } from './support/photoImport';
+import { getCurrentPage, openArtistSwitcher, turnPage } from './support/sketchbook';
+import { expect, test } from './support/test';
+
+test(
+  'setup without a birthday gives an empty sketchbook and no age line',
+  { tag: '@acceptance-1' },
+  async ({ app, page }) => {
+    const ageLine = page.getByText(/\d+ (yrs?|mo)\b/);
+
+    await page.getByRole('textbox', { name: 'Name' }).fill('Mia');
+    await app.getButton('Start Mia’s sketchbook').tap();
+
+    await expect(app.getText('No drawings yet')).toBeVisible();
+    await expect(ageLine).toHaveCount(0);
+
+    await app.getButton('Import').tap();
+    await pickSamplePhotos(app, [RECENT_PHOTOS[0]]);
+
+    await expect(getCurrentPage(app)).toContainText('Saved');
+    await expect(ageLine).toHaveCount(0);
+  },
+);
+
+test('setup asks for a name when it is blank', async ({ app, page }) => {
+  await page.getByRole('textbox', { name: 'Name' }).fill('  ');
+
+  await app.getButton('Start a sketchbook').tap();
+
+  await expect(app.getText('Enter a name for the artist.')).toBeVisible();
+});
+
+test('a photo avatar is shown after a restart', async ({ app, page }) => {
+  const photoOption = page.getByRole('radio', { name: 'Choose a photo' });
+  await page.getByRole('textbox', { name: 'Name' }).fill('Mia');
+  await photoOption.tap();
+  await selectSamplePhotos(app, [RECENT_PHOTOS[0]]);
+  await expect(photoOption).toBeChecked();
+  await app.getButton('Start Mia’s sketchbook').tap();
+  await expect(app.getText('No drawings yet')).toBeVisible();
+
+  await app.restart();
+
+  await expect(app.getButton('Mia, switch artist').locator('img')).toHaveAttribute(
+    'src',
+    /avatars/,
+  );
+});
+
+test('an added artist gets a separate sketchbook', async ({ app, page }) => {
+  await app.setPremium(true);
+  await app.loadSketchbook({ drawings: 2 });
+
+  await openArtistSwitcher(app);
+  await app.getButton('Add artist').tap();
+  await page.getByRole('textbox', { name: 'Name' }).fill('Leo');
+  await app.getButton('Save').tap();
+
+  await expect(app.getText('No drawings yet')).toBeVisible();
+  const switcher = await openArtistSwitcher(app);
+  await expect(switcher.getByRole('radio')).toHaveText([/Mia.*2 drawings/, /Leo.*No drawings/]);
+});
+
+test('an edited name is discarded only after a confirmation', async ({ app, page }) => {
+  const nameInput = page.getByRole('textbox', { name: 'Name' });
+  await app.loadSketchbook({ drawings: 0 });
+  await openArtistSwitcher(app);
+  await app.getButton('Edit Mia').tap();
+  await nameInput.fill('Amelia');
+
+  await app.getButton('Cancel').tap();
+  await app.answerAlert('Keep editing');
+  await expect(nameInput).toHaveValue('Amelia');
+
+  await app.getButton('Cancel').tap();
+  await app.answerAlert('Discard');
+  await expect(app.getButton('Mia, switch artist')).toBeVisible();
+});
+
+test('deleting an artist with unsaved edits returns to the remaining artist', async ({
+  app,
+  page,
+}) => {
+  await app.setPremium(true);
+  await app.loadSketchbook({ drawings: 0 });
+  await app.loadSketchbook({ artistName: 'Leo', drawings: 0 });
+  await openArtistSwitcher(app);
+  await app.getButton('Edit Leo').tap();
+  await page.getByRole('radio', { name: 'Turtle' }).tap();
+
+  await app.getButton('Delete artist').tap();
+  await app.answerAlert('Delete');
+
+  await expect(app.getButton('Mia, switch artist')).toBeVisible();
+});
+
+// The sign in an Etc/GMT name is the opposite of the zone's UTC offset.
+const TIME_ZONES = { 'UTC−8': 'Etc/GMT+8', 'UTC+13': 'Etc/GMT-13' };
+
+for (const [offsetName, timezoneId] of Object.entries(TIME_ZONES)) {
+  test.describe(`in ${offsetName}`, () => {
+    test.use({ timezoneId });
+
+    test('the age changes on the birthday', async ({ app }) => {
+      // Shifting these dates back by one day would complete the year on the first page.
+      await app.loadSketchbook({
+        birthday: '2021-03-01',
+        drawings: [{ drawnAt: '2024-02-29' }, { drawnAt: '2024-03-01' }],
+      });
+
+      await expect(getCurrentPage(app)).toContainText('2 yrs 11 mo · Drawn Feb 29, 2024');
+      await turnPage(app);
+      await expect(getCurrentPage(app)).toContainText('3 yrs · Drawn Mar 1, 2024');
+    });
+  });
+}

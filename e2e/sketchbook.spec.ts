@@ -1,0 +1,142 @@
+import {
+  getCurrentPage,
+  getPageCounter,
+  openPageDetail,
+  swipePage,
+  switchArtist,
+  turnPage,
+} from './support/sketchbook';
+import { expect, test } from './support/test';
+import { dragTouch, getCenter, startTouch } from './support/touch';
+
+test('the book does not turn back from its first page', async ({ app }) => {
+  await app.loadSketchbook({ drawings: 3 });
+
+  await swipePage(app, 'backward');
+
+  await expect(getCurrentPage(app)).toContainText('Our house');
+  await turnPage(app);
+  await expect(getPageCounter(app)).toHaveText('2 of 3');
+});
+
+test('the slider reaches the last page and the book turns back from there', async ({
+  app,
+  page,
+}) => {
+  await app.loadSketchbook({ drawings: 8 });
+  const slider = page.getByRole('slider', { name: 'Page' });
+
+  await dragTouch(page, await getCenter(slider), await getCenter(getPageCounter(app)));
+  await expect(getCurrentPage(app)).toContainText('Biscuit in the garden');
+  await turnPage(app, 'backward');
+
+  await expect(getCurrentPage(app)).toContainText('Big splash');
+});
+
+test('only the current page is in the accessibility tree', async ({ app, page }) => {
+  await app.loadSketchbook({
+    drawings: [{ title: 'Page 1' }, { title: 'Page 2' }, { title: 'Page 3' }],
+  });
+
+  await turnPage(app);
+
+  await expect(page.getByRole('button', { name: 'Open Page' })).toHaveAccessibleName('Open Page 2');
+});
+
+test('each artist’s book reopens at its last viewed page', async ({ app }) => {
+  await app.setPremium(true);
+  await app.loadSketchbook({ drawings: 3 });
+  await turnPage(app);
+  await app.loadSketchbook({ artistName: 'Leo', drawings: 2 });
+
+  await app.restart();
+
+  await expect(getPageCounter(app)).toHaveText('1 of 2');
+  await switchArtist(app, 'Mia');
+  await expect(getPageCounter(app)).toHaveText('2 of 3');
+});
+
+test('deleting the current page shows the page that followed it', async ({ app }) => {
+  await app.loadSketchbook({ drawings: 4 });
+  await turnPage(app);
+
+  await openPageDetail(app);
+  await app.getButton('Delete').tap();
+  await app.answerAlert('Delete');
+
+  await expect(getPageCounter(app)).toHaveText('2 of 3');
+  await expect(getCurrentPage(app)).toContainText('All of us');
+});
+
+test('the book continues from the same page after the window changes size', async ({
+  app,
+  page,
+}) => {
+  await app.loadSketchbook({ drawings: 4 });
+  await turnPage(app);
+
+  await page.setViewportSize({ width: 1180, height: 820 });
+  await expect
+    .poll(async () => (await getCurrentPage(app).boundingBox())?.width)
+    .toBeGreaterThan(400);
+  await turnPage(app);
+
+  await expect(getPageCounter(app)).toHaveText('3 of 4');
+});
+
+test('a link opens its drawing in another artist’s book', async ({ app }) => {
+  await app.setPremium(true);
+  const { drawingIds } = await app.loadSketchbook({ drawings: 3 });
+  await app.loadSketchbook({ artistName: 'Leo', drawings: 1 });
+
+  await app.openLink(`/?drawingId=${drawingIds[2]}`);
+
+  await expect(app.getButton('Mia, switch artist')).toBeVisible();
+  await expect(getCurrentPage(app)).toContainText('All of us');
+});
+
+test('a link to a deleted drawing opens the Sketchbook', async ({ app, page }) => {
+  const { drawingIds } = await app.loadSketchbook({
+    drawings: [{}, {}, { deleted: true, deletedAt: Date.now() }],
+  });
+
+  await app.openLink(`/?drawingId=${drawingIds[2]}`);
+
+  await expect(page).toHaveURL('/');
+  await expect(getPageCounter(app)).toHaveText('1 of 2');
+});
+
+test('the same page can be requested twice', async ({ app }) => {
+  const { drawingIds } = await app.loadSketchbook({ drawings: 3 });
+  await app.openLink(`/?drawingId=${drawingIds[1]}`);
+  await turnPage(app);
+
+  await app.getButton('All').tap();
+  await app.getButton(/^To the moon/).tap();
+
+  await expect(getPageCounter(app)).toHaveText('2 of 3');
+});
+
+test('the Check crop chip opens Re-crop', async ({ app, page }) => {
+  const { drawingIds } = await app.loadSketchbook({ drawings: [{ needsReview: true }] });
+
+  await app.getButton('Check crop').tap();
+
+  await expect(page).toHaveURL(`/drawings/${drawingIds[0]}/crop`);
+});
+
+test.describe('with Reduce Motion', () => {
+  test.use({ contextOptions: { reducedMotion: 'reduce' } });
+
+  test('a page slides without rotating', async ({ app, page }) => {
+    await app.loadSketchbook({ drawings: 2 });
+    const restingBox = (await getCurrentPage(app).boundingBox())!;
+    const start = await getCenter(getCurrentPage(app));
+
+    const touch = await startTouch(page, start);
+    await touch.moveTo({ x: start.x - 120, y: start.y });
+
+    await expect.poll(async () => (await getCurrentPage(app).boundingBox())?.x).toBeLessThan(0);
+    expect((await getCurrentPage(app).boundingBox())?.width).toBeCloseTo(restingBox.width);
+  });
+});

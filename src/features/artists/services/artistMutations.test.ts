@@ -1,0 +1,94 @@
+import { setTestPremium } from '@dev/stand-ins/billing/nodeBilling';
+import { createTestServices } from '@dev/testing/createTestServices';
+import { addTestArtist, addTestDrawing } from '@dev/testing/fixtures';
+
+import { deleteDrawings, restoreDrawings } from '@/features/drawings';
+
+import { deleteArtist, updateArtist } from './artistMutations';
+import { findActiveArtist } from './artistQueries';
+
+/** Leo is the active artist. */
+async function createTwoArtists() {
+  const services = createTestServices();
+  await setTestPremium(services, true);
+  const mia = await addTestArtist(services, 'Mia');
+  const leo = await addTestArtist(services, 'Leo');
+  return { services, mia, leo };
+}
+
+describe('createArtist', () => {
+  test('trims the name', async () => {
+    expect((await addTestArtist(createTestServices(), ' Mia ')).name).toBe('Mia');
+  });
+
+  test('rejects a blank name', async () => {
+    await expect(addTestArtist(createTestServices(), '  ')).rejects.toMatchObject({
+      issues: [{ path: ['name'] }],
+    });
+  });
+
+  test('rejects a second artist without Premium', async () => {
+    const services = createTestServices();
+    await addTestArtist(services, 'Mia');
+
+    await expect(addTestArtist(services, 'Leo')).rejects.toMatchObject({
+      reason: 'additionalArtist',
+    });
+  });
+});
+
+describe('updateArtist', () => {
+  test('keeps the timestamps of the fields that did not change', async () => {
+    const { services, leo } = await createTwoArtists();
+
+    await updateArtist(services, leo.id, { name: 'Leon' });
+
+    expect(await services.database.read(findActiveArtist)).toMatchObject({
+      name: 'Leon',
+      fieldUpdatedAt: { birthday: leo.createdAt, avatarRef: leo.createdAt },
+    });
+  });
+
+  test('rejects an edit of a second artist after a lapse', async () => {
+    const { services, leo } = await createTwoArtists();
+    await setTestPremium(services, false);
+
+    await expect(updateArtist(services, leo.id, { name: 'Leon' })).rejects.toMatchObject({
+      reason: 'readOnlyArtist',
+    });
+  });
+});
+
+describe('deleteArtist', () => {
+  test('makes the first artist active after deleting the active artist', async () => {
+    const { services, leo } = await createTwoArtists();
+
+    await deleteArtist(services, leo.id);
+
+    expect(await services.database.read(findActiveArtist)).toMatchObject({ name: 'Mia' });
+  });
+
+  test('rejects an artist who has a drawing', async () => {
+    const { services, leo } = await createTwoArtists();
+    await addTestDrawing(services, leo.id);
+
+    await expect(deleteArtist(services, leo.id)).rejects.toThrow('hasDrawings');
+  });
+
+  test('rejects the last artist', async () => {
+    const { services, mia, leo } = await createTwoArtists();
+    await deleteArtist(services, leo.id);
+
+    await expect(deleteArtist(services, mia.id)).rejects.toThrow('lastArtist');
+  });
+
+  test('leaves a drawing in Recently deleted restorable to another artist', async () => {
+    const { services, mia, leo } = await createTwoArtists();
+    const drawing = await addTestDrawing(services, leo.id);
+    await deleteDrawings(services, [drawing.id]);
+
+    await deleteArtist(services, leo.id);
+
+    expect(await restoreDrawings(services, [drawing.id])).toEqual([mia.id]);
+  });
+});
