@@ -2,6 +2,7 @@ import { once } from 'es-toolkit';
 
 import type { FileStore } from '@/lib/services/fileStore';
 import type { ImageJobs } from '@/lib/services/imageJobs';
+import { encodeJpeg } from '@dev/samples/encodeJpeg';
 
 import { createWasmImageJobs } from './wasmImageJobs';
 import type { RawImage, WasmModule } from './wasmOpenCv';
@@ -34,16 +35,12 @@ async function decodeJpeg(base64: string): Promise<RawImage> {
   return { width, height, channels: 4, bytes: new Uint8Array(data.buffer) };
 }
 
-async function encodeJpeg(
-  { width, height, bytes }: RawImage,
-  quality: number,
-): Promise<Uint8Array> {
+function encodeRawImage({ width, height, bytes }: RawImage, quality: number): Promise<Uint8Array> {
   const context = createCanvasContext(width, height);
   context.putImageData(new ImageData(new Uint8ClampedArray(bytes), width, height), 0, 0);
-  const blob = await context.canvas.convertToBlob({ type: 'image/jpeg', quality });
-  return new Uint8Array(await blob.arrayBuffer());
+  return encodeJpeg(context.canvas, quality);
 }
 
 export function createBrowserImageJobs(files: FileStore): ImageJobs {
-  return createWasmImageJobs({ loadWasmModule, decodeJpeg, encodeJpeg }, files);
+  return createWasmImageJobs({ loadWasmModule, decodeJpeg, encodeJpeg: encodeRawImage }, files);
 }

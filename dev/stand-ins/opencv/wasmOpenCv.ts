@@ -22,6 +22,7 @@ interface ImageIo {
 
 /** The parameter types that cpp/FOCV_Function.cpp of fast-opencv 0.4.8 reads. */
 const PARAMETER_TYPES: Record<keyof OpenCvFunctions, (HandleType | 'number')[]> = {
+  absdiff: ['mat', 'mat', 'mat'],
   Canny: ['mat', 'mat', 'number', 'number'],
   cvtColor: ['mat', 'mat', 'number'],
   GaussianBlur: ['mat', 'mat', 'size', 'number'],
@@ -77,8 +78,13 @@ export function createWasmOpenCv(wasm: WasmModule, imageIo: ImageIo): OpenCv {
     const values = types.map((type, index) =>
       type === 'number' ? parseNumber(parameters[index]) : handles.get(type, parameters[index]),
     );
-    const result: unknown = Reflect.apply(wasm[name], wasm, values);
-    return result instanceof wasm.Mat ? handles.add('mat', result) : undefined;
+    try {
+      const result: unknown = Reflect.apply(wasm[name], wasm, values);
+      return result instanceof wasm.Mat ? handles.add('mat', result) : undefined;
+    } catch (error) {
+      // A C++ exception reaches JavaScript as a pointer.
+      throw typeof error === 'number' ? new Error(wasm.exceptionFromPtr(error).msg) : error;
+    }
   }
 
   const bufferToMat: OpenCv['bufferToMat'] = (_type, rows, cols, channels, bytes) => {

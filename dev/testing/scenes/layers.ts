@@ -28,6 +28,10 @@ export function drawTable(color: string): string {
   return drawRectangle({ width: TABLE_LENGTH, height: TABLE_LENGTH }, color);
 }
 
+export const WOOD_COLOR = '#8a5a33';
+export const WOOD_TABLE = drawTable(WOOD_COLOR);
+export const WHITE_SHEET = drawRectangle(A4_SIZE, '#f4f2ec');
+
 /** Draws the grout lines of a tiled floor. */
 export function drawTileGrid(tileLength: number, rotationDegrees: number): string {
   const commands = range(-TABLE_LENGTH, TABLE_LENGTH, tileLength).map(

@@ -15,6 +15,7 @@ export interface MatBuffer {
 
 /** The functions that the app passes to `invoke`. Every listed parameter is required. */
 export interface OpenCvFunctions {
+  absdiff(first: Mat, second: Mat, destination: Mat): void;
   Canny(source: Mat, destination: Mat, lowThreshold: number, highThreshold: number): void;
   cvtColor(source: Mat, destination: Mat, conversionCode: number): void;
   GaussianBlur(source: Mat, destination: Mat, kernelSize: Handle<'size'>, sigma: number): void;

@@ -6,16 +6,16 @@ import { addScaledColor, type Color, getColorDistance, sampleColor } from '../im
 
 const MIN_POINT_COUNT = 4;
 const MAX_DEVIATION = 1.2;
-const MIN_LENGTH = 5;
+const MIN_LENGTH = 6;
 /** The distance from a segment at which the color on each side is sampled. */
 const SAMPLE_OFFSET = 2.5;
 const SAMPLE_COUNT = 4;
 /** A color distance that compression artifacts alone can produce. */
 const NOISE_CONTRAST = 4;
-const FULL_WEIGHT_CONTRAST = 10;
+const FULL_WEIGHT_CONTRAST = 15;
 const FULL_WEIGHT_LENGTH = 14;
 /** The weight with the same color on both sides: a stroke, or the shadow of a sheet on another. */
-const MIN_CONTRAST_WEIGHT = 0.2;
+const MIN_CONTRAST_WEIGHT = 0.15;
 
 export interface EdgeSegment extends Segment {
   points: Point[];

@@ -15,7 +15,7 @@ const SEGMENTS_PER_LINE = 5;
 /** Texture produces many segments of this length, so only the excess counts toward a rank. */
 const NOISE_LENGTH = 4;
 const MAX_SINE = 0.2;
-const MAX_OFFSET = 1.5;
+const MAX_OFFSET = 2;
 /** The additional offset allowed per group length of extrapolation. */
 const EXTRAPOLATION_TOLERANCE = 1.5;
 const MIN_POLARITY_SIMILARITY = 0.4;

@@ -1,6 +1,6 @@
-import { CV_32F, INTER_AREA, INTER_LINEAR, type Mat, type OpenCv } from '@/lib/services/openCv';
+import { INTER_AREA, INTER_LINEAR, type Mat, type OpenCv } from '@/lib/services/openCv';
 
-import { createEmptyMat, resizeMat } from '../imaging/matOperations';
+import { blurMat, mixChannels, resizeMat } from '../imaging/matOperations';
 import type { MatImage } from '../types';
 
 const EXPOSURE_GRID_SIZE = { width: 8, height: 8 };
@@ -8,7 +8,7 @@ const TARGET_BRIGHTNESS = 220;
 const MAX_EXPOSURE_GAIN = 2.5;
 /** White paper and a light table often differ in tint more than in brightness. */
 const CHROMA_GAIN = 1.2;
-const BLUR_KERNEL_WIDTH = 3;
+const BLUR_KERNEL_WIDTH = 5;
 
 /** Returns `image` with a long side of `longSide` pixels. */
 export function resizeImage(openCv: OpenCv, image: MatImage, longSide: number): MatImage {
@@ -32,20 +32,10 @@ export function enhanceImage(openCv: OpenCv, bgr: Mat): Mat {
   'worklet';
   const luma = estimateExposureGain(openCv, bgr);
   const chroma = luma * CHROMA_GAIN;
-  const coefficients = [
+  const converted = mixChannels(openCv, bgr, [
     [0.2 * luma, 0.5 * luma, 0.3 * luma, 0],
     [chroma, -chroma / 2, -chroma / 2, 128],
     [0, -chroma, chroma, 128],
-  ];
-  const converted = createEmptyMat(openCv);
-  openCv.invoke(
-    'transform',
-    bgr,
-    converted,
-    openCv.createObject('mat', 3, 4, CV_32F, coefficients.flat()),
-  );
-  const blurred = createEmptyMat(openCv);
-  const kernelSize = openCv.createObject('size', BLUR_KERNEL_WIDTH, BLUR_KERNEL_WIDTH);
-  openCv.invoke('GaussianBlur', converted, blurred, kernelSize, 0);
-  return blurred;
+  ]);
+  return blurMat(openCv, converted, BLUR_KERNEL_WIDTH);
 }

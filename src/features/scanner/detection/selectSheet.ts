@@ -8,16 +8,21 @@ import type { ScoredCandidate } from './scoreCandidate';
 
 const MIN_AREA_RATIO = 0.2;
 const MIN_SCORE = 2.5;
+/** Most dark quadrilaterals are drawn shapes or objects, so a dark sheet needs more evidence. */
+const MIN_DARK_SCORE = 3.5;
+const MIN_SUPPORT = 1 / 3;
 /** An outline with this much support is complete except for a thumb or a corner. */
 const COMPLETE_SUPPORT = 0.75;
-const MAX_DARK_BRIGHTNESS = -0.2;
+const MAX_DARK_BRIGHTNESS = -0.1;
 const MIN_LIGHT_BRIGHTNESS = 0.5;
 
 // Distances from an outline at which colors are compared.
 const NEAR_OFFSET = 3;
 const FAR_OFFSET = 12;
+const STROKE_OFFSETS = [-2, 0, 2];
+
 const MAX_SAME_COLOR_DISTANCE = 15;
-const MIN_STROKE_CONTRAST = 50;
+const MIN_DIFFERENT_COLOR_DISTANCE = 50;
 
 /** Returns the mean color `inset` pixels inside `corners`, or outside for a negative `inset`. */
 function sampleOutline(surfaces: MatBuffer, corners: Quadrilateral, inset: number): Color {
@@ -28,6 +33,25 @@ function sampleOutline(surfaces: MatBuffer, corners: Quadrilateral, inset: numbe
   );
 }
 
+function containsOutline(outer: Quadrilateral, inner: Quadrilateral): boolean {
+  'worklet';
+  return getSides(outer).every((side) =>
+    inner.every((corner) => getOffset(side, corner) > NEAR_OFFSET),
+  );
+}
+
+/** Returns whether `corners` follows a stroke that has the same paper on both sides. */
+function isDrawnBorder(corners: Quadrilateral, surfaces: MatBuffer): boolean {
+  'worklet';
+  const paperColor = sampleOutline(surfaces, corners, FAR_OFFSET);
+  const getContrast = (inset: number): number =>
+    getColorDistance(paperColor, sampleOutline(surfaces, corners, inset));
+  return (
+    [-FAR_OFFSET, -FAR_OFFSET / 2].some((inset) => getContrast(inset) <= MAX_SAME_COLOR_DISTANCE) &&
+    STROKE_OFFSETS.some((inset) => getContrast(inset) >= MIN_DIFFERENT_COLOR_DISTANCE)
+  );
+}
+
 /** Returns whether `inner` is a light sheet and `outer` a mat, tray or table under it. */
 function isSheetOnMat(
   inner: ScoredCandidate,
@@ -35,44 +59,53 @@ function isSheetOnMat(
   surfaces: MatBuffer,
 ): boolean {
   'worklet';
-  if (inner.support < COMPLETE_SUPPORT || inner.brightness < MIN_LIGHT_BRIGHTNESS) return false;
-  const isContained = getSides(outer.corners).every((side) =>
-    inner.corners.every((corner) => getOffset(side, corner) > NEAR_OFFSET),
-  );
-  if (!isContained) return false;
-  const colorAroundSheet = sampleOutline(surfaces, inner.corners, -NEAR_OFFSET);
+  const isLightSheet =
+    inner.support >= COMPLETE_SUPPORT && inner.brightness >= MIN_LIGHT_BRIGHTNESS;
+  if (!isLightSheet || !containsOutline(outer.corners, inner.corners)) return false;
   const matColor = sampleOutline(surfaces, outer.corners, NEAR_OFFSET);
-  return getColorDistance(colorAroundSheet, matColor) <= MAX_SAME_COLOR_DISTANCE;
-}
-
-/** Returns whether `candidate` is a filled shape or a border that was drawn on a larger sheet. */
-function isDrawnShape(
-  { corners, support, brightness }: ScoredCandidate,
-  surfaces: MatBuffer,
-): boolean {
-  'worklet';
-  if (brightness <= MAX_DARK_BRIGHTNESS && support < COMPLETE_SUPPORT) return true;
-  const [innerColor, borderColor, outerColor] = [NEAR_OFFSET, -NEAR_OFFSET, -FAR_OFFSET].map(
-    (inset) => sampleOutline(surfaces, corners, inset),
-  );
+  const colorAroundSheet = sampleOutline(surfaces, inner.corners, -NEAR_OFFSET);
+  const sheetColor = sampleOutline(surfaces, inner.corners, FAR_OFFSET);
   return (
-    getColorDistance(innerColor, borderColor) >= MIN_STROKE_CONTRAST &&
-    getColorDistance(innerColor, outerColor) <= MAX_SAME_COLOR_DISTANCE
+    getColorDistance(matColor, colorAroundSheet) <= MAX_SAME_COLOR_DISTANCE &&
+    getColorDistance(matColor, sheetColor) >= MIN_DIFFERENT_COLOR_DISTANCE
   );
 }
 
-/** Returns the corners of the candidate that is the sheet, or null if none is convincing. */
+/** Returns the first of `ranking`, unless the sheet is another outline around or inside it. */
+function resolveNestedOutlines(
+  ranking: ScoredCandidate[],
+  surfaces: MatBuffer,
+): ScoredCandidate | undefined {
+  'worklet';
+  const [best] = ranking;
+  if (!best) return undefined;
+  if (isDrawnBorder(best.corners, surfaces)) {
+    return ranking.find(
+      ({ corners }) => containsOutline(corners, best.corners) && !isDrawnBorder(corners, surfaces),
+    );
+  }
+  return ranking.find((inner) => isSheetOnMat(inner, best, surfaces)) ?? best;
+}
+
+function isIncompleteDarkShape({ brightness, score, support }: ScoredCandidate): boolean {
+  'worklet';
+  return (
+    brightness <= MAX_DARK_BRIGHTNESS && (score < MIN_DARK_SCORE || support < COMPLETE_SUPPORT)
+  );
+}
+
+/** Returns the corners of the candidate that is the sheet, or null if none has enough evidence. */
 export function selectSheet(
   candidates: ScoredCandidate[],
   surfaces: MatBuffer,
 ): Quadrilateral | null {
   'worklet';
   const ranking = candidates
-    .filter((candidate) => candidate.score >= MIN_SCORE)
+    .filter(({ score, support }) => score >= MIN_SCORE && support >= MIN_SUPPORT)
     .sort((first, second) => second.score - first.score);
-  if (ranking.length === 0) return null;
+  const sheet = resolveNestedOutlines(ranking, surfaces);
+  if (!sheet) return null;
 
-  const sheet = ranking.find((inner) => isSheetOnMat(inner, ranking[0], surfaces)) ?? ranking[0];
   const isLargeEnough = getArea(sheet.corners) >= MIN_AREA_RATIO * surfaces.cols * surfaces.rows;
-  return isLargeEnough && !isDrawnShape(sheet, surfaces) ? sheet.corners : null;
+  return isLargeEnough && !isIncompleteDarkShape(sheet) ? sheet.corners : null;
 }

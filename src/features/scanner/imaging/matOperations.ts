@@ -1,6 +1,7 @@
 import {
   BORDER_REPLICATE,
   CV_8U,
+  CV_32F,
   DECOMP_LU,
   INTER_LINEAR,
   MORPH_CLOSE,
@@ -31,6 +32,30 @@ export function resizeMat(openCv: OpenCv, source: Mat, size: Size, interpolation
   const sizeHandle = openCv.createObject('size', size.width, size.height);
   openCv.invoke('resize', source, resized, sizeHandle, 0, 0, interpolation);
   return resized;
+}
+
+/** Each row of `coefficients` defines an output channel: three weights and an optional offset. */
+export function mixChannels(openCv: OpenCv, source: Mat, coefficients: number[][]): Mat {
+  'worklet';
+  const columnCount = coefficients[0].length;
+  const matrix = openCv.createObject(
+    'mat',
+    coefficients.length,
+    columnCount,
+    CV_32F,
+    coefficients.flat(),
+  );
+  const mixed = createEmptyMat(openCv);
+  openCv.invoke('transform', source, mixed, matrix);
+  return mixed;
+}
+
+export function blurMat(openCv: OpenCv, source: Mat, kernelWidth: number): Mat {
+  'worklet';
+  const kernelSize = openCv.createObject('size', kernelWidth, kernelWidth);
+  const blurred = createEmptyMat(openCv);
+  openCv.invoke('GaussianBlur', source, blurred, kernelSize, 0);
+  return blurred;
 }
 
 /** Fills dark strokes narrower than `kernelWidth` pixels with the color around them. */

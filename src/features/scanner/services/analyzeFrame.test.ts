@@ -1,0 +1,69 @@
+import { createNodeImageJobs, loadWasmModule } from '@dev/stand-ins/opencv/nodeImageJobs';
+import { createWasmImageJobs } from '@dev/stand-ins/opencv/wasmImageJobs';
+import { createMemoryFileStore } from '@dev/testing/memoryFileStore';
+import { createFrame } from '@dev/testing/scenes/createFrame';
+import { A4_SIZE, drawSampleSheet, WOOD_TABLE } from '@dev/testing/scenes/layers';
+import { renderScene } from '@dev/testing/scenes/renderScene';
+
+import { getDistance } from '../geometry/line';
+import { analyzeFrame } from './analyzeFrame';
+
+const services = { imageJobs: createNodeImageJobs(createMemoryFileStore()) };
+const SHEET_SCENE = {
+  layers: [WOOD_TABLE, drawSampleSheet('whale.jpg', A4_SIZE)],
+  sheetSize: A4_SIZE,
+};
+
+/** Returns `wasm` with every Mat that it constructs or returns appended to `mats`. */
+function recordMats(wasm, mats) {
+  function recordResult(result) {
+    if (result instanceof wasm.Mat) mats.push(result);
+    return result;
+  }
+  const callHandler = {
+    apply: (target, _, parameters) => recordResult(target.apply(wasm, parameters)),
+    construct: (Target, parameters) => recordResult(new Target(...parameters)),
+  };
+  return new Proxy(wasm, {
+    get: (_, name) =>
+      typeof wasm[name] === 'function' ? new Proxy(wasm[name], callHandler) : wasm[name],
+  });
+}
+
+test.each([320, 480])('locates every corner within 1.5%% of a %d px frame', async (frameLength) => {
+  const scene = await renderScene(SHEET_SCENE);
+
+  const { corners } = await analyzeFrame(services, await createFrame(scene.jpeg, frameLength));
+
+  const errors = corners.map((corner, index) => getDistance(corner, scene.corners[index]));
+  expect(Math.max(...errors)).toBeLessThan(0.015);
+});
+
+test('returns null for a frame with no sheet', async () => {
+  const { jpeg } = await renderScene({ layers: [WOOD_TABLE], sheetSize: A4_SIZE });
+
+  expect(await analyzeFrame(services, await createFrame(jpeg, 480))).toBeNull();
+});
+
+test('rejects a frame with too few bytes', async () => {
+  const frame = { width: 240, height: 320, bytes: new Uint8Array(100) };
+
+  await expect(analyzeFrame(services, frame)).rejects.toThrow(
+    'frame.bytes.length must be 307200, received 100',
+  );
+});
+
+test('releases every Mat that 200 detections allocate', async () => {
+  const mats = [];
+  const wasm = recordMats(await loadWasmModule(), mats);
+  const imageJobs = createWasmImageJobs(
+    { loadWasmModule: async () => wasm },
+    createMemoryFileStore(),
+  );
+  const frame = await createFrame((await renderScene(SHEET_SCENE)).jpeg, 320);
+
+  for (let index = 0; index < 200; index++) await analyzeFrame({ imageJobs }, frame);
+
+  expect(mats.length).toBeGreaterThan(200);
+  expect(mats.filter((mat) => !mat.isDeleted()).length).toBe(0);
+});
