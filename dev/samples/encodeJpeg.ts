@@ -2,7 +2,10 @@
 export async function encodeJpeg(source: OffscreenCanvas, quality = 0.9): Promise<Uint8Array> {
   const { width, height } = source;
   const pixels = source.getContext('2d')!.getImageData(0, 0, width, height);
-  const canvas = Object.assign(document.createElement('canvas'), { width, height });
+  const canvas: HTMLCanvasElement = Object.assign(document.createElement('canvas'), {
+    width,
+    height,
+  });
   const settings = { colorSpace: pixels.colorSpace, willReadFrequently: true };
   canvas.getContext('2d', settings)!.putImageData(pixels, 0, 0);
   return Uint8Array.fromBase64(canvas.toDataURL('image/jpeg', quality).split(',')[1]);
