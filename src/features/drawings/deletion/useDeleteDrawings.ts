@@ -1,4 +1,4 @@
-import { presentError } from '@/features/premium';
+import { presentError, presentErrorWithRetry } from '@/features/premium';
 import { useServices } from '@/lib/services/context';
 import type { Services } from '@/lib/services/types';
 import { showToast } from '@/shared/feedback/toast';
@@ -6,7 +6,7 @@ import { commonStrings } from '@/shared/strings/common';
 import { deletionStrings } from '@/shared/strings/deletion';
 
 import { getEditableDrawings } from '../services/drawingMutations';
-import { deleteDrawings } from './deleteDrawings';
+import { deleteDrawings, type Deletion } from './deleteDrawings';
 import { undoDeletion } from './restoreDrawings';
 
 /** The returned function confirms, deletes and offers Undo. It resolves to true if it deleted. */
@@ -36,7 +36,13 @@ async function deleteWithConfirmation(services: Services, ids: string[]): Promis
   const deletion = await deleteDrawings(services, ids);
   showToast(deletionStrings.formatDeleted(ids.length), {
     label: commonStrings.undo,
-    onPress: () => void undoDeletion(services, deletion).catch(presentError),
+    onPress: () => runUndo(services, deletion),
   });
   return true;
+}
+
+function runUndo(services: Services, deletion: Deletion): void {
+  undoDeletion(services, deletion).catch((error) =>
+    presentErrorWithRetry(error, () => runUndo(services, deletion)),
+  );
 }

@@ -1,8 +1,10 @@
-import { and, eq, max, type SQL, sql as sqlTemplate } from 'drizzle-orm';
+import { and, eq, inArray, max, type SQL, sql as sqlTemplate } from 'drizzle-orm';
+import { chunk } from 'es-toolkit/array';
 
-import { findRecord } from '@/lib/database/records';
 import { type Drawing, drawings } from '@/lib/database/schema/records';
 import type { ReadContext } from '@/lib/database/types';
+
+const MAX_IDS_PER_QUERY = 500;
 
 /** The fields that decide which drawings a sketchbook has, and their order. */
 export const PAGE_ORDER_FIELDS = ['artistId', 'deleted', 'position'];
@@ -35,16 +37,22 @@ export async function listDrawingIds(
 
 /** Returns the drawing with `id`, deleted or not. */
 export async function getDrawing(context: ReadContext, id: string): Promise<Drawing> {
-  const drawing = await findRecord(context, 'drawings', id);
-  if (!drawing) throw new Error(`no drawing has id ${id}`);
+  const [drawing] = await getDrawings(context, [id]);
   return drawing;
 }
 
 /** Returns the drawings with `ids`, deleted or not, in the order of `ids`. */
-export async function getDrawings(context: ReadContext, ids: string[]): Promise<Drawing[]> {
-  const foundDrawings: Drawing[] = [];
-  for (const id of ids) foundDrawings.push(await getDrawing(context, id));
-  return foundDrawings;
+export async function getDrawings({ sql }: ReadContext, ids: string[]): Promise<Drawing[]> {
+  const drawingsById = new Map<string, Drawing>();
+  for (const batchIds of chunk(ids, MAX_IDS_PER_QUERY)) {
+    const rows = await sql.select().from(drawings).where(inArray(drawings.id, batchIds));
+    for (const drawing of rows) drawingsById.set(drawing.id, drawing);
+  }
+  return ids.map((id) => {
+    const drawing = drawingsById.get(id);
+    if (!drawing) throw new Error(`no drawing has id ${id}`);
+    return drawing;
+  });
 }
 
 /** Returns the position that follows the last page of `artistId`. */

@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 
 import { useArtists } from '@/features/artists';
 import { purgeDrawings, restoreDrawings } from '@/features/drawings';
+import { presentErrorWithRetry } from '@/features/premium';
 import { useServices } from '@/lib/services/context';
 import { showToast } from '@/shared/feedback/toast';
 import { commonStrings } from '@/shared/strings/common';
@@ -26,6 +27,7 @@ export function useDeletedDrawingActions(onSuccess: () => void): DeletedDrawingA
       showToast(deletionStrings.formatRestored(artistIds.length, soleArtist?.name));
       onSuccess();
     },
+    onError: (error, ids): void => presentErrorWithRetry(error, () => restore.mutate(ids)),
   });
 
   const purge = useMutation({
