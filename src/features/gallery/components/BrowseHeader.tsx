@@ -9,7 +9,7 @@ import { commonStrings } from '@/shared/strings/common';
 import { galleryStrings } from '@/shared/strings/gallery';
 import { spacing } from '@/shared/theme/tokens';
 
-import { ALL_DRAWINGS_QUERY, type GalleryQuery } from '../types';
+import { ALL_DRAWINGS_QUERY, type GalleryQuery } from '../utils/galleryQuery';
 import { FilterTabs } from './FilterTabs';
 import { GalleryMenu } from './GalleryMenu';
 import { BAR_HEIGHT } from './HintBar';

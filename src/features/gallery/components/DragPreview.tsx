@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { DrawingImage, useDrawing } from '@/features/drawings';
+import { DrawingImage } from '@/features/drawings';
 import { createThemedStyles } from '@/shared/theme/createThemedStyles';
 import { shadows } from '@/shared/theme/tokens';
+
+import { useCellDrawing } from '../hooks/useGalleryQueries';
 
 interface DragPreviewProps {
   id: string;
@@ -13,7 +15,7 @@ interface DragPreviewProps {
 /** The dragged drawing, lifted off its tile. */
 export function DragPreview({ id, tileSize }: DragPreviewProps): ReactElement {
   const styles = useStyles();
-  const drawing = useDrawing(id);
+  const drawing = useCellDrawing(id);
   const size = { width: tileSize, height: tileSize };
 
   return (

@@ -4,13 +4,13 @@ import Star from 'lucide-react-native/icons/star';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useDrawing } from '@/features/drawings';
 import { AppText } from '@/shared/components/AppText';
 import { Icon } from '@/shared/components/Icon';
 import { drawingStrings } from '@/shared/strings/drawings';
 import { galleryStrings } from '@/shared/strings/gallery';
 import { formatCalendarDate } from '@/shared/utils/calendarDate';
 
+import { useCellDrawing } from '../hooks/useGalleryQueries';
 import type { CellBehavior } from '../utils/cellBehavior';
 import { Thumbnail, Tile } from './Thumbnail';
 
@@ -22,7 +22,7 @@ interface DrawingCellProps extends CellBehavior {
 }
 
 export function DrawingCell({ id, tileSize, ...behavior }: DrawingCellProps): ReactElement {
-  const drawing = useDrawing(id);
+  const drawing = useCellDrawing(id);
   if (!drawing) return <Tile size={tileSize} />;
 
   const { title, favorite, needsReview } = drawing;

@@ -8,7 +8,7 @@ import { createThemedStyles } from '@/shared/theme/createThemedStyles';
 import { maxFontScales, sizes, spacing } from '@/shared/theme/tokens';
 
 import { useFilterCount } from '../hooks/useGalleryQueries';
-import type { GalleryFilter } from '../types';
+import type { GalleryFilter } from '../utils/galleryQuery';
 
 const TAB_PADDING = spacing.sm;
 

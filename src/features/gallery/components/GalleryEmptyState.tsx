@@ -10,7 +10,7 @@ import { EmptyState } from '@/shared/components/EmptyState';
 import { galleryStrings } from '@/shared/strings/gallery';
 import { navigateBack } from '@/shared/utils/navigation';
 
-import { type GalleryQuery, isFiltered } from '../types';
+import { type GalleryQuery, isFiltered } from '../utils/galleryQuery';
 
 const FILTER_ICONS = { all: LayoutGrid, favorites: Star, needsReview: CircleCheck };
 

@@ -11,7 +11,7 @@ import type { GridItem } from '../grid/GridCell';
 import { VirtualGrid } from '../grid/VirtualGrid';
 import type { Reorder } from '../hooks/useReorder';
 import type { Selection } from '../hooks/useSelection';
-import { type GalleryQuery, isFiltered } from '../types';
+import { type GalleryQuery, isFiltered } from '../utils/galleryQuery';
 import { type CellBehavior, getReorderBehavior, getSelectionBehavior } from '../utils/cellBehavior';
 import { DragPreview } from './DragPreview';
 import { DrawingCell } from './DrawingCell';

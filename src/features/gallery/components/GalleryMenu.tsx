@@ -4,7 +4,6 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Move from 'lucide-react-native/icons/move';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, useState } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { assertCanEditArtist, useAccessGuard } from '@/features/premium';
 import { BottomSheet } from '@/shared/components/BottomSheet';
@@ -12,8 +11,6 @@ import { IconButton } from '@/shared/components/IconButton';
 import { ListItem } from '@/shared/components/ListItem';
 import { deletionStrings } from '@/shared/strings/deletion';
 import { galleryStrings } from '@/shared/strings/gallery';
-import { sizes } from '@/shared/theme/tokens';
-import { useColors } from '@/shared/theme/useColors';
 
 import { useSortByDate } from '../hooks/useSortByDate';
 
@@ -25,9 +22,8 @@ interface GalleryMenuProps {
 
 /** The "More options" button and its sheet. */
 export function GalleryMenu({ artistId, drawingCount, onReorder }: GalleryMenuProps): ReactElement {
-  const colors = useColors();
   const [isOpen, setIsOpen] = useState(false);
-  const { isSorting, sortPages } = useSortByDate(artistId);
+  const sortPages = useSortByDate(artistId);
   const requestAccess = useAccessGuard();
 
   async function startEdit(editPages: () => void): Promise<void> {
@@ -42,19 +38,11 @@ export function GalleryMenu({ artistId, drawingCount, onReorder }: GalleryMenuPr
 
   return (
     <>
-      {isSorting ? (
-        <ActivityIndicator
-          aria-label={galleryStrings.saving}
-          color={colors.textPrimary}
-          style={styles.spinner}
-        />
-      ) : (
-        <IconButton
-          icon={Ellipsis}
-          label={galleryStrings.moreOptions}
-          onPress={() => setIsOpen(true)}
-        />
-      )}
+      <IconButton
+        icon={Ellipsis}
+        label={galleryStrings.moreOptions}
+        onPress={() => setIsOpen(true)}
+      />
       <BottomSheet isOpen={isOpen} onDismiss={() => setIsOpen(false)}>
         <ListItem
           icon={CalendarArrowDown}
@@ -78,7 +66,3 @@ export function GalleryMenu({ artistId, drawingCount, onReorder }: GalleryMenuPr
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  spinner: { width: sizes.touchTarget },
-});

@@ -18,7 +18,7 @@ import { galleryStrings } from '@/shared/strings/gallery';
 import { sizes } from '@/shared/theme/tokens';
 
 import { useBulkActions } from '../hooks/useBulkActions';
-import { useMatchingIds } from '../hooks/useGalleryQueries';
+import { useMatches } from '../hooks/useGalleryQueries';
 import type { Selection } from '../hooks/useSelection';
 import { DrawnDateSheet } from './DrawnDateSheet';
 import { MoveToArtistSheet } from './MoveToArtistSheet';
@@ -35,7 +35,7 @@ export function SelectionToolbar({ artistId, selection }: SelectionToolbarProps)
   const shareDrawings = useShareDrawings();
   const requestAccess = useAccessGuard();
   const otherArtists = useArtists()?.filter(({ id }) => id !== artistId) ?? [];
-  const favoriteIds = useMatchingIds(artistId, { filter: 'favorites', searchText: null }) ?? [];
+  const favoriteIds = useMatches(artistId, { filter: 'favorites', searchText: null })?.ids ?? [];
   const areAllFavorites = selectedIds.length > 0 && isSubset(favoriteIds, selectedIds);
   const buttonProps = {
     disabled: selectedIds.length === 0 || actions.isPending,

@@ -9,6 +9,7 @@ import { galleryStrings } from '@/shared/strings/gallery';
 import { type CalendarDate, formatCalendarDate } from '@/shared/utils/calendarDate';
 
 import { moveDrawingsToArtist, rotateDrawings } from '../services/bulkActions';
+import { BULK_WRITE_KEY } from './useGalleryQueries';
 import type { Selection } from './useSelection';
 
 interface BulkActions {
@@ -24,9 +25,6 @@ interface BulkActions {
 export function useBulkActions({ selectedIds, deselectAll }: Selection): BulkActions {
   const services = useServices();
   const deleteDrawings = useDeleteDrawings();
-  const { mutate: runAction, isPending } = useMutation({
-    mutationFn: (action: () => Promise<void>) => action(),
-  });
 
   function finishAction(message: string): void {
     services.system.playHaptic('success');
@@ -34,28 +32,44 @@ export function useBulkActions({ selectedIds, deselectAll }: Selection): BulkAct
     deselectAll();
   }
 
-  return {
-    isPending,
-    setDrawnDate: (drawnAt) =>
-      runAction(async () => {
-        await editDrawings(services, selectedIds, { drawnAt });
-        finishAction(galleryStrings.formatDated(selectedIds.length, formatCalendarDate(drawnAt)));
-      }),
-    setFavorite: (favorite) => runAction(() => editDrawings(services, selectedIds, { favorite })),
-    moveToArtist: (artist) =>
-      runAction(async () => {
-        await moveDrawingsToArtist(services, selectedIds, artist.id);
-        finishAction(galleryStrings.formatMoved(selectedIds.length, artist.name));
-      }),
-    rotateSelection: () =>
-      runAction(() =>
-        runWithProgress(galleryStrings.rotating, (control) =>
-          rotateDrawings(services, selectedIds, control),
-        ),
+  const dating = useMutation({
+    mutationKey: BULK_WRITE_KEY,
+    async mutationFn(drawnAt: CalendarDate) {
+      await editDrawings(services, selectedIds, { drawnAt });
+      finishAction(galleryStrings.formatDated(selectedIds.length, formatCalendarDate(drawnAt)));
+    },
+  });
+
+  const starring = useMutation({
+    mutationKey: BULK_WRITE_KEY,
+    mutationFn: (favorite: boolean) => editDrawings(services, selectedIds, { favorite }),
+  });
+
+  const moving = useMutation({
+    mutationKey: BULK_WRITE_KEY,
+    async mutationFn(artist: Artist) {
+      await moveDrawingsToArtist(services, selectedIds, artist.id);
+      finishAction(galleryStrings.formatMoved(selectedIds.length, artist.name));
+    },
+  });
+
+  const rotating = useMutation({
+    mutationFn: () =>
+      runWithProgress(galleryStrings.rotating, (control) =>
+        rotateDrawings(services, selectedIds, control),
       ),
-    deleteSelection: () =>
-      runAction(async () => {
-        if (await deleteDrawings(selectedIds)) deselectAll();
-      }),
+  });
+
+  async function deleteSelection(): Promise<void> {
+    if (await deleteDrawings(selectedIds)) deselectAll();
+  }
+
+  return {
+    isPending: [dating, starring, moving, rotating].some((mutation) => mutation.isPending),
+    setDrawnDate: dating.mutate,
+    setFavorite: starring.mutate,
+    moveToArtist: moving.mutate,
+    rotateSelection: rotating.mutate,
+    deleteSelection,
   };
 }

@@ -1,10 +1,12 @@
 import { useState } from 'react';
 
 import { useArtists } from '@/features/artists';
-import { countRemainingDays, useDrawing } from '@/features/drawings';
+import { countRemainingDays } from '@/features/drawings';
 import type { Artist, Drawing } from '@/lib/database/schema/records';
 import { useServices } from '@/lib/services/context';
 import { useAppStateChange } from '@/shared/hooks/useAppStateChange';
+
+import { useCellDrawing } from './useGalleryQueries';
 
 interface DeletedDrawing {
   drawing: Drawing;
@@ -16,7 +18,7 @@ interface DeletedDrawing {
 /** Returns undefined while loading, and once the drawing has been restored. */
 export function useDeletedDrawing(id: string): DeletedDrawing | undefined {
   const { getCurrentTime } = useServices();
-  const drawing = useDrawing(id);
+  const drawing = useCellDrawing(id);
   const artists = useArtists();
   const [now, setNow] = useState(getCurrentTime);
   useAppStateChange(() => setNow(getCurrentTime()));

@@ -8,6 +8,8 @@ import { showToast } from '@/shared/feedback/toast';
 import { commonStrings } from '@/shared/strings/common';
 import { deletionStrings } from '@/shared/strings/deletion';
 
+import { BULK_WRITE_KEY } from './useGalleryQueries';
+
 interface DeletedDrawingActions {
   isPending: boolean;
   restoreDrawings: (ids: string[]) => void;
@@ -20,6 +22,7 @@ export function useDeletedDrawingActions(onSuccess: () => void): DeletedDrawingA
   const artists = useArtists();
 
   const restore = useMutation({
+    mutationKey: BULK_WRITE_KEY,
     mutationFn: (ids: string[]) => restoreDrawings(services, ids),
     onSuccess(artistIds) {
       const soleArtist = artists?.find(({ id }) => artistIds.every((artistId) => artistId === id));
@@ -31,6 +34,7 @@ export function useDeletedDrawingActions(onSuccess: () => void): DeletedDrawingA
   });
 
   const purge = useMutation({
+    mutationKey: BULK_WRITE_KEY,
     mutationFn: (ids: string[]) => purgeDrawings(services, ids),
     onSuccess(_result, ids) {
       showToast(deletionStrings.formatPurged(ids.length));

@@ -1,12 +1,18 @@
-import { PAGE_ORDER_FIELDS } from '@/features/drawings';
-import { useDatabaseQuery } from '@/lib/query/useDatabaseQuery';
+import { useQuery } from '@tanstack/react-query';
+import { memoize } from 'es-toolkit/function';
 
+import { PAGE_ORDER_FIELDS } from '@/features/drawings';
+import type { Drawing } from '@/lib/database/schema/records';
+import { useDatabaseQuery } from '@/lib/query/useDatabaseQuery';
+import { useServices } from '@/lib/services/context';
+
+import { createDrawingLoader } from '../services/createDrawingLoader';
 import {
   countDrawingsInFilter,
   listRecentlyDeletedIds,
   searchDrawingIds,
 } from '../services/galleryQueries';
-import { type GalleryFilter, type GalleryQuery, isFiltered } from '../types';
+import type { GalleryFilter, GalleryQuery } from '../utils/galleryQuery';
 
 const FILTER_FIELDS: Record<GalleryFilter, string[]> = {
   all: PAGE_ORDER_FIELDS,
@@ -14,17 +20,32 @@ const FILTER_FIELDS: Record<GalleryFilter, string[]> = {
   needsReview: [...PAGE_ORDER_FIELDS, 'needsReview'],
 };
 
-/** Returns the ids that match `query`, or null if it matches every drawing. */
-export function useMatchingIds(artistId: string, query: GalleryQuery): string[] | null | undefined {
-  const searchFields = query.searchText ? ['searchText'] : [];
+/** Short, so that scrolling does not leave thousands of rows for each commit to check. */
+const CELL_CACHE_TIME_MS = 10_000;
+
+/** The mutation key of each write that `SavingIndicator` reports. */
+export const BULK_WRITE_KEY = ['gallery', 'bulkWrite'];
+
+const getDrawingLoader = memoize(createDrawingLoader);
+
+interface Matches {
+  query: GalleryQuery;
+  ids: string[];
+}
+
+/** Returns the previous query's matches while `query` loads, and null with no filter or search. */
+export function useMatches(artistId: string, query: GalleryQuery): Matches | null | undefined {
+  // An empty search runs too, which loads the search index before the first keystroke.
+  const isSearching = query.searchText !== null;
+  const fields = [...FILTER_FIELDS[query.filter], ...(isSearching ? ['searchText'] : [])];
 
   return useDatabaseQuery({
-    queryKey: ['gallery', 'ids', artistId, query],
-    dependencies: [
-      { table: 'drawings', fields: [...FILTER_FIELDS[query.filter], ...searchFields] },
-    ],
-    read: async (context) =>
-      isFiltered(query) ? searchDrawingIds(context, artistId, query) : null,
+    queryKey: ['gallery', 'matches', artistId, query],
+    dependencies: [{ table: 'drawings', fields }],
+    async read(context) {
+      if (!isSearching && query.filter === 'all') return null;
+      return { query, ids: await searchDrawingIds(context, artistId, query) };
+    },
     keepsPreviousResult: true,
   });
 }
@@ -43,4 +64,17 @@ export function useRecentlyDeletedIds(): string[] | undefined {
     dependencies: [{ table: 'drawings', fields: ['deleted', 'deletedAt', 'purgedAt'] }],
     read: listRecentlyDeletedIds,
   });
+}
+
+/** Like `useDrawing`, but the cells that mount together share one read and appear together. */
+export function useCellDrawing(id: string): Drawing | undefined {
+  const { database } = useServices();
+  const { data } = useQuery({
+    queryKey: ['gallery', 'drawing', id],
+    queryFn: () => getDrawingLoader(database)(id),
+    meta: { dependencies: [{ table: 'drawings', id }] },
+    gcTime: CELL_CACHE_TIME_MS,
+    throwOnError: true,
+  });
+  return data;
 }

@@ -6,6 +6,7 @@ import { useServices } from '@/lib/services/context';
 import type { GridDragHandler } from '../grid/types';
 import { saveMoves } from '../services/pageOrder';
 import { applyMoves, type Move } from '../utils/moves';
+import { BULK_WRITE_KEY } from './useGalleryQueries';
 
 interface Submission {
   moves: Move[];
@@ -34,6 +35,7 @@ export function useReorder(artistId: string, storedIds: string[]): Reorder {
   const [draggedId, setDraggedId] = useState<string | null>(null);
 
   const { mutate, variables, isPending, isError } = useMutation({
+    mutationKey: BULK_WRITE_KEY,
     mutationFn: (submission: Submission) => saveMoves(services, artistId, submission.moves),
     onSuccess: () => setIsActive(false),
   });

@@ -6,20 +6,19 @@ import { commonStrings } from '@/shared/strings/common';
 import { galleryStrings } from '@/shared/strings/gallery';
 
 import { restorePageOrder, sortByDrawnDate } from '../services/pageOrder';
+import { BULK_WRITE_KEY } from './useGalleryQueries';
 
-interface SortByDate {
-  isSorting: boolean;
-  sortPages: () => void;
-}
-
-export function useSortByDate(artistId: string): SortByDate {
+/** The returned function sorts the sketchbook by drawn date and offers Undo. */
+export function useSortByDate(artistId: string): () => void {
   const services = useServices();
 
   const undo = useMutation({
+    mutationKey: BULK_WRITE_KEY,
     mutationFn: (previousIds: string[]) => restorePageOrder(services, artistId, previousIds),
   });
 
   const sort = useMutation({
+    mutationKey: BULK_WRITE_KEY,
     mutationFn: () => sortByDrawnDate(services, artistId),
     onSuccess(previousIds) {
       if (!previousIds) return showToast(galleryStrings.alreadySorted);
@@ -31,5 +30,5 @@ export function useSortByDate(artistId: string): SortByDate {
     },
   });
 
-  return { isSorting: sort.isPending || undo.isPending, sortPages: () => sort.mutate() };
+  return () => sort.mutate();
 }

@@ -13,11 +13,12 @@ import { BrowseHeader } from '../components/BrowseHeader';
 import { GalleryEmptyState } from '../components/GalleryEmptyState';
 import { GalleryGrid } from '../components/GalleryGrid';
 import { ReorderHeader, SelectionHeader } from '../components/ModeHeader';
+import { SavingIndicator } from '../components/SavingIndicator';
 import { SelectionToolbar } from '../components/SelectionToolbar';
-import { useMatchingIds } from '../hooks/useGalleryQueries';
+import { useMatches } from '../hooks/useGalleryQueries';
 import { useReorder } from '../hooks/useReorder';
 import { useSelection } from '../hooks/useSelection';
-import { ALL_DRAWINGS_QUERY, isFiltered } from '../types';
+import { ALL_DRAWINGS_QUERY, isFiltered } from '../utils/galleryQuery';
 
 export function GalleryScreen(): ReactElement {
   const artistId = useActiveArtist()?.id ?? '';
@@ -34,14 +35,18 @@ interface ArtistGalleryProps {
 
 function ArtistGallery({ artistId, storedIds }: ArtistGalleryProps): ReactElement {
   const { drawingId } = useLocalSearchParams<{ drawingId?: string }>();
+  // Read here because the empty state mounts after the keyboard's event.
   const keyboardHeight = useKeyboardHeight();
   const access = useAccess();
   const isReadOnly = access !== undefined && !canEditArtist(access, artistId);
 
   const [query, setQuery] = useState(ALL_DRAWINGS_QUERY);
-  const matchingIds = useMatchingIds(artistId, query);
+  const matches = useMatches(artistId, query);
   const reorder = useReorder(artistId, storedIds);
-  const ids = isFiltered(query) && matchingIds ? matchingIds : reorder.orderedIds;
+  const { ids, query: displayedQuery } =
+    matches && isFiltered(matches.query) && isFiltered(query)
+      ? matches
+      : { ids: reorder.orderedIds, query: ALL_DRAWINGS_QUERY };
   const selection = useSelection(ids);
   const isBrowsing = !selection.isActive && !reorder.isActive;
 
@@ -70,14 +75,14 @@ function ArtistGallery({ artistId, storedIds }: ArtistGalleryProps): ReactElemen
       {isReadOnly && <AccessNotice artistId={artistId} style={styles.notice} />}
       {ids.length === 0 ? (
         <GalleryEmptyState
-          query={query}
+          query={displayedQuery}
           keyboardHeight={keyboardHeight}
           onShowAll={() => setQuery(ALL_DRAWINGS_QUERY)}
         />
       ) : (
         <GalleryGrid
           ids={ids}
-          query={query}
+          query={displayedQuery}
           initialId={drawingId}
           isReadOnly={isReadOnly}
           selection={selection}
@@ -85,6 +90,7 @@ function ArtistGallery({ artistId, storedIds }: ArtistGalleryProps): ReactElemen
         />
       )}
       {selection.isActive && <SelectionToolbar artistId={artistId} selection={selection} />}
+      <SavingIndicator />
     </Screen>
   );
 }

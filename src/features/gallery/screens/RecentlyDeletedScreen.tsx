@@ -15,6 +15,7 @@ import { DeletedDrawingToolbar } from '../components/DeletedDrawingToolbar';
 import { DeletedDrawingViewer } from '../components/DeletedDrawingViewer';
 import { HintBar } from '../components/HintBar';
 import { SelectionHeader } from '../components/ModeHeader';
+import { SavingIndicator } from '../components/SavingIndicator';
 import type { GridItem } from '../grid/GridCell';
 import { VirtualGrid } from '../grid/VirtualGrid';
 import { useRecentlyDeletedIds } from '../hooks/useGalleryQueries';
@@ -74,6 +75,7 @@ export function RecentlyDeletedScreen(): ReactElement {
         {selection.isActive && (
           <DeletedDrawingToolbar ids={selection.selectedIds} onRemoved={selection.exitMode} />
         )}
+        <SavingIndicator />
       </Screen>
       {viewedId && <DeletedDrawingViewer id={viewedId} onClose={() => setOpenedId(null)} />}
     </>

@@ -10,7 +10,7 @@ import { drawings } from '@/lib/database/schema/records';
 import type { ReadContext } from '@/lib/database/types';
 import { normalizeSearchText } from '@/shared/utils/text';
 
-import type { GalleryFilter, GalleryQuery } from '../types';
+import type { GalleryFilter, GalleryQuery } from '../utils/galleryQuery';
 
 const FILTER_CONDITIONS: Record<GalleryFilter, SQL | undefined> = {
   all: undefined,
@@ -24,8 +24,8 @@ export function searchDrawingIds(
   artistId: string,
   { filter, searchText }: GalleryQuery,
 ): Promise<string[]> {
-  const words = normalizeSearchText(searchText ?? '').match(/\S+/g) ?? [];
-  // Unlike LIKE, instr gives no character a special meaning.
+  const words = searchText === null ? [] : normalizeSearchText(searchText).split(/\s+/);
+  // Unlike LIKE, instr gives no character a special meaning. An empty word matches every row.
   const wordConditions = words.map((word) => sqlTemplate`instr(${drawings.searchText}, ${word})`);
   return listDrawingIds(context, artistId, and(FILTER_CONDITIONS[filter], ...wordConditions));
 }
