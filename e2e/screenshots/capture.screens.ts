@@ -39,10 +39,16 @@ test('capture session', async ({ app, saveScreenshot }) => {
   await expect(app.getText(/^Auto capture isn’t working/)).toBeVisible();
   await saveScreenshot('capture-no-frames');
 
-  await app.setControl('Disk is full', true);
+  await app.setControl('Camera fault', 'photo fails');
   await app.getButton('Take photo').tap();
   await expect(app.getText('This drawing wasn’t saved')).toBeVisible();
-  await saveScreenshot('capture-failed');
+  await saveScreenshot('capture-photo-failed');
+
+  await app.getButton('Capture it again').tap();
+  await app.setControl('Camera fault', 'photo fills the disk');
+  await app.getButton('Take photo').tap();
+  await expect(app.getButton('Try saving again')).toBeVisible();
+  await saveScreenshot('capture-save-failed');
 });
 
 test('capture without a camera', async ({ app, saveScreenshot }) => {

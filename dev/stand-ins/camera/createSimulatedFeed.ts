@@ -1,4 +1,5 @@
 import { encodeJpeg } from '@dev/samples/encodeJpeg';
+import { diskSwitches } from '@dev/stand-ins/files/browserFileStore';
 
 import {
   type CameraFeed,
@@ -59,7 +60,10 @@ export function createSimulatedFeed(
     const context = copyAtRotation(uprightContext.canvas, PHOTO_MAX_DIMENSION, FLAT_EXIF_ROTATION);
     const uri = files.getCacheUri(`Camera/${crypto.randomUUID()}.jpg`);
     await files.writeBytes(uri, await encodeJpeg(context.canvas));
-    if (cameraSwitches.getState().swapsSheets) setTimeout(advanceStack, SHEET_SWAP_DELAY_MS);
+
+    const { fault, swapsSheets } = cameraSwitches.getState();
+    if (fault === 'photo fills the disk') diskSwitches.setState({ isFull: true });
+    if (swapsSheets) setTimeout(advanceStack, SHEET_SWAP_DELAY_MS);
     return { uri, exifRotation: FLAT_EXIF_ROTATION };
   }
 

@@ -12,8 +12,9 @@ export const captureStrings = {
   hints: {
     searching: 'Hold the camera above a drawing',
     noPaper: 'Try a surface that contrasts with the paper',
-    noFrames: 'Auto capture isn’t working. Tap the shutter instead.',
+    noFrames: 'Auto capture isn’t working. Tap the shutter',
     holding: 'Hold still…',
+    exposing: 'Hold still…',
     manual: 'Tap the shutter when you’re ready',
     saving: 'Saving…',
     saved: 'Saved. Ready for the next one',

@@ -12,6 +12,8 @@ import { getPreviewSize, projectCorners } from '../utils/previewGeometry';
 import { SheetOutline } from './SheetOutline';
 import { StatusHint } from './StatusHint';
 
+const UNCAPTURED_STATUSES: CaptureStatus[] = ['holding', 'manual', 'exposing'];
+
 interface ViewfinderProps {
   status: CaptureStatus;
   /** The detected sheet, normalized to the sensor. */
@@ -38,7 +40,7 @@ export function Viewfinder({ status, corners, notice, children }: ViewfinderProp
           <SheetOutline
             points={projectCorners(corners, rotation, size)}
             size={size}
-            isHighlighted={status === 'holding' || status === 'manual'}
+            isHighlighted={UNCAPTURED_STATUSES.includes(status)}
           />
         )}
         <View style={styles.overlay}>

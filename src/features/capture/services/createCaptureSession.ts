@@ -44,7 +44,7 @@ export function createCaptureSession(services: Services, artistId: string): Capt
   }
 
   function failShot(shot: Shot, error: unknown, photo: ShotPhoto | null): void {
-    system.playHaptic('lightImpact');
+    system.playHaptic('error');
     updateShot(shot, { status: 'failed', error, photo });
   }
 
@@ -54,10 +54,11 @@ export function createCaptureSession(services: Services, artistId: string): Capt
 
     const shot: Shot = { id: services.createId(), fingerprint, status: 'exposing' };
     store.setState({ shots: [...shots, shot] });
-    system.playHaptic('mediumImpact');
     try {
       const previewRotation = await camera.getPreviewRotation();
       const { uri, exifRotation } = await feed.takePhoto();
+      // The parent moves the sheet at this signal, so it must follow the exposure.
+      system.playHaptic('mediumImpact');
       const rotation = getPhotoRotation(previewRotation, exifRotation);
       await saveShot(shot, { sourceUri: uri, rotation, drawnAt });
     } catch (error) {

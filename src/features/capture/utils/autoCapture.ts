@@ -9,7 +9,15 @@ const NO_PAPER_TIMEOUT_MS = 3000;
 const MAX_STALE_POLL_COUNT = 30;
 
 export type CaptureStatus =
-  'noFrames' | 'searching' | 'noPaper' | 'holding' | 'manual' | 'saving' | 'saved' | 'discarded';
+  | 'noFrames'
+  | 'searching'
+  | 'noPaper'
+  | 'holding'
+  | 'manual'
+  | 'exposing'
+  | 'saving'
+  | 'saved'
+  | 'discarded';
 
 interface CaptureInput {
   stabilization: Stabilization;
@@ -17,7 +25,7 @@ interface CaptureInput {
   lastShot: Shot | undefined;
 }
 
-/** `saving`, `saved` and `discarded` describe the sheet in view, never an earlier one. */
+/** Returns the status of `lastShot` only while its sheet is in view. */
 export function getCaptureStatus({ stabilization, mode, lastShot }: CaptureInput): CaptureStatus {
   const { sheet, stalePollCount, missingDurationMs } = stabilization;
   if (stalePollCount >= MAX_STALE_POLL_COUNT) return 'noFrames';
@@ -25,20 +33,23 @@ export function getCaptureStatus({ stabilization, mode, lastShot }: CaptureInput
 
   const isLastShot =
     lastShot?.fingerprint && isSameContent(sheet.fingerprint, lastShot.fingerprint);
-  if (isLastShot && lastShot.status !== 'failed') {
-    return lastShot.status === 'exposing' ? 'saving' : lastShot.status;
-  }
+  if (isLastShot && lastShot.status !== 'failed') return lastShot.status;
   return mode === 'auto' ? 'holding' : 'manual';
 }
 
 /** Returns the progress toward an automatic shot, from 0 to 1. */
 export function getHoldProgress(input: CaptureInput): number {
+  if (input.lastShot?.status === 'exposing') return 1;
   if (getCaptureStatus(input) !== 'holding') return 0;
   return Math.min(input.stabilization.stableDurationMs / REQUIRED_STABLE_DURATION_MS, 1);
 }
 
 export function shouldTakeShot(input: CaptureInput): boolean {
-  const { stalePollCount, missingDurationMs } = input.stabilization;
+  const { stalePollCount, missingDurationMs, stableDurationMs } = input.stabilization;
   const isSheetInLatestPoll = stalePollCount === 0 && missingDurationMs === 0;
-  return isSheetInLatestPoll && getHoldProgress(input) === 1;
+  return (
+    isSheetInLatestPoll &&
+    stableDurationMs >= REQUIRED_STABLE_DURATION_MS &&
+    getCaptureStatus(input) === 'holding'
+  );
 }

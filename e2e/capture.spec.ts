@@ -1,0 +1,196 @@
+import {
+  getShotCounter,
+  openCapture,
+  SINGLE_SHEET,
+  waitForFrames,
+  waitForShotCount,
+} from './support/capture';
+import { buyPremium, getPaywallHeading } from './support/paywall';
+import { pickSamplePhotos } from './support/photoImport';
+import { getCurrentPage, getPageCounter, turnPage } from './support/sketchbook';
+import { expect, test } from './support/test';
+import type { App } from './support/App';
+
+/** Twice the number of frames that an automatic shot needs. */
+const SETTLE_FRAME_COUNT = 18;
+
+async function getPageAspectRatio(app: App) {
+  const image = getCurrentPage(app).locator('img[src*="/pages/"]');
+  await expect(image).toBeVisible();
+  const { width, height } = (await image.boundingBox())!;
+  return width / height;
+}
+
+test.describe('with an empty sketchbook', () => {
+  test.beforeEach(({ app }) => app.loadSketchbook({ drawings: 0 }));
+
+  test(
+    'a sheet held for 10 s becomes one cropped page with no tap',
+    { tag: '@acceptance-2' },
+    async ({ app }) => {
+      await openCapture(app, { ...SINGLE_SHEET, 'Camera permission': 'undetermined' });
+      await app.getButton('Continue').tap();
+      await app.answerAlert('Allow');
+      await waitForFrames(app, 100);
+      await app.getButton('Done').tap();
+
+      await expect(getPageCounter(app)).toHaveText('1 of 1');
+      await expect(app.getButton('Check crop')).toHaveCount(0);
+      expect(await getPageAspectRatio(app)).toBeCloseTo(0.75, 1);
+    },
+  );
+
+  test('only a different drawing gives another shot, not a passing hand', async ({ app }) => {
+    await openCapture(app, SINGLE_SHEET);
+    await waitForShotCount(app, 1);
+
+    await app.runControl('Pass a hand over the sheet');
+    await waitForFrames(app, SETTLE_FRAME_COUNT);
+    await app.runControl('Lay the next sheet exactly on top');
+    await waitForFrames(app, SETTLE_FRAME_COUNT);
+    await app.getButton('Done').tap();
+
+    await expect(getPageCounter(app)).toHaveText('1 of 2');
+  });
+
+  test('a moving sheet gives no shot', async ({ app }) => {
+    await openCapture(app, { 'Camera scene': 'moving sheet' });
+    await expect(app.getText('Hold still…')).toBeVisible();
+    await waitForFrames(app, SETTLE_FRAME_COUNT);
+    await app.getButton('Done').tap();
+
+    await expect(app.getText('No drawings yet')).toBeVisible();
+  });
+
+  test('only the shutter takes a shot while the frames are frozen', async ({ app }) => {
+    await openCapture(app, { ...SINGLE_SHEET, 'Camera scene': 'moving sheet' });
+    await expect(app.getText('Hold still…')).toBeVisible();
+    await app.setControl('Camera fault', 'frozen frames');
+    await expect(app.getText(/^Auto capture isn’t working/)).toBeVisible();
+
+    await app.getButton('Take photo').tap();
+    await app.getButton('Done').tap();
+
+    await expect(getPageCounter(app)).toHaveText('1 of 1');
+  });
+
+  test('12 shots and a restart without Done leave 12 pages', async ({ app }) => {
+    test.slow();
+    await openCapture(app);
+    await expect(getShotCounter(app)).toHaveText('12', { timeout: 240_000 });
+
+    await app.restart();
+
+    await expect(getPageCounter(app)).toHaveText(/ of 12$/);
+  });
+
+  test('a sheet whose save failed is reported, and can be captured again', async ({ app }) => {
+    await openCapture(app, { ...SINGLE_SHEET, 'Camera fault': 'photo fills the disk' });
+    await expect(app.getText('Don’t throw the paper away yet.')).toBeVisible();
+
+    await app.setControl('Camera fault', 'none');
+    await app.setControl('Disk is full', false);
+    await app.getButton('Capture it again').tap();
+
+    await waitForShotCount(app, 1);
+  });
+
+  test('a discarded shot leaves no page', async ({ app }) => {
+    await openCapture(app, SINGLE_SHEET);
+    await getShotCounter(app).tap();
+    await app.getButton('Discard').tap();
+    await expect(app.getText(/^Discarded/)).toBeVisible();
+    await app.getButton('Done').tap();
+
+    await expect(app.getText('No drawings yet')).toBeVisible();
+  });
+
+  test('a manual shot gets the date chosen for the session', async ({ app }) => {
+    await openCapture(app, { ...SINGLE_SHEET, 'Camera scene': 'no paper' });
+    await app.page.getByRole('radio', { name: 'Manual' }).tap();
+    await app.setControl('Camera scene', 'still sheet');
+    await app.getButton('Drawn today').tap();
+    await app.pickDate('March', 4, 2024);
+
+    await app.getButton('Take photo').tap();
+    await app.getButton('Done').tap();
+
+    await expect(getCurrentPage(app)).toContainText('Drawn Mar 4, 2024');
+  });
+
+  test('detection stops in the background and resumes in the foreground', async ({ app }) => {
+    await openCapture(app, { ...SINGLE_SHEET, 'Camera scene': 'moving sheet' });
+    await expect(app.getText('Hold still…')).toBeVisible();
+    await app.setVisibility('hidden');
+    await app.setControl('Camera scene', 'still sheet');
+    await expect(app.getText('Hold the camera above a drawing')).toBeVisible();
+
+    await app.setVisibility('visible');
+
+    await waitForShotCount(app, 1);
+  });
+
+  test('a denied camera offers Open Settings and Import', async ({ app }) => {
+    await openCapture(app, { 'Camera permission': 'denied' });
+    await expect(app.getButton('Open Settings')).toBeVisible();
+
+    await app.getButton('Import').tap();
+    await pickSamplePhotos(app, ['Our house']);
+
+    await expect(getPageCounter(app)).toHaveText('1 of 1');
+  });
+
+  test('an iPad held flat in landscape saves the page upright', async ({ app }) => {
+    await app.page.setViewportSize({ width: 1180, height: 820 });
+    await openCapture(app, SINGLE_SHEET);
+    await waitForShotCount(app, 1);
+    await app.getButton('Done').tap();
+
+    expect(await getPageAspectRatio(app)).toBeCloseTo(0.75, 1);
+  });
+});
+
+test('three drawings add three pages saved today', { tag: '@acceptance-3' }, async ({ app }) => {
+  const today = new Date().toLocaleDateString('en-US', { dateStyle: 'medium' });
+  await app.loadSketchbook({ drawings: 2 });
+  await openCapture(app, SINGLE_SHEET);
+  await waitForShotCount(app, 1);
+  await app.runControl('Next sheet');
+  await waitForShotCount(app, 2);
+  await app.runControl('Next sheet');
+  await waitForShotCount(app, 3);
+
+  await app.getButton('Done').tap();
+
+  await expect(getPageCounter(app)).toHaveText('3 of 5');
+  await expect(getCurrentPage(app)).toContainText(`Saved ${today}`);
+  await turnPage(app);
+  await expect(getCurrentPage(app)).toContainText(`Saved ${today}`);
+  await turnPage(app);
+  await expect(getCurrentPage(app)).toContainText(`Saved ${today}`);
+});
+
+test('capture stops at the free limit and continues after a purchase', async ({ app }) => {
+  await app.loadSketchbook({ drawings: 29 });
+  await openCapture(app, SINGLE_SHEET);
+  await expect(getPaywallHeading(app)).toBeVisible();
+
+  await buyPremium(app);
+  await expect(app.getText('Saved. Ready for the next one')).toBeVisible();
+  await app.runControl('Next sheet');
+  await waitForShotCount(app, 2);
+  await app.getButton('Done').tap();
+
+  await expect(getPageCounter(app)).toHaveText('30 of 31');
+});
+
+test('a link to Capture at the free limit opens the Paywall, not the camera', async ({ app }) => {
+  await app.loadSketchbook({ drawings: 30 });
+  await app.setControl('Camera permission', 'granted');
+
+  await app.openLink('/capture');
+
+  await expect(getPaywallHeading(app)).toBeVisible();
+  await app.getButton('Close').tap();
+  await expect(app.page.getByRole('heading', { name: 'No free pages left' })).toBeVisible();
+});

@@ -1,0 +1,174 @@
+import { setTestPremium } from '@dev/stand-ins/billing/nodeBilling';
+import { createTestServices } from '@dev/testing/createTestServices';
+import { addTestArtist, addTestDrawings } from '@dev/testing/fixtures';
+
+import { getDrawing, listDrawingIds } from '@/features/drawings';
+import { StorageFullError } from '@/shared/errors';
+
+import { createCaptureSession } from './createCaptureSession';
+
+let services;
+let artist;
+let session;
+
+beforeEach(async () => {
+  services = createTestServices();
+  artist = await addTestArtist(services);
+  session = createCaptureSession(services, artist.id);
+});
+
+function takeShot(overrides = {}) {
+  return session.takeShot({ feed: services.camera.feed, fingerprint: null, ...overrides });
+}
+
+function getShots() {
+  return session.store.getState().shots;
+}
+
+function getStatuses() {
+  return getShots().map(({ status }) => status);
+}
+
+function listPageIds() {
+  return services.database.read((context) => listDrawingIds(context, artist.id));
+}
+
+function listCachedFiles() {
+  return services.files.listAllFiles().filter((uri) => uri.startsWith('file:///cache'));
+}
+
+function failNextSave() {
+  jest.spyOn(services.files, 'moveFile').mockRejectedValueOnce(new StorageFullError());
+}
+
+test('saves a shot as a page without waiting for the session to end', async () => {
+  await takeShot();
+
+  expect(await listPageIds()).toEqual([getShots()[0].drawing.id]);
+});
+
+test('marks a shot as saved only after its commit', async () => {
+  const events = [];
+  session.store.subscribe(({ shots }) => events.push(shots[0].status));
+  services.database.subscribeToChanges(() => events.push('commit'));
+
+  await takeShot();
+
+  expect(events).toEqual(['exposing', 'saving', 'commit', 'saved']);
+});
+
+test('deletes the camera file of a saved shot', async () => {
+  await takeShot();
+
+  expect(listCachedFiles()).toEqual([]);
+});
+
+test('gives the drawing the date chosen for the session', async () => {
+  await takeShot({ drawnAt: '2023-03-04' });
+
+  expect(getShots()[0].drawing.drawnAt).toBe('2023-03-04');
+});
+
+test('turns the portrait photo of a flat landscape iPad to landscape', async () => {
+  services.camera.previewRotation = 0;
+
+  await takeShot();
+
+  expect(getShots()[0].drawing).toMatchObject({ originalWidth: 160, originalHeight: 120 });
+});
+
+test('ignores the shutter while another shot is exposing', async () => {
+  await Promise.all([takeShot(), takeShot()]);
+
+  expect(getStatuses()).toEqual(['saved']);
+});
+
+test('waits for a shot that is still exposing', async () => {
+  void takeShot();
+
+  expect(await session.waitForShots()).toMatchObject([{ status: 'saved' }]);
+});
+
+test('moves a discarded shot to Recently deleted', async () => {
+  await takeShot();
+  const [shot] = getShots();
+
+  await session.discardShot(shot);
+
+  const drawing = await services.database.read((context) => getDrawing(context, shot.drawing.id));
+  expect(drawing).toMatchObject({ deleted: true, purgedAt: null });
+});
+
+describe('failures', () => {
+  test('marks a shot as failed when the camera produces no photo', async () => {
+    jest.spyOn(services.camera.feed, 'takePhoto').mockRejectedValueOnce(new Error('no photo'));
+
+    await takeShot();
+
+    expect(getShots()).toMatchObject([{ status: 'failed', photo: null }]);
+  });
+
+  test('marks a shot as failed when its save fails', async () => {
+    failNextSave();
+
+    await takeShot();
+
+    expect(getShots()).toMatchObject([{ status: 'failed', error: expect.any(StorageFullError) }]);
+  });
+
+  test('saves the kept photo on retry', async () => {
+    failNextSave();
+    await takeShot();
+
+    await session.retryFailedShots();
+
+    expect(await listPageIds()).toHaveLength(1);
+  });
+
+  test('forgets a removed shot, so that its sheet is no longer the last shot', async () => {
+    failNextSave();
+    await takeShot({ fingerprint: [1, 0] });
+
+    await session.removeFailedShot(getShots()[0]);
+
+    expect(getShots()).toEqual([]);
+  });
+
+  test('fails a shot that is over the free limit', async () => {
+    await addTestDrawings(services, artist.id, 29);
+
+    await takeShot();
+    await takeShot();
+
+    expect(getStatuses()).toEqual(['saved', 'failed']);
+  });
+
+  test('saves a shot that was over the free limit after a purchase', async () => {
+    await addTestDrawings(services, artist.id, 30);
+    await takeShot();
+    await setTestPremium(services, true);
+
+    await session.retryFailedShots();
+
+    expect(await listPageIds()).toHaveLength(31);
+  });
+
+  test('shows an alert for a save that fails after the screen has closed', async () => {
+    failNextSave();
+    void takeShot();
+
+    await session.close();
+
+    expect(services.system.alerts).toEqual([
+      { title: '1 drawing wasn’t saved', message: 'Don’t throw the paper away yet.' },
+    ]);
+  });
+
+  test('shows no alert when every shot was saved', async () => {
+    void takeShot();
+
+    await session.close();
+
+    expect(services.system.alerts).toEqual([]);
+  });
+});
