@@ -22,6 +22,7 @@ export const voiceNoteStrings = {
   deniedTitle: 'The microphone is off',
   deniedMessage: 'Allow the microphone in Settings to record voice notes.',
   recordingFailed: 'The microphone isn’t available. If you’re on a call, try again afterwards.',
+  emptyRecording: 'Nothing was recorded. Check that this device has free space, then try again.',
   tooShort: 'That recording was too short to keep.',
   playbackFailed: 'This voice note couldn’t be played.',
   saveFailedTitle: 'The voice note isn’t saved yet',

@@ -13,13 +13,14 @@ interface Playback {
   togglePlayback: () => void;
 }
 
-/** Pauses when `isEnabled` turns false, the screen loses focus or the app leaves the foreground. */
+/** Pauses when the screen becomes inactive. Stops and rewinds when `isEnabled` turns false. */
 export function usePlayback(voiceNote: VoiceNote | undefined, isEnabled = true): Playback {
   const services = useServices();
   const canPlay = useIsScreenActive() && isEnabled && voiceNote !== undefined;
   const [isPlaying, setIsPlaying] = useState(false);
   const [positionMs, setPositionMs] = useState(0);
   if (isPlaying && !canPlay) setIsPlaying(false);
+  if (positionMs > 0 && !isEnabled) setPositionMs(0);
 
   const playFromPosition = useEffectEvent(async (stopSignal: AbortSignal) => {
     if (!voiceNote) return;

@@ -1,6 +1,6 @@
 import { PremiumRequiredError, requestPremium } from '@/features/premium';
 import type { Services } from '@/lib/services/types';
-import { getUserMessage, UserFacingError } from '@/shared/errors';
+import { getUserMessage, StorageFullError, UserFacingError } from '@/shared/errors';
 import { commonStrings } from '@/shared/strings/common';
 import { voiceNoteStrings } from '@/shared/strings/voiceNotes';
 
@@ -9,6 +9,7 @@ import { saveVoiceNote } from './voiceNoteMutations';
 
 /** A shorter recording is a double tap, and must not replace an existing note. */
 const MIN_DURATION_MS = 500;
+const REQUIRED_FREE_BYTE_COUNT = 5_000_000;
 
 interface VoiceNoteOptions extends RecordingOptions {
   /** Abort it before `stopSignal` to discard the recording. */
@@ -21,6 +22,9 @@ export async function recordVoiceNote(
   drawingId: string,
   options: VoiceNoteOptions,
 ): Promise<void> {
+  const freeByteCount = await services.files.getFreeByteCount();
+  if (freeByteCount < REQUIRED_FREE_BYTE_COUNT) throw new StorageFullError();
+
   const recording = await recordAudio(services.audio, options);
   try {
     if (options.discardSignal.aborted) return;
@@ -37,7 +41,7 @@ async function assertHasAudio({ files }: Services, { uri, durationMs }: Recordin
     throw new UserFacingError(message, voiceNoteStrings.tooShort);
   }
   if (!(await files.getFileSize(uri))) {
-    throw new UserFacingError(`${uri} is missing or empty`, voiceNoteStrings.recordingFailed);
+    throw new UserFacingError(`${uri} is missing or empty`, voiceNoteStrings.emptyRecording);
   }
 }
 

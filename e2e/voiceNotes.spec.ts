@@ -1,0 +1,103 @@
+import { getPaywallHeading } from './support/paywall';
+import { getCurrentPage, openPageDetail, turnPage } from './support/sketchbook';
+import { expect, test } from './support/test';
+import {
+  advanceRecording,
+  getRecordButton,
+  openRecordablePage,
+  recordVoiceNote,
+} from './support/voiceNotes';
+
+test.describe('with Premium', () => {
+  test.beforeEach(({ app }) => openRecordablePage(app));
+
+  test('recording for 70 s stops at 60 s', { tag: '@acceptance-9' }, async ({ app }) => {
+    await getRecordButton(app).tap();
+    await expect(app.getButton('Stop recording')).toBeVisible();
+
+    await app.page.clock.runFor(70_000);
+
+    await expect(app.getText('0:00 / 1:00')).toBeVisible();
+    await app.runInControlPanel(async (panel) => {
+      await expect(panel.getByLabel('Latest voice note (ms)')).toHaveText(/^(59\d{3}|60000)$/);
+    });
+  });
+
+  test('backgrounding keeps what was recorded', async ({ app }) => {
+    await getRecordButton(app).tap();
+    await advanceRecording(app, 5);
+
+    await app.setVisibility('hidden');
+
+    await expect(app.getText(/^0:00 \/ 0:[0-2]\d$/)).toBeVisible();
+  });
+
+  test('leaving the screen keeps what was recorded', async ({ app }) => {
+    await getRecordButton(app).tap();
+    await advanceRecording(app, 5);
+
+    await app.getButton('Back').tap();
+
+    await expect(getCurrentPage(app).locator(app.getButton('Listen'))).toContainText(/0:[0-2]\d/);
+  });
+
+  test('turning the page stops playback', async ({ app }) => {
+    await recordVoiceNote(app, 45);
+    await app.getButton('Back').tap();
+    await app.getButton('Listen').tap();
+    await expect(app.getButton('Pause')).toBeVisible();
+
+    await turnPage(app, 'forward');
+    await turnPage(app, 'backward');
+
+    // A retrying assertion would also pass when the note reaches its end.
+    expect(await app.getButton('Listen').isVisible()).toBe(true);
+  });
+
+  test('recording again replaces the note', async ({ app }) => {
+    await recordVoiceNote(app, 5);
+
+    await app.getButton('Record again').tap();
+    await app.answerAlert('Record');
+    await advanceRecording(app, 40);
+    await app.getButton('Stop recording').tap();
+
+    await expect(app.getText(/^0:00 \/ 0:[45]\d$/)).toBeVisible();
+  });
+
+  test('a note is deleted after confirmation', async ({ app }) => {
+    await recordVoiceNote(app, 5);
+
+    await app.getButton('Delete voice note').tap();
+    await app.answerAlert('Delete');
+
+    await expect(getRecordButton(app)).toBeVisible();
+  });
+
+  test('a note still plays after Premium ends', async ({ app }) => {
+    await recordVoiceNote(app, 30);
+    await app.setPremium(false);
+
+    await app.getButton('Play voice note').tap();
+
+    await expect(app.getText(/^0:(?!00)\d\d \/ /)).toBeVisible();
+  });
+
+  test('a denied microphone is explained, with a link to Settings', async ({ app }) => {
+    await app.setControl('Microphone permission', 'undetermined');
+
+    await getRecordButton(app).tap();
+    await app.answerAlert('Don’t Allow');
+
+    await expect(app.getButton(/^The microphone is off.*Open Settings$/)).toBeVisible();
+  });
+});
+
+test('the locked row opens the Paywall', async ({ app }) => {
+  await app.loadSketchbook({ drawings: 1 });
+  await openPageDetail(app);
+
+  await app.getButton(/^Voice note/).tap();
+
+  await expect(getPaywallHeading(app)).toBeVisible();
+});
