@@ -8,7 +8,7 @@ import {
   UnreadableImageError,
 } from '@/lib/services/imageNormalizer';
 import type { Rotation, Size } from '@/shared/types/geometry';
-import { limitImageSize } from '@/shared/utils/imageSize';
+import { limitImageSize, rotateSize } from '@/shared/utils/imageSize';
 
 export function createBrowserImageNormalizer(files: FileStore): ImageNormalizer {
   return {
@@ -39,8 +39,8 @@ function drawBitmap(
   rotation: Rotation,
   colorSpace: PredefinedColorSpace,
 ): OffscreenCanvas {
-  const canvas =
-    rotation % 180 === 0 ? new OffscreenCanvas(width, height) : new OffscreenCanvas(height, width);
+  const canvasSize = rotateSize({ width, height }, rotation);
+  const canvas = new OffscreenCanvas(canvasSize.width, canvasSize.height);
   const context = canvas.getContext('2d', { colorSpace, willReadFrequently: true })!;
   // Chromium would encode transparent pixels as black.
   context.fillStyle = 'white';

@@ -25,3 +25,8 @@ export function limitImageSize({ width, height }: Size, maxDimension: number): S
     height: Math.max(1, Math.round(height * scale)),
   };
 }
+
+/** Returns a size after a rotation by `degrees`, a multiple of 90. */
+export function rotateSize({ width, height }: Size, degrees: number): Size {
+  return degrees % 180 === 0 ? { width, height } : { width: height, height: width };
+}

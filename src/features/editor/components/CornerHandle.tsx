@@ -42,6 +42,7 @@ export function CornerHandle({ crop, cornerIndex, photoFrame }: CornerHandleProp
     .minDistance(0)
     .maxPointers(1)
     .onBegin(({ absoluteX, absoluteY }) => {
+      'worklet';
       const { x, y } = liveCorners.get()[cornerIndex];
       touchOffset.set({
         x: x - absoluteX / photoFrame.width,
@@ -51,6 +52,7 @@ export function CornerHandle({ crop, cornerIndex, photoFrame }: CornerHandleProp
       scheduleOnRN(playHaptic, 'selection');
     })
     .onUpdate(({ absoluteX, absoluteY }) => {
+      'worklet';
       const target = {
         x: touchOffset.get().x + absoluteX / photoFrame.width,
         y: touchOffset.get().y + absoluteY / photoFrame.height,
@@ -58,6 +60,7 @@ export function CornerHandle({ crop, cornerIndex, photoFrame }: CornerHandleProp
       liveCorners.set(moveCorner(liveCorners.get(), cornerIndex, target, bounds));
     })
     .onFinalize(() => {
+      'worklet';
       draggedIndex.set(null);
       scheduleOnRN(setCorners, liveCorners.get());
     });

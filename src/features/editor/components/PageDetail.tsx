@@ -12,7 +12,9 @@ import { TextButton } from '@/shared/components/TextButton';
 import { useKeyboardHeight } from '@/shared/hooks/useKeyboardHeight';
 import { commonStrings } from '@/shared/strings/common';
 import { pageDetailStrings } from '@/shared/strings/editor';
+import { rotateSize } from '@/shared/utils/imageSize';
 
+import { usePageRotation } from '../hooks/usePageRotation';
 import { FullScreenViewer } from './FullScreenViewer';
 import { PageDetailLayout } from './PageDetailLayout';
 import { PageFields } from './PageFields';
@@ -30,6 +32,8 @@ export function PageDetail({ drawing, onDelete }: PageDetailProps): ReactElement
   const pageIndex = useDrawingIds(drawing.artistId)?.indexOf(drawing.id) ?? -1;
   const isKeyboardVisible = useKeyboardHeight() > 0;
   const [isViewerOpen, setIsViewerOpen] = useState(false);
+  const { pendingRotation, rotatePage } = usePageRotation(drawing);
+  const imageSize = { width: drawing.imageWidth, height: drawing.imageHeight };
   // Editable while `access` loads, which avoids a flash. Each write checks the rule itself.
   const isEditable = access === undefined || canEditArtist(access, drawing.artistId);
 
@@ -54,12 +58,23 @@ export function PageDetail({ drawing, onDelete }: PageDetailProps): ReactElement
           }
         />
         <PageDetailLayout
-          imageSize={{ width: drawing.imageWidth, height: drawing.imageHeight }}
-          preview={<PagePreview drawing={drawing} onOpenViewer={openViewer} />}
+          imageSize={rotateSize(imageSize, pendingRotation)}
+          preview={
+            <PagePreview
+              drawing={drawing}
+              pendingRotation={pendingRotation}
+              onOpenViewer={openViewer}
+            />
+          }
         >
           {artist && <PageFields drawing={drawing} artist={artist} isEditable={isEditable} />}
         </PageDetailLayout>
-        <PageToolbar drawing={drawing} isEditable={isEditable} onDelete={onDelete} />
+        <PageToolbar
+          drawing={drawing}
+          isEditable={isEditable}
+          onRotate={rotatePage}
+          onDelete={onDelete}
+        />
       </Screen>
       {isViewerOpen && (
         <FullScreenViewer drawing={drawing} onClose={() => setIsViewerOpen(false)} />

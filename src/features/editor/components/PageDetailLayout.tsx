@@ -11,7 +11,7 @@ import { PREVIEW_INSET } from './PagePreview';
 const MIN_TWO_COLUMN_WIDTH = 800;
 const FIELD_COLUMN_WIDTH = 400;
 /** Keeps the title and the start of the note on the first screen. */
-const MAX_PREVIEW_HEIGHT_FRACTION = 0.42;
+const MAX_PREVIEW_HEIGHT_FRACTION = 0.38;
 
 interface PageDetailLayoutProps {
   imageSize: Size;

@@ -11,10 +11,15 @@ export const PREVIEW_INSET = 10;
 
 interface PagePreviewProps {
   drawing: Drawing;
+  pendingRotation: number;
   onOpenViewer: () => void;
 }
 
-export function PagePreview({ drawing, onOpenViewer }: PagePreviewProps): ReactElement {
+export function PagePreview({
+  drawing,
+  pendingRotation,
+  onOpenViewer,
+}: PagePreviewProps): ReactElement {
   return (
     <View
       accessible
@@ -23,7 +28,12 @@ export function PagePreview({ drawing, onOpenViewer }: PagePreviewProps): ReactE
       onAccessibilityTap={onOpenViewer}
       style={styles.preview}
     >
-      <ZoomableDrawing drawing={drawing} inset={PREVIEW_INSET} onTap={onOpenViewer} />
+      <ZoomableDrawing
+        drawing={drawing}
+        inset={PREVIEW_INSET}
+        pendingRotation={pendingRotation}
+        onTap={onOpenViewer}
+      />
     </View>
   );
 }

@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import Crop from 'lucide-react-native/icons/crop';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
@@ -6,10 +5,8 @@ import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, useState } from 'react';
 
-import { rotateDrawing } from '@/features/drawings';
 import { SharePageSheet } from '@/features/export';
 import type { Drawing } from '@/lib/database/schema/records';
-import { useServices } from '@/lib/services/context';
 import { Toolbar, ToolbarButton } from '@/shared/components/Toolbar';
 import { commonStrings } from '@/shared/strings/common';
 import { pageDetailStrings } from '@/shared/strings/editor';
@@ -17,23 +14,21 @@ import { pageDetailStrings } from '@/shared/strings/editor';
 interface PageToolbarProps {
   drawing: Drawing;
   isEditable: boolean;
+  onRotate: () => void;
   onDelete: () => void;
 }
 
-export function PageToolbar({ drawing, isEditable, onDelete }: PageToolbarProps): ReactElement {
-  const services = useServices();
+export function PageToolbar({
+  drawing,
+  isEditable,
+  onRotate,
+  onDelete,
+}: PageToolbarProps): ReactElement {
   const [isShareSheetOpen, setIsShareSheetOpen] = useState(false);
-  const rotation = useMutation({ mutationFn: () => rotateDrawing(services, drawing.id) });
   const hasImage = drawing.imagePath !== null;
 
   function openCropEditor(): void {
     router.navigate({ pathname: '/drawings/[id]/crop', params: { id: drawing.id } });
-  }
-
-  // Taps during a rotation are queued, so that three quick taps turn the page 270°.
-  function rotatePage(): void {
-    services.system.playHaptic('lightImpact');
-    rotation.mutate();
   }
 
   return (
@@ -49,8 +44,7 @@ export function PageToolbar({ drawing, isEditable, onDelete }: PageToolbarProps)
           icon={RotateCw}
           label={pageDetailStrings.rotate}
           disabled={!isEditable || !hasImage}
-          aria-busy={rotation.isPending}
-          onPress={rotatePage}
+          onPress={onRotate}
         />
         <ToolbarButton
           icon={Share}

@@ -2,9 +2,10 @@ import { Zoomable } from '@likashefqet/react-native-image-zoom';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { DrawingImage } from '@/features/drawings';
 import type { Drawing } from '@/lib/database/schema/records';
 import { useLayoutSize } from '@/shared/hooks/useLayoutSize';
+
+import { RotatingImage } from './RotatingImage';
 
 const MAX_SCALE = 6;
 const DOUBLE_TAP_SCALE = 2.5;
@@ -13,11 +14,17 @@ interface ZoomableDrawingProps {
   drawing: Drawing;
   /** The minimum space around the drawing before it is zoomed. */
   inset?: number;
-  onTap?: () => void;
+  pendingRotation?: number;
+  onTap: () => void;
 }
 
 /** Fills its parent with the drawing, which a pinch or a double tap zooms. */
-export function ZoomableDrawing({ drawing, inset = 0, onTap }: ZoomableDrawingProps): ReactElement {
+export function ZoomableDrawing({
+  drawing,
+  inset = 0,
+  pendingRotation = 0,
+  onTap,
+}: ZoomableDrawingProps): ReactElement {
   const [size, handleLayout] = useLayoutSize();
 
   return (
@@ -29,14 +36,13 @@ export function ZoomableDrawing({ drawing, inset = 0, onTap }: ZoomableDrawingPr
           maxScale={MAX_SCALE}
           doubleTapScale={DOUBLE_TAP_SCALE}
           isDoubleTapEnabled
-          isSingleTapEnabled={onTap !== undefined}
+          isSingleTapEnabled
           onSingleTap={onTap}
           style={styles.content}
         >
-          <DrawingImage
+          <RotatingImage
             drawing={drawing}
-            resolution="full"
-            allowDownscaling={false}
+            pendingRotation={pendingRotation}
             bounds={{ width: size.width - 2 * inset, height: size.height - 2 * inset }}
           />
         </Zoomable>
