@@ -89,7 +89,10 @@ export const PHOTO_FORMATS: { fileName: string; render: () => Sharp }[] = [
 ];
 
 /** Returns the RGB value at each sample point, converted to sRGB unless `ignoreIcc` is set. */
-export async function readSamplePixels(jpeg: Uint8Array, ignoreIcc = false): Promise<number[][]> {
+export async function readSamplePixels(
+  jpeg: Uint8Array,
+  { ignoreIcc = false } = {},
+): Promise<number[][]> {
   const image = sharp(jpeg, { ignoreIcc });
   const { data, info } = await image.raw().toBuffer({ resolveWithObject: true });
   return SAMPLE_POINTS.map(([x, y]) => {

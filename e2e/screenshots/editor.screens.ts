@@ -1,4 +1,4 @@
-import { getCornerHandle } from '../support/editor';
+import { getCornerHandle, openReadOnlyPage } from '../support/editor';
 import { getCenter, startTouch } from '../support/touch';
 import { expect, test } from './test';
 
@@ -49,12 +49,7 @@ test('zoom, date, deletion and missing drawings', async ({ app, saveScreenshot }
 });
 
 test('read-only page', async ({ app, saveScreenshot }) => {
-  await app.setPremium(true);
-  await app.loadSketchbook({ drawings: 0 });
-  const { drawingIds } = await app.loadSketchbook({ artistName: 'Leo', drawings: 1 });
-  await app.setPremium(false);
-
-  await app.openLink(`/drawings/${drawingIds[0]}`);
+  await openReadOnlyPage(app);
   await expect(app.getButton('Rotate')).toBeDisabled();
   await saveScreenshot('editor-detail-read-only');
 });
@@ -63,6 +58,10 @@ test('re-crop', async ({ app, saveScreenshot }) => {
   const { drawingIds } = await app.loadSketchbook({
     drawings: [{ imagePath: null, thumbPath: null }, {}, {}, {}],
   });
+  await app.openLink(`/drawings/${drawingIds[0]}/crop`);
+  await expect(app.getText('The photo isn’t here yet')).toBeVisible();
+  await saveScreenshot('editor-crop-pending');
+
   await app.openLink(`/drawings/${drawingIds[3]}/crop`);
   await expect(getCornerHandle(app, 'Top left')).toBeVisible();
   await saveScreenshot('editor-crop');
@@ -75,8 +74,4 @@ test('re-crop', async ({ app, saveScreenshot }) => {
     await saveScreenshot(`editor-crop-magnifier-${position.split(' ')[0].toLowerCase()}`);
     await touch.release();
   }
-
-  await app.openLink(`/drawings/${drawingIds[0]}/crop`);
-  await expect(app.getText('The photo isn’t here yet')).toBeVisible();
-  await saveScreenshot('editor-crop-pending');
 });

@@ -23,3 +23,12 @@ export async function dragCorner(app: App, position: string, offsetX: number, of
   const start = await getCenter(handle);
   await dragTouch(app.page, start, { x: start.x + offsetX, y: start.y + offsetY });
 }
+
+/** Opens a page of a second artist after Premium has ended. */
+export async function openReadOnlyPage(app: App) {
+  await app.setPremium(true);
+  await app.loadSketchbook({ drawings: 0 });
+  const { drawingIds } = await app.loadSketchbook({ artistName: 'Leo', drawings: 1 });
+  await app.setPremium(false);
+  await app.openLink(`/drawings/${drawingIds[0]}`);
+}

@@ -46,8 +46,7 @@ async function listLibraryPhotos(): Promise<LibraryPhoto[]> {
 }
 
 async function copyLibraryPhoto(files: FileStore, photo: LibraryPhoto): Promise<PickedPhoto> {
-  const canvas = await photo.renderPhoto();
-  const file = new File([await canvas.convertToBlob({ type: 'image/jpeg' })], `${photo.label}.jpg`);
+  const file = new File([(await photo.loadJpeg()) as BlobPart], `${photo.label}.jpg`);
   return { ...(await copyFile(files, file)), dateTimeOriginal: photo.dateTimeOriginal };
 }
 

@@ -1,3 +1,4 @@
+import { encodeJpeg } from '@dev/samples/encodeJpeg';
 import { drawTable, loadSampleBitmap, renderSamplePhoto } from '@dev/samples/renderSamplePhoto';
 import { SAMPLE_DRAWINGS } from '@dev/samples/sampleDrawings';
 import { lightFormat } from 'date-fns/lightFormat';
@@ -15,7 +16,7 @@ export interface LibraryPhoto {
   /** The month in which an older photo was taken. */
   caption: string | null;
   thumbnailUrl: string;
-  renderPhoto: () => Promise<OffscreenCanvas>;
+  loadJpeg: () => Promise<Uint8Array>;
 }
 
 /** Returns each sample drawing on a table, then one photo with no paper. */
@@ -35,7 +36,7 @@ export const loadSampleLibrary = once(() =>
 async function createLibraryPhoto(
   label: string,
   ageInMonths: number,
-  renderPhoto: LibraryPhoto['renderPhoto'],
+  renderPhoto: () => Promise<OffscreenCanvas>,
 ): Promise<LibraryPhoto> {
   const takenAt = subMonths(Date.now(), ageInMonths);
   const month = takenAt.toLocaleDateString(undefined, { month: 'short', year: 'numeric' });
@@ -44,7 +45,7 @@ async function createLibraryPhoto(
     dateTimeOriginal: lightFormat(takenAt, 'yyyy:MM:dd HH:mm:ss'),
     caption: ageInMonths > 0 ? month : null,
     thumbnailUrl: createThumbnailUrl(await renderPhoto()),
-    renderPhoto,
+    loadJpeg: once(async () => encodeJpeg(await renderPhoto())),
   };
 }
 

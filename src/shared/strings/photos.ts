@@ -24,7 +24,7 @@ export const photoStrings = {
       ? `Added ${formatCount(savedCount, 'drawing')}.`
       : `Added ${savedCount} of ${formatCount(pickedCount, 'photo')}.`,
   formatUncropped: (photoCount: number) =>
-    `No paper edges were found in ${formatCount(photoCount, 'photo')}.`,
+    `${formatCount(photoCount, 'photo')} couldn’t be cropped.`,
 
   formatOlderDatesTitle: (photoCount: number) =>
     photoCount === 1 ? 'Use the photo’s date?' : 'Use the photos’ dates?',

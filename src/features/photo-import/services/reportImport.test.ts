@@ -93,6 +93,6 @@ test('shows the failures, the dates question and the toast for one import', asyn
     'Use the photo’s date?',
   ]);
   expect(toastStore.getState().toast?.message).toBe(
-    'Added 1 of 2 photos. No paper edges were found in 1 photo.',
+    'Added 1 of 2 photos. 1 photo couldn’t be cropped.',
   );
 });

@@ -1,0 +1,165 @@
+import type { App } from './support/App';
+import {
+  dragCorner,
+  getCornerHandle,
+  getNoteField,
+  getPreviewImage,
+  getTitleField,
+  openReadOnlyPage,
+} from './support/editor';
+import { pickSamplePhotos, readImageBytes } from './support/photoImport';
+import { getCurrentPage, getPageCounter, openPageDetail } from './support/sketchbook';
+import { expect, test } from './support/test';
+import { getCenter } from './support/touch';
+
+async function openFirstPage(app: App) {
+  await app.loadSketchbook({ drawings: 1 });
+  await openPageDetail(app);
+  await expect(getTitleField(app)).toBeVisible();
+}
+
+/** Opens Re-crop from Page detail, saves the result of `adjustCorners` and returns the new image. */
+async function recropPage(app: App, adjustCorners: () => Promise<void>) {
+  const previousUri = await getPreviewImage(app).getAttribute('src');
+  await app.getButton('Re-crop').tap();
+  await adjustCorners();
+  await app.getButton('Save').tap();
+  await expect(getPreviewImage(app)).not.toHaveAttribute('src', previousUri!);
+  return readImageBytes(getPreviewImage(app));
+}
+
+async function getPreviewWidth(app: App) {
+  return Math.round((await getPreviewImage(app).boundingBox())!.width);
+}
+
+test(
+  'a changed drawn date changes the age on the page',
+  { tag: '@acceptance-5' },
+  async ({ app }) => {
+    await app.loadSketchbook({ birthday: null, drawings: 1 });
+    await app.getButton(/, switch artist$/).tap();
+    await app.getButton('Edit Mia').tap();
+    await app.getButton('Add birthday').tap();
+    await app.pickDate('January', 10, 2020);
+    await app.getButton('Save').tap();
+    await openPageDetail(app);
+
+    await app.getButton(/^Drawn on/).tap();
+    await app.pickDate('April', 15, 2024);
+    await app.getButton('Back').tap();
+
+    await expect(getCurrentPage(app)).toContainText('4 yrs 3 mo');
+  },
+);
+
+test('Reset to auto undoes a saved re-crop', { tag: '@acceptance-11' }, async ({ app }) => {
+  await app.loadSketchbook({ drawings: 0 });
+  await app.getButton('Import').tap();
+  await pickSamplePhotos(app, ['Our house']);
+  await openPageDetail(app);
+  const automaticPage = await readImageBytes(getPreviewImage(app));
+
+  const adjustedPage = await recropPage(app, () => dragCorner(app, 'Top left', 60, 40));
+  expect(adjustedPage.equals(automaticPage)).toBe(false);
+
+  const resetPage = await recropPage(app, () => app.getButton('Reset to auto').tap());
+  expect(resetPage.equals(automaticPage)).toBe(true);
+});
+
+test('a right-to-left note typed just before leaving is saved', async ({ app }) => {
+  await openFirstPage(app);
+
+  await getNoteField(app).fill('הוא עף אל סבתא');
+  // Like the swipe back, this closes the screen without a blur.
+  await app.page.goBack();
+
+  await expect(getCurrentPage(app)).toContainText('הוא עף אל סבתא');
+});
+
+test('an emoji that is the 80th character of a title stays whole', async ({ app }) => {
+  await app.loadSketchbook({ drawings: [{ title: '' }] });
+  await openPageDetail(app);
+
+  await getTitleField(app).fill(`${'a'.repeat(79)}👨‍👩‍👧🦕`);
+
+  await expect(getTitleField(app)).toHaveValue(`${'a'.repeat(79)}👨‍👩‍👧`);
+});
+
+test('a double tap zooms the drawing', async ({ app }) => {
+  await openFirstPage(app);
+  const { x, y } = await getCenter(getPreviewImage(app));
+
+  await app.page.mouse.dblclick(x, y);
+
+  await expect.poll(() => getPreviewWidth(app)).toBe(855);
+});
+
+test('Rotate turns a landscape page to portrait', async ({ app }) => {
+  await openFirstPage(app);
+
+  await app.getButton('Rotate').tap();
+  await app.getButton('Back').tap();
+
+  const image = getCurrentPage(app).locator('img[src*="/pages/"]');
+  await expect
+    .poll(() =>
+      image.evaluate((element: HTMLImageElement) => element.naturalWidth / element.naturalHeight),
+    )
+    .toBeCloseTo(0.75, 1);
+});
+
+test('Delete returns to a sketchbook without the page', async ({ app }) => {
+  await app.loadSketchbook({ drawings: 3 });
+  await openPageDetail(app);
+
+  await app.getButton('Delete').tap();
+  await app.answerAlert('Delete');
+
+  await expect(getPageCounter(app)).toHaveText(/ of 2$/);
+});
+
+test('a link to a deleted drawing leads to Recently deleted', async ({ app }) => {
+  const { drawingIds } = await app.loadSketchbook({
+    drawings: [{ deleted: true, deletedAt: Date.now() }],
+  });
+
+  await app.openLink(`/drawings/${drawingIds[0]}`);
+  await app.getButton('Open Recently deleted').tap();
+
+  await expect(app.page.getByRole('heading', { name: 'Recently deleted' })).toBeVisible();
+});
+
+test('a read-only page says why it cannot be edited', async ({ app }) => {
+  await openReadOnlyPage(app);
+
+  await expect(app.getText(/^Read-only/)).toBeVisible();
+  await expect(getTitleField(app)).not.toBeEditable();
+});
+
+test('Whole photo moves the corners to those of the photo', async ({ app }) => {
+  await openFirstPage(app);
+  await app.getButton('Re-crop').tap();
+
+  await app.getButton('Whole photo').tap();
+
+  await expect(getCornerHandle(app, 'Top right')).toHaveAttribute(
+    'aria-valuetext',
+    '100% from the left, 0% from the top',
+  );
+});
+
+test('a crop review shows each flagged page once, and a skipped page stays flagged', async ({
+  app,
+}) => {
+  const { drawingIds } = await app.loadSketchbook({
+    drawings: [{ needsReview: true }, {}, { needsReview: true }, { needsReview: true }],
+  });
+  await app.openLink(`/drawings/${drawingIds[2]}/crop?review=true`);
+
+  for (const [index, label] of ['Save', 'Save', 'Skip'].entries()) {
+    await expect(app.getText(`${index + 1} of 3`)).toBeVisible();
+    await app.getButton(label).tap();
+  }
+
+  await expect(getCurrentPage(app)).toContainText('Check crop');
+});
