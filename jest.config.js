@@ -15,6 +15,8 @@ module.exports = {
       ...sharedOptions,
       displayName: 'node',
       testEnvironment: 'node',
+      // Global lookups are slow in Jest's sandbox, and query building makes many of them.
+      sandboxInjectedGlobals: ['Array', 'JSON', 'Math', 'Number', 'Object', 'Promise'],
       testMatch: ['**/*.test.ts'],
     },
     {

@@ -6,7 +6,10 @@ export async function encodeJpeg(source: OffscreenCanvas, quality = 0.9): Promis
     width,
     height,
   });
-  const settings = { colorSpace: pixels.colorSpace, willReadFrequently: true };
-  canvas.getContext('2d', settings)!.putImageData(pixels, 0, 0);
+  const context = canvas.getContext('2d', {
+    colorSpace: pixels.colorSpace,
+    willReadFrequently: true,
+  }) as CanvasRenderingContext2D;
+  context.putImageData(pixels, 0, 0);
   return Uint8Array.fromBase64(canvas.toDataURL('image/jpeg', quality).split(',')[1]);
 }

@@ -1,4 +1,6 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql as sqlTemplate } from 'drizzle-orm';
+import { memoize } from 'es-toolkit/function';
+import { mapValues } from 'es-toolkit/object';
 
 import { artists, drawings, voiceNotes } from './schema/records';
 import type { Artist, Drawing, VoiceNote } from './schema/records';
@@ -45,14 +47,24 @@ export const SYNCED_FIELDS = {
   voiceNotes: ['drawingId', 'path', 'durationMs', 'createdAt', 'deleted'],
 } as const satisfies { [Table in RecordTable]: (keyof RecordTypes[Table])[] };
 
+/** Every visible item looks up its record, and building the query costs more than running it. */
+const getLookupQueries = memoize((sql: ReadContext['sql']) =>
+  mapValues(RECORD_TABLES, (table) =>
+    sql
+      .select()
+      .from(table)
+      .where(eq(table.id, sqlTemplate.placeholder('id')))
+      .prepare(),
+  ),
+);
+
 /** Returns the record with `id`, deleted or not, or null if there is none. */
 export async function findRecord<Table extends RecordTable>(
   { sql }: ReadContext,
   tableName: Table,
   id: string,
 ): Promise<RecordTypes[Table] | null> {
-  const table = RECORD_TABLES[tableName as RecordTable];
-  const [record] = await sql.select().from(table).where(eq(table.id, id));
+  const [record] = await getLookupQueries(sql)[tableName].all({ id });
   return (record as RecordTypes[Table] | undefined) ?? null;
 }
 
