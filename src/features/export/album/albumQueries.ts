@@ -1,9 +1,8 @@
-import { and, between, desc, eq, inArray, isNotNull, isNull, type SQL } from 'drizzle-orm';
-import { sql as sqlTemplate } from 'drizzle-orm/sql';
+import { and, between, desc, eq, isNotNull, isNull, type SQL, sql as sqlTemplate } from 'drizzle-orm';
 import { range } from 'es-toolkit/math';
 
-import { isInSketchbook, listDrawingIds, PAGE_ORDER } from '@/features/drawings';
-import { type Drawing, drawings } from '@/lib/database/schema/records';
+import { isInSketchbook, listDrawingIds } from '@/features/drawings';
+import { drawings } from '@/lib/database/schema/records';
 import type { ReadContext } from '@/lib/database/types';
 
 import type { ImageCounts } from '../services/confirmMissingImages';
@@ -33,14 +32,6 @@ export async function readAlbumContents(
     availableCount: availableIds.length,
     missingCount: missingIds.length,
   };
-}
-
-export function listVolumeDrawings({ sql }: ReadContext, ids: string[]): Promise<Drawing[]> {
-  return sql
-    .select()
-    .from(drawings)
-    .where(inArray(drawings.id, ids))
-    .orderBy(...PAGE_ORDER);
 }
 
 /** Returns the years in which `artistId` has a drawing, latest first. */

@@ -12,9 +12,9 @@ const SLOTS_BY_DRAWING_COUNT = [
     { centerX: 0.37, centerY: 0.38, maxLength: 0.54, angle: -6 },
   ],
   [
-    { centerX: 0.5, centerY: 0.64, maxLength: 0.56, angle: -1.5 },
-    { centerX: 0.29, centerY: 0.35, maxLength: 0.44, angle: -8 },
-    { centerX: 0.71, centerY: 0.38, maxLength: 0.44, angle: 7 },
+    { centerX: 0.5, centerY: 0.68, maxLength: 0.58, angle: -1.5 },
+    { centerX: 0.27, centerY: 0.28, maxLength: 0.5, angle: -8 },
+    { centerX: 0.73, centerY: 0.35, maxLength: 0.5, angle: 7 },
   ],
 ];
 

@@ -8,7 +8,6 @@ import { lightColors } from '@/shared/theme/tokens';
 import { layOutCoverImages } from './coverLayout';
 import type { Volume } from './types';
 
-/** A longer title can need more than two lines at full size. */
 const MAX_FULL_SIZE_TITLE_LENGTH = 22;
 
 const SUN_SVG = `
@@ -25,6 +24,7 @@ export function renderCover({ artist, scope, drawings, number, volumeCount }: Vo
   const [firstAge, lastAge] = dateRange.map((date) => formatAge(artist.birthday, date));
 
   const title = albumStrings.formatCoverTitle(artist.name);
+  const titleClass = title.length > MAX_FULL_SIZE_TITLE_LENGTH ? 'long-title' : '';
   const subtitleParts = compact([
     scope === 'favorites' && albumStrings.formatScope(scope),
     yearRange,
@@ -41,13 +41,17 @@ export function renderCover({ artist, scope, drawings, number, volumeCount }: Vo
   });
 
   return `
-    <section class="page cover ${title.length > MAX_FULL_SIZE_TITLE_LENGTH ? 'long-title' : ''}">
+    <section class="page cover">
       ${SUN_SVG}
       <div class="content">
-        <div class="collage">${images.join('')}</div>
-        <h1>${escape(title)}</h1>
-        <p class="subtitle">${subtitleParts.join(' · ')}</p>
-        <p class="details">${ageRange}</p>
+        <div class="image-area" style="aspect-ratio: 1">
+          <div class="collage">${images.join('')}</div>
+        </div>
+        <div class="caption">
+          <h1 class="${titleClass}">${escape(title)}</h1>
+          <p class="subtitle">${subtitleParts.join(' · ')}</p>
+          <p class="details">${ageRange}</p>
+        </div>
       </div>
       <footer class="details">${footerParts.join(' · ')}</footer>
     </section>`;

@@ -11,7 +11,7 @@ import type { AlbumDrawing, Volume } from './types';
 
 /** An average for Latin text. A caption still fits when full-width glyphs double its lines. */
 const NOTE_LINE_LENGTH = 70;
-const MAX_CAPTION_LINE_COUNT = 7;
+const MAX_CAPTION_LINE_COUNT = 6;
 
 export function renderVolumeHtml(volume: Volume): string {
   const { artist, drawings, paperFormat } = volume;
@@ -38,6 +38,7 @@ function renderDrawing(drawing: AlbumDrawing, birthday: CalendarDate | null): st
   const note = drawing.note.trim().replace(/\n\s*\n/g, '\n\n');
   const hasNotePage = estimateLineCount(note) > MAX_CAPTION_LINE_COUNT;
 
+  const imageAreaStyle = `aspect-ratio: ${imageWidth / imageHeight}; max-height: ${imageHeight}px`;
   const titleHtml = title ? `<h2 dir="auto">${escape(title)}</h2>` : '';
   const ageHtml = age ? `<strong>${age}</strong> · ` : '';
   const noteHtml = note ? `<p class="note" dir="auto">${escape(note)}</p>` : '';
@@ -45,7 +46,7 @@ function renderDrawing(drawing: AlbumDrawing, birthday: CalendarDate | null): st
   const drawingPage = `
     <section class="page">
       <div class="content">
-        <div class="image-area" style="aspect-ratio: ${imageWidth} / ${imageHeight}">
+        <div class="image-area" style="${imageAreaStyle}">
           <img src="${imageDataUri}">
         </div>
         <div class="caption">

@@ -1,3 +1,4 @@
+import { getDrawings } from '@/features/drawings';
 import { type Access, assertPremium, readAccess } from '@/features/premium';
 import type { Drawing } from '@/lib/database/schema/records';
 import { joinUri } from '@/lib/files/joinUri';
@@ -8,7 +9,7 @@ import { albumStrings } from '@/shared/strings/export';
 import { confirmMissingImages } from '../services/confirmMissingImages';
 import { resetStagingDirectory } from '../services/stagingDirectory';
 import { createFileName, padNumber } from '../utils/fileNames';
-import { type AlbumContents, listVolumeDrawings, readAlbumContents } from './albumQueries';
+import { type AlbumContents, readAlbumContents } from './albumQueries';
 import { printVolume } from './printVolume';
 import type { AlbumDrawing, AlbumOptions, Volume } from './types';
 
@@ -47,7 +48,7 @@ async function stageVolumes(
 
   for (const [index, ids] of volumes.entries()) {
     const drawings: AlbumDrawing[] = [];
-    for (const drawing of await database.read((context) => listVolumeDrawings(context, ids))) {
+    for (const drawing of await database.read((context) => getDrawings(context, ids))) {
       if (signal.aborted) return null;
       const imageDataUri = await createImageDataUri(services, drawing);
       completedCount += 1;

@@ -1,10 +1,11 @@
+import { getDrawings } from '@/features/drawings';
 import type { Drawing } from '@/lib/database/schema/records';
 import { useDatabaseQuery } from '@/lib/query/useDatabaseQuery';
 
 import {
   type AlbumScope,
   listDrawnYears,
-  listVolumeDrawings,
+  
   readAlbumContents,
 } from '../album/albumQueries';
 import { countAllDrawings, listLatestDrawings } from '../services/imageQueries';
@@ -45,7 +46,7 @@ export function useAlbumPreview(artistId: string, scope: AlbumScope): AlbumPrevi
       return {
         drawingCount: contents.availableCount + contents.missingCount,
         volumeCount: contents.volumes.length,
-        firstVolumeDrawings: await listVolumeDrawings(context, contents.volumes.at(0) ?? []),
+        firstVolumeDrawings: await getDrawings(context, contents.volumes.at(0) ?? []),
         drawnYears: await listDrawnYears(context, artistId),
       };
     },
