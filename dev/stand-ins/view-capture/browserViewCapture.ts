@@ -1,15 +1,56 @@
-import { captureRef } from 'react-native-view-shot';
+import { encodeJpeg } from '@dev/samples/encodeJpeg';
 
 import type { FileStore } from '@/lib/services/fileStore';
 import type { ViewCapture } from '@/lib/services/viewCapture';
 
+/** The lowest pixel ratio of a supported device. */
+const PIXEL_RATIO = 2;
+
+// react-native-view-shot's browser implementation copies the page into a frame that the service
+// worker does not control, so stored images fail to load there.
 export function createBrowserViewCapture(files: FileStore): ViewCapture {
   return {
     async captureView(view) {
-      const base64 = await captureRef(view, { format: 'jpg', quality: 0.92, result: 'base64' });
+      const image = await renderAsImage(view as unknown as HTMLElement);
+      const canvas = new OffscreenCanvas(image.width * PIXEL_RATIO, image.height * PIXEL_RATIO);
+      canvas.getContext('2d')!.drawImage(image, 0, 0, canvas.width, canvas.height);
+
       const uri = files.getCacheUri(`${crypto.randomUUID()}.jpg`);
-      await files.writeBytes(uri, Uint8Array.fromBase64(base64));
+      await files.writeBytes(uri, await encodeJpeg(canvas));
       return uri;
     },
   };
+}
+
+/** An SVG image can contain HTML, but it loads no external resource. */
+async function renderAsImage(element: HTMLElement): Promise<HTMLImageElement> {
+  const fontUri = await fetchDataUri('/vendor/inter.woff2');
+  const markup = new XMLSerializer().serializeToString(await cloneWithResources(element));
+  const { offsetWidth, offsetHeight } = element;
+  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${offsetWidth}" height="${offsetHeight}">
+    <style>@font-face { font-family: Inter; font-weight: 100 900; src: url(${fontUri}) }</style>
+    <foreignObject width="100%" height="100%">${markup}</foreignObject>
+  </svg>`;
+
+  const image = new Image();
+  image.src = `data:image/svg+xml,${encodeURIComponent(svg)}`;
+  await image.decode();
+  return image;
+}
+
+/** Copies `node` and its descendants with inline styles and images. */
+async function cloneWithResources(node: Node): Promise<Node> {
+  if (!(node instanceof Element)) return node.cloneNode();
+
+  const clone = node.cloneNode() as HTMLElement;
+  const style = getComputedStyle(node);
+  for (const name of style) clone.style.setProperty(name, style.getPropertyValue(name));
+  if (clone instanceof HTMLImageElement) clone.src = await fetchDataUri(clone.src);
+  clone.append(...(await Promise.all([...node.childNodes].map(cloneWithResources))));
+  return clone;
+}
+
+async function fetchDataUri(uri: string): Promise<string> {
+  const blob = await (await fetch(uri)).blob();
+  return `data:${blob.type};base64,${new Uint8Array(await blob.arrayBuffer()).toBase64()}`;
 }

@@ -40,8 +40,6 @@ export const exportStrings = {
   continue: 'Continue',
 
   sharePageTitle: 'Share this drawing',
-  pendingTitle: 'Not on this device yet',
-  pendingMessage: 'You can share this drawing once it has arrived from iCloud.',
   plainImage: 'Image',
   plainImageHint: 'Just the drawing',
   card: 'Card',

@@ -8,7 +8,7 @@ import { useServices } from '@/lib/services/context';
 import { CornerSun } from '@/shared/components/CornerSun';
 import { useLayoutSize } from '@/shared/hooks/useLayoutSize';
 import { exportStrings } from '@/shared/strings/export';
-import { fontWeights, lightColors } from '@/shared/theme/tokens';
+import { fontWeights, lightColors, shadows } from '@/shared/theme/tokens';
 import { formatCalendarDate } from '@/shared/utils/calendarDate';
 import { fitSize } from '@/shared/utils/fitSize';
 
@@ -24,7 +24,7 @@ interface ShareCardProps extends Partial<CaptureHandlers> {
   artist: Artist;
   /** Every length scales with it, so the preview and the capture have the same layout. */
   width: number;
-  imagePath: string | null;
+  imagePath: string;
 }
 
 /** An exported picture: it ignores the system appearance and Dynamic Type. */
@@ -49,18 +49,25 @@ export function ShareCard({
       collapsable={false}
       style={[styles.card, { width, height: CARD_SIZE.height * scale, padding: 36 * scale }]}
     >
-      <CornerSun size={150 * scale} />
-      <View onLayout={handleLayout} style={[styles.imageArea, { marginVertical: 20 * scale }]}>
-        {imageBounds && imagePath !== null && (
-          <Image
-            source={{ uri: files.getDocumentUri(imagePath) }}
-            contentFit="fill"
-            cachePolicy="none"
-            accessibilityIgnoresInvertColors
-            onDisplay={() => cardRef.current && onReady?.(cardRef.current)}
-            onError={({ error }) => onError?.(new Error(`failed to load ${imagePath}: ${error}`))}
-            style={[styles.image, fitSize({ width: imageWidth, height: imageHeight }, imageBounds)]}
-          />
+      <CornerSun size={108 * scale} />
+      <View
+        onLayout={handleLayout}
+        style={[styles.imageArea, { marginTop: 8 * scale, marginBottom: 18 * scale }]}
+      >
+        {imageBounds && (
+          <View
+            style={[styles.paper, fitSize({ width: imageWidth, height: imageHeight }, imageBounds)]}
+          >
+            <Image
+              source={{ uri: files.getDocumentUri(imagePath) }}
+              contentFit="fill"
+              cachePolicy="none"
+              accessibilityIgnoresInvertColors
+              onDisplay={() => cardRef.current && onReady?.(cardRef.current)}
+              onError={({ error }) => onError?.(new Error(`failed to load ${imagePath}: ${error}`))}
+              style={StyleSheet.absoluteFill}
+            />
+          </View>
         )}
       </View>
       {title !== '' && <CardText text={title} fontSize={titleSize * scale} style={styles.title} />}
@@ -94,7 +101,7 @@ function CardText({ text, fontSize, style }: CardTextProps): ReactElement {
 const styles = StyleSheet.create({
   card: { backgroundColor: lightColors.background },
   imageArea: { flex: 1, alignItems: 'center', justifyContent: 'center' },
-  image: { borderWidth: StyleSheet.hairlineWidth, borderColor: lightColors.separator },
+  paper: { backgroundColor: lightColors.paper, boxShadow: shadows.image },
   title: { color: lightColors.textPrimary, fontWeight: fontWeights.bold },
   byline: { color: lightColors.textPrimary },
   footer: {

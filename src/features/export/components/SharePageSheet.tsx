@@ -1,4 +1,3 @@
-import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -6,7 +5,6 @@ import { formatAge, useArtist } from '@/features/artists';
 import { DrawingImage } from '@/features/drawings';
 import type { Drawing } from '@/lib/database/schema/records';
 import { BottomSheet } from '@/shared/components/BottomSheet';
-import { EmptyState } from '@/shared/components/EmptyState';
 import { useActionAfterClose } from '@/shared/hooks/useActionAfterClose';
 import { exportStrings } from '@/shared/strings/export';
 import { shadows, spacing } from '@/shared/theme/tokens';
@@ -18,6 +16,7 @@ import { PreviewOption } from './PreviewOption';
 import { CARD_SIZE, ShareCard } from './ShareCard';
 
 interface SharePageSheetProps {
+  /** The sheet does not open while `drawing.imagePath` is null. */
   drawing: Drawing;
   isOpen: boolean;
   onClose: () => void;
@@ -34,7 +33,8 @@ export function SharePageSheet({
   const { shareAsCard, captureHandlers } = useShareCard(drawing.id);
   const { closeAndRun, handleClosed } = useActionAfterClose(onClose);
 
-  if (!artist) return null;
+  const { imagePath, thumbPath } = drawing;
+  if (!artist || imagePath === null || thumbPath === null) return null;
   const hasAge = formatAge(artist.birthday, drawing.drawnAt) !== null;
 
   return (
@@ -45,39 +45,31 @@ export function SharePageSheet({
         onDismiss={onClose}
         onClosed={handleClosed}
       >
-        {drawing.imagePath === null ? (
-          <EmptyState
-            icon={CloudDownload}
-            title={exportStrings.pendingTitle}
-            message={exportStrings.pendingMessage}
+        <View style={styles.options}>
+          <PreviewOption
+            title={exportStrings.plainImage}
+            subtitle={exportStrings.plainImageHint}
+            renderPreview={(bounds) => (
+              <DrawingImage drawing={drawing} resolution="thumbnail" bounds={bounds} />
+            )}
+            onPress={() => closeAndRun(() => shareDrawings([drawing.id]))}
           />
-        ) : (
-          <View style={styles.options}>
-            <PreviewOption
-              title={exportStrings.plainImage}
-              subtitle={exportStrings.plainImageHint}
-              renderPreview={(bounds) => (
-                <DrawingImage drawing={drawing} resolution="thumbnail" bounds={bounds} />
-              )}
-              onPress={() => closeAndRun(() => shareDrawings([drawing.id]))}
-            />
-            <PreviewOption
-              title={exportStrings.card}
-              subtitle={exportStrings.formatCardHint(hasAge)}
-              renderPreview={(bounds) => (
-                <View style={styles.cardPreview}>
-                  <ShareCard
-                    drawing={drawing}
-                    artist={artist}
-                    width={fitSize(CARD_SIZE, bounds).width}
-                    imagePath={drawing.thumbPath}
-                  />
-                </View>
-              )}
-              onPress={() => closeAndRun(shareAsCard)}
-            />
-          </View>
-        )}
+          <PreviewOption
+            title={exportStrings.card}
+            subtitle={exportStrings.formatCardHint(hasAge)}
+            renderPreview={(bounds) => (
+              <View style={styles.cardPreview}>
+                <ShareCard
+                  drawing={drawing}
+                  artist={artist}
+                  width={fitSize(CARD_SIZE, bounds).width}
+                  imagePath={thumbPath}
+                />
+              </View>
+            )}
+            onPress={() => closeAndRun(shareAsCard)}
+          />
+        </View>
       </BottomSheet>
       {captureHandlers && (
         <View aria-hidden style={styles.offscreen}>
@@ -85,7 +77,7 @@ export function SharePageSheet({
             drawing={drawing}
             artist={artist}
             width={CARD_SIZE.width}
-            imagePath={drawing.imagePath}
+            imagePath={imagePath}
             {...captureHandlers}
           />
         </View>
