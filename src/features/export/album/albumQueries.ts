@@ -1,4 +1,13 @@
-import { and, between, desc, eq, isNotNull, isNull, type SQL, sql as sqlTemplate } from 'drizzle-orm';
+import {
+  and,
+  between,
+  desc,
+  eq,
+  isNotNull,
+  isNull,
+  type SQL,
+  sql as sqlTemplate,
+} from 'drizzle-orm';
 import { range } from 'es-toolkit/math';
 
 import { isInSketchbook, listDrawingIds } from '@/features/drawings';

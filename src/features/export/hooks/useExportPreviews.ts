@@ -2,12 +2,7 @@ import { getDrawings } from '@/features/drawings';
 import type { Drawing } from '@/lib/database/schema/records';
 import { useDatabaseQuery } from '@/lib/query/useDatabaseQuery';
 
-import {
-  type AlbumScope,
-  listDrawnYears,
-  
-  readAlbumContents,
-} from '../album/albumQueries';
+import { type AlbumScope, listDrawnYears, readAlbumContents } from '../album/albumQueries';
 import { countAllDrawings, listLatestDrawings } from '../services/imageQueries';
 
 const PREVIEW_DRAWING_COUNT = 4;

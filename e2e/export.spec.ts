@@ -1,0 +1,121 @@
+import sharp from 'sharp';
+
+import { browseDirectory, getDirectoryEntries, pickDirectory } from './support/directoryPicker';
+import { getExportSheet, openSharePageSheet, selectExportOption } from './support/export';
+import { getThumbnail, openGallery } from './support/gallery';
+import { getPaywallHeading } from './support/paywall';
+import { getSharedFiles, getShareSheet, readSharedFile } from './support/shareSheet';
+import { getCurrentPage, getPageCounter, tapCapture } from './support/sketchbook';
+import { expect, test } from './support/test';
+import { dragTouch, getCenter } from './support/touch';
+
+const HOUSE = { title: 'Our house', drawnAt: '2024-04-15' };
+
+test(
+  'after a lapse, 40 drawings stay viewable and exportable and Capture shows the Paywall',
+  { tag: '@acceptance-10' },
+  async ({ app }) => {
+    await app.setPremium(true);
+    await app.loadSketchbook({ drawings: 40 });
+
+    await app.setControl('Store outcome', 'expired');
+    await expect(app.getText(/free pages/)).toBeVisible();
+
+    const slider = app.page.getByRole('slider', { name: 'Page' });
+    await dragTouch(app.page, await getCenter(slider), await getCenter(getPageCounter(app)));
+    await expect(getPageCounter(app)).toHaveText('40 of 40');
+    await expect(getCurrentPage(app).getByAltText('Butterfly').last()).toBeVisible();
+    await tapCapture(app);
+    await expect(getPaywallHeading(app)).toBeVisible();
+    await app.getButton('Close').tap();
+    await selectExportOption(app, 'All images');
+    await expect(getSharedFiles(app)).toHaveCount(40);
+  },
+);
+
+test('the Export sheet has closed when the share sheet opens', async ({ app }) => {
+  await app.loadSketchbook({ drawings: 2 });
+
+  await selectExportOption(app, 'All images');
+  await app.page.waitForFunction(() => document.querySelector('dialog[aria-label="Share sheet"]'));
+
+  expect(await getExportSheet(app).count()).toBe(0);
+});
+
+test('saves all images to Photos once permission is given', async ({ app }) => {
+  await app.loadSketchbook({ drawings: 2 });
+
+  await selectExportOption(app, 'Save all to Photos');
+  await app.answerAlert('Allow');
+
+  await expect(app.getToast()).toHaveText('Saved 2 images.');
+});
+
+test('saves all images to a chosen directory', async ({ app }) => {
+  await app.loadSketchbook({ drawings: [HOUSE, { ...HOUSE, title: '50% cat/dog #1?' }] });
+
+  await selectExportOption(app, 'Save all to Files');
+  await pickDirectory(app);
+
+  await expect(app.getToast()).toHaveText('Saved 2 images.');
+  await selectExportOption(app, 'Save all to Files');
+  await browseDirectory(app, /^Cornersun drawings/);
+  await expect(getDirectoryEntries(app)).toHaveText([
+    '1 Mia 2024-04-15 Our house.jpg',
+    '2 Mia 2024-04-15 50% cat dog #1.jpg',
+  ]);
+});
+
+test('explains a full disk instead of opening the share sheet', async ({ app }) => {
+  await app.loadSketchbook({ drawings: 1 });
+  await app.setControl('Disk is full', true);
+
+  await selectExportOption(app, 'All images');
+
+  await expect(app.getToast()).toContainText('There isn’t enough space');
+  await expect(getShareSheet(app)).toBeHidden();
+});
+
+test('shares a selection from All in page order', async ({ app }) => {
+  await app.loadSketchbook({ drawings: 3 });
+  await openGallery(app);
+  await app.getButton('Select').tap();
+  await getThumbnail(app, 'All of us').tap();
+  await getThumbnail(app, 'Our house').tap();
+
+  await app.getButton('Share').tap();
+
+  await expect(getSharedFiles(app)).toHaveText([/^1 .* Our house\.jpg$/, /^2 .* All of us\.jpg$/]);
+});
+
+test('shares a page as its full-size image', async ({ app }) => {
+  await app.loadSketchbook({ drawings: [HOUSE] });
+  const sheet = await openSharePageSheet(app);
+
+  await sheet.getByRole('button', { name: 'Image' }).tap();
+
+  const metadata = await sharp(await readSharedFile(app)).metadata();
+  expect(metadata).toMatchObject({ format: 'jpeg', width: 1400, height: 1050 });
+});
+
+test('previews the card with the title, name and age', async ({ app }) => {
+  await app.loadSketchbook({ birthday: '2020-01-10', drawings: [HOUSE] });
+
+  const sheet = await openSharePageSheet(app);
+
+  await expect(sheet.getByText('Our house')).toBeVisible();
+  await expect(sheet.getByText('by Mia, 4 yrs 3 mo')).toBeVisible();
+});
+
+test('shares a card that contains the drawing', async ({ app }) => {
+  await app.loadSketchbook({ drawings: [HOUSE] });
+  const sheet = await openSharePageSheet(app);
+
+  await sheet.getByRole('button', { name: 'Card' }).tap();
+
+  const card = sharp(await readSharedFile(app));
+  const center = await card.extract({ left: 340, top: 360, width: 400, height: 400 }).toBuffer();
+  expect(await card.metadata()).toMatchObject({ width: 1080, height: 1350 });
+  // The card's plain background has an entropy of 0.
+  expect((await sharp(center).stats()).entropy).toBeGreaterThan(4);
+});

@@ -1,0 +1,10 @@
+import { getDefaultPaperFormat } from './paper';
+
+test.each([
+  ['US', 'letter'],
+  ['CA', 'letter'],
+  ['GB', 'a4'],
+  [null, 'a4'],
+])('region %s defaults to %s paper', (regionCode, expected) => {
+  expect(getDefaultPaperFormat(regionCode)).toBe(expected);
+});

@@ -1,0 +1,249 @@
+import { setTestPremium } from '@dev/stand-ins/billing/nodeBilling';
+import { createTestServices } from '@dev/testing/createTestServices';
+import { cancelTaskAt, getSharedFileNames, setDrawingFields } from '@dev/testing/exportFixtures';
+import { addTestArtist, addTestDrawing, addTestDrawings } from '@dev/testing/fixtures';
+
+import { deleteDrawings } from '@/features/drawings';
+import { StorageFullError } from '@/shared/errors';
+import { dismissToast, toastStore } from '@/shared/feedback/toast';
+
+import { exportImages } from './exportImages';
+
+async function createSketchbook(drawingCount) {
+  const services = createTestServices();
+  const artist = await addTestArtist(services);
+  await setTestPremium(services, true);
+  return { services, artist, ids: await addTestDrawings(services, artist.id, drawingCount) };
+}
+
+function listFilePaths({ files }, directoryUri) {
+  return files
+    .listAllFiles()
+    .filter((uri) => uri.startsWith(directoryUri))
+    .map((uri) => decodeURIComponent(uri.slice(directoryUri.length)));
+}
+
+function getToastMessage() {
+  return toastStore.getState().toast?.message;
+}
+
+beforeEach(() => dismissToast());
+
+describe('to the share sheet', () => {
+  test('numbers the files in page order', async () => {
+    const { services, ids } = await createSketchbook(2);
+    await setDrawingFields(services, ids[0], { title: 'House' });
+    await setDrawingFields(services, ids[1], { title: 'Rocket', position: 0 });
+
+    await exportImages(services, ids, 'shareSheet');
+
+    expect(getSharedFileNames(services)).toEqual([
+      '1 Mia 2025-06-15 Rocket.jpg',
+      '2 Mia 2025-06-15 House.jpg',
+    ]);
+  });
+
+  test('shares the bytes of the full-size page', async () => {
+    const { services, artist } = await createSketchbook(0);
+    const { imagePath } = await addTestDrawing(services, artist.id);
+    await services.files.writeBytes(services.files.getDocumentUri(imagePath), Uint8Array.of(7, 8));
+
+    await exportImages(services, 'all', 'shareSheet');
+
+    expect(services.shareSheet.sharedFiles[0].bytes).toEqual(Uint8Array.of(7, 8));
+  });
+
+  test('includes every artist after Premium has ended', async () => {
+    const { services } = await createSketchbook(2);
+    await addTestDrawing(services, (await addTestArtist(services, 'Leo')).id);
+    await setTestPremium(services, false);
+
+    await exportImages(services, 'all', 'shareSheet');
+
+    expect(getSharedFileNames(services)).toEqual([
+      '1 Mia 2025-06-15.jpg',
+      '2 Mia 2025-06-15.jpg',
+      '3 Leo 2025-06-15.jpg',
+    ]);
+  });
+
+  test('includes a drawing whose artist has not synced', async () => {
+    const { services, ids } = await createSketchbook(1);
+    await setDrawingFields(services, ids[0], { artistId: 'unknown' });
+
+    await exportImages(services, 'all', 'shareSheet');
+
+    expect(getSharedFileNames(services)).toEqual(['2025-06-15.jpg']);
+  });
+
+  test('omits deleted drawings from all images', async () => {
+    const { services, ids } = await createSketchbook(3);
+    await deleteDrawings(services, [ids[0]]);
+
+    await exportImages(services, 'all', 'shareSheet');
+
+    expect(getSharedFileNames(services)).toHaveLength(2);
+  });
+
+  test('shares a deleted drawing that is selected', async () => {
+    const { services, ids } = await createSketchbook(3);
+    await deleteDrawings(services, [ids[0]]);
+
+    await exportImages(services, [ids[0]], 'shareSheet');
+
+    expect(getSharedFileNames(services)).toEqual(['Mia 2025-06-15.jpg']);
+  });
+
+  test('keeps only the latest export in the cache', async () => {
+    const { services, ids } = await createSketchbook(3);
+    await exportImages(services, 'all', 'shareSheet');
+
+    await exportImages(services, [ids[0]], 'shareSheet');
+
+    expect(listFilePaths(services, 'file:///cache/')).toEqual(['exports/Mia 2025-06-15.jpg']);
+  });
+
+  test('shares nothing after Cancel', async () => {
+    const { services } = await createSketchbook(40);
+    cancelTaskAt(12);
+
+    await exportImages(services, 'all', 'shareSheet');
+
+    expect(getSharedFileNames(services)).toEqual([]);
+  });
+
+  test('offers a directory instead for more than 100 images', async () => {
+    const { services } = await createSketchbook(101);
+
+    await exportImages(services, 'all', 'shareSheet');
+
+    expect(services.system.alerts).toMatchObject([{ title: 'Too many to send at once' }]);
+    expect(listFilePaths(services, 'file:///picked/')).toHaveLength(101);
+  });
+});
+
+describe('with images that have not arrived from iCloud', () => {
+  test('says how many are missing', async () => {
+    const { services, ids } = await createSketchbook(3);
+    await setDrawingFields(services, ids[0], { imagePath: null });
+    await setDrawingFields(services, ids[1], { imagePath: null });
+
+    await exportImages(services, 'all', 'shareSheet');
+
+    expect(services.system.alerts).toMatchObject([
+      { title: '2 drawings haven’t arrived from iCloud yet' },
+    ]);
+  });
+
+  test('exports the others under their own numbers', async () => {
+    const { services, ids } = await createSketchbook(3);
+    await setDrawingFields(services, ids[1], { imagePath: null });
+
+    await exportImages(services, 'all', 'shareSheet');
+
+    expect(getSharedFileNames(services)).toEqual(['1 Mia 2025-06-15.jpg', '3 Mia 2025-06-15.jpg']);
+  });
+
+  test('exports nothing if the user declines', async () => {
+    const { services, ids } = await createSketchbook(2);
+    await setDrawingFields(services, ids[1], { imagePath: null });
+    services.system.confirms = false;
+
+    await exportImages(services, 'all', 'shareSheet');
+
+    expect(getSharedFileNames(services)).toEqual([]);
+  });
+
+  test('does not offer to continue if all are missing', async () => {
+    const { services, ids } = await createSketchbook(1);
+    await setDrawingFields(services, ids[0], { imagePath: null });
+
+    await exportImages(services, 'all', 'shareSheet');
+
+    expect(services.system.alerts).toEqual([
+      { title: '1 drawing hasn’t arrived from iCloud yet', message: 'Try again after syncing.' },
+    ]);
+  });
+});
+
+describe('to Photos', () => {
+  test('saves each image under its export name', async () => {
+    const { services } = await createSketchbook(2);
+
+    await exportImages(services, 'all', 'photos');
+
+    expect(services.photoLibrary.savedFiles).toMatchObject([
+      { name: '1 Mia 2025-06-15.jpg' },
+      { name: '2 Mia 2025-06-15.jpg' },
+    ]);
+  });
+
+  test('offers Settings if permission is denied', async () => {
+    const { services } = await createSketchbook(2);
+    services.photoLibrary.grantsPermission = false;
+    const openAppSettings = jest.spyOn(services.system, 'openAppSettings');
+
+    await exportImages(services, 'all', 'photos');
+
+    expect(openAppSettings).toHaveBeenCalledTimes(1);
+  });
+
+  test('reports the count saved before Cancel', async () => {
+    const { services } = await createSketchbook(5);
+    cancelTaskAt(2);
+
+    await exportImages(services, 'all', 'photos');
+
+    expect(services.photoLibrary.savedFiles).toHaveLength(2);
+    expect(getToastMessage()).toBe('Saved 2 of 5 images.');
+  });
+
+  test('reports the count saved before the disk became full', async () => {
+    const { services } = await createSketchbook(3);
+    jest
+      .spyOn(services.photoLibrary, 'saveImage')
+      .mockResolvedValueOnce()
+      .mockRejectedValueOnce(new StorageFullError());
+
+    await expect(exportImages(services, 'all', 'photos')).rejects.toMatchObject({
+      userMessage: expect.stringContaining('Saved 1 of 3 images. There isn’t enough space'),
+    });
+  });
+});
+
+describe('to a directory', () => {
+  test('gives each export its own subdirectory', async () => {
+    const { services } = await createSketchbook(1);
+    await exportImages(services, 'all', 'directory');
+    services.clock.now += 5000;
+
+    await exportImages(services, 'all', 'directory');
+
+    expect(listFilePaths(services, 'file:///picked/')).toEqual([
+      'Cornersun drawings 2025-06-15 12.00.00/Mia 2025-06-15.jpg',
+      'Cornersun drawings 2025-06-15 12.00.05/Mia 2025-06-15.jpg',
+    ]);
+  });
+
+  test('writes nothing if the picker is cancelled', async () => {
+    const { services } = await createSketchbook(1);
+    const initialUris = services.files.listAllFiles();
+    services.directoryPicker.pickedUri = null;
+
+    await exportImages(services, 'all', 'directory');
+
+    expect(services.files.listAllFiles()).toEqual(initialUris);
+  });
+
+  test('copies 1,000 images without reading any into memory', async () => {
+    const { services } = await createSketchbook(1000);
+    const readBytes = jest.spyOn(services.files, 'readBytes');
+    const readBase64 = jest.spyOn(services.files, 'readBase64');
+
+    await exportImages(services, 'all', 'directory');
+
+    expect(listFilePaths(services, 'file:///picked/')).toHaveLength(1000);
+    expect(readBytes).not.toHaveBeenCalled();
+    expect(readBase64).not.toHaveBeenCalled();
+  });
+});
