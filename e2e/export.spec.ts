@@ -19,7 +19,7 @@ test(
     await app.loadSketchbook({ drawings: 40 });
 
     await app.setControl('Store outcome', 'expired');
-    await expect(app.getText(/free pages/)).toBeVisible();
+    await expect(app.getText('No free pages left')).toBeVisible();
 
     const slider = app.page.getByRole('slider', { name: 'Page' });
     await dragTouch(app.page, await getCenter(slider), await getCenter(getPageCounter(app)));

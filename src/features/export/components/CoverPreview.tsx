@@ -26,12 +26,13 @@ export function CoverPreview({
   bounds,
 }: CoverPreviewProps): ReactElement {
   const { width, height } = fitSize(PAPER_SIZES[paperFormat], bounds);
+  const collageLength = width * 0.88;
 
   return (
     <View aria-hidden style={[styles.cover, { width, height }]}>
       <CornerSun size={width * 0.3} />
-      <View style={{ width, height: width }}>
-        {layOutCoverImages(drawings, width).map(({ drawing, frame, angle }) => (
+      <View style={{ width: collageLength, height: collageLength }}>
+        {layOutCoverImages(drawings, collageLength).map(({ drawing, frame, angle }) => (
           <DrawingImage
             key={drawing.id}
             drawing={drawing}
@@ -54,13 +55,14 @@ export function CoverPreview({
 
 const styles = StyleSheet.create({
   cover: {
+    alignItems: 'center',
     justifyContent: 'center',
     backgroundColor: lightColors.background,
     boxShadow: shadows.image,
   },
   image: { position: 'absolute' },
   title: {
-    paddingHorizontal: '6%',
+    width: '88%',
     color: lightColors.textPrimary,
     fontFamily: 'Palatino',
     fontWeight: fontWeights.bold,

@@ -13,11 +13,11 @@ export function PremiumBadge(): ReactElement {
 
   return (
     <View style={styles.badge}>
-      <Icon icon={Lock} size={13} color="textInverse" />
+      <Icon icon={Lock} size={13} color="textOnHighlight" />
       <AppText
         variant="caption"
         weight="semibold"
-        color="textInverse"
+        color="textOnHighlight"
         maxFontSizeMultiplier={maxFontScales.bar}
       >
         {albumStrings.premium}
@@ -34,6 +34,6 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: spacing.sm,
     paddingVertical: 3,
     borderRadius: radii.full,
-    backgroundColor: colors.textPrimary,
+    backgroundColor: colors.highlight,
   },
 }));

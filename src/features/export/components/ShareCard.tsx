@@ -102,8 +102,8 @@ const styles = StyleSheet.create({
   card: { backgroundColor: lightColors.background },
   imageArea: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   paper: { backgroundColor: lightColors.paper, boxShadow: shadows.image },
-  title: { color: lightColors.textPrimary, fontWeight: fontWeights.bold },
-  byline: { color: lightColors.textPrimary },
+  title: { color: lightColors.textPrimary, fontWeight: fontWeights.bold, textAlign: 'center' },
+  byline: { color: lightColors.textPrimary, textAlign: 'center' },
   footer: {
     flexDirection: 'row',
     justifyContent: 'space-between',
