@@ -1,4 +1,3 @@
-import { compact } from 'es-toolkit/array';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -36,12 +35,7 @@ export function DeletedDrawingCell({
   ];
 
   return (
-    <Thumbnail
-      drawing={drawing}
-      tileSize={tileSize}
-      label={compact(labelParts).join(', ')}
-      {...behavior}
-    >
+    <Thumbnail drawing={drawing} tileSize={tileSize} labelParts={labelParts} {...behavior}>
       <AppText
         variant="caption"
         weight="medium"

@@ -1,4 +1,3 @@
-import { compact } from 'es-toolkit/array';
 import Crop from 'lucide-react-native/icons/crop';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactElement } from 'react';
@@ -37,12 +36,7 @@ export function DrawingCell({ id, tileSize, ...behavior }: DrawingCellProps): Re
   ];
 
   return (
-    <Thumbnail
-      drawing={drawing}
-      tileSize={tileSize}
-      label={compact(labelParts).join(', ')}
-      {...behavior}
-    >
+    <Thumbnail drawing={drawing} tileSize={tileSize} labelParts={labelParts} {...behavior}>
       <AppText
         variant="caption"
         weight={showsDate ? 'regular' : 'medium'}

@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit/array';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
@@ -17,8 +18,8 @@ const TILE_PADDING = 6;
 interface ThumbnailProps extends CellBehavior {
   drawing: Drawing;
   tileSize: number;
-  /** The accessibility label. */
-  label: string;
+  /** The strings among these form the accessibility label. */
+  labelParts: (string | false | undefined)[];
   /** The caption. */
   children: ReactNode;
 }
@@ -26,7 +27,7 @@ interface ThumbnailProps extends CellBehavior {
 export function Thumbnail({
   drawing,
   tileSize,
-  label,
+  labelParts,
   children,
   isSelected,
   pageLabel,
@@ -44,7 +45,7 @@ export function Thumbnail({
       testID="thumbnail"
       role={isSelectable ? 'checkbox' : 'button'}
       aria-checked={isSelected}
-      aria-label={pageLabel ? `${label}, ${pageLabel}` : label}
+      aria-label={compact([...labelParts, pageLabel]).join(', ')}
       accessibilityActions={actions.map((action) => ({ name: action.label, label: action.label }))}
       onAccessibilityAction={({ nativeEvent }) =>
         actions.find((action) => action.label === nativeEvent.actionName)?.onSelect()

@@ -1,11 +1,12 @@
 import { clamp } from 'es-toolkit/math';
-import { useDeferredValue, useEffectEvent, useLayoutEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useLayoutEffect, useState } from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 
 import type { GridLayout } from './gridLayout';
 import type { GridViewport } from './types';
 
 const OVERSCAN_ROW_COUNT = 4;
+const OVERSCAN_DELAY_MS = 400;
 
 interface GridWindow {
   startIndex: number;
@@ -25,6 +26,7 @@ export function useGridWindow(
   const { columnCount, rowHeight } = layout;
   const initialAnchor = { listKey, index: getInitialAnchorIndex(layout, height, initialIndex) };
   const [anchor, setAnchor] = useState(initialAnchor);
+  const [settledListKey, setSettledListKey] = useState<string | null>(null);
   if (anchor.listKey !== listKey) setAnchor(initialAnchor);
   const anchorRow = Math.floor(anchor.index / columnCount);
 
@@ -36,10 +38,16 @@ export function useGridWindow(
   function handleScroll(event: NativeSyntheticEvent<NativeScrollEvent>): void {
     const row = Math.floor(Math.max(0, event.nativeEvent.contentOffset.y) / rowHeight);
     if (row !== anchorRow) setAnchor({ listKey, index: row * columnCount });
+    setSettledListKey(listKey);
   }
 
-  // A new list mounts its visible rows first, and the rows around them in a later render.
-  const overscanRowCount = useDeferredValue(listKey, null) === listKey ? OVERSCAN_ROW_COUNT : 0;
+  // Rows off screen wait until the list scrolls or stops changing, so a keystroke mounts none.
+  useEffect(() => {
+    const timer = setTimeout(() => setSettledListKey(listKey), OVERSCAN_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [listKey]);
+
+  const overscanRowCount = settledListKey === listKey ? OVERSCAN_ROW_COUNT : 0;
   const visibleRowCount = Math.ceil(height / rowHeight);
   const maxFirstRow = Math.max(0, Math.ceil(itemCount / columnCount) - visibleRowCount);
   const firstRow = clamp(anchorRow, 0, maxFirstRow);
