@@ -1,4 +1,4 @@
-import { getCornerHandle, openReadOnlyPage } from '../support/editor';
+import { getCornerHandle, getPreviewImage, openReadOnlyPage } from '../support/editor';
 import { getCenter, startTouch } from '../support/touch';
 import { expect, test } from './test';
 
@@ -22,7 +22,7 @@ test('page detail', async ({ app, saveScreenshot }) => {
   }
 });
 
-test('zoom, date, deletion and missing drawings', async ({ app, saveScreenshot }) => {
+test('zoom, rotation, date, deletion and missing drawings', async ({ app, saveScreenshot }) => {
   const { drawingIds } = await app.loadSketchbook({ drawings: 1 });
   await app.openLink(`/drawings/${drawingIds[0]}`);
 
@@ -30,6 +30,10 @@ test('zoom, date, deletion and missing drawings', async ({ app, saveScreenshot }
   await expect(app.page.getByRole('dialog')).toHaveCSS('opacity', '1');
   await saveScreenshot('editor-full-screen');
   await app.getButton('Close').tap();
+
+  await app.getButton('Rotate').tap();
+  await expect(getPreviewImage(app)).not.toHaveJSProperty('naturalWidth', 1400);
+  await saveScreenshot('editor-rotated');
 
   await app.getButton(/^Drawn on/).tap();
   await expect(app.getButton('Done')).toBeVisible();

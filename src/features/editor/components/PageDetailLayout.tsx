@@ -10,8 +10,10 @@ import { PREVIEW_INSET } from './PagePreview';
 
 const MIN_TWO_COLUMN_WIDTH = 800;
 const FIELD_COLUMN_WIDTH = 400;
-/** Keeps the title and the start of the note on the first screen. */
-const MAX_PREVIEW_HEIGHT_FRACTION = 0.38;
+const MAX_SINGLE_COLUMN_WIDTH = 760;
+/** The header, the toolbar and typical fields. The preview gets the rest of the window's height. */
+const RESERVED_HEIGHT = 524;
+const MIN_PREVIEW_HEIGHT = 260;
 
 interface PageDetailLayoutProps {
   imageSize: Size;
@@ -29,15 +31,17 @@ export function PageDetailLayout({
   const { width, height } = useWindowDimensions();
   const hasTwoColumns = width > height && width >= MIN_TWO_COLUMN_WIDTH;
   const previewSize = fitSize(imageSize, {
-    width: Math.min(width, sizes.maxContentWidth) - 2 * sizes.screenMargin,
-    height: height * MAX_PREVIEW_HEIGHT_FRACTION,
+    width: Math.min(width, MAX_SINGLE_COLUMN_WIDTH) - 2 * sizes.screenMargin,
+    height: Math.max(height - RESERVED_HEIGHT, MIN_PREVIEW_HEIGHT),
   });
 
   return (
     <View style={styles.row}>
       {hasTwoColumns && <View style={styles.previewColumn}>{preview}</View>}
       <View style={hasTwoColumns ? styles.fieldColumn : styles.singleColumn}>
-        <ScrollContent contentContainerStyle={hasTwoColumns && styles.centeredFields}>
+        <ScrollContent
+          contentContainerStyle={hasTwoColumns ? styles.centeredFields : styles.wideContent}
+        >
           {!hasTwoColumns && (
             <View style={[styles.previewRow, { height: previewSize.height + 2 * PREVIEW_INSET }]}>
               {preview}
@@ -53,6 +57,7 @@ export function PageDetailLayout({
 const styles = StyleSheet.create({
   row: { flex: 1, flexDirection: 'row' },
   singleColumn: { flex: 1 },
+  wideContent: { maxWidth: MAX_SINGLE_COLUMN_WIDTH },
   previewRow: { marginHorizontal: -PREVIEW_INSET, marginBottom: spacing.xs },
   previewColumn: { flex: 1, paddingLeft: spacing.lg, paddingBottom: spacing.lg },
   fieldColumn: { width: FIELD_COLUMN_WIDTH },
