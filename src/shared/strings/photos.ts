@@ -23,8 +23,7 @@ export const photoStrings = {
     savedCount === pickedCount
       ? `Added ${formatCount(savedCount, 'drawing')}.`
       : `Added ${savedCount} of ${formatCount(pickedCount, 'photo')}.`,
-  formatUncropped: (photoCount: number) =>
-    `${formatCount(photoCount, 'photo')} couldn’t be cropped.`,
+  formatUncropped: (photoCount: number) => `${photoCount} couldn’t be cropped.`,
 
   formatOlderDatesTitle: (photoCount: number) =>
     photoCount === 1 ? 'Use the photo’s date?' : 'Use the photos’ dates?',

@@ -92,7 +92,5 @@ test('shows the failures, the dates question and the toast for one import', asyn
     '1 photo couldn’t be imported',
     'Use the photo’s date?',
   ]);
-  expect(toastStore.getState().toast?.message).toBe(
-    'Added 1 of 2 photos. 1 photo couldn’t be cropped.',
-  );
+  expect(toastStore.getState().toast?.message).toBe('Added 1 of 2 photos.\n1 couldn’t be cropped.');
 });

@@ -51,7 +51,7 @@ function showSummary(
     showToast(addedMessage);
     return;
   }
-  showToast(`${addedMessage} ${photoStrings.formatUncropped(uncropped.length)}`, {
+  showToast(`${addedMessage}\n${photoStrings.formatUncropped(uncropped.length)}`, {
     label: drawingStrings.checkCrop,
     onPress: () => openCropReview(uncropped[0].drawing.id),
   });
