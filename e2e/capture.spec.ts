@@ -66,7 +66,7 @@ test.describe('with an empty sketchbook', () => {
     await openCapture(app, { ...SINGLE_SHEET, 'Camera scene': 'moving sheet' });
     await expect(app.getText('Hold still…')).toBeVisible();
     await app.setControl('Camera fault', 'frozen frames');
-    await expect(app.getText(/^Auto capture isn’t working/)).toBeVisible();
+    await expect(app.getText(/^Can’t auto capture/)).toBeVisible();
 
     await app.getButton('Take photo').tap();
     await app.getButton('Done').tap();

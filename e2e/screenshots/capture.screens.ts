@@ -7,14 +7,23 @@ import {
 } from '../support/capture';
 import { expect, test } from './test';
 
+test('capture during the hold', async ({ app, saveScreenshot }) => {
+  await app.page.clock.install();
+  await app.restart();
+  await app.loadSketchbook({ drawings: 0 });
+  await openCapture(app, SINGLE_SHEET);
+  await waitForShotCount(app, 1);
+
+  await app.page.clock.pauseAt(Date.now() + 60_000);
+  await app.runControl('Lay the next sheet exactly on top');
+  await app.page.clock.runFor(750);
+  await expect(app.getText('Hold still…')).toBeVisible();
+  await saveScreenshot('capture-holding');
+});
+
 test('capture session', async ({ app, saveScreenshot }) => {
   await app.loadSketchbook({ drawings: 0 });
-  await openCapture(app, { ...SINGLE_SHEET, 'Camera scene': 'moving sheet' });
-  await expect(app.getText('Hold still…')).toBeVisible();
-  await waitForFrames(app, 5);
-  await saveScreenshot('capture-holding');
-
-  await app.setControl('Camera scene', 'still sheet');
+  await openCapture(app, SINGLE_SHEET);
   await waitForShotCount(app, 1);
   await waitForFrames(app, 5);
   await saveScreenshot('capture-saved');
@@ -31,12 +40,12 @@ test('capture session', async ({ app, saveScreenshot }) => {
 
   await app.getButton('Turn the light on').tap();
   await app.setControl('Camera scene', 'no paper');
-  await expect(app.getText('Try a surface that contrasts with the paper')).toBeVisible();
+  await expect(app.getText('Try a more contrasting surface')).toBeVisible();
   await saveScreenshot('capture-no-paper');
 
   await app.setControl('Camera fault', 'no frames');
   await app.setControl('Camera scene', 'still sheet');
-  await expect(app.getText(/^Auto capture isn’t working/)).toBeVisible();
+  await expect(app.getText(/^Can’t auto capture/)).toBeVisible();
   await saveScreenshot('capture-no-frames');
 
   await app.setControl('Camera fault', 'photo fails');

@@ -11,8 +11,8 @@ export const captureStrings = {
   import: 'Import',
   hints: {
     searching: 'Hold the camera above a drawing',
-    noPaper: 'Try a surface that contrasts with the paper',
-    noFrames: 'Auto capture isn’t working. Tap the shutter',
+    noPaper: 'Try a more contrasting surface',
+    noFrames: 'Can’t auto capture. Tap the shutter',
     holding: 'Hold still…',
     exposing: 'Hold still…',
     manual: 'Tap the shutter when you’re ready',

@@ -25,6 +25,9 @@ import { ShutterButton } from './ShutterButton';
 import { ShutterFlash } from './ShutterFlash';
 import { Viewfinder } from './Viewfinder';
 
+/** A shorter window gives the space around the buttons to the preview. */
+const MIN_REGULAR_HEIGHT = 700;
+
 interface CameraPanelProps {
   session: CaptureSession;
   artistId: string;
@@ -78,7 +81,12 @@ export function CameraPanel({
       </Viewfinder>
       <View style={[styles.controls, isLandscape && styles.landscapeControls]}>
         <ModeSelector mode={mode} onChange={onModeChange} />
-        <View style={isLandscape ? styles.buttonColumn : styles.buttonRow}>
+        <View
+          style={[
+            isLandscape ? styles.buttonColumn : styles.buttonRow,
+            height < MIN_REGULAR_HEIGHT && styles.compactButtons,
+          ]}
+        >
           <ShotCounter
             savedShots={shots.filter((shot) => shot.status === 'saved')}
             isSaving={shots.some(isPendingShot)}
@@ -111,11 +119,12 @@ const styles = StyleSheet.create({
   buttonRow: {
     width: '100%',
     maxWidth: sizes.maxContentWidth,
-    height: 136,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
     paddingHorizontal: sizes.screenMargin,
+    paddingVertical: 28,
   },
   buttonColumn: { alignItems: 'center', gap: spacing.xl, paddingVertical: spacing.xl },
+  compactButtons: { paddingVertical: spacing.sm },
 });
