@@ -1,21 +1,24 @@
 import type { OpenCv } from '@/lib/services/openCv';
-import type { Quadrilateral } from '@/shared/types/geometry';
+import type { Quadrilateral, Size } from '@/shared/types/geometry';
 
+import type { Line } from '../geometry/line';
 import {
   denormalizeCorners,
+  getSides,
   isValidCrop,
   normalizeCorners,
   orderFromTopLeft,
 } from '../geometry/quadrilateral';
-import { removeStrokes } from '../imaging/matOperations';
+import { removeStrokes, resizeImage } from '../imaging/matOperations';
 import type { MatImage } from '../types';
+import { enhanceImage } from './enhanceImage';
+import { favorPreviousOutline } from './favorPreviousOutline';
 import { findCandidates } from './findCandidates';
-import { findSegments } from './findSegments';
+import { type EdgeSegment, findSegments } from './findSegments';
 import { groupIntoLines } from './groupIntoLines';
 import { attachSupport } from './lineSupport';
-import { enhanceImage, resizeImage } from './prepareImage';
 import { refineCorners } from './refineCorners';
-import { scoreCandidate } from './scoreCandidate';
+import { scoreCandidate, type ScoredCandidate } from './scoreCandidate';
 import { selectSheet } from './selectSheet';
 import { traceEdges } from './traceEdges';
 
@@ -49,11 +52,22 @@ export const FRAME_SETTINGS: DetectionSettings = {
   probeCount: 10,
 };
 
+function findScoredCandidates(
+  lines: Line[],
+  segments: EdgeSegment[],
+  size: Size,
+): ScoredCandidate[] {
+  'worklet';
+  const supportedLines = lines.map((line) => attachSupport(line, segments));
+  return findCandidates(supportedLines, size).map((candidate) => scoreCandidate(candidate, size));
+}
+
 /** Returns the approximate normalized corners of the sheet. docs/detection.md has the stages. */
 function locateSheet(
   openCv: OpenCv,
   image: MatImage,
   settings: DetectionSettings,
+  previousCorners?: Quadrilateral,
 ): Quadrilateral | null {
   'worklet';
   const workingImage = resizeImage(openCv, image, WORKING_LENGTH);
@@ -71,28 +85,32 @@ function locateSheet(
   }
 
   const segments = findSegments(chains, surfaces);
-  const lines = groupIntoLines(segments, settings.lineCount).map((line) =>
-    attachSupport(line, segments),
-  );
-  const candidates = findCandidates(lines, workingImage).map((candidate) =>
-    scoreCandidate(candidate, workingImage),
-  );
+  const lines = groupIntoLines(segments, settings.lineCount);
+  let candidates = findScoredCandidates(lines, segments, workingImage);
+  if (previousCorners) {
+    const outline = denormalizeCorners(previousCorners, workingImage);
+    const trackedCandidates = findScoredCandidates(getSides(outline), segments, workingImage);
+    candidates = favorPreviousOutline(candidates.concat(trackedCandidates), outline);
+  }
+
   const corners = selectSheet(candidates, surfaces);
   return corners && normalizeCorners(corners, workingImage);
 }
 
 /**
  * Returns the normalized corners of the sheet in the BGR `image`, or null if there is no convincing
- * sheet. A corner that the image cuts off is outside 0–1.
+ * sheet. A corner that the image cuts off is outside 0–1. `previousCorners` is the result for the
+ * preceding live frame.
  */
 export function detectPaperCorners(
   openCv: OpenCv,
   image: MatImage,
   settings: DetectionSettings,
+  previousCorners?: Quadrilateral,
 ): Quadrilateral | null {
   'worklet';
   const reducedImage = resizeImage(openCv, image, settings.refinementLength);
-  const approximateCorners = locateSheet(openCv, reducedImage, settings);
+  const approximateCorners = locateSheet(openCv, reducedImage, settings, previousCorners);
   if (!approximateCorners) return null;
 
   const pixelCorners = refineCorners(

@@ -5,6 +5,7 @@ import {
   blurMat,
   createEmptyMat,
   mixChannels,
+  resizeImage,
   resizeMat,
   warpToRectangle,
 } from '../imaging/matOperations';
@@ -37,9 +38,9 @@ export function createFingerprint(
   corners: Quadrilateral,
 ): number[] {
   'worklet';
-  // The warp reads only every third pixel and would skip thin strokes without this blur.
-  const blurredImage = { ...image, mat: blurMat(openCv, image.mat, BLUR_KERNEL_WIDTH) };
-  const sheet = warpToRectangle(openCv, blurredImage, corners, SHEET_SIZE);
+  // A warp directly from the frame would skip pixels, and thin strokes with them.
+  const reducedImage = resizeImage(openCv, image, 2 * SHEET_SIZE.width);
+  const sheet = warpToRectangle(openCv, reducedImage, corners, SHEET_SIZE);
   const [colors, details] = [sheet, extractDetail(openCv, sheet)].map(
     (mat) => openCv.matToBuffer(resizeMat(openCv, mat, GRID_SIZE, INTER_AREA), 'uint8').buffer,
   );

@@ -3,6 +3,7 @@ import {
   CV_8U,
   CV_32F,
   DECOMP_LU,
+  INTER_AREA,
   INTER_LINEAR,
   MORPH_CLOSE,
   MORPH_RECT,
@@ -32,6 +33,16 @@ export function resizeMat(openCv: OpenCv, source: Mat, size: Size, interpolation
   const sizeHandle = openCv.createObject('size', size.width, size.height);
   openCv.invoke('resize', source, resized, sizeHandle, 0, 0, interpolation);
   return resized;
+}
+
+/** Returns `image` with a long side of `longSide` pixels. */
+export function resizeImage(openCv: OpenCv, image: MatImage, longSide: number): MatImage {
+  'worklet';
+  const scale = longSide / Math.max(image.width, image.height);
+  const width = Math.max(Math.round(image.width * scale), 1);
+  const height = Math.max(Math.round(image.height * scale), 1);
+  const interpolation = scale < 0.5 ? INTER_AREA : INTER_LINEAR;
+  return { mat: resizeMat(openCv, image.mat, { width, height }, interpolation), width, height };
 }
 
 /** Each row of `coefficients` defines an output channel: three weights and an optional offset. */

@@ -2,7 +2,7 @@ import { createNodeImageJobs, loadWasmModule } from '@dev/stand-ins/opencv/nodeI
 import { createWasmImageJobs } from '@dev/stand-ins/opencv/wasmImageJobs';
 import { createMemoryFileStore } from '@dev/testing/memoryFileStore';
 import { createFrame } from '@dev/testing/scenes/createFrame';
-import { A4_SIZE, drawSampleSheet, WOOD_TABLE } from '@dev/testing/scenes/layers';
+import { A4_SIZE, drawSampleSheet, WHITE_SHEET, WOOD_TABLE } from '@dev/testing/scenes/layers';
 import { renderScene } from '@dev/testing/scenes/renderScene';
 
 import { getDistance } from '../geometry/line';
@@ -43,6 +43,32 @@ test('returns null for a frame with no sheet', async () => {
   const { jpeg } = await renderScene({ layers: [WOOD_TABLE], sheetSize: A4_SIZE });
 
   expect(await analyzeFrame(services, await createFrame(jpeg, 480))).toBeNull();
+});
+
+test.each([
+  ['left', -1],
+  ['right', 1],
+])('keeps the %s of two equal sheets when previousCorners outlines it', async (_, sign) => {
+  const sheets = [-125, 125].map((x) => `<g transform="translate(${x})">${WHITE_SHEET}</g>`);
+  // At this distance one millimeter is 2.4 pixels.
+  const { jpeg, corners: centeredCorners } = await renderScene({
+    layers: [WOOD_TABLE, ...sheets],
+    sheetSize: A4_SIZE,
+    photoSize: { width: 1280, height: 960 },
+    distance: 400,
+    rotationDegrees: 0,
+  });
+  const previousCorners = centeredCorners.map(({ x, y }) => ({ x: x + (sign * 300) / 1280, y }));
+
+  const { corners } = await analyzeFrame(services, await createFrame(jpeg, 480), previousCorners);
+
+  expect(getDistance(corners[0], previousCorners[0])).toBeLessThan(0.015);
+});
+
+test('returns null when the sheet at previousCorners was removed', async () => {
+  const { jpeg, corners } = await renderScene({ layers: [WOOD_TABLE], sheetSize: A4_SIZE });
+
+  expect(await analyzeFrame(services, await createFrame(jpeg, 480), corners)).toBeNull();
 });
 
 test('rejects a frame with too few bytes', async () => {

@@ -1,21 +1,30 @@
 import type { OpenCv } from '@/lib/services/openCv';
+import type { Quadrilateral } from '@/shared/types/geometry';
 
 import { detectPaperCorners, FRAME_SETTINGS } from '../detection/detectPaperCorners';
 import { createFingerprint } from '../fingerprint/createFingerprint';
 import { decodeFrame } from '../imaging/decodeImage';
 import type { Frame, FrameAnalysis, ScannerServices } from '../types';
 
-function runFrameJob(openCv: OpenCv, frame: Frame): FrameAnalysis | null {
+interface FrameJobInput extends Frame {
+  previousCorners?: Quadrilateral;
+}
+
+function runFrameJob(openCv: OpenCv, input: FrameJobInput): FrameAnalysis | null {
   'worklet';
-  const image = decodeFrame(openCv, frame);
-  const corners = detectPaperCorners(openCv, image, FRAME_SETTINGS);
+  const image = decodeFrame(openCv, input);
+  const corners = detectPaperCorners(openCv, image, FRAME_SETTINGS, input.previousCorners);
   return corners && { corners, fingerprint: createFingerprint(openCv, image, corners) };
 }
 
-/** Detects the sheet in a live camera frame of 320 to 480 px. Returns null if there is none. */
+/**
+ * Detects the sheet in a live camera frame of 320 to 480 px, or returns null. `previousCorners`,
+ * from the preceding frame, keeps the outline stable on a stack or a low-contrast surface.
+ */
 export function analyzeFrame(
   { imageJobs }: Pick<ScannerServices, 'imageJobs'>,
   { width, height, bytes }: Frame,
+  previousCorners?: Quadrilateral,
 ): Promise<FrameAnalysis | null> {
-  return imageJobs.run(runFrameJob, { width, height, bytes });
+  return imageJobs.run(runFrameJob, { width, height, bytes, previousCorners });
 }

@@ -1,7 +1,6 @@
-import { INTER_AREA, INTER_LINEAR, type Mat, type OpenCv } from '@/lib/services/openCv';
+import { INTER_LINEAR, type Mat, type OpenCv } from '@/lib/services/openCv';
 
 import { blurMat, mixChannels, resizeMat } from '../imaging/matOperations';
-import type { MatImage } from '../types';
 
 const EXPOSURE_GRID_SIZE = { width: 8, height: 8 };
 const TARGET_BRIGHTNESS = 220;
@@ -9,16 +8,6 @@ const MAX_EXPOSURE_GAIN = 2.5;
 /** White paper and a light table often differ in tint more than in brightness. */
 const CHROMA_GAIN = 1.2;
 const BLUR_KERNEL_WIDTH = 5;
-
-/** Returns `image` with a long side of `longSide` pixels. */
-export function resizeImage(openCv: OpenCv, image: MatImage, longSide: number): MatImage {
-  'worklet';
-  const scale = longSide / Math.max(image.width, image.height);
-  const width = Math.max(Math.round(image.width * scale), 1);
-  const height = Math.max(Math.round(image.height * scale), 1);
-  const interpolation = scale < 0.5 ? INTER_AREA : INTER_LINEAR;
-  return { mat: resizeMat(openCv, image.mat, { width, height }, interpolation), width, height };
-}
 
 function estimateExposureGain(openCv: OpenCv, bgr: Mat): number {
   'worklet';

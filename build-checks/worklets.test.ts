@@ -1,0 +1,96 @@
+import vm from 'node:vm';
+
+import { mapValues } from 'es-toolkit';
+
+import {
+  analyzeFrame,
+  FULL_FRAME_CORNERS,
+  isValidCrop,
+  scanPhoto,
+  straightenPhoto,
+} from '@/features/scanner';
+import { createNodeImageJobs } from '@dev/stand-ins/opencv/nodeImageJobs';
+import { createMemoryFileStore } from '@dev/testing/memoryFileStore';
+import { createFrame } from '@dev/testing/scenes/createFrame';
+import { A4_SIZE, drawSampleSheet, WOOD_TABLE } from '@dev/testing/scenes/layers';
+import { renderScene } from '@dev/testing/scenes/renderScene';
+
+const files = createMemoryFileStore();
+const imageJobs = createNodeImageJobs(files);
+const request = {
+  sourceUri: 'file:///photo.jpg',
+  size: { width: 960, height: 1280 },
+  outputUri: 'file:///page.jpg',
+};
+let frame;
+
+/** Returns the path of each function that is reachable from `value` and is not a worklet. */
+function findNonWorklets(value, path) {
+  if (typeof value === 'function') {
+    return value.__workletHash ? findNonWorklets(value.__closure, path) : [path];
+  }
+  // A worklet captures `undefined` for a worklet or constant that is defined after it.
+  if (value === undefined) return [path];
+  if (typeof value !== 'object' || value === null) return [];
+  return Object.entries(value).flatMap(([name, child]) =>
+    findNonWorklets(child, `${path} > ${name}`),
+  );
+}
+
+/** Rebuilds `worklet` from its source text and closure, as a worklet runtime does. */
+function copyToContext(worklet, context) {
+  const closure = mapValues(worklet.__closure, (value) =>
+    typeof value === 'function' ? copyToContext(value, context) : value,
+  );
+  return vm.runInContext(`(${worklet.__initData.code})`, context).bind({ __closure: closure });
+}
+
+beforeAll(async () => {
+  const layers = [WOOD_TABLE, drawSampleSheet('cat.jpg', A4_SIZE)];
+  const { jpeg } = await renderScene({ layers, sheetSize: A4_SIZE });
+  await files.writeBytes(request.sourceUri, jpeg);
+  frame = await createFrame(jpeg, 480);
+});
+
+describe.each([
+  ['scanPhoto', (services) => scanPhoto(services, request)],
+  [
+    'straightenPhoto',
+    (services) => straightenPhoto(services, { ...request, corners: FULL_FRAME_CORNERS }),
+  ],
+  ['analyzeFrame', (services) => analyzeFrame(services, frame)],
+])('the job of %s', (_, callScanner) => {
+  test('reaches only worklets', async () => {
+    const run = jest.fn(imageJobs.run);
+
+    await callScanner({ files, imageJobs: { run } });
+
+    expect(findNonWorklets(run.mock.lastCall[0], 'job')).toEqual([]);
+  });
+
+  test('returns the same result in a context with no modules or host globals', async () => {
+    const run = (job, input) => imageJobs.run(copyToContext(job, vm.createContext()), input);
+    const expected = await callScanner({ files, imageJobs });
+
+    const result = await callScanner({ files, imageJobs: { run } });
+
+    expect(result).not.toBeNull();
+    expect(result).toEqual(expected);
+  });
+});
+
+test('isValidCrop reaches only worklets', () => {
+  expect(findNonWorklets(isValidCrop, 'isValidCrop')).toEqual([]);
+});
+
+test('findNonWorklets reports a plain function that a worklet calls', () => {
+  function getConstant() {
+    return 1;
+  }
+  function runJob() {
+    'worklet';
+    return getConstant();
+  }
+
+  expect(findNonWorklets(runJob, 'runJob')).toEqual(['runJob > getConstant']);
+});
