@@ -120,6 +120,10 @@ export class FakeZone implements CloudZone {
     return { key, payload: entry.payload, version: entry.version };
   }
 
+  getChangeCount(): number {
+    return this.log.length;
+  }
+
   listRecordKeys(): string[] {
     return listNames([...this.latestEntries.values()], 'record');
   }

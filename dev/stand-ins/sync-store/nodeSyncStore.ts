@@ -9,14 +9,12 @@ import type { CloudSwitches } from './types';
 interface NodeSyncStore extends SyncStore, CloudSwitches {
   /** The zone of each account. Devices that hold the same zone sync with each other. */
   zones: Record<'primary' | 'secondary', FakeZone>;
-  /** False fails requests, as when the network drops before `Connectivity` reports it. */
-  isReachable: boolean;
 }
 
 export function createNodeSyncStore(files: FileStore): NodeSyncStore {
   const cloudSync = createFakeCloudSync({
     files,
-    isOnline: () => syncStore.isReachable,
+    isOnline: () => true,
     getSwitches: () => syncStore,
     getZone: (account) => syncStore.zones[account],
   });
@@ -25,7 +23,6 @@ export function createNodeSyncStore(files: FileStore): NodeSyncStore {
     account: 'primary',
     condition: 'normal',
     zones: { primary: new FakeZone(), secondary: new FakeZone() },
-    isReachable: true,
   };
   return syncStore;
 }

@@ -22,11 +22,8 @@ import {
 type BackupProblem = keyof typeof backupStrings.problems;
 
 class InvalidBackupError extends UserFacingError {
-  readonly problem: BackupProblem;
-
   constructor(problem: BackupProblem, cause?: unknown) {
     super(`backup is invalid, problem: ${problem}`, backupStrings.problems[problem], cause);
-    this.problem = problem;
   }
 }
 

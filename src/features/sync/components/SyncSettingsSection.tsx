@@ -40,7 +40,7 @@ export function SyncSettingsSection(): ReactElement | null {
           <Switch
             aria-label={syncStrings.toggle}
             value={toggle.isPending ? toggle.variables : status !== null}
-            trackColor={{ true: colors.switchTrack }}
+            trackColor={{ true: colors.switchTrack, false: colors.separator }}
             onValueChange={(isEnabled) => toggle.mutate(isEnabled)}
           />
         }

@@ -1,7 +1,6 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, isNull, type SQL } from 'drizzle-orm';
 
 import { renderDrawing } from '@/features/drawings';
-import { findRecord } from '@/lib/database/records';
 import { drawings } from '@/lib/database/schema/records';
 import type { FileStore } from '@/lib/services/fileStore';
 import type { Services } from '@/lib/services/types';
@@ -27,23 +26,23 @@ export async function addDocumentFile(
 }
 
 /** Renders the record with `id` if it is a drawing with an outdated page and a local original. */
-export async function renderIfOutdated(services: Services, id: string): Promise<void> {
-  const drawing = await services.database.read((context) => findRecord(context, 'drawings', id));
-  if (!drawing?.needsRender || drawing.purgedAt !== null) return;
-  if (await hasDocumentFile(services.files, drawing.originalPath)) {
-    await renderDrawing(services, id);
-  }
+export function renderIfOutdated(services: Services, id: string): Promise<void> {
+  return renderMatchingPages(services, eq(drawings.id, id));
 }
 
 /** Completes the rendering that an interrupted sync or restore left. It needs no connection. */
-export async function renderOutdatedPages(services: Services): Promise<void> {
+export function renderOutdatedPages(services: Services): Promise<void> {
+  return renderMatchingPages(services, eq(drawings.deleted, false));
+}
+
+async function renderMatchingPages(services: Services, condition: SQL): Promise<void> {
   const outdatedDrawings = await services.database.read(({ sql }) =>
     sql
       .select({ id: drawings.id, originalPath: drawings.originalPath })
       .from(drawings)
-      .where(and(eq(drawings.needsRender, true), eq(drawings.deleted, false))),
+      .where(and(condition, eq(drawings.needsRender, true), isNull(drawings.purgedAt))),
   );
   for (const { id, originalPath } of outdatedDrawings) {
-    if (await hasDocumentFile(services.files, originalPath)) await renderIfOutdated(services, id);
+    if (await hasDocumentFile(services.files, originalPath)) await renderDrawing(services, id);
   }
 }

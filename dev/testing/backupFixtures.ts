@@ -1,0 +1,48 @@
+import { noop } from 'es-toolkit/function';
+
+import { createBackup } from '@/features/backup/services/createBackup';
+import { editDrawings } from '@/features/drawings';
+import type { Drawing, VoiceNote } from '@/lib/database/schema/records';
+import type { TaskControl } from '@/shared/feedback/progress';
+
+import type { TestServices } from './createTestServices';
+import { addTestArtist, addTestDrawing } from './fixtures';
+import { createTestDevice, editTestArtist } from './syncFixtures';
+import { addTestVoiceNote } from './voiceNoteFixtures';
+
+export const PICKED_URI = 'file:///picked/';
+
+export const UNCANCELLED: TaskControl = {
+  signal: new AbortController().signal,
+  reportProgress: noop,
+};
+
+interface BackupSource {
+  source: TestServices;
+  drawing: Drawing;
+  voiceNote: VoiceNote;
+}
+
+/** Creates a free-tier device with a photo avatar and one drawing that has text and audio. */
+export async function createBackupSource(): Promise<BackupSource> {
+  const source = createTestDevice();
+  const artist = await addTestArtist(source);
+  const avatarRef = 'avatars/mia.jpg';
+  await source.files.writeBytes(source.files.getDocumentUri(avatarRef), Buffer.from('avatar'));
+  await editTestArtist(source, artist.id, { avatarKind: 'photo', avatarRef });
+
+  const drawing = await addTestDrawing(source, artist.id, Buffer.from('photo'));
+  await editDrawings(source, [drawing.id], { title: 'Our house 🏠', note: 'The door is blue' });
+  const voiceNote = await addTestVoiceNote(source, drawing.id, Buffer.from('audio'));
+  return { source, drawing, voiceNote };
+}
+
+/** Backs up `source` to the disk of `target`, whose directory picker then returns the backup. */
+export async function transferBackup(source: TestServices, target: TestServices): Promise<string> {
+  const { backupUri } = (await createBackup(source, PICKED_URI, UNCANCELLED))!;
+  for (const uri of source.files.listAllFiles().filter((uri) => uri.startsWith(backupUri))) {
+    await target.files.writeBytes(uri, await source.files.readBytes(uri));
+  }
+  target.directoryPicker.pickedUri = backupUri;
+  return backupUri;
+}

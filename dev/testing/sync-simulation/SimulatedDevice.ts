@@ -1,0 +1,49 @@
+import { setTestPremium } from '@dev/stand-ins/billing/nodeBilling';
+import { openNodeSqliteConnection } from '@dev/stand-ins/database/nodeSqliteConnection';
+import type { FakeZone } from '@dev/stand-ins/sync-store/FakeZone';
+import { createTestServices, type TestServices } from '@dev/testing/createTestServices';
+import { createTextImageServices } from '@dev/testing/textImageServices';
+
+import { enableSync } from '@/features/sync';
+import { createDatabase } from '@/lib/database/createDatabase';
+import type { SqliteConnection } from '@/lib/database/types';
+
+export interface SimulatedDevice extends TestServices {
+  /** The app crashes when this reaches 0: no later statement runs until `restart`. */
+  statementsUntilCrash: number;
+  restart(): void;
+  close(): void;
+}
+
+/** Creates a Premium device with sync on. A deterministic `createId` makes a seed reproducible. */
+export async function createSimulatedDevice(
+  zone: FakeZone,
+  createId: () => string,
+): Promise<SimulatedDevice> {
+  const services = { ...createTestServices(), createId };
+  const connection = await openNodeSqliteConnection();
+  const crashingConnection: SqliteConnection = {
+    ...connection,
+    executeStatement(statement, parameters) {
+      if (device.statementsUntilCrash-- <= 0) throw new Error('simulated crash');
+      return connection.executeStatement(statement, parameters);
+    },
+  };
+
+  const device: SimulatedDevice = {
+    ...services,
+    ...createTextImageServices(services),
+    statementsUntilCrash: Infinity,
+    restart() {
+      device.statementsUntilCrash = Infinity;
+      device.database = createDatabase(async () => crashingConnection, services.getCurrentTime);
+    },
+    close: connection.close,
+  };
+
+  device.restart();
+  device.syncStore.zones.primary = zone;
+  await setTestPremium(device, true);
+  await enableSync(device);
+  return device;
+}

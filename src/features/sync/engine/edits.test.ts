@@ -1,0 +1,191 @@
+import { addTestArtist, addTestDrawing } from '@dev/testing/fixtures';
+import {
+  createSyncDevice,
+  createSyncedPair,
+  editServerRecord,
+  readDocument,
+  readDrawing,
+  syncDevices,
+} from '@dev/testing/syncFixtures';
+
+import { editDrawings, rotateDrawing } from '@/features/drawings';
+
+import { renderOutdatedPages } from '../records/documentFiles';
+import { readSyncStatus } from '../services/syncStatus';
+import { runSync } from './runSync';
+
+/** Runs `callback` after the device has built its next push, and before the server receives it. */
+function interceptNextPush({ syncStore }, callback) {
+  const { pushChanges } = syncStore;
+  jest.spyOn(syncStore, 'pushChanges').mockImplementationOnce(async (changes) => {
+    await callback();
+    return pushChanges(changes);
+  });
+}
+
+describe('records', () => {
+  test('a star on one device and a note on the other both survive', async () => {
+    const { phone, tablet, drawing } = await createSyncedPair();
+    await editDrawings(phone, [drawing.id], { note: 'The door is blue' });
+    await editDrawings(tablet, [drawing.id], { favorite: true });
+
+    await syncDevices(phone, tablet, phone);
+
+    const expected = { note: 'The door is blue', favorite: true };
+    expect(await readDrawing(phone, drawing.id)).toMatchObject(expected);
+    expect(await readDrawing(tablet, drawing.id)).toMatchObject(expected);
+  });
+
+  test('an edit made during a push is sent', async () => {
+    const { phone, tablet, drawing } = await createSyncedPair();
+    await editDrawings(phone, [drawing.id], { title: 'Our' });
+    interceptNextPush(phone, () => editDrawings(phone, [drawing.id], { title: 'Our house' }));
+
+    await syncDevices(phone, tablet);
+
+    expect((await readDrawing(tablet, drawing.id)).title).toBe('Our house');
+  });
+
+  test('a version conflict is merged and sent in the same run', async () => {
+    const { phone, tablet, drawing } = await createSyncedPair();
+    await editDrawings(phone, [drawing.id], { title: 'Cat' });
+    await editDrawings(tablet, [drawing.id], { favorite: true });
+    interceptNextPush(phone, () => syncDevices(tablet));
+
+    await syncDevices(phone, tablet);
+
+    expect(await readDrawing(tablet, drawing.id)).toMatchObject({ title: 'Cat', favorite: true });
+  });
+
+  test('a synced title can be searched for', async () => {
+    const { phone, tablet, drawing } = await createSyncedPair();
+    await editDrawings(phone, [drawing.id], { title: 'Café' });
+
+    await syncDevices(phone, tablet);
+
+    expect((await readDrawing(tablet, drawing.id)).searchText).toBe('cafe\n');
+  });
+
+  test('a synced star reports a change of that field only', async () => {
+    const { phone, tablet, drawing } = await createSyncedPair();
+    await editDrawings(phone, [drawing.id], { favorite: true });
+    const changes = [];
+    tablet.database.subscribeToChanges((commit) => changes.push(...commit));
+
+    await syncDevices(phone, tablet);
+
+    expect(changes.filter(({ table }) => table === 'drawings')).toEqual([
+      { table: 'drawings', id: drawing.id, fields: ['favorite'] },
+    ]);
+  });
+});
+
+describe('records from a newer app version', () => {
+  test('unknown fields survive a round trip', async () => {
+    const { phone, drawing } = await createSyncedPair();
+    await editServerRecord(phone, `drawings/${drawing.id}`, { medium: 'crayon' });
+    await syncDevices(phone);
+
+    await editDrawings(phone, [drawing.id], { title: 'Cat' });
+    await syncDevices(phone);
+
+    const { payload } = phone.syncStore.zones.primary.findRecord(`drawings/${drawing.id}`);
+    expect(JSON.parse(payload).fields).toMatchObject({ title: 'Cat', medium: 'crayon' });
+  });
+
+  test('an unreadable record is not overwritten', async () => {
+    const { phone, drawing } = await createSyncedPair();
+    await editServerRecord(phone, `drawings/${drawing.id}`, { rotation: 45 });
+
+    await editDrawings(phone, [drawing.id], { title: 'Cat' });
+    await syncDevices(phone);
+
+    const { payload } = phone.syncStore.zones.primary.findRecord(`drawings/${drawing.id}`);
+    expect(JSON.parse(payload).fields).toMatchObject({ title: '', rotation: 45 });
+    expect((await phone.database.read(readSyncStatus)).kind).toBe('updateRequired');
+  });
+
+  test.each(['../outside.jpg', 'originals/../../outside.jpg', 'SQLite/cornersun.db', '/a.jpg'])(
+    'a record with originalPath %s is not applied',
+    async (originalPath) => {
+      const { phone, drawing } = await createSyncedPair();
+      await editServerRecord(phone, `drawings/${drawing.id}`, { originalPath });
+
+      await syncDevices(phone);
+
+      expect((await readDrawing(phone, drawing.id)).originalPath).toBe(drawing.originalPath);
+    },
+  );
+});
+
+describe('files', () => {
+  test('the second device receives the original', async () => {
+    const { tablet, drawing } = await createSyncedPair();
+
+    expect(await readDocument(tablet, drawing.originalPath)).toBe('\x01\x02\x03');
+  });
+
+  test('the second device renders a synced rotation', async () => {
+    const { phone, tablet, drawing } = await createSyncedPair();
+    await rotateDrawing(phone, drawing.id);
+
+    await syncDevices(phone, tablet);
+
+    const { imagePath } = await readDrawing(tablet, drawing.id);
+    expect(await readDocument(tablet, imagePath)).toBe('\x01\x02\x03 rotated 90');
+  });
+
+  test('a drawing has no image until its original has been uploaded', async () => {
+    const phone = await createSyncDevice();
+    const tablet = await createSyncDevice(phone);
+    const { id } = await addTestDrawing(phone, (await addTestArtist(phone)).id);
+    jest.spyOn(phone.syncStore, 'uploadFile').mockRejectedValueOnce(new Error('injected'));
+    await runSync(phone);
+
+    await syncDevices(tablet);
+    expect((await readDrawing(tablet, id)).imagePath).toBeNull();
+    expect(await tablet.database.read(readSyncStatus)).toMatchObject({
+      kind: 'awaitingFiles',
+      itemCount: 1,
+    });
+
+    await syncDevices(phone, tablet);
+    expect((await readDrawing(tablet, id)).imagePath).toMatch(/^pages\//);
+  });
+
+  test('a failed render does not delay the other drawings', async () => {
+    const { phone, tablet, drawing } = await createSyncedPair();
+    await addTestDrawing(phone, drawing.artistId);
+    await addTestDrawing(phone, drawing.artistId);
+    await syncDevices(phone);
+    jest.spyOn(tablet.imageNormalizer, 'createJpeg').mockRejectedValueOnce(new Error('injected'));
+
+    const { outcome } = await runSync(tablet);
+
+    expect(outcome).toBe('failed');
+    expect(await tablet.files.listFiles(tablet.files.getDocumentUri('pages'))).toHaveLength(2);
+  });
+
+  test('an interrupted render is completed without a connection', async () => {
+    const { phone, tablet, drawing } = await createSyncedPair();
+    await rotateDrawing(phone, drawing.id);
+    await syncDevices(phone);
+    jest.spyOn(tablet.imageNormalizer, 'createJpeg').mockRejectedValueOnce(new Error('injected'));
+    await runSync(tablet);
+    tablet.connectivity.setOnline(false);
+
+    await renderOutdatedPages(tablet);
+
+    expect((await readDrawing(tablet, drawing.id)).needsRender).toBe(false);
+  });
+
+  test('downloads stop before they fill the device', async () => {
+    const { phone, tablet, drawing } = await createSyncedPair();
+    const { originalPath } = await addTestDrawing(phone, drawing.artistId);
+    await syncDevices(phone);
+    jest.spyOn(tablet.files, 'getFreeByteCount').mockResolvedValue(199_999_999);
+
+    expect((await runSync(tablet)).outcome).toBe('storageFull');
+    expect(await readDocument(tablet, originalPath)).toBeNull();
+  });
+});

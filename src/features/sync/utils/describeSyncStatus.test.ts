@@ -1,0 +1,24 @@
+import { describeSyncStatus } from './describeSyncStatus';
+
+const lastSyncAt = new Date(2025, 5, 15, 8, 14).getTime();
+
+test('shows the unsent count and the time of a sync made today', () => {
+  const text = describeSyncStatus({ kind: 'offline', itemCount: 2, lastSyncAt }, '2025-06-15');
+
+  expect(text.summary).toMatch(/^2 changes to send · Last synced 8:14\sAM$/);
+});
+
+test('adds the date of a sync made on an earlier day', () => {
+  const text = describeSyncStatus({ kind: 'upToDate', itemCount: 0, lastSyncAt }, '2025-06-16');
+
+  expect(text.summary).toMatch(/^Last synced Jun 15, 2025, 8:14\sAM$/);
+});
+
+test('gives the reason for waiting when iCloud is full', () => {
+  const status = { kind: 'quotaExceeded', itemCount: 1, lastSyncAt };
+
+  expect(describeSyncStatus(status, '2025-06-15')).toMatchObject({
+    title: 'Waiting for connection',
+    reason: 'Your iCloud storage is full. Free up some space in the Settings app.',
+  });
+});
