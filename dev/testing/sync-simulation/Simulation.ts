@@ -5,6 +5,7 @@ import { syncDevices } from '@dev/testing/syncFixtures';
 import { editDrawings, purgeExpiredDrawings } from '@/features/drawings';
 import { hasDocumentFile } from '@/features/sync';
 import { runSync } from '@/features/sync/engine/runSync';
+import { findRecord } from '@/lib/database/records';
 import { type Drawing, drawings } from '@/lib/database/schema/records';
 import type { Services } from '@/lib/services/types';
 
@@ -20,10 +21,17 @@ export interface Write {
   before: Drawing | undefined;
   after: Drawing;
   hadOriginal: boolean;
+  /** Whether the record of `before.voiceNoteId` had arrived on the device. */
+  hadVoiceNote: boolean;
 }
 
 export function listAllDrawings({ database }: Services): Promise<Drawing[]> {
   return database.read(({ sql }) => sql.select().from(drawings).orderBy(drawings.id));
+}
+
+async function hasVoiceNote({ database }: Services, id?: string | null): Promise<boolean> {
+  if (!id) return false;
+  return (await database.read((context) => findRecord(context, 'voiceNotes', id))) !== null;
 }
 
 /** Several devices on one iCloud account, with a log of what their users did. */
@@ -137,8 +145,12 @@ export class Simulation {
     for (const after of await listAllDrawings(device)) {
       const before = previousDrawings.find(({ id }) => id === after.id);
       if (before?.updatedAt === after.updatedAt) continue;
-      const hadOriginal = await hasDocumentFile(device.files, after.originalPath);
-      this.writes.push({ before, after, hadOriginal });
+      this.writes.push({
+        before,
+        after,
+        hadOriginal: await hasDocumentFile(device.files, after.originalPath),
+        hadVoiceNote: await hasVoiceNote(device, before?.voiceNoteId),
+      });
     }
   }
 }

@@ -17,7 +17,10 @@ import type { Services } from '@/lib/services/types';
 import type { EditKind } from './steps';
 
 /** Returns whether the app offers the edit `kind` for `drawing`. */
-export function isEditApplicable(kind: EditKind, { deleted, purgedAt, imagePath }: Drawing): boolean {
+export function isEditApplicable(
+  kind: EditKind,
+  { deleted, purgedAt, imagePath }: Drawing,
+): boolean {
   if (kind === 'addDrawing') return true;
   if (kind === 'recrop' || kind === 'rotate') return !deleted && imagePath !== null;
   return kind === 'restore' || kind === 'purge' ? deleted && purgedAt === null : !deleted;

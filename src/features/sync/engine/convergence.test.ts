@@ -117,9 +117,9 @@ function expectRestoreToSurvivePurge(drawing, writes: Write[]) {
 /** Every recording remains, unless a user deleted or replaced that recording. */
 async function expectVoiceNotes(simulation: Simulation, drawing, notes, writes: Write[]) {
   const expectedIds = new Set();
-  for (const { before, after } of writes) {
+  for (const { before, after, hadVoiceNote } of writes) {
     if (!before || before.voiceNoteId === after.voiceNoteId) continue;
-    expectedIds.delete(before.voiceNoteId);
+    if (hadVoiceNote) expectedIds.delete(before.voiceNoteId);
     if (after.voiceNoteId) expectedIds.add(after.voiceNoteId);
   }
 
@@ -128,7 +128,10 @@ async function expectVoiceNotes(simulation: Simulation, drawing, notes, writes: 
   for (const { path } of notes) await expectFileEverywhere(simulation, path);
 }
 
-async function expectCurrentImages(simulation: Simulation, { id, originalPath, corners, rotation }) {
+async function expectCurrentImages(
+  simulation: Simulation,
+  { id, originalPath, corners, rotation },
+) {
   const original = await expectFileEverywhere(simulation, originalPath);
   const crop = isEqual(corners, FULL_FRAME_CORNERS) ? original : JSON.stringify(corners);
   const expectedPage = rotation === 0 ? crop : `${crop} rotated ${rotation}`;

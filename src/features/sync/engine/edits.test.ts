@@ -7,8 +7,10 @@ import {
   readDrawing,
   syncDevices,
 } from '@dev/testing/syncFixtures';
+import { addTestVoiceNote } from '@dev/testing/voiceNoteFixtures';
 
 import { editDrawings, rotateDrawing } from '@/features/drawings';
+import { deleteVoiceNote } from '@/features/voice-notes/services/voiceNoteMutations';
 
 import { renderOutdatedPages } from '../records/documentFiles';
 import { readSyncStatus } from '../services/syncStatus';
@@ -151,6 +153,18 @@ describe('files', () => {
 
     await syncDevices(phone, tablet);
     expect((await readDrawing(tablet, id)).imagePath).toMatch(/^pages\//);
+  });
+
+  test('deleting a voice note during its upload does not fail the sync', async () => {
+    const { phone, drawing } = await createSyncedPair();
+    await addTestVoiceNote(phone, drawing.id);
+    const { uploadFile } = phone.syncStore;
+    phone.syncStore.uploadFile = async (path, sourceUri) => {
+      await deleteVoiceNote(phone, drawing.id);
+      return uploadFile(path, sourceUri);
+    };
+
+    expect((await runSync(phone)).outcome).toBe('success');
   });
 
   test('a failed render does not delay the other drawings', async () => {

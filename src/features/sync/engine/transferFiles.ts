@@ -37,7 +37,11 @@ export function downloadFiles(session: SyncSession): Promise<void> {
 async function deleteFile(session: SyncSession, { path, isInCloud }: SyncFile): Promise<boolean> {
   const { files } = session.services;
   await files.deleteFile(files.getDocumentUri(path));
-  if (isInCloud) await sendRequest(session, (syncStore) => syncStore.deleteFile(path));
+  try {
+    if (isInCloud) await sendRequest(session, (syncStore) => syncStore.deleteFile(path));
+  } catch (error) {
+    if (!hasErrorCode(error, 'notFound')) throw error;
+  }
   return false;
 }
 
@@ -45,8 +49,16 @@ async function deleteFile(session: SyncSession, { path, isInCloud }: SyncFile): 
 async function uploadFile(session: SyncSession, { path }: SyncFile): Promise<boolean> {
   const { files } = session.services;
   if (!(await hasDocumentFile(files, path))) return false;
-  await sendRequest(session, (syncStore) => syncStore.uploadFile(path, files.getDocumentUri(path)));
-  return true;
+
+  const sourceUri = files.getDocumentUri(path);
+  try {
+    await sendRequest(session, (syncStore) => syncStore.uploadFile(path, sourceUri));
+    return true;
+  } catch (error) {
+    // The parent can delete a voice note or replace an avatar during its upload.
+    if (await hasDocumentFile(files, path)) throw error;
+    return false;
+  }
 }
 
 async function downloadFile(session: SyncSession, { path }: SyncFile): Promise<boolean> {
@@ -54,10 +66,15 @@ async function downloadFile(session: SyncSession, { path }: SyncFile): Promise<b
   if (await hasDocumentFile(files, path)) return true;
   if ((await files.getFreeByteCount()) < RESERVED_BYTE_COUNT) throw new StorageFullError();
 
-  await addDocumentFile(session.services, path, (stagedUri) =>
-    sendRequest(session, (syncStore) => syncStore.downloadFile(path, stagedUri)),
-  );
-  return true;
+  try {
+    await addDocumentFile(session.services, path, (stagedUri) =>
+      sendRequest(session, (syncStore) => syncStore.downloadFile(path, stagedUri)),
+    );
+    return true;
+  } catch (error) {
+    if (!hasErrorCode(error, 'notFound')) throw error;
+    return false;
+  }
 }
 
 /** A file that fails by itself stays pending and does not delay the others. */
@@ -102,10 +119,7 @@ async function processFile(
   file: SyncFile,
   transferFile: FileTransfer,
 ): Promise<void> {
-  const isInCloud = await transferFile(session, file).catch((error) => {
-    if (hasErrorCode(error, 'notFound')) return false;
-    throw error;
-  });
+  const isInCloud = await transferFile(session, file);
   if (file.recordId !== null) await renderIfOutdated(session.services, file.recordId);
 
   await session.services.database.write(async ({ sql, reportChange }) => {

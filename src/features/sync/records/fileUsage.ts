@@ -1,4 +1,4 @@
-import { and, eq, ne } from 'drizzle-orm';
+import { and, eq, ne, sql as sqlTemplate } from 'drizzle-orm';
 
 import { findRecord } from '@/lib/database/records';
 import { type VoiceNote, voiceNotes } from '@/lib/database/schema/records';
@@ -74,6 +74,7 @@ async function markReplacedAvatars(
     .set({ usage: 'obsolete', isPending: true })
     .where(
       and(
+        sqlTemplate`${syncFiles.path} glob 'avatars/*'`,
         eq(syncFiles.recordId, artistId),
         eq(syncFiles.usage, 'required'),
         ne(syncFiles.path, currentAvatarRef),
