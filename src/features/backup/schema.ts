@@ -31,8 +31,8 @@ export const continuationSchema = z.object({ entries: z.array(entrySchema) });
 export const manifestSchema = z.object({
   ...headerSchema.shape,
   createdAt: z.iso.datetime(),
-  /** Includes the entries of `continuations`. */
-  entryCount: z.int(),
+  /** Includes the drawings in `continuations` and in Recently deleted. */
+  drawingCount: z.int(),
   /** The files that list further entries, in order. */
   continuations: z.array(z.object({ path: createPathSchema('manifests'), ...fileContent })),
   ...continuationSchema.shape,

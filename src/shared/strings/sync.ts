@@ -3,8 +3,8 @@ import { formatCount } from './common';
 export const syncStrings = {
   sectionTitle: 'iCloud',
   toggle: 'Sync with iCloud',
-  toggleHint: 'Keep the same sketchbook on your iPhone and iPad',
-  togglePremiumHint: 'With Premium, for your iPhone and iPad',
+  toggleHint: 'One sketchbook on iPhone and iPad',
+  togglePremiumHint: 'With Premium, for iPhone and iPad',
 
   upToDate: 'Up to date',
   syncing: 'Syncing…',
@@ -22,7 +22,7 @@ export const syncStrings = {
   formatAwaited: (count: number) => `${formatCount(count, 'drawing')} still to come`,
 
   reasons: {
-    premiumEnded: 'Premium has ended. Every drawing stays on this device.',
+    premiumEnded: 'Premium has ended. Every drawing stays here.',
     unavailable: 'iCloud isn’t accepting changes right now.',
     throttled: 'iCloud is busy. Sync continues in a moment.',
     quotaExceeded: 'Your iCloud storage is full. Free up some space in the Settings app.',

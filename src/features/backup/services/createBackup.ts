@@ -1,11 +1,8 @@
 import { lightFormat } from 'date-fns/lightFormat';
-import { isNull } from 'drizzle-orm';
 import { chunk } from 'es-toolkit/array';
 
 import { findRequiredPath, hasDocumentFile, toSyncRecord } from '@/features/sync';
-import { findRecord, RECORD_TABLES, type RecordTable } from '@/lib/database/records';
-import { drawings } from '@/lib/database/schema/records';
-import type { ReadContext } from '@/lib/database/types';
+import { findRecord } from '@/lib/database/records';
 import { joinUri } from '@/lib/files/joinUri';
 import type { FileStore } from '@/lib/services/fileStore';
 import type { Services } from '@/lib/services/types';
@@ -22,14 +19,10 @@ import {
   type Manifest,
   MANIFEST_PATH,
 } from '../schema';
+import { listRecordKeys, type RecordKey } from './listRecordKeys';
 
 /** Limits the records that a backup or restore holds in memory at once. */
 const ENTRIES_PER_MANIFEST = 500;
-
-interface RecordKey {
-  table: RecordTable;
-  id: string;
-}
 
 export interface BackupSummary {
   backupUri: string;
@@ -82,6 +75,7 @@ async function writeContents(
   const { database, files } = services;
   const keys = await database.read(listRecordKeys);
   const summary = { backupUri, drawingCount: 0, missingFileCount: 0 };
+  const drawingCount = keys.filter(({ table }) => table === 'drawings').length;
   let completedCount = 0;
 
   async function copyEntries(batch: RecordKey[]): Promise<BackupEntry[]> {
@@ -91,8 +85,9 @@ async function writeContents(
       const { entry, isFileMissing } = await copyEntry(services, backupUri, key);
       entries.push(entry);
       if (isFileMissing) summary.missingFileCount++;
-      if (key.table === 'drawings' && !entry.record.fields.deleted) summary.drawingCount++;
-      reportProgress(++completedCount, keys.length);
+      if (key.table !== 'drawings') continue;
+      if (!entry.record.fields.deleted) summary.drawingCount++;
+      reportProgress(++completedCount, drawingCount);
     }
     return entries;
   }
@@ -102,7 +97,7 @@ async function writeContents(
     format: FORMAT_NAME,
     version: FORMAT_VERSION,
     createdAt: new Date(services.getCurrentTime()).toISOString(),
-    entryCount: keys.length,
+    drawingCount,
     continuations: [],
     entries: await copyEntries(firstBatch),
   };
@@ -117,19 +112,6 @@ async function writeContents(
   const checksum = await files.getFileChecksum(manifestUri);
   await writeText(files, joinUri(backupUri, CHECKSUM_PATH), checksum);
   return summary;
-}
-
-/** Lists parents before children. Without purged drawings, no restore can erase an original. */
-async function listRecordKeys({ sql }: ReadContext): Promise<RecordKey[]> {
-  const keys: RecordKey[] = [];
-  for (const table of ['artists', 'drawings', 'voiceNotes'] as const) {
-    const rows = await sql
-      .select({ id: RECORD_TABLES[table].id })
-      .from(RECORD_TABLES[table])
-      .where(table === 'drawings' ? isNull(drawings.purgedAt) : undefined);
-    for (const { id } of rows) keys.push({ table, id });
-  }
-  return keys;
 }
 
 async function copyEntry(

@@ -43,8 +43,8 @@ export async function restoreBackup(
     if (table === 'drawings') {
       await renderPage(services, id);
       if (isNew && !fields.deleted) addedDrawingCount++;
+      reportProgress(++completedCount, backup.manifest.drawingCount);
     }
-    reportProgress(++completedCount, backup.manifest.entryCount);
   }
   return addedDrawingCount;
 }

@@ -40,7 +40,7 @@ export async function verifyBackup(
     if (file && !(await hasDocumentFile(files, file.path))) {
       requiredByteCount += file.byteCount + (page?.byteCount ?? 0);
     }
-    reportProgress(++completedCount, manifest.entryCount);
+    if (record.table === 'drawings') reportProgress(++completedCount, manifest.drawingCount);
   }
 
   if (requiredByteCount > (await files.getFreeByteCount())) throw new StorageFullError();
