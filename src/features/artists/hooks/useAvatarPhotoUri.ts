@@ -12,7 +12,7 @@ export function useAvatarPhotoUri({
   const { data, isLoading } = useQuery({
     queryKey: ['artists', 'photo', avatarRef],
     enabled: avatarKind === 'photo',
-    meta: { dependencies: [{ table: 'artists' }, { table: 'settings', fields: ['lastSyncAt'] }] },
+    meta: { dependencies: [{ table: 'artists' }, { table: 'syncFiles' }] },
     async queryFn() {
       const uri = files.getDocumentUri(avatarRef);
       return (await files.getFileSize(uri)) === null ? null : uri;
