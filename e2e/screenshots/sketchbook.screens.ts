@@ -31,7 +31,7 @@ test('pages', async ({ app, page, saveScreenshot }) => {
         note: 'She has one wing for going and one for coming home. '.repeat(20),
         drawnAt: '2025-03-04',
       },
-      { imagePath: null, thumbPath: null },
+      { imagePath: null, thumbPath: null, voiceNoteId: 'not-synced', needsReview: true },
     ],
   });
   await expect(getCurrentPage(app).getByRole('img').first()).toBeVisible();

@@ -12,7 +12,7 @@ export const sketchbookStrings = {
 
   emptyTitle: 'No drawings yet',
   formatEmptyMessage: (name: string) =>
-    `Lay one of ${name}’s drawings flat and hold your phone above it.`,
+    `Lay one of ${name}’s drawings flat and hold the camera above it.`,
 
   pageSlider: 'Page',
   formatOpenLabel: (title: string) => `Open ${title}`,

@@ -1,11 +1,13 @@
 import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { Button } from '@/shared/components/Button';
 import { CornerSun } from '@/shared/components/CornerSun';
 import { EmptyState } from '@/shared/components/EmptyState';
 import { sketchbookStrings } from '@/shared/strings/sketchbook';
+import { maxFontScales } from '@/shared/theme/tokens';
 
 import { BookFrame } from './BookFrame';
 import { PageSurface } from './PageSurface';
@@ -19,11 +21,14 @@ interface EmptyBookProps {
 }
 
 export function EmptyBook({ artistName, onCapture, onImport }: EmptyBookProps): ReactElement {
+  // Large text fills the page, and would be unreadable over the sun.
+  const hasLargeText = useWindowDimensions().fontScale > maxFontScales.bar;
+
   return (
     <BookFrame
       renderPages={({ height }) => (
         <PageSurface>
-          <CornerSun size={height * SUN_TO_PAGE_HEIGHT_RATIO} />
+          {!hasLargeText && <CornerSun size={height * SUN_TO_PAGE_HEIGHT_RATIO} />}
           <EmptyState
             title={sketchbookStrings.emptyTitle}
             message={sketchbookStrings.formatEmptyMessage(artistName)}
