@@ -16,14 +16,12 @@ import { Book } from '../components/Book';
 import { EmptyBook } from '../components/EmptyBook';
 import { MenuSheet } from '../components/MenuSheet';
 import { SketchbookHeader } from '../components/SketchbookHeader';
-import { useDuplicateRouteRedirect } from '../hooks/useDuplicateRouteRedirect';
 import { useLastViewedDrawingId } from '../hooks/useLastViewedPage';
 import { usePageRequest } from '../hooks/usePageRequest';
 
 export function SketchbookScreen(): ReactElement {
   const artist = useActiveArtist();
-  const isRedirecting = useDuplicateRouteRedirect();
-  return <Screen>{artist && !isRedirecting && <Sketchbook artist={artist} />}</Screen>;
+  return <Screen>{artist && <Sketchbook artist={artist} />}</Screen>;
 }
 
 interface SketchbookProps {
