@@ -6,6 +6,7 @@ import m0001 from './0001_insert_default_rows.sql';
 import m0002 from './0002_create_sync_tables.sql';
 import m0003 from './0003_create_sync_triggers.sql';
 import m0004 from './0004_add_search_index.sql';
+import m0005 from './0005_cover_image_lists.sql';
 
   export default {
     journal,
@@ -14,7 +15,8 @@ import m0004 from './0004_add_search_index.sql';
 m0001,
 m0002,
 m0003,
-m0004
+m0004,
+m0005
     }
   }
   

@@ -70,7 +70,7 @@ export const drawings = sqliteTable(
     index('drawings_favorite').on(table.favorite, table.deleted, table.artistId, table.drawnAt),
     index('drawings_needs_review').on(table.needsReview, table.deleted, table.artistId),
     index('drawings_needs_render').on(table.needsRender, table.deleted),
-    // Covers search and the filters, so that they read no table rows.
+    // Covers search, the filters and the lists of rendered pages, so that they read no table rows.
     index('drawings_search').on(
       table.deleted,
       table.artistId,
@@ -80,7 +80,9 @@ export const drawings = sqliteTable(
       table.favorite,
       table.needsReview,
       table.searchText,
+      table.imagePath,
     ),
+    index('drawings_saved_time').on(table.deleted, table.savedAt),
     index('drawings_deletion').on(table.deleted, table.purgedAt, table.deletedAt),
   ],
 );
