@@ -1,4 +1,4 @@
-import { and, asc, between, count, desc, eq, type SQL } from 'drizzle-orm';
+import { and, asc, between, count, desc, eq, type SQL, sql as sqlTemplate, sum } from 'drizzle-orm';
 
 import { isInSketchbook } from '@/features/drawings';
 import { type Drawing, drawings } from '@/lib/database/schema/records';
@@ -38,17 +38,23 @@ export async function readYearSummary(
 }
 
 async function countByMonth({ sql }: ReadContext, condition?: SQL): Promise<number[]> {
-  // Grouping by day follows the index. Grouping by month would sort every row.
-  const dailyCounts = await sql
-    .select({ drawnAt: drawings.drawnAt, drawingCount: count() })
+  // Grouping by day follows the index, so that grouping by month sorts at most 366 rows.
+  const days = sql
+    .select({ drawnAt: drawings.drawnAt, drawingCount: count().as('drawingCount') })
     .from(drawings)
     .where(condition)
-    .groupBy(drawings.drawnAt);
+    .groupBy(drawings.drawnAt)
+    .as('days');
+  const months = await sql
+    .select({
+      monthIndex: sqlTemplate<number>`substr(${days.drawnAt}, 6, 2) - 1`,
+      drawingCount: sum(days.drawingCount).mapWith(Number),
+    })
+    .from(days)
+    .groupBy(({ monthIndex }) => monthIndex);
 
   const monthlyCounts = Array<number>(12).fill(0);
-  for (const { drawnAt, drawingCount } of dailyCounts) {
-    monthlyCounts[parseCalendarDate(drawnAt).getMonth()] += drawingCount;
-  }
+  for (const { monthIndex, drawingCount } of months) monthlyCounts[monthIndex] = drawingCount;
   return monthlyCounts;
 }
 
