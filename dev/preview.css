@@ -41,3 +41,26 @@ body * {
 #root textarea {
   field-sizing: content;
 }
+
+/* react-native-web draws a Material switch. These rules give it the shape of the phone's. */
+div:has(> input[role='switch']) {
+  width: 51px !important;
+  height: 31px !important;
+
+  > div:nth-child(1) {
+    height: 100%;
+    border-radius: 16px !important;
+  }
+
+  > div:nth-child(2) {
+    width: 27px !important;
+    height: 27px !important;
+    inset-inline-start: 0;
+    margin: 2px !important;
+    background-color: white !important;
+  }
+
+  &:has(:checked) > div:nth-child(2) {
+    inset-inline-start: 20px;
+  }
+}
