@@ -38,7 +38,7 @@ export function SyncSettingsSection(): ReactElement | null {
         subtitle={status ? undefined : hint}
         trailing={
           <Switch
-            aria-label={syncStrings.toggle}
+            accessibilityLabel={syncStrings.toggle}
             value={toggle.isPending ? toggle.variables : status !== null}
             trackColor={{ true: colors.switchTrack, false: colors.separator }}
             onValueChange={(isEnabled) => toggle.mutate(isEnabled)}
