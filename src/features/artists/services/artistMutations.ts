@@ -62,7 +62,12 @@ export async function deleteArtist(services: Services, id: string): Promise<void
         artistStrings.deletionBlockers[blocker],
       );
     }
-    await updateRecord(transaction, 'artists', artist, { deleted: true });
+    // Clearing `avatarRef` makes sync delete the photo from iCloud and from the other devices.
+    await updateRecord(transaction, 'artists', artist, {
+      deleted: true,
+      avatarKind: 'preset',
+      avatarRef: '',
+    });
     return artist;
   });
 

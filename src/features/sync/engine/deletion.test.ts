@@ -12,6 +12,7 @@ import { addTestVoiceNote } from '@dev/testing/voiceNoteFixtures';
 import { millisecondsInDay } from 'date-fns/constants';
 
 import { findActiveArtist } from '@/features/artists';
+import { deleteArtist } from '@/features/artists/services/artistMutations';
 import {
   deleteDrawings,
   editDrawings,
@@ -136,6 +137,21 @@ describe('artists', () => {
       'file:///documents/avatars/second.jpg',
     ]);
     expect(phone.syncStore.zones.primary.listFilePaths()).not.toContain('avatars/first.jpg');
+  });
+
+  test('deleting an artist removes their photo from the other device and from iCloud', async () => {
+    const { phone, tablet } = await createSyncedPair();
+    const leo = await addTestArtist(phone, 'Leo');
+    const avatarRef = 'avatars/leo.jpg';
+    await phone.files.writeBytes(phone.files.getDocumentUri(avatarRef), Buffer.from('photo'));
+    await editTestArtist(phone, leo.id, { avatarKind: 'photo', avatarRef });
+    await syncDevices(phone, tablet);
+
+    await deleteArtist(phone, leo.id);
+    await syncDevices(phone, tablet);
+
+    expect(await readDocument(tablet, avatarRef)).toBeNull();
+    expect(phone.syncStore.zones.primary.listFilePaths()).not.toContain(avatarRef);
   });
 });
 
