@@ -1,7 +1,9 @@
 import { setTestPremium } from '@dev/stand-ins/billing/nodeBilling';
 import { addTestDrawing } from '@dev/testing/fixtures';
 import {
+  createSyncDevice,
   createSyncedPair,
+  listArtistNames,
   readDocument,
   readDrawing,
   syncDevices,
@@ -59,6 +61,18 @@ describe('accounts', () => {
     phone.syncStore.account = 'primary';
 
     expect((await runSync(phone)).outcome).toBe('success');
+  });
+
+  test('a device without records changes its account without a question', async () => {
+    const { phone } = await createSyncedPair();
+    const newDevice = await createSyncDevice(phone);
+    newDevice.syncStore.account = 'secondary';
+    await syncDevices(newDevice);
+    newDevice.syncStore.account = 'primary';
+
+    await syncDevices(newDevice);
+
+    expect(await listArtistNames(newDevice)).toEqual(['Mia']);
   });
 
   test('an emptied iCloud is filled again only after the parent agrees', async () => {

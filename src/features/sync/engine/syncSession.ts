@@ -1,4 +1,6 @@
+import { RECORD_TABLES } from '@/lib/database/records';
 import type { SyncOutcome } from '@/lib/database/schema/sync';
+import type { ReadContext } from '@/lib/database/types';
 import type { SyncStore } from '@/lib/services/syncStore';
 import type { Services } from '@/lib/services/types';
 
@@ -28,13 +30,23 @@ export async function openSession(services: Services, signal?: AbortSignal): Pro
   const { connectivity, database, syncStore } = services;
   if (!(await connectivity.isOnline())) throw new SyncBlockedError('offline');
 
-  const { accountId: boundAccountId } = await database.read(readSyncState);
+  const boundAccountId = await database.read(findBoundAccountId);
   if (boundAccountId !== null) return { services, accountId: boundAccountId, signal };
 
   const accountId = await getAccountId(syncStore);
   await syncStore.createZone();
-  await database.write((transaction) => updateSyncState(transaction, { accountId }));
+  await database.write((transaction) =>
+    updateSyncState(transaction, { accountId, changeToken: null }),
+  );
   return { services, accountId, signal };
+}
+
+/** A device without records has nothing to disclose, so it follows the signed-in account. */
+async function findBoundAccountId(context: ReadContext): Promise<string | null> {
+  for (const table of Object.values(RECORD_TABLES)) {
+    if ((await context.sql.$count(table)) > 0) return (await readSyncState(context)).accountId;
+  }
+  return null;
 }
 
 /** Checks the account before every request, because it can change during a long run. */
