@@ -19,7 +19,7 @@ export const syncStrings = {
   formatLastSync: (time: string) => `Last synced ${time}`,
   formatRemaining: (count: number) => `${formatCount(count, 'item')} left`,
   formatUnsent: (count: number) => `${formatCount(count, 'change')} to send`,
-  formatAwaited: (count: number) => `${formatCount(count, 'drawing')} still to come`,
+  formatAwaited: (count: number) => `${formatCount(count, 'item')} still to come`,
 
   reasons: {
     premiumEnded: 'Premium has ended. Every drawing stays here.',

@@ -48,6 +48,8 @@ async function expectInvariants(simulation: Simulation) {
   const writtenIds = simulation.writes.map(({ after }) => after.id);
   expect(new Set(allDrawings.map(({ id }) => id))).toEqual(new Set(writtenIds));
 
+  await expectStatus(simulation, allDrawings, allNotes);
+
   for (const drawing of allDrawings) {
     const writes = simulation.writes.filter(({ after }) => after.id === drawing.id);
     const notes = allNotes.filter((note) => note.drawingId === drawing.id && !note.deleted);
@@ -76,7 +78,19 @@ async function expectConvergence({ devices, zone }: Simulation) {
       }
     }
     expect(localRecords).toEqual(serverRecords);
-    expect((await database.read(readSyncStatus)).kind).toBe('upToDate');
+  }
+}
+
+/** A restore that reverts a purge can leave a voice note whose audio no device has. */
+async function expectStatus({ devices, zone }: Simulation, allDrawings, allNotes) {
+  const unpurgedIds = allDrawings.filter(({ purgedAt }) => purgedAt === null).map(({ id }) => id);
+  const hasAllAudio = allNotes
+    .filter(({ deleted, drawingId }) => !deleted && unpurgedIds.includes(drawingId))
+    .every(({ path }) => zone.listFilePaths().includes(path));
+
+  for (const { database } of devices) {
+    const { kind } = await database.read(readSyncStatus);
+    expect(kind).toBe(hasAllAudio ? 'upToDate' : 'awaitingFiles');
   }
 }
 

@@ -155,6 +155,17 @@ describe('files', () => {
     expect((await readDrawing(tablet, id)).imagePath).toMatch(/^pages\//);
   });
 
+  test('a device is not up to date until the audio of a voice note has been uploaded', async () => {
+    const { phone, tablet, drawing } = await createSyncedPair();
+    await addTestVoiceNote(phone, drawing.id);
+    jest.spyOn(phone.syncStore, 'uploadFile').mockRejectedValueOnce(new Error('injected'));
+    await runSync(phone);
+
+    await syncDevices(tablet);
+
+    expect((await tablet.database.read(readSyncStatus)).kind).toBe('awaitingFiles');
+  });
+
   test('deleting a voice note during its upload does not fail the sync', async () => {
     const { phone, drawing } = await createSyncedPair();
     await addTestVoiceNote(phone, drawing.id);

@@ -1,8 +1,7 @@
-import { and, eq, isNull } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 
 import { readAccess } from '@/features/premium';
 import type { Dependency } from '@/lib/database/dependencies';
-import { drawings } from '@/lib/database/schema/records';
 import { serverRecords, syncFiles, type SyncOutcome, syncQueue } from '@/lib/database/schema/sync';
 import { readSettings } from '@/lib/database/settings';
 import type { ReadContext } from '@/lib/database/types';
@@ -13,7 +12,7 @@ export type SyncStatusKind =
   | 'premiumEnded'
   | 'syncing'
   | 'upToDate'
-  /** Records have arrived whose originals no device has uploaded yet. */
+  /** Records have arrived whose files no device has uploaded yet. */
   | 'awaitingFiles'
   /** iCloud has records that this version cannot read. */
   | 'updateRequired'
@@ -22,8 +21,8 @@ export type SyncStatusKind =
 export interface SyncStatus {
   kind: SyncStatusKind;
   /**
-   * For `syncing`, the remaining records and files. For `awaitingFiles`, the drawings without an
-   * image. After a failure, the records and files that remain to be sent.
+   * For `syncing`, the remaining records and files. For `awaitingFiles`, those files. After a
+   * failure, the records and files that remain to be sent.
    */
   itemCount: number;
   lastSyncAt: number | null;
@@ -47,10 +46,11 @@ const IS_PENDING_UPLOAD = and(
   eq(syncFiles.usage, 'required'),
   eq(syncFiles.isInCloud, false),
 );
-const IS_AWAITING_IMAGE = and(
-  eq(drawings.needsRender, true),
-  eq(drawings.deleted, false),
-  isNull(drawings.imagePath),
+/** A required file that is neither on this device nor in iCloud. */
+const IS_AWAITED = and(
+  eq(syncFiles.isPending, false),
+  eq(syncFiles.usage, 'required'),
+  eq(syncFiles.isInCloud, false),
 );
 
 /** Returns null while sync is off. Each count reads an index range that is empty when idle. */
@@ -77,6 +77,6 @@ export async function readSyncStatus(context: ReadContext): Promise<SyncStatus |
   const remainingCount = queuedCount + (await sql.$count(syncFiles, IS_PENDING));
   if (outcome === null || remainingCount > 0) return createStatus('syncing', remainingCount);
 
-  const awaitedCount = await sql.$count(drawings, IS_AWAITING_IMAGE);
+  const awaitedCount = await sql.$count(syncFiles, IS_AWAITED);
   return awaitedCount > 0 ? createStatus('awaitingFiles', awaitedCount) : createStatus('upToDate');
 }

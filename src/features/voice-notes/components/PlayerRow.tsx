@@ -14,8 +14,8 @@ import { ProgressBar } from '@/shared/components/ProgressBar';
 import { commonStrings } from '@/shared/strings/common';
 import { voiceNoteStrings } from '@/shared/strings/voiceNotes';
 
+import { useDeleteVoiceNote } from '../hooks/useDeleteVoiceNote';
 import { usePlayback } from '../hooks/usePlayback';
-import { deleteVoiceNote } from '../services/voiceNoteMutations';
 import { formatDuration } from '../utils/formatDuration';
 import { TransportRow } from './TransportRow';
 
@@ -25,14 +25,6 @@ const REPLACE_CONFIRMATION: Confirmation = {
   confirmLabel: voiceNoteStrings.replaceConfirm,
   cancelLabel: commonStrings.cancel,
   isDestructive: false,
-};
-
-const DELETE_CONFIRMATION: Confirmation = {
-  title: voiceNoteStrings.deleteTitle,
-  message: voiceNoteStrings.deleteMessage,
-  confirmLabel: commonStrings.delete,
-  cancelLabel: commonStrings.cancel,
-  isDestructive: true,
 };
 
 interface PlayerRowProps {
@@ -57,12 +49,7 @@ export function PlayerRow({
       if (await services.system.requestConfirmation(REPLACE_CONFIRMATION)) onRecordAgain();
     },
   });
-  const deleteMutation = useMutation({
-    async mutationFn() {
-      if (!(await services.system.requestConfirmation(DELETE_CONFIRMATION))) return;
-      await deleteVoiceNote(services, drawingId);
-    },
-  });
+  const deleteMutation = useDeleteVoiceNote(drawingId);
   const isConfirming = replaceMutation.isPending || deleteMutation.isPending;
   const { isPlaying, positionMs, togglePlayback } = usePlayback(voiceNote, !isConfirming);
 

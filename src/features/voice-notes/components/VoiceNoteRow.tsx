@@ -11,6 +11,7 @@ import { useServices } from '@/lib/services/context';
 import { commonStrings } from '@/shared/strings/common';
 import { voiceNoteStrings } from '@/shared/strings/voiceNotes';
 
+import { useDeleteVoiceNote } from '../hooks/useDeleteVoiceNote';
 import { useRecording } from '../hooks/useRecording';
 import { useVoiceNote } from '../hooks/useVoiceNote';
 import { PlayerRow } from './PlayerRow';
@@ -38,13 +39,15 @@ export function VoiceNoteRow({ drawing }: VoiceNoteRowProps): ReactElement {
     );
   }
   if (!access || status === 'loading') return <View style={rowStyles.row} />;
+
+  const isEditable = canEditArtist(access, drawing.artistId);
   if (voiceNote) {
     return (
       <View>
         <PlayerRow
           key={voiceNote.id}
           voiceNote={voiceNote}
-          isEditable={canEditArtist(access, drawing.artistId)}
+          isEditable={isEditable}
           isPremium={access.isPremium}
           onRecordAgain={recording.startRecording}
         />
@@ -52,15 +55,7 @@ export function VoiceNoteRow({ drawing }: VoiceNoteRowProps): ReactElement {
       </View>
     );
   }
-  if (status === 'pending') {
-    return (
-      <PromptRow
-        icon={CloudDownload}
-        title={voiceNoteStrings.title}
-        message={voiceNoteStrings.pending}
-      />
-    );
-  }
+  if (status === 'pending') return <PendingRow drawingId={drawing.id} isEditable={isEditable} />;
   if (!access.isPremium) {
     return (
       <PromptRow
@@ -79,6 +74,26 @@ export function VoiceNoteRow({ drawing }: VoiceNoteRowProps): ReactElement {
       title={voiceNoteStrings.record}
       message={voiceNoteStrings.recordHint}
       onPress={recording.startRecording}
+    />
+  );
+}
+
+interface PendingRowProps {
+  drawingId: string;
+  isEditable: boolean;
+}
+
+/** Audio that never arrives, as from a lost device, must not prevent a new recording. */
+function PendingRow({ drawingId, isEditable }: PendingRowProps): ReactElement {
+  const deleteMutation = useDeleteVoiceNote(drawingId);
+
+  return (
+    <PromptRow
+      icon={CloudDownload}
+      title={voiceNoteStrings.title}
+      message={voiceNoteStrings.pending}
+      actionLabel={isEditable ? voiceNoteStrings.delete : undefined}
+      onPress={isEditable ? deleteMutation.mutate : undefined}
     />
   );
 }
