@@ -1,6 +1,7 @@
-import { and, eq, isNull, type SQL } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 
 import { renderDrawing } from '@/features/drawings';
+import { findRecord } from '@/lib/database/records';
 import { drawings } from '@/lib/database/schema/records';
 import type { FileStore } from '@/lib/services/fileStore';
 import type { Services } from '@/lib/services/types';
@@ -18,31 +19,34 @@ export async function addDocumentFile(
   const stagedUri = files.getCacheUri(`staging/${createId()}`);
   try {
     await writeFile(stagedUri);
+    // A restore and a sync can fetch the same path at once. Its contents never differ.
+    if (await hasDocumentFile(files, path)) return;
     await files.moveFile(stagedUri, files.getDocumentUri(path));
-  } catch (error) {
+  } finally {
     await files.deleteFile(stagedUri);
-    throw error;
   }
 }
 
 /** Renders the record with `id` if it is a drawing with an outdated page and a local original. */
-export function renderIfOutdated(services: Services, id: string): Promise<void> {
-  return renderMatchingPages(services, eq(drawings.id, id));
+export async function renderIfOutdated(services: Services, id: string): Promise<void> {
+  const drawing = await services.database.read((context) => findRecord(context, 'drawings', id));
+  if (!drawing?.needsRender || drawing.purgedAt !== null) return;
+  if (await hasDocumentFile(services.files, drawing.originalPath))
+    await renderDrawing(services, id);
 }
 
 /** Completes the rendering that an interrupted sync or restore left. It needs no connection. */
-export function renderOutdatedPages(services: Services): Promise<void> {
-  return renderMatchingPages(services, eq(drawings.deleted, false));
-}
-
-async function renderMatchingPages(services: Services, condition: SQL): Promise<void> {
+export async function renderOutdatedPages(services: Services): Promise<void> {
   const outdatedDrawings = await services.database.read(({ sql }) =>
     sql
-      .select({ id: drawings.id, originalPath: drawings.originalPath })
+      .select({ id: drawings.id })
       .from(drawings)
-      .where(and(condition, eq(drawings.needsRender, true), isNull(drawings.purgedAt))),
+      .where(and(eq(drawings.needsRender, true), eq(drawings.deleted, false))),
   );
-  for (const { id, originalPath } of outdatedDrawings) {
-    if (await hasDocumentFile(services.files, originalPath)) await renderDrawing(services, id);
+  for (const { id } of outdatedDrawings) {
+    // One original that cannot be decoded must not block the later pages at every launch.
+    await renderIfOutdated(services, id).catch((error) =>
+      console.warn(`rendering failed for drawing ${id}`, error),
+    );
   }
 }

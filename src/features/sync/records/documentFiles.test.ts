@@ -1,0 +1,18 @@
+import { setDrawingFields } from '@dev/testing/exportFixtures';
+import { addTestArtist, addTestDrawings } from '@dev/testing/fixtures';
+import { createTestDevice, readDrawing } from '@dev/testing/syncFixtures';
+import { noop } from 'es-toolkit/function';
+
+import { renderOutdatedPages } from './documentFiles';
+
+test('renders the later pages when one original cannot be rendered', async () => {
+  const device = createTestDevice();
+  const ids = await addTestDrawings(device, (await addTestArtist(device)).id, 2);
+  for (const id of ids) await setDrawingFields(device, id, { needsRender: true });
+  jest.spyOn(device.imageNormalizer, 'createJpeg').mockRejectedValueOnce(new Error('injected'));
+  jest.spyOn(console, 'warn').mockImplementationOnce(noop);
+
+  await renderOutdatedPages(device);
+
+  expect((await readDrawing(device, ids[1])).needsRender).toBe(false);
+});
