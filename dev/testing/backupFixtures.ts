@@ -46,3 +46,14 @@ export async function transferBackup(source: TestServices, target: TestServices)
   target.directoryPicker.pickedUri = backupUri;
   return backupUri;
 }
+
+interface PreparedRestore extends BackupSource {
+  target: TestServices;
+  backupUri: string;
+}
+
+/** Gives `target` a backup of a new `createBackupSource` device. */
+export async function prepareRestore(target = createTestDevice()): Promise<PreparedRestore> {
+  const backupSource = await createBackupSource();
+  return { ...backupSource, target, backupUri: await transferBackup(backupSource.source, target) };
+}

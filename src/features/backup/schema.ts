@@ -19,7 +19,7 @@ const entrySchema = z.object({
   file: z
     .object({ path: createPathSchema('(originals|voice-notes|avatars)'), ...fileContent })
     .nullable(),
-  /** The cropped page, for use without the app. A restore renders its own. */
+  /** The cropped page, for use without the app or without an intact `file`. */
   page: z.object({ path: createPathSchema('pages'), ...fileContent }).nullable(),
 });
 

@@ -5,7 +5,12 @@ export * from './deletion';
 export { useDrawing, useDrawingIds, useEditDrawing } from './hooks/useDrawings';
 export * from './pipeline';
 export { createSearchText, MAX_NOTE_LENGTH, MAX_TITLE_LENGTH } from './schema';
-export { editDrawings, getEditableDrawings, insertDrawing } from './services/drawingMutations';
+export {
+  appendToSketchbook,
+  editDrawings,
+  getEditableDrawings,
+  insertDrawing,
+} from './services/drawingMutations';
 export {
   getDrawing,
   getDrawings,

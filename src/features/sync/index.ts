@@ -6,10 +6,11 @@ export { addDocumentFile, hasDocumentFile, renderIfOutdated } from './records/do
 export { findRequiredPath } from './records/fileUsage';
 export {
   deleteEmptyDuplicateArtists,
+  mergeDuplicateArtists,
   relinkVoiceNotes,
   restoreArtistsWithDrawings,
 } from './records/repairs';
-export { importRecord } from './records/saveMergedRecord';
+export { importRecord, revertPurge } from './records/saveMergedRecord';
 export {
   createPathSchema,
   hasInvalidPath,

@@ -1,6 +1,7 @@
 import { formatCount } from './common';
 
 const UNCHANGED = 'Nothing on this device has changed.';
+const DOWNLOAD_HINT = 'If the backup is in iCloud Drive, download it in Files first.';
 
 export const backupStrings = {
   backUp: 'Back up to Files',
@@ -19,22 +20,35 @@ export const backupStrings = {
   restore: 'Restore from a backup',
   checking: 'Checking the backup',
   restoring: 'Restoring',
-  formatRestored: (addedCount: number) =>
-    addedCount === 0
-      ? 'Backup restored. It had no new drawings.'
-      : `Backup restored. ${formatCount(addedCount, 'drawing')} added.`,
+  formatRestored(addedCount: number, recoveredCount: number) {
+    const sentences = ['Backup restored.'];
+    if (addedCount + recoveredCount === 0) sentences.push('It had no new drawings.');
+    if (addedCount > 0) sentences.push(`${formatCount(addedCount, 'drawing')} added.`);
+    if (recoveredCount > 0)
+      sentences.push(`${formatCount(recoveredCount, 'drawing')} back in Recently deleted.`);
+    return sentences.join(' ');
+  },
   restoreStopped: 'Restore stopped. Run it again to get the rest.',
   restoreFailedTitle: 'Couldn’t restore this backup',
   problems: {
-    notABackup:
-      'That folder isn’t a Cornersun backup. Open the one whose name starts with “Cornersun Backup”.',
+    notABackup: `That folder isn’t a Cornersun backup. Open the one whose name starts with “Cornersun Backup”. ${DOWNLOAD_HINT}`,
     incomplete: `It’s incomplete: it was interrupted, or only part of it was copied. ${UNCHANGED}`,
-    damaged: `Its list of drawings is damaged. ${UNCHANGED}`,
+    damaged: `Its list of drawings, manifest.json, can’t be read. It’s damaged, or another app has changed it. ${UNCHANGED}`,
     newerVersion: `It was made by a newer version of Cornersun. Update the app and try again. ${UNCHANGED}`,
     invalidPath: `It points to a file outside its own folder. ${UNCHANGED}`,
   },
-  damagedFilesTitle: 'Part of this backup is damaged',
+  damagedFilesTitle: 'Part of this backup may be damaged',
   formatDamagedFiles: (fileCount: number, firstPath: string) =>
-    `${fileCount === 1 ? 'One file is missing or damaged:' : `${formatCount(fileCount, 'file')} are missing or damaged, including`} ${firstPath}. If the backup is in iCloud Drive, download it in Files and try again. ${UNCHANGED}`,
-  restoreRemainder: 'Restore the Rest',
+    `${fileCount === 1 ? 'One file is missing or has changed:' : `${formatCount(fileCount, 'file')} are missing or have changed, including`} ${firstPath}. ${DOWNLOAD_HINT}`,
+  formatRestorable: (restorableCount: number, drawingCount: number) =>
+    `${restorableCount.toLocaleString()} of ${formatCount(drawingCount, 'drawing')} can be restored. ${UNCHANGED}`,
+  restoreAnyway: 'Restore Anyway',
+
+  formatRecoveryTitle: (count: number) => `Bring back ${formatCount(count, 'deleted drawing')}?`,
+  formatRecoveryMessage: (count: number) =>
+    count === 1
+      ? 'It was deleted for good, but this backup still has it. You’ll find it in Recently deleted for 30 days.'
+      : 'They were deleted for good, but this backup still has them. You’ll find them in Recently deleted for 30 days.',
+  recover: 'Bring Back',
+  declineRecovery: 'Leave Deleted',
 };

@@ -50,13 +50,15 @@ export async function runRestoreFlow(services: Services): Promise<void> {
     );
     if (!backup) return;
     if (backup.damagedPaths.size > 0 && !(await confirmPartialRestore(services, backup))) return;
+    const purgedCount = backup.purgedIds.size;
+    const revertsPurges = purgedCount > 0 && (await confirmRecovery(services, purgedCount));
 
     const addedCount = await runWithProgress(backupStrings.restoring, (control) =>
-      restoreBackup(services, backup, control),
+      restoreBackup(services, { ...backup, revertsPurges }, control),
     );
     if (addedCount === null) return showToast(backupStrings.restoreStopped);
     services.system.playHaptic('success');
-    showToast(backupStrings.formatRestored(addedCount));
+    showToast(backupStrings.formatRestored(addedCount, revertsPurges ? purgedCount : 0));
   } catch (error) {
     await services.system.showAlert(backupStrings.restoreFailedTitle, getUserMessage(error));
   }
@@ -65,14 +67,28 @@ export async function runRestoreFlow(services: Services): Promise<void> {
 /** A backup can be the only copy, so one bad file must not make the others unreachable. */
 function confirmPartialRestore(
   { system }: Services,
-  { damagedPaths }: VerifiedBackup,
+  { damagedPaths, restorableCount, manifest }: VerifiedBackup,
 ): Promise<boolean> {
   const [firstPath] = damagedPaths;
   return system.requestConfirmation({
     title: backupStrings.damagedFilesTitle,
-    message: backupStrings.formatDamagedFiles(damagedPaths.size, firstPath),
-    confirmLabel: backupStrings.restoreRemainder,
+    message: [
+      backupStrings.formatDamagedFiles(damagedPaths.size, firstPath),
+      backupStrings.formatRestorable(restorableCount, manifest.drawingCount),
+    ].join('\n\n'),
+    confirmLabel: backupStrings.restoreAnyway,
     cancelLabel: commonStrings.cancel,
+    isDestructive: false,
+  });
+}
+
+/** A backup is the only remedy for a deletion that the parent notices after the purge. */
+function confirmRecovery({ system }: Services, purgedCount: number): Promise<boolean> {
+  return system.requestConfirmation({
+    title: backupStrings.formatRecoveryTitle(purgedCount),
+    message: backupStrings.formatRecoveryMessage(purgedCount),
+    confirmLabel: backupStrings.recover,
+    cancelLabel: backupStrings.declineRecovery,
     isDestructive: false,
   });
 }

@@ -30,10 +30,10 @@ class InvalidBackupError extends UserFacingError {
 /** Returns the validated manifest. Rejects with an error whose `userMessage` names the cause. */
 export async function readManifest(files: FileStore, backupUri: string): Promise<Manifest> {
   const manifestUri = joinUri(backupUri, MANIFEST_PATH);
-  const checksumUri = joinUri(backupUri, CHECKSUM_PATH);
+  const hasChecksum = await hasFile(files, joinUri(backupUri, CHECKSUM_PATH));
   const hasMarker = await hasFile(files, joinUri(backupUri, INCOMPLETE_MARKER_PATH));
-  const hasChecksum = await hasFile(files, checksumUri);
-  if (hasMarker) throw new InvalidBackupError('incomplete');
+  // The checksum is written last. A marker beside it only missed its deletion.
+  if (hasMarker && !hasChecksum) throw new InvalidBackupError('incomplete');
   if (!(await hasFile(files, manifestUri))) {
     throw new InvalidBackupError(hasChecksum ? 'incomplete' : 'notABackup');
   }
@@ -43,14 +43,7 @@ export async function readManifest(files: FileStore, backupUri: string): Promise
   const header = headerSchema.safeParse(json);
   if (!header.success) throw new InvalidBackupError(hasChecksum ? 'damaged' : 'notABackup');
   if (header.data.version > FORMAT_VERSION) throw new InvalidBackupError('newerVersion');
-
-  const manifest = validateJson(manifestSchema, json);
-  if (!hasChecksum) throw new InvalidBackupError('incomplete');
-  const expectedChecksum = (await readText(files, checksumUri)).trim();
-  if ((await files.getFileChecksum(manifestUri)) !== expectedChecksum) {
-    throw new InvalidBackupError('damaged');
-  }
-  return manifest;
+  return validateJson(manifestSchema, json);
 }
 
 /** Yields every entry in order, and holds one continuation in memory at a time. */
@@ -61,13 +54,29 @@ export async function* iterateEntries(
 ): AsyncGenerator<BackupEntry> {
   yield* manifest.entries;
   for (const continuation of manifest.continuations) {
-    const uri = joinUri(backupUri, continuation.path);
-    if (!(await hasFile(files, uri))) throw new InvalidBackupError('incomplete');
-    if (!(await isFileIntact(files, backupUri, continuation))) {
-      throw new InvalidBackupError('damaged');
-    }
-    yield* validateJson(continuationSchema, await readJson(files, uri)).entries;
+    yield* await readContinuation(files, backupUri, continuation);
   }
+}
+
+export async function readContinuation(
+  files: FileStore,
+  backupUri: string,
+  { path }: BackupFile,
+): Promise<BackupEntry[]> {
+  return validateJson(continuationSchema, await readJson(files, joinUri(backupUri, path))).entries;
+}
+
+/** Returns the path at fault if the manifest has no checksum or differs from it, or else null. */
+export async function findDamagedManifestPath(
+  files: FileStore,
+  backupUri: string,
+): Promise<string | null> {
+  const checksumUri = joinUri(backupUri, CHECKSUM_PATH);
+  if (!(await hasFile(files, checksumUri))) return CHECKSUM_PATH;
+
+  const expectedChecksum = (await readText(files, checksumUri)).trim();
+  const checksum = await files.getFileChecksum(joinUri(backupUri, MANIFEST_PATH));
+  return checksum === expectedChecksum ? null : MANIFEST_PATH;
 }
 
 export async function isFileIntact(

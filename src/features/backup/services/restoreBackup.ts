@@ -1,15 +1,18 @@
 import { difference } from 'es-toolkit/array';
 
 import { listArtists } from '@/features/artists';
+import { getDrawing, importPageImage } from '@/features/drawings';
 import {
   addDocumentFile,
   deleteEmptyDuplicateArtists,
   findRequiredPath,
   hasDocumentFile,
   importRecord,
+  mergeDuplicateArtists,
   relinkVoiceNotes,
   renderIfOutdated,
   restoreArtistsWithDrawings,
+  revertPurge,
 } from '@/features/sync';
 import type { Transaction } from '@/lib/database/types';
 import { joinUri } from '@/lib/files/joinUri';
@@ -21,13 +24,18 @@ import type { BackupEntry } from '../schema';
 import { iterateEntries } from './readManifest';
 import type { VerifiedBackup } from './verifyBackup';
 
+interface RestoreRequest extends VerifiedBackup {
+  /** Whether the drawings in `purgedIds` return to Recently deleted. */
+  revertsPurges: boolean;
+}
+
 /**
  * Merges `backup` into this device's data and resolves to the number of drawings added, or to null
  * if cancelled. Each record commits with its file, so a stopped restore can simply be repeated.
  */
 export async function restoreBackup(
   services: Services,
-  backup: VerifiedBackup,
+  backup: RestoreRequest,
   { signal, reportProgress }: TaskControl,
 ): Promise<number | null> {
   const { database, files } = services;
@@ -36,16 +44,18 @@ export async function restoreBackup(
 
   for await (const entry of iterateEntries(files, backup.backupUri, backup.manifest)) {
     if (signal.aborted) return null;
-    const { table, id, fields } = entry.record;
+    const { table, fields } = entry.record;
     const isNew = await database.write((transaction) =>
       restoreEntry(services, transaction, backup, entry),
     );
     if (table === 'drawings') {
-      await renderPage(services, id);
+      await restorePage(services, backup, entry);
       if (isNew && !fields.deleted) addedDrawingCount++;
       reportProgress(++completedCount, backup.manifest.drawingCount);
     }
   }
+
+  await database.write((transaction) => mergeDuplicateArtists(transaction, backup.artistIds));
   return addedDrawingCount;
 }
 
@@ -53,9 +63,12 @@ export async function restoreBackup(
 async function restoreEntry(
   services: Services,
   transaction: Transaction,
-  backup: VerifiedBackup,
+  backup: RestoreRequest,
   { record, file }: BackupEntry,
 ): Promise<boolean> {
+  if (backup.revertsPurges && backup.purgedIds.has(record.id)) {
+    await revertPurge(transaction, record);
+  }
   const { merged, isNew } = await importRecord(transaction, record);
   if (file && file.path === (await findRequiredPath(transaction, merged))) {
     await restoreFile(services, backup, file.path);
@@ -83,12 +96,27 @@ async function restoreFile(
   );
 }
 
-/** One original that cannot be rendered must not keep the later drawings from being restored. */
-async function renderPage(services: Services, drawingId: string): Promise<void> {
+/**
+ * Renders the page from its original, or uses the backup's page image if there is no original. One
+ * image that cannot be decoded must not keep the later drawings from being restored.
+ */
+async function restorePage(
+  services: Services,
+  { backupUri, damagedPaths }: VerifiedBackup,
+  { record: { id }, page }: BackupEntry,
+): Promise<void> {
   try {
-    await renderIfOutdated(services, drawingId);
+    await renderIfOutdated(services, id);
+    if (!page || damagedPaths.has(page.path)) return;
+
+    const { imagePath, purgedAt } = await services.database.read((context) =>
+      getDrawing(context, id),
+    );
+    if (imagePath === null && purgedAt === null) {
+      await importPageImage(services, id, joinUri(backupUri, page.path));
+    }
   } catch (error) {
     if (error instanceof StorageFullError) throw error;
-    console.warn(`rendering failed for drawingId ${drawingId}`, error);
+    console.warn(`rendering failed for drawing ${id}`, error);
   }
 }

@@ -40,6 +40,15 @@ describe('purgeDrawings', () => {
     });
   });
 
+  test('keeps the tombstone empty when an autosave arrives afterwards', async () => {
+    const { services, id, readDrawing } = await createDeletedDrawing();
+    await purgeDrawings(services, [id]);
+
+    await editDrawings(services, [id], { note: 'He eats flowers and grass.' });
+
+    expect(await readDrawing()).toMatchObject({ note: '', searchText: '' });
+  });
+
   test('deletes the images and the audio at once when sync is off', async () => {
     const { services, id } = await createDeletedDrawing();
 

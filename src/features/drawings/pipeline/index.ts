@@ -1,2 +1,3 @@
+export { assertHasOriginal } from './renderFromOriginal';
 export { saveDrawing } from './saveDrawing';
-export { recropDrawing, renderDrawing, rotateDrawing } from './updateImage';
+export { importPageImage, recropDrawing, renderDrawing, rotateDrawing } from './updateImage';

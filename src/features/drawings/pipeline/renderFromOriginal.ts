@@ -17,9 +17,23 @@ export async function renderFromOriginal(
   drawing: Drawing,
 ): Promise<ImageFile> {
   const { rotation } = drawing;
+  await assertHasOriginal(services, drawing);
   const page = await cropOriginal(services, staging, drawing);
   if (rotation === 0) return page;
   return staging.createJpeg(page.uri, { maxDimension: MAX_IMAGE_DIMENSION, rotation });
+}
+
+/** Sync can deliver a drawing before its original. */
+export async function assertHasOriginal(
+  { files }: Services,
+  { originalPath }: Drawing,
+): Promise<void> {
+  if ((await files.getFileSize(files.getDocumentUri(originalPath))) === null) {
+    throw new UserFacingError(
+      `originalPath ${originalPath} does not exist`,
+      drawingStrings.imagePending,
+    );
+  }
 }
 
 async function cropOriginal(
@@ -29,12 +43,6 @@ async function cropOriginal(
 ): Promise<ImageFile> {
   const sourceUri = services.files.getDocumentUri(originalPath);
   const size = { width: originalWidth, height: originalHeight };
-  if ((await services.files.getFileSize(sourceUri)) === null) {
-    throw new UserFacingError(
-      `originalPath ${originalPath} does not exist`,
-      drawingStrings.imagePending,
-    );
-  }
   if (isEqual(corners, FULL_FRAME_CORNERS)) {
     return copyWholePhoto(services, staging, { ...size, uri: sourceUri });
   }

@@ -10,7 +10,7 @@ import type { Quadrilateral, Rotation } from '@/shared/types/geometry';
 
 import { getEditableDrawings } from '../services/drawingMutations';
 import { getDrawing } from '../services/drawingQueries';
-import { stagePageFiles } from './pageFiles';
+import { MAX_IMAGE_DIMENSION, stagePageFiles } from './pageFiles';
 import { renderFromOriginal } from './renderFromOriginal';
 import { runImageTask, type Staging } from './runImageTask';
 
@@ -50,6 +50,20 @@ export function renderDrawing(services: Services, id: string): Promise<void> {
   return updateImage(services, {
     readDrawing: (context) => getDrawing(context, id),
     createEdit: () => ({}),
+  });
+}
+
+/**
+ * Uses the image at `sourceUri` as the page of a drawing that has no page and no original.
+ * `needsRender` stays set, so the page is rendered if the original arrives later.
+ */
+export function importPageImage(services: Services, id: string, sourceUri: string): Promise<void> {
+  return runImageTask(services, async (staging) => {
+    const page = await staging.createJpeg(sourceUri, { maxDimension: MAX_IMAGE_DIMENSION });
+    const { stagedFiles, imageFields } = await stagePageFiles(services, staging, page);
+    await commitWithFiles(services, stagedFiles, async (transaction) =>
+      updateRecord(transaction, 'drawings', await getDrawing(transaction, id), imageFields),
+    );
   });
 }
 

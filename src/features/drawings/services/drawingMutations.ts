@@ -52,6 +52,19 @@ export async function insertDrawing(
   });
 }
 
+/** Moves `movedDrawings`, in order, after the last page of `artistId`. Checks no access rule. */
+export async function appendToSketchbook(
+  transaction: Transaction,
+  movedDrawings: Drawing[],
+  artistId: string,
+): Promise<void> {
+  const firstPosition = await getNextPosition(transaction, artistId);
+  for (const [index, drawing] of movedDrawings.entries()) {
+    const position = firstPosition + index;
+    await updateRecord(transaction, 'drawings', drawing, { artistId, position });
+  }
+}
+
 /** Returns the drawings with `ids`. Throws `PremiumRequiredError` if any of them is read-only. */
 export async function getEditableDrawings(context: ReadContext, ids: string[]): Promise<Drawing[]> {
   const access = await readAccess(context);
@@ -70,6 +83,8 @@ export function editDrawings(
 
   return database.write(async (transaction) => {
     for (const drawing of await getEditableDrawings(transaction, ids)) {
+      // Sync can purge a drawing before its open editor saves. A tombstone must have no text.
+      if (drawing.purgedAt !== null) continue;
       const fields = changesText
         ? { ...edit, searchText: createSearchText({ ...drawing, ...edit }) }
         : edit;

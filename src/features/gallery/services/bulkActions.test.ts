@@ -1,6 +1,8 @@
 import { setTestPremium } from '@dev/stand-ins/billing/nodeBilling';
+import { UNCANCELLED } from '@dev/testing/backupFixtures';
 import { createTestServices } from '@dev/testing/createTestServices';
 import { addTestArtist, addTestDrawing, addTestDrawings } from '@dev/testing/fixtures';
+import { createTestDevice, readDrawing } from '@dev/testing/syncFixtures';
 import sharp from 'sharp';
 
 import { getDrawings, listDrawingIds } from '@/features/drawings';
@@ -55,6 +57,20 @@ describe('moveDrawingsToArtist', () => {
 });
 
 describe('rotateDrawings', () => {
+  test('rotates nothing if one original has not arrived, so a retry turns no page twice', async () => {
+    const services = createTestDevice();
+    const artist = await addTestArtist(services);
+    const first = await addTestDrawing(services, artist.id);
+    const second = await addTestDrawing(services, artist.id);
+    await services.files.deleteFile(services.files.getDocumentUri(second.originalPath));
+
+    await expect(rotateDrawings(services, [first.id, second.id], UNCANCELLED)).rejects.toThrow(
+      second.originalPath,
+    );
+
+    expect((await readDrawing(services, first.id)).rotation).toBe(0);
+  });
+
   test('finishes the current drawing and skips the rest when aborted', async () => {
     const services = createTestServices();
     const artist = await addTestArtist(services);

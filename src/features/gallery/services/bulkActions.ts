@@ -1,6 +1,12 @@
-import { getEditableDrawings, getNextPosition, rotateDrawing } from '@/features/drawings';
+import {
+  appendToSketchbook,
+  assertHasOriginal,
+  getDrawings,
+  getEditableDrawings,
+  rotateDrawing,
+} from '@/features/drawings';
 import { assertCanEditArtist, readAccess } from '@/features/premium';
-import { findRecord, updateRecord } from '@/lib/database/records';
+import { findRecord } from '@/lib/database/records';
 import type { Services } from '@/lib/services/types';
 import type { TaskControl } from '@/shared/feedback/progress';
 
@@ -15,11 +21,7 @@ export function moveDrawingsToArtist(
     if (!artist || artist.deleted) throw new Error(`no non-deleted artist has id ${artistId}`);
     assertCanEditArtist(await readAccess(transaction), artistId);
 
-    const firstPosition = await getNextPosition(transaction, artistId);
-    for (const [index, drawing] of (await getEditableDrawings(transaction, ids)).entries()) {
-      const position = firstPosition + index;
-      await updateRecord(transaction, 'drawings', drawing, { artistId, position });
-    }
+    await appendToSketchbook(transaction, await getEditableDrawings(transaction, ids), artistId);
   });
 }
 
@@ -29,6 +31,11 @@ export async function rotateDrawings(
   ids: string[],
   { signal, reportProgress }: TaskControl,
 ): Promise<void> {
+  // After a failure midway, the user's retry would rotate the earlier drawings twice.
+  for (const drawing of await services.database.read((context) => getDrawings(context, ids))) {
+    await assertHasOriginal(services, drawing);
+  }
+
   for (const [index, id] of ids.entries()) {
     if (signal.aborted) return;
     reportProgress(index, ids.length);

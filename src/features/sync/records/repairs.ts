@@ -1,7 +1,8 @@
 import { and, desc, eq, exists, inArray, isNull } from 'drizzle-orm';
-import { groupBy } from 'es-toolkit/array';
+import { groupBy, partition } from 'es-toolkit/array';
 
 import { listArtists } from '@/features/artists';
+import { appendToSketchbook, getDrawings, listDrawingIds } from '@/features/drawings';
 import { findRecord, updateRecord } from '@/lib/database/records';
 import { type Artist, artists, drawings, voiceNotes } from '@/lib/database/schema/records';
 import { readSettings, updateSettings } from '@/lib/database/settings';
@@ -44,18 +45,54 @@ export async function deleteEmptyDuplicateArtists(
 ): Promise<void> {
   const allArtists = await listArtists(transaction);
   const addedArtists = allArtists.filter(({ id }) => addedIds.includes(id));
-  const { activeArtistId } = await readSettings(transaction);
 
   for (const artist of allArtists.filter(({ id }) => localOnlyIds.includes(id))) {
     const replacement = addedArtists.find((addedArtist) => hasSameName(addedArtist, artist));
     if (!replacement || (await hasDrawings(transaction, artist.id))) continue;
 
-    // A tombstone, unlike a removed row, is restored if Capture is still adding to this artist.
-    await updateRecord(transaction, 'artists', artist, { deleted: true });
-    if (artist.id === activeArtistId) {
-      await updateSettings(transaction, { activeArtistId: replacement.id });
-    }
+    await replaceArtist(transaction, artist, replacement);
   }
+}
+
+/**
+ * Merges each artist outside `importedIds` into an imported artist who is the same child. Without
+ * Premium, one of the two sketchbooks would be read-only.
+ */
+export async function mergeDuplicateArtists(
+  transaction: Transaction,
+  importedIds: string[],
+): Promise<void> {
+  const [importedArtists, localArtists] = partition(await listArtists(transaction), ({ id }) =>
+    importedIds.includes(id),
+  );
+
+  for (const artist of localArtists) {
+    const replacement = importedArtists.find((imported) => isSameChild(imported, artist));
+    if (!replacement) continue;
+    const ids = await listDrawingIds(transaction, artist.id);
+    await appendToSketchbook(transaction, await getDrawings(transaction, ids), replacement.id);
+    await replaceArtist(transaction, artist, replacement);
+  }
+}
+
+async function replaceArtist(
+  transaction: Transaction,
+  artist: Artist,
+  replacement: Artist,
+): Promise<void> {
+  // A tombstone, unlike a removed row, is restored if Capture is still adding to this artist.
+  await updateRecord(transaction, 'artists', artist, { deleted: true });
+  if (artist.birthday !== null && replacement.birthday === null) {
+    await updateRecord(transaction, 'artists', replacement, { birthday: artist.birthday });
+  }
+  if (artist.id === (await readSettings(transaction)).activeArtistId) {
+    await updateSettings(transaction, { activeArtistId: replacement.id });
+  }
+}
+
+function isSameChild(first: Artist, second: Artist): boolean {
+  const hasBothBirthdays = first.birthday !== null && second.birthday !== null;
+  return hasSameName(first, second) && (!hasBothBirthdays || first.birthday === second.birthday);
 }
 
 function hasSameName(first: Artist, second: Artist): boolean {

@@ -2,7 +2,7 @@ import { eq } from 'drizzle-orm';
 import { pick } from 'es-toolkit/object';
 import { isEqual } from 'es-toolkit/predicate';
 
-import { createSearchText } from '@/features/drawings';
+import { createSearchText, getDrawing } from '@/features/drawings';
 import {
   RECORD_TABLES,
   type RecordTable,
@@ -25,6 +25,20 @@ export async function importRecord(
   const merged = local ? mergeRecords(local, record) : record;
   await saveMergedRecord(transaction, local, merged);
   return { merged, isNew: local === null };
+}
+
+/**
+ * Returns a purged drawing to Recently deleted, with the text of `record`. A purge completes one
+ * deletion, so a later deletion reverts it on every device.
+ */
+export async function revertPurge(transaction: Transaction, record: SyncRecord): Promise<void> {
+  const { updatedAt } = await getDrawing(transaction, record.id);
+  const timestamp = Math.max(transaction.now, updatedAt + 1);
+  await importRecord(transaction, {
+    ...record,
+    fields: { ...record.fields, deleted: true, deletedAt: transaction.now },
+    fieldUpdatedAt: { ...record.fieldUpdatedAt, deleted: timestamp, deletedAt: timestamp },
+  } as SyncRecord);
 }
 
 /** Replaces `local` with `merged`, keeping its timestamps. No access rule applies. */

@@ -48,12 +48,12 @@ export const drawings = sqliteTable(
     purgedAt: integer(),
 
     // Each device derives the remaining columns.
-    /** Null, like `thumbPath`, until this device has the original and has rendered it. */
+    /** Null, like `thumbPath`, until this device has rendered the page or restored its image. */
     imagePath: text(),
     thumbPath: text(),
     imageWidth: integer().notNull(),
     imageHeight: integer().notNull(),
-    /** True while `imagePath` is null or predates the current `corners` or `rotation`. */
+    /** True until the page has been rendered from the current `corners` and `rotation`. */
     needsRender: integer({ mode: 'boolean' }).notNull(),
     /** `title` and `note` without case or accents. */
     searchText: text().notNull(),
