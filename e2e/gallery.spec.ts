@@ -13,6 +13,7 @@ import {
 } from './support/gallery';
 import { getCurrentPage, getPageCounter, switchArtist, turnPage } from './support/sketchbook';
 import { expect, test } from './support/test';
+import { getCenter, startTouch } from './support/touch';
 
 const SIX_PAGES = ['A', 'B', 'C', 'D', 'E', 'F'].map((title) => ({ title, favorite: false }));
 
@@ -61,6 +62,16 @@ test('tapping a search result opens its page', async ({ app }) => {
   await getThumbnail(app, 'Spotty').tap();
 
   await expect(getPageCounter(app)).toHaveText('5 of 6');
+});
+
+test('a long press lifts the pressed drawing when All opens scrolled', async ({ app }) => {
+  const drawings = Array.from({ length: 50 }, (_, index) => ({ title: `Page ${index + 1}` }));
+  const { drawingIds } = await app.loadSketchbook({ drawings });
+  await app.openLink(`/all?drawingId=${drawingIds[32]}`);
+
+  await startTouch(app.page, await getCenter(getThumbnail(app, 'Page 33')));
+
+  await expect(app.page.getByTestId('drag-preview').getByAltText('Page 33')).toBeVisible();
 });
 
 test('Cancel discards the moves', async ({ app }) => {

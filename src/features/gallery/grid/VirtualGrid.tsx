@@ -1,7 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedRef, useAnimatedStyle } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedRef,
+  useAnimatedStyle,
+  useScrollOffset,
+} from 'react-native-reanimated';
 
 import { useLayoutSize } from '@/shared/hooks/useLayoutSize';
 import type { Size } from '@/shared/types/geometry';
@@ -47,11 +51,19 @@ function MeasuredGrid({
   size: { width, height },
 }: VirtualGridProps & { size: Size }): ReactElement {
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
+  const scrollOffset = useScrollOffset(scrollRef);
   const { fontScale } = useWindowDimensions();
   const layout = calculateGridLayout(width, fontScale);
   const contentHeight = getContentHeight(layout, ids.length) + bottomInset;
   const maxScrollOffset = Math.max(0, contentHeight - height);
-  const viewport = { scrollRef, layout, height, maxScrollOffset, itemCount: ids.length };
+  const viewport = {
+    scrollRef,
+    scrollOffset,
+    layout,
+    height,
+    maxScrollOffset,
+    itemCount: ids.length,
+  };
   const { startIndex, endIndex, handleScroll } = useGridWindow(viewport, listKey, initialIndex);
   const { gesture, dragRange, previewOrigin } = useGridDrag(viewport, dragHandler);
   const pendingMove = dragHandler?.kind === 'reorder' ? dragRange : null;

@@ -1,10 +1,11 @@
 import type Animated from 'react-native-reanimated';
-import type { AnimatedRef } from 'react-native-reanimated';
+import type { AnimatedRef, SharedValue } from 'react-native-reanimated';
 
 import type { GridLayout } from './gridLayout';
 
 export interface GridViewport {
   scrollRef: AnimatedRef<Animated.ScrollView>;
+  scrollOffset: SharedValue<number>;
   layout: GridLayout;
   height: number;
   maxScrollOffset: number;

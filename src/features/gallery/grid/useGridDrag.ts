@@ -5,7 +5,6 @@ import {
   scrollTo,
   type SharedValue,
   useFrameCallback,
-  useScrollOffset,
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
@@ -40,12 +39,11 @@ interface GridDrag {
 
 /** Follows the pointer on the UI thread, and calls `handler` only when its cell changes. */
 export function useGridDrag(
-  { scrollRef, layout, height, maxScrollOffset, itemCount }: GridViewport,
+  { scrollRef, scrollOffset, layout, height, maxScrollOffset, itemCount }: GridViewport,
   handler: GridDragHandler | undefined,
 ): GridDrag {
   const [dragRange, setDragRange] = useState<DragRange | null>(null);
   const isDragging = dragRange !== null;
-  const scrollOffset = useScrollOffset(scrollRef);
   // A swipe activates some distance away from where it began, possibly in the next cell.
   const touchDownPoint = useSharedValue({ x: 0, y: 0 });
   const activeDrag = useSharedValue<ActiveDrag | null>(null);

@@ -19,7 +19,7 @@ interface GridWindow {
  * the first visible item in view when the layout changes.
  */
 export function useGridWindow(
-  { scrollRef, layout, height, itemCount }: GridViewport,
+  { scrollRef, scrollOffset, layout, height, maxScrollOffset, itemCount }: GridViewport,
   listKey: string,
   initialIndex: number,
 ): GridWindow {
@@ -30,9 +30,12 @@ export function useGridWindow(
   if (anchor.listKey !== listKey) setAnchor(initialAnchor);
   const anchorRow = Math.floor(anchor.index / columnCount);
 
-  const scrollToAnchor = useEffectEvent(() =>
-    scrollRef.current?.scrollTo({ y: anchorRow * rowHeight, animated: false }),
-  );
+  const scrollToAnchor = useEffectEvent(() => {
+    const y = Math.min(anchorRow * rowHeight, maxScrollOffset);
+    scrollRef.current?.scrollTo({ y, animated: false });
+    // On mount, the scroll event can precede the effect in which `useScrollOffset` subscribes.
+    scrollOffset.set(y);
+  });
   useLayoutEffect(() => scrollToAnchor(), [listKey, columnCount, rowHeight]);
 
   function handleScroll(event: NativeSyntheticEvent<NativeScrollEvent>): void {
