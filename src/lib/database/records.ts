@@ -16,10 +16,9 @@ export interface RecordTypes {
 
 export type RecordTable = keyof RecordTypes;
 
-export type RecordFields<Table extends RecordTable> = Omit<
-  RecordTypes[Table],
-  'updatedAt' | 'fieldUpdatedAt'
->;
+type Timestamps = Pick<RecordTypes[RecordTable], 'updatedAt' | 'fieldUpdatedAt'>;
+
+export type RecordFields<Table extends RecordTable> = Omit<RecordTypes[Table], keyof Timestamps>;
 
 /** The fields that have a timestamp in `fieldUpdatedAt` and are included in sync and backups. */
 export const SYNCED_FIELDS = {
@@ -82,10 +81,7 @@ export async function insertRecord<Table extends RecordTable>(
   return record;
 }
 
-/**
- * Writes `fields` to `record`, which must have been read in `transaction`. Each synced field gets
- * a timestamp later than all of the record's others, even if the clock has moved back.
- */
+/** Writes `fields` to `record`, which must have been read in `transaction`. */
 export async function updateRecord<Table extends RecordTable>(
   transaction: Transaction,
   tableName: Table,
@@ -93,18 +89,54 @@ export async function updateRecord<Table extends RecordTable>(
   fields: Partial<RecordFields<Table>>,
 ): Promise<void> {
   const table = RECORD_TABLES[tableName as RecordTable];
-  const timestamp = Math.max(transaction.now, record.updatedAt + 1);
-  const fieldUpdatedAt = {
-    ...record.fieldUpdatedAt,
-    ...createFieldTimestamps(tableName, fields, timestamp),
-  };
-  const updatedAt = Math.max(...Object.values(fieldUpdatedAt));
-
   await transaction.sql
     .update(table)
-    .set({ ...fields, updatedAt, fieldUpdatedAt })
+    .set({ ...fields, ...advanceTimestamps(transaction, tableName, record, fields) })
     .where(eq(table.id, record.id));
   transaction.reportChange({ table: tableName, id: record.id, fields: Object.keys(fields) });
+}
+
+/**
+ * Like `updateRecord` for each of `records`, in one statement. `getFields` must return the same
+ * field names for every record.
+ */
+export async function updateRecords<Table extends RecordTable>(
+  transaction: Transaction,
+  tableName: Table,
+  records: RecordTypes[Table][],
+  getFields: (record: RecordTypes[Table], index: number) => Partial<RecordFields<Table>>,
+): Promise<void> {
+  if (records.length === 0) return;
+
+  const table = RECORD_TABLES[tableName as RecordTable];
+  const columnsById: Record<string, Record<string, unknown>> = {};
+  for (const [index, record] of records.entries()) {
+    const fields = getFields(record, index);
+    const timestamps = advanceTimestamps(transaction, tableName, record, fields);
+    columnsById[record.id] = { ...fields, ...timestamps };
+    transaction.reportChange({ table: tableName, id: record.id, fields: Object.keys(fields) });
+  }
+
+  // json_each makes a row of each entry, and ->> reads one of the entry's properties as a SQL value.
+  await transaction.sql
+    .update(table)
+    .set(mapValues(columnsById[records[0].id], (_, name) => sqlTemplate`entry.value ->> ${name}`))
+    .from(sqlTemplate`json_each(${JSON.stringify(columnsById)}) as entry`)
+    .where(eq(table.id, sqlTemplate`entry.key`));
+}
+
+/** Each synced field gets a timestamp later than all of the record's, even if the clock moved back. */
+function advanceTimestamps(
+  { now }: Transaction,
+  tableName: RecordTable,
+  record: Timestamps,
+  fields: object,
+): Timestamps {
+  const fieldUpdatedAt = {
+    ...record.fieldUpdatedAt,
+    ...createFieldTimestamps(tableName, fields, Math.max(now, record.updatedAt + 1)),
+  };
+  return { updatedAt: Math.max(...Object.values(fieldUpdatedAt)), fieldUpdatedAt };
 }
 
 function createFieldTimestamps(

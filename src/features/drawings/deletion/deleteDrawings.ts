@@ -1,6 +1,6 @@
 import { eq } from 'drizzle-orm';
 
-import { updateRecord } from '@/lib/database/records';
+import { updateRecords } from '@/lib/database/records';
 import { drawings } from '@/lib/database/schema/records';
 import type { ReadContext } from '@/lib/database/types';
 import type { Services } from '@/lib/services/types';
@@ -18,13 +18,11 @@ export interface Deletion {
 export function deleteDrawings({ database }: Services, ids: string[]): Promise<Deletion> {
   return database.write(async (transaction) => {
     const previousDrawingCount = await countDrawings(transaction);
-    for (const drawing of await getEditableDrawings(transaction, ids)) {
-      if (drawing.deleted) continue;
-      await updateRecord(transaction, 'drawings', drawing, {
-        deleted: true,
-        deletedAt: transaction.now,
-      });
-    }
+    const activeDrawings = (await getEditableDrawings(transaction, ids)).filter(
+      ({ deleted }) => !deleted,
+    );
+    const fields = { deleted: true, deletedAt: transaction.now };
+    await updateRecords(transaction, 'drawings', activeDrawings, () => fields);
     return { ids, previousDrawingCount };
   });
 }

@@ -1,6 +1,6 @@
 import { and, lte } from 'drizzle-orm';
 
-import { updateRecord } from '@/lib/database/records';
+import { updateRecords } from '@/lib/database/records';
 import { drawings } from '@/lib/database/schema/records';
 import type { Services } from '@/lib/services/types';
 
@@ -16,9 +16,7 @@ export async function purgeDrawings(services: Services, ids: string[]): Promise<
   await services.database.write(async (transaction) => {
     const deletedDrawings = (await getDrawings(transaction, ids)).filter(isRecentlyDeleted);
     const fields = { purgedAt: transaction.now, title: '', note: '', searchText: '' };
-    for (const drawing of deletedDrawings) {
-      await updateRecord(transaction, 'drawings', drawing, fields);
-    }
+    await updateRecords(transaction, 'drawings', deletedDrawings, () => fields);
   });
   await deletePurgedFiles(services);
 }

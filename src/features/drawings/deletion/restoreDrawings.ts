@@ -1,3 +1,5 @@
+import { groupBy } from 'es-toolkit/array';
+
 import { findActiveArtist } from '@/features/artists';
 import {
   type Access,
@@ -7,7 +9,7 @@ import {
   PremiumRequiredError,
   readAccess,
 } from '@/features/premium';
-import { findRecord, updateRecord } from '@/lib/database/records';
+import { findRecord, updateRecords } from '@/lib/database/records';
 import type { Drawing } from '@/lib/database/schema/records';
 import type { ReadContext, Transaction } from '@/lib/database/types';
 import type { Services } from '@/lib/services/types';
@@ -53,31 +55,36 @@ async function restoreRecords(
   deletedDrawings: Drawing[],
 ): Promise<string[]> {
   const access = await readAccess(transaction);
-  const artistIds: string[] = [];
+  const fields = { deleted: false, deletedAt: null, purgedAt: null };
+  const receivingArtistIds: string[] = [];
 
-  for (const drawing of deletedDrawings) {
-    const relocation = await findRelocation(transaction, access, drawing);
-    const { artistId } = relocation ?? drawing;
+  for (const [ownerId, group] of Object.entries(
+    groupBy(deletedDrawings, (drawing) => drawing.artistId),
+  )) {
+    const artistId = await findReceivingArtistId(transaction, access, ownerId);
     assertCanEditArtist(access, artistId);
-    const fields = { ...relocation, deleted: false, deletedAt: null, purgedAt: null };
-    await updateRecord(transaction, 'drawings', drawing, fields);
-    artistIds.push(artistId);
+    const nextPosition = await getNextPosition(transaction, artistId);
+    await updateRecords(transaction, 'drawings', group, (_, index) =>
+      artistId === ownerId ? fields : { ...fields, artistId, position: nextPosition + index },
+    );
+    receivingArtistIds.push(...group.map(() => artistId));
   }
-  return artistIds;
+  return receivingArtistIds;
 }
 
-/** Returns the end of an editable sketchbook if the drawing's artist is deleted, or else null. */
-async function findRelocation(
+/** Returns `ownerId`, or an editable artist's id if that artist is deleted. */
+async function findReceivingArtistId(
   context: ReadContext,
   access: Access,
-  drawing: Drawing,
-): Promise<Pick<Drawing, 'artistId' | 'position'> | null> {
-  const artist = await findRecord(context, 'artists', drawing.artistId);
-  if (artist && !artist.deleted) return null;
+  ownerId: string,
+): Promise<string> {
+  const owner = await findRecord(context, 'artists', ownerId);
+  if (owner && !owner.deleted) return ownerId;
 
   const activeArtist = await findActiveArtist(context);
   const artistId =
     activeArtist && canEditArtist(access, activeArtist.id) ? activeArtist.id : access.firstArtistId;
-  if (artistId === null) throw new Error(`no artist exists to receive drawing ${drawing.id}`);
-  return { artistId, position: await getNextPosition(context, artistId) };
+  if (artistId === null)
+    throw new Error(`no artist exists to receive the drawings of ownerId ${ownerId}`);
+  return artistId;
 }

@@ -9,7 +9,7 @@ import {
   PAGE_ORDER,
 } from '@/features/drawings';
 import { assertCanEditArtist, readAccess } from '@/features/premium';
-import { updateRecord } from '@/lib/database/records';
+import { updateRecord, updateRecords } from '@/lib/database/records';
 import { drawings } from '@/lib/database/schema/records';
 import type { Transaction } from '@/lib/database/types';
 import type { Services } from '@/lib/services/types';
@@ -104,10 +104,11 @@ function calculatePosition(previous: number | null, next: number | null): number
 }
 
 async function renumberPages(transaction: Transaction, orderedIds: string[]): Promise<void> {
-  for (const [index, drawing] of (await getDrawings(transaction, orderedIds)).entries()) {
-    const position = index + 1;
-    if (drawing.position !== position) {
-      await updateRecord(transaction, 'drawings', drawing, { position });
-    }
-  }
+  const positions = new Map(orderedIds.map((id, index) => [id, index + 1]));
+  const movedDrawings = (await getDrawings(transaction, orderedIds)).filter(
+    ({ id, position }) => position !== positions.get(id),
+  );
+  await updateRecords(transaction, 'drawings', movedDrawings, ({ id }) => ({
+    position: positions.get(id),
+  }));
 }
