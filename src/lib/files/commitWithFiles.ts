@@ -1,6 +1,8 @@
 import type { Transaction } from '@/lib/database/types';
 import type { Services } from '@/lib/services/types';
 
+import { deleteUnusedFiles } from './deleteUnusedFiles';
+
 export interface StagedFile {
   /** The complete file, in the cache directory. */
   stagedUri: string;
@@ -26,7 +28,7 @@ export async function commitWithFiles<Result>(
     return await database.write(writeRows);
   } catch (error) {
     const createdUris = [...movedUris, ...stagedFiles.map((file) => file.stagedUri)];
-    await Promise.allSettled(createdUris.map((uri) => files.deleteFile(uri)));
+    await deleteUnusedFiles(files, createdUris);
     throw error;
   }
 }

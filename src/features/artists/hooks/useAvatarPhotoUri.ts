@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 
 import type { Artist } from '@/lib/database/schema/records';
+import { hasFile } from '@/lib/files/hasFile';
 import { useServices } from '@/lib/services/context';
 
 /** Returns undefined while loading, and null for a preset or a photo that has not synced yet. */
@@ -15,7 +16,7 @@ export function useAvatarPhotoUri({
     meta: { dependencies: [{ table: 'artists' }, { table: 'syncFiles' }] },
     async queryFn() {
       const uri = files.getDocumentUri(avatarRef);
-      return (await files.getFileSize(uri)) === null ? null : uri;
+      return (await hasFile(files, uri)) ? uri : null;
     },
   });
   return isLoading ? undefined : (data ?? null);

@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { deleteDrawings, saveDrawing } from '@/features/drawings';
+import { deleteUnusedFiles } from '@/lib/files/deleteUnusedFiles';
 import type { CameraFeed } from '@/lib/services/camera';
 import type { Services } from '@/lib/services/types';
 import { captureStrings } from '@/shared/strings/capture';
@@ -70,16 +71,11 @@ export function createCaptureSession(services: Services, artistId: string): Capt
     updateShot(shot, { status: 'saving' });
     try {
       const drawing = await saveDrawing(services, { ...photo, artistId });
-      await deletePhoto(photo);
+      await deleteUnusedFiles(files, [photo.sourceUri]);
       updateShot(shot, { status: 'saved', drawing });
     } catch (error) {
       failShot(shot, error, photo);
     }
-  }
-
-  /** Ignores errors, because the system also empties the cache directory. */
-  async function deletePhoto({ sourceUri }: ShotPhoto): Promise<void> {
-    await Promise.allSettled([files.deleteFile(sourceUri)]);
   }
 
   async function retryFailedShots(): Promise<void> {
@@ -89,7 +85,7 @@ export function createCaptureSession(services: Services, artistId: string): Capt
 
   async function removeFailedShot({ id, photo }: FailedShot): Promise<void> {
     store.setState(({ shots }) => ({ shots: shots.filter((shot) => shot.id !== id) }));
-    if (photo) await deletePhoto(photo);
+    if (photo) await deleteUnusedFiles(files, [photo.sourceUri]);
   }
 
   async function discardShot(shot: SavedShot): Promise<void> {

@@ -1,5 +1,6 @@
 import { Mutex } from 'async-mutex';
 
+import { deleteUnusedFiles } from '@/lib/files/deleteUnusedFiles';
 import type { ImageNormalizer } from '@/lib/services/imageNormalizer';
 import type { Services } from '@/lib/services/types';
 import { StorageFullError } from '@/shared/errors';
@@ -43,7 +44,7 @@ export function runImageTask<Result>(
     try {
       return await task(staging);
     } finally {
-      await Promise.allSettled(stagedUris.map((uri) => files.deleteFile(uri)));
+      await deleteUnusedFiles(files, stagedUris);
     }
   });
 }

@@ -4,6 +4,7 @@ import { findRecord, insertRecord, updateRecord } from '@/lib/database/records';
 import type { VoiceNote } from '@/lib/database/schema/records';
 import type { Transaction } from '@/lib/database/types';
 import { commitWithFiles } from '@/lib/files/commitWithFiles';
+import { deleteUnusedFiles } from '@/lib/files/deleteUnusedFiles';
 import type { Services } from '@/lib/services/types';
 
 import type { Recording } from './recordAudio';
@@ -55,7 +56,6 @@ async function replaceVoiceNote(
   return previousNote;
 }
 
-/** Runs after the commit, so a failure leaves an unused file and must not fail the operation. */
-async function deleteAudioFile({ files }: Services, { path }: VoiceNote): Promise<void> {
-  await Promise.allSettled([files.deleteFile(files.getDocumentUri(path))]);
+function deleteAudioFile({ files }: Services, { path }: VoiceNote): Promise<void> {
+  return deleteUnusedFiles(files, [files.getDocumentUri(path)]);
 }
