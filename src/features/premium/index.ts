@@ -5,7 +5,13 @@ export {
   assertPremium,
   PremiumRequiredError,
 } from './accessAssertions';
-export { type Access, canAddArtist, canEditArtist, getRemainingDrawingCount } from './accessRules';
+export {
+  type Access,
+  canAddArtist,
+  canEditArtist,
+  getRemainingDrawingCount,
+  type PaywallReason,
+} from './accessRules';
 export { AccessNotice } from './components/AccessNotice';
 export { PremiumSettingsSection } from './components/PremiumSettingsSection';
 export { useAccess } from './hooks/useAccess';

@@ -4,6 +4,7 @@ import { withTimeout } from 'es-toolkit/promise';
 import type { Printer } from '@/lib/services/printer';
 import { UserFacingError } from '@/shared/errors';
 import { albumStrings } from '@/shared/strings/export';
+import { waitForAbort } from '@/shared/utils/waitForAbort';
 
 import { PAGE_MARGIN, PAPER_SIZES } from './paper';
 import { renderVolumeHtml } from './renderVolumeHtml';
@@ -37,8 +38,4 @@ export async function printVolume(
     throw new UserFacingError(message, albumStrings.failed);
   }
   return pdf.uri;
-}
-
-function waitForAbort(signal: AbortSignal): Promise<null> {
-  return new Promise((resolve) => signal.addEventListener('abort', () => resolve(null)));
 }

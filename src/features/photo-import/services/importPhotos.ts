@@ -1,16 +1,18 @@
+import { noop } from 'es-toolkit/function';
+
 import { saveDrawing } from '@/features/drawings';
-import { PremiumRequiredError } from '@/features/premium';
+import { type PaywallReason, PremiumRequiredError } from '@/features/premium';
+import { deleteUnusedFiles } from '@/lib/files/deleteUnusedFiles';
 import type { PickedPhoto } from '@/lib/services/photoPicker';
 import type { Services } from '@/lib/services/types';
 import { runWithProgress, type TaskControl } from '@/shared/feedback/progress';
 import { photoStrings } from '@/shared/strings/photos';
 import type { CalendarDate } from '@/shared/utils/calendarDate';
 import { assertDecodableSize } from '@/shared/utils/imageSize';
+import { waitForAbort } from '@/shared/utils/waitForAbort';
 
 import type { ImportedPhoto, ImportFailure, ImportResult } from '../types';
 import { parseExifDate } from '../utils/parseExifDate';
-
-type PaywallReason = PremiumRequiredError['reason'];
 
 interface ImportRequest {
   artistId: string;
@@ -67,18 +69,16 @@ export async function importPhotos(
  * The picker downloads iCloud photos after it has closed, and cannot be stopped. If `signal` aborts
  * first, this resolves to no photos at once and deletes the copies when they arrive.
  */
-function pickPhotos(services: Services, signal: AbortSignal): Promise<PickedPhoto[]> {
-  return new Promise((resolve, reject) => {
-    signal.addEventListener('abort', () => resolve([]));
-    services.photoPicker
-      .pickPhotos({ allowsMultiple: true })
-      .then(
-        (photos) => (signal.aborted ? deletePhotos(services, photos) : resolve(photos)),
-        reject,
-      );
-  });
+async function pickPhotos(services: Services, signal: AbortSignal): Promise<PickedPhoto[]> {
+  const pendingPhotos = services.photoPicker.pickPhotos({ allowsMultiple: true });
+  const photos = await Promise.race([waitForAbort(signal), pendingPhotos]);
+  if (photos !== null) return photos;
+
+  void pendingPhotos.then((unusedPhotos) => deletePhotos(services, unusedPhotos), noop);
+  return [];
 }
 
-async function deletePhotos({ files }: Services, photos: PickedPhoto[]): Promise<void> {
-  await Promise.allSettled(photos.map(({ uri }) => files.deleteFile(uri)));
+function deletePhotos({ files }: Services, photos: PickedPhoto[]): Promise<void> {
+  const uris = photos.map(({ uri }) => uri);
+  return deleteUnusedFiles(files, uris);
 }
