@@ -19,6 +19,7 @@ export { useAccessGuard } from './hooks/useAccessGuard';
 export { useEntitlementRefresh } from './hooks/useEntitlementRefresh';
 export { useRestorePurchases } from './hooks/useRestorePurchases';
 export { refreshEntitlement } from './services/entitlement';
-export { presentError, presentErrorWithRetry, requestPremium } from './services/paywall';
+export { requestPremium } from './services/paywall';
+export { presentError, presentErrorWithRetry } from './services/presentError';
 export { readAccess } from './services/readAccess';
 export { PaywallScreen } from './screens/PaywallScreen';

@@ -11,7 +11,7 @@ import {
 } from '@/lib/services/camera';
 import type { Rotation } from '@/shared/types/geometry';
 
-import { convertWriteError } from './fileStore';
+import { convertWriteError } from './convertWriteError';
 
 const EXIF_ROTATIONS: Record<number, Rotation> = { 1: 0, 6: 90, 3: 180, 8: 270 };
 

@@ -4,10 +4,8 @@ import { getFreeDiskStorageAsync } from 'expo-file-system/legacy';
 
 import { joinUri } from '@/lib/files/joinUri';
 import type { FileStore } from '@/lib/services/fileStore';
-import { StorageFullError } from '@/shared/errors';
 
-/** Native write errors have no code. One raised with less free space than this is a full disk. */
-const FULL_DISK_BYTE_COUNT = 50_000_000;
+import { convertWriteError } from './convertWriteError';
 
 export function createFileStore(): FileStore {
   return {
@@ -54,11 +52,6 @@ async function createFile(
   } catch (error) {
     throw convertWriteError(error);
   }
-}
-
-/** Returns a `StorageFullError` if the disk is full, and otherwise `error`. */
-export function convertWriteError(error: unknown): unknown {
-  return Paths.availableDiskSpace < FULL_DISK_BYTE_COUNT ? new StorageFullError(error) : error;
 }
 
 function deleteEntry(entry: File | Directory): void {

@@ -7,7 +7,7 @@ import {
 } from '@/lib/services/imageNormalizer';
 import { limitImageSize } from '@/shared/utils/imageSize';
 
-import { convertWriteError } from './fileStore';
+import { convertWriteError } from './convertWriteError';
 
 export function createImageNormalizer(): ImageNormalizer {
   return {

@@ -2,7 +2,7 @@ import { Asset, requestPermissionsAsync } from 'expo-media-library';
 
 import type { PhotoLibrary } from '@/lib/services/photoLibrary';
 
-import { convertWriteError } from './fileStore';
+import { convertWriteError } from './convertWriteError';
 
 export function createPhotoLibrary(): PhotoLibrary {
   return {

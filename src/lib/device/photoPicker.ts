@@ -2,7 +2,7 @@ import { type ImagePickerAsset, launchImageLibraryAsync } from 'expo-image-picke
 
 import { PhotoLoadError, type PhotoPicker, type PickedPhoto } from '@/lib/services/photoPicker';
 
-import { convertWriteError } from './fileStore';
+import { convertWriteError } from './convertWriteError';
 
 /** The system picker runs in its own process and needs no permission. */
 export function createPhotoPicker(): PhotoPicker {

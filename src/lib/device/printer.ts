@@ -2,7 +2,7 @@ import { printToFileAsync } from 'expo-print';
 
 import type { Printer } from '@/lib/services/printer';
 
-import { convertWriteError } from './fileStore';
+import { convertWriteError } from './convertWriteError';
 
 export function createPrinter(): Printer {
   return {

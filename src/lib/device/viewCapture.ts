@@ -2,7 +2,7 @@ import { captureRef } from 'react-native-view-shot';
 
 import type { ViewCapture } from '@/lib/services/viewCapture';
 
-import { convertWriteError } from './fileStore';
+import { convertWriteError } from './convertWriteError';
 
 export function createViewCapture(): ViewCapture {
   return {

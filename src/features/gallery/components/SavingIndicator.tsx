@@ -9,7 +9,7 @@ import { createThemedStyles } from '@/shared/theme/createThemedStyles';
 import { radii, shadows, spacing } from '@/shared/theme/tokens';
 import { useColors } from '@/shared/theme/useColors';
 
-import { BULK_WRITE_KEY } from '../hooks/useGalleryQueries';
+import { BULK_WRITE_KEY } from '../hooks/mutationKeys';
 
 /** The delay hides the indicator for a short write, and Reduce Motion must not skip it. */
 const DELAYED_FADE_IN = FadeIn.delay(500).reduceMotion(ReduceMotion.Never);

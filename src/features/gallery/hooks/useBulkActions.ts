@@ -9,7 +9,7 @@ import { galleryStrings } from '@/shared/strings/gallery';
 import { type CalendarDate, formatCalendarDate } from '@/shared/utils/calendarDate';
 
 import { moveDrawingsToArtist, rotateDrawings } from '../services/bulkActions';
-import { BULK_WRITE_KEY } from './useGalleryQueries';
+import { BULK_WRITE_KEY } from './mutationKeys';
 import type { Selection } from './useSelection';
 
 interface BulkActions {

@@ -8,7 +8,7 @@ import { showToast } from '@/shared/feedback/toast';
 import { commonStrings } from '@/shared/strings/common';
 import { deletionStrings } from '@/shared/strings/deletion';
 
-import { BULK_WRITE_KEY } from './useGalleryQueries';
+import { BULK_WRITE_KEY } from './mutationKeys';
 
 interface DeletedDrawingActions {
   isPending: boolean;

@@ -23,9 +23,6 @@ const FILTER_FIELDS: Record<GalleryFilter, string[]> = {
 /** Short, so that scrolling does not leave thousands of rows for each commit to check. */
 const CELL_CACHE_TIME_MS = 10_000;
 
-/** The mutation key of each write that `SavingIndicator` reports. */
-export const BULK_WRITE_KEY = ['gallery', 'bulkWrite'];
-
 const getDrawingLoader = memoize(createDrawingLoader);
 
 interface Matches {

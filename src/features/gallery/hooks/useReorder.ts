@@ -6,7 +6,7 @@ import { useServices } from '@/lib/services/context';
 import type { GridDragHandler } from '../grid/types';
 import { saveMoves } from '../services/pageOrder';
 import { applyMoves, type Move } from '../utils/moves';
-import { BULK_WRITE_KEY } from './useGalleryQueries';
+import { BULK_WRITE_KEY } from './mutationKeys';
 
 interface Submission {
   moves: Move[];

@@ -6,7 +6,7 @@ import { commonStrings } from '@/shared/strings/common';
 import { galleryStrings } from '@/shared/strings/gallery';
 
 import { restorePageOrder, sortByDrawnDate } from '../services/pageOrder';
-import { BULK_WRITE_KEY } from './useGalleryQueries';
+import { BULK_WRITE_KEY } from './mutationKeys';
 
 /** The returned function sorts the sketchbook by drawn date and offers Undo. */
 export function useSortByDate(artistId: string): () => void {

@@ -5,7 +5,8 @@ import { useServices } from '@/lib/services/context';
 
 import { PremiumRequiredError } from '../accessAssertions';
 import type { Access } from '../accessRules';
-import { presentError, requestPremium } from '../services/paywall';
+import { requestPremium } from '../services/paywall';
+import { presentError } from '../services/presentError';
 import { readAccess } from '../services/readAccess';
 
 type AccessAssertion = (access: Access) => void;

@@ -1,6 +1,6 @@
 import type { System } from '@/lib/services/system';
 
-import { presentError } from './paywall';
+import { presentError } from './presentError';
 
 const SUBSCRIPTIONS_URL = 'https://apps.apple.com/account/subscriptions';
 const STANDARD_EULA_URL = 'https://www.apple.com/legal/internet-services/itunes/dev/stdeula/';

@@ -1,10 +1,7 @@
 import { router } from 'expo-router';
 
 import type { Database } from '@/lib/database/types';
-import { getUserMessage } from '@/shared/errors';
-import { showToast } from '@/shared/feedback/toast';
 
-import { PremiumRequiredError } from '../accessAssertions';
 import type { PaywallReason } from '../accessRules';
 import { findActiveEntitlement } from './entitlement';
 
@@ -24,18 +21,4 @@ export async function resolvePremiumRequests(database: Database): Promise<void> 
   const resolvers = pendingResolvers.splice(0);
   const entitlement = await database.read(findActiveEntitlement).catch(() => null);
   resolvers.forEach((resolve) => resolve(entitlement !== null));
-}
-
-/** Opens the Paywall for an access rule's error, and shows a toast for any other. */
-export function presentError(error: unknown): void {
-  if (error instanceof PremiumRequiredError) void requestPremium(error.reason);
-  else showToast(getUserMessage(error));
-}
-
-/** Does what `presentError` does, then calls `retry` if the user got Premium on the Paywall. */
-export function presentErrorWithRetry(error: unknown, retry: () => void): void {
-  if (!(error instanceof PremiumRequiredError)) return presentError(error);
-  void requestPremium(error.reason).then((isPremium) => {
-    if (isPremium) retry();
-  });
 }

@@ -11,6 +11,7 @@ import { widgetStrings } from '@/shared/strings/widget';
 import { formatCalendarDate, toCalendarDate } from '@/shared/utils/calendarDate';
 
 import { getDayNumber, selectDailyIds } from '../utils/dailySelection';
+import { getFileName } from '../utils/getFileName';
 import { createWidgetLink } from '../utils/widgetLink';
 
 interface ScheduleWithImages {
@@ -74,8 +75,4 @@ function createEntry({ id, title, drawnAt, imagePath }: Drawing, artist: Artist)
     imageName: getFileName(imagePath!),
     url: createWidgetLink(id),
   };
-}
-
-export function getFileName(path: string): string {
-  return path.slice(path.lastIndexOf('/') + 1);
 }

@@ -4,7 +4,8 @@ import { difference } from 'es-toolkit/array';
 import { joinUri } from '@/lib/files/joinUri';
 import type { Services } from '@/lib/services/types';
 
-import { createSchedule, getFileName } from './createSchedule';
+import { getFileName } from '../utils/getFileName';
+import { createSchedule } from './createSchedule';
 
 export type WidgetServices = Pick<Services, 'database' | 'files' | 'widgetStorage'>;
 

@@ -6,33 +6,7 @@ import { commonStrings } from '@/shared/strings/common';
 import { galleryStrings } from '@/shared/strings/gallery';
 
 import type { Reorder } from '../hooks/useReorder';
-import type { Selection } from '../hooks/useSelection';
 import { HintBar } from './HintBar';
-
-interface SelectionHeaderProps {
-  selection: Selection;
-}
-
-export function SelectionHeader({ selection }: SelectionHeaderProps): ReactElement {
-  const { selectedIds, isAllSelected, selectAll, deselectAll, exitMode } = selection;
-
-  return (
-    <>
-      <NavigationHeader
-        title={galleryStrings.formatSelectedCount(selectedIds.length)}
-        leading={
-          <TextButton
-            label={isAllSelected ? galleryStrings.deselectAll : galleryStrings.selectAll}
-            weight="medium"
-            onPress={isAllSelected ? deselectAll : selectAll}
-          />
-        }
-        trailing={<TextButton label={commonStrings.done} onPress={exitMode} />}
-      />
-      <HintBar text={galleryStrings.selectHint} />
-    </>
-  );
-}
 
 interface ReorderHeaderProps {
   reorder: Reorder;
