@@ -28,7 +28,7 @@ export function AvatarPicker({ form }: AvatarPickerProps): ReactElement {
   const colors = useColors();
   const services = useServices();
   const { profile } = form;
-  const pickPhoto = useMutation({
+  const pickPhotoMutation = useMutation({
     mutationFn: () => pickAvatarPhoto(services),
     onSuccess(photo) {
       if (photo) form.selectPhoto(photo);
@@ -41,7 +41,7 @@ export function AvatarPicker({ form }: AvatarPickerProps): ReactElement {
   }
 
   function renderPhoto(): ReactElement {
-    if (pickPhoto.isPending) return <ActivityIndicator color={colors.textSecondary} />;
+    if (pickPhotoMutation.isPending) return <ActivityIndicator color={colors.textSecondary} />;
     if (profile.avatarKind === 'photo') return <AvatarPreview form={form} size={AVATAR_SIZE} />;
     return <IconBadge icon={ImagePlus} color={colors.textSecondary} size={AVATAR_SIZE} />;
   }
@@ -61,7 +61,7 @@ export function AvatarPicker({ form }: AvatarPickerProps): ReactElement {
       <AvatarOption
         label={artistStrings.choosePhoto}
         isSelected={profile.avatarKind === 'photo'}
-        onPress={pickPhoto.isPending ? undefined : () => pickPhoto.mutate()}
+        onPress={pickPhotoMutation.isPending ? undefined : () => pickPhotoMutation.mutate()}
       >
         {renderPhoto()}
       </AvatarOption>

@@ -27,7 +27,7 @@ export function DeleteArtistRow({ artist }: DeleteArtistRowProps): ReactElement 
     dependencies: [{ table: 'artists' }, { table: 'drawings', fields: ['artistId', 'deleted'] }],
     read: (context) => findDeletionBlocker(context, artist.id),
   });
-  const confirmDeletion = useMutation({
+  const deleteMutation = useMutation({
     async mutationFn() {
       const isConfirmed = await services.system.requestConfirmation({
         title: artistStrings.formatDeleteTitle(artist.name),
@@ -50,7 +50,7 @@ export function DeleteArtistRow({ artist }: DeleteArtistRowProps): ReactElement 
         subtitle={blocker ? artistStrings.deletionBlockers[blocker] : undefined}
         color={blocker ? 'textSecondary' : 'destructive'}
         hasSeparator={false}
-        onPress={blocker ? undefined : confirmDeletion.mutate}
+        onPress={blocker ? undefined : deleteMutation.mutate}
       />
     </View>
   );

@@ -17,11 +17,11 @@ interface FavoriteButtonProps {
 
 export function FavoriteButton({ drawing }: FavoriteButtonProps): ReactElement {
   const { system } = useServices();
-  const editDrawing = useEditDrawing(drawing.id);
+  const editMutation = useEditDrawing(drawing.id);
 
   function toggleFavorite(): void {
     system.playHaptic('selection');
-    editDrawing.mutate({ favorite: !drawing.favorite });
+    editMutation.mutate({ favorite: !drawing.favorite });
   }
 
   return (

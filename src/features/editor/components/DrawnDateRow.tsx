@@ -18,7 +18,7 @@ interface DrawnDateRowProps {
 
 export function DrawnDateRow({ drawing, isEditable }: DrawnDateRowProps): ReactElement {
   const styles = useStyles();
-  const editDrawing = useEditDrawing(drawing.id);
+  const editMutation = useEditDrawing(drawing.id);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   return (
@@ -36,7 +36,7 @@ export function DrawnDateRow({ drawing, isEditable }: DrawnDateRowProps): ReactE
         isOpen={isSheetOpen}
         title={pageDetailStrings.drawnOn}
         initialDate={drawing.drawnAt}
-        onSelect={(drawnAt) => editDrawing.mutate({ drawnAt })}
+        onSelect={(drawnAt) => editMutation.mutate({ drawnAt })}
         onClose={() => setIsSheetOpen(false)}
       />
     </>

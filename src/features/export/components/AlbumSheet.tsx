@@ -20,12 +20,12 @@ interface AlbumSheetProps {
 
 export function AlbumSheet({ artist, isOpen, onClose }: AlbumSheetProps): ReactElement {
   const services = useServices();
-  const guardAccess = useAccessGuard();
+  const checkAccess = useAccessGuard();
   const { closeAndRun, handleClosed } = useActionAfterClose(onClose);
   const { mutate: createAlbum } = useMutation({
     async mutationFn(options: AlbumOptions) {
       // Premium can end while the sheet is open.
-      if (await guardAccess(assertCanCreateAlbum)) await shareAlbum(services, options);
+      if (await checkAccess(assertCanCreateAlbum)) await shareAlbum(services, options);
     },
   });
 

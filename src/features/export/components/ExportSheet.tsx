@@ -22,7 +22,7 @@ interface ExportSheetProps {
 export function ExportSheet({ isOpen, onClose }: ExportSheetProps): ReactElement | null {
   const services = useServices();
   const artist = useActiveArtist();
-  const guardAccess = useAccessGuard();
+  const checkAccess = useAccessGuard();
   const [isAlbumSheetOpen, setIsAlbumSheetOpen] = useState(false);
   const { closeAndRun, handleClosed } = useActionAfterClose(onClose);
   const { mutate: exportAllImages } = useMutation({
@@ -30,7 +30,7 @@ export function ExportSheet({ isOpen, onClose }: ExportSheetProps): ReactElement
   });
 
   async function openAlbumSheet(): Promise<void> {
-    setIsAlbumSheetOpen(await guardAccess(assertCanCreateAlbum));
+    setIsAlbumSheetOpen(await checkAccess(assertCanCreateAlbum));
   }
 
   if (!artist) return null;

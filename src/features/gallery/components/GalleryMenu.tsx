@@ -24,11 +24,11 @@ interface GalleryMenuProps {
 export function GalleryMenu({ artistId, drawingCount, onReorder }: GalleryMenuProps): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
   const sortPages = useSortByDate(artistId);
-  const requestAccess = useAccessGuard();
+  const checkAccess = useAccessGuard();
 
   async function startEdit(editPages: () => void): Promise<void> {
     setIsOpen(false);
-    if (await requestAccess((access) => assertCanEditArtist(access, artistId))) editPages();
+    if (await checkAccess((access) => assertCanEditArtist(access, artistId))) editPages();
   }
 
   function openRecentlyDeleted(): void {

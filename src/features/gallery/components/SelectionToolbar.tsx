@@ -33,7 +33,7 @@ export function SelectionToolbar({ artistId, selection }: SelectionToolbarProps)
   const [openSheet, setOpenSheet] = useState<'date' | 'artist' | null>(null);
   const actions = useBulkActions(selection);
   const shareDrawings = useShareDrawings();
-  const requestAccess = useAccessGuard();
+  const checkAccess = useAccessGuard();
   const otherArtists = useArtists()?.filter(({ id }) => id !== artistId) ?? [];
   const favoriteIds = useMatches(artistId, { filter: 'favorites', searchText: null })?.ids ?? [];
   const areAllFavorites = selectedIds.length > 0 && isSubset(favoriteIds, selectedIds);
@@ -43,7 +43,7 @@ export function SelectionToolbar({ artistId, selection }: SelectionToolbarProps)
   };
 
   async function startEdit(editSelection: () => void): Promise<void> {
-    if (await requestAccess((access) => assertCanEditArtist(access, artistId))) editSelection();
+    if (await checkAccess((access) => assertCanEditArtist(access, artistId))) editSelection();
   }
 
   return (

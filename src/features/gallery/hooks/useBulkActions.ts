@@ -32,7 +32,7 @@ export function useBulkActions({ selectedIds, deselectAll }: Selection): BulkAct
     deselectAll();
   }
 
-  const dating = useMutation({
+  const dateMutation = useMutation({
     mutationKey: BULK_WRITE_KEY,
     async mutationFn(drawnAt: CalendarDate) {
       await editDrawings(services, selectedIds, { drawnAt });
@@ -40,12 +40,12 @@ export function useBulkActions({ selectedIds, deselectAll }: Selection): BulkAct
     },
   });
 
-  const starring = useMutation({
+  const favoriteMutation = useMutation({
     mutationKey: BULK_WRITE_KEY,
     mutationFn: (favorite: boolean) => editDrawings(services, selectedIds, { favorite }),
   });
 
-  const moving = useMutation({
+  const moveMutation = useMutation({
     mutationKey: BULK_WRITE_KEY,
     async mutationFn(artist: Artist) {
       await moveDrawingsToArtist(services, selectedIds, artist.id);
@@ -53,7 +53,7 @@ export function useBulkActions({ selectedIds, deselectAll }: Selection): BulkAct
     },
   });
 
-  const rotating = useMutation({
+  const rotateMutation = useMutation({
     mutationFn: () =>
       runWithProgress(galleryStrings.rotating, (control) =>
         rotateDrawings(services, selectedIds, control),
@@ -65,11 +65,13 @@ export function useBulkActions({ selectedIds, deselectAll }: Selection): BulkAct
   }
 
   return {
-    isPending: [dating, starring, moving, rotating].some((mutation) => mutation.isPending),
-    setDrawnDate: dating.mutate,
-    setFavorite: starring.mutate,
-    moveToArtist: moving.mutate,
-    rotateSelection: rotating.mutate,
+    isPending: [dateMutation, favoriteMutation, moveMutation, rotateMutation].some(
+      (mutation) => mutation.isPending,
+    ),
+    setDrawnDate: dateMutation.mutate,
+    setFavorite: favoriteMutation.mutate,
+    moveToArtist: moveMutation.mutate,
+    rotateSelection: rotateMutation.mutate,
     deleteSelection,
   };
 }

@@ -21,7 +21,7 @@ export function useDeletedDrawingActions(onSuccess: () => void): DeletedDrawingA
   const services = useServices();
   const artists = useArtists();
 
-  const restore = useMutation({
+  const restoreMutation = useMutation({
     mutationKey: BULK_WRITE_KEY,
     mutationFn: (ids: string[]) => restoreDrawings(services, ids),
     onSuccess(artistIds) {
@@ -30,10 +30,10 @@ export function useDeletedDrawingActions(onSuccess: () => void): DeletedDrawingA
       showToast(deletionStrings.formatRestored(artistIds.length, soleArtist?.name));
       onSuccess();
     },
-    onError: (error, ids): void => presentErrorWithRetry(error, () => restore.mutate(ids)),
+    onError: (error, ids): void => presentErrorWithRetry(error, () => restoreMutation.mutate(ids)),
   });
 
-  const purge = useMutation({
+  const purgeMutation = useMutation({
     mutationKey: BULK_WRITE_KEY,
     mutationFn: (ids: string[]) => purgeDrawings(services, ids),
     onSuccess(_result, ids) {
@@ -50,12 +50,12 @@ export function useDeletedDrawingActions(onSuccess: () => void): DeletedDrawingA
       cancelLabel: commonStrings.cancel,
       isDestructive: true,
     });
-    if (isConfirmed) purge.mutate(ids);
+    if (isConfirmed) purgeMutation.mutate(ids);
   }
 
   return {
-    isPending: restore.isPending || purge.isPending,
-    restoreDrawings: restore.mutate,
+    isPending: restoreMutation.isPending || purgeMutation.isPending,
+    restoreDrawings: restoreMutation.mutate,
     confirmPurge,
   };
 }

@@ -12,12 +12,12 @@ import { BULK_WRITE_KEY } from './mutationKeys';
 export function useSortByDate(artistId: string): () => void {
   const services = useServices();
 
-  const undo = useMutation({
+  const undoMutation = useMutation({
     mutationKey: BULK_WRITE_KEY,
     mutationFn: (previousIds: string[]) => restorePageOrder(services, artistId, previousIds),
   });
 
-  const sort = useMutation({
+  const sortMutation = useMutation({
     mutationKey: BULK_WRITE_KEY,
     mutationFn: () => sortByDrawnDate(services, artistId),
     onSuccess(previousIds) {
@@ -25,10 +25,10 @@ export function useSortByDate(artistId: string): () => void {
       services.system.playHaptic('success');
       showToast(galleryStrings.sorted, {
         label: commonStrings.undo,
-        onPress: () => undo.mutate(previousIds),
+        onPress: () => undoMutation.mutate(previousIds),
       });
     },
   });
 
-  return () => sort.mutate();
+  return () => sortMutation.mutate();
 }

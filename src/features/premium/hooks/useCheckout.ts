@@ -32,14 +32,14 @@ export function useCheckout(): Checkout {
     onMutate: () => setMessage(null),
     onError: (error: Error) => showMessage(getUserMessage(error)),
   };
-  const purchase = useMutation({
+  const purchaseMutation = useMutation({
     ...sharedOptions,
     mutationFn: (productId: ProductId) => purchasePremium(services, productId),
     onSuccess(outcome) {
       if (outcome === 'pending') showMessage(paywallStrings.pending);
     },
   });
-  const restore = useMutation({
+  const restoreMutation = useMutation({
     ...sharedOptions,
     mutationFn: () => restorePremium(services),
     onSuccess(outcome) {
@@ -48,10 +48,10 @@ export function useCheckout(): Checkout {
   });
 
   return {
-    purchaseProduct: purchase.mutate,
-    restorePurchases: () => restore.mutate(),
-    isPurchasing: purchase.isPending,
-    isRestoring: restore.isPending,
+    purchaseProduct: purchaseMutation.mutate,
+    restorePurchases: () => restoreMutation.mutate(),
+    isPurchasing: purchaseMutation.isPending,
+    isRestoring: restoreMutation.isPending,
     message,
   };
 }

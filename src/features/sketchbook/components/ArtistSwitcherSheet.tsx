@@ -41,14 +41,14 @@ export function ArtistSwitcherSheet({
   const artists = useArtists();
   const access = useAccess();
   const checkAccess = useAccessGuard();
-  const activateArtist = useMutation({
+  const activateMutation = useMutation({
     mutationFn: (artistId: string) => setActiveArtist(services, artistId),
   });
 
   function selectArtist(artistId: string): void {
     onClose();
     services.system.playHaptic('selection');
-    activateArtist.mutate(artistId);
+    activateMutation.mutate(artistId);
   }
 
   async function openEditArtist(artistId: string): Promise<void> {
