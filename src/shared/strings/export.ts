@@ -70,6 +70,7 @@ export const albumStrings = {
   formatCoverTitle: (name: string) => `${name}’s drawings`,
   formatAgeRange: (firstAge: string, lastAge: string) =>
     firstAge === lastAge ? `Age ${firstAge}` : `From ${firstAge} to ${lastAge}`,
-  formatVolume: (number: string, count: number) => `Volume ${number} of ${count}`,
-  formatNoteHeading: (number: number) => `The story of drawing ${number}`,
+  formatVolume: (volumeNumber: string, volumeCount: number) =>
+    `Volume ${volumeNumber} of ${volumeCount}`,
+  formatNoteHeading: (drawingNumber: number) => `The story of drawing ${drawingNumber}`,
 };

@@ -9,7 +9,7 @@ import type { Quadrilateral } from '@/shared/types/geometry';
 import { usePreviewRotation } from '../hooks/usePreviewRotation';
 import type { CaptureStatus } from '../utils/autoCapture';
 import { getPreviewSize, projectCorners } from '../utils/previewGeometry';
-import { SheetOutline } from './SheetOutline';
+import { PaperOutline } from './PaperOutline';
 import { StatusHint } from './StatusHint';
 
 const UNCAPTURED_STATUSES: CaptureStatus[] = ['holding', 'manual', 'exposing'];
@@ -37,7 +37,7 @@ export function Viewfinder({ status, corners, notice, children }: ViewfinderProp
       <View style={[styles.preview, size]}>
         {children}
         {corners && (
-          <SheetOutline
+          <PaperOutline
             points={projectCorners(corners, rotation, size)}
             size={size}
             isHighlighted={UNCAPTURED_STATUSES.includes(status)}

@@ -38,7 +38,7 @@ export function CornerHandle({ crop, cornerIndex, photoFrame }: CornerHandleProp
   /** From the finger to the corner, normalized, so that the corner does not jump when touched. */
   const touchOffset = useSharedValue<Point>({ x: 0, y: 0 });
 
-  const pan = Gesture.Pan()
+  const panGesture = Gesture.Pan()
     .minDistance(0)
     .maxPointers(1)
     .onBegin(({ absoluteX, absoluteY }) => {
@@ -76,7 +76,7 @@ export function CornerHandle({ crop, cornerIndex, photoFrame }: CornerHandleProp
   }
 
   return (
-    <GestureDetector gesture={pan}>
+    <GestureDetector gesture={panGesture}>
       <Animated.View
         accessible
         // iOS does not give `role="slider"` the adjustable trait.

@@ -1,7 +1,7 @@
 import type { Point } from '@/shared/types/geometry';
 
 /** The normalized distance of one accessibility action. */
-const STEP = 0.01;
+const STEP_DISTANCE = 0.01;
 
 /** The direction away from the photo's center, by corner index. */
 const OUTWARD_DIRECTIONS: Point[] = [
@@ -23,5 +23,5 @@ export function getAdjustedPoint(corner: Point, cornerIndex: number, actionName:
     moveDown: { x: 0, y: 1 },
   };
   const direction = directions[actionName];
-  return { x: corner.x + direction.x * STEP, y: corner.y + direction.y * STEP };
+  return { x: corner.x + direction.x * STEP_DISTANCE, y: corner.y + direction.y * STEP_DISTANCE };
 }

@@ -17,7 +17,13 @@ const SUN_SVG = `
       stroke="currentColor" stroke-width="3.5" stroke-linecap="round" />
   </svg>`;
 
-export function renderCover({ artist, scope, drawings, number, volumeCount }: Volume): string {
+export function renderCover({
+  artist,
+  scope,
+  drawings,
+  volumeNumber,
+  volumeCount,
+}: Volume): string {
   const sortedDates = drawings.map((drawing) => drawing.drawnAt).sort();
   const dateRange = [sortedDates[0], sortedDates[sortedDates.length - 1]];
   const yearRange = uniq(dateRange.map((date) => date.slice(0, 4))).join('–');
@@ -31,7 +37,7 @@ export function renderCover({ artist, scope, drawings, number, volumeCount }: Vo
   ]);
   const ageRange = firstAge && lastAge ? albumStrings.formatAgeRange(firstAge, lastAge) : '';
   const footerParts = compact([
-    volumeCount > 1 && albumStrings.formatVolume(String(number), volumeCount),
+    volumeCount > 1 && albumStrings.formatVolume(String(volumeNumber), volumeCount),
     albumStrings.formatDrawingCount(drawings.length),
   ]);
   const images = layOutCoverImages(drawings, 100).map(({ drawing, frame, angle }) => {

@@ -25,14 +25,14 @@ export function renderVolumeHtml(volume: Volume): string {
       </head>
       <body>
         ${renderCover(volume)}
-        ${drawings.map((drawing) => renderDrawing(drawing, artist.birthday)).join('')}
+        ${drawings.map((drawing) => renderDrawingPages(drawing, artist.birthday)).join('')}
       </body>
     </html>`;
 }
 
 /** Returns the drawing's page, followed by a page for its note if that is too long for a caption. */
-function renderDrawing(drawing: AlbumDrawing, birthday: CalendarDate | null): string {
-  const { title, drawnAt, imageWidth, imageHeight, imageDataUri, number } = drawing;
+function renderDrawingPages(drawing: AlbumDrawing, birthday: CalendarDate | null): string {
+  const { title, drawnAt, imageWidth, imageHeight, imageDataUri, drawingNumber } = drawing;
   const age = formatAge(birthday, drawnAt);
   // A run of empty lines could fill a page.
   const note = drawing.note.trim().replace(/\n\s*\n/g, '\n\n');
@@ -55,14 +55,14 @@ function renderDrawing(drawing: AlbumDrawing, birthday: CalendarDate | null): st
           ${hasNotePage ? '' : noteHtml}
         </div>
       </div>
-      <footer class="details">${number}</footer>
+      <footer class="details">${drawingNumber}</footer>
     </section>`;
   if (!hasNotePage) return drawingPage;
 
   return `${drawingPage}
     <section class="note-page">
       ${titleHtml}
-      <p class="details">${albumStrings.formatNoteHeading(number)}</p>
+      <p class="details">${albumStrings.formatNoteHeading(drawingNumber)}</p>
       <hr>
       ${noteHtml}
     </section>`;

@@ -52,11 +52,11 @@ async function stageVolumes(
       if (signal.aborted) return null;
       const imageDataUri = await createImageDataUri(services, drawing);
       completedCount += 1;
-      drawings.push({ ...drawing, number: completedCount, imageDataUri });
+      drawings.push({ ...drawing, drawingNumber: completedCount, imageDataUri });
       reportProgress(completedCount, availableCount);
     }
 
-    const volume = { ...options, drawings, number: index + 1, volumeCount: volumes.length };
+    const volume = { ...options, drawings, volumeNumber: index + 1, volumeCount: volumes.length };
     const pdfUri = await printVolume(printer, volume, signal);
     if (pdfUri === null) return null;
     const stagedUri = joinUri(stagingUri, createVolumeFileName(volume));
@@ -79,9 +79,9 @@ async function createImageDataUri(
   }
 }
 
-function createVolumeFileName({ artist, scope, number, volumeCount }: Volume): string {
+function createVolumeFileName({ artist, scope, volumeNumber, volumeCount }: Volume): string {
   const scopeSuffix = scope === 'all' ? '' : ` - ${albumStrings.formatScope(scope)}`;
-  const volumeName = albumStrings.formatVolume(padNumber(number, volumeCount), volumeCount);
+  const volumeName = albumStrings.formatVolume(padNumber(volumeNumber, volumeCount), volumeCount);
   const volumeSuffix = volumeCount === 1 ? '' : ` - ${volumeName}`;
   return createFileName(
     albumStrings.formatCoverTitle(artist.name),

@@ -11,12 +11,13 @@ export interface AlbumOptions {
 
 export interface AlbumDrawing extends Drawing {
   /** Starts at 1 and continues across volumes. */
-  number: number;
+  drawingNumber: number;
   imageDataUri: string;
 }
 
 export interface Volume extends AlbumOptions {
-  number: number;
+  /** Starts at 1. */
+  volumeNumber: number;
   volumeCount: number;
   /** Not empty. */
   drawings: AlbumDrawing[];

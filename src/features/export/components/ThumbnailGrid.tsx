@@ -8,7 +8,7 @@ import { spacing } from '@/shared/theme/tokens';
 import type { Size } from '@/shared/types/geometry';
 
 const COLUMN_COUNT = 2;
-const GAP = spacing.sm;
+const CELL_GAP = spacing.sm;
 
 interface ThumbnailGridProps {
   drawings: Drawing[];
@@ -18,8 +18,8 @@ interface ThumbnailGridProps {
 export function ThumbnailGrid({ drawings, bounds }: ThumbnailGridProps): ReactElement {
   const rows = chunk(drawings, COLUMN_COUNT);
   const cellSize = {
-    width: (bounds.width + GAP) / Math.min(drawings.length, COLUMN_COUNT) - GAP,
-    height: (bounds.height + GAP) / rows.length - GAP,
+    width: (bounds.width + CELL_GAP) / Math.min(drawings.length, COLUMN_COUNT) - CELL_GAP,
+    height: (bounds.height + CELL_GAP) / rows.length - CELL_GAP,
   };
 
   return (
@@ -38,7 +38,7 @@ export function ThumbnailGrid({ drawings, bounds }: ThumbnailGridProps): ReactEl
 }
 
 const styles = StyleSheet.create({
-  grid: { gap: GAP },
-  row: { flexDirection: 'row', justifyContent: 'center', gap: GAP },
+  grid: { gap: CELL_GAP },
+  row: { flexDirection: 'row', justifyContent: 'center', gap: CELL_GAP },
   cell: { alignItems: 'center', justifyContent: 'center' },
 });

@@ -39,8 +39,8 @@ export async function listImages(
 
   const images = rows.flatMap(({ imagePath, title, drawnAt, artistName }, index) => {
     if (imagePath === null) return [];
-    const number = rows.length > 1 ? padNumber(index + 1, rows.length) : '';
-    const fileName = createFileName([number, artistName, drawnAt, title].join(' '), '.jpg');
+    const numberPrefix = rows.length > 1 ? padNumber(index + 1, rows.length) : '';
+    const fileName = createFileName([numberPrefix, artistName, drawnAt, title].join(' '), '.jpg');
     return [{ imagePath, fileName }];
   });
   return { images, availableCount: images.length, missingCount: rows.length - images.length };

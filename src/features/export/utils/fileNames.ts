@@ -15,9 +15,9 @@ export function createFileName(text: string, suffix: string): string {
   return truncateText(safeText, MAX_NAME_BYTE_COUNT - countBytes(suffix)).trimEnd() + suffix;
 }
 
-/** Pads `number` to the length of `maxNumber`, so that alphabetical order is numerical order. */
-export function padNumber(number: number, maxNumber: number): string {
-  return String(number).padStart(String(maxNumber).length, '0');
+/** Pads `value` to the length of `maxValue`, so that alphabetical order is numerical order. */
+export function padNumber(value: number, maxValue: number): string {
+  return String(value).padStart(String(maxValue).length, '0');
 }
 
 function truncateText(text: string, maxByteCount: number): string {

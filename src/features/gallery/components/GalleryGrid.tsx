@@ -43,7 +43,7 @@ export function GalleryGrid({
     else openPage(id);
   }
 
-  function explainReorderRefusal(): void {
+  function handleBlockedReorder(): void {
     if (isReadOnly) void requestPremium('readOnlyArtist');
     else showToast(galleryStrings.reorderUnavailable);
   }
@@ -53,7 +53,7 @@ export function GalleryGrid({
     if (reorder.isActive) return getReorderBehavior(reorder, item);
     return {
       onPress: () => openDrawing(item.id),
-      onLongPress: canReorder ? undefined : explainReorderRefusal,
+      onLongPress: canReorder ? undefined : handleBlockedReorder,
     };
   }
 

@@ -19,14 +19,14 @@ const AnimatedPath = Animated.createAnimatedComponent(Path);
 /** Longer than one poll, so the outline is still moving when the next detection arrives. */
 const MOVE_TIMING = { duration: POLL_INTERVAL_MS * 1.3, easing: Easing.linear };
 
-interface SheetOutlineProps {
+interface PaperOutlineProps {
   points: Point[];
   size: Size;
   /** True for a sheet that has not been captured yet. */
   isHighlighted: boolean;
 }
 
-export function SheetOutline({ points, size, isHighlighted }: SheetOutlineProps): ReactElement {
+export function PaperOutline({ points, size, isHighlighted }: PaperOutlineProps): ReactElement {
   const colors = useColors();
   const coordinates = useSharedValue(flattenPoints(points));
 
