@@ -21,10 +21,9 @@ export function usePageRotation(drawing: Drawing): PageRotation {
   });
 
   // The query for `drawing` reloads slightly after the mutation succeeds.
-  const targetRotation =
-    mutation.isPending || (mutation.isSuccess && drawing.updatedAt < mutation.data.updatedAt)
-      ? mutation.variables.targetRotation
-      : drawing.rotation;
+  const isDrawingOutdated =
+    mutation.isPending || (mutation.isSuccess && drawing.updatedAt < mutation.data.updatedAt);
+  const targetRotation = isDrawingOutdated ? mutation.variables.targetRotation : drawing.rotation;
 
   function rotatePage(): void {
     services.system.playHaptic('lightImpact');

@@ -3,6 +3,8 @@ import { partition } from 'es-toolkit/array';
 import type { Drawing } from '@/lib/database/schema/records';
 import { fitSize } from '@/shared/utils/fitSize';
 
+const MAX_COVER_DRAWING_COUNT = 3;
+
 /** From front to back. Lengths are fractions of the square's side, and angles are degrees. */
 const SLOTS_BY_DRAWING_COUNT = [
   [],
@@ -29,11 +31,12 @@ export function layOutCoverImages<Item extends Drawing>(
   drawings: Item[],
   sideLength: number,
 ): CoverImage<Item>[] {
-  const candidates = partition(drawings, (drawing) => drawing.favorite).flat();
-  const slots = SLOTS_BY_DRAWING_COUNT[Math.min(candidates.length, 3)];
+  const [favorites, otherDrawings] = partition(drawings, (drawing) => drawing.favorite);
+  const coverDrawings = [...favorites, ...otherDrawings].slice(0, MAX_COVER_DRAWING_COUNT);
+  const slots = SLOTS_BY_DRAWING_COUNT[coverDrawings.length];
 
   const images = slots.map(({ centerX, centerY, maxLength, angle }, index) => {
-    const drawing = candidates[index];
+    const drawing = coverDrawings[index];
     const { width, height } = fitSize(
       { width: drawing.imageWidth, height: drawing.imageHeight },
       { width: maxLength * sideLength, height: maxLength * sideLength },

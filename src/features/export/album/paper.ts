@@ -9,7 +9,22 @@ export type PaperFormat = keyof typeof PAPER_SIZES;
 /** In points. 17 mm clears a printer's unprintable edge and a ring binder's holes. */
 export const PAGE_MARGIN = 48;
 
-const LETTER_REGION_CODES = 'BZ CA CL CO CR GT MX NI PA PH PR SV US VE'.split(' ');
+const LETTER_REGION_CODES = [
+  'BZ',
+  'CA',
+  'CL',
+  'CO',
+  'CR',
+  'GT',
+  'MX',
+  'NI',
+  'PA',
+  'PH',
+  'PR',
+  'SV',
+  'US',
+  'VE',
+];
 
 export function getDefaultPaperFormat(regionCode: string | null): PaperFormat {
   return regionCode !== null && LETTER_REGION_CODES.includes(regionCode) ? 'letter' : 'a4';

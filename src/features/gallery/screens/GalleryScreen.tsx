@@ -44,10 +44,10 @@ function ArtistGallery({ artistId, storedIds }: ArtistGalleryProps): ReactElemen
   const [query, setQuery] = useState(ALL_DRAWINGS_QUERY);
   const matches = useMatches(artistId, query);
   const reorder = useReorder(artistId, storedIds);
-  const { ids, query: displayedQuery } =
-    matches && isFiltered(matches.query) && isFiltered(query)
-      ? matches
-      : { ids: reorder.orderedIds, query: ALL_DRAWINGS_QUERY };
+  // `matches` holds the previous query's result while `query` loads.
+  const showsMatches = matches && isFiltered(matches.query) && isFiltered(query);
+  const ids = showsMatches ? matches.ids : reorder.orderedIds;
+  const displayedQuery = showsMatches ? matches.query : ALL_DRAWINGS_QUERY;
   const selection = useSelection(ids);
   const isBrowsing = !selection.isActive && !reorder.isActive;
 

@@ -34,5 +34,5 @@ export function useEntitlementRefresh(): void {
 
 function refreshInBackground(services: BillingServices): void {
   // After a database failure the stored entitlement stays in effect until the next refresh.
-  refreshEntitlement(services).catch(console.warn);
+  refreshEntitlement(services).catch((error) => console.warn('entitlement refresh failed', error));
 }

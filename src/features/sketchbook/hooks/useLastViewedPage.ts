@@ -20,6 +20,8 @@ export function useSaveLastViewedPage(artistId: string, drawingId: string | null
   useEffect(() => {
     if (drawingId === null) return;
     // A full disk must not interrupt browsing with a message at every page.
-    saveLastViewedPage(services, artistId, drawingId).catch(console.warn);
+    saveLastViewedPage(services, artistId, drawingId).catch((error) =>
+      console.warn(`failed to store last viewed drawingId ${drawingId}`, error),
+    );
   }, [services, artistId, drawingId]);
 }

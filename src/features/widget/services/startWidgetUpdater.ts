@@ -23,8 +23,12 @@ interface WidgetUpdater {
 
 /** Schedules one update now, and one after each commit that changes what the widget shows. */
 export function startWidgetUpdater(services: WidgetServices): WidgetUpdater {
-  // After a failure the widget keeps its schedule, and the next return to the foreground retries.
-  const scheduleUpdate = debounce(() => updateWidget(services).catch(console.warn), DEBOUNCE_MS);
+  function runUpdate(): void {
+    // After a failure the widget keeps its schedule, and the next return to the foreground retries.
+    updateWidget(services).catch((error) => console.warn('widget update failed', error));
+  }
+
+  const scheduleUpdate = debounce(runUpdate, DEBOUNCE_MS);
   const unsubscribe = services.database.subscribeToChanges((changes) => {
     if (isAffectedByChanges(DEPENDENCIES, changes)) scheduleUpdate();
   });
