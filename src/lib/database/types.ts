@@ -1,6 +1,6 @@
 import type { SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 
-export type SqlValue = string | number | null;
+type SqlValue = string | number | null;
 
 export interface SqliteConnection {
   /** Runs one or more statements that have no parameters. */

@@ -1,6 +1,6 @@
 import type { PermissionStatus } from './permission';
 
-export interface RecorderStatus {
+interface RecorderStatus {
   /** False after the duration limit, and while an interruption has paused the recorder. */
   isRecording: boolean;
   /** Reads 0 once the recorder has stopped at the duration limit. */
@@ -17,7 +17,7 @@ export interface Recorder {
   stop(): Promise<void>;
 }
 
-export interface PlayerStatus {
+interface PlayerStatus {
   /** False at the end of the file, and after an interruption. */
   isPlaying: boolean;
   positionMs: number;

@@ -7,7 +7,7 @@ export interface PrintJob {
   margin: number;
 }
 
-export interface PrintedPdf {
+interface PrintedPdf {
   /** A new file in the cache directory. */
   uri: string;
   pageCount: number;

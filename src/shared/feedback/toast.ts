@@ -5,7 +5,7 @@ interface ToastAction {
   onPress: () => void;
 }
 
-export interface Toast {
+interface Toast {
   message: string;
   action?: ToastAction;
 }

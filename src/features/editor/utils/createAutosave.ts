@@ -4,7 +4,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 const SAVE_DELAY_MS = 600;
 
 /** A text and its `fieldUpdatedAt` timestamp. */
-export interface TextVersion {
+interface TextVersion {
   text: string;
   /** Infinity for typed text that is not saved yet, which is newer than any stored text. */
   updatedAt: number;
