@@ -8,7 +8,10 @@ export interface Size {
   height: number;
 }
 
-/** Top-left, top-right, bottom-right and bottom-left. Stored corners are normalized to 0–1. */
+/**
+ * Top-left, top-right, bottom-right and bottom-left. Stored corners are fractions of the photo's
+ * size, and lie slightly outside 0–1 where the photo cuts off a corner of the paper.
+ */
 export type Quadrilateral = [Point, Point, Point, Point];
 
 /** Clockwise degrees. */

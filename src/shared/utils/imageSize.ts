@@ -7,7 +7,7 @@ const MAX_MEGAPIXELS = 50;
 
 /** Throws a `UserFacingError` for an image that is too large to decode. */
 export function assertDecodableSize({ width, height }: Size): void {
-  // Rounding admits the 8192 × 6144 photos of "50 MP" cameras.
+  // Rounding accepts the 8192 × 6144 photos of "50 MP" cameras.
   const megapixels = Math.round((width * height) / 1e6);
   if (megapixels > MAX_MEGAPIXELS) {
     throw new UserFacingError(

@@ -25,7 +25,7 @@ import { ShutterButton } from './ShutterButton';
 import { ShutterFlash } from './ShutterFlash';
 import { Viewfinder } from './Viewfinder';
 
-/** A shorter window gives the space around the buttons to the preview. */
+/** Below this window height, the buttons get less padding so that the preview is larger. */
 const MIN_REGULAR_HEIGHT = 700;
 
 interface CameraPanelProps {

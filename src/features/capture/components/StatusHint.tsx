@@ -11,7 +11,7 @@ import { maxFontScales, radii, sizes, spacing } from '@/shared/theme/tokens';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import type { CaptureStatus } from '../utils/autoCapture';
 
-/** The counter announces saves, and the other statuses would talk over it. */
+/** `ShotCounter` announces each save. Announcing the other statuses would interrupt it. */
 const ANNOUNCED_STATUSES: CaptureStatus[] = ['holding', 'noPaper', 'noFrames'];
 
 interface StatusHintProps {

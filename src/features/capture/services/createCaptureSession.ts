@@ -17,7 +17,7 @@ interface ShotRequest {
   drawnAt?: CalendarDate;
 }
 
-/** The shots of one visit to the Capture screen. Saves continue after the screen has closed. */
+/** The shots of one mount of the Capture screen. Saves continue after the screen has closed. */
 export interface CaptureSession {
   store: StoreApi<{ shots: Shot[] }>;
   /** Takes and saves a photo, unless another shot is exposing. An error gives a `failed` shot. */
@@ -58,7 +58,7 @@ export function createCaptureSession(services: Services, artistId: string): Capt
     try {
       const previewRotation = await camera.getPreviewRotation();
       const { uri, exifRotation } = await feed.takePhoto();
-      // The parent moves the sheet at this signal, so it must follow the exposure.
+      // The user moves the paper after this haptic, so it must follow the exposure.
       system.playHaptic('mediumImpact');
       const rotation = getPhotoRotation(previewRotation, exifRotation);
       await saveShot(shot, { sourceUri: uri, rotation, drawnAt });

@@ -4,6 +4,7 @@ import { clamp } from 'es-toolkit/math';
 
 import { type Drawing, drawings } from '@/lib/database/schema/records';
 
+/** The deletion and settings strings and PRIVACY.md state this value too. */
 const RETENTION_DAYS = 30;
 
 export const RETENTION_MS = RETENTION_DAYS * millisecondsInDay;

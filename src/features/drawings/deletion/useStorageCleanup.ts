@@ -6,7 +6,7 @@ import { useAppStateChange } from '@/shared/hooks/useAppStateChange';
 
 import { purgeExpiredDrawings } from './purgeDrawings';
 
-/** Leaves the database queue to the first screen. */
+/** Lets the first screen's queries run before the cleanup. */
 const LAUNCH_DELAY_MS = 2000;
 
 /** Purges expired drawings shortly after launch and on each return to the foreground. */

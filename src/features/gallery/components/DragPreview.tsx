@@ -12,7 +12,7 @@ interface DragPreviewProps {
   tileSize: number;
 }
 
-/** The dragged drawing, lifted off its tile. */
+/** The copy of the dragged thumbnail that follows the pointer. */
 export function DragPreview({ id, tileSize }: DragPreviewProps): ReactElement {
   const styles = useStyles();
   const drawing = useCellDrawing(id);

@@ -13,7 +13,7 @@ interface DrawnDateSheetProps {
   onClose: () => void;
 }
 
-/** Opens at the date chosen last, since the next drawings in a box are usually close to it. */
+/** Opens at the previously selected date, because consecutive selections have similar dates. */
 export function DrawnDateSheet({
   isOpen,
   selectedIds,

@@ -17,7 +17,7 @@ export type RenderGridItem = (item: GridItem) => ReactNode;
 interface GridCellProps {
   id: string;
   index: number;
-  /** Differs from `index` while the item makes room for a dragged one. */
+  /** Differs from `index` while a dragged item displaces this one. */
   cellIndex: number;
   layout: GridLayout;
   renderItem: RenderGridItem;

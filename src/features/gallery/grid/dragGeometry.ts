@@ -3,7 +3,7 @@ import type { DragRange } from './types';
 const EDGE_HEIGHT = 72;
 /** In points per second, with the pointer at the edge itself. */
 const BASE_SPEED = 600;
-/** The speed grows by `BASE_SPEED` each second, up to this factor, so long books can be crossed. */
+/** The speed grows by `BASE_SPEED` each second, up to this multiple of it. */
 const MAX_SPEED_FACTOR = 8;
 
 /** Returns the scroll velocity, in points per second, for a pointer held at `pointerY`. */

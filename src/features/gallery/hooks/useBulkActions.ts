@@ -21,7 +21,7 @@ interface BulkActions {
   deleteSelection: () => void;
 }
 
-/** Select mode stays on after every action, ready for the next group of drawings. */
+/** Returns the actions on the selected drawings. None of them ends Select mode. */
 export function useBulkActions({ selectedIds, deselectAll }: Selection): BulkActions {
   const services = useServices();
   const deleteDrawings = useDeleteDrawings();

@@ -11,7 +11,7 @@ import { Icon } from '@/shared/components/Icon';
 import { paywallStrings } from '@/shared/strings/premium';
 import { spacing } from '@/shared/theme/tokens';
 
-/** In a shorter window the rows move closer, so that the products fit without scrolling. */
+/** Below this window height, the row gap shrinks so that the products fit without scrolling. */
 const MIN_REGULAR_WINDOW_HEIGHT = 800;
 
 const BENEFITS = [

@@ -19,7 +19,7 @@ interface PromptRowProps {
   onPress?: () => void;
 }
 
-/** The row while there is nothing to play. */
+/** The row for every state that has no playable voice note. */
 export function PromptRow({
   icon,
   title,

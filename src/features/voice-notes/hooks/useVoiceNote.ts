@@ -6,7 +6,7 @@ import { hasFile } from '@/lib/files/hasFile';
 import { useServices } from '@/lib/services/context';
 import type { Services } from '@/lib/services/types';
 
-/** A file's arrival is not a database change, so a pending note is checked at this interval. */
+/** A file's arrival changes no `voiceNotes` row, so a pending note is polled at this interval. */
 const PENDING_REFETCH_INTERVAL_MS = 2000;
 
 /** `pending` means that sync has delivered the drawing, but not yet its note's record or file. */

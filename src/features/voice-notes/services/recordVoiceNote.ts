@@ -45,7 +45,7 @@ async function assertHasAudio({ files }: Services, { uri, durationMs }: Recordin
   }
 }
 
-/** What a child said cannot be recorded twice, so only the user can give up after a failure. */
+/** Retries until the save succeeds or the user discards `recording`, which cannot be recreated. */
 async function saveWithRetry(
   services: Services,
   drawingId: string,

@@ -23,7 +23,7 @@ export function updateWidget({ database, files, widgetStorage }: WidgetServices)
     const storedNames = (await files.listFiles(directoryUri)).map(getFileName);
 
     const newPaths = imagePaths.filter((path) => !storedNames.includes(getFileName(path)));
-    // A failed copy costs one entry its image, and must not keep a deleted drawing on display.
+    // The schedule is saved even if a copy fails, because the old one can name a deleted drawing.
     await Promise.allSettled(
       newPaths.map((path) =>
         files.copyFile(files.getDocumentUri(path), joinUri(directoryUri, getFileName(path))),
