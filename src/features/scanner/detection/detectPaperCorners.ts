@@ -93,7 +93,7 @@ function locateSheet(
     candidates = favorPreviousOutline(candidates.concat(trackedCandidates), outline);
   }
 
-  const corners = selectSheet(candidates, surfaces);
+  const corners = selectSheet(candidates, openCv.matToBuffer(workingImage.mat, 'uint8'));
   return corners && normalizeCorners(corners, workingImage);
 }
 

@@ -1,9 +1,9 @@
 import type { MatBuffer } from '@/lib/services/openCv';
 import type { Quadrilateral } from '@/shared/types/geometry';
 
-import { createSegment, getPoint, intersectLines, type Segment } from '../geometry/line';
+import { createSegment, getPoint, getPosition, intersectLines, splitSegment, type Segment } from '../geometry/line';
 import { getSides } from '../geometry/quadrilateral';
-import { getQuantile } from '../geometry/statistics';
+import { getMedian, getQuantile } from '../geometry/statistics';
 import { type Color, getColorDistance, sampleColor } from '../imaging/color';
 
 const PROBE_LENGTH = 6;
@@ -33,29 +33,19 @@ function refineSide(
   probeCount: number,
 ): Segment {
   'worklet';
-  const spacing = side.length / probeCount;
-  const positions = Array.from(
-    { length: probeCount },
-    (_, index) => (index + 0.5) * spacing - side.length / 2,
-  );
-  const offsets = positions.map((position) => {
-    const { x, y } = getPoint(side, position, 0);
-    return findEdgeOffset(
-      pixels,
-      { x, y, dx: side.dx, dy: side.dy, length: PROBE_LENGTH },
-      searchRadius,
-    );
-  });
+  const probes = splitSegment(side, probeCount).map((part) => ({ ...part, length: PROBE_LENGTH }));
+  const positions = probes.map((probe) => getPosition(side, probe));
+  const offsets = probes.map((probe) => findEdgeOffset(pixels, probe, searchRadius));
 
   // A Theil–Sen fit uses medians, so it ignores the probes that hit a thumb or a stroke.
   const slopes = offsets.flatMap((offset, index) =>
     offsets
       .slice(0, index)
-      .map((other, otherIndex) => (offset - other) / ((index - otherIndex) * spacing)),
+      .map((other, otherIndex) => (offset - other) / (positions[index] - positions[otherIndex])),
   );
-  const slope = getQuantile(slopes, 0.5);
+  const slope = getMedian(slopes);
   const intercepts = offsets.map((offset, index) => offset - slope * positions[index]);
-  const intercept = getQuantile(intercepts, 0.5);
+  const intercept = getMedian(intercepts);
 
   const maxResidual = MAX_RESIDUAL_RATIO * searchRadius;
   const inliers = intercepts.filter((value) => Math.abs(value - intercept) <= maxResidual);

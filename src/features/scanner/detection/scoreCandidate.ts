@@ -9,7 +9,7 @@ import { getPolarity, getSupport } from './lineSupport';
 
 const SIZE_WEIGHT = 2.6;
 const MEAN_SUPPORT_WEIGHT = 0.4;
-const MIN_SUPPORT_WEIGHT = 0.5;
+const MIN_SUPPORT_WEIGHT = 1.5;
 const CORNER_SUPPORT_WEIGHT = 2.4;
 const POLARITY_AGREEMENT_WEIGHT = 0.8;
 const BRIGHTNESS_WEIGHT = 0.5;
@@ -91,7 +91,7 @@ function comparePolarities(sides: Side[]): { agreement: number; brightness: numb
   };
 }
 
-/** Rates how closely `candidate` resembles the outline of a sheet. A clear one scores about 5. */
+/** Rates how closely `candidate` resembles the outline of a sheet. A clear one scores about 6. */
 export function scoreCandidate(candidate: Candidate, size: Size): ScoredCandidate {
   'worklet';
   const { corners, sides } = candidate;

@@ -1,15 +1,16 @@
 import type { MatBuffer } from '@/lib/services/openCv';
 import type { Quadrilateral } from '@/shared/types/geometry';
 
-import { getOffset } from '../geometry/line';
+import { getOffset, splitSegment } from '../geometry/line';
 import { getArea, getSides } from '../geometry/quadrilateral';
-import { addScaledColor, type Color, getColorDistance, sampleColor } from '../imaging/color';
+import { getMedian } from '../geometry/statistics';
+import { type Color, getColorDistance, sampleColor } from '../imaging/color';
 import type { ScoredCandidate } from './scoreCandidate';
 
 const MIN_AREA_RATIO = 0.2;
-const MIN_SCORE = 2.5;
+const MIN_SCORE = 2.8;
 /** Most dark quadrilaterals are drawn shapes or objects, so a dark sheet needs more evidence. */
-const MIN_DARK_SCORE = 3.5;
+const MIN_DARK_SCORE = 4.1;
 const MIN_SUPPORT = 1 / 3;
 /** An outline with this much support is complete except for a thumb or a corner. */
 const COMPLETE_SUPPORT = 0.75;
@@ -19,18 +20,19 @@ const MIN_LIGHT_BRIGHTNESS = 0.5;
 // Distances from an outline at which colors are compared.
 const NEAR_OFFSET = 3;
 const FAR_OFFSET = 12;
-const STROKE_OFFSETS = [-2, 0, 2];
+const STROKE_OFFSETS = [-1.5, 0, 1.5];
+const SAMPLES_PER_SIDE = 8;
 
-const MAX_SAME_COLOR_DISTANCE = 15;
-const MIN_DIFFERENT_COLOR_DISTANCE = 50;
+const MAX_SAME_COLOR_DISTANCE = 25;
+const MIN_DIFFERENT_COLOR_DISTANCE = 80;
 
-/** Returns the mean color `inset` pixels inside `corners`, or outside for a negative `inset`. */
-function sampleOutline(surfaces: MatBuffer, corners: Quadrilateral, inset: number): Color {
+/** Returns the median color `inset` pixels inside `corners`, or outside for a negative `inset`. */
+function sampleOutline(pixels: MatBuffer, corners: Quadrilateral, inset: number): Color {
   'worklet';
-  return getSides(corners).reduce<Color>(
-    (total, side) => addScaledColor(total, sampleColor(surfaces, side, inset, 12), 1 / 4),
-    [0, 0, 0],
-  );
+  const colors = getSides(corners)
+    .flatMap((side) => splitSegment(side, SAMPLES_PER_SIDE))
+    .map((part) => sampleColor(pixels, part, inset, 1));
+  return [0, 1, 2].map((channel) => getMedian(colors.map((color) => color[channel]))) as Color;
 }
 
 function containsOutline(outer: Quadrilateral, inner: Quadrilateral): boolean {
@@ -41,11 +43,11 @@ function containsOutline(outer: Quadrilateral, inner: Quadrilateral): boolean {
 }
 
 /** Returns whether `corners` follows a stroke that has the same paper on both sides. */
-function isDrawnBorder(corners: Quadrilateral, surfaces: MatBuffer): boolean {
+function isDrawnBorder(corners: Quadrilateral, pixels: MatBuffer): boolean {
   'worklet';
-  const paperColor = sampleOutline(surfaces, corners, FAR_OFFSET);
+  const paperColor = sampleOutline(pixels, corners, FAR_OFFSET);
   const getContrast = (inset: number): number =>
-    getColorDistance(paperColor, sampleOutline(surfaces, corners, inset));
+    getColorDistance(paperColor, sampleOutline(pixels, corners, inset));
   return (
     [-FAR_OFFSET, -FAR_OFFSET / 2].some((inset) => getContrast(inset) <= MAX_SAME_COLOR_DISTANCE) &&
     STROKE_OFFSETS.some((inset) => getContrast(inset) >= MIN_DIFFERENT_COLOR_DISTANCE)
@@ -56,15 +58,15 @@ function isDrawnBorder(corners: Quadrilateral, surfaces: MatBuffer): boolean {
 function isSheetOnMat(
   inner: ScoredCandidate,
   outer: ScoredCandidate,
-  surfaces: MatBuffer,
+  pixels: MatBuffer,
 ): boolean {
   'worklet';
   const isLightSheet =
     inner.support >= COMPLETE_SUPPORT && inner.brightness >= MIN_LIGHT_BRIGHTNESS;
   if (!isLightSheet || !containsOutline(outer.corners, inner.corners)) return false;
-  const matColor = sampleOutline(surfaces, outer.corners, NEAR_OFFSET);
-  const colorAroundSheet = sampleOutline(surfaces, inner.corners, -NEAR_OFFSET);
-  const sheetColor = sampleOutline(surfaces, inner.corners, FAR_OFFSET);
+  const matColor = sampleOutline(pixels, outer.corners, NEAR_OFFSET);
+  const colorAroundSheet = sampleOutline(pixels, inner.corners, -NEAR_OFFSET);
+  const sheetColor = sampleOutline(pixels, inner.corners, FAR_OFFSET);
   return (
     getColorDistance(matColor, colorAroundSheet) <= MAX_SAME_COLOR_DISTANCE &&
     getColorDistance(matColor, sheetColor) >= MIN_DIFFERENT_COLOR_DISTANCE
@@ -74,17 +76,17 @@ function isSheetOnMat(
 /** Returns the first of `ranking`, unless the sheet is another outline around or inside it. */
 function resolveNestedOutlines(
   ranking: ScoredCandidate[],
-  surfaces: MatBuffer,
+  pixels: MatBuffer,
 ): ScoredCandidate | undefined {
   'worklet';
   const [best] = ranking;
   if (!best) return undefined;
-  if (isDrawnBorder(best.corners, surfaces)) {
+  if (isDrawnBorder(best.corners, pixels)) {
     return ranking.find(
-      ({ corners }) => containsOutline(corners, best.corners) && !isDrawnBorder(corners, surfaces),
+      ({ corners }) => containsOutline(corners, best.corners) && !isDrawnBorder(corners, pixels),
     );
   }
-  return ranking.find((inner) => isSheetOnMat(inner, best, surfaces)) ?? best;
+  return ranking.find((inner) => isSheetOnMat(inner, best, pixels)) ?? best;
 }
 
 function isIncompleteDarkShape({ brightness, score, support }: ScoredCandidate): boolean {
@@ -97,15 +99,15 @@ function isIncompleteDarkShape({ brightness, score, support }: ScoredCandidate):
 /** Returns the corners of the candidate that is the sheet, or null if none has enough evidence. */
 export function selectSheet(
   candidates: ScoredCandidate[],
-  surfaces: MatBuffer,
+  pixels: MatBuffer,
 ): Quadrilateral | null {
   'worklet';
   const ranking = candidates
     .filter(({ score, support }) => score >= MIN_SCORE && support >= MIN_SUPPORT)
     .sort((first, second) => second.score - first.score);
-  const sheet = resolveNestedOutlines(ranking, surfaces);
+  const sheet = resolveNestedOutlines(ranking, pixels);
   if (!sheet) return null;
 
-  const isLargeEnough = getArea(sheet.corners) >= MIN_AREA_RATIO * surfaces.cols * surfaces.rows;
+  const isLargeEnough = getArea(sheet.corners) >= MIN_AREA_RATIO * pixels.cols * pixels.rows;
   return isLargeEnough && !isIncompleteDarkShape(sheet) ? sheet.corners : null;
 }

@@ -6,6 +6,8 @@ const VALUES_PER_CELL = 3;
 /** This fraction of the cells is assumed to be blank, so that their detail is sensor noise. */
 const BLANK_CELL_FRACTION = 0.1;
 const NOISE_MARGIN = 4;
+/** The edge of a soft shadow has about this much detail, and a pale stroke five times as much. */
+const SHADOW_DETAIL = 10;
 /** Exposure, focus and hand shake change a cell's detail by less than this factor. */
 const MAX_DETAIL_RATIO = 2;
 /** Added to the total detail, so that two frames of a blank sheet do not differ by their noise. */
@@ -14,11 +16,11 @@ const MAX_UNMATCHED_DETAIL_FRACTION = 0.1;
 const MAX_CELL_COLOR_DISTANCE = 0.05;
 const MAX_RECOLORED_CELL_FRACTION = 0.04;
 
-/** Returns the detail of each cell above the noise level. */
+/** Returns the detail of each cell that noise and shadows do not explain. */
 function getDetails(cells: number[][]): number[] {
   const details = cells.map(([detail]) => detail);
   const noiseLevel = getQuantile(details, BLANK_CELL_FRACTION) + NOISE_MARGIN;
-  return details.map((detail) => Math.max(detail - noiseLevel, 0));
+  return details.map((detail) => Math.max(detail - Math.max(noiseLevel, SHADOW_DETAIL), 0));
 }
 
 /** The result is relative to the total detail, so sparse drawings differ as much as dense ones. */

@@ -69,6 +69,16 @@ export function getPoint(line: Line, position: number, offset: number): Point {
   };
 }
 
+/** Divides `segment` into `partCount` consecutive parts of equal length. */
+export function splitSegment(segment: Segment, partCount: number): Segment[] {
+  'worklet';
+  const length = segment.length / partCount;
+  return Array.from({ length: partCount }, (_, index) => {
+    const { x, y } = getPoint(segment, (index + 0.5) * length - segment.length / 2, 0);
+    return { x, y, dx: segment.dx, dy: segment.dy, length };
+  });
+}
+
 /** Returns the sine of the clockwise angle from `first` to `second`. */
 export function getSine(first: Line, second: Line): number {
   'worklet';

@@ -10,3 +10,8 @@ export function getQuantile(values: number[], fraction: number): number {
   'worklet';
   return new Float64Array(values).sort()[Math.round(fraction * (values.length - 1))];
 }
+
+export function getMedian(values: number[]): number {
+  'worklet';
+  return getQuantile(values, 0.5);
+}
