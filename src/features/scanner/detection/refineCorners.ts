@@ -1,7 +1,14 @@
 import type { MatBuffer } from '@/lib/services/openCv';
 import type { Quadrilateral } from '@/shared/types/geometry';
 
-import { createSegment, getPoint, getPosition, intersectLines, splitSegment, type Segment } from '../geometry/line';
+import {
+  createSegment,
+  getPoint,
+  getPosition,
+  intersectLines,
+  splitSegment,
+  type Segment,
+} from '../geometry/line';
 import { getSides } from '../geometry/quadrilateral';
 import { getMedian, getQuantile } from '../geometry/statistics';
 import { type Color, getColorDistance, sampleColor } from '../imaging/color';

@@ -55,11 +55,7 @@ function isDrawnBorder(corners: Quadrilateral, pixels: MatBuffer): boolean {
 }
 
 /** Returns whether `inner` is a light sheet and `outer` a mat, tray or table under it. */
-function isSheetOnMat(
-  inner: ScoredCandidate,
-  outer: ScoredCandidate,
-  pixels: MatBuffer,
-): boolean {
+function isSheetOnMat(inner: ScoredCandidate, outer: ScoredCandidate, pixels: MatBuffer): boolean {
   'worklet';
   const isLightSheet =
     inner.support >= COMPLETE_SUPPORT && inner.brightness >= MIN_LIGHT_BRIGHTNESS;
