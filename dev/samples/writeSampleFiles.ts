@@ -1,3 +1,4 @@
+import { copyEntry } from '@dev/stand-ins/files/fileDatabase';
 import { range } from 'es-toolkit/math';
 
 import type { Services } from '@/lib/services/types';
@@ -28,11 +29,14 @@ export async function writeSampleFiles(
   const rendered = await Promise.all(
     SAMPLE_DRAWINGS.slice(0, drawingCount).map((sample) => renderFiles(services, sample)),
   );
-  const copies = await Promise.all(
-    range(rendered.length, drawingCount).map((index) =>
-      copyFiles(services, rendered[index % rendered.length]),
-    ),
-  );
+  const copies = range(rendered.length, drawingCount).map((index) => ({
+    ...rendered[index % rendered.length],
+    ...createPaths(services.createId()),
+  }));
+  for (const [sampleIndex, source] of rendered.entries()) {
+    const destinations = copies.filter((_, index) => index % rendered.length === sampleIndex);
+    await copyFiles(services, source, destinations);
+  }
   return [...rendered, ...copies];
 }
 
@@ -79,10 +83,14 @@ async function renderFiles(
   };
 }
 
-async function copyFiles({ files, createId }: Services, source: FileFields): Promise<FileFields> {
-  const paths = createPaths(createId());
+/** `files.copyFile` would take one storage transaction for each of thousands of copies. */
+async function copyFiles(
+  { files }: Services,
+  source: FilePaths,
+  destinations: FilePaths[],
+): Promise<void> {
   for (const field of PATH_FIELDS) {
-    await files.copyFile(files.getDocumentUri(source[field]), files.getDocumentUri(paths[field]));
+    const destinationUris = destinations.map((paths) => files.getDocumentUri(paths[field]));
+    await copyEntry(files.getDocumentUri(source[field]), ...destinationUris);
   }
-  return { ...source, ...paths };
 }

@@ -34,11 +34,12 @@ export function writeContent(uri: string, content: Blob): Promise<void> {
   });
 }
 
-export function copyEntry(sourceUri: string, destinationUri: string): Promise<void> {
+export function copyEntry(sourceUri: string, ...destinationUris: string[]): Promise<void> {
   return runTransaction(async (transaction) => {
-    const entry = await transaction.objectStore('entries').get(sourceUri);
+    const entries = transaction.objectStore('entries');
+    const entry = await entries.get(sourceUri);
     if (!entry) throw new Error(`sourceUri does not exist: ${sourceUri}`);
-    await transaction.objectStore('entries').add(entry, destinationUri);
+    await Promise.all(destinationUris.map((uri) => entries.add(entry, uri)));
   });
 }
 

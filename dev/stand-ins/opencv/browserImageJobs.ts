@@ -20,15 +20,13 @@ const loadWasmModule = once(
     }),
 );
 
-function createCanvasContext(width: number, height: number): OffscreenCanvasRenderingContext2D {
-  return new OffscreenCanvas(width, height).getContext('2d', { willReadFrequently: true })!;
-}
-
 async function decodeJpeg(base64: string): Promise<RawImage> {
-  const response = await fetch(`data:image/jpeg;base64,${base64}`);
-  const bitmap = await createImageBitmap(await response.blob(), { colorSpaceConversion: 'none' });
+  const jpeg = new Blob([Uint8Array.fromBase64(base64)]);
+  const bitmap = await createImageBitmap(jpeg, { colorSpaceConversion: 'none' });
   const { width, height } = bitmap;
-  const context = createCanvasContext(width, height);
+  const context = new OffscreenCanvas(width, height).getContext('2d', {
+    willReadFrequently: true,
+  })!;
   context.drawImage(bitmap, 0, 0);
   bitmap.close();
   const { data } = context.getImageData(0, 0, width, height);
@@ -36,9 +34,8 @@ async function decodeJpeg(base64: string): Promise<RawImage> {
 }
 
 function encodeRawImage({ width, height, bytes }: RawImage, quality: number): Promise<Uint8Array> {
-  const context = createCanvasContext(width, height);
-  context.putImageData(new ImageData(new Uint8ClampedArray(bytes), width, height), 0, 0);
-  return encodeJpeg(context.canvas, quality);
+  const pixels = new Uint8ClampedArray(bytes.buffer as ArrayBuffer);
+  return encodeJpeg(new ImageData(pixels, width, height), quality);
 }
 
 export function createBrowserImageJobs(files: FileStore): ImageJobs {
