@@ -1,6 +1,6 @@
-import { type ReactElement, useState } from 'react';
+import { throttle } from 'es-toolkit/function';
+import { type ReactElement, useState, useSyncExternalStore } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 
 import { AppText } from '@/shared/components/AppText';
 import { BottomSheet } from '@/shared/components/BottomSheet';
@@ -12,9 +12,18 @@ import { spacing } from '@/shared/theme/tokens';
 
 import { progressStore, type RunningTask } from './progress';
 
+/** A render for each of thousands of copied files would cost as much as the copies. */
+const MIN_RENDER_INTERVAL_MS = 100;
+
+function subscribeToProgress(listener: () => void): () => void {
+  return progressStore.subscribe(throttle(listener, MIN_RENDER_INTERVAL_MS));
+}
+
 /** Shows the task that `runWithProgress` is running, and keeps the screen on until it ends. */
 export function ProgressSheet(): ReactElement {
-  const task = useStore(progressStore, (state) => state.tasks.at(-1));
+  const task = useSyncExternalStore(subscribeToProgress, () =>
+    progressStore.getState().tasks.at(-1),
+  );
   // The last task stays visible while the sheet closes.
   const [visibleTask, setVisibleTask] = useState(task);
   if (task && task !== visibleTask) setVisibleTask(task);
