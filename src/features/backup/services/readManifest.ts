@@ -1,6 +1,7 @@
 import type { z } from 'zod';
 
 import { hasInvalidPath } from '@/features/sync';
+import { hasFile } from '@/lib/files/hasFile';
 import { joinUri } from '@/lib/files/joinUri';
 import type { FileStore } from '@/lib/services/fileStore';
 import { UserFacingError } from '@/shared/errors';
@@ -107,8 +108,4 @@ async function readJson(files: FileStore, uri: string): Promise<unknown> {
 
 async function readText(files: FileStore, uri: string): Promise<string> {
   return new TextDecoder().decode(await files.readBytes(uri));
-}
-
-async function hasFile(files: FileStore, uri: string): Promise<boolean> {
-  return (await files.getFileSize(uri)) !== null;
 }

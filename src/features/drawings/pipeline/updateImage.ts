@@ -5,6 +5,7 @@ import { updateRecord } from '@/lib/database/records';
 import type { Drawing } from '@/lib/database/schema/records';
 import type { ReadContext } from '@/lib/database/types';
 import { commitWithFiles } from '@/lib/files/commitWithFiles';
+import { deleteUnusedFiles } from '@/lib/files/deleteUnusedFiles';
 import type { Services } from '@/lib/services/types';
 import type { Quadrilateral, Rotation } from '@/shared/types/geometry';
 
@@ -104,7 +105,6 @@ async function renderAndCommit(
     await updateRecord(transaction, 'drawings', current, fields);
     return compact([current.imagePath, current.thumbPath]);
   });
-  await Promise.allSettled(
-    replacedPaths.map((path) => files.deleteFile(files.getDocumentUri(path))),
-  );
+  const replacedUris = replacedPaths.map((path) => files.getDocumentUri(path));
+  await deleteUnusedFiles(files, replacedUris);
 }

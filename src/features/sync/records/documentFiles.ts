@@ -3,11 +3,12 @@ import { and, eq } from 'drizzle-orm';
 import { renderDrawing } from '@/features/drawings';
 import { findRecord } from '@/lib/database/records';
 import { drawings } from '@/lib/database/schema/records';
+import { hasFile } from '@/lib/files/hasFile';
 import type { FileStore } from '@/lib/services/fileStore';
 import type { Services } from '@/lib/services/types';
 
-export async function hasDocumentFile(files: FileStore, path: string): Promise<boolean> {
-  return (await files.getFileSize(files.getDocumentUri(path))) !== null;
+export function hasDocumentFile(files: FileStore, path: string): Promise<boolean> {
+  return hasFile(files, files.getDocumentUri(path));
 }
 
 /** Lets `writeFile` write to the cache, then moves the result, so `path` is never half written. */
