@@ -12,12 +12,15 @@ export {
   insertDrawing,
 } from './services/drawingMutations';
 export {
+  countDrawings,
   getDrawing,
   getDrawings,
   getNextPosition,
+  isDrawnInYear,
   isInSketchbook,
   listDrawingIds,
   PAGE_ORDER,
   PAGE_ORDER_FIELDS,
 } from './services/drawingQueries';
+export { getDisplayTitle, getImageSize } from './utils/drawingFields';
 export { openPage } from './utils/openPage';

@@ -1,11 +1,8 @@
-import { eq } from 'drizzle-orm';
-
 import { updateRecords } from '@/lib/database/records';
-import { drawings } from '@/lib/database/schema/records';
-import type { ReadContext } from '@/lib/database/types';
 import type { Services } from '@/lib/services/types';
 
 import { getEditableDrawings } from '../services/drawingMutations';
+import { countDrawings } from '../services/drawingQueries';
 
 /** What `undoDeletion` needs. */
 export interface Deletion {
@@ -25,8 +22,4 @@ export function deleteDrawings({ database }: Services, ids: string[]): Promise<D
     await updateRecords(transaction, 'drawings', activeDrawings, () => fields);
     return { ids, previousDrawingCount };
   });
-}
-
-export async function countDrawings({ sql }: ReadContext): Promise<number> {
-  return sql.$count(drawings, eq(drawings.deleted, false));
 }

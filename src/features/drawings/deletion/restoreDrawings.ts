@@ -14,8 +14,8 @@ import type { Drawing } from '@/lib/database/schema/records';
 import type { ReadContext, Transaction } from '@/lib/database/types';
 import type { Services } from '@/lib/services/types';
 
-import { getDrawings, getNextPosition } from '../services/drawingQueries';
-import { countDrawings, type Deletion } from './deleteDrawings';
+import { countDrawings, getDrawings, getNextPosition } from '../services/drawingQueries';
+import type { Deletion } from './deleteDrawings';
 import { isRecentlyDeleted } from './retention';
 
 /**

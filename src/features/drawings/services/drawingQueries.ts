@@ -1,4 +1,4 @@
-import { and, eq, inArray, max, type SQL, sql as sqlTemplate } from 'drizzle-orm';
+import { and, between, eq, inArray, max, type SQL, sql as sqlTemplate } from 'drizzle-orm';
 import { chunk } from 'es-toolkit/array';
 
 import { type Drawing, drawings } from '@/lib/database/schema/records';
@@ -14,6 +14,16 @@ export const PAGE_ORDER = [drawings.position, drawings.savedAt, drawings.id];
 /** Returns the condition that selects the non-deleted drawings of `artistId`. */
 export function isInSketchbook(artistId: string): SQL | undefined {
   return and(eq(drawings.deleted, false), eq(drawings.artistId, artistId));
+}
+
+/** Returns the condition that selects the drawings whose `drawnAt` is in `year`. */
+export function isDrawnInYear(year: number): SQL {
+  return between(drawings.drawnAt, `${year}-01-01`, `${year}-12-31`);
+}
+
+/** Returns the number of non-deleted drawings of all artists. */
+export async function countDrawings({ sql }: ReadContext): Promise<number> {
+  return sql.$count(drawings, eq(drawings.deleted, false));
 }
 
 /** Returns the ids of the sketchbook's drawings that match `condition`, in page order. */

@@ -3,6 +3,7 @@ import ImageOff from 'lucide-react-native/icons/image-off';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 
+import { isRecentlyDeleted } from '@/features/drawings';
 import type { Drawing } from '@/lib/database/schema/records';
 import { Button } from '@/shared/components/Button';
 import { EmptyState } from '@/shared/components/EmptyState';
@@ -16,7 +17,7 @@ interface MissingDrawingScreenProps {
 }
 
 export function MissingDrawingScreen({ drawing }: MissingDrawingScreenProps): ReactElement {
-  const isRestorable = drawing !== null && drawing.deleted && drawing.purgedAt === null;
+  const isRestorable = drawing !== null && isRecentlyDeleted(drawing);
 
   return (
     <Screen>

@@ -1,16 +1,7 @@
-import {
-  and,
-  between,
-  desc,
-  eq,
-  isNotNull,
-  isNull,
-  type SQL,
-  sql as sqlTemplate,
-} from 'drizzle-orm';
+import { and, desc, eq, isNotNull, isNull, type SQL, sql as sqlTemplate } from 'drizzle-orm';
 import { range } from 'es-toolkit/math';
 
-import { isInSketchbook, listDrawingIds } from '@/features/drawings';
+import { isDrawnInYear, isInSketchbook, listDrawingIds } from '@/features/drawings';
 import { drawings } from '@/lib/database/schema/records';
 import type { ReadContext } from '@/lib/database/types';
 
@@ -57,7 +48,7 @@ export async function listDrawnYears({ sql }: ReadContext, artistId: string): Pr
 function isInScope(scope: AlbumScope): SQL | undefined {
   if (scope === 'all') return undefined;
   if (scope === 'favorites') return eq(drawings.favorite, true);
-  return between(drawings.drawnAt, `${scope}-01-01`, `${scope}-12-31`);
+  return isDrawnInYear(scope);
 }
 
 /** Volume sizes differ by at most one, so 41 drawings become 21 and 20. */

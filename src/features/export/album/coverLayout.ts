@@ -1,5 +1,6 @@
 import { partition } from 'es-toolkit/array';
 
+import { getImageSize } from '@/features/drawings';
 import type { Drawing } from '@/lib/database/schema/records';
 import { fitSize } from '@/shared/utils/fitSize';
 
@@ -37,10 +38,10 @@ export function layOutCoverImages<Item extends Drawing>(
 
   const images = slots.map(({ centerX, centerY, maxLength, angle }, index) => {
     const drawing = coverDrawings[index];
-    const { width, height } = fitSize(
-      { width: drawing.imageWidth, height: drawing.imageHeight },
-      { width: maxLength * sideLength, height: maxLength * sideLength },
-    );
+    const { width, height } = fitSize(getImageSize(drawing), {
+      width: maxLength * sideLength,
+      height: maxLength * sideLength,
+    });
     const left = centerX * sideLength - width / 2;
     const top = centerY * sideLength - height / 2;
     return { drawing, frame: { left, top, width, height }, angle };

@@ -3,6 +3,7 @@ import { type ReactElement, useRef } from 'react';
 import { StyleSheet, Text, type TextStyle, View } from 'react-native';
 
 import { formatAge } from '@/features/artists';
+import { getImageSize } from '@/features/drawings';
 import type { Artist, Drawing } from '@/lib/database/schema/records';
 import { useServices } from '@/lib/services/context';
 import { CornerSun } from '@/shared/components/CornerSun';
@@ -39,7 +40,7 @@ export function ShareCard({
   const { files } = useServices();
   const cardRef = useRef<View>(null);
   const [imageBounds, handleLayout] = useLayoutSize();
-  const { title, drawnAt, imageWidth, imageHeight } = drawing;
+  const { title, drawnAt } = drawing;
   const scale = width / CARD_SIZE.width;
   const titleSize = title.length > MAX_LARGE_TITLE_LENGTH ? 24 : 32;
 
@@ -55,9 +56,7 @@ export function ShareCard({
         style={[styles.imageArea, { marginTop: 8 * scale, marginBottom: 18 * scale }]}
       >
         {imageBounds && (
-          <View
-            style={[styles.paper, fitSize({ width: imageWidth, height: imageHeight }, imageBounds)]}
-          >
+          <View style={[styles.paper, fitSize(getImageSize(drawing), imageBounds)]}>
             <Image
               source={{ uri: files.getDocumentUri(imagePath) }}
               contentFit="fill"

@@ -1,9 +1,9 @@
-import { getDrawings } from '@/features/drawings';
+import { countDrawings, getDrawings } from '@/features/drawings';
 import type { Drawing } from '@/lib/database/schema/records';
 import { useDatabaseQuery } from '@/lib/query/useDatabaseQuery';
 
 import { type AlbumScope, listDrawnYears, readAlbumContents } from '../album/albumQueries';
-import { countAllDrawings, listLatestDrawings } from '../services/imageQueries';
+import { listLatestDrawings } from '../services/imageQueries';
 
 const PREVIEW_DRAWING_COUNT = 4;
 const DEPENDENCIES = [{ table: 'drawings' }];
@@ -25,7 +25,7 @@ export function useAllImagesPreview(): AllImagesPreview | undefined {
     queryKey: ['export', 'allImages'],
     dependencies: DEPENDENCIES,
     read: async (context) => ({
-      drawingCount: await countAllDrawings(context),
+      drawingCount: await countDrawings(context),
       latestDrawings: await listLatestDrawings(context, PREVIEW_DRAWING_COUNT),
     }),
   });

@@ -1,4 +1,4 @@
-import { count, desc, eq, inArray, type SQL } from 'drizzle-orm';
+import { desc, eq, inArray, type SQL } from 'drizzle-orm';
 
 import { PAGE_ORDER } from '@/features/drawings';
 import { artists, type Drawing, drawings } from '@/lib/database/schema/records';
@@ -44,14 +44,6 @@ export async function listImages(
     return [{ imagePath, fileName }];
   });
   return { images, availableCount: images.length, missingCount: rows.length - images.length };
-}
-
-export async function countAllDrawings({ sql }: ReadContext): Promise<number> {
-  const [{ drawingCount }] = await sql
-    .select({ drawingCount: count() })
-    .from(drawings)
-    .where(isSelected('all'));
-  return drawingCount;
 }
 
 export function listLatestDrawings({ sql }: ReadContext, limit: number): Promise<Drawing[]> {

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Avatar, useArtists } from '@/features/artists';
+import { getDisplayTitle } from '@/features/drawings';
 import { AppText } from '@/shared/components/AppText';
 import { deletionStrings } from '@/shared/strings/deletion';
-import { drawingStrings } from '@/shared/strings/drawings';
 
 import { useDeletedDrawing } from '../hooks/useDeletedDrawing';
 import type { CellBehavior } from '../utils/cellBehavior';
@@ -29,7 +29,7 @@ export function DeletedDrawingCell({
   const { drawing, artist, remainingDayCount } = deletedDrawing;
   const remainingDays = deletionStrings.formatRemainingDays(remainingDayCount);
   const labelParts = [
-    drawing.title || drawingStrings.untitled,
+    getDisplayTitle(drawing),
     artist && deletionStrings.formatArtist(artist.name),
     remainingDays,
   ];

@@ -2,9 +2,8 @@ import { router } from 'expo-router';
 import { type ReactElement, useRef, useState } from 'react';
 import { type GestureResponderEvent, Pressable, StyleSheet, View } from 'react-native';
 
-import { DrawingImage, useDrawing } from '@/features/drawings';
+import { DrawingImage, getDisplayTitle, useDrawing } from '@/features/drawings';
 import { useLayoutSize } from '@/shared/hooks/useLayoutSize';
-import { drawingStrings } from '@/shared/strings/drawings';
 import { sketchbookStrings } from '@/shared/strings/sketchbook';
 import { spacing } from '@/shared/theme/tokens';
 import type { CalendarDate } from '@/shared/utils/calendarDate';
@@ -61,9 +60,7 @@ export function DrawingPage({
           <View
             accessible
             role="button"
-            aria-label={sketchbookStrings.formatOpenLabel(
-              drawing.title.trim() || drawingStrings.untitled,
-            )}
+            aria-label={sketchbookStrings.formatOpenLabel(getDisplayTitle(drawing))}
             onLayout={handleImageLayout}
             style={styles.imageArea}
           >

@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { DrawingImage, openPage } from '@/features/drawings';
+import { DrawingImage, getDisplayTitle, openPage } from '@/features/drawings';
 import type { Drawing } from '@/lib/database/schema/records';
 import { Touchable } from '@/shared/components/Touchable';
 import { useLayoutSize } from '@/shared/hooks/useLayoutSize';
-import { drawingStrings } from '@/shared/strings/drawings';
 import { createThemedStyles } from '@/shared/theme/createThemedStyles';
 import { radii } from '@/shared/theme/tokens';
 
@@ -41,7 +40,7 @@ export function FeaturedDrawings({ drawings }: FeaturedDrawingsProps): ReactElem
           return (
             <Touchable
               key={drawing.id}
-              aria-label={drawing.title || drawingStrings.untitled}
+              aria-label={getDisplayTitle(drawing)}
               onPress={() => openPage(drawing.id)}
               style={[styles.drawing, { zIndex: drawings.length - index, transform }]}
             >

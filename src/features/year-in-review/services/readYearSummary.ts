@@ -1,6 +1,6 @@
-import { and, asc, between, count, desc, eq, type SQL, sql as sqlTemplate, sum } from 'drizzle-orm';
+import { and, asc, count, desc, eq, type SQL, sql as sqlTemplate, sum } from 'drizzle-orm';
 
-import { isInSketchbook } from '@/features/drawings';
+import { isDrawnInYear, isInSketchbook } from '@/features/drawings';
 import { type Drawing, drawings } from '@/lib/database/schema/records';
 import type { ReadContext } from '@/lib/database/types';
 import { parseCalendarDate } from '@/shared/utils/calendarDate';
@@ -23,10 +23,7 @@ export async function readYearSummary(
   artistId: string,
   year: number,
 ): Promise<YearSummary> {
-  const isInYear = and(
-    isInSketchbook(artistId),
-    between(drawings.drawnAt, `${year}-01-01`, `${year}-12-31`),
-  );
+  const isInYear = and(isInSketchbook(artistId), isDrawnInYear(year));
 
   return {
     year,
