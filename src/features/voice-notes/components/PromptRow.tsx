@@ -7,8 +7,8 @@ import { Icon } from '@/shared/components/Icon';
 import { Touchable } from '@/shared/components/Touchable';
 import { sizes, spacing } from '@/shared/theme/tokens';
 
+import { useRowStyles } from '../hooks/useRowStyles';
 import { CircleIcon } from './CircleIcon';
-import { useRowStyles } from './useRowStyles';
 
 interface PromptRowProps {
   icon: LucideIcon;

@@ -6,8 +6,8 @@ import { AppText } from '@/shared/components/AppText';
 import { Touchable } from '@/shared/components/Touchable';
 import { type ColorName, spacing } from '@/shared/theme/tokens';
 
+import { useRowStyles } from '../hooks/useRowStyles';
 import { CircleIcon } from './CircleIcon';
-import { useRowStyles } from './useRowStyles';
 
 interface TransportRowProps {
   button: { icon: LucideIcon; label: string; color: ColorName; onPress: () => void };

@@ -13,11 +13,11 @@ import { voiceNoteStrings } from '@/shared/strings/voiceNotes';
 
 import { useDeleteVoiceNote } from '../hooks/useDeleteVoiceNote';
 import { useRecording } from '../hooks/useRecording';
+import { useRowStyles } from '../hooks/useRowStyles';
 import { useVoiceNote } from '../hooks/useVoiceNote';
 import { PlayerRow } from './PlayerRow';
 import { PromptRow } from './PromptRow';
 import { RecorderRow } from './RecorderRow';
-import { useRowStyles } from './useRowStyles';
 
 interface VoiceNoteRowProps {
   drawing: Drawing;
