@@ -6,9 +6,9 @@ import { backupStrings } from '@/shared/strings/backup';
 import { useCreateBackup, useRestoreBackup } from '../hooks/useBackup';
 
 export function BackupRows(): ReactElement {
-  const backup = useCreateBackup();
-  const restore = useRestoreBackup();
-  const isBusy = backup.isPending || restore.isPending;
+  const backupMutation = useCreateBackup();
+  const restoreMutation = useRestoreBackup();
+  const isBusy = backupMutation.isPending || restoreMutation.isPending;
 
   return (
     <>
@@ -17,13 +17,13 @@ export function BackupRows(): ReactElement {
         subtitle={backupStrings.backUpHint}
         hasChevron
         disabled={isBusy}
-        onPress={backup.mutate}
+        onPress={backupMutation.mutate}
       />
       <ListItem
         title={backupStrings.restore}
         hasChevron
         disabled={isBusy}
-        onPress={restore.mutate}
+        onPress={restoreMutation.mutate}
       />
     </>
   );

@@ -22,9 +22,9 @@ export function ExistingSketchbookButton(): ReactElement {
   const services = useServices();
   const [isOpen, setIsOpen] = useState(false);
   const [step, setStep] = useState<Step>('source');
-  const restoreBackup = useRestoreBackup();
+  const restoreMutation = useRestoreBackup();
 
-  const startSync = useMutation({
+  const startSyncMutation = useMutation({
     async mutationFn(): Promise<Step> {
       if (!(await refreshEntitlement(services))) return 'premium';
       await enableSync(services);
@@ -40,12 +40,12 @@ export function ExistingSketchbookButton(): ReactElement {
 
   function handleBackupPress(): void {
     setIsOpen(false);
-    restoreBackup.mutate();
+    restoreMutation.mutate();
   }
 
   async function handlePaywallPress(): Promise<void> {
     setIsOpen(false);
-    if (await requestPremium('sync')) startSync.mutate();
+    if (await requestPremium('sync')) startSyncMutation.mutate();
   }
 
   return (
@@ -63,8 +63,8 @@ export function ExistingSketchbookButton(): ReactElement {
               title={strings.cloud}
               subtitle={strings.cloudHint}
               hasChevron
-              disabled={startSync.isPending}
-              onPress={startSync.mutate}
+              disabled={startSyncMutation.isPending}
+              onPress={startSyncMutation.mutate}
             />
             <ListItem
               icon={FolderOpen}
@@ -72,16 +72,16 @@ export function ExistingSketchbookButton(): ReactElement {
               subtitle={strings.backupHint}
               hasChevron
               hasSeparator={false}
-              disabled={startSync.isPending}
+              disabled={startSyncMutation.isPending}
               onPress={handleBackupPress}
             />
           </>
         )}
         {step === 'premium' && (
-          <PremiumStep onRestored={startSync.mutate} onPaywallPress={handlePaywallPress} />
+          <PremiumStep onRestored={startSyncMutation.mutate} onPaywallPress={handlePaywallPress} />
         )}
         {step === 'cloudSearch' && (
-          <CloudSearchStep onRetry={startSync.mutate} onBack={() => setStep('source')} />
+          <CloudSearchStep onRetry={startSyncMutation.mutate} onBack={() => setStep('source')} />
         )}
       </BottomSheet>
     </>

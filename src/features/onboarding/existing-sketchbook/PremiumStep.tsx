@@ -15,10 +15,10 @@ interface PremiumStepProps {
 }
 
 export function PremiumStep({ onRestored, onPaywallPress }: PremiumStepProps): ReactElement {
-  const restorePurchases = useRestorePurchases();
+  const restoreMutation = useRestorePurchases();
 
   function handleRestorePress(): void {
-    restorePurchases.mutate(undefined, {
+    restoreMutation.mutate(undefined, {
       onSuccess(outcome) {
         if (outcome === 'success') onRestored();
       },
@@ -33,7 +33,7 @@ export function PremiumStep({ onRestored, onPaywallPress }: PremiumStepProps): R
     >
       <Button
         label={strings.restorePurchases}
-        isBusy={restorePurchases.isPending}
+        isBusy={restoreMutation.isPending}
         onPress={handleRestorePress}
       />
       <TextButton label={strings.seePremium} onPress={() => onPaywallPress()} />

@@ -17,13 +17,13 @@ export function SyncSettingsSection(): ReactElement | null {
   const colors = useColors();
   const services = useServices();
   const access = useAccess();
-  const guardAccess = useAccessGuard();
+  const checkAccess = useAccessGuard();
   const status = useSyncStatus();
 
-  const toggle = useMutation({
+  const toggleMutation = useMutation({
     async mutationFn(isEnabled: boolean) {
       if (!isEnabled) return disableSync(services);
-      if (await guardAccess((current) => assertPremium(current, 'sync')))
+      if (await checkAccess((current) => assertPremium(current, 'sync')))
         await enableSync(services);
     },
   });
@@ -39,9 +39,9 @@ export function SyncSettingsSection(): ReactElement | null {
         trailing={
           <Switch
             accessibilityLabel={syncStrings.toggle}
-            value={toggle.isPending ? toggle.variables : status !== null}
+            value={toggleMutation.isPending ? toggleMutation.variables : status !== null}
             trackColor={{ true: colors.switchTrack, false: colors.separator }}
-            onValueChange={(isEnabled) => toggle.mutate(isEnabled)}
+            onValueChange={(isEnabled) => toggleMutation.mutate(isEnabled)}
           />
         }
       />
