@@ -30,5 +30,6 @@ export async function purgeExpiredDrawings(services: Services): Promise<void> {
       .where(and(IS_RECENTLY_DELETED, lte(drawings.deletedAt, now - RETENTION_MS))),
   );
   const expiredIds = expiredDrawings.map(({ id }) => id);
-  await (expiredIds.length > 0 ? purgeDrawings(services, expiredIds) : deletePurgedFiles(services));
+  if (expiredIds.length > 0) await purgeDrawings(services, expiredIds);
+  else await deletePurgedFiles(services);
 }

@@ -13,6 +13,8 @@ import { openSession, SyncBlockedError, type SyncSession } from './syncSession';
 import { updateSyncState } from './syncState';
 import { deleteObsoleteFiles, downloadFiles, uploadFiles } from './transferFiles';
 
+const SYNC_STEPS = [pullRecords, pushRecords, deleteObsoleteFiles, uploadFiles, downloadFiles];
+
 export interface SyncResult {
   /** `skipped` means that sync is off, Premium has ended or `signal` aborted the run. */
   outcome: SyncOutcome | 'skipped';
@@ -44,13 +46,7 @@ async function isSyncAllowed(context: ReadContext): Promise<boolean> {
 }
 
 async function exchangeChanges(session: SyncSession): Promise<void> {
-  for (const runStep of [
-    pullRecords,
-    pushRecords,
-    deleteObsoleteFiles,
-    uploadFiles,
-    downloadFiles,
-  ]) {
+  for (const runStep of SYNC_STEPS) {
     try {
       await runStep(session);
     } catch (error) {

@@ -11,6 +11,7 @@ import {
 } from '@/lib/database/records';
 import type { Drawing } from '@/lib/database/schema/records';
 import type { Transaction } from '@/lib/database/types';
+import { rotateSize } from '@/shared/utils/imageSize';
 
 import { markRequiredFiles } from './fileUsage';
 import { mergeRecords } from './mergeRecords';
@@ -47,7 +48,8 @@ export async function saveMergedRecord(
   local: SyncRecord | null,
   merged: SyncRecord,
 ): Promise<void> {
-  await (local ? updateRow(transaction, local, merged) : insertRow(transaction, merged));
+  if (local) await updateRow(transaction, local, merged);
+  else await insertRow(transaction, merged);
   await markRequiredFiles(transaction, local, merged);
 }
 
@@ -95,12 +97,13 @@ function getTimestampColumns(record: SyncRecord): Pick<Drawing, 'fieldUpdatedAt'
 /** Until the page is rendered, its placeholder has the proportions of the rotated original. */
 function getInitialDerivedColumns({ table, fields }: SyncRecord): Partial<Drawing> {
   if (table !== 'drawings') return {};
-  const isSideways = fields.rotation % 180 !== 0;
+  const originalSize = { width: fields.originalWidth, height: fields.originalHeight };
+  const imageSize = rotateSize(originalSize, fields.rotation);
   return {
     imagePath: null,
     thumbPath: null,
-    imageWidth: isSideways ? fields.originalHeight : fields.originalWidth,
-    imageHeight: isSideways ? fields.originalWidth : fields.originalHeight,
+    imageWidth: imageSize.width,
+    imageHeight: imageSize.height,
     needsRender: true,
     searchText: createSearchText(fields),
   };
