@@ -21,7 +21,7 @@ type RequiredField =
   | 'imageWidth'
   | 'imageHeight';
 
-export interface NewDrawing extends Pick<Drawing, RequiredField> {
+interface NewDrawing extends Pick<Drawing, RequiredField> {
   /** Defaults to the saved date. */
   drawnAt?: CalendarDate;
 }
