@@ -9,7 +9,7 @@ import { type BackupSummary, createBackup } from './createBackup';
 import { restoreBackup } from './restoreBackup';
 import { type VerifiedBackup, verifyBackup } from './verifyBackup';
 
-// Failures are alerts and not toasts: a parent must not miss that a backup does not exist.
+// Failures use alerts, because a toast can disappear before the user has read it.
 
 /** Asks for a directory, writes a backup into it and reports the result. */
 export async function runBackupFlow(services: Services): Promise<void> {

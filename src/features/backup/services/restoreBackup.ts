@@ -31,7 +31,7 @@ interface RestoreRequest extends VerifiedBackup {
 
 /**
  * Merges `backup` into this device's data and resolves to the number of drawings added, or to null
- * if cancelled. Each record commits with its file, so a stopped restore can simply be repeated.
+ * if cancelled. Each record commits with its file, so a stopped restore can be repeated.
  */
 export async function restoreBackup(
   services: Services,

@@ -23,7 +23,7 @@ export function SyncStatusRows({ status }: SyncStatusRowsProps): ReactElement {
     mutationFn: ({ run }: StatusAction) => run(services),
   });
 
-  // Sync stops when the screen locks, so a long one continues while the parent leaves this open.
+  // A locked screen suspends the app, which would stop a long sync.
   useWakeLock(status.kind === 'syncing');
 
   return (

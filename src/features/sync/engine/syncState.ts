@@ -24,7 +24,7 @@ export async function updateSyncState(
 }
 
 /**
- * Discards what this device knows about iCloud's contents. The next sync fetches everything, then
+ * Discards the local copy of iCloud's state. The next sync fetches everything, then
  * sends whatever iCloud turns out to lack. No record or file is deleted.
  */
 export async function clearServerState(transaction: Transaction): Promise<void> {

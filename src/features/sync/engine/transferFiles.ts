@@ -55,7 +55,7 @@ async function uploadFile(session: SyncSession, { path }: SyncFile): Promise<boo
     await sendRequest(session, (syncStore) => syncStore.uploadFile(path, sourceUri));
     return true;
   } catch (error) {
-    // The parent can delete a voice note or replace an avatar during its upload.
+    // The user can delete a voice note or replace an avatar during its upload.
     if (await hasDocumentFile(files, path)) throw error;
     return false;
   }

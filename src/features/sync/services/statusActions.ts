@@ -11,7 +11,7 @@ export interface StatusAction {
   run: (services: Services) => Promise<unknown>;
 }
 
-/** Returns the parent's next step, or null if sync continues by itself. */
+/** Returns the action to offer the user, or null if sync continues by itself. */
 export function findStatusAction(kind: SyncStatusKind): StatusAction | null {
   switch (kind) {
     case 'premiumEnded':

@@ -15,7 +15,7 @@ export function disableSync({ database }: Services): Promise<void> {
   return database.write((transaction) => updateSettings(transaction, { syncEnabled: false }));
 }
 
-/** Records the parent's consent to upload everything to a different or emptied iCloud account. */
+/** Records the user's consent to upload everything to a different or emptied iCloud account. */
 export function acceptCurrentAccount({ database }: Services): Promise<void> {
   return database.write(async (transaction) => {
     await writeSyncEnabled(transaction);

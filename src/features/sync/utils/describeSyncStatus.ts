@@ -7,7 +7,7 @@ import type { SyncStatus, SyncStatusKind } from '../services/syncStatus';
 
 interface SyncStatusText {
   title: string;
-  /** What happened and what the parent can do, if `title` does not say it all. */
+  /** The cause and the next step, for a status that needs more than `title`. */
   reason?: string;
   /** The count and the last sync time. */
   summary: string;

@@ -1,6 +1,6 @@
 import { index, integer, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
 
-// This device's knowledge of iCloud. docs/sync.md describes how the tables work together.
+// The local copy of iCloud's state. docs/sync.md describes how the tables work together.
 
 /** Has one row, which a migration inserts. */
 export const syncState = sqliteTable('sync_state', {
