@@ -1,13 +1,12 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { ActivityIndicator } from 'react-native';
 
 import { createThemedStyles } from '@/shared/theme/createThemedStyles';
 import { radii, sizes, spacing } from '@/shared/theme/tokens';
-import { useColors } from '@/shared/theme/useColors';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { Spinner } from './Spinner';
 import { Touchable, type TouchableProps } from './Touchable';
 
 interface ButtonProps extends TouchableProps {
@@ -27,7 +26,6 @@ export function Button({
   style,
   ...touchableProps
 }: ButtonProps): ReactElement {
-  const colors = useColors();
   const styles = useStyles();
   const contentColor = variant === 'filled' ? 'textInverse' : 'textPrimary';
 
@@ -38,7 +36,7 @@ export function Button({
       style={[styles.button, styles[variant], style]}
       {...touchableProps}
     >
-      {isBusy && <ActivityIndicator color={colors[contentColor]} />}
+      {isBusy && <Spinner color={contentColor} />}
       {icon && !isBusy && <Icon icon={icon} size={20} color={contentColor} />}
       <AppText weight="bold" color={contentColor} isCentered style={styles.label}>
         {label}

@@ -1,9 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import type { ReactElement, ReactNode } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useServices } from '@/lib/services/context';
+import { Spinner } from '@/shared/components/Spinner';
 import { Touchable } from '@/shared/components/Touchable';
 import { artistStrings } from '@/shared/strings/artists';
 import { createThemedStyles } from '@/shared/theme/createThemedStyles';
@@ -41,7 +42,7 @@ export function AvatarPicker({ form }: AvatarPickerProps): ReactElement {
   }
 
   function renderPhoto(): ReactElement {
-    if (pickPhotoMutation.isPending) return <ActivityIndicator color={colors.textSecondary} />;
+    if (pickPhotoMutation.isPending) return <Spinner color="textSecondary" />;
     if (profile.avatarKind === 'photo') return <AvatarPreview form={form} size={AVATAR_SIZE} />;
     return <IconBadge icon={ImagePlus} color={colors.textSecondary} size={AVATAR_SIZE} />;
   }

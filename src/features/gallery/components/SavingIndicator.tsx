@@ -1,13 +1,13 @@
 import { useIsMutating } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { View } from 'react-native';
 import Animated, { FadeIn, ReduceMotion } from 'react-native-reanimated';
 
 import { AppText } from '@/shared/components/AppText';
+import { Spinner } from '@/shared/components/Spinner';
 import { galleryStrings } from '@/shared/strings/gallery';
 import { createThemedStyles } from '@/shared/theme/createThemedStyles';
 import { radii, shadows, spacing } from '@/shared/theme/tokens';
-import { useColors } from '@/shared/theme/useColors';
 
 import { BULK_WRITE_KEY } from '../hooks/mutationKeys';
 
@@ -16,7 +16,6 @@ const DELAYED_FADE_IN = FadeIn.delay(500).reduceMotion(ReduceMotion.Never);
 
 /** Appears over the grid while a write to many drawings is in progress. */
 export function SavingIndicator(): ReactElement | null {
-  const colors = useColors();
   const styles = useStyles();
   const isSaving = useIsMutating({ mutationKey: BULK_WRITE_KEY }) > 0;
   if (!isSaving) return null;
@@ -24,7 +23,7 @@ export function SavingIndicator(): ReactElement | null {
   return (
     <View style={styles.container}>
       <Animated.View entering={DELAYED_FADE_IN} style={styles.panel}>
-        <ActivityIndicator color={colors.textPrimary} />
+        <Spinner />
         <AppText weight="medium">{galleryStrings.saving}</AppText>
       </Animated.View>
     </View>

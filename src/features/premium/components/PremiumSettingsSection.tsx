@@ -1,14 +1,13 @@
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import type { ReactElement } from 'react';
-import { ActivityIndicator } from 'react-native';
 
 import { useServices } from '@/lib/services/context';
 import { AppText } from '@/shared/components/AppText';
 import { Icon } from '@/shared/components/Icon';
 import { ListItem } from '@/shared/components/ListItem';
 import { ListSection } from '@/shared/components/ListSection';
+import { Spinner } from '@/shared/components/Spinner';
 import { premiumSettingsStrings, premiumStrings } from '@/shared/strings/premium';
-import { useColors } from '@/shared/theme/useColors';
 import { formatCalendarDate, toCalendarDate } from '@/shared/utils/calendarDate';
 
 import { FREE_DRAWING_LIMIT } from '../accessRules';
@@ -19,7 +18,6 @@ import { openSubscriptionManagement } from '../services/links';
 import { requestPremium } from '../services/paywall';
 
 export function PremiumSettingsSection(): ReactElement {
-  const colors = useColors();
   const { mutate: restorePurchases, isPending: isRestoring } = useRestorePurchases();
 
   return (
@@ -27,7 +25,7 @@ export function PremiumSettingsSection(): ReactElement {
       <StatusRows />
       <ListItem
         title={premiumStrings.restore}
-        trailing={isRestoring && <ActivityIndicator color={colors.textPrimary} />}
+        trailing={isRestoring && <Spinner />}
         disabled={isRestoring}
         onPress={restorePurchases}
       />

@@ -5,10 +5,9 @@ import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactElement } from 'react';
-import { ActivityIndicator } from 'react-native';
 
 import { Icon } from '@/shared/components/Icon';
-import { useColors } from '@/shared/theme/useColors';
+import { Spinner } from '@/shared/components/Spinner';
 
 import type { SyncStatusKind } from '../services/syncStatus';
 
@@ -35,8 +34,6 @@ interface SyncStatusIconProps {
 }
 
 export function SyncStatusIcon({ kind, size }: SyncStatusIconProps): ReactElement {
-  const colors = useColors();
-
-  if (kind === 'syncing') return <ActivityIndicator aria-hidden color={colors.textPrimary} />;
+  if (kind === 'syncing') return <Spinner aria-hidden />;
   return <Icon icon={ICONS[kind]} size={size} />;
 }
