@@ -8,7 +8,6 @@ export const existingSketchbookStrings = {
 
   premiumTitle: 'iCloud sync is part of Premium',
   premiumMessage: 'If you bought Premium on another device, restore your purchase to continue.',
-  restorePurchases: 'Restore purchases',
   seePremium: 'See Premium',
 
   searchingTitle: 'Looking in iCloud…',

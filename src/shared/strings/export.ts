@@ -51,7 +51,6 @@ export const exportStrings = {
 export const albumStrings = {
   title: 'PDF album',
   hint: 'To print or send',
-  premium: 'Premium',
   emptySketchbook: 'This sketchbook is empty',
   scopeLabel: 'Drawings',
   formatScope: (scope: 'all' | 'favorites' | number) =>

@@ -1,7 +1,6 @@
 export const settingsStrings = {
   title: 'Settings',
   drawingsSection: 'Your drawings',
-  recentlyDeleted: 'Recently deleted',
   recentlyDeletedHint: 'Kept for 30 days',
   privacy: 'Privacy',
   privacySummary:

@@ -5,9 +5,6 @@ export const sketchbookStrings = {
   capture: 'Capture',
   menu: 'Menu',
   import: 'Import',
-  yearInReview: 'Year in Review',
-  export: 'Export',
-  settings: 'Settings',
   formatMenuTitle: (name: string) => `${name}’s sketchbook`,
 
   emptyTitle: 'No drawings yet',

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { AppText } from '@/shared/components/AppText';
 import { Icon } from '@/shared/components/Icon';
-import { albumStrings } from '@/shared/strings/export';
+import { premiumStrings } from '@/shared/strings/premium';
 import { createThemedStyles } from '@/shared/theme/createThemedStyles';
 import { maxFontScales, radii, spacing } from '@/shared/theme/tokens';
 
@@ -20,7 +20,7 @@ export function PremiumBadge(): ReactElement {
         color="textOnHighlight"
         maxFontSizeMultiplier={maxFontScales.bar}
       >
-        {albumStrings.premium}
+        {premiumStrings.title}
       </AppText>
     </View>
   );

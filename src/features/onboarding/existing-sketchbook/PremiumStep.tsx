@@ -6,6 +6,7 @@ import { Button } from '@/shared/components/Button';
 import { Icon } from '@/shared/components/Icon';
 import { TextButton } from '@/shared/components/TextButton';
 import { existingSketchbookStrings as strings } from '@/shared/strings/existingSketchbook';
+import { premiumStrings } from '@/shared/strings/premium';
 
 import { STEP_ICON_SIZE, StepLayout } from './StepLayout';
 
@@ -32,7 +33,7 @@ export function PremiumStep({ onRestored, onPaywallPress }: PremiumStepProps): R
       message={strings.premiumMessage}
     >
       <Button
-        label={strings.restorePurchases}
+        label={premiumStrings.restore}
         isBusy={restoreMutation.isPending}
         onPress={handleRestorePress}
       />

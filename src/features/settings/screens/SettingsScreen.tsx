@@ -12,6 +12,7 @@ import { ListSection } from '@/shared/components/ListSection';
 import { NavigationHeader } from '@/shared/components/NavigationHeader';
 import { Screen } from '@/shared/components/Screen';
 import { ScrollContent } from '@/shared/components/ScrollContent';
+import { deletionStrings } from '@/shared/strings/deletion';
 import { settingsStrings } from '@/shared/strings/settings';
 import { spacing } from '@/shared/theme/tokens';
 
@@ -28,7 +29,7 @@ export function SettingsScreen(): ReactElement {
         <ListSection title={settingsStrings.drawingsSection}>
           <BackupRows />
           <ListItem
-            title={settingsStrings.recentlyDeleted}
+            title={deletionStrings.title}
             subtitle={settingsStrings.recentlyDeletedHint}
             hasChevron
             onPress={() => router.navigate('/recently-deleted')}

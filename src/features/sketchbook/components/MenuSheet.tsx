@@ -7,7 +7,10 @@ import type { ReactElement } from 'react';
 
 import { BottomSheet } from '@/shared/components/BottomSheet';
 import { ListItem } from '@/shared/components/ListItem';
+import { exportStrings } from '@/shared/strings/export';
+import { settingsStrings } from '@/shared/strings/settings';
 import { sketchbookStrings } from '@/shared/strings/sketchbook';
+import { yearInReviewStrings } from '@/shared/strings/yearInReview';
 
 interface MenuSheetProps {
   isOpen: boolean;
@@ -43,18 +46,14 @@ export function MenuSheet({
       />
       <ListItem
         icon={ChartColumn}
-        title={sketchbookStrings.yearInReview}
+        title={yearInReviewStrings.title}
         hasChevron
         onPress={() => selectItem(() => router.navigate('/year-in-review'))}
       />
-      <ListItem
-        icon={Share}
-        title={sketchbookStrings.export}
-        onPress={() => selectItem(onExport)}
-      />
+      <ListItem icon={Share} title={exportStrings.title} onPress={() => selectItem(onExport)} />
       <ListItem
         icon={Settings}
-        title={sketchbookStrings.settings}
+        title={settingsStrings.title}
         hasChevron
         hasSeparator={false}
         onPress={() => selectItem(() => router.navigate('/settings'))}
