@@ -4,7 +4,6 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { Artist } from '@/lib/database/schema/records';
-import { useDatabaseQuery } from '@/lib/query/useDatabaseQuery';
 import { useServices } from '@/lib/services/context';
 import { ListItem } from '@/shared/components/ListItem';
 import { artistStrings } from '@/shared/strings/artists';
@@ -12,8 +11,8 @@ import { commonStrings } from '@/shared/strings/common';
 import { createThemedStyles } from '@/shared/theme/createThemedStyles';
 import { spacing } from '@/shared/theme/tokens';
 
+import { useDeletionBlocker } from '../hooks/useArtists';
 import { deleteArtist } from '../services/artistMutations';
-import { findDeletionBlocker } from '../services/artistQueries';
 
 interface DeleteArtistRowProps {
   artist: Artist;
@@ -22,11 +21,7 @@ interface DeleteArtistRowProps {
 export function DeleteArtistRow({ artist }: DeleteArtistRowProps): ReactElement | null {
   const styles = useStyles();
   const services = useServices();
-  const blocker = useDatabaseQuery({
-    queryKey: ['artists', 'deletionBlocker', artist.id],
-    dependencies: [{ table: 'artists' }, { table: 'drawings', fields: ['artistId', 'deleted'] }],
-    read: (context) => findDeletionBlocker(context, artist.id),
-  });
+  const blocker = useDeletionBlocker(artist.id);
   const deleteMutation = useMutation({
     async mutationFn() {
       const isConfirmed = await services.system.requestConfirmation({

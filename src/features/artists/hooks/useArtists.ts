@@ -2,7 +2,12 @@ import { findRecord } from '@/lib/database/records';
 import type { Artist } from '@/lib/database/schema/records';
 import { useDatabaseQuery } from '@/lib/query/useDatabaseQuery';
 
-import { findActiveArtist, listArtists } from '../services/artistQueries';
+import {
+  type DeletionBlocker,
+  findActiveArtist,
+  findDeletionBlocker,
+  listArtists,
+} from '../services/artistQueries';
 
 export function useArtists(): Artist[] | undefined {
   return useDatabaseQuery({
@@ -25,5 +30,13 @@ export function useActiveArtist(): Artist | null | undefined {
     queryKey: ['artists', 'active'],
     dependencies: [{ table: 'artists' }, { table: 'settings', fields: ['activeArtistId'] }],
     read: findActiveArtist,
+  });
+}
+
+export function useDeletionBlocker(artistId: string): DeletionBlocker | null | undefined {
+  return useDatabaseQuery({
+    queryKey: ['artists', 'deletionBlocker', artistId],
+    dependencies: [{ table: 'artists' }, { table: 'drawings', fields: ['artistId', 'deleted'] }],
+    read: (context) => findDeletionBlocker(context, artistId),
   });
 }

@@ -4,6 +4,8 @@ import { type Artist, artists, drawings } from '@/lib/database/schema/records';
 import { readSettings } from '@/lib/database/settings';
 import type { ReadContext } from '@/lib/database/types';
 
+export type DeletionBlocker = 'lastArtist' | 'hasDrawings';
+
 /** Returns the non-deleted artists, oldest first. */
 export function listArtists({ sql }: ReadContext): Promise<Artist[]> {
   return sql
@@ -24,7 +26,7 @@ export async function findActiveArtist(context: ReadContext): Promise<Artist | n
 export async function findDeletionBlocker(
   context: ReadContext,
   artistId: string,
-): Promise<'lastArtist' | 'hasDrawings' | null> {
+): Promise<DeletionBlocker | null> {
   const allArtists = await listArtists(context);
   if (allArtists.every(({ id }) => id === artistId)) return 'lastArtist';
 

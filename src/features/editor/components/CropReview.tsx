@@ -1,16 +1,14 @@
 import { difference } from 'es-toolkit/array';
 import type { ReactElement } from 'react';
 
-import { PAGE_ORDER_FIELDS } from '@/features/drawings';
 import type { Drawing } from '@/lib/database/schema/records';
-import { useDatabaseQuery } from '@/lib/query/useDatabaseQuery';
 import { showToast } from '@/shared/feedback/toast';
 import { commonStrings } from '@/shared/strings/common';
 import { drawingStrings } from '@/shared/strings/drawings';
 import { cropStrings } from '@/shared/strings/editor';
 import { navigateBack } from '@/shared/utils/navigation';
 
-import { listReviewQueue } from '../services/listReviewQueue';
+import { useReviewQueue } from '../hooks/useReviewQueue';
 import { CropEditor } from './CropEditor';
 
 interface CropReviewProps {
@@ -22,11 +20,7 @@ interface CropReviewProps {
 
 /** One step of a review, which shows each of the artist's `needsReview` pages once. */
 export function CropReview({ drawing, visitedIds, onVisit }: CropReviewProps): ReactElement | null {
-  const queuedIds = useDatabaseQuery({
-    queryKey: ['drawings', 'reviewQueue', drawing.id],
-    dependencies: [{ table: 'drawings', fields: [...PAGE_ORDER_FIELDS, 'needsReview'] }],
-    read: (context) => listReviewQueue(context, drawing),
-  });
+  const queuedIds = useReviewQueue(drawing);
   if (!queuedIds) return null;
 
   const isLastUnchecked = queuedIds.length === 0;
