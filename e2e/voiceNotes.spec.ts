@@ -74,6 +74,18 @@ test.describe('with Premium', () => {
     await expect(getRecordButton(app)).toBeVisible();
   });
 
+  test('a note whose audio never arrives can be deleted', async ({ app }) => {
+    await recordVoiceNote(app, 5);
+    await app.runControl('Delete the audio files, as if not synced yet');
+    await app.restart();
+    await openPageDetail(app);
+
+    await app.getButton(/still on its way.*Delete voice note$/).tap();
+    await app.answerAlert('Delete');
+
+    await expect(getRecordButton(app)).toBeVisible();
+  });
+
   test('a note still plays after Premium ends', async ({ app }) => {
     await recordVoiceNote(app, 30);
     await app.setPremium(false);
