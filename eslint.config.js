@@ -59,6 +59,18 @@ module.exports = defineConfig([
         { object: 'Platform', message: 'Pass platform differences in through Services.' },
         { property: 'toSorted', message: 'Hermes does not implement Array.prototype.toSorted.' },
       ],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'JSXAttribute[name.name="aria-modal"]',
+          message: 'On iOS, View ignores aria-modal. Use accessibilityViewIsModal.',
+        },
+        {
+          selector:
+            'JSXOpeningElement[name.name=/^(ActivityIndicator|Switch)$/] > [name.name="aria-label"]',
+          message: 'On iOS, this component ignores aria-label. Use accessibilityLabel.',
+        },
+      ],
     },
   },
   {

@@ -22,6 +22,7 @@ export function createBrowserSystem(): System {
       showAlert('Settings', 'A phone opens Settings here. In the preview, use the control panel.'),
     openUrl: (url) => showAlert('Link', `A phone opens ${url}`),
     playHaptic: noop,
+    moveAccessibilityFocus: noop,
     acquireWakeLock: () => noop,
   };
 }

@@ -24,6 +24,7 @@ export function createNodeSystem(): NodeSystem {
     openAppSettings: () => Promise.resolve(),
     openUrl: () => Promise.resolve(),
     playHaptic: noop,
+    moveAccessibilityFocus: noop,
     acquireWakeLock: () => noop,
   };
   return system;

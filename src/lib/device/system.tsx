@@ -4,7 +4,7 @@ import * as Haptics from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import * as Linking from 'expo-linking';
 import type { ReactElement } from 'react';
-import { Alert } from 'react-native';
+import { AccessibilityInfo, Alert } from 'react-native';
 
 import type { DatePickerProps, HapticKind, System } from '@/lib/services/system';
 import { commonStrings } from '@/shared/strings/common';
@@ -41,6 +41,7 @@ export function createSystem(): System {
       await Linking.openURL(url);
     },
     playHaptic: (kind) => void HAPTIC_PLAYERS[kind](),
+    moveAccessibilityFocus: (view) => AccessibilityInfo.sendAccessibilityEvent(view, 'focus'),
     acquireWakeLock() {
       const tag = randomUUID();
       void activateKeepAwakeAsync(tag);

@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import type { View } from 'react-native';
 
 import type { CalendarDate } from '@/shared/utils/calendarDate';
 
@@ -29,6 +30,8 @@ export interface System {
   openAppSettings(): Promise<void>;
   openUrl(url: string): Promise<void>;
   playHaptic(kind: HapticKind): void;
+  /** Moves VoiceOver to the first element in `view`. */
+  moveAccessibilityFocus(view: View): void;
   /** Keeps the screen on until the returned function is called. */
   acquireWakeLock(): () => void;
 }

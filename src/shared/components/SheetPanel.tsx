@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useEffect, useEffectEvent } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useEffectEvent, useRef } from 'react';
 import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
@@ -11,6 +11,7 @@ import Animated, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { useServices } from '@/lib/services/context';
 import { useLayoutSize } from '@/shared/hooks/useLayoutSize';
 import { commonStrings } from '@/shared/strings/common';
 import { createThemedStyles } from '@/shared/theme/createThemedStyles';
@@ -41,19 +42,25 @@ export function SheetPanel({
   children,
 }: SheetPanelProps): ReactElement {
   const styles = useStyles();
+  const { system } = useServices();
+  const panelRef = useRef<View>(null);
   const insets = useSafeAreaInsets();
   const maxHeight = useWindowDimensions().height - insets.top - spacing.lg;
   const [panelSize, handleLayout] = useLayoutSize();
   const panelHeight = panelSize?.height ?? maxHeight;
   const isScrollable = Math.ceil(panelHeight) >= Math.floor(maxHeight);
   const openFraction = useSharedValue(0);
-  const handleClosed = useEffectEvent(onClosed);
+
+  const handleSlideEnd = useEffectEvent((hasOpened: boolean) => {
+    if (!hasOpened) onClosed();
+    else if (panelRef.current) system.moveAccessibilityFocus(panelRef.current);
+  });
 
   useEffect(() => {
-    const notifyClosed = (): void => handleClosed();
+    const notifySlideEnd = (): void => handleSlideEnd(isOpen);
     openFraction.set(
       withTiming(isOpen ? 1 : 0, SLIDE_TIMING, (isFinished) => {
-        if (isFinished && !isOpen) scheduleOnRN(notifyClosed);
+        if (isFinished) scheduleOnRN(notifySlideEnd);
       }),
     );
   }, [isOpen, openFraction]);
@@ -79,7 +86,7 @@ export function SheetPanel({
   }));
 
   return (
-    <View aria-modal onAccessibilityEscape={onDismiss} style={styles.container}>
+    <View accessibilityViewIsModal onAccessibilityEscape={onDismiss} style={styles.container}>
       <Animated.View style={[styles.backdrop, backdropStyle]}>
         {onDismiss && (
           <Pressable
@@ -92,6 +99,7 @@ export function SheetPanel({
       </Animated.View>
       <GestureDetector gesture={dragGesture}>
         <Animated.View
+          ref={panelRef}
           role="dialog"
           aria-label={title}
           onLayout={handleLayout}

@@ -29,7 +29,7 @@ export function CaptureHeader({
       <View style={[styles.side, styles.trailing]}>
         {isFinishing ? (
           <ActivityIndicator
-            aria-label={captureStrings.hints.saving}
+            accessibilityLabel={captureStrings.hints.saving}
             color={colors.textPrimary}
             style={styles.spinner}
           />

@@ -71,7 +71,7 @@ export function CropEditor({
         trailing={
           isSaving ? (
             <ActivityIndicator
-              aria-label={cropStrings.saving}
+              accessibilityLabel={cropStrings.saving}
               color={viewerColors.textPrimary}
               style={styles.spinner}
             />

@@ -42,7 +42,7 @@ export function DeletedDrawingViewer({
   return (
     <Animated.View
       role="dialog"
-      aria-modal
+      accessibilityViewIsModal
       aria-label={title}
       onAccessibilityEscape={onClose}
       entering={FadeIn.duration(180)}

@@ -32,13 +32,9 @@ export function FilterTabs({
   function renderTab(filter: GalleryFilter, count: number | undefined): ReactElement {
     const isActive = filter === activeFilter;
 
+    // The role stays `button`, because iOS has no trait for `tab`.
     return (
-      <Touchable
-        role="tab"
-        aria-selected={isActive}
-        onPress={() => onSelect(filter)}
-        style={styles.tab}
-      >
+      <Touchable aria-selected={isActive} onPress={() => onSelect(filter)} style={styles.tab}>
         <View style={[styles.label, isActive && styles.activeLabel]}>
           <AppText
             weight={isActive ? 'semibold' : 'regular'}
@@ -54,7 +50,7 @@ export function FilterTabs({
 
   return (
     <ScrollView
-      role="tablist"
+      testID="filter-tabs"
       horizontal
       alwaysBounceHorizontal={false}
       showsHorizontalScrollIndicator={false}
