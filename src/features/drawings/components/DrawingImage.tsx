@@ -57,6 +57,8 @@ export function DrawingImage({
         placeholderContentFit="fill"
         contentFit="fill"
         allowDownscaling={allowDownscaling}
+        // By default, iOS caches the full-size bitmap and downscales it on the main thread.
+        enforceEarlyResizing={allowDownscaling}
         cachePolicy="memory"
         recyclingKey={imagePath}
         accessibilityLabel={drawing.title || drawingStrings.untitled}

@@ -31,6 +31,7 @@ export function CropCanvas({ drawing, crop }: CropCanvasProps): ReactElement {
           <Image
             source={{ uri: photoUri }}
             contentFit="fill"
+            enforceEarlyResizing
             cachePolicy="none"
             accessibilityIgnoresInvertColors
             style={[

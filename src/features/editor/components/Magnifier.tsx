@@ -62,6 +62,7 @@ export function Magnifier({
           <Image
             source={{ uri: photoUri }}
             contentFit="fill"
+            enforceEarlyResizing
             cachePolicy="none"
             accessibilityIgnoresInvertColors
             style={{ width, height }}
