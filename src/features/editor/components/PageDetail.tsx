@@ -44,8 +44,8 @@ export function PageDetail({ drawing, onDelete }: PageDetailProps): ReactElement
 
   return (
     <View style={styles.container}>
-      {/* The swipe back would otherwise start during a pan of the zoomed drawing. */}
-      <Stack.Screen options={{ gestureEnabled: !isViewerOpen }} />
+      {/* The back swipe, which iOS 26 starts anywhere, would take over a pan of the drawing. */}
+      <Stack.Screen options={{ gestureEnabled: !isViewerOpen, fullScreenGestureEnabled: false }} />
       <Screen>
         <NavigationHeader
           title={pageIndex >= 0 ? pageDetailStrings.formatTitle(pageIndex + 1) : undefined}
