@@ -29,6 +29,8 @@ export function AppText({
         { color: colors[color] },
         weight && { fontWeight: fontWeights[weight] },
         isCentered && { textAlign: 'center' },
+        // iOS does not shrink a line height, so a frame rounded down gives the text a 4-point font.
+        textProps.adjustsFontSizeToFit && { lineHeight: undefined },
         style,
       ]}
       {...textProps}
