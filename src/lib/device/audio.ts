@@ -44,7 +44,11 @@ async function deactivateSession(): Promise<void> {
 
 async function startRecording(maxDurationMs: number): Promise<Recorder> {
   await configureSession(true);
-  const recorder = new AudioModule.AudioRecorder(RECORDING_OPTIONS);
+  // Unlike `prepareToRecordAsync`, the constructor reads the `ios` options only at the top level.
+  const recorder = new AudioModule.AudioRecorder({
+    ...RECORDING_OPTIONS,
+    ...RECORDING_OPTIONS.ios,
+  });
 
   async function releaseRecorder(): Promise<void> {
     recorder.release();
