@@ -28,6 +28,7 @@ module.exports = {
   experiments: { typedRoutes: true, reactCompiler: true },
   ios: {
     bundleIdentifier: BUNDLE_IDENTIFIER,
+    buildNumber: '1',
     appleTeamId: process.env.APPLE_TEAM_ID,
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
