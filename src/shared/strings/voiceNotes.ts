@@ -25,6 +25,7 @@ export const voiceNoteStrings = {
   emptyRecording: 'Nothing was recorded. Check that this device has free space, then try again.',
   tooShort: 'That recording was too short to keep.',
   playbackFailed: 'This voice note couldn’t be played.',
+  premiumEnded: 'Premium ended while you were recording. Renew it to keep this voice note.',
   saveFailedTitle: 'The voice note isn’t saved yet',
   discard: 'Discard',
 };

@@ -59,11 +59,13 @@ async function saveWithRetry(
   }
 }
 
-function confirmRetry({ system }: Services, error: unknown): Promise<boolean> {
-  if (error instanceof PremiumRequiredError) return requestPremium(error.reason);
+async function confirmRetry({ system }: Services, error: unknown): Promise<boolean> {
+  const hasLapsed = error instanceof PremiumRequiredError;
+  if (hasLapsed && (await requestPremium(error.reason))) return true;
+
   return system.requestConfirmation({
     title: voiceNoteStrings.saveFailedTitle,
-    message: getUserMessage(error),
+    message: hasLapsed ? voiceNoteStrings.premiumEnded : getUserMessage(error),
     confirmLabel: commonStrings.retry,
     cancelLabel: voiceNoteStrings.discard,
     isDestructive: false,
