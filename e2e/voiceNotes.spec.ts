@@ -1,4 +1,4 @@
-import { getPaywallHeading } from './support/paywall';
+import { buyPremium, getPaywallHeading } from './support/paywall';
 import { getCurrentPage, openPageDetail, turnPage } from './support/sketchbook';
 import { expect, test } from './support/test';
 import {
@@ -39,6 +39,21 @@ test.describe('with Premium', () => {
     await app.getButton('Back').tap();
 
     await expect(getCurrentPage(app).locator(app.getButton('Listen'))).toContainText(/0:[0-2]\d/);
+  });
+
+  test('a recording survives a lapse and a closed Paywall until the user decides', async ({
+    app,
+  }) => {
+    await getRecordButton(app).tap();
+    await advanceRecording(app, 5);
+    await app.setPremium(false);
+    await app.getButton('Stop recording').tap();
+    await app.getButton('Close').tap();
+
+    await app.answerAlert('Retry');
+    await buyPremium(app);
+
+    await expect(app.getText(/^0:00 \/ 0:[0-2]\d$/)).toBeVisible();
   });
 
   test('turning the page stops playback', async ({ app }) => {

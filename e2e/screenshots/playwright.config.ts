@@ -12,6 +12,7 @@ const DEVICES = {
 export default defineConfig({
   ...baseConfig,
   testDir: '.',
+  timeout: 300_000,
   testMatch: '*.screens.ts',
   projects: Object.entries(DEVICES).flatMap(([deviceName, { viewport, insets }]) =>
     (['light', 'dark'] as const).map((colorScheme) => ({

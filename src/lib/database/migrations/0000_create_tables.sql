@@ -65,6 +65,9 @@ CREATE INDEX `drawings_drawn_date` ON `drawings` (`deleted`,`artistId`,`drawnAt`
 CREATE INDEX `drawings_favorite` ON `drawings` (`favorite`,`deleted`,`artistId`,`drawnAt`);--> statement-breakpoint
 CREATE INDEX `drawings_needs_review` ON `drawings` (`needsReview`,`deleted`,`artistId`);--> statement-breakpoint
 CREATE INDEX `drawings_needs_render` ON `drawings` (`needsRender`,`deleted`);--> statement-breakpoint
+CREATE INDEX `drawings_search` ON `drawings` (`deleted`,`artistId`,`position`,`savedAt`,`id`,`favorite`,`needsReview`,`searchText`,`imagePath`);--> statement-breakpoint
+CREATE INDEX `drawings_saved_time` ON `drawings` (`deleted`,`savedAt`);--> statement-breakpoint
+CREATE INDEX `drawings_deletion` ON `drawings` (`deleted`,`purgedAt`,`deletedAt`);--> statement-breakpoint
 CREATE TABLE `voice_notes` (
 	`id` text PRIMARY KEY NOT NULL,
 	`deleted` integer NOT NULL,
@@ -76,4 +79,33 @@ CREATE TABLE `voice_notes` (
 	`createdAt` integer NOT NULL
 );
 --> statement-breakpoint
-CREATE INDEX `voice_notes_drawing` ON `voice_notes` (`drawingId`);
+CREATE INDEX `voice_notes_drawing` ON `voice_notes` (`drawingId`);--> statement-breakpoint
+CREATE TABLE `server_records` (
+	`key` text PRIMARY KEY NOT NULL,
+	`version` text NOT NULL,
+	`payload` text NOT NULL,
+	`isReadable` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `server_records_readable` ON `server_records` (`isReadable`);--> statement-breakpoint
+CREATE TABLE `sync_files` (
+	`path` text PRIMARY KEY NOT NULL,
+	`usage` text,
+	`recordId` text,
+	`isInCloud` integer DEFAULT false NOT NULL,
+	`isPending` integer DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `sync_files_pending` ON `sync_files` (`isPending`,`usage`,`isInCloud`);--> statement-breakpoint
+CREATE TABLE `sync_queue` (
+	`sequence` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`tableName` text NOT NULL,
+	`recordId` text NOT NULL
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `sync_queue_record` ON `sync_queue` (`tableName`,`recordId`);--> statement-breakpoint
+CREATE TABLE `sync_state` (
+	`accountId` text,
+	`changeToken` text,
+	`outcome` text
+);

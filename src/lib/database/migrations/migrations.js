@@ -1,22 +1,14 @@
-// This file is required for Expo/React Native SQLite migrations - https://orm.drizzle.team/quick-sqlite/expo
-
 import journal from './meta/_journal.json';
 import m0000 from './0000_create_tables.sql';
-import m0001 from './0001_insert_default_rows.sql';
-import m0002 from './0002_create_sync_tables.sql';
-import m0003 from './0003_create_sync_triggers.sql';
-import m0004 from './0004_add_search_index.sql';
-import m0005 from './0005_cover_image_lists.sql';
+import m0001 from './0001_insert_single_rows.sql';
+import m0002 from './0002_create_sync_triggers.sql';
 
   export default {
     journal,
     migrations: {
       m0000,
 m0001,
-m0002,
-m0003,
-m0004,
-m0005
+m0002
     }
   }
   

@@ -1,7 +1,3 @@
-INSERT INTO `sync_state` DEFAULT VALUES;
---> statement-breakpoint
-INSERT INTO `sync_queue` (`tableName`, `recordId`) SELECT 'artists', `id` FROM `artists`;
---> statement-breakpoint
 CREATE TRIGGER `artists_enqueue_insert` AFTER INSERT ON `artists`
 BEGIN
 	REPLACE INTO `sync_queue` (`tableName`, `recordId`) VALUES ('artists', NEW.`id`);
@@ -13,8 +9,6 @@ BEGIN
 	REPLACE INTO `sync_queue` (`tableName`, `recordId`) VALUES ('artists', NEW.`id`);
 END;
 --> statement-breakpoint
-INSERT INTO `sync_queue` (`tableName`, `recordId`) SELECT 'drawings', `id` FROM `drawings`;
---> statement-breakpoint
 CREATE TRIGGER `drawings_enqueue_insert` AFTER INSERT ON `drawings`
 BEGIN
 	REPLACE INTO `sync_queue` (`tableName`, `recordId`) VALUES ('drawings', NEW.`id`);
@@ -25,8 +19,6 @@ WHEN NEW.`fieldUpdatedAt` <> OLD.`fieldUpdatedAt`
 BEGIN
 	REPLACE INTO `sync_queue` (`tableName`, `recordId`) VALUES ('drawings', NEW.`id`);
 END;
---> statement-breakpoint
-INSERT INTO `sync_queue` (`tableName`, `recordId`) SELECT 'voiceNotes', `id` FROM `voice_notes`;
 --> statement-breakpoint
 CREATE TRIGGER `voice_notes_enqueue_insert` AFTER INSERT ON `voice_notes`
 BEGIN
