@@ -2,6 +2,7 @@ import { Portal } from '@gorhom/portal';
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 
+import { dismissToast } from '@/shared/feedback/toast';
 import { ColorsContext, useColors } from '@/shared/theme/useColors';
 
 import { SheetPanel } from './SheetPanel';
@@ -29,7 +30,10 @@ export function BottomSheet({
   if (isOpen && !isMounted) setIsMounted(true);
 
   useEffect(() => {
-    if (isOpen) Keyboard.dismiss();
+    if (!isOpen) return;
+    // The keyboard or an earlier toast would cover the sheet's controls.
+    Keyboard.dismiss();
+    dismissToast();
   }, [isOpen]);
 
   function handleClosed(): void {

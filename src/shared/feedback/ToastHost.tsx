@@ -6,7 +6,9 @@ import { useStore } from 'zustand';
 
 import { AppText } from '@/shared/components/AppText';
 import { TextButton } from '@/shared/components/TextButton';
+import { Touchable } from '@/shared/components/Touchable';
 import { useKeyboardHeight } from '@/shared/hooks/useKeyboardHeight';
+import { commonStrings } from '@/shared/strings/common';
 import { createThemedStyles } from '@/shared/theme/createThemedStyles';
 import { shadows, sizes, spacing } from '@/shared/theme/tokens';
 
@@ -42,9 +44,15 @@ export function ToastHost(): ReactElement | null {
   return (
     <View style={[styles.container, { bottom }]}>
       <Animated.View key={message} role="alert" entering={FadeInDown} style={styles.pill}>
-        <AppText weight="medium" color="textInverse" style={styles.message}>
-          {message}
-        </AppText>
+        <Touchable
+          accessibilityHint={commonStrings.dismissHint}
+          onPress={dismissToast}
+          style={styles.message}
+        >
+          <AppText weight="medium" color="textInverse">
+            {message}
+          </AppText>
+        </Touchable>
         {action && (
           <TextButton
             label={action.label}

@@ -8,6 +8,7 @@ export const commonStrings = {
   cancel: 'Cancel',
   close: 'Close',
   delete: 'Delete',
+  dismissHint: 'Dismisses this message',
   done: 'Done',
   ok: 'OK',
   openSettings: 'Open Settings',

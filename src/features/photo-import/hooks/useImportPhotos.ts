@@ -6,7 +6,6 @@ import { openPage } from '@/features/drawings';
 import { assertCanAddDrawing, requestPremium, useAccessGuard } from '@/features/premium';
 import { useServices } from '@/lib/services/context';
 import { getUserMessage } from '@/shared/errors';
-import { dismissToast } from '@/shared/feedback/toast';
 import { photoStrings } from '@/shared/strings/photos';
 import type { CalendarDate } from '@/shared/utils/calendarDate';
 
@@ -31,8 +30,6 @@ export function useImportPhotos(): (options?: ImportOptions) => void {
     if (!artist) throw new Error('import requires an active artist');
     if (!(await checkAccess((access) => assertCanAddDrawing(access, artist.id)))) return;
 
-    // An earlier toast would cover the progress sheet.
-    dismissToast();
     const result = await importPhotos(services, { artistId: artist.id, drawnAt, requestPremium });
     if (result.imported.length > 0) openPage(result.imported[0].drawing.id);
     await reportImport(services, result, openCropReview);
