@@ -61,6 +61,16 @@ test('an added artist gets a separate sketchbook', async ({ app, page }) => {
   await expect(switcher.getByRole('radio')).toHaveText([/Mia.*2 drawings/, /Leo.*No drawings/]);
 });
 
+test('an added artist starts with a picture that no other artist has', async ({ app, page }) => {
+  await app.setPremium(true);
+  await app.loadSketchbook({ drawings: 0 });
+
+  await openArtistSwitcher(app);
+  await app.getButton('Add artist').tap();
+
+  await expect(page.getByRole('radio', { name: 'Rabbit' })).toBeChecked();
+});
+
 test('an edited name is discarded only after a confirmation', async ({ app, page }) => {
   const nameInput = page.getByRole('textbox', { name: 'Name' });
   await app.loadSketchbook({ drawings: 0 });

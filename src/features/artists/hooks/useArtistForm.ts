@@ -8,15 +8,15 @@ import { useServices } from '@/lib/services/context';
 import { type ArtistProfile, artistProfileSchema } from '../schema';
 import { createArtist, updateArtist } from '../services/artistMutations';
 import { deleteUnusedPhoto, type PendingPhoto } from '../services/avatarPhotos';
-import { DEFAULT_AVATAR_PRESET } from '../utils/avatarPresets';
+import { getUnusedAvatarPreset } from '../utils/avatarPresets';
 import { getProfileChanges } from '../utils/profileChanges';
 
-const BLANK_PROFILE: ArtistProfile = {
-  name: '',
-  birthday: null,
-  avatarKind: 'preset',
-  avatarRef: DEFAULT_AVATAR_PRESET.name,
-};
+interface ArtistFormOptions {
+  /** The artist to edit. Without it, the form creates an artist. */
+  artist?: Artist;
+  /** A new artist starts with a preset that is not among these. */
+  usedAvatarRefs?: string[];
+}
 
 export interface ArtistForm {
   profile: ArtistProfile;
@@ -34,10 +34,14 @@ export interface ArtistForm {
   submitForm: () => void;
 }
 
-/** Holds the form that edits `artist`, or that creates an artist if none is given. */
-export function useArtistForm(artist?: Artist): ArtistForm {
+function createBlankProfile(usedAvatarRefs: string[]): ArtistProfile {
+  const avatarRef = getUnusedAvatarPreset(usedAvatarRefs).name;
+  return { name: '', birthday: null, avatarKind: 'preset', avatarRef };
+}
+
+export function useArtistForm({ artist, usedAvatarRefs = [] }: ArtistFormOptions = {}): ArtistForm {
   const services = useServices();
-  const [initialProfile] = useState<ArtistProfile>(artist ?? BLANK_PROFILE);
+  const [initialProfile] = useState<ArtistProfile>(artist ?? createBlankProfile(usedAvatarRefs));
   const [profile, setProfile] = useState(initialProfile);
   const [pendingPhoto, setPendingPhoto] = useState<PendingPhoto | null>(null);
   const [nameErrorCount, setNameErrorCount] = useState(0);

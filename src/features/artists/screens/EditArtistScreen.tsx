@@ -29,7 +29,7 @@ interface EditArtistFormProps {
 }
 
 function EditArtistForm({ artist }: EditArtistFormProps): ReactElement {
-  const form = useArtistForm(artist);
+  const form = useArtistForm({ artist });
 
   return (
     <ArtistFormLayout title={artistStrings.editArtist} form={form}>

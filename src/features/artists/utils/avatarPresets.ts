@@ -31,9 +31,14 @@ export const AVATAR_PRESETS: AvatarPreset[] = [
   { name: 'sun', icon: Sun, color: avatarColors.gold },
 ];
 
-export const DEFAULT_AVATAR_PRESET = AVATAR_PRESETS[0];
+const DEFAULT_AVATAR_PRESET = AVATAR_PRESETS[0];
 
 /** Returns the preset named `avatarRef`, or the default for a photo path or an unknown name. */
 export function getAvatarPreset(avatarRef: string): AvatarPreset {
   return AVATAR_PRESETS.find(({ name }) => name === avatarRef) ?? DEFAULT_AVATAR_PRESET;
+}
+
+/** Returns the first preset that is not in `usedAvatarRefs`, or the default if every preset is. */
+export function getUnusedAvatarPreset(usedAvatarRefs: string[]): AvatarPreset {
+  return AVATAR_PRESETS.find(({ name }) => !usedAvatarRefs.includes(name)) ?? DEFAULT_AVATAR_PRESET;
 }
