@@ -118,6 +118,18 @@ test('Delete returns to a sketchbook without the page', async ({ app }) => {
   await expect(getPageCounter(app)).toHaveText(/ of 2$/);
 });
 
+test('Undo after Delete turns back to the restored page', async ({ app }) => {
+  await app.loadSketchbook({ drawings: 3 });
+  await openPageDetail(app);
+  await app.getButton('Delete').tap();
+  await app.answerAlert('Delete');
+  await expect(getPageCounter(app)).toHaveText('1 of 2');
+
+  await app.getButton('Undo').tap();
+
+  await expect(getPageCounter(app)).toHaveText('1 of 3');
+});
+
 test('a link to a deleted drawing leads to Recently deleted', async ({ app }) => {
   const { drawingIds } = await app.loadSketchbook({
     drawings: [{ deleted: true, deletedAt: Date.now() }],

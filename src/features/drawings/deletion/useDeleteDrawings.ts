@@ -9,18 +9,25 @@ import { getEditableDrawings } from '../services/drawingMutations';
 import { deleteDrawings, type Deletion } from './deleteDrawings';
 import { undoDeletion } from './restoreDrawings';
 
-/** The returned function confirms, deletes and offers Undo. It resolves to true if it deleted. */
-export function useDeleteDrawings(): (ids: string[]) => Promise<boolean> {
+/**
+ * The returned function confirms, deletes and offers Undo. It resolves to true if it deleted.
+ * `onUndone` is called when Undo has restored the drawings.
+ */
+export function useDeleteDrawings(onUndone?: () => void): (ids: string[]) => Promise<boolean> {
   const services = useServices();
 
   return (ids) =>
-    deleteWithConfirmation(services, ids).catch((error) => {
+    deleteWithConfirmation(services, ids, onUndone).catch((error) => {
       presentError(error);
       return false;
     });
 }
 
-async function deleteWithConfirmation(services: Services, ids: string[]): Promise<boolean> {
+async function deleteWithConfirmation(
+  services: Services,
+  ids: string[],
+  onUndone?: () => void,
+): Promise<boolean> {
   // A read-only drawing opens the Paywall before the confirmation instead of after it.
   await services.database.read((context) => getEditableDrawings(context, ids.slice(0, 1)));
 
@@ -36,13 +43,13 @@ async function deleteWithConfirmation(services: Services, ids: string[]): Promis
   const deletion = await deleteDrawings(services, ids);
   showToast(deletionStrings.formatDeleted(ids.length), {
     label: commonStrings.undo,
-    onPress: () => runUndo(services, deletion),
+    onPress: () => runUndo(services, deletion, onUndone),
   });
   return true;
 }
 
-function runUndo(services: Services, deletion: Deletion): void {
-  undoDeletion(services, deletion).catch((error) =>
-    presentErrorWithRetry(error, () => runUndo(services, deletion)),
+function runUndo(services: Services, deletion: Deletion, onUndone?: () => void): void {
+  undoDeletion(services, deletion).then(onUndone, (error) =>
+    presentErrorWithRetry(error, () => runUndo(services, deletion, onUndone)),
   );
 }

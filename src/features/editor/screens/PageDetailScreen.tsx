@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 
-import { useDeleteDrawings, useDrawing } from '@/features/drawings';
+import { openPage, useDeleteDrawings, useDrawing } from '@/features/drawings';
 import { NavigationHeader } from '@/shared/components/NavigationHeader';
 import { Screen } from '@/shared/components/Screen';
 import { navigateBack } from '@/shared/utils/navigation';
@@ -12,7 +12,7 @@ import { MissingDrawingScreen } from './MissingDrawingScreen';
 export function PageDetailScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const drawing = useDrawing(id);
-  const deleteDrawings = useDeleteDrawings();
+  const deleteDrawings = useDeleteDrawings(() => openPage(id));
   // Keeps the drawing on screen while the screen closes after its own Delete.
   const [isDeleting, setIsDeleting] = useState(false);
 
