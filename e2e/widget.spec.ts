@@ -46,6 +46,15 @@ test('the link returns a running app to its one Sketchbook, at that page', async
   await expect(app.page.getByTestId('sketchbook-header')).toHaveCount(1);
 });
 
+test('the link closes a sheet that was left open', async ({ app }) => {
+  await app.getButton('Menu').tap();
+  const widget = await showWidget(app);
+
+  await widget.filter({ hasText: 'House' }).click();
+
+  await expect(app.page.getByRole('dialog')).toHaveCount(0);
+});
+
 test('a link to a deleted drawing opens the Sketchbook', async ({ app }) => {
   await app.openLink(`/?drawingId=${drawingIds[3]}`);
 

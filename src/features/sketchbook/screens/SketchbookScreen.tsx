@@ -36,6 +36,8 @@ function Sketchbook({ artist }: SketchbookProps): ReactElement {
   const checkAccess = useAccessGuard();
   const importPhotos = useImportPhotos();
   const [openSheet, setOpenSheet] = useState<'switcher' | 'menu' | 'export' | null>(null);
+  // A sheet left open in the background would cover the page that the widget links to.
+  if (requestedDrawingId !== null && openSheet !== null) setOpenSheet(null);
 
   async function openCapture(): Promise<void> {
     const isAllowed = await checkAccess((access) => assertCanAddDrawing(access, artist.id));
