@@ -9,7 +9,7 @@ export const pageDetailStrings = {
   rotate: 'Rotate',
   share: 'Share',
   titleNotSaved: 'The title couldn’t be saved. Check that this device has free space.',
-  noteNotSaved: 'The note couldn’t be saved. Check that this device has free space.',
+  noteNotSaved: 'The story couldn’t be saved. Check that this device has free space.',
 };
 
 export const missingDrawingStrings = {
