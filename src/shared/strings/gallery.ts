@@ -36,7 +36,7 @@ export const galleryStrings = {
 
   select: 'Select',
   selectAll: 'Select all',
-  deselectAll: 'Deselect all',
+  deselectAll: 'Deselect',
   selectHint: 'Tap drawings, or swipe sideways across several.',
   extendSelection: 'Extend selection to here',
   formatSelectedCount: (count: number) => `${count.toLocaleString()} selected`,

@@ -7,6 +7,7 @@ import { AppText } from '@/shared/components/AppText';
 import { Icon } from '@/shared/components/Icon';
 import { drawingStrings } from '@/shared/strings/drawings';
 import { galleryStrings } from '@/shared/strings/gallery';
+import { maxFontScales } from '@/shared/theme/tokens';
 import { formatCalendarDate } from '@/shared/utils/calendarDate';
 
 import { useCellDrawing } from '../hooks/useGalleryQueries';
@@ -42,6 +43,7 @@ export function DrawingCell({ id, tileSize, ...behavior }: DrawingCellProps): Re
         weight={showsDate ? 'regular' : 'medium'}
         color={showsDate ? 'textSecondary' : 'textPrimary'}
         numberOfLines={1}
+        maxFontSizeMultiplier={showsDate ? maxFontScales.bar : maxFontScales.content}
         style={styles.caption}
       >
         {showsDate ? drawnDate : title}

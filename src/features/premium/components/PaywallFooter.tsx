@@ -74,7 +74,7 @@ function FooterLink({ label, weight, ...touchableProps }: FooterLinkProps): Reac
 }
 
 const styles = StyleSheet.create({
-  footer: { paddingHorizontal: sizes.screenMargin, paddingTop: spacing.xs },
+  footer: { paddingTop: spacing.xs },
   mainButton: { marginTop: 10 },
   links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
   link: { minHeight: sizes.touchTarget, justifyContent: 'center', paddingHorizontal: 12 },

@@ -7,6 +7,7 @@ import { AppText } from '@/shared/components/AppText';
 import { Button } from '@/shared/components/Button';
 import { IconButton } from '@/shared/components/IconButton';
 import { ScrollContent } from '@/shared/components/ScrollContent';
+import { useHasLargeText } from '@/shared/hooks/useHasLargeText';
 import { commonStrings } from '@/shared/strings/common';
 import { paywallStrings } from '@/shared/strings/premium';
 import { sizes, spacing } from '@/shared/theme/tokens';
@@ -29,6 +30,8 @@ interface PaywallOfferProps {
 
 export function PaywallOffer({ reason, isUpgrade }: PaywallOfferProps): ReactElement {
   const checkout = useCheckout();
+  // With large text, a fixed footer would hide the benefits and the plans behind it.
+  const isFooterFixed = !useHasLargeText();
   const { data: allProducts = [], isFetching: isLoading, refetch } = useProducts();
   const [selectedId, setSelectedId] = useState<ProductId>();
 
@@ -62,6 +65,12 @@ export function PaywallOffer({ reason, isUpgrade }: PaywallOfferProps): ReactEle
     );
   }
 
+  const footer = (
+    <PaywallFooter checkout={checkout} productId={product?.id}>
+      {renderMainButton()}
+    </PaywallFooter>
+  );
+
   return (
     <>
       <View style={styles.header}>
@@ -77,10 +86,9 @@ export function PaywallOffer({ reason, isUpgrade }: PaywallOfferProps): ReactEle
         </AppText>
         <BenefitList />
         {renderProducts()}
+        {!isFooterFixed && footer}
       </ScrollContent>
-      <PaywallFooter checkout={checkout} productId={product?.id}>
-        {renderMainButton()}
-      </PaywallFooter>
+      {isFooterFixed && <View style={styles.fixedFooter}>{footer}</View>}
     </>
   );
 }
@@ -100,4 +108,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   content: { gap: spacing.xs, paddingTop: spacing.xs, paddingBottom: spacing.sm },
+  fixedFooter: { paddingHorizontal: sizes.screenMargin },
 });

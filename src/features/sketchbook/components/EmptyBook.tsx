@@ -1,13 +1,12 @@
 import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import { Button } from '@/shared/components/Button';
 import { CornerSun } from '@/shared/components/CornerSun';
 import { EmptyState } from '@/shared/components/EmptyState';
+import { useHasLargeText } from '@/shared/hooks/useHasLargeText';
 import { sketchbookStrings } from '@/shared/strings/sketchbook';
-import { maxFontScales } from '@/shared/theme/tokens';
 
 import { BookFrame } from './BookFrame';
 import { PageSurface } from './PageSurface';
@@ -22,7 +21,7 @@ interface EmptyBookProps {
 
 export function EmptyBook({ artistName, onCapture, onImport }: EmptyBookProps): ReactElement {
   // Large text fills the page, and would be unreadable over the sun.
-  const hasLargeText = useWindowDimensions().fontScale > maxFontScales.bar;
+  const hasLargeText = useHasLargeText();
 
   return (
     <BookFrame

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import Crop from 'lucide-react-native/icons/crop';
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { DrawingDates, FavoriteButton } from '@/features/drawings';
 import { ListenButton } from '@/features/voice-notes';
@@ -9,6 +9,7 @@ import type { Drawing } from '@/lib/database/schema/records';
 import { AppText } from '@/shared/components/AppText';
 import { Icon } from '@/shared/components/Icon';
 import { Touchable } from '@/shared/components/Touchable';
+import { useHasLargeText } from '@/shared/hooks/useHasLargeText';
 import { drawingStrings } from '@/shared/strings/drawings';
 import { createThemedStyles } from '@/shared/theme/createThemedStyles';
 import { maxFontScales, radii, sizes, spacing } from '@/shared/theme/tokens';
@@ -25,7 +26,7 @@ interface PageCaptionProps {
 export function PageCaption({ drawing, birthday, isCurrent }: PageCaptionProps): ReactElement {
   const styles = useStyles();
   // Large text gets fewer lines, so that the drawing keeps its share of the page.
-  const maxLineCount = useWindowDimensions().fontScale > maxFontScales.bar ? 1 : 2;
+  const maxLineCount = useHasLargeText() ? 1 : 2;
   const title = drawing.title.trim();
   const noteExcerpt = formatNoteExcerpt(drawing.note);
 
