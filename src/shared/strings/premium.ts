@@ -1,5 +1,8 @@
 import { formatCount } from './common';
 
+/** After a lapse, a parent can have many more drawings than the free limit. */
+const DRAWINGS_KEPT = 'Every drawing stays yours.';
+
 export const premiumStrings = {
   title: 'Premium',
   getPremium: 'Get Premium',
@@ -61,7 +64,10 @@ export const paywallStrings = {
 };
 
 export const premiumSettingsStrings = {
-  formatFreeUsage: (usedCount: number, limit: number) => `${usedCount} of ${limit} free pages used`,
+  formatFreeUsage: (usedCount: number, limit: number) =>
+    usedCount < limit
+      ? `${usedCount} of ${limit} free pages used`
+      : `No free pages left. ${DRAWINGS_KEPT}`,
   formatActiveUntil: (date: string) => `Active until ${date}`,
   manage: 'Manage',
   lifetimeStatus: 'Yours for good',
@@ -71,5 +77,6 @@ export const premiumSettingsStrings = {
 export const accessNoticeStrings = {
   formatRemainingPages: (count: number) => `${formatCount(count, 'free page')} left`,
   full: 'No free pages left',
+  fullDetail: DRAWINGS_KEPT,
   readOnly: 'Read-only. The free plan includes one sketchbook.',
 };

@@ -29,9 +29,16 @@ export function AccessNotice({ artistId, style }: AccessNoticeProps): ReactEleme
   return (
     <View style={style}>
       <Touchable onPress={() => requestPremium(notice.reason)} style={styles.notice}>
-        <AppText variant="caption" maxFontSizeMultiplier={maxFontScales.bar} style={styles.message}>
-          {notice.message}
-        </AppText>
+        <View style={styles.message}>
+          <AppText variant="caption" maxFontSizeMultiplier={maxFontScales.bar}>
+            {notice.message}
+          </AppText>
+          {notice.detail !== undefined && (
+            <AppText variant="caption" maxFontSizeMultiplier={maxFontScales.bar}>
+              {notice.detail}
+            </AppText>
+          )}
+        </View>
         <AppText variant="caption" weight="semibold" maxFontSizeMultiplier={maxFontScales.bar}>
           {premiumStrings.getPremium}
         </AppText>

@@ -6,7 +6,10 @@ test.each([
   [24, null],
   [25, { message: '5 free pages left' }],
   [29, { message: '1 free page left' }],
-  [30, { message: 'No free pages left', reason: 'drawingLimit' }],
+  [
+    30,
+    { message: 'No free pages left', detail: 'Every drawing stays yours.', reason: 'drawingLimit' },
+  ],
 ])('with %d drawings on the free tier, the notice is %j', (usedDrawingCount, expectedNotice) => {
   expect(getAccessNotice({ ...FREE, usedDrawingCount }, 'mia')).toEqual(expectedNotice);
 });

@@ -11,6 +11,7 @@ const MAX_NOTICE_REMAINING_COUNT = 5;
 
 interface Notice {
   message: string;
+  detail?: string;
   /** The rule that already blocks the user, if any. */
   reason?: PaywallReason;
 }
@@ -23,6 +24,9 @@ export function getAccessNotice(access: Access, artistId: string): Notice | null
 
   const remainingCount = getRemainingDrawingCount(access);
   if (remainingCount > MAX_NOTICE_REMAINING_COUNT) return null;
-  if (remainingCount === 0) return { message: accessNoticeStrings.full, reason: 'drawingLimit' };
+  if (remainingCount === 0) {
+    const { full, fullDetail } = accessNoticeStrings;
+    return { message: full, detail: fullDetail, reason: 'drawingLimit' };
+  }
   return { message: accessNoticeStrings.formatRemainingPages(remainingCount) };
 }
