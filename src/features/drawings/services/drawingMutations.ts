@@ -1,5 +1,5 @@
 import { assertCanAddDrawing, assertCanEditArtist, readAccess } from '@/features/premium';
-import { insertRecord, updateRecord } from '@/lib/database/records';
+import { insertRecord, updateRecords } from '@/lib/database/records';
 import type { Drawing } from '@/lib/database/schema/records';
 import type { ReadContext, Transaction } from '@/lib/database/types';
 import type { Services } from '@/lib/services/types';
@@ -59,10 +59,10 @@ export async function appendToSketchbook(
   artistId: string,
 ): Promise<void> {
   const firstPosition = await getNextPosition(transaction, artistId);
-  for (const [index, drawing] of movedDrawings.entries()) {
-    const position = firstPosition + index;
-    await updateRecord(transaction, 'drawings', drawing, { artistId, position });
-  }
+  await updateRecords(transaction, 'drawings', movedDrawings, (_, index) => ({
+    artistId,
+    position: firstPosition + index,
+  }));
 }
 
 /** Returns the drawings with `ids`. Throws `PremiumRequiredError` if any of them is read-only. */
@@ -82,13 +82,11 @@ export function editDrawings(
   const changesText = 'title' in edit || 'note' in edit;
 
   return database.write(async (transaction) => {
-    for (const drawing of await getEditableDrawings(transaction, ids)) {
-      // Sync can purge a drawing before its open editor saves. A tombstone must have no text.
-      if (drawing.purgedAt !== null) continue;
-      const fields = changesText
-        ? { ...edit, searchText: createSearchText({ ...drawing, ...edit }) }
-        : edit;
-      await updateRecord(transaction, 'drawings', drawing, fields);
-    }
+    const editableDrawings = await getEditableDrawings(transaction, ids);
+    // Sync can purge a drawing before its open editor saves. A tombstone must have no text.
+    const unpurgedDrawings = editableDrawings.filter(({ purgedAt }) => purgedAt === null);
+    await updateRecords(transaction, 'drawings', unpurgedDrawings, (drawing) =>
+      changesText ? { ...edit, searchText: createSearchText({ ...drawing, ...edit }) } : edit,
+    );
   });
 }
