@@ -13,6 +13,8 @@ import { shadows, spacing } from '@/shared/theme/tokens';
 import type { Size } from '@/shared/types/geometry';
 import { fitSize } from '@/shared/utils/fitSize';
 
+import { getDisplayTitle, getImageSize } from '../utils/drawingFields';
+
 interface DrawingImageProps {
   drawing: Drawing;
   resolution: 'full' | 'thumbnail';
@@ -33,7 +35,7 @@ export function DrawingImage({
   const styles = useStyles();
   const { files } = useServices();
   const { imagePath, thumbPath } = drawing;
-  const size = fitSize({ width: drawing.imageWidth, height: drawing.imageHeight }, bounds);
+  const size = fitSize(getImageSize(drawing), bounds);
 
   if (imagePath === null || thumbPath === null) {
     return (
@@ -61,7 +63,7 @@ export function DrawingImage({
         enforceEarlyResizing={allowDownscaling}
         cachePolicy="memory"
         recyclingKey={imagePath}
-        accessibilityLabel={drawing.title || drawingStrings.untitled}
+        accessibilityLabel={getDisplayTitle(drawing)}
         accessibilityIgnoresInvertColors
         style={styles.image}
       />

@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { useArtist } from '@/features/artists';
-import { FavoriteButton, useDrawingIds } from '@/features/drawings';
+import { FavoriteButton, getImageSize, useDrawingIds } from '@/features/drawings';
 import { canEditArtist, useAccess } from '@/features/premium';
 import type { Drawing } from '@/lib/database/schema/records';
 import { NavigationHeader } from '@/shared/components/NavigationHeader';
@@ -33,7 +33,6 @@ export function PageDetail({ drawing, onDelete }: PageDetailProps): ReactElement
   const isKeyboardVisible = useKeyboardHeight() > 0;
   const [isViewerOpen, setIsViewerOpen] = useState(false);
   const { pendingRotation, rotatePage } = usePageRotation(drawing);
-  const imageSize = { width: drawing.imageWidth, height: drawing.imageHeight };
   // Editable while `access` loads, which avoids a flash. Each write checks the rule itself.
   const isEditable = access === undefined || canEditArtist(access, drawing.artistId);
 
@@ -58,7 +57,7 @@ export function PageDetail({ drawing, onDelete }: PageDetailProps): ReactElement
           }
         />
         <PageDetailLayout
-          imageSize={rotateSize(imageSize, pendingRotation)}
+          imageSize={rotateSize(getImageSize(drawing), pendingRotation)}
           preview={
             <PagePreview
               drawing={drawing}

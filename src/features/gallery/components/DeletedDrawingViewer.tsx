@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
-import { DrawingImage } from '@/features/drawings';
+import { DrawingImage, getDisplayTitle } from '@/features/drawings';
 import { AppText } from '@/shared/components/AppText';
 import { NavigationHeader } from '@/shared/components/NavigationHeader';
 import { Screen } from '@/shared/components/Screen';
@@ -33,7 +33,7 @@ export function DeletedDrawingViewer({
   if (!deletedDrawing) return null;
 
   const { drawing, artist, remainingDayCount } = deletedDrawing;
-  const title = drawing.title || drawingStrings.untitled;
+  const title = getDisplayTitle(drawing);
   const details = [
     artist && deletionStrings.formatArtist(artist.name),
     drawingStrings.formatDrawnDate(formatCalendarDate(drawing.drawnAt)),
