@@ -8,11 +8,11 @@ import { AppText } from '@/shared/components/AppText';
 import { Button } from '@/shared/components/Button';
 import { Icon } from '@/shared/components/Icon';
 import { UserFacingError } from '@/shared/errors';
+import { useAnnouncement } from '@/shared/hooks/useAnnouncement';
 import { captureStrings } from '@/shared/strings/capture';
 import { createThemedStyles } from '@/shared/theme/createThemedStyles';
 import { radii, sizes, spacing } from '@/shared/theme/tokens';
 
-import { useAnnouncement } from '../hooks/useAnnouncement';
 import type { FailedShot } from '../types';
 
 interface FailedShotStateProps {

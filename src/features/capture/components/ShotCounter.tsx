@@ -5,12 +5,12 @@ import Animated, { ZoomIn } from 'react-native-reanimated';
 import { DrawingImage } from '@/features/drawings';
 import { AppText } from '@/shared/components/AppText';
 import { Touchable } from '@/shared/components/Touchable';
+import { useAnnouncement } from '@/shared/hooks/useAnnouncement';
 import { captureStrings } from '@/shared/strings/capture';
 import { createThemedStyles } from '@/shared/theme/createThemedStyles';
 import { maxFontScales, radii } from '@/shared/theme/tokens';
 import { useColors } from '@/shared/theme/useColors';
 
-import { useAnnouncement } from '../hooks/useAnnouncement';
 import type { SavedShot } from '../types';
 
 const THUMBNAIL_BOUNDS = { width: 62, height: 62 };

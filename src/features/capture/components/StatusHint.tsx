@@ -4,11 +4,11 @@ import { View } from 'react-native';
 
 import { AppText } from '@/shared/components/AppText';
 import { Icon } from '@/shared/components/Icon';
+import { useAnnouncement } from '@/shared/hooks/useAnnouncement';
 import { captureStrings } from '@/shared/strings/capture';
 import { createThemedStyles } from '@/shared/theme/createThemedStyles';
 import { maxFontScales, radii, sizes, spacing } from '@/shared/theme/tokens';
 
-import { useAnnouncement } from '../hooks/useAnnouncement';
 import type { CaptureStatus } from '../utils/autoCapture';
 
 /** `ShotCounter` announces each save. Announcing the other statuses would interrupt it. */

@@ -1,7 +1,8 @@
-import { type ReactElement, type ReactNode, useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { AppText } from '@/shared/components/AppText';
+import { useAnnouncement } from '@/shared/hooks/useAnnouncement';
 import { createThemedStyles } from '@/shared/theme/createThemedStyles';
 import { radii, spacing } from '@/shared/theme/tokens';
 
@@ -19,9 +20,7 @@ export function StepLayout({ icon, title, message, children }: StepLayoutProps):
   const styles = useStyles();
 
   // The step can change without a tap, when a sync ends.
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+  useAnnouncement(title);
 
   return (
     <View style={styles.container}>

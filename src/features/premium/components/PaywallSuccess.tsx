@@ -1,10 +1,11 @@
 import { type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useServices } from '@/lib/services/context';
 import { AppText } from '@/shared/components/AppText';
 import { Button } from '@/shared/components/Button';
 import { ScrollContent } from '@/shared/components/ScrollContent';
+import { useAnnouncement } from '@/shared/hooks/useAnnouncement';
 import { paywallStrings } from '@/shared/strings/premium';
 import { sizes, spacing } from '@/shared/theme/tokens';
 import { navigateBack } from '@/shared/utils/navigation';
@@ -22,9 +23,9 @@ interface PaywallSuccessProps {
 export function PaywallSuccess({ hasSubscriptionToCancel }: PaywallSuccessProps): ReactElement {
   const { system } = useServices();
 
+  useAnnouncement(paywallStrings.successHeading);
   useEffect(() => {
     system.playHaptic('success');
-    AccessibilityInfo.announceForAccessibility(paywallStrings.successHeading);
   }, [system]);
 
   return (
