@@ -41,14 +41,14 @@ export function CropEditor({
 }: CropEditorProps): ReactElement {
   const services = useServices();
   const crop = useCropState(drawing);
-  const recrop = useMutation({
+  const recropMutation = useMutation({
     mutationFn: () => recropDrawing(services, drawing.id, crop.corners),
   });
-  const isSaving = recrop.isPending || recrop.isSuccess;
+  const isSaving = recropMutation.isPending || recropMutation.isSuccess;
   const hasPhoto = drawing.imagePath !== null;
 
   function saveCrop(): void {
-    recrop.mutate(undefined, {
+    recropMutation.mutate(undefined, {
       onSuccess() {
         services.system.playHaptic('success');
         onSaved();
