@@ -13,7 +13,7 @@ const RADIUS = 54;
 const DIAMETER = 2 * RADIUS;
 const MAGNIFICATION = 2.5;
 /** From the corner to the magnifier's center, which keeps it clear of the finger. */
-const DISTANCE = 100;
+const CORNER_DISTANCE = 100;
 const CROSSHAIR_PATH = `M${RADIUS - 8} ${RADIUS}h16M${RADIUS} ${RADIUS - 8}v16`;
 
 interface MagnifierProps {
@@ -37,8 +37,9 @@ export function Magnifier({
   const positionStyle = useAnimatedStyle(() => {
     const { x, y } = toViewPoint(corner.get(), photoFrame);
     // Near the top edge, it moves along an arc from above the finger to beside it.
-    const offsetY = clamp(y - RADIUS, -DISTANCE, DISTANCE);
-    const offsetX = Math.sqrt(DISTANCE ** 2 - offsetY ** 2) * (x < viewportWidth / 2 ? 1 : -1);
+    const offsetY = clamp(y - RADIUS, -CORNER_DISTANCE, CORNER_DISTANCE);
+    const offsetX =
+      Math.sqrt(CORNER_DISTANCE ** 2 - offsetY ** 2) * (x < viewportWidth / 2 ? 1 : -1);
     return {
       opacity: draggedIndex.get() === null ? 0 : 1,
       transform: [
