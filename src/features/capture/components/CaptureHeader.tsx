@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { Spinner } from '@/shared/components/Spinner';
 import { TextButton } from '@/shared/components/TextButton';
 import { captureStrings } from '@/shared/strings/capture';
 import { commonStrings } from '@/shared/strings/common';
 import { sizes, spacing } from '@/shared/theme/tokens';
-import { useColors } from '@/shared/theme/useColors';
 
 interface CaptureHeaderProps {
   leading?: ReactNode;
@@ -20,19 +20,13 @@ export function CaptureHeader({
   onDone,
   children,
 }: CaptureHeaderProps): ReactElement {
-  const colors = useColors();
-
   return (
     <View style={styles.header}>
       <View style={styles.side}>{leading}</View>
       {children}
       <View style={[styles.side, styles.trailing]}>
         {isFinishing ? (
-          <ActivityIndicator
-            accessibilityLabel={captureStrings.hints.saving}
-            color={colors.textPrimary}
-            style={styles.spinner}
-          />
+          <Spinner accessibilityLabel={captureStrings.hints.saving} style={styles.spinner} />
         ) : (
           <TextButton label={commonStrings.done} onPress={onDone} />
         )}

@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { View } from 'react-native';
 import Animated, { ZoomIn } from 'react-native-reanimated';
 
 import { DrawingImage } from '@/features/drawings';
 import { AppText } from '@/shared/components/AppText';
+import { Spinner } from '@/shared/components/Spinner';
 import { Touchable } from '@/shared/components/Touchable';
 import { useAnnouncement } from '@/shared/hooks/useAnnouncement';
 import { captureStrings } from '@/shared/strings/capture';
 import { createThemedStyles } from '@/shared/theme/createThemedStyles';
 import { maxFontScales, radii } from '@/shared/theme/tokens';
-import { useColors } from '@/shared/theme/useColors';
 
 import type { SavedShot } from '../types';
 
@@ -23,7 +23,6 @@ interface ShotCounterProps {
 
 /** The last saved shot, with the number of shots that have been committed in this session. */
 export function ShotCounter({ savedShots, isSaving, onPress }: ShotCounterProps): ReactElement {
-  const colors = useColors();
   const styles = useStyles();
   const lastShot = savedShots.at(-1);
   const label = captureStrings.formatShotCount(savedShots.length);
@@ -59,7 +58,7 @@ export function ShotCounter({ savedShots, isSaving, onPress }: ShotCounterProps)
           </Animated.View>
         </Touchable>
       )}
-      {isSaving && <ActivityIndicator aria-hidden color={colors.paper} style={styles.spinner} />}
+      {isSaving && <Spinner aria-hidden color="paper" style={styles.spinner} />}
     </View>
   );
 }

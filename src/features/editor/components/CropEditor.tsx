@@ -4,7 +4,7 @@ import Maximize from 'lucide-react-native/icons/maximize';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { recropDrawing } from '@/features/drawings';
 import { FULL_FRAME_CORNERS } from '@/features/scanner';
@@ -13,12 +13,13 @@ import { useServices } from '@/lib/services/context';
 import { AppText } from '@/shared/components/AppText';
 import { EmptyState } from '@/shared/components/EmptyState';
 import { NavigationHeader } from '@/shared/components/NavigationHeader';
+import { Spinner } from '@/shared/components/Spinner';
 import { TextButton } from '@/shared/components/TextButton';
 import { ToolbarButton } from '@/shared/components/Toolbar';
 import { commonStrings } from '@/shared/strings/common';
 import { drawingStrings } from '@/shared/strings/drawings';
 import { cropStrings } from '@/shared/strings/editor';
-import { sizes, spacing, viewerColors } from '@/shared/theme/tokens';
+import { sizes, spacing } from '@/shared/theme/tokens';
 import { navigateBack } from '@/shared/utils/navigation';
 
 import { useCropState } from '../hooks/useCropState';
@@ -70,11 +71,7 @@ export function CropEditor({
         }
         trailing={
           isSaving ? (
-            <ActivityIndicator
-              accessibilityLabel={cropStrings.saving}
-              color={viewerColors.textPrimary}
-              style={styles.spinner}
-            />
+            <Spinner accessibilityLabel={cropStrings.saving} style={styles.spinner} />
           ) : (
             <TextButton label={commonStrings.save} disabled={!hasPhoto} onPress={saveCrop} />
           )
