@@ -2,6 +2,7 @@ import { isEqual } from 'es-toolkit/predicate';
 
 import { FULL_FRAME_CORNERS, straightenPhoto } from '@/features/scanner';
 import type { Drawing } from '@/lib/database/schema/records';
+import { hasFile } from '@/lib/files/hasFile';
 import type { ImageFile } from '@/lib/services/imageNormalizer';
 import type { Services } from '@/lib/services/types';
 import { UserFacingError } from '@/shared/errors';
@@ -28,7 +29,7 @@ export async function assertHasOriginal(
   { files }: Services,
   { originalPath }: Drawing,
 ): Promise<void> {
-  if ((await files.getFileSize(files.getDocumentUri(originalPath))) === null) {
+  if (!(await hasFile(files, files.getDocumentUri(originalPath)))) {
     throw new UserFacingError(
       `originalPath ${originalPath} does not exist`,
       drawingStrings.imagePending,
