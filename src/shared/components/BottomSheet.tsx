@@ -2,7 +2,7 @@ import { Portal } from '@gorhom/portal';
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 
-import { dismissToast } from '@/shared/feedback/toast';
+import { registerOpenSheet } from '@/shared/feedback/toast';
 import { ColorsContext, useColors } from '@/shared/theme/useColors';
 
 import { SheetPanel } from './SheetPanel';
@@ -31,9 +31,8 @@ export function BottomSheet({
 
   useEffect(() => {
     if (!isOpen) return;
-    // The keyboard or an earlier toast would cover the sheet's controls.
     Keyboard.dismiss();
-    dismissToast();
+    return registerOpenSheet();
   }, [isOpen]);
 
   function handleClosed(): void {

@@ -23,7 +23,7 @@ export function ToastHost(): ReactElement | null {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardHeight();
-  const toast = useStore(toastStore, (state) => state.toast);
+  const { toast, openSheetCount } = useStore(toastStore);
 
   useEffect(() => {
     if (!toast) return;
@@ -35,6 +35,7 @@ export function ToastHost(): ReactElement | null {
   if (!toast) return null;
   const { message, action } = toast;
   const bottom = Math.max(insets.bottom + BOTTOM_OFFSET, keyboardHeight + spacing.md);
+  const position = openSheetCount > 0 ? { top: insets.top + spacing.sm } : { bottom };
 
   function handleActionPress(): void {
     dismissToast();
@@ -42,7 +43,7 @@ export function ToastHost(): ReactElement | null {
   }
 
   return (
-    <View style={[styles.container, { bottom }]}>
+    <View style={[styles.container, position]}>
       <Animated.View key={message} role="alert" entering={FadeInDown} style={styles.pill}>
         <Touchable
           accessibilityHint={commonStrings.dismissHint}
