@@ -56,7 +56,8 @@ function findTextAfterLayout(text) {
 
 test('renders Artist setup on a fresh install', async () => {
   const services = createTestServices();
-  await setTestPremium(services, false);
+  // Opens the database before `renderRouter` installs fake timers.
+  await services.database.read(async () => {});
 
   renderApp(services, '/');
 

@@ -1,21 +1,14 @@
-import { noop } from 'es-toolkit/function';
-
 import { createBackup } from '@/features/backup/services/createBackup';
 import { editDrawings } from '@/features/drawings';
 import type { Drawing, VoiceNote } from '@/lib/database/schema/records';
-import type { TaskControl } from '@/shared/feedback/progress';
 
 import type { TestServices } from './createTestServices';
-import { addTestArtist, addTestDrawing } from './fixtures';
-import { createTestDevice, editTestArtist } from './syncFixtures';
+import { addTestArtist, addTestDrawing, setRecordFields } from './fixtures';
+import { NOOP_TASK_CONTROL } from './progress';
+import { createTestDevice } from './syncFixtures';
 import { addTestVoiceNote } from './voiceNoteFixtures';
 
 export const PICKED_URI = 'file:///picked/';
-
-export const UNCANCELLED: TaskControl = {
-  signal: new AbortController().signal,
-  reportProgress: noop,
-};
 
 interface BackupSource {
   source: TestServices;
@@ -29,7 +22,7 @@ export async function createBackupSource(): Promise<BackupSource> {
   const artist = await addTestArtist(source);
   const avatarRef = 'avatars/mia.jpg';
   await source.files.writeBytes(source.files.getDocumentUri(avatarRef), Buffer.from('avatar'));
-  await editTestArtist(source, artist.id, { avatarKind: 'photo', avatarRef });
+  await setRecordFields(source, 'artists', artist.id, { avatarKind: 'photo', avatarRef });
 
   const drawing = await addTestDrawing(source, artist.id, Buffer.from('photo'));
   await editDrawings(source, [drawing.id], { title: 'Our house 🏠', note: 'The door is blue' });
@@ -39,7 +32,7 @@ export async function createBackupSource(): Promise<BackupSource> {
 
 /** Backs up `source` to the disk of `target`, whose directory picker then returns the backup. */
 export async function transferBackup(source: TestServices, target: TestServices): Promise<string> {
-  const { backupUri } = (await createBackup(source, PICKED_URI, UNCANCELLED))!;
+  const { backupUri } = (await createBackup(source, PICKED_URI, NOOP_TASK_CONTROL))!;
   for (const uri of source.files.listAllFiles().filter((uri) => uri.startsWith(backupUri))) {
     await target.files.writeBytes(uri, await source.files.readBytes(uri));
   }

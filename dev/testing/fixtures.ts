@@ -1,8 +1,18 @@
+import { setTestPremium } from '@dev/stand-ins/billing/nodeBilling';
+
 import { createArtist } from '@/features/artists';
 import { insertDrawing } from '@/features/drawings';
 import { FULL_FRAME_CORNERS } from '@/features/scanner';
+import {
+  findRecord,
+  type RecordFields,
+  type RecordTable,
+  updateRecord,
+} from '@/lib/database/records';
 import type { Artist, Drawing } from '@/lib/database/schema/records';
 import type { Services } from '@/lib/services/types';
+
+import { createTestServices, type TestServices } from './createTestServices';
 
 /** Creates an artist. Any after the first requires Premium. */
 export function addTestArtist(services: Services, name = 'Mia'): Promise<Artist> {
@@ -49,4 +59,33 @@ export async function addTestDrawings(
   const ids: string[] = [];
   while (ids.length < drawingCount) ids.push((await addTestDrawing(services, artistId)).id);
   return ids;
+}
+
+interface TwoArtists {
+  services: TestServices;
+  mia: Artist;
+  leo: Artist;
+}
+
+/** Creates a Premium device on which Mia is the first artist and Leo is the active one. */
+export async function createTwoArtists(): Promise<TwoArtists> {
+  const services = createTestServices();
+  await setTestPremium(services, true);
+  const mia = await addTestArtist(services, 'Mia');
+  const leo = await addTestArtist(services, 'Leo');
+  return { services, mia, leo };
+}
+
+/** Writes `fields` without validation or access checks. */
+export function setRecordFields<Table extends RecordTable>(
+  { database }: Services,
+  tableName: Table,
+  id: string,
+  fields: Partial<RecordFields<Table>>,
+): Promise<void> {
+  return database.write(async (transaction) => {
+    const record = await findRecord(transaction, tableName, id);
+    if (!record) throw new Error(`no record in ${tableName} has id ${id}`);
+    await updateRecord(transaction, tableName, record, fields);
+  });
 }

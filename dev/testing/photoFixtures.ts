@@ -1,7 +1,5 @@
 import type { Sharp } from 'sharp';
 
-import type { Services } from '@/lib/services/types';
-
 import { createTestServices, type TestServices } from './createTestServices';
 import { addTestArtist } from './fixtures';
 import { renderSheetPhoto } from './testPhotos';
@@ -18,9 +16,4 @@ export async function createSaveFixture(photo: Sharp = renderSheetPhoto()): Prom
   const sourceUri = services.files.getCacheUri('source.jpg');
   await services.files.writeBytes(sourceUri, await photo.jpeg().toBuffer());
   return { services, request: { sourceUri, artistId: (await addTestArtist(services)).id } };
-}
-
-export function readDocument({ files }: Services, path: string | null): Promise<Uint8Array> {
-  if (path === null) throw new Error('path must not be null');
-  return files.readBytes(files.getDocumentUri(path));
 }

@@ -1,10 +1,7 @@
 import { setTestPremium } from '@dev/stand-ins/billing/nodeBilling';
 
-import { listArtists } from '@/features/artists';
-import { getDrawing } from '@/features/drawings';
-import { enableSync, hasDocumentFile } from '@/features/sync';
+import { enableSync } from '@/features/sync';
 import { runSync } from '@/features/sync/engine/runSync';
-import { findRecord, type RecordFields, updateRecord } from '@/lib/database/records';
 import type { Drawing } from '@/lib/database/schema/records';
 import type { Services } from '@/lib/services/types';
 
@@ -64,30 +61,4 @@ export async function editServerRecord(
     record.fieldUpdatedAt[field] = clock.now;
   }
   await zone.saveRecords([{ key, payload: JSON.stringify(record), version }]);
-}
-
-/** Writes `fields` without the artist form's rules. */
-export function editTestArtist(
-  { database }: Services,
-  id: string,
-  fields: Partial<RecordFields<'artists'>>,
-): Promise<void> {
-  return database.write(async (transaction) => {
-    const artist = await findRecord(transaction, 'artists', id);
-    await updateRecord(transaction, 'artists', artist!, fields);
-  });
-}
-
-export function readDrawing({ database }: Services, id: string): Promise<Drawing> {
-  return database.read((context) => getDrawing(context, id));
-}
-
-export async function listArtistNames({ database }: Services): Promise<string[]> {
-  return (await database.read(listArtists)).map(({ name }) => name);
-}
-
-/** Returns the text of the file at `path` in the documents directory, or null if there is none. */
-export async function readDocument({ files }: Services, path: string): Promise<string | null> {
-  if (!(await hasDocumentFile(files, path))) return null;
-  return Buffer.from(await files.readBytes(files.getDocumentUri(path))).toString();
 }

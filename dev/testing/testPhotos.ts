@@ -62,6 +62,10 @@ export function renderTransparentDrawing(): Sharp {
   return renderSvg(`<circle cx="160" cy="120" r="60" fill="rgb(${COLORS.red})"/>`);
 }
 
+export function renderBlankImage(width: number, height: number): Sharp {
+  return sharp({ create: { width, height, channels: 3, background: 'gray' } });
+}
+
 export async function createPhotoFile(fileName: string, image: Sharp): Promise<PhotoFile> {
   return { fileName, bytes: await image.toBuffer() };
 }

@@ -1,12 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
-import sharp from 'sharp';
+import { renderBlankImage } from '@dev/testing/testPhotos';
 
 import type { Camera, CameraFeed } from '@/lib/services/camera';
 import type { FileStore } from '@/lib/services/fileStore';
 import type { Rotation } from '@/shared/types/geometry';
-
-const BLANK_PHOTO = { width: 120, height: 160, channels: 3, background: 'gray' } as const;
 
 interface NodeCamera extends Camera {
   previewRotation: Rotation;
@@ -21,7 +19,7 @@ export function createNodeCamera(files: FileStore): NodeCamera {
       readLatestFrame: async () => null,
       async takePhoto() {
         const uri = files.getCacheUri(`Camera/${randomUUID()}.jpg`);
-        await files.writeBytes(uri, await sharp({ create: BLANK_PHOTO }).jpeg().toBuffer());
+        await files.writeBytes(uri, await renderBlankImage(120, 160).jpeg().toBuffer());
         return { uri, exifRotation: 90 };
       },
     },

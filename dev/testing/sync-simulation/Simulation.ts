@@ -14,7 +14,7 @@ import { createSimulatedDevice, type SimulatedDevice } from './SimulatedDevice';
 import { DEVICE_COUNT, type Step } from './steps';
 
 const PAGE_SIZE = 4;
-const MAX_SETTLING_SYNC_COUNT = 20;
+const MAX_CONVERGENCE_SYNC_COUNT = 20;
 
 /** A drawing as a user's action left it on one device. */
 export interface Write {
@@ -80,10 +80,10 @@ export class Simulation {
   }
 
   /** Syncs the devices in turn, without faults, until each has synced since the last upload. */
-  async settle(): Promise<void> {
+  async syncUntilConverged(): Promise<void> {
     let idleSyncCount = 0;
     for (let syncIndex = 0; idleSyncCount < DEVICE_COUNT; syncIndex++) {
-      if (syncIndex === MAX_SETTLING_SYNC_COUNT) {
+      if (syncIndex === MAX_CONVERGENCE_SYNC_COUNT) {
         throw new Error(`devices still send changes after ${syncIndex} syncs`);
       }
       const device = this.devices[syncIndex % DEVICE_COUNT];

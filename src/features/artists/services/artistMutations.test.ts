@@ -1,20 +1,11 @@
 import { setTestPremium } from '@dev/stand-ins/billing/nodeBilling';
 import { createTestServices } from '@dev/testing/createTestServices';
-import { addTestArtist, addTestDrawing } from '@dev/testing/fixtures';
+import { addTestArtist, addTestDrawing, createTwoArtists } from '@dev/testing/fixtures';
 
 import { deleteDrawings, restoreDrawings } from '@/features/drawings';
 
 import { deleteArtist, updateArtist } from './artistMutations';
 import { findActiveArtist } from './artistQueries';
-
-/** Leo is the active artist. */
-async function createTwoArtists() {
-  const services = createTestServices();
-  await setTestPremium(services, true);
-  const mia = await addTestArtist(services, 'Mia');
-  const leo = await addTestArtist(services, 'Leo');
-  return { services, mia, leo };
-}
 
 describe('createArtist', () => {
   test('trims the name', async () => {

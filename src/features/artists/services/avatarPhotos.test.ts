@@ -1,6 +1,7 @@
 import { setTestPremium } from '@dev/stand-ins/billing/nodeBilling';
 import { createTestServices, type TestServices } from '@dev/testing/createTestServices';
 import { addTestArtist } from '@dev/testing/fixtures';
+import { renderBlankImage } from '@dev/testing/testPhotos';
 import sharp from 'sharp';
 
 import { UnreadableImageError } from '@/lib/services/imageNormalizer';
@@ -9,7 +10,7 @@ import { createArtist, deleteArtist, updateArtist } from './artistMutations';
 import { type PendingPhoto, pickAvatarPhoto } from './avatarPhotos';
 
 async function pickTestPhoto(services: TestServices) {
-  const image = sharp({ create: { width: 1024, height: 768, channels: 3, background: 'red' } });
+  const image = renderBlankImage(1024, 768);
   services.photoPicker.selection = [{ fileName: 'leo.png', bytes: await image.png().toBuffer() }];
   return (await pickAvatarPhoto(services))!;
 }

@@ -1,4 +1,5 @@
-import { createBackupSource, PICKED_URI, UNCANCELLED } from '@dev/testing/backupFixtures';
+import { createBackupSource, PICKED_URI } from '@dev/testing/backupFixtures';
+import { NOOP_TASK_CONTROL } from '@dev/testing/progress';
 
 import { deleteDrawings, purgeDrawings } from '@/features/drawings';
 import { StorageFullError } from '@/shared/errors';
@@ -16,7 +17,7 @@ function listPickedFiles({ files }) {
 test('writes originals, pages, audio, avatars and the manifest to a dated directory', async () => {
   const { source, drawing, voiceNote } = await createBackupSource();
 
-  await createBackup(source, PICKED_URI, UNCANCELLED);
+  await createBackup(source, PICKED_URI, NOOP_TASK_CONTROL);
 
   expect(listPickedFiles(source)).toEqual([
     `${BACKUP_URI}/avatars/mia.jpg`,
@@ -31,7 +32,7 @@ test('writes originals, pages, audio, avatars and the manifest to a dated direct
 test('lists each title, note and date in the manifest', async () => {
   const { source } = await createBackupSource();
 
-  await createBackup(source, PICKED_URI, UNCANCELLED);
+  await createBackup(source, PICKED_URI, NOOP_TASK_CONTROL);
 
   const { entries } = await readManifest(source.files, BACKUP_URI);
   expect(entries[1].record.fields).toMatchObject({
@@ -46,7 +47,7 @@ test('omits a purged drawing and its voice note', async () => {
   await deleteDrawings(source, [drawing.id]);
   await purgeDrawings(source, [drawing.id]);
 
-  await createBackup(source, PICKED_URI, UNCANCELLED);
+  await createBackup(source, PICKED_URI, NOOP_TASK_CONTROL);
 
   const { entries } = await readManifest(source.files, BACKUP_URI);
   expect(entries.map(({ record }) => record.table)).toEqual(['artists']);
@@ -54,14 +55,14 @@ test('omits a purged drawing and its voice note', async () => {
 
 test('gives a second backup in the same minute its own directory', async () => {
   const { source } = await createBackupSource();
-  await createBackup(source, PICKED_URI, UNCANCELLED);
+  await createBackup(source, PICKED_URI, NOOP_TASK_CONTROL);
 
-  const { backupUri } = await createBackup(source, PICKED_URI, UNCANCELLED);
+  const { backupUri } = await createBackup(source, PICKED_URI, NOOP_TASK_CONTROL);
 
   expect(backupUri).toBe(`${BACKUP_URI}%20(2)`);
 });
 
-test('tells the parent how many files have not arrived', async () => {
+test('reports the count of files that have not arrived', async () => {
   const { source, drawing } = await createBackupSource();
   await source.files.deleteFile(source.files.getDocumentUri(drawing.originalPath));
 
@@ -72,7 +73,7 @@ test('tells the parent how many files have not arrived', async () => {
   ]);
 });
 
-test('leaves nothing behind when cancelled', async () => {
+test('leaves no file when cancelled', async () => {
   const { source } = await createBackupSource();
   const abortController = new AbortController();
   const control = { signal: abortController.signal, reportProgress: () => abortController.abort() };
@@ -81,20 +82,24 @@ test('leaves nothing behind when cancelled', async () => {
   expect(listPickedFiles(source)).toEqual([]);
 });
 
-test('leaves nothing behind when the destination is full', async () => {
+test('leaves no file when the destination is full', async () => {
   const { source } = await createBackupSource();
   jest.spyOn(source.files, 'copyFile').mockRejectedValue(new StorageFullError());
 
-  await expect(createBackup(source, PICKED_URI, UNCANCELLED)).rejects.toThrow(StorageFullError);
+  await expect(createBackup(source, PICKED_URI, NOOP_TASK_CONTROL)).rejects.toThrow(
+    StorageFullError,
+  );
   expect(listPickedFiles(source)).toEqual([]);
 });
 
-test('marks a backup as incomplete if it stops without a chance to clean up', async () => {
+test('marks a backup as incomplete if its cleanup also fails', async () => {
   const { source } = await createBackupSource();
   jest.spyOn(source.files, 'getFileChecksum').mockRejectedValue(new Error('drive removed'));
   jest.spyOn(source.files, 'deleteDirectory').mockRejectedValue(new Error('drive removed'));
 
-  await expect(createBackup(source, PICKED_URI, UNCANCELLED)).rejects.toThrow('drive removed');
+  await expect(createBackup(source, PICKED_URI, NOOP_TASK_CONTROL)).rejects.toThrow(
+    'drive removed',
+  );
 
   expect(listPickedFiles(source)).toContain(`${BACKUP_URI}/INCOMPLETE.txt`);
   await expect(readManifest(source.files, BACKUP_URI)).rejects.toThrow('problem: incomplete');

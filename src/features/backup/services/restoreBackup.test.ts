@@ -1,14 +1,16 @@
 import { setTestPremium } from '@dev/stand-ins/billing/nodeBilling';
 import { createBackupSource, prepareRestore, transferBackup } from '@dev/testing/backupFixtures';
-import { addTestArtist, addTestDrawing, addTestDrawings } from '@dev/testing/fixtures';
+import {
+  addTestArtist,
+  addTestDrawing,
+  addTestDrawings,
+  setRecordFields,
+} from '@dev/testing/fixtures';
+import { listArtistNames, listPageIds, readDocumentText, readDrawing } from '@dev/testing/queries';
 import {
   createSyncDevice,
   createSyncedPair,
   createTestDevice,
-  editTestArtist,
-  listArtistNames,
-  readDocument,
-  readDrawing,
   syncDevices,
 } from '@dev/testing/syncFixtures';
 import { addTestVoiceNote } from '@dev/testing/voiceNoteFixtures';
@@ -18,7 +20,6 @@ import { findActiveArtist, listArtists } from '@/features/artists';
 import {
   deleteDrawings,
   editDrawings,
-  listDrawingIds,
   purgeDrawings,
   purgeExpiredDrawings,
   restoreDrawings,
@@ -26,10 +27,6 @@ import {
 import { StorageFullError } from '@/shared/errors';
 
 import { runRestoreFlow } from './backupFlows';
-
-function listPageIds({ database }, artistId) {
-  return database.read((context) => listDrawingIds(context, artistId));
-}
 
 describe('an intact backup', () => {
   test('restores the text, the page, the audio and the avatar', async () => {
@@ -39,9 +36,9 @@ describe('an intact backup', () => {
 
     const restored = await readDrawing(target, drawing.id);
     expect(restored).toMatchObject({ title: 'Our house 🏠', voiceNoteId: voiceNote.id });
-    expect(await readDocument(target, restored.imagePath)).toBe('photo');
-    expect(await readDocument(target, voiceNote.path)).toBe('audio');
-    expect(await readDocument(target, 'avatars/mia.jpg')).toBe('avatar');
+    expect(await readDocumentText(target, restored.imagePath)).toBe('photo');
+    expect(await readDocumentText(target, voiceNote.path)).toBe('audio');
+    expect(await readDocumentText(target, 'avatars/mia.jpg')).toBe('avatar');
   });
 
   test('duplicates nothing when restored twice', async () => {
@@ -134,7 +131,7 @@ describe('a device with its own drawings by an artist of the same name', () => {
   test('keeps a birthday that the backup lacks', async () => {
     const { target } = await prepareRestore();
     const { id } = await addTestArtist(target, 'Mia');
-    await editTestArtist(target, id, { birthday: '2020-01-10' });
+    await setRecordFields(target, 'artists', id, { birthday: '2020-01-10' });
     await addTestDrawing(target, id);
 
     await runRestoreFlow(target);
@@ -144,10 +141,10 @@ describe('a device with its own drawings by an artist of the same name', () => {
 
   test('keeps both artists if their birthdays differ', async () => {
     const { source, drawing } = await createBackupSource();
-    await editTestArtist(source, drawing.artistId, { birthday: '2018-05-02' });
+    await setRecordFields(source, 'artists', drawing.artistId, { birthday: '2018-05-02' });
     const target = createTestDevice();
     const { id } = await addTestArtist(target, 'Mia');
-    await editTestArtist(target, id, { birthday: '2020-01-10' });
+    await setRecordFields(target, 'artists', id, { birthday: '2020-01-10' });
     await addTestDrawing(target, id);
     await transferBackup(source, target);
 
@@ -174,7 +171,7 @@ describe('a drawing that was purged after the backup', () => {
     await runRestoreFlow(source);
 
     expect((await readDrawing(source, drawing.id)).note).toBe('');
-    expect(await readDocument(source, drawing.originalPath)).toBeNull();
+    expect(await readDocumentText(source, drawing.originalPath)).toBeNull();
   });
 
   test('returns to Recently deleted with its text, page and audio', async () => {
@@ -184,8 +181,8 @@ describe('a drawing that was purged after the backup', () => {
 
     const recovered = await readDrawing(source, drawing.id);
     expect(recovered).toMatchObject({ deleted: true, purgedAt: null, note: 'The door is blue' });
-    expect(await readDocument(source, recovered.imagePath)).toBe('photo');
-    expect(await readDocument(source, voiceNote.path)).toBe('audio');
+    expect(await readDocumentText(source, recovered.imagePath)).toBe('photo');
+    expect(await readDocumentText(source, voiceNote.path)).toBe('audio');
   });
 
   test('gets a new retention period', async () => {
@@ -213,7 +210,7 @@ describe('a drawing that was purged after the backup', () => {
 
     const recovered = await readDrawing(tablet, drawing.id);
     expect(recovered).toMatchObject({ deleted: false, title: 'Cat' });
-    expect(await readDocument(tablet, recovered.imagePath)).toBe('\x01\x02\x03');
-    expect(await readDocument(tablet, voiceNote.path)).toBe('audio');
+    expect(await readDocumentText(tablet, recovered.imagePath)).toBe('\x01\x02\x03');
+    expect(await readDocumentText(tablet, voiceNote.path)).toBe('audio');
   });
 });

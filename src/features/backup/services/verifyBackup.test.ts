@@ -6,12 +6,8 @@ import {
   transferBackup,
 } from '@dev/testing/backupFixtures';
 import { addTestDrawings } from '@dev/testing/fixtures';
-import {
-  createTestDevice,
-  listArtistNames,
-  readDocument,
-  readDrawing,
-} from '@dev/testing/syncFixtures';
+import { listArtistNames, readDocumentText, readDrawing } from '@dev/testing/queries';
+import { createTestDevice } from '@dev/testing/syncFixtures';
 
 import { drawings } from '@/lib/database/schema/records';
 import { joinUri } from '@/lib/files/joinUri';
@@ -38,7 +34,7 @@ describe('a copied backup', () => {
     await runRestoreFlow(target);
 
     expect(target.system.alerts).toEqual([]);
-    expect(await readDocument(target, drawing.originalPath)).toBe('photo');
+    expect(await readDocumentText(target, drawing.originalPath)).toBe('photo');
   });
 
   test('restores when a cloud drive has kept the deleted INCOMPLETE.txt', async () => {
@@ -48,7 +44,7 @@ describe('a copied backup', () => {
     await runRestoreFlow(target);
 
     expect(target.system.alerts).toEqual([]);
-    expect(await readDocument(target, drawing.originalPath)).toBe('photo');
+    expect(await readDocumentText(target, drawing.originalPath)).toBe('photo');
   });
 });
 
@@ -132,8 +128,8 @@ describe('a backup with a damaged or missing file', () => {
 
     await runRestoreFlow(target);
 
-    expect(await readDocument(target, drawing.originalPath)).toBe('photo');
-    expect(await readDocument(target, voiceNote.path)).toBeNull();
+    expect(await readDocumentText(target, drawing.originalPath)).toBe('photo');
+    expect(await readDocumentText(target, voiceNote.path)).toBeNull();
   });
 
   test('restores without manifest.sha256', async () => {
@@ -142,7 +138,7 @@ describe('a backup with a damaged or missing file', () => {
 
     await runRestoreFlow(target);
 
-    expect(await readDocument(target, drawing.originalPath)).toBe('photo');
+    expect(await readDocumentText(target, drawing.originalPath)).toBe('photo');
   });
 
   test('restores the page image of a drawing whose original is damaged', async () => {
@@ -152,20 +148,28 @@ describe('a backup with a damaged or missing file', () => {
     await runRestoreFlow(target);
 
     const { imagePath } = await readDrawing(target, drawing.id);
-    expect(await readDocument(target, imagePath)).toBe('photo');
+    expect(await readDocumentText(target, imagePath)).toBe('photo');
   });
+});
 
-  test('restores the other parts of the manifest, and says how many drawings they have', async () => {
+describe('a backup with a missing manifest part', () => {
+  let target;
+
+  beforeAll(async () => {
     const { source, drawing } = await createBackupSource();
     await setTestPremium(source, true);
     await addTestDrawings(source, drawing.artistId, 500);
-    const target = createTestDevice();
+    target = createTestDevice();
     const backupUri = await transferBackup(source, target);
     await target.files.deleteFile(`${backupUri}/manifests/manifest-2.json`);
-
     await runRestoreFlow(target);
+  });
 
+  test('reports the count of restorable drawings', () => {
     expect(target.system.alerts[0].message).toContain('498 of 501 drawings can be restored');
+  });
+
+  test('restores the drawings of the other parts', async () => {
     expect(await target.database.read(({ sql }) => sql.$count(drawings))).toBe(498);
   });
 });

@@ -1,8 +1,8 @@
 import { setTestPremium } from '@dev/stand-ins/billing/nodeBilling';
 import { createTestServices } from '@dev/testing/createTestServices';
 import { addTestArtist, addTestDrawings } from '@dev/testing/fixtures';
+import { listCacheFiles, listPageIds, readDrawing } from '@dev/testing/queries';
 
-import { getDrawing, listDrawingIds } from '@/features/drawings';
 import { StorageFullError } from '@/shared/errors';
 
 import { createCaptureSession } from './createCaptureSession';
@@ -29,14 +29,6 @@ function getStatuses() {
   return getShots().map(({ status }) => status);
 }
 
-function listPageIds() {
-  return services.database.read((context) => listDrawingIds(context, artist.id));
-}
-
-function listCachedFiles() {
-  return services.files.listAllFiles().filter((uri) => uri.startsWith('file:///cache'));
-}
-
 function failNextSave() {
   jest.spyOn(services.files, 'moveFile').mockRejectedValueOnce(new StorageFullError());
 }
@@ -44,7 +36,7 @@ function failNextSave() {
 test('saves a shot as a page without waiting for the session to end', async () => {
   await takeShot();
 
-  expect(await listPageIds()).toEqual([getShots()[0].drawing.id]);
+  expect(await listPageIds(services, artist.id)).toEqual([getShots()[0].drawing.id]);
 });
 
 test('marks a shot as saved only after its commit', async () => {
@@ -60,7 +52,7 @@ test('marks a shot as saved only after its commit', async () => {
 test('deletes the camera file of a saved shot', async () => {
   await takeShot();
 
-  expect(listCachedFiles()).toEqual([]);
+  expect(listCacheFiles(services)).toEqual([]);
 });
 
 test('gives the drawing the date chosen for the session', async () => {
@@ -69,7 +61,7 @@ test('gives the drawing the date chosen for the session', async () => {
   expect(getShots()[0].drawing.drawnAt).toBe('2023-03-04');
 });
 
-test('turns the portrait photo of a flat landscape iPad to landscape', async () => {
+test('rotates the portrait photo of a flat landscape iPad to landscape', async () => {
   services.camera.previewRotation = 0;
 
   await takeShot();
@@ -95,7 +87,7 @@ test('moves a discarded shot to Recently deleted', async () => {
 
   await session.discardShot(shot);
 
-  const drawing = await services.database.read((context) => getDrawing(context, shot.drawing.id));
+  const drawing = await readDrawing(services, shot.drawing.id);
   expect(drawing).toMatchObject({ deleted: true, purgedAt: null });
 });
 
@@ -122,10 +114,10 @@ describe('failures', () => {
 
     await session.retryFailedShots();
 
-    expect(await listPageIds()).toHaveLength(1);
+    expect(await listPageIds(services, artist.id)).toHaveLength(1);
   });
 
-  test('forgets a removed shot, so that its sheet is no longer the last shot', async () => {
+  test('removes a failed shot from the session', async () => {
     failNextSave();
     await takeShot({ fingerprint: [1, 0] });
 
@@ -150,7 +142,7 @@ describe('failures', () => {
 
     await session.retryFailedShots();
 
-    expect(await listPageIds()).toHaveLength(31);
+    expect(await listPageIds(services, artist.id)).toHaveLength(31);
   });
 
   test('shows an alert for a save that fails after the screen has closed', async () => {

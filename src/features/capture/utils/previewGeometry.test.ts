@@ -36,6 +36,6 @@ test.each([
   ['a portrait phone tilted to the left', 90, 0, 90],
   ['a flat landscape iPad', 0, 90, 270],
   ['a flat iPad in the opposite landscape', 180, 90, 90],
-])('turns the photo of %s to match the preview', (_, previewRotation, exifRotation, expected) => {
+])('rotates the photo of %s to match the preview', (_, previewRotation, exifRotation, expected) => {
   expect(getPhotoRotation(previewRotation, exifRotation)).toBe(expected);
 });

@@ -1,5 +1,6 @@
 import { createTestServices } from '@dev/testing/createTestServices';
 import { addTestArtist, addTestDrawing } from '@dev/testing/fixtures';
+import { readDrawing } from '@dev/testing/queries';
 import { addTestVoiceNote } from '@dev/testing/voiceNoteFixtures';
 import { millisecondsInDay } from 'date-fns/constants';
 
@@ -8,7 +9,6 @@ import { syncQueue } from '@/lib/database/schema/sync';
 import { updateSettings } from '@/lib/database/settings';
 
 import { editDrawings } from '../services/drawingMutations';
-import { getDrawing } from '../services/drawingQueries';
 import { deleteDrawings } from './deleteDrawings';
 import { deletePurgedFiles } from './deletePurgedFiles';
 import { purgeDrawings, purgeExpiredDrawings } from './purgeDrawings';
@@ -22,17 +22,16 @@ async function createDeletedDrawing({ syncEnabled = false } = {}) {
   await editDrawings(services, [id], { title: 'Spotty', note: 'He eats flowers.' });
   await services.database.write((transaction) => updateSettings(transaction, { syncEnabled }));
   await deleteDrawings(services, [id]);
-  const readDrawing = () => services.database.read((context) => getDrawing(context, id));
-  return { services, id, originalUri: services.files.getDocumentUri(originalPath), readDrawing };
+  return { services, id, originalUri: services.files.getDocumentUri(originalPath) };
 }
 
 describe('purgeDrawings', () => {
   test('keeps a tombstone without the text', async () => {
-    const { services, id, readDrawing } = await createDeletedDrawing();
+    const { services, id } = await createDeletedDrawing();
 
     await purgeDrawings(services, [id]);
 
-    expect(await readDrawing()).toMatchObject({
+    expect(await readDrawing(services, id)).toMatchObject({
       deleted: true,
       title: '',
       note: '',
@@ -41,12 +40,12 @@ describe('purgeDrawings', () => {
   });
 
   test('keeps the tombstone empty when an autosave arrives afterwards', async () => {
-    const { services, id, readDrawing } = await createDeletedDrawing();
+    const { services, id } = await createDeletedDrawing();
     await purgeDrawings(services, [id]);
 
     await editDrawings(services, [id], { note: 'He eats flowers and grass.' });
 
-    expect(await readDrawing()).toMatchObject({ note: '', searchText: '' });
+    expect(await readDrawing(services, id)).toMatchObject({ note: '', searchText: '' });
   });
 
   test('deletes the images and the audio at once when sync is off', async () => {
@@ -67,12 +66,12 @@ describe('purgeDrawings', () => {
   });
 
   test('ignores a drawing that has been restored', async () => {
-    const { services, id, readDrawing } = await createDeletedDrawing();
+    const { services, id } = await createDeletedDrawing();
     await restoreDrawings(services, [id]);
 
     await purgeDrawings(services, [id]);
 
-    expect(await readDrawing()).toMatchObject({ title: 'Spotty', purgedAt: null });
+    expect(await readDrawing(services, id)).toMatchObject({ title: 'Spotty', purgedAt: null });
   });
 });
 

@@ -1,10 +1,13 @@
 import { setTestPremium } from '@dev/stand-ins/billing/nodeBilling';
 import { createTestServices } from '@dev/testing/createTestServices';
-import { addTestArtist, addTestDrawing, addTestDrawings } from '@dev/testing/fixtures';
+import {
+  addTestArtist,
+  addTestDrawing,
+  addTestDrawings,
+  setRecordFields,
+} from '@dev/testing/fixtures';
+import { listPageIds } from '@dev/testing/queries';
 
-import { updateRecord } from '@/lib/database/records';
-
-import { listDrawingIds } from '../services/drawingQueries';
 import { deleteDrawings } from './deleteDrawings';
 import { purgeDrawings } from './purgeDrawings';
 import { restoreDrawings, undoDeletion } from './restoreDrawings';
@@ -16,7 +19,7 @@ async function createSketchbook(drawingCount: number) {
   const { id: artistId } = await addTestArtist(services);
   const ids = await addTestDrawings(services, artistId, drawingCount);
   await setTestPremium(services, false);
-  const readIds = () => services.database.read((context) => listDrawingIds(context, artistId));
+  const readIds = () => listPageIds(services, artistId);
   return { services, artistId, ids, readIds };
 }
 
@@ -36,9 +39,7 @@ describe('restoreDrawings', () => {
     const leo = await addTestArtist(services, 'Leo');
     const { id } = await addTestDrawing(services, leo.id);
     await deleteDrawings(services, [id]);
-    await services.database.write((transaction) =>
-      updateRecord(transaction, 'artists', leo, { deleted: true }),
-    );
+    await setRecordFields(services, 'artists', leo.id, { deleted: true });
 
     await restoreDrawings(services, [id]);
 

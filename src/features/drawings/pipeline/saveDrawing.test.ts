@@ -1,13 +1,13 @@
 import { addTestDrawings } from '@dev/testing/fixtures';
 import { collectStatesAfterFailures } from '@dev/testing/injectFailure';
-import { createSaveFixture, readDocument } from '@dev/testing/photoFixtures';
+import { createSaveFixture } from '@dev/testing/photoFixtures';
+import { listPageIds, readDocumentBytes } from '@dev/testing/queries';
 import { readSampleColors, renderSheetPhoto, renderTablePhoto } from '@dev/testing/testPhotos';
 import sharp from 'sharp';
 
 import { FULL_FRAME_CORNERS } from '@/features/scanner';
 import { StorageFullError } from '@/shared/errors';
 
-import { listDrawingIds } from '../services/drawingQueries';
 import { saveDrawing } from './saveDrawing';
 
 test('crops the page to the sheet', async () => {
@@ -15,7 +15,7 @@ test('crops the page to the sheet', async () => {
 
   const drawing = await saveDrawing(services, request);
 
-  const colors = await readSampleColors(await readDocument(services, drawing.imagePath));
+  const colors = await readSampleColors(await readDocumentBytes(services, drawing.imagePath));
   expect(colors).toEqual(['red', 'green', 'blue', 'yellow']);
 });
 
@@ -28,6 +28,13 @@ test('stores the detected corners as autoCorners', async () => {
     x: expect.closeTo(0.18, 1),
     y: expect.closeTo(0.11, 1),
   });
+});
+
+test('uses the detected corners without a review', async () => {
+  const { services, request } = await createSaveFixture();
+
+  const drawing = await saveDrawing(services, request);
+
   expect(drawing).toMatchObject({ corners: drawing.autoCorners, needsReview: false });
 });
 
@@ -36,7 +43,7 @@ test('limits the thumbnail to 512 px', async () => {
 
   const drawing = await saveDrawing(services, request);
 
-  const thumbnail = await sharp(await readDocument(services, drawing.thumbPath)).metadata();
+  const thumbnail = await sharp(await readDocumentBytes(services, drawing.thumbPath)).metadata();
   expect(thumbnail.width).toBe(512);
 });
 
@@ -120,7 +127,7 @@ test.each([
     services,
     (failingServices) => saveDrawing(failingServices, request),
     async () => ({
-      ids: await services.database.read((context) => listDrawingIds(context, request.artistId)),
+      ids: await listPageIds(services, request.artistId),
       uris: services.files.listAllFiles(),
     }),
   );

@@ -1,18 +1,17 @@
 import { setTestPremium } from '@dev/stand-ins/billing/nodeBilling';
 import type { TestServices } from '@dev/testing/createTestServices';
-import { addTestArtist } from '@dev/testing/fixtures';
+import { addTestArtist, setRecordFields } from '@dev/testing/fixtures';
 import { collectStatesAfterFailures } from '@dev/testing/injectFailure';
-import { createSaveFixture, readDocument } from '@dev/testing/photoFixtures';
+import { createSaveFixture } from '@dev/testing/photoFixtures';
+import { readDocumentBytes, readDrawing } from '@dev/testing/queries';
 import { readSampleColors, renderTablePhoto } from '@dev/testing/testPhotos';
 import type { Sharp } from 'sharp';
 
 import { FULL_FRAME_CORNERS } from '@/features/scanner';
-import { updateRecord } from '@/lib/database/records';
 import type { Drawing } from '@/lib/database/schema/records';
 
 import { deleteDrawings, purgeDrawings } from '../deletion';
 import { editDrawings } from '../services/drawingMutations';
-import { getDrawing } from '../services/drawingQueries';
 import { saveDrawing } from './saveDrawing';
 import { recropDrawing, renderDrawing, rotateDrawing } from './updateImage';
 
@@ -22,20 +21,13 @@ async function createSavedDrawing(photo?: Sharp) {
   return { services, drawing, id: drawing.id };
 }
 
-function readDrawing(services: TestServices, id: string) {
-  return services.database.read((context) => getDrawing(context, id));
-}
-
 async function readPage(services: TestServices, id: string) {
-  return readDocument(services, (await readDrawing(services, id)).imagePath);
+  return readDocumentBytes(services, (await readDrawing(services, id)).imagePath);
 }
 
 /** Changes the row without a render, as sync does. */
 function applyRemoteChange(services: TestServices, id: string, fields: Partial<Drawing>) {
-  return services.database.write(async (transaction) => {
-    const drawing = await getDrawing(transaction, id);
-    await updateRecord(transaction, 'drawings', drawing, { ...fields, needsRender: true });
-  });
+  return setRecordFields(services, 'drawings', id, { ...fields, needsRender: true });
 }
 
 /** Runs `callback` once, after the next render has read its row and before it commits. */
@@ -49,7 +41,7 @@ function runDuringNextRender({ imageNormalizer }: TestServices, callback: () => 
 }
 
 describe('rotateDrawing', () => {
-  test('turns the page 90° clockwise', async () => {
+  test('rotates the page 90° clockwise', async () => {
     const { services, id } = await createSavedDrawing();
 
     await rotateDrawing(services, id);
@@ -58,7 +50,7 @@ describe('rotateDrawing', () => {
     expect(colors).toEqual(['yellow', 'red', 'green', 'blue']);
   });
 
-  test('restores the exact page after four concurrent turns', async () => {
+  test('restores the exact page after four concurrent rotations', async () => {
     const { services, id } = await createSavedDrawing();
     const firstPage = await readPage(services, id);
 

@@ -1,9 +1,14 @@
 import { setTestPremium } from '@dev/stand-ins/billing/nodeBilling';
 import { createTestServices } from '@dev/testing/createTestServices';
-import { addTestArtist, addTestDrawing, addTestDrawings } from '@dev/testing/fixtures';
+import {
+  addTestArtist,
+  addTestDrawing,
+  addTestDrawings,
+  createTwoArtists,
+} from '@dev/testing/fixtures';
+import { readDrawing } from '@dev/testing/queries';
 
 import { editDrawings } from './drawingMutations';
-import { getDrawing } from './drawingQueries';
 
 describe('insertDrawing', () => {
   test('gives a new drawing the maximum position plus 1', async () => {
@@ -47,15 +52,13 @@ describe('editDrawings', () => {
     await editDrawings(services, [id], { title: 'Café' });
     await editDrawings(services, [id], { note: 'Zoë’s' });
 
-    const drawing = await services.database.read((context) => getDrawing(context, id));
+    const drawing = await readDrawing(services, id);
     expect(drawing.searchText).toBe("cafe\nzoe's");
   });
 
   test('rejects an edit to a second artist’s drawing after a lapse', async () => {
-    const services = createTestServices();
-    await setTestPremium(services, true);
-    await addTestArtist(services, 'Mia');
-    const { id } = await addTestDrawing(services, (await addTestArtist(services, 'Leo')).id);
+    const { services, leo } = await createTwoArtists();
+    const { id } = await addTestDrawing(services, leo.id);
     await setTestPremium(services, false);
 
     await expect(editDrawings(services, [id], { favorite: true })).rejects.toMatchObject({

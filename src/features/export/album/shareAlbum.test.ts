@@ -1,28 +1,22 @@
 import { setTestPremium } from '@dev/stand-ins/billing/nodeBilling';
 import { createTestServices } from '@dev/testing/createTestServices';
-import { cancelTaskAt, getSharedFileNames, setDrawingFields } from '@dev/testing/exportFixtures';
-import { addTestArtist, addTestDrawing } from '@dev/testing/fixtures';
+import { addTestArtist, addTestDrawing, setRecordFields } from '@dev/testing/fixtures';
+import { cancelRunningTask, cancelTaskAtCount } from '@dev/testing/progress';
+import { getSharedFileNames, listCacheFiles } from '@dev/testing/queries';
+import { renderBlankImage } from '@dev/testing/testPhotos';
 import sharp from 'sharp';
 
-import { progressStore } from '@/shared/feedback/progress';
-
 import { shareAlbum } from './shareAlbum';
-
-function createJpeg(width, height) {
-  return sharp({ create: { width, height, channels: 3, background: 'red' } })
-    .jpeg()
-    .toBuffer();
-}
 
 /** Adds one drawing for each entry of `drawingFields`. */
 async function createSketchbook(drawingFields) {
   const services = createTestServices();
   const artist = await addTestArtist(services);
-  const jpegBytes = await createJpeg(4, 3);
+  const jpegBytes = await renderBlankImage(4, 3).jpeg().toBuffer();
   await setTestPremium(services, true);
   for (const fields of drawingFields) {
     const { id } = await addTestDrawing(services, artist.id, jpegBytes);
-    await setDrawingFields(services, id, fields);
+    await setRecordFields(services, 'drawings', id, fields);
   }
   return { services, options: { artist, scope: 'all', paperFormat: 'a4' } };
 }
@@ -61,7 +55,7 @@ describe('contents', () => {
     expect(listElementTexts(services.printer.jobs[0], 'h2')).toEqual(expectedTitles);
   });
 
-  test('says how many images are missing', async () => {
+  test('reports the count of missing images', async () => {
     const { services, options } = await createSketchbook([{}, { imagePath: null }]);
 
     await shareAlbum(services, options);
@@ -73,7 +67,8 @@ describe('contents', () => {
 
   test('embeds images at no more than 1,400 pixels', async () => {
     const { services, options } = await createSketchbook([]);
-    await addTestDrawing(services, options.artist.id, await createJpeg(2800, 2100));
+    const jpegBytes = await renderBlankImage(2800, 2100).jpeg().toBuffer();
+    await addTestDrawing(services, options.artist.id, jpegBytes);
 
     await shareAlbum(services, options);
 
@@ -87,8 +82,9 @@ describe('contents', () => {
 
     await shareAlbum(services, { ...options, scope: 2025 });
 
-    const cacheUris = services.files.listAllFiles().filter((uri) => uri.includes('/cache/'));
-    expect(cacheUris.map(decodeURI)).toEqual(['file:///cache/exports/Mia’s drawings - 2025.pdf']);
+    expect(listCacheFiles(services).map(decodeURI)).toEqual([
+      'file:///cache/exports/Mia’s drawings - 2025.pdf',
+    ]);
   });
 });
 
@@ -125,7 +121,7 @@ describe('volumes', () => {
 describe('interruptions', () => {
   test('Cancel before printing prints nothing', async () => {
     const { services, options } = await createSketchbook([{}, {}]);
-    cancelTaskAt(2);
+    cancelTaskAtCount(2);
 
     await shareAlbum(services, options);
 
@@ -135,7 +131,7 @@ describe('interruptions', () => {
   test('Cancel does not wait for the printer', async () => {
     const { services, options } = await createSketchbook([{}]);
     services.printer.printToPdf = () => {
-      progressStore.getState().tasks[0].abortController.abort();
+      cancelRunningTask();
       return new Promise(() => {});
     };
 

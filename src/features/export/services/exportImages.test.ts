@@ -1,7 +1,13 @@
 import { setTestPremium } from '@dev/stand-ins/billing/nodeBilling';
 import { createTestServices } from '@dev/testing/createTestServices';
-import { cancelTaskAt, getSharedFileNames, setDrawingFields } from '@dev/testing/exportFixtures';
-import { addTestArtist, addTestDrawing, addTestDrawings } from '@dev/testing/fixtures';
+import {
+  addTestArtist,
+  addTestDrawing,
+  addTestDrawings,
+  setRecordFields,
+} from '@dev/testing/fixtures';
+import { cancelTaskAtCount } from '@dev/testing/progress';
+import { getSharedFileNames } from '@dev/testing/queries';
 
 import { deleteDrawings } from '@/features/drawings';
 import { StorageFullError } from '@/shared/errors';
@@ -32,8 +38,8 @@ beforeEach(() => dismissToast());
 describe('to the share sheet', () => {
   test('numbers the files in page order', async () => {
     const { services, ids } = await createSketchbook(2);
-    await setDrawingFields(services, ids[0], { title: 'House' });
-    await setDrawingFields(services, ids[1], { title: 'Rocket', position: 0 });
+    await setRecordFields(services, 'drawings', ids[0], { title: 'House' });
+    await setRecordFields(services, 'drawings', ids[1], { title: 'Rocket', position: 0 });
 
     await exportImages(services, ids, 'shareSheet');
 
@@ -69,7 +75,7 @@ describe('to the share sheet', () => {
 
   test('includes a drawing whose artist has not synced', async () => {
     const { services, ids } = await createSketchbook(1);
-    await setDrawingFields(services, ids[0], { artistId: 'unknown' });
+    await setRecordFields(services, 'drawings', ids[0], { artistId: 'unknown' });
 
     await exportImages(services, 'all', 'shareSheet');
 
@@ -105,7 +111,7 @@ describe('to the share sheet', () => {
 
   test('shares nothing after Cancel', async () => {
     const { services } = await createSketchbook(40);
-    cancelTaskAt(12);
+    cancelTaskAtCount(12);
 
     await exportImages(services, 'all', 'shareSheet');
 
@@ -123,10 +129,10 @@ describe('to the share sheet', () => {
 });
 
 describe('with images that have not arrived from iCloud', () => {
-  test('says how many are missing', async () => {
+  test('reports the count of missing images', async () => {
     const { services, ids } = await createSketchbook(3);
-    await setDrawingFields(services, ids[0], { imagePath: null });
-    await setDrawingFields(services, ids[1], { imagePath: null });
+    await setRecordFields(services, 'drawings', ids[0], { imagePath: null });
+    await setRecordFields(services, 'drawings', ids[1], { imagePath: null });
 
     await exportImages(services, 'all', 'shareSheet');
 
@@ -137,7 +143,7 @@ describe('with images that have not arrived from iCloud', () => {
 
   test('exports the others under their own numbers', async () => {
     const { services, ids } = await createSketchbook(3);
-    await setDrawingFields(services, ids[1], { imagePath: null });
+    await setRecordFields(services, 'drawings', ids[1], { imagePath: null });
 
     await exportImages(services, 'all', 'shareSheet');
 
@@ -146,7 +152,7 @@ describe('with images that have not arrived from iCloud', () => {
 
   test('exports nothing if the user declines', async () => {
     const { services, ids } = await createSketchbook(2);
-    await setDrawingFields(services, ids[1], { imagePath: null });
+    await setRecordFields(services, 'drawings', ids[1], { imagePath: null });
     services.system.confirms = false;
 
     await exportImages(services, 'all', 'shareSheet');
@@ -156,7 +162,7 @@ describe('with images that have not arrived from iCloud', () => {
 
   test('does not offer to continue if all are missing', async () => {
     const { services, ids } = await createSketchbook(1);
-    await setDrawingFields(services, ids[0], { imagePath: null });
+    await setRecordFields(services, 'drawings', ids[0], { imagePath: null });
 
     await exportImages(services, 'all', 'shareSheet');
 
@@ -190,7 +196,7 @@ describe('to Photos', () => {
 
   test('reports the count saved before Cancel', async () => {
     const { services } = await createSketchbook(5);
-    cancelTaskAt(2);
+    cancelTaskAtCount(2);
 
     await exportImages(services, 'all', 'photos');
 

@@ -31,6 +31,7 @@ describe('createFileName', () => {
       fc.property(fc.string({ unit: 'grapheme', minLength: 60, maxLength: 140 }), (text) => {
         expect(Buffer.byteLength(createFileName(text, '.jpg'))).toBeLessThanOrEqual(255);
       }),
+      { seed: 1 },
     );
   });
 });

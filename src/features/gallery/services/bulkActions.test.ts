@@ -1,20 +1,21 @@
 import { setTestPremium } from '@dev/stand-ins/billing/nodeBilling';
-import { UNCANCELLED } from '@dev/testing/backupFixtures';
-import { createTestServices } from '@dev/testing/createTestServices';
-import { addTestArtist, addTestDrawing, addTestDrawings } from '@dev/testing/fixtures';
-import { createTestDevice, readDrawing } from '@dev/testing/syncFixtures';
-import sharp from 'sharp';
+import {
+  addTestArtist,
+  addTestDrawing,
+  addTestDrawings,
+  createTwoArtists,
+} from '@dev/testing/fixtures';
+import { NOOP_TASK_CONTROL } from '@dev/testing/progress';
+import { listPageIds, readDrawing } from '@dev/testing/queries';
+import { createTestDevice } from '@dev/testing/syncFixtures';
 
-import { getDrawings, listDrawingIds } from '@/features/drawings';
+import { getDrawings } from '@/features/drawings';
 
 import { moveDrawingsToArtist, rotateDrawings } from './bulkActions';
 
 describe('moveDrawingsToArtist', () => {
   async function createTwoSketchbooks() {
-    const services = createTestServices();
-    await setTestPremium(services, true);
-    const mia = await addTestArtist(services, 'Mia');
-    const leo = await addTestArtist(services, 'Leo');
+    const { services, mia, leo } = await createTwoArtists();
     const miaIds = await addTestDrawings(services, mia.id, 2);
     const leoIds = await addTestDrawings(services, leo.id, 2);
     return { services, mia, leo, miaIds, leoIds };
@@ -25,7 +26,7 @@ describe('moveDrawingsToArtist', () => {
 
     await moveDrawingsToArtist(services, miaIds, leo.id);
 
-    const ids = await services.database.read((context) => listDrawingIds(context, leo.id));
+    const ids = await listPageIds(services, leo.id);
     expect(ids).toEqual([...leoIds, ...miaIds]);
   });
 
@@ -57,28 +58,23 @@ describe('moveDrawingsToArtist', () => {
 });
 
 describe('rotateDrawings', () => {
-  test('rotates nothing if one original has not arrived, so a retry turns no page twice', async () => {
+  test('rotates nothing if one original has not arrived', async () => {
     const services = createTestDevice();
     const artist = await addTestArtist(services);
     const first = await addTestDrawing(services, artist.id);
     const second = await addTestDrawing(services, artist.id);
     await services.files.deleteFile(services.files.getDocumentUri(second.originalPath));
 
-    await expect(rotateDrawings(services, [first.id, second.id], UNCANCELLED)).rejects.toThrow(
-      second.originalPath,
-    );
+    await expect(
+      rotateDrawings(services, [first.id, second.id], NOOP_TASK_CONTROL),
+    ).rejects.toThrow(second.originalPath);
 
     expect((await readDrawing(services, first.id)).rotation).toBe(0);
   });
 
   test('finishes the current drawing and skips the rest when aborted', async () => {
-    const services = createTestServices();
-    const artist = await addTestArtist(services);
-    const image = { width: 400, height: 300, channels: 3, background: 'white' } as const;
-    const jpeg = await sharp({ create: image }).jpeg().toBuffer();
-    const first = await addTestDrawing(services, artist.id, jpeg);
-    const second = await addTestDrawing(services, artist.id, jpeg);
-    const ids = [first.id, second.id];
+    const services = createTestDevice();
+    const ids = await addTestDrawings(services, (await addTestArtist(services)).id, 2);
     const controller = new AbortController();
 
     await rotateDrawings(services, ids, {

@@ -5,7 +5,7 @@ import { editDrawings } from '@/features/drawings';
 
 import { createDrawingLoader } from './createDrawingLoader';
 
-test('answers concurrent calls with one read', async () => {
+test('batches concurrent calls into one read', async () => {
   const services = createTestServices();
   const ids = await addTestDrawings(services, (await addTestArtist(services)).id, 3);
   const readSpy = jest.spyOn(services.database, 'read');

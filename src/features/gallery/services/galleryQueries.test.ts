@@ -1,6 +1,5 @@
-import { setTestPremium } from '@dev/stand-ins/billing/nodeBilling';
 import { createTestServices } from '@dev/testing/createTestServices';
-import { addTestArtist, addTestDrawing } from '@dev/testing/fixtures';
+import { addTestArtist, addTestDrawing, createTwoArtists } from '@dev/testing/fixtures';
 
 import { deleteDrawings, editDrawings, getDrawings } from '@/features/drawings';
 
@@ -57,10 +56,9 @@ describe('searchDrawingIds', () => {
 
 describe('listRecentlyDeletedIds', () => {
   test('lists the drawings of every artist, the latest deletion first', async () => {
-    const services = createTestServices();
-    await setTestPremium(services, true);
-    const first = await addTestDrawing(services, (await addTestArtist(services, 'Mia')).id);
-    const second = await addTestDrawing(services, (await addTestArtist(services, 'Leo')).id);
+    const { services, mia, leo } = await createTwoArtists();
+    const first = await addTestDrawing(services, mia.id);
+    const second = await addTestDrawing(services, leo.id);
     await deleteDrawings(services, [first.id]);
     await deleteDrawings(services, [second.id]);
 

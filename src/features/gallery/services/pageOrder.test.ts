@@ -1,9 +1,15 @@
 import { setTestPremium } from '@dev/stand-ins/billing/nodeBilling';
 import { createTestServices } from '@dev/testing/createTestServices';
-import { addTestArtist, addTestDrawing, addTestDrawings } from '@dev/testing/fixtures';
+import {
+  addTestArtist,
+  addTestDrawing,
+  addTestDrawings,
+  createTwoArtists,
+} from '@dev/testing/fixtures';
+import { listPageIds } from '@dev/testing/queries';
 import fc from 'fast-check';
 
-import { deleteDrawings, editDrawings, getDrawings, listDrawingIds } from '@/features/drawings';
+import { deleteDrawings, editDrawings, getDrawings } from '@/features/drawings';
 import { updateRecord } from '@/lib/database/records';
 
 import { restorePageOrder, saveMoves, sortByDrawnDate } from './pageOrder';
@@ -23,7 +29,7 @@ async function createSketchbook(positions: number[]) {
     services,
     artistId,
     ids,
-    readOrder: () => services.database.read((context) => listDrawingIds(context, artistId)),
+    readOrder: () => listPageIds(services, artistId),
     /** In the order of `ids`. */
     async readPositions() {
       const drawings = await services.database.read((context) => getDrawings(context, ids));
@@ -87,13 +93,11 @@ describe('saveMoves', () => {
   });
 
   test('rejects the moves of a read-only artist', async () => {
-    const { services } = await createSketchbook([]);
-    await setTestPremium(services, true);
-    const secondArtist = await addTestArtist(services, 'Leo');
-    const [id] = await addTestDrawings(services, secondArtist.id, 2);
+    const { services, leo } = await createTwoArtists();
+    const [id] = await addTestDrawings(services, leo.id, 2);
     await setTestPremium(services, false);
 
-    await expect(saveMoves(services, secondArtist.id, [{ id, toIndex: 1 }])).rejects.toMatchObject({
+    await expect(saveMoves(services, leo.id, [{ id, toIndex: 1 }])).rejects.toMatchObject({
       reason: 'readOnlyArtist',
     });
   });

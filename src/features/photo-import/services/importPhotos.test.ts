@@ -1,7 +1,9 @@
 import { setTestPremium } from '@dev/stand-ins/billing/nodeBilling';
 import type { PhotoFile } from '@dev/stand-ins/photo-picker/nodePhotoPicker';
-import { createTestServices, type TestServices } from '@dev/testing/createTestServices';
+import { createTestServices } from '@dev/testing/createTestServices';
 import { addTestArtist, addTestDrawings } from '@dev/testing/fixtures';
+import { cancelRunningTask } from '@dev/testing/progress';
+import { listCacheFiles } from '@dev/testing/queries';
 import { createPhotoFile, renderTablePhoto } from '@dev/testing/testPhotos';
 
 import { PhotoLoadError } from '@/lib/services/photoPicker';
@@ -21,14 +23,6 @@ function createPhotos(widths: number[]) {
 
 function listImportedWidths({ imported }: ImportResult) {
   return imported.map(({ drawing }) => drawing.originalWidth);
-}
-
-function listCacheFiles({ files }: TestServices) {
-  return files.listAllFiles().filter((uri) => uri.startsWith('file:///cache'));
-}
-
-function pressCancel() {
-  progressStore.getState().tasks[0].abortController.abort();
 }
 
 async function createImportFixture(selection: PhotoFile[], existingDrawingCount = 0) {
@@ -131,7 +125,7 @@ describe('a photo that fails', () => {
 describe('Cancel', () => {
   test('keeps the photos that are already saved and skips the rest', async () => {
     const { services, request } = await createImportFixture(await createPhotos([100, 200, 300]));
-    services.database.subscribeToChanges(pressCancel);
+    services.database.subscribeToChanges(cancelRunningTask);
 
     expect(listImportedWidths(await importPhotos(services, request))).toEqual([100]);
   });
@@ -141,18 +135,26 @@ describe('Cancel', () => {
     services.photoPicker.pickPhotos = () => new Promise(() => {});
 
     const result = importPhotos(services, request);
-    pressCancel();
+    cancelRunningTask();
 
     expect(await result).toEqual({ pickedCount: 0, imported: [], failures: [] });
   });
 });
 
 describe('at the free limit', () => {
-  test('saves the photos that fit and requests Premium once', async () => {
+  test('saves the photos that fit', async () => {
     const selection = await createPhotos([100, 200, 300]);
     const { services, request } = await createImportFixture(selection, 29);
 
     expect(listImportedWidths(await importPhotos(services, request))).toEqual([100]);
+  });
+
+  test('requests Premium once for the whole batch', async () => {
+    const selection = await createPhotos([100, 200, 300]);
+    const { services, request } = await createImportFixture(selection, 29);
+
+    await importPhotos(services, request);
+
     expect(request.requestPremium.mock.calls).toEqual([['drawingLimit']]);
   });
 

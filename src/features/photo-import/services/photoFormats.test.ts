@@ -1,6 +1,6 @@
 import { createTestServices } from '@dev/testing/createTestServices';
 import { addTestArtist } from '@dev/testing/fixtures';
-import { readDocument } from '@dev/testing/photoFixtures';
+import { readDocumentBytes } from '@dev/testing/queries';
 import {
   createPhotoFile,
   PHOTO_FORMATS,
@@ -27,7 +27,7 @@ async function importImage(fileName: string, image: Sharp) {
   const [{ drawing }] = result.imported;
   const [original, page, thumbnail] = await Promise.all(
     [drawing.originalPath, drawing.imagePath, drawing.thumbPath].map((path) =>
-      readDocument(services, path),
+      readDocumentBytes(services, path),
     ),
   );
   return { drawing, source: file.bytes, page, storedFiles: [original, page, thumbnail] };

@@ -59,7 +59,8 @@ test('shows nothing after a cancelled picker', async () => {
 
   await reportImport(services, result, jest.fn());
 
-  expect([services.system.alerts, toastStore.getState().toast]).toEqual([[], null]);
+  expect(services.system.alerts).toEqual([]);
+  expect(toastStore.getState().toast).toBeNull();
 });
 
 test('groups the failed photos by cause', async () => {
@@ -80,17 +81,30 @@ test('groups the failed photos by cause', async () => {
   ]);
 });
 
-test('shows the failures, the dates question and the toast for one import', async () => {
-  const { services, result } = await createReportFixture(['2023-03-04']);
-  result.pickedCount = 2;
-  result.imported[0].drawing.needsReview = true;
-  result.failures = [{ photoName: 'a.jpg', error: new StorageFullError() }];
+describe('an import with an older, uncropped photo and a failed photo', () => {
+  async function reportPartialImport() {
+    const { services, result } = await createReportFixture(['2023-03-04']);
+    result.pickedCount = 2;
+    result.imported[0].drawing.needsReview = true;
+    result.failures = [{ photoName: 'a.jpg', error: new StorageFullError() }];
+    await reportImport(services, result, jest.fn());
+    return services;
+  }
 
-  await reportImport(services, result, jest.fn());
+  test('reports the failure before it offers the photo’s date', async () => {
+    const { system } = await reportPartialImport();
 
-  expect(services.system.alerts.map((alert) => alert.title)).toEqual([
-    '1 photo couldn’t be imported',
-    'Use the photo’s date?',
-  ]);
-  expect(toastStore.getState().toast?.message).toBe('Added 1 of 2 photos.\n1 couldn’t be cropped.');
+    expect(system.alerts.map((alert) => alert.title)).toEqual([
+      '1 photo couldn’t be imported',
+      'Use the photo’s date?',
+    ]);
+  });
+
+  test('has the saved and uncropped counts in its toast', async () => {
+    await reportPartialImport();
+
+    expect(toastStore.getState().toast?.message).toBe(
+      'Added 1 of 2 photos.\n1 couldn’t be cropped.',
+    );
+  });
 });

@@ -1,20 +1,10 @@
 import { setTestPremium } from '@dev/stand-ins/billing/nodeBilling';
-import { createTestServices } from '@dev/testing/createTestServices';
-import { addTestArtist, addTestDrawings } from '@dev/testing/fixtures';
+import { addTestDrawings, createTwoArtists, setRecordFields } from '@dev/testing/fixtures';
 
 import { deleteDrawings } from '@/features/drawings';
-import { updateRecord } from '@/lib/database/records';
 
 import { getRemainingDrawingCount } from '../accessRules';
 import { readAccess } from './readAccess';
-
-async function createTwoArtists() {
-  const services = createTestServices();
-  await setTestPremium(services, true);
-  const mia = await addTestArtist(services, 'Mia');
-  const leo = await addTestArtist(services, 'Leo');
-  return { services, mia, leo };
-}
 
 test('counts the non-deleted drawings of all artists', async () => {
   const { services, mia, leo } = await createTwoArtists();
@@ -43,9 +33,7 @@ test('the first artist is the oldest', async () => {
 test('the next artist becomes the first when the oldest is deleted', async () => {
   const { services, mia, leo } = await createTwoArtists();
 
-  await services.database.write((transaction) =>
-    updateRecord(transaction, 'artists', mia, { deleted: true }),
-  );
+  await setRecordFields(services, 'artists', mia.id, { deleted: true });
 
   expect(await services.database.read(readAccess)).toMatchObject({ firstArtistId: leo.id });
 });

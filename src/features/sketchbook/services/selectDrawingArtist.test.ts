@@ -1,6 +1,5 @@
-import { setTestPremium } from '@dev/stand-ins/billing/nodeBilling';
 import { createTestServices } from '@dev/testing/createTestServices';
-import { addTestArtist, addTestDrawing } from '@dev/testing/fixtures';
+import { addTestDrawing, createTwoArtists } from '@dev/testing/fixtures';
 
 import { findActiveArtist } from '@/features/artists';
 import { deleteDrawings } from '@/features/drawings';
@@ -8,10 +7,8 @@ import { deleteDrawings } from '@/features/drawings';
 import { selectDrawingArtist } from './selectDrawingArtist';
 
 async function createInactiveArtistDrawing() {
-  const services = createTestServices();
-  await setTestPremium(services, true);
-  const drawing = await addTestDrawing(services, (await addTestArtist(services, 'Mia')).id);
-  await addTestArtist(services, 'Leo');
+  const { services, mia } = await createTwoArtists();
+  const drawing = await addTestDrawing(services, mia.id);
   return { services, drawingId: drawing.id };
 }
 

@@ -1,13 +1,6 @@
-import { addTestArtist, addTestDrawing } from '@dev/testing/fixtures';
-import {
-  createSyncDevice,
-  createSyncedPair,
-  editTestArtist,
-  listArtistNames,
-  readDocument,
-  readDrawing,
-  syncDevices,
-} from '@dev/testing/syncFixtures';
+import { addTestArtist, addTestDrawing, setRecordFields } from '@dev/testing/fixtures';
+import { listArtistNames, readDocumentText, readDrawing } from '@dev/testing/queries';
+import { createSyncDevice, createSyncedPair, syncDevices } from '@dev/testing/syncFixtures';
 import { addTestVoiceNote } from '@dev/testing/voiceNoteFixtures';
 import { millisecondsInDay } from 'date-fns/constants';
 
@@ -55,7 +48,7 @@ describe('deleted drawings', () => {
     expect(phone.syncStore.zones.primary.listFilePaths()).toEqual([]);
   });
 
-  test('a later purge neither undoes nor blanks a restore from another device', async () => {
+  test('a restore from another device survives a later purge, with its content', async () => {
     const { phone, tablet, drawing } = await createSyncedPair();
     const voiceNote = await addTestVoiceNote(phone, drawing.id, Buffer.from('audio'));
     await editDrawings(phone, [drawing.id], { title: 'Cat', note: 'Purple' });
@@ -69,11 +62,11 @@ describe('deleted drawings', () => {
 
     const restored = await readDrawing(phone, drawing.id);
     expect(restored).toMatchObject({ deleted: false, title: 'Cat', note: 'Purple' });
-    expect(await readDocument(phone, restored.imagePath)).toBe('\x01\x02\x03');
-    expect(await readDocument(phone, voiceNote.path)).toBe('audio');
+    expect(await readDocumentText(phone, restored.imagePath)).toBe('\x01\x02\x03');
+    expect(await readDocumentText(phone, voiceNote.path)).toBe('audio');
   });
 
-  test('a purge stands if the restoring device never received the original', async () => {
+  test('a purge is kept if the restoring device never received the original', async () => {
     const { phone, tablet, drawing } = await createSyncedPair();
     const { id } = await addTestDrawing(phone, drawing.artistId);
     await deleteDrawings(phone, [id]);
@@ -94,7 +87,7 @@ describe('artists', () => {
     const { phone, tablet } = await createSyncedPair();
     const leo = await addTestArtist(phone, 'Leo');
     await syncDevices(phone, tablet);
-    await editTestArtist(phone, leo.id, { deleted: true });
+    await setRecordFields(phone, 'artists', leo.id, { deleted: true });
     await addTestDrawing(tablet, leo.id);
 
     await syncDevices(phone, tablet, phone);
@@ -129,7 +122,7 @@ describe('artists', () => {
 
     for (const avatarRef of ['avatars/first.jpg', 'avatars/second.jpg']) {
       await phone.files.writeBytes(phone.files.getDocumentUri(avatarRef), Buffer.from('photo'));
-      await editTestArtist(phone, drawing.artistId, { avatarKind: 'photo', avatarRef });
+      await setRecordFields(phone, 'artists', drawing.artistId, { avatarKind: 'photo', avatarRef });
       await syncDevices(phone, tablet);
     }
 
@@ -144,13 +137,13 @@ describe('artists', () => {
     const leo = await addTestArtist(phone, 'Leo');
     const avatarRef = 'avatars/leo.jpg';
     await phone.files.writeBytes(phone.files.getDocumentUri(avatarRef), Buffer.from('photo'));
-    await editTestArtist(phone, leo.id, { avatarKind: 'photo', avatarRef });
+    await setRecordFields(phone, 'artists', leo.id, { avatarKind: 'photo', avatarRef });
     await syncDevices(phone, tablet);
 
     await deleteArtist(phone, leo.id);
     await syncDevices(phone, tablet);
 
-    expect(await readDocument(tablet, avatarRef)).toBeNull();
+    expect(await readDocumentText(tablet, avatarRef)).toBeNull();
     expect(phone.syncStore.zones.primary.listFilePaths()).not.toContain(avatarRef);
   });
 });
@@ -178,6 +171,6 @@ describe('two recordings for one drawing', () => {
     await syncDevices(tablet);
 
     expect((await readDrawing(tablet, drawing.id)).voiceNoteId).toBe(earlierNote.id);
-    expect(await readDocument(tablet, earlierNote.path)).toBe('earlier');
+    expect(await readDocumentText(tablet, earlierNote.path)).toBe('earlier');
   });
 });

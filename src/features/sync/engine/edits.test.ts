@@ -1,12 +1,6 @@
 import { addTestArtist, addTestDrawing } from '@dev/testing/fixtures';
-import {
-  createSyncDevice,
-  createSyncedPair,
-  editServerRecord,
-  readDocument,
-  readDrawing,
-  syncDevices,
-} from '@dev/testing/syncFixtures';
+import { readDocumentText, readDrawing } from '@dev/testing/queries';
+import { createSyncDevice, createSyncedPair, editServerRecord, syncDevices } from '@dev/testing/syncFixtures';
 import { addTestVoiceNote } from '@dev/testing/voiceNoteFixtures';
 
 import { editDrawings, rotateDrawing } from '@/features/drawings';
@@ -124,7 +118,7 @@ describe('files', () => {
   test('the second device receives the original', async () => {
     const { tablet, drawing } = await createSyncedPair();
 
-    expect(await readDocument(tablet, drawing.originalPath)).toBe('\x01\x02\x03');
+    expect(await readDocumentText(tablet, drawing.originalPath)).toBe('\x01\x02\x03');
   });
 
   test('the second device renders a synced rotation', async () => {
@@ -134,25 +128,42 @@ describe('files', () => {
     await syncDevices(phone, tablet);
 
     const { imagePath } = await readDrawing(tablet, drawing.id);
-    expect(await readDocument(tablet, imagePath)).toBe('\x01\x02\x03 rotated 90');
+    expect(await readDocumentText(tablet, imagePath)).toBe('\x01\x02\x03 rotated 90');
   });
 
-  test('a drawing has no image until its original has been uploaded', async () => {
-    const phone = await createSyncDevice();
-    const tablet = await createSyncDevice(phone);
-    const { id } = await addTestDrawing(phone, (await addTestArtist(phone)).id);
-    jest.spyOn(phone.syncStore, 'uploadFile').mockRejectedValueOnce(new Error('injected'));
-    await runSync(phone);
+  describe('when a record arrives before its original is uploaded', () => {
+    async function syncWithFailedUpload() {
+      const phone = await createSyncDevice();
+      const tablet = await createSyncDevice(phone);
+      const { id } = await addTestDrawing(phone, (await addTestArtist(phone)).id);
+      jest.spyOn(phone.syncStore, 'uploadFile').mockRejectedValueOnce(new Error('injected'));
+      await runSync(phone);
+      await syncDevices(tablet);
+      return { phone, tablet, id };
+    }
 
-    await syncDevices(tablet);
-    expect((await readDrawing(tablet, id)).imagePath).toBeNull();
-    expect(await tablet.database.read(readSyncStatus)).toMatchObject({
-      kind: 'awaitingFiles',
-      itemCount: 1,
+    test('the drawing has no image', async () => {
+      const { tablet, id } = await syncWithFailedUpload();
+
+      expect((await readDrawing(tablet, id)).imagePath).toBeNull();
     });
 
-    await syncDevices(phone, tablet);
-    expect((await readDrawing(tablet, id)).imagePath).toMatch(/^pages\//);
+    test('the status is awaitingFiles', async () => {
+      const { tablet } = await syncWithFailedUpload();
+
+      expect(await tablet.database.read(readSyncStatus)).toMatchObject({
+        kind: 'awaitingFiles',
+        itemCount: 1,
+      });
+    });
+
+    test('the page is rendered after the upload', async () => {
+      const { phone, tablet, id } = await syncWithFailedUpload();
+
+      await syncDevices(phone, tablet);
+
+      expect((await readDrawing(tablet, id)).imagePath).toMatch(/^pages\//);
+    });
   });
 
   test('a device is not up to date until the audio of a voice note has been uploaded', async () => {
@@ -211,6 +222,6 @@ describe('files', () => {
     jest.spyOn(tablet.files, 'getFreeByteCount').mockResolvedValue(199_999_999);
 
     expect((await runSync(tablet)).outcome).toBe('storageFull');
-    expect(await readDocument(tablet, originalPath)).toBeNull();
+    expect(await readDocumentText(tablet, originalPath)).toBeNull();
   });
 });

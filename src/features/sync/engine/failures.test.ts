@@ -1,13 +1,7 @@
 import { setTestPremium } from '@dev/stand-ins/billing/nodeBilling';
 import { addTestDrawing } from '@dev/testing/fixtures';
-import {
-  createSyncDevice,
-  createSyncedPair,
-  listArtistNames,
-  readDocument,
-  readDrawing,
-  syncDevices,
-} from '@dev/testing/syncFixtures';
+import { listArtistNames, readDocumentText, readDrawing } from '@dev/testing/queries';
+import { createSyncDevice, createSyncedPair, syncDevices } from '@dev/testing/syncFixtures';
 
 import { editDrawings } from '@/features/drawings';
 
@@ -54,7 +48,7 @@ describe('accounts', () => {
     expect(zones.secondary.listFilePaths()).toEqual([]);
   });
 
-  test('signing back in to the same account resumes without a question', async () => {
+  test('signing back in to the same account resumes without a confirmation', async () => {
     const { phone } = await createSyncedPair();
     phone.syncStore.account = 'secondary';
     await runSync(phone);
@@ -63,7 +57,7 @@ describe('accounts', () => {
     expect((await runSync(phone)).outcome).toBe('success');
   });
 
-  test('a device without records changes its account without a question', async () => {
+  test('a device without records changes its account without a confirmation', async () => {
     const { phone } = await createSyncedPair();
     const newDevice = await createSyncDevice(phone);
     newDevice.syncStore.account = 'secondary';
@@ -75,7 +69,7 @@ describe('accounts', () => {
     expect(await listArtistNames(newDevice)).toEqual(['Mia']);
   });
 
-  test('an emptied iCloud is filled again only after the parent agrees', async () => {
+  test('a deleted zone is recreated only after the parent agrees', async () => {
     const { phone, drawing } = await createSyncedPair();
     const zone = phone.syncStore.zones.primary;
     await zone.deleteZone();
@@ -164,6 +158,6 @@ describe('service faults', () => {
 
     await runSync(tablet);
 
-    expect(await readDocument(tablet, originalPath)).toBe('photo');
+    expect(await readDocumentText(tablet, originalPath)).toBe('photo');
   });
 });

@@ -1,6 +1,6 @@
-import { setDrawingFields } from '@dev/testing/exportFixtures';
-import { addTestArtist, addTestDrawings } from '@dev/testing/fixtures';
-import { createTestDevice, readDrawing } from '@dev/testing/syncFixtures';
+import { addTestArtist, addTestDrawings, setRecordFields } from '@dev/testing/fixtures';
+import { readDrawing } from '@dev/testing/queries';
+import { createTestDevice } from '@dev/testing/syncFixtures';
 import { noop } from 'es-toolkit/function';
 
 import { renderOutdatedPages } from './documentFiles';
@@ -8,7 +8,7 @@ import { renderOutdatedPages } from './documentFiles';
 test('renders the later pages when one original cannot be rendered', async () => {
   const device = createTestDevice();
   const ids = await addTestDrawings(device, (await addTestArtist(device)).id, 2);
-  for (const id of ids) await setDrawingFields(device, id, { needsRender: true });
+  for (const id of ids) await setRecordFields(device, 'drawings', id, { needsRender: true });
   jest.spyOn(device.imageNormalizer, 'createJpeg').mockRejectedValueOnce(new Error('injected'));
   jest.spyOn(console, 'warn').mockImplementationOnce(noop);
 

@@ -1,5 +1,6 @@
-import { createSyncedPair, readDrawing, syncDevices } from '@dev/testing/syncFixtures';
 import { addTestDrawings } from '@dev/testing/fixtures';
+import { readDrawing } from '@dev/testing/queries';
+import { createSyncedPair, syncDevices } from '@dev/testing/syncFixtures';
 
 import { editDrawings } from '@/features/drawings';
 

@@ -1,6 +1,7 @@
 import { setTestPremium } from '@dev/stand-ins/billing/nodeBilling';
 import { createTestServices } from '@dev/testing/createTestServices';
 import { addTestArtist, addTestDrawing } from '@dev/testing/fixtures';
+import { listCacheFiles } from '@dev/testing/queries';
 import { addTestVoiceNote } from '@dev/testing/voiceNoteFixtures';
 
 import { voiceNotes } from '@/lib/database/schema/records';
@@ -46,7 +47,7 @@ test('saves the recording when it is stopped', async () => {
   expect(await listSavedDurations()).toEqual([4250]);
 });
 
-test('stops by itself at 60 s', async () => {
+test('stops automatically at 60 s', async () => {
   const { result } = startRecording();
   await jest.advanceTimersByTimeAsync(70_000);
   await result;
@@ -98,7 +99,7 @@ test('reports the duration and one level for each poll', async () => {
 test('leaves no file in the cache', async () => {
   await recordForDuration(1000);
 
-  expect(services.files.listAllFiles()).not.toContainEqual(expect.stringContaining('/cache/'));
+  expect(listCacheFiles(services)).toEqual([]);
 });
 
 test('keeps the earlier note when the new recording is discarded', async () => {

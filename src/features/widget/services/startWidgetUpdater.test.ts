@@ -1,9 +1,8 @@
 import { createTestServices, type TestServices } from '@dev/testing/createTestServices';
-import { addTestArtist, addTestDrawing } from '@dev/testing/fixtures';
+import { addTestArtist, addTestDrawing, setRecordFields } from '@dev/testing/fixtures';
 
 import { setActiveArtist } from '@/features/artists';
 import { deleteDrawings, editDrawings } from '@/features/drawings';
-import { updateRecord } from '@/lib/database/records';
 import type { Drawing } from '@/lib/database/schema/records';
 
 import { startWidgetUpdater } from './startWidgetUpdater';
@@ -31,9 +30,7 @@ async function countUpdates(durationMs: number) {
 }
 
 function replaceImage() {
-  return services.database.write((transaction) =>
-    updateRecord(transaction, 'drawings', drawing, { imagePath: 'pages/recropped.jpg' }),
-  );
+  return setRecordFields(services, 'drawings', drawing.id, { imagePath: 'pages/recropped.jpg' });
 }
 
 test('delays the first update until 5 s after launch', async () => {

@@ -1,18 +1,17 @@
 import { setTestPremium } from '@dev/stand-ins/billing/nodeBilling';
 import { findScheduledEntry } from '@dev/stand-ins/widget-storage/findScheduledEntry';
 import { createTestServices, type TestServices } from '@dev/testing/createTestServices';
-import { addTestArtist, addTestDrawing } from '@dev/testing/fixtures';
+import { addTestArtist, addTestDrawing, setRecordFields } from '@dev/testing/fixtures';
 import { millisecondsInDay } from 'date-fns/constants';
 
 import { createArtist, setActiveArtist } from '@/features/artists';
 import { deleteDrawings, editDrawings } from '@/features/drawings';
-import { updateRecord } from '@/lib/database/records';
 import type { Drawing } from '@/lib/database/schema/records';
 
 import { updateWidget } from './updateWidget';
 
 /** The day number of the test clock's date. Modulo 3 it is 1, and modulo 4 it is 2. */
-const TODAY = 20254;
+const CURRENT_DAY_NUMBER = 20254;
 
 let services: TestServices;
 let artistId: string;
@@ -42,7 +41,10 @@ async function addDrawing(title: string, ownerId = artistId) {
 }
 
 function findEntry(dayOffset = 0) {
-  return findScheduledEntry(services.widgetStorage.savedSchedules.at(-1)!, TODAY + dayOffset);
+  return findScheduledEntry(
+    services.widgetStorage.savedSchedules.at(-1)!,
+    CURRENT_DAY_NUMBER + dayOffset,
+  );
 }
 
 function getTitles(dayOffsets: number[]) {
@@ -117,9 +119,7 @@ describe('the schedule', () => {
   });
 
   test('omits a synced drawing that has no image yet', async () => {
-    await services.database.write((transaction) =>
-      updateRecord(transaction, 'drawings', cat, { imagePath: null }),
-    );
+    await setRecordFields(services, 'drawings', cat.id, { imagePath: null });
 
     await updateWidget(services);
 
@@ -134,7 +134,7 @@ describe('the schedule', () => {
     expect(findEntry()).toBeNull();
   });
 
-  test('drops a deleted drawing even if another image cannot be copied', async () => {
+  test('omits a deleted drawing even if another image cannot be copied', async () => {
     const whale = await addDrawing('Whale');
     await services.files.deleteFile(services.files.getDocumentUri(whale.imagePath!));
     await deleteDrawings(services, [house.id]);
@@ -146,7 +146,7 @@ describe('the schedule', () => {
 });
 
 describe('the image directory', () => {
-  test('loses the image of a deleted drawing', async () => {
+  test('has no image of a deleted drawing', async () => {
     await deleteDrawings(services, [house.id]);
 
     await updateWidget(services);
@@ -157,9 +157,7 @@ describe('the image directory', () => {
   test('has the new image in place of the old one after a re-crop', async () => {
     const imagePath = 'pages/recropped.jpg';
     await services.files.writeBytes(services.files.getDocumentUri(imagePath), Uint8Array.of(4));
-    await services.database.write((transaction) =>
-      updateRecord(transaction, 'drawings', house, { imagePath }),
-    );
+    await setRecordFields(services, 'drawings', house.id, { imagePath });
 
     await updateWidget(services);
 

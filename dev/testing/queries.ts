@@ -1,0 +1,38 @@
+import { listArtists } from '@/features/artists';
+import { getDrawing, listDrawingIds } from '@/features/drawings';
+import { hasDocumentFile } from '@/features/sync';
+import type { Drawing } from '@/lib/database/schema/records';
+import type { Services } from '@/lib/services/types';
+
+import type { TestServices } from './createTestServices';
+
+export function readDrawing({ database }: Services, id: string): Promise<Drawing> {
+  return database.read((context) => getDrawing(context, id));
+}
+
+/** Returns the ids of the artist's non-deleted drawings, in page order. */
+export function listPageIds({ database }: Services, artistId: string): Promise<string[]> {
+  return database.read((context) => listDrawingIds(context, artistId));
+}
+
+export async function listArtistNames({ database }: Services): Promise<string[]> {
+  return (await database.read(listArtists)).map(({ name }) => name);
+}
+
+export function readDocumentBytes({ files }: Services, path: string): Promise<Uint8Array> {
+  return files.readBytes(files.getDocumentUri(path));
+}
+
+/** Returns the text of the file at `path` in the documents directory, or null if there is none. */
+export async function readDocumentText(services: Services, path: string): Promise<string | null> {
+  if (!(await hasDocumentFile(services.files, path))) return null;
+  return Buffer.from(await readDocumentBytes(services, path)).toString();
+}
+
+export function listCacheFiles({ files }: TestServices): string[] {
+  return files.listAllFiles().filter((uri) => uri.startsWith(files.getCacheUri('')));
+}
+
+export function getSharedFileNames({ shareSheet }: TestServices): string[] {
+  return shareSheet.sharedFiles.map((file) => file.name);
+}
