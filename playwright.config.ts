@@ -20,6 +20,7 @@ export default defineConfig({
     hasTouch: true,
     isMobile: true,
     locale: 'en-US',
+    timezoneId: 'UTC',
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
     launchOptions: getChromiumLaunchOptions(),

@@ -1,6 +1,8 @@
+import { getNameField } from './support/artists';
 import { pickSamplePhotos, RECENT_PHOTOS, selectSamplePhotos } from './support/photoImport';
 import { getCurrentPage, openArtistSwitcher, turnPage } from './support/sketchbook';
 import { expect, test } from './support/test';
+import { TIME_ZONE_IDS } from './support/timeZones';
 
 test(
   'setup without a birthday gives an empty sketchbook and no age line',
@@ -8,7 +10,7 @@ test(
   async ({ app, page }) => {
     const ageLine = page.getByText(/\d+ (yrs?|mo)\b/);
 
-    await page.getByRole('textbox', { name: 'Name' }).fill('Mia');
+    await getNameField(app).fill('Mia');
     await app.getButton('Start Mia’s sketchbook').tap();
 
     await expect(app.getText('No drawings yet')).toBeVisible();
@@ -22,8 +24,8 @@ test(
   },
 );
 
-test('setup asks for a name when it is blank', async ({ app, page }) => {
-  await page.getByRole('textbox', { name: 'Name' }).fill('  ');
+test('setup asks for a name when it is blank', async ({ app }) => {
+  await getNameField(app).fill('  ');
 
   await app.getButton('Start a sketchbook').tap();
 
@@ -32,7 +34,7 @@ test('setup asks for a name when it is blank', async ({ app, page }) => {
 
 test('a photo avatar is shown after a restart', async ({ app, page }) => {
   const photoOption = page.getByRole('radio', { name: 'Choose a photo' });
-  await page.getByRole('textbox', { name: 'Name' }).fill('Mia');
+  await getNameField(app).fill('Mia');
   await photoOption.tap();
   await selectSamplePhotos(app, [RECENT_PHOTOS[0]]);
   await expect(photoOption).toBeChecked();
@@ -47,13 +49,13 @@ test('a photo avatar is shown after a restart', async ({ app, page }) => {
   );
 });
 
-test('an added artist gets a separate sketchbook', async ({ app, page }) => {
+test('an added artist gets a separate sketchbook', async ({ app }) => {
   await app.setPremium(true);
   await app.loadSketchbook({ drawings: 2 });
 
   await openArtistSwitcher(app);
   await app.getButton('Add artist').tap();
-  await page.getByRole('textbox', { name: 'Name' }).fill('Leo');
+  await getNameField(app).fill('Leo');
   await app.getButton('Save').tap();
 
   await expect(app.getText('No drawings yet')).toBeVisible();
@@ -71,16 +73,15 @@ test('an added artist starts with a picture that no other artist has', async ({ 
   await expect(page.getByRole('radio', { name: 'Rabbit' })).toBeChecked();
 });
 
-test('an edited name is discarded only after a confirmation', async ({ app, page }) => {
-  const nameInput = page.getByRole('textbox', { name: 'Name' });
+test('an edited name is discarded only after a confirmation', async ({ app }) => {
   await app.loadSketchbook({ drawings: 0 });
   await openArtistSwitcher(app);
   await app.getButton('Edit Mia').tap();
-  await nameInput.fill('Amelia');
+  await getNameField(app).fill('Amelia');
 
   await app.getButton('Cancel').tap();
   await app.answerAlert('Keep editing');
-  await expect(nameInput).toHaveValue('Amelia');
+  await expect(getNameField(app)).toHaveValue('Amelia');
 
   await app.getButton('Cancel').tap();
   await app.answerAlert('Discard');
@@ -104,10 +105,7 @@ test('deleting an artist with unsaved edits returns to the remaining artist', as
   await expect(app.getButton('Mia, switch artist')).toBeVisible();
 });
 
-// The sign in an Etc/GMT name is the opposite of the zone's UTC offset.
-const TIME_ZONES = { 'UTC−8': 'Etc/GMT+8', 'UTC+13': 'Etc/GMT-13' };
-
-for (const [offsetName, timezoneId] of Object.entries(TIME_ZONES)) {
+for (const [offsetName, timezoneId] of Object.entries(TIME_ZONE_IDS)) {
   test.describe(`in ${offsetName}`, () => {
     test.use({ timezoneId });
 

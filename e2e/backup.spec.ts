@@ -1,5 +1,5 @@
 import { pickDirectory } from './support/directoryPicker';
-import { getCurrentPage, openMenuItem } from './support/sketchbook';
+import { getCurrentPage, getPageImage, openMenuItem } from './support/sketchbook';
 import { selectExistingSketchbook } from './support/sync';
 import { expect, test } from './support/test';
 
@@ -16,7 +16,7 @@ test('a free user backs up, reinstalls and restores at first run', async ({ app 
 
   await expect(app.getToast()).toHaveText('Backup restored. 1 drawing added.');
   await expect(getCurrentPage(app)).toContainText('Our house');
-  await expect(getCurrentPage(app).locator('img[src*="/pages/"]')).toBeVisible();
+  await expect(getPageImage(app)).toBeVisible();
 });
 
 test('restoring from a directory that is not a backup explains what to pick', async ({ app }) => {
@@ -26,5 +26,5 @@ test('restoring from a directory that is not a backup explains what to pick', as
   await app.getButton('Restore from a backup').tap();
   await pickDirectory(app);
 
-  await expect(app.page.getByRole('alertdialog')).toContainText('isn’t a Cornersun backup');
+  await expect(app.getAlert()).toContainText('isn’t a Cornersun backup');
 });

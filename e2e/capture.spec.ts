@@ -5,29 +5,36 @@ import {
   waitForFrames,
   waitForShotCount,
 } from './support/capture';
+import { calculateImageDifference } from './support/images';
 import { buyPremium, getPaywallHeading } from './support/paywall';
 import { pickSamplePhotos } from './support/photoImport';
-import { getCurrentPage, getPageCounter, turnPage } from './support/sketchbook';
+import { getCurrentPage, getPageCounter, getPageImage, turnPage } from './support/sketchbook';
 import { expect, test } from './support/test';
-import type { App } from './support/App';
 
 /** Twice the number of frames that an automatic shot needs. */
-const SETTLE_FRAME_COUNT = 18;
+const OBSERVED_FRAME_COUNT = 18;
 
-async function getPageAspectRatio(app: App) {
-  const image = getCurrentPage(app).locator('img[src*="/pages/"]');
+/** The first sheet that the simulated camera shows. */
+const FIRST_SHEET_PATH = require.resolve('../dev/samples/drawings/butterfly.jpg');
+
+/** Fails for a page that is uncropped, skewed, stretched or rotated. */
+async function expectPageToMatchFirstSheet(app) {
+  const image = getPageImage(app);
   await expect(image).toBeVisible();
   const { width, height } = (await image.boundingBox())!;
-  return width / height;
+  expect(width / height).toBeCloseTo(0.75, 1);
+  // A correct crop differs by about 4, and one with a 3% margin of table by about 20.
+  expect(await calculateImageDifference(image, FIRST_SHEET_PATH)).toBeLessThan(12);
 }
 
 test.describe('with an empty sketchbook', () => {
   test.beforeEach(({ app }) => app.loadSketchbook({ drawings: 0 }));
 
   test(
-    'a sheet held for 10 s becomes one cropped page with no tap',
+    'a sheet held for 10 s becomes one straightened, cropped page with no tap',
     { tag: '@acceptance-2' },
     async ({ app }) => {
+      test.slow();
       await openCapture(app, { ...SINGLE_SHEET, 'Camera permission': 'undetermined' });
       await app.getButton('Continue').tap();
       await app.answerAlert('Allow');
@@ -36,27 +43,36 @@ test.describe('with an empty sketchbook', () => {
 
       await expect(getPageCounter(app)).toHaveText('1 of 1');
       await expect(app.getButton('Check crop')).toHaveCount(0);
-      expect(await getPageAspectRatio(app)).toBeCloseTo(0.75, 1);
+      await expectPageToMatchFirstSheet(app);
     },
   );
 
-  test('only a different drawing gives another shot, not a passing hand', async ({ app }) => {
+  test('a different drawing laid exactly on top gives one more shot', async ({ app }) => {
     await openCapture(app, SINGLE_SHEET);
     await waitForShotCount(app, 1);
 
-    await app.runControl('Pass a hand over the sheet');
-    await waitForFrames(app, SETTLE_FRAME_COUNT);
     await app.runControl('Lay the next sheet exactly on top');
-    await waitForFrames(app, SETTLE_FRAME_COUNT);
+    await waitForShotCount(app, 2);
     await app.getButton('Done').tap();
 
     await expect(getPageCounter(app)).toHaveText('1 of 2');
   });
 
+  test('a hand that passes over a captured sheet gives no further shot', async ({ app }) => {
+    await openCapture(app, SINGLE_SHEET);
+    await waitForShotCount(app, 1);
+
+    await app.runControl('Pass a hand over the sheet');
+    await waitForFrames(app, OBSERVED_FRAME_COUNT);
+    await app.getButton('Done').tap();
+
+    await expect(getPageCounter(app)).toHaveText('1 of 1');
+  });
+
   test('a moving sheet gives no shot', async ({ app }) => {
     await openCapture(app, { 'Camera scene': 'moving sheet' });
     await expect(app.getText('Hold still…')).toBeVisible();
-    await waitForFrames(app, SETTLE_FRAME_COUNT);
+    await waitForFrames(app, OBSERVED_FRAME_COUNT);
     await app.getButton('Done').tap();
 
     await expect(app.getText('No drawings yet')).toBeVisible();
@@ -77,14 +93,14 @@ test.describe('with an empty sketchbook', () => {
   test('12 shots and a restart without Done leave 12 pages', async ({ app }) => {
     test.slow();
     await openCapture(app);
-    await expect(getShotCounter(app)).toHaveText('12', { timeout: 240_000 });
+    await waitForShotCount(app, 12);
 
     await app.restart();
 
     await expect(getPageCounter(app)).toHaveText(/ of 12$/);
   });
 
-  test('a sheet whose save failed is reported, and can be captured again', async ({ app }) => {
+  test('a sheet whose save failed can be captured again', async ({ app }) => {
     await openCapture(app, { ...SINGLE_SHEET, 'Camera fault': 'photo fills the disk' });
     await expect(app.getText('Don’t throw the paper away yet.')).toBeVisible();
 
@@ -146,12 +162,12 @@ test.describe('with an empty sketchbook', () => {
     await waitForShotCount(app, 1);
     await app.getButton('Done').tap();
 
-    expect(await getPageAspectRatio(app)).toBeCloseTo(0.75, 1);
+    await expectPageToMatchFirstSheet(app);
   });
 });
 
 test('three drawings add three pages saved today', { tag: '@acceptance-3' }, async ({ app }) => {
-  const today = new Date().toLocaleDateString('en-US', { dateStyle: 'medium' });
+  await app.restartAtTime('2025-06-15T12:00:00Z');
   await app.loadSketchbook({ drawings: 2 });
   await openCapture(app, SINGLE_SHEET);
   await waitForShotCount(app, 1);
@@ -163,11 +179,11 @@ test('three drawings add three pages saved today', { tag: '@acceptance-3' }, asy
   await app.getButton('Done').tap();
 
   await expect(getPageCounter(app)).toHaveText('3 of 5');
-  await expect(getCurrentPage(app)).toContainText(`Saved ${today}`);
+  await expect(getCurrentPage(app)).toContainText('Saved Jun 15, 2025');
   await turnPage(app);
-  await expect(getCurrentPage(app)).toContainText(`Saved ${today}`);
+  await expect(getCurrentPage(app)).toContainText('Saved Jun 15, 2025');
   await turnPage(app);
-  await expect(getCurrentPage(app)).toContainText(`Saved ${today}`);
+  await expect(getCurrentPage(app)).toContainText('Saved Jun 15, 2025');
 });
 
 test('capture stops at the free limit and continues after a purchase', async ({ app }) => {

@@ -2,12 +2,11 @@ import sharp from 'sharp';
 
 import { browseDirectory, getDirectoryEntries, pickDirectory } from './support/directoryPicker';
 import { getExportSheet, openSharePageSheet, selectExportOption } from './support/export';
-import { getThumbnail, openGallery } from './support/gallery';
+import { openGallery, selectThumbnails } from './support/gallery';
 import { getPaywallHeading } from './support/paywall';
 import { getSharedFiles, getShareSheet, readSharedFile } from './support/shareSheet';
-import { getCurrentPage, getPageCounter, tapCapture } from './support/sketchbook';
+import { dragSliderToEnd, getCurrentPage, getPageCounter, tapCapture } from './support/sketchbook';
 import { expect, test } from './support/test';
-import { dragTouch, getCenter } from './support/touch';
 
 const HOUSE = { title: 'Our house', drawnAt: '2024-04-15' };
 
@@ -21,8 +20,7 @@ test(
     await app.setControl('Store outcome', 'expired');
     await expect(app.getText('No free pages left')).toBeVisible();
 
-    const slider = app.page.getByRole('slider', { name: 'Page' });
-    await dragTouch(app.page, await getCenter(slider), await getCenter(getPageCounter(app)));
+    await dragSliderToEnd(app);
     await expect(getPageCounter(app)).toHaveText('40 of 40');
     await expect(getCurrentPage(app).getByAltText('Butterfly').last()).toBeVisible();
     await tapCapture(app);
@@ -37,6 +35,7 @@ test('the Export sheet has closed when the share sheet opens', async ({ app }) =
   await app.loadSketchbook({ drawings: 2 });
 
   await selectExportOption(app, 'All images');
+  // This polls on every frame. A locator assertion polls slowly enough for the sheet to close.
   await app.page.waitForFunction(() => document.querySelector('dialog[aria-label="Share sheet"]'));
 
   expect(await getExportSheet(app).count()).toBe(0);
@@ -79,9 +78,7 @@ test('explains a full disk instead of opening the share sheet', async ({ app }) 
 test('shares a selection from All in page order', async ({ app }) => {
   await app.loadSketchbook({ drawings: 3 });
   await openGallery(app);
-  await app.getButton('Select').tap();
-  await getThumbnail(app, 'All of us').tap();
-  await getThumbnail(app, 'Our house').tap();
+  await selectThumbnails(app, ['All of us', 'Our house']);
 
   await app.getButton('Share').tap();
 

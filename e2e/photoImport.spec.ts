@@ -8,15 +8,21 @@ import {
 } from '../dev/testing/testPhotos';
 import type { App } from './support/App';
 import { getCornerHandle } from './support/editor';
+import { readImageBytes } from './support/images';
 import { buyPremium, getPaywallHeading } from './support/paywall';
 import {
   PHOTO_WITHOUT_PAPER,
   pickFiles,
   pickSamplePhotos,
-  readImageBytes,
   RECENT_PHOTOS,
 } from './support/photoImport';
-import { getCurrentPage, getPageCounter, openMenuItem, turnPage } from './support/sketchbook';
+import {
+  getCurrentPage,
+  getPageCounter,
+  getPageImage,
+  openMenuItem,
+  turnPage,
+} from './support/sketchbook';
 import { expect, test } from './support/test';
 
 async function startImport(app: App, drawingCount = 0) {
@@ -25,7 +31,7 @@ async function startImport(app: App, drawingCount = 0) {
 }
 
 function readCurrentPage(app: App) {
-  return readImageBytes(getCurrentPage(app).locator('img[src*="/pages/"]'));
+  return readImageBytes(getPageImage(app));
 }
 
 test(
@@ -60,7 +66,7 @@ test('the toast for a photo without paper opens the crop review', async ({ app }
   await expect(getCornerHandle(app, 'Top left')).toBeVisible();
 });
 
-test('one tap dates a drawing by its photo', async ({ app }) => {
+test('Use date sets the drawn date to the photo’s EXIF date', async ({ app }) => {
   const image = renderSheetPhoto().withExif({ IFD2: { DateTimeOriginal: '2023:03:04 23:30:00' } });
   await startImport(app);
   await pickFiles(app, [await createPhotoFile('old.jpg', image.jpeg())]);
@@ -70,14 +76,14 @@ test('one tap dates a drawing by its photo', async ({ app }) => {
   await expect(getCurrentPage(app)).toContainText('Drawn Mar 4, 2023');
 });
 
-test('a full disk is named as the cause', async ({ app }) => {
+test('an import on a full disk reports the lack of space', async ({ app }) => {
   await app.loadSketchbook({ drawings: 0 });
   await app.setControl('Disk is full', true);
   await app.getButton('Import').tap();
 
   await pickSamplePhotos(app, ['Our house']);
 
-  await expect(app.page.getByRole('alertdialog')).toContainText('There isn’t enough space');
+  await expect(app.getAlert()).toContainText('There isn’t enough space');
 });
 
 test.describe('the browser normalizer', () => {

@@ -4,12 +4,10 @@ import { getPhotoPicker } from './support/photoImport';
 import { openMenuItem } from './support/sketchbook';
 import { expect, test } from './support/test';
 
-const LAUNCH_TIME = new Date('2026-03-02T12:00:00Z');
-
-/** Sets the clock to `LAUNCH_TIME` and opens Settings with a yearly subscription. */
+/** Opens Settings with a yearly subscription that expires at noon on 2027-03-02. */
 async function openSubscriberSettings(app: App) {
   await app.loadSketchbook({ drawings: 0 });
-  await app.page.clock.install({ time: LAUNCH_TIME });
+  await app.page.clock.install({ time: '2026-03-02T12:00:00Z' });
   await app.openLink('/settings');
   await app.setPremium(true);
   await expect(app.getText('Active until Mar 2, 2027')).toBeVisible();
@@ -68,12 +66,18 @@ test('a pending purchase completes when it is approved', async ({ app }) => {
   await expect(getSuccessHeading(app)).toBeVisible();
 });
 
-test('Restore purchases grants Premium only if the account has a purchase', async ({ app }) => {
+test('Restore purchases reports an account that has no purchase', async ({ app }) => {
   await app.openLink('/paywall');
-  await app.getButton('Restore purchases').tap();
-  await expect(app.getText(/^No Premium purchase was found/)).toBeVisible();
 
+  await app.getButton('Restore purchases').tap();
+
+  await expect(app.getText(/^No Premium purchase was found/)).toBeVisible();
+});
+
+test('Restore purchases grants Premium that was bought on another device', async ({ app }) => {
+  await app.openLink('/paywall');
   await app.runControl('Add a purchase to restore');
+
   await app.getButton('Restore purchases').tap();
 
   await expect(getSuccessHeading(app)).toBeVisible();
@@ -84,7 +88,7 @@ test('Terms opens Apple’s standard license agreement', async ({ app }) => {
 
   await app.getButton('Terms').tap();
 
-  await expect(app.page.getByRole('alertdialog')).toContainText('/itunes/dev/stdeula/');
+  await expect(app.getAlert()).toContainText('/itunes/dev/stdeula/');
 });
 
 test('a subscriber who buys Lifetime is sent to cancel the subscription', async ({ app }) => {
@@ -95,7 +99,7 @@ test('a subscriber who buys Lifetime is sent to cancel the subscription', async 
 
   await expect(app.getText(/^Your subscription doesn’t end by itself/)).toBeVisible();
   await app.getButton('Manage subscription').tap();
-  await expect(app.page.getByRole('alertdialog')).toContainText('/account/subscriptions');
+  await expect(app.getAlert()).toContainText('/account/subscriptions');
 });
 
 test('Premium ends at expiresAt while the app is open and the store is unreachable', async ({

@@ -1,4 +1,5 @@
 import {
+  dragSliderToEnd,
   getCurrentPage,
   getPageCounter,
   openPageDetail,
@@ -7,7 +8,7 @@ import {
   turnPage,
 } from './support/sketchbook';
 import { expect, test } from './support/test';
-import { dragTouch, getCenter, startTouch } from './support/touch';
+import { getCenter, startTouch } from './support/touch';
 
 test('the book does not turn back from its first page', async ({ app }) => {
   await app.loadSketchbook({ drawings: 3 });
@@ -19,15 +20,11 @@ test('the book does not turn back from its first page', async ({ app }) => {
   await expect(getPageCounter(app)).toHaveText('2 of 3');
 });
 
-test('the slider reaches the last page and the book turns back from there', async ({
-  app,
-  page,
-}) => {
+test('a page turn continues from the page that the slider selected', async ({ app }) => {
   await app.loadSketchbook({ drawings: 8 });
-  const slider = page.getByRole('slider', { name: 'Page' });
-
-  await dragTouch(page, await getCenter(slider), await getCenter(getPageCounter(app)));
+  await dragSliderToEnd(app);
   await expect(getCurrentPage(app)).toContainText('Biscuit in the garden');
+
   await turnPage(app, 'backward');
 
   await expect(getCurrentPage(app)).toContainText('Big splash');
@@ -84,7 +81,7 @@ test('the book continues from the same page after the window changes size', asyn
   await expect(getPageCounter(app)).toHaveText('3 of 4');
 });
 
-test('a link opens its drawing in another artist’s book', async ({ app }) => {
+test('a widget link opens its page at a cold start, in any artist’s book', async ({ app }) => {
   await app.setPremium(true);
   const { drawingIds } = await app.loadSketchbook({ drawings: 3 });
   await app.loadSketchbook({ artistName: 'Leo', drawings: 1 });
@@ -95,7 +92,7 @@ test('a link opens its drawing in another artist’s book', async ({ app }) => {
   await expect(getCurrentPage(app)).toContainText('All of us');
 });
 
-test('the same page can be requested twice', async ({ app }) => {
+test('a page that a link opened can be opened again from All', async ({ app }) => {
   const { drawingIds } = await app.loadSketchbook({ drawings: 3 });
   await app.openLink(`/?drawingId=${drawingIds[1]}`);
   await turnPage(app);

@@ -1,3 +1,4 @@
+import { getPageCounter } from './support/sketchbook';
 import { expect, test } from './support/test';
 
 test('Retry opens the stored sketchbook after the database failed to open', async ({
@@ -14,7 +15,7 @@ test('Retry opens the stored sketchbook after the database failed to open', asyn
   await app.setControl('Database fails to open', false);
   await app.getButton('Retry').tap();
 
-  await expect(app.getText(/^\d of 2$/)).toBeVisible();
+  await expect(getPageCounter(app)).toHaveText('1 of 2');
 });
 
 test('an unknown link opens the Sketchbook', async ({ app }) => {

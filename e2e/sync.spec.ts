@@ -3,6 +3,7 @@ import { getTitleField } from './support/editor';
 import { buyPremium } from './support/paywall';
 import {
   getCurrentPage,
+  getPageImage,
   openArtistSwitcher,
   openMenuItem,
   openPageDetail,
@@ -66,14 +67,14 @@ test('a second device restores its purchase and receives the pages', async ({
   await selectExistingSketchbook(tablet, 'In iCloud');
   await tablet.getButton('Restore purchases').tap();
 
-  await expect(getCurrentPage(tablet).locator('img[src*="/pages/"]')).toBeVisible();
+  await expect(getPageImage(tablet)).toBeVisible();
   await expect((await openArtistSwitcher(tablet)).getByRole('radio')).toHaveText([/Mia/]);
 });
 
 test.describe('on one device', () => {
   test.beforeEach(({ app }) => assignCloudAccount(app));
 
-  test('first run says so when iCloud has no sketchbook', async ({ app }) => {
+  test('first run reports that iCloud has no sketchbook', async ({ app }) => {
     await app.setPremium(true);
 
     await selectExistingSketchbook(app, 'In iCloud');

@@ -1,3 +1,4 @@
+import { getNameField } from '../support/artists';
 import { RECENT_PHOTOS, selectSamplePhotos } from '../support/photoImport';
 import { openArtistSwitcher } from '../support/sketchbook';
 import { expect, test } from './test';
@@ -10,7 +11,7 @@ test('artist setup', async ({ app, page, saveScreenshot }) => {
   await expect(app.getText('Enter a name for the artist.')).toBeVisible();
   await saveScreenshot('artists-setup-error');
 
-  await page.getByRole('textbox', { name: 'Name' }).fill('Mia');
+  await getNameField(app).fill('Mia');
   await app.getButton('Add birthday').tap();
   await saveScreenshot('artists-setup-birthday');
 
@@ -27,7 +28,7 @@ test('add and edit', async ({ app, page, saveScreenshot }) => {
   await app.loadSketchbook({ drawings: 1 });
   await openArtistSwitcher(app);
   await app.getButton('Add artist').tap();
-  await page.getByRole('textbox', { name: 'Name' }).fill('Leo');
+  await getNameField(app).fill('Leo');
   await page.getByRole('radio', { name: 'Turtle' }).tap();
   await saveScreenshot('artists-add');
 

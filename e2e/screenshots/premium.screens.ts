@@ -3,40 +3,40 @@ import { getCurrentPage } from '../support/sketchbook';
 import { expect, test } from './test';
 
 test('from the free limit to Premium', async ({ app, saveScreenshot }) => {
-  async function saveState(name: string, text: string | RegExp) {
+  async function saveStateScreenshot(name: string, text: string | RegExp) {
     await expect(app.getText(text)).toBeVisible();
     await saveScreenshot(`premium-${name}`);
   }
 
   await app.loadSketchbook({ drawings: 27 });
   await expect(getCurrentPage(app)).toContainText('Our house');
-  await saveState('remaining-pages', '3 free pages left');
+  await saveStateScreenshot('remaining-pages', '3 free pages left');
 
   await app.loadSketchbook({ drawings: 3 });
   await app.setControl('Pause store requests', true);
   await app.getText('No free pages left').tap();
-  await saveState('paywall-loading', 'Getting prices…');
+  await saveStateScreenshot('paywall-loading', 'Getting prices…');
 
   await app.setControl('Store outcome', 'unreachable');
   await app.setControl('Pause store requests', false);
-  await saveState('paywall-unreachable', 'Retry');
+  await saveStateScreenshot('paywall-unreachable', 'Retry');
 
   await app.setControl('Store outcome', 'pending');
   await app.getButton('Retry').tap();
-  await saveState('paywall', 'Yearly');
+  await saveStateScreenshot('paywall', 'Yearly');
 
   await app.getButton('Restore purchases').tap();
-  await saveState('paywall-nothing-to-restore', /^No Premium purchase/);
+  await saveStateScreenshot('paywall-nothing-to-restore', /^No Premium purchase/);
 
   await app.setControl('Pause store requests', true);
   await getSubscribeButton(app).tap();
-  await saveState('paywall-purchasing', 'Waiting for the App Store…');
+  await saveStateScreenshot('paywall-purchasing', 'Waiting for the App Store…');
 
   await app.setControl('Pause store requests', false);
-  await saveState('paywall-pending', /^Waiting for approval/);
+  await saveStateScreenshot('paywall-pending', /^Waiting for approval/);
 
   await app.runControl('Approve the pending purchase');
-  await saveState('paywall-success', 'Welcome to Premium');
+  await saveStateScreenshot('paywall-success', 'Welcome to Premium');
 });
 
 test('from a subscription to Lifetime', async ({ app, saveScreenshot }) => {

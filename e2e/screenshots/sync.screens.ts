@@ -14,7 +14,7 @@ test.beforeEach(({ app }) => assignCloudAccount(app));
 test.afterAll(deleteCloudAccounts);
 
 test('sync statuses', async ({ app, saveScreenshot }) => {
-  async function saveStatus(name: string, text: string | RegExp) {
+  async function saveStatusScreenshot(name: string, text: string | RegExp) {
     await returnToForeground(app);
     await expect(app.getText(text)).toBeVisible();
     await saveScreenshot(`sync-${name}`);
@@ -24,27 +24,27 @@ test('sync statuses', async ({ app, saveScreenshot }) => {
   await app.setPremium(true);
   await app.setControl('iCloud condition', 'quotaExceeded');
   await openMenuItem(app, 'Settings');
-  await saveStatus('off', /^One sketchbook on/);
+  await saveStatusScreenshot('off', /^One sketchbook on/);
   await getSyncToggle(app).tap();
-  await saveStatus('quota-exceeded', /^Your iCloud storage is full/);
+  await saveStatusScreenshot('quota-exceeded', /^Your iCloud storage is full/);
   await app.setControl('iCloud condition', 'slow');
-  await saveStatus('syncing', 'Syncing…');
+  await saveStatusScreenshot('syncing', 'Syncing…');
   await app.setControl('iCloud condition', 'normal');
-  await saveStatus('up-to-date', 'Up to date');
+  await saveStatusScreenshot('up-to-date', 'Up to date');
   await app.setControl('Airplane mode', true);
-  await saveStatus('offline', 'Waiting for connection');
+  await saveStatusScreenshot('offline', 'Waiting for connection');
   await app.setControl('Airplane mode', false);
   await app.runControl('Delete the iCloud zone');
-  await saveStatus('zone-deleted', /^Your sketchbook was removed/);
+  await saveStatusScreenshot('zone-deleted', /^Your sketchbook was removed/);
   await app.setControl('iCloud account', 'signedOut');
-  await saveStatus('signed-out', 'Signed out of iCloud');
+  await saveStatusScreenshot('signed-out', 'Signed out of iCloud');
   await app.setControl('iCloud account', 'secondary');
-  await saveStatus('account-changed', /^This device now uses/);
+  await saveStatusScreenshot('account-changed', /^This device now uses/);
   await app.getButton('Sync with this account').tap();
-  await saveStatus('account-confirmation', 'Upload to this iCloud account?');
+  await saveStatusScreenshot('account-confirmation', 'Upload to this iCloud account?');
   await app.answerAlert('Cancel');
   await app.setPremium(false);
-  await saveStatus('premium-ended', /^Premium has ended. Every drawing/);
+  await saveStatusScreenshot('premium-ended', /^Premium has ended. Every drawing/);
 });
 
 test('existing sketchbook', async ({ app, saveScreenshot }) => {
@@ -102,6 +102,6 @@ test('backup', async ({ app, saveScreenshot }) => {
 
   await app.getButton('Restore from a backup').tap();
   await pickDirectory(app);
-  await expect(app.page.getByRole('alertdialog')).toBeVisible();
+  await expect(app.getAlert()).toBeVisible();
   await saveScreenshot('backup-not-a-backup');
 });

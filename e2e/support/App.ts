@@ -22,6 +22,12 @@ export class App {
     return this.openLink('/');
   }
 
+  /** Restarts the app at `time`, an ISO 8601 string, with a clock that `page.clock` controls. */
+  async restartAtTime(time: string) {
+    await this.page.clock.install({ time });
+    await this.restart();
+  }
+
   loadSketchbook(options: SampleSketchbookOptions) {
     return this.page.evaluate((value) => window.preview.loadSampleSketchbook(value), options);
   }
@@ -51,8 +57,12 @@ export class App {
     return this.page.getByRole('alert');
   }
 
+  getAlert() {
+    return this.page.getByRole('alertdialog');
+  }
+
   answerAlert(buttonLabel: string) {
-    return this.page.getByRole('alertdialog').locator(this.getButton(buttonLabel)).tap();
+    return this.getAlert().locator(this.getButton(buttonLabel)).tap();
   }
 
   /** Completes the open date sheet. */

@@ -3,6 +3,9 @@ import { expect } from '@playwright/test';
 import type { App } from './App';
 import { tapCapture } from './sketchbook';
 
+/** Detection is CPU-bound, so only the test's own timeout limits a wait for it. */
+const NO_TIMEOUT = { timeout: 0 };
+
 /** Control panel settings that keep one sheet on the table. */
 export const SINGLE_SHEET = { 'Swap sheets after each shot': false };
 
@@ -20,7 +23,7 @@ export function getShotCounter(app: App) {
 }
 
 export async function waitForShotCount(app: App, shotCount: number) {
-  await expect(getShotCounter(app)).toHaveText(String(shotCount));
+  await expect(getShotCounter(app)).toHaveText(String(shotCount), NO_TIMEOUT);
 }
 
 /** Waits until the app has read `frameCount` more frames. It reads at most ten per second. */
@@ -28,5 +31,5 @@ export async function waitForFrames(app: App, frameCount: number) {
   const preview = app.page.locator('[data-frame-count]');
   const readFrameCount = async () => Number(await preview.getAttribute('data-frame-count'));
   const expectedCount = (await readFrameCount()) + frameCount;
-  await expect.poll(readFrameCount, { timeout: 60_000 }).toBeGreaterThanOrEqual(expectedCount);
+  await expect.poll(readFrameCount, NO_TIMEOUT).toBeGreaterThanOrEqual(expectedCount);
 }

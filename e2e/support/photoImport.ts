@@ -1,5 +1,3 @@
-import type { Locator } from '@playwright/test';
-
 import type { PhotoFile } from '../../dev/stand-ins/photo-picker/nodePhotoPicker';
 import type { App } from './App';
 
@@ -34,13 +32,4 @@ export function pickFiles(app: App, files: PhotoFile[]) {
         buffer: Buffer.from(bytes),
       })),
     );
-}
-
-/** Returns the file that an `img` element shows. */
-export async function readImageBytes(image: Locator) {
-  const base64 = await image.evaluate(async (element: HTMLImageElement) => {
-    const response = await fetch(element.src);
-    return (await response.bytes()).toBase64();
-  });
-  return Buffer.from(base64, 'base64');
 }

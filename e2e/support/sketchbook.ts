@@ -1,13 +1,18 @@
 import { expect } from '@playwright/test';
 
 import type { App } from './App';
-import { dragTouch } from './touch';
+import { dragTouch, getCenter } from './touch';
 
 type Direction = 'forward' | 'backward';
 
 /** The previous and the next page are mounted too, so look for a page's content inside this. */
 export function getCurrentPage(app: App) {
   return app.page.getByTestId('current-page').filter({ visible: true });
+}
+
+/** The full-size image, not the thumbnail. */
+export function getPageImage(app: App) {
+  return getCurrentPage(app).locator('img[src*="/pages/"]');
 }
 
 /** Reads "3 of 12". */
@@ -30,6 +35,11 @@ export async function turnPage(app: App, direction: Direction = 'forward') {
   await swipePage(app, direction);
   await expect(getPageCounter(app)).not.toHaveText(previousCounterText);
   await getCurrentPage(app).tap({ trial: true });
+}
+
+export async function dragSliderToEnd(app: App) {
+  const slider = app.page.getByRole('slider', { name: 'Page' });
+  await dragTouch(app.page, await getCenter(slider), await getCenter(getPageCounter(app)));
 }
 
 export function openPageDetail(app: App) {
