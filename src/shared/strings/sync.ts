@@ -37,7 +37,6 @@ export const syncStrings = {
   },
 
   renewPremium: 'Renew Premium',
-  retry: 'Try again',
   upload: 'Upload',
   accountChanged: {
     action: 'Sync with this account',

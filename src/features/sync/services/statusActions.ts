@@ -26,7 +26,7 @@ export function findStatusAction(kind: SyncStatusKind): StatusAction | null {
     case 'quotaExceeded':
     case 'storageFull':
     case 'failed':
-      return { label: syncStrings.retry, run: enableSync };
+      return { label: commonStrings.retry, run: enableSync };
     default:
       return null;
   }
