@@ -2,4 +2,4 @@ export { isSameContent } from './fingerprint/isSameContent';
 export { FULL_FRAME_CORNERS, isValidCrop } from './geometry/quadrilateral';
 export { analyzeFrame } from './services/analyzeFrame';
 export { scanPhoto, straightenPhoto } from './services/scanPhoto';
-export type { Frame, FrameAnalysis, ScannerServices } from './types';
+export type { Frame, FrameAnalysis } from './types';

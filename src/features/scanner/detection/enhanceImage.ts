@@ -19,12 +19,12 @@ function estimateExposureGain(openCv: OpenCv, bgr: Mat): number {
 /** Converts `bgr` to luma, blue–yellow and red–green channels with normal exposure and less noise. */
 export function enhanceImage(openCv: OpenCv, bgr: Mat): Mat {
   'worklet';
-  const luma = estimateExposureGain(openCv, bgr);
-  const chroma = luma * CHROMA_GAIN;
+  const lumaGain = estimateExposureGain(openCv, bgr);
+  const chromaGain = lumaGain * CHROMA_GAIN;
   const converted = mixChannels(openCv, bgr, [
-    [0.2 * luma, 0.5 * luma, 0.3 * luma, 0],
-    [chroma, -chroma / 2, -chroma / 2, 128],
-    [0, -chroma, chroma, 128],
+    [0.2 * lumaGain, 0.5 * lumaGain, 0.3 * lumaGain, 0],
+    [chromaGain, -chromaGain / 2, -chromaGain / 2, 128],
+    [0, -chromaGain, chromaGain, 128],
   ]);
   return blurMat(openCv, converted, BLUR_KERNEL_WIDTH);
 }

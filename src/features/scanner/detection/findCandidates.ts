@@ -13,7 +13,7 @@ const MAX_CORNER_OVERFLOW = 0.15;
 const MIN_SIDE_LENGTH = 45;
 const MIN_SIDE_SUPPORT = 0.15;
 /** Lower than the minimum for a sheet, so that a small sheet outranks a larger false outline. */
-const MIN_AREA_RATIO = 0.15;
+const MIN_CANDIDATE_AREA_RATIO = 0.15;
 
 /** The part of `line` between two positions. */
 export interface Side {
@@ -93,6 +93,6 @@ export function findCandidates(lines: SupportedLine[], size: Size): Candidate[] 
       }
     }
   }
-  const minArea = MIN_AREA_RATIO * size.width * size.height;
+  const minArea = MIN_CANDIDATE_AREA_RATIO * size.width * size.height;
   return candidates.filter(({ corners }) => getArea(corners) >= minArea && isValidCrop(corners));
 }

@@ -9,7 +9,7 @@ import { getPolarity, getSupport } from './lineSupport';
 
 const SIZE_WEIGHT = 2.6;
 const MEAN_SUPPORT_WEIGHT = 0.4;
-const MIN_SUPPORT_WEIGHT = 1.5;
+const LOWEST_SUPPORT_WEIGHT = 1.5;
 const CORNER_SUPPORT_WEIGHT = 2.4;
 const POLARITY_AGREEMENT_WEIGHT = 0.8;
 const BRIGHTNESS_WEIGHT = 0.5;
@@ -102,7 +102,7 @@ export function scoreCandidate(candidate: Candidate, size: Size): ScoredCandidat
   const score =
     (SIZE_WEIGHT * sideLength) / Math.max(size.width, size.height) +
     MEAN_SUPPORT_WEIGHT * support +
-    MIN_SUPPORT_WEIGHT * Math.min(...supports) +
+    LOWEST_SUPPORT_WEIGHT * Math.min(...supports) +
     POLARITY_AGREEMENT_WEIGHT * agreement +
     BRIGHTNESS_WEIGHT * brightness +
     scoreCorners(sides) -

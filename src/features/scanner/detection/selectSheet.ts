@@ -7,7 +7,7 @@ import { getMedian } from '../geometry/statistics';
 import { type Color, getColorDistance, sampleColor } from '../imaging/color';
 import type { ScoredCandidate } from './scoreCandidate';
 
-const MIN_AREA_RATIO = 0.2;
+const MIN_SHEET_AREA_RATIO = 0.2;
 const MIN_SCORE = 2.8;
 /** Most dark quadrilaterals are drawn shapes or objects, so a dark sheet needs more evidence. */
 const MIN_DARK_SCORE = 4.1;
@@ -54,18 +54,22 @@ function isDrawnBorder(corners: Quadrilateral, pixels: MatBuffer): boolean {
   );
 }
 
-/** Returns whether `inner` is a light sheet and `outer` a mat, tray or table under it. */
-function isSheetOnMat(inner: ScoredCandidate, outer: ScoredCandidate, pixels: MatBuffer): boolean {
+/** Returns whether `inner` is a light sheet and `outer` a placemat, tray or table under it. */
+function isSheetOnBackground(
+  inner: ScoredCandidate,
+  outer: ScoredCandidate,
+  pixels: MatBuffer,
+): boolean {
   'worklet';
   const isLightSheet =
     inner.support >= COMPLETE_SUPPORT && inner.brightness >= MIN_LIGHT_BRIGHTNESS;
   if (!isLightSheet || !containsOutline(outer.corners, inner.corners)) return false;
-  const matColor = sampleOutline(pixels, outer.corners, NEAR_OFFSET);
+  const backgroundColor = sampleOutline(pixels, outer.corners, NEAR_OFFSET);
   const colorAroundSheet = sampleOutline(pixels, inner.corners, -NEAR_OFFSET);
   const sheetColor = sampleOutline(pixels, inner.corners, FAR_OFFSET);
   return (
-    getColorDistance(matColor, colorAroundSheet) <= MAX_SAME_COLOR_DISTANCE &&
-    getColorDistance(matColor, sheetColor) >= MIN_DIFFERENT_COLOR_DISTANCE
+    getColorDistance(backgroundColor, colorAroundSheet) <= MAX_SAME_COLOR_DISTANCE &&
+    getColorDistance(backgroundColor, sheetColor) >= MIN_DIFFERENT_COLOR_DISTANCE
   );
 }
 
@@ -82,7 +86,7 @@ function resolveNestedOutlines(
       ({ corners }) => containsOutline(corners, best.corners) && !isDrawnBorder(corners, pixels),
     );
   }
-  return ranking.find((inner) => isSheetOnMat(inner, best, pixels)) ?? best;
+  return ranking.find((inner) => isSheetOnBackground(inner, best, pixels)) ?? best;
 }
 
 function isIncompleteDarkShape({ brightness, score, support }: ScoredCandidate): boolean {
@@ -104,6 +108,6 @@ export function selectSheet(
   const sheet = resolveNestedOutlines(ranking, pixels);
   if (!sheet) return null;
 
-  const isLargeEnough = getArea(sheet.corners) >= MIN_AREA_RATIO * pixels.cols * pixels.rows;
+  const isLargeEnough = getArea(sheet.corners) >= MIN_SHEET_AREA_RATIO * pixels.cols * pixels.rows;
   return isLargeEnough && !isIncompleteDarkShape(sheet) ? sheet.corners : null;
 }

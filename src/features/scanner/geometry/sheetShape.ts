@@ -8,7 +8,7 @@ const MIN_FOCAL_LENGTH = 0.5;
 const MAX_FOCAL_LENGTH = 1.8;
 const TYPICAL_FOCAL_LENGTH_WEIGHT = 0.002;
 
-export interface SheetShape {
+interface SheetShape {
   /** Width divided by height. */
   aspectRatio: number;
   /** The deviation of the sheet's corners from a right angle, in radians. */
