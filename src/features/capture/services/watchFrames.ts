@@ -3,6 +3,7 @@ import { delay } from 'es-toolkit/promise';
 import { analyzeFrame } from '@/features/scanner';
 import type { CameraFeed } from '@/lib/services/camera';
 import type { Services } from '@/lib/services/types';
+import type { Quadrilateral } from '@/shared/types/geometry';
 
 import {
   type FrameSample,
@@ -25,7 +26,7 @@ export async function watchFrames(
   while (!stopSignal.aborted) {
     const nextPoll = delay(POLL_INTERVAL_MS);
     // A failure counts as a missing frame, so a lasting one ends in the `noFrames` status.
-    const sample = await readSample(services, feed).catch(() => null);
+    const sample = await readSample(services, feed, stabilization.sheet?.corners).catch(() => null);
     if (stopSignal.aborted) return;
 
     stabilization = updateStabilization(stabilization, sample);
@@ -34,7 +35,13 @@ export async function watchFrames(
   }
 }
 
-async function readSample(services: Services, feed: CameraFeed): Promise<FrameSample | null> {
+async function readSample(
+  services: Services,
+  feed: CameraFeed,
+  previousCorners?: Quadrilateral,
+): Promise<FrameSample | null> {
   const frame = await feed.readLatestFrame();
-  return frame && { timestampMs: frame.timestampMs, sheet: await analyzeFrame(services, frame) };
+  if (!frame) return null;
+  const sheet = await analyzeFrame(services, frame, previousCorners);
+  return { timestampMs: frame.timestampMs, sheet };
 }
