@@ -11,11 +11,12 @@ import { AppProviders } from './AppProviders';
 // The browser tests cover behavior. These render every route with React Native's iOS components,
 // which reject what a browser accepts, such as a string outside Text.
 
-// The router's testing library installs Reanimated's mock, which lacks these two hooks.
+// The router's testing library installs Reanimated's mock, where these hooks are incomplete.
 jest.mock('react-native-reanimated/mock', () => ({
   ...jest.requireActual('react-native-reanimated/mock'),
   useFrameCallback: () => ({ setActive() {} }),
   useReducedMotion: () => false,
+  useScrollOffset: () => ({ get: () => 0, set() {} }),
 }));
 
 const LAYOUT_EVENT = {
