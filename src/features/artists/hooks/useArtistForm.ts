@@ -3,11 +3,12 @@ import { useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import type { Artist } from '@/lib/database/schema/records';
+import { deleteUnusedFiles } from '@/lib/files/deleteUnusedFiles';
 import { useServices } from '@/lib/services/context';
 
 import { type ArtistProfile, artistProfileSchema } from '../schema';
 import { createArtist, updateArtist } from '../services/artistMutations';
-import { deleteUnusedPhoto, type PendingPhoto } from '../services/avatarPhotos';
+import type { PendingPhoto } from '../services/avatarPhotos';
 import { getUnusedAvatarPreset } from '../utils/avatarPresets';
 import { getProfileChanges } from '../utils/profileChanges';
 
@@ -57,7 +58,7 @@ export function useArtistForm({ artist, usedAvatarRefs = [] }: ArtistFormOptions
   const isSubmitting = saveArtist.isPending || saveArtist.isSuccess;
 
   useEffect(() => {
-    if (pendingPhoto) return () => void deleteUnusedPhoto(services, pendingPhoto.uri);
+    if (pendingPhoto) return () => void deleteUnusedFiles(services.files, [pendingPhoto.uri]);
   }, [services, pendingPhoto]);
 
   function updateProfile(fields: Partial<ArtistProfile>): void {

@@ -4,13 +4,14 @@ import type { Artist } from '@/lib/database/schema/records';
 import { updateSettings } from '@/lib/database/settings';
 import type { ReadContext } from '@/lib/database/types';
 import { commitWithFiles } from '@/lib/files/commitWithFiles';
+import { deleteUnusedFiles } from '@/lib/files/deleteUnusedFiles';
 import type { Services } from '@/lib/services/types';
 import { UserFacingError } from '@/shared/errors';
 import { artistStrings } from '@/shared/strings/artists';
 
 import { type ArtistProfile, artistProfileSchema } from '../schema';
 import { findDeletionBlocker } from './artistQueries';
-import { deleteUnusedPhoto, type PendingPhoto, stagePhoto } from './avatarPhotos';
+import { type PendingPhoto, stagePhoto } from './avatarPhotos';
 
 /** Creates an artist and makes them the active artist. */
 export async function createArtist(
@@ -47,7 +48,7 @@ export async function updateArtist(
 
   const isAvatarReplaced = 'avatarRef' in fields && fields.avatarRef !== previous.avatarRef;
   if (isAvatarReplaced && previous.avatarKind === 'photo') {
-    await deleteUnusedPhoto(services, services.files.getDocumentUri(previous.avatarRef));
+    await deleteUnusedFiles(services.files, [services.files.getDocumentUri(previous.avatarRef)]);
   }
 }
 
@@ -72,7 +73,7 @@ export async function deleteArtist(services: Services, id: string): Promise<void
   });
 
   if (avatarKind === 'photo') {
-    await deleteUnusedPhoto(services, services.files.getDocumentUri(avatarRef));
+    await deleteUnusedFiles(services.files, [services.files.getDocumentUri(avatarRef)]);
   }
 }
 

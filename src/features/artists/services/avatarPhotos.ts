@@ -39,8 +39,3 @@ export async function stagePhoto(
   await files.copyFile(photo.uri, stagedUri);
   return [{ stagedUri, path: photo.avatarRef }];
 }
-
-/** Never rejects, because a leftover file must not make a completed save look failed. */
-export function deleteUnusedPhoto({ files }: Services, uri: string): Promise<void> {
-  return files.deleteFile(uri).catch((error) => console.warn(`failed to delete ${uri}`, error));
-}
