@@ -3,6 +3,7 @@ import Star from 'lucide-react-native/icons/star';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { getDisplayTitle } from '@/features/drawings';
 import { AppText } from '@/shared/components/AppText';
 import { Icon } from '@/shared/components/Icon';
 import { drawingStrings } from '@/shared/strings/drawings';
@@ -30,7 +31,7 @@ export function DrawingCell({ id, tileSize, ...behavior }: DrawingCellProps): Re
   // Dates in Select mode show which drawings have been dated already.
   const showsDate = title === '' || behavior.isSelected !== undefined;
   const labelParts = [
-    title || drawingStrings.untitled,
+    getDisplayTitle(drawing),
     drawingStrings.formatDrawnDate(drawnDate),
     favorite && galleryStrings.favoriteState,
     needsReview && drawingStrings.checkCrop,
