@@ -8,7 +8,8 @@ import { deletionStrings } from '@/shared/strings/deletion';
 
 import { useDeletedDrawing } from '../hooks/useDeletedDrawing';
 import type { CellBehavior } from '../utils/cellBehavior';
-import { Thumbnail, Tile } from './Thumbnail';
+import { Thumbnail } from './Thumbnail';
+import { Tile } from './Tile';
 
 const WARNING_DAY_COUNT = 3;
 

@@ -13,7 +13,8 @@ import { formatCalendarDate } from '@/shared/utils/calendarDate';
 
 import { useCellDrawing } from '../hooks/useGalleryQueries';
 import type { CellBehavior } from '../utils/cellBehavior';
-import { Thumbnail, Tile } from './Thumbnail';
+import { Thumbnail } from './Thumbnail';
+import { Tile } from './Tile';
 
 const BADGE_SIZE = 14;
 

@@ -12,6 +12,7 @@ import { radii, spacing } from '@/shared/theme/tokens';
 
 import { CAPTION_GAP } from '../grid/gridLayout';
 import type { CellBehavior } from '../utils/cellBehavior';
+import { Tile } from './Tile';
 
 const TILE_PADDING = 6;
 
@@ -72,24 +73,7 @@ export function Thumbnail({
   );
 }
 
-interface TileProps {
-  size: number;
-  children?: ReactNode;
-}
-
-/** The square behind a thumbnail. Alone, it stands for one that is loading. */
-export function Tile({ size, children }: TileProps): ReactElement {
-  const styles = useStyles();
-  return <View style={[styles.tile, { width: size, height: size }]}>{children}</View>;
-}
-
 const useStyles = createThemedStyles((colors) => ({
-  tile: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.sm,
-    backgroundColor: colors.surfaceInset,
-  },
   selectionOutline: {
     position: 'absolute',
     inset: 0,
