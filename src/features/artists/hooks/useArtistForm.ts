@@ -48,14 +48,14 @@ export function useArtistForm({ artist, usedAvatarRefs = [] }: ArtistFormOptions
   const [nameErrorCount, setNameErrorCount] = useState(0);
   const changes = getProfileChanges(initialProfile, profile);
 
-  const saveArtist = useMutation({
+  const saveMutation = useMutation({
     async mutationFn() {
       if (artist) await updateArtist(services, artist.id, changes, pendingPhoto);
       else await createArtist(services, profile, pendingPhoto);
     },
     onSuccess: () => services.system.playHaptic('success'),
   });
-  const isSubmitting = saveArtist.isPending || saveArtist.isSuccess;
+  const isSubmitting = saveMutation.isPending || saveMutation.isSuccess;
 
   useEffect(() => {
     if (pendingPhoto) return () => void deleteUnusedFiles(services.files, [pendingPhoto.uri]);
@@ -69,9 +69,9 @@ export function useArtistForm({ artist, usedAvatarRefs = [] }: ArtistFormOptions
     profile,
     pendingPhoto,
     nameErrorCount,
-    hasUnsavedChanges: Object.keys(changes).length > 0 && !saveArtist.isSuccess,
+    hasUnsavedChanges: Object.keys(changes).length > 0 && !saveMutation.isSuccess,
     isSubmitting,
-    isSaved: saveArtist.isSuccess,
+    isSaved: saveMutation.isSuccess,
     setName(name) {
       updateProfile({ name });
       setNameErrorCount(0);
@@ -91,7 +91,7 @@ export function useArtistForm({ artist, usedAvatarRefs = [] }: ArtistFormOptions
         return;
       }
       Keyboard.dismiss();
-      saveArtist.mutate();
+      saveMutation.mutate();
     },
   };
 }
