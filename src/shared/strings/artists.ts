@@ -38,7 +38,6 @@ export const artistStrings = {
   editArtist: 'Edit artist',
   discardTitle: 'Discard your changes?',
   discardMessage: 'What you entered hasn’t been saved.',
-  discard: 'Discard',
   keepEditing: 'Keep editing',
 
   deleteArtist: 'Delete artist',

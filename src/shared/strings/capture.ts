@@ -8,7 +8,6 @@ export const captureStrings = {
   modeGroup: 'Capture mode',
   modes: { auto: 'Auto', manual: 'Manual' },
   shutter: 'Take photo',
-  import: 'Import',
   hints: {
     searching: 'Hold the camera above a drawing',
     noPaper: 'Try a more contrasting surface',
@@ -25,8 +24,6 @@ export const captureStrings = {
   lastShotTitle: 'Last shot',
   uncropped: 'The paper’s edges weren’t found, so the whole photo was kept. You can crop it later.',
   keep: 'Keep',
-  discard: 'Discard',
-  continue: 'Continue',
   unavailable: {
     permissionUndetermined: {
       title: 'Capture without a tap',

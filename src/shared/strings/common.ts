@@ -5,16 +5,23 @@ export function formatCount(count: number, noun: string): string {
 
 export const commonStrings = {
   back: 'Back',
+  backToSketchbook: 'Back to the sketchbook',
   cancel: 'Cancel',
   close: 'Close',
+  continue: 'Continue',
   delete: 'Delete',
   dismissHint: 'Dismisses this message',
+  discard: 'Discard',
   done: 'Done',
+  import: 'Import',
   ok: 'OK',
   openSettings: 'Open Settings',
   preparing: 'Getting ready…',
   retry: 'Retry',
+  rotate: 'Rotate',
   save: 'Save',
+  saving: 'Saving',
+  share: 'Share',
   undo: 'Undo',
   formatProgress: (current: number, total: number) =>
     `${current.toLocaleString()} of ${total.toLocaleString()}`,

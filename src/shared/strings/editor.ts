@@ -6,8 +6,6 @@ export const pageDetailStrings = {
   drawnOn: 'Drawn on',
   viewFullScreen: 'View full screen',
   recrop: 'Re-crop',
-  rotate: 'Rotate',
-  share: 'Share',
   titleNotSaved: 'The title couldn’t be saved. Check that this device has free space.',
   noteNotSaved: 'The story couldn’t be saved. Check that this device has free space.',
 };
@@ -27,7 +25,6 @@ export const cropStrings = {
   resetToAuto: 'Reset to auto',
   wholePhoto: 'Whole photo',
   skip: 'Skip',
-  saving: 'Saving',
   reviewFinished: 'All crops are checked.',
   pendingTitle: 'The photo isn’t here yet',
   cornerLabels: [

@@ -37,7 +37,6 @@ export const exportStrings = {
   formatContinueMessage: (count: number) =>
     `You can go on with the ${formatCount(count, 'drawing')} on this device, or try again after syncing.`,
   allMissingMessage: 'Try again after syncing.',
-  continue: 'Continue',
 
   sharePageTitle: 'Share this drawing',
   plainImage: 'Image',

@@ -14,7 +14,6 @@ export const galleryStrings = {
     favorites: { title: 'No favorites yet', message: 'Tap the star on a page to keep it here.' },
     needsReview: { title: 'Every crop is checked', message: 'No more pages need a second look.' },
   },
-  backToSketchbook: 'Back to the sketchbook',
   noMatchesTitle: 'No drawings found',
   formatNoMatches: (searchText: string) => `No title or story here has “${searchText}” in it.`,
   showAll: 'Show all drawings',
@@ -40,7 +39,6 @@ export const galleryStrings = {
   selectHint: 'Tap drawings, or swipe sideways across several.',
   extendSelection: 'Extend selection to here',
   formatSelectedCount: (count: number) => `${count.toLocaleString()} selected`,
-  saving: 'Saving',
   date: 'Date',
   dateTitle: 'Drawn on',
   formatDated: (count: number, date: string) => `${formatCount(count, 'drawing')} dated ${date}`,
@@ -48,9 +46,7 @@ export const galleryStrings = {
   moveTitle: 'Move to another artist',
   formatMoved: (count: number, artistName: string) =>
     `${formatCount(count, 'drawing')} moved to ${artistName}’s sketchbook`,
-  rotate: 'Rotate',
   rotating: 'Rotating',
   favorite: 'Star',
   unfavorite: 'Unstar',
-  share: 'Share',
 };

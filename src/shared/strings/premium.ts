@@ -54,13 +54,11 @@ export const paywallStrings = {
     'Subscriptions renew until you cancel.\nIf Premium ends, every drawing stays yours.',
   lifetimeTerms: 'One payment. Nothing renews.',
   terms: 'Terms',
-  privacy: 'Privacy',
   successHeading: 'Welcome to Premium',
   successMessage: 'Thank you! All of this is now yours:',
   cancelSubscription:
     'Your subscription doesn’t end by itself. Cancel it now so you aren’t charged again.',
   manageSubscription: 'Manage subscription',
-  continue: 'Continue',
 };
 
 export const premiumSettingsStrings = {

@@ -4,7 +4,6 @@ export const sketchbookStrings = {
   all: 'All',
   capture: 'Capture',
   menu: 'Menu',
-  import: 'Import',
   formatMenuTitle: (name: string) => `${name}’s sketchbook`,
 
   emptyTitle: 'No drawings yet',

@@ -27,5 +27,4 @@ export const voiceNoteStrings = {
   playbackFailed: 'This voice note couldn’t be played.',
   premiumEnded: 'Premium ended while you were recording. Renew it to keep this voice note.',
   saveFailedTitle: 'The voice note isn’t saved yet',
-  discard: 'Discard',
 };

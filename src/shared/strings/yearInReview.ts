@@ -19,7 +19,6 @@ export const yearInReviewStrings = {
     'November',
     'December',
   ],
-  backToSketchbook: 'Back to the sketchbook',
   formatTotalCaption: (drawingCount: number, name: string) =>
     `${drawingCount === 1 ? 'drawing' : 'drawings'} by ${name}`,
   formatBusiestCaption: (drawingCount: number) =>

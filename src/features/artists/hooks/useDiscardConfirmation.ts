@@ -3,6 +3,7 @@ import { usePreventRemove } from 'expo-router/react-navigation';
 
 import { useServices } from '@/lib/services/context';
 import { artistStrings } from '@/shared/strings/artists';
+import { commonStrings } from '@/shared/strings/common';
 
 /** Asks before any navigation closes the screen while `hasUnsavedChanges` is true. */
 export function useDiscardConfirmation(hasUnsavedChanges: boolean): void {
@@ -13,7 +14,7 @@ export function useDiscardConfirmation(hasUnsavedChanges: boolean): void {
     const isConfirmed = await system.requestConfirmation({
       title: artistStrings.discardTitle,
       message: artistStrings.discardMessage,
-      confirmLabel: artistStrings.discard,
+      confirmLabel: commonStrings.discard,
       cancelLabel: artistStrings.keepEditing,
       isDestructive: true,
     });

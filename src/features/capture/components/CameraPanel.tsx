@@ -9,7 +9,7 @@ import { useServices } from '@/lib/services/context';
 import { ToolbarButton } from '@/shared/components/Toolbar';
 import { useIsScreenActive } from '@/shared/hooks/useIsScreenActive';
 import { useWakeLock } from '@/shared/hooks/useWakeLock';
-import { captureStrings } from '@/shared/strings/capture';
+import { commonStrings } from '@/shared/strings/common';
 import { sizes, spacing } from '@/shared/theme/tokens';
 import type { CalendarDate } from '@/shared/utils/calendarDate';
 
@@ -97,7 +97,7 @@ export function CameraPanel({
             disabled={!feed}
             onPress={() => takeShot(stabilization)}
           />
-          <ToolbarButton icon={Images} label={captureStrings.import} onPress={onImport} />
+          <ToolbarButton icon={Images} label={commonStrings.import} onPress={onImport} />
         </View>
       </View>
       {reviewedShot && (

@@ -9,6 +9,7 @@ import { AppText } from '@/shared/components/AppText';
 import { BottomSheet } from '@/shared/components/BottomSheet';
 import { Button } from '@/shared/components/Button';
 import { captureStrings } from '@/shared/strings/capture';
+import { commonStrings } from '@/shared/strings/common';
 import { spacing } from '@/shared/theme/tokens';
 
 const IMAGE_BOUNDS = { width: 272, height: 320 };
@@ -44,7 +45,7 @@ export function LastShotSheet({ drawing, onDiscard, onClosed }: LastShotSheetPro
         <Button
           variant="outlined"
           icon={Trash}
-          label={captureStrings.discard}
+          label={commonStrings.discard}
           isBusy={discardMutation.isPending}
           onPress={() => discardMutation.mutate()}
           style={styles.action}

@@ -35,7 +35,7 @@ export function UnavailableState({
   const text = captureStrings.unavailable[availability];
   const premiumButton = <Button label={premiumStrings.getPremium} onPress={onRequestPremium} />;
   const importButton = (
-    <Button variant="outlined" icon={Images} label={captureStrings.import} onPress={onImport} />
+    <Button variant="outlined" icon={Images} label={commonStrings.import} onPress={onImport} />
   );
 
   switch (availability) {
@@ -54,7 +54,7 @@ export function UnavailableState({
     case 'permissionUndetermined':
       return (
         <EmptyState icon={Camera} {...text}>
-          <Button label={captureStrings.continue} onPress={onRequestPermission} />
+          <Button label={commonStrings.continue} onPress={onRequestPermission} />
           {importButton}
         </EmptyState>
       );

@@ -71,7 +71,7 @@ export function CropEditor({
         }
         trailing={
           isSaving ? (
-            <Spinner accessibilityLabel={cropStrings.saving} style={styles.spinner} />
+            <Spinner accessibilityLabel={commonStrings.saving} style={styles.spinner} />
           ) : (
             <TextButton label={commonStrings.save} disabled={!hasPhoto} onPress={saveCrop} />
           )

@@ -42,13 +42,13 @@ export function PageToolbar({
         />
         <ToolbarButton
           icon={RotateCw}
-          label={pageDetailStrings.rotate}
+          label={commonStrings.rotate}
           disabled={!isEditable || !hasImage}
           onPress={onRotate}
         />
         <ToolbarButton
           icon={Share}
-          label={pageDetailStrings.share}
+          label={commonStrings.share}
           disabled={!hasImage}
           onPress={() => setIsShareSheetOpen(true)}
         />

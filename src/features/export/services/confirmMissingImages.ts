@@ -23,7 +23,7 @@ export async function confirmMissingImages(
   return system.requestConfirmation({
     title,
     message: exportStrings.formatContinueMessage(availableCount),
-    confirmLabel: exportStrings.continue,
+    confirmLabel: commonStrings.continue,
     cancelLabel: commonStrings.cancel,
     isDestructive: false,
   });

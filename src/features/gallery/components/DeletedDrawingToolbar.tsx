@@ -5,8 +5,8 @@ import type { ReactElement } from 'react';
 
 import { useShareDrawings } from '@/features/export';
 import { Toolbar, ToolbarButton } from '@/shared/components/Toolbar';
+import { commonStrings } from '@/shared/strings/common';
 import { deletionStrings } from '@/shared/strings/deletion';
-import { galleryStrings } from '@/shared/strings/gallery';
 
 import { useDeletedDrawingActions } from '../hooks/useDeletedDrawingActions';
 
@@ -34,7 +34,7 @@ export function DeletedDrawingToolbar({
       />
       <ToolbarButton
         icon={Share}
-        label={galleryStrings.share}
+        label={commonStrings.share}
         disabled={isDisabled}
         onPress={() => shareDrawings(ids)}
       />

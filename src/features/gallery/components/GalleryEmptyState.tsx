@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/shared/components/Button';
 import { EmptyState } from '@/shared/components/EmptyState';
+import { commonStrings } from '@/shared/strings/common';
 import { galleryStrings } from '@/shared/strings/gallery';
 import { navigateBack } from '@/shared/utils/navigation';
 
@@ -31,7 +32,7 @@ export function GalleryEmptyState({
         {isFiltered(query) ? (
           <Button variant="outlined" label={galleryStrings.showAll} onPress={onShowAll} />
         ) : (
-          <Button label={galleryStrings.backToSketchbook} onPress={navigateBack} />
+          <Button label={commonStrings.backToSketchbook} onPress={navigateBack} />
         )}
       </EmptyState>
     </View>

@@ -5,7 +5,7 @@ import Animated, { FadeIn, ReduceMotion } from 'react-native-reanimated';
 
 import { AppText } from '@/shared/components/AppText';
 import { Spinner } from '@/shared/components/Spinner';
-import { galleryStrings } from '@/shared/strings/gallery';
+import { commonStrings } from '@/shared/strings/common';
 import { createThemedStyles } from '@/shared/theme/createThemedStyles';
 import { radii, shadows, spacing } from '@/shared/theme/tokens';
 
@@ -24,7 +24,7 @@ export function SavingIndicator(): ReactElement | null {
     <View style={styles.container}>
       <Animated.View entering={DELAYED_FADE_IN} style={styles.panel}>
         <Spinner />
-        <AppText weight="medium">{galleryStrings.saving}</AppText>
+        <AppText weight="medium">{commonStrings.saving}</AppText>
       </Animated.View>
     </View>
   );

@@ -64,7 +64,7 @@ export function SelectionToolbar({ artistId, selection }: SelectionToolbarProps)
       )}
       <ToolbarButton
         icon={RotateCw}
-        label={galleryStrings.rotate}
+        label={commonStrings.rotate}
         onPress={() => startEdit(actions.rotateSelection)}
         {...buttonProps}
       />
@@ -76,7 +76,7 @@ export function SelectionToolbar({ artistId, selection }: SelectionToolbarProps)
       />
       <ToolbarButton
         icon={Share}
-        label={galleryStrings.share}
+        label={commonStrings.share}
         onPress={() => shareDrawings(selectedIds)}
         {...buttonProps}
       />

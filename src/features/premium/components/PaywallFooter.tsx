@@ -7,6 +7,7 @@ import { useServices } from '@/lib/services/context';
 import { AppText } from '@/shared/components/AppText';
 import { Touchable, type TouchableProps } from '@/shared/components/Touchable';
 import { paywallStrings, premiumStrings } from '@/shared/strings/premium';
+import { settingsStrings } from '@/shared/strings/settings';
 import { maxFontScales, sizes, spacing } from '@/shared/theme/tokens';
 
 import type { Checkout } from '../hooks/useCheckout';
@@ -47,7 +48,7 @@ export function PaywallFooter({ checkout, productId, children }: PaywallFooterPr
           onPress={checkout.restorePurchases}
         />
         <FooterLink label={paywallStrings.terms} onPress={() => openTerms(system)} />
-        <FooterLink label={paywallStrings.privacy} onPress={() => router.navigate('/privacy')} />
+        <FooterLink label={settingsStrings.privacy} onPress={() => router.navigate('/privacy')} />
       </View>
     </View>
   );

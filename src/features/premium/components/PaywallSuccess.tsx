@@ -6,6 +6,7 @@ import { AppText } from '@/shared/components/AppText';
 import { Button } from '@/shared/components/Button';
 import { ScrollContent } from '@/shared/components/ScrollContent';
 import { useAnnouncement } from '@/shared/hooks/useAnnouncement';
+import { commonStrings } from '@/shared/strings/common';
 import { paywallStrings } from '@/shared/strings/premium';
 import { sizes, spacing } from '@/shared/theme/tokens';
 import { navigateBack } from '@/shared/utils/navigation';
@@ -51,7 +52,7 @@ export function PaywallSuccess({ hasSubscriptionToCancel }: PaywallSuccessProps)
           </>
         )}
         <Button
-          label={paywallStrings.continue}
+          label={commonStrings.continue}
           variant={hasSubscriptionToCancel ? 'outlined' : 'filled'}
           onPress={navigateBack}
         />

@@ -6,6 +6,7 @@ import { Button } from '@/shared/components/Button';
 import { CornerSun } from '@/shared/components/CornerSun';
 import { EmptyState } from '@/shared/components/EmptyState';
 import { useHasLargeText } from '@/shared/hooks/useHasLargeText';
+import { commonStrings } from '@/shared/strings/common';
 import { sketchbookStrings } from '@/shared/strings/sketchbook';
 
 import { BookFrame } from './BookFrame';
@@ -36,7 +37,7 @@ export function EmptyBook({ artistName, onCapture, onImport }: EmptyBookProps): 
             <Button
               variant="outlined"
               icon={Images}
-              label={sketchbookStrings.import}
+              label={commonStrings.import}
               onPress={onImport}
             />
           </EmptyState>

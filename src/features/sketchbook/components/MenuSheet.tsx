@@ -7,6 +7,7 @@ import type { ReactElement } from 'react';
 
 import { BottomSheet } from '@/shared/components/BottomSheet';
 import { ListItem } from '@/shared/components/ListItem';
+import { commonStrings } from '@/shared/strings/common';
 import { exportStrings } from '@/shared/strings/export';
 import { settingsStrings } from '@/shared/strings/settings';
 import { sketchbookStrings } from '@/shared/strings/sketchbook';
@@ -39,11 +40,7 @@ export function MenuSheet({
       title={sketchbookStrings.formatMenuTitle(artistName)}
       onDismiss={onClose}
     >
-      <ListItem
-        icon={Images}
-        title={sketchbookStrings.import}
-        onPress={() => selectItem(onImport)}
-      />
+      <ListItem icon={Images} title={commonStrings.import} onPress={() => selectItem(onImport)} />
       <ListItem
         icon={ChartColumn}
         title={yearInReviewStrings.title}

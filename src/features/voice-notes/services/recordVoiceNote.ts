@@ -67,7 +67,7 @@ async function confirmRetry({ system }: Services, error: unknown): Promise<boole
     title: voiceNoteStrings.saveFailedTitle,
     message: hasLapsed ? voiceNoteStrings.premiumEnded : getUserMessage(error),
     confirmLabel: commonStrings.retry,
-    cancelLabel: voiceNoteStrings.discard,
+    cancelLabel: commonStrings.discard,
     isDestructive: false,
   });
 }

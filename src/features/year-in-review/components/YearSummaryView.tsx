@@ -7,6 +7,7 @@ import { Button } from '@/shared/components/Button';
 import { EmptyState } from '@/shared/components/EmptyState';
 import { ScrollContent } from '@/shared/components/ScrollContent';
 import { useToday } from '@/shared/hooks/useToday';
+import { commonStrings } from '@/shared/strings/common';
 import { yearInReviewStrings } from '@/shared/strings/yearInReview';
 import { parseCalendarDate } from '@/shared/utils/calendarDate';
 import { navigateBack } from '@/shared/utils/navigation';
@@ -49,7 +50,7 @@ export function YearSummaryView({ artist }: YearSummaryViewProps): ReactElement 
           message={yearInReviewStrings.formatEmptyMessage(artist.name)}
         >
           {lastDrawnYear === null ? (
-            <Button label={yearInReviewStrings.backToSketchbook} onPress={navigateBack} />
+            <Button label={commonStrings.backToSketchbook} onPress={navigateBack} />
           ) : (
             <Button
               label={yearInReviewStrings.formatShowYear(lastDrawnYear)}
