@@ -9,7 +9,7 @@ export const exportStrings = {
   allImages: 'All images',
   formatAllImagesHint: (count: number, artistCount: number) =>
     artistCount > 1
-      ? `Share ${count.toLocaleString()}, by all artists`
+      ? `${formatCount(count, 'file')}, by all artists`
       : `Share ${formatCount(count, 'full-size file')}`,
   saveAllToPhotos: 'Save all to Photos',
   saveAllToFiles: 'Save all to Files',
