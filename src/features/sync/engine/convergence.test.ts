@@ -25,7 +25,7 @@ test(
       try {
         await simulation.start();
         for (const step of steps) await simulation.runStep(step);
-        await simulation.settle();
+        await simulation.syncUntilConverged();
         await expectInvariants(simulation);
       } finally {
         simulation.close();
