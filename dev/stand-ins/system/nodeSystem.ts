@@ -6,20 +6,20 @@ export interface NodeSystem extends System {
   /** The alerts and confirmations shown so far. */
   alerts: { title: string; message: string }[];
   /** The answer to every confirmation. */
-  confirms: boolean;
+  confirmationResult: boolean;
 }
 
 export function createNodeSystem(): NodeSystem {
   const system: NodeSystem = {
     alerts: [],
-    confirms: true,
+    confirmationResult: true,
     DatePicker: () => null,
     async showAlert(title, message) {
       system.alerts.push({ title, message });
     },
     async requestConfirmation({ title, message }) {
       system.alerts.push({ title, message });
-      return system.confirms;
+      return system.confirmationResult;
     },
     openAppSettings: () => Promise.resolve(),
     openUrl: () => Promise.resolve(),

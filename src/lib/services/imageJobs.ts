@@ -1,7 +1,7 @@
 import type { OpenCv } from './openCv';
 
 /** Plain data that is copied to the job's runtime. */
-export type ImageJobInput = object & {
+type ImageJobInput = object & {
   /** The only string that the job may pass to `base64ToMat`. */
   jpegBase64?: string;
 };

@@ -166,7 +166,7 @@ describe('a drawing that was purged after the backup', () => {
 
   test('stays purged unless the parent agrees', async () => {
     const { source, drawing } = await purgeAfterBackup();
-    source.system.confirms = false;
+    source.system.confirmationResult = false;
 
     await runRestoreFlow(source);
 

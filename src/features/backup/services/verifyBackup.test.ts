@@ -88,7 +88,7 @@ describe('a readable manifest that differs from its checksum', () => {
   test('is named before anything changes', async () => {
     const { target, backupUri } = await prepareRestore();
     await replaceText(target, `${backupUri}/manifest.json`, 'door is blue', 'door is glue');
-    target.system.confirms = false;
+    target.system.confirmationResult = false;
 
     await runRestoreFlow(target);
 
@@ -114,7 +114,7 @@ describe('a backup with a damaged or missing file', () => {
   test('names the file before anything changes', async () => {
     const { target, voiceNote, backupUri } = await prepareRestore();
     await replaceText(target, `${backupUri}/${voiceNote.path}`, 'audio', 'audix');
-    target.system.confirms = false;
+    target.system.confirmationResult = false;
 
     await runRestoreFlow(target);
 

@@ -153,7 +153,7 @@ describe('with images that have not arrived from iCloud', () => {
   test('exports nothing if the user declines', async () => {
     const { services, ids } = await createSketchbook(2);
     await setRecordFields(services, 'drawings', ids[1], { imagePath: null });
-    services.system.confirms = false;
+    services.system.confirmationResult = false;
 
     await exportImages(services, 'all', 'shareSheet');
 

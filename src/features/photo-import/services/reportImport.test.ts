@@ -39,7 +39,7 @@ test('dates only the older photos by their EXIF day when the user accepts', asyn
 
 test('keeps the saved date when the user declines', async () => {
   const { services, result } = await createReportFixture(['2023-03-04']);
-  services.system.confirms = false;
+  services.system.confirmationResult = false;
 
   await reportImport(services, result, jest.fn());
 
