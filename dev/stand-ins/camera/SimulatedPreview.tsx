@@ -11,7 +11,9 @@ import { drawScene } from './drawScene';
 import { ensureSheet } from './scene';
 
 const PREVIEW_MAX_DIMENSION = 720;
-const PREVIEW_FRAME_INTERVAL_MS = 40;
+const MIN_FRAME_INTERVAL_MS = 33;
+/** The app shares this thread, so a slow computer gets fewer frames instead of a blocked app. */
+const IDLE_TO_DRAW_TIME_RATIO = 5;
 
 interface SimulatedPreviewProps extends CameraPreviewProps {
   files: FileStore;
@@ -35,17 +37,23 @@ export function SimulatedPreview({
   useEffect(() => {
     if (!isAvailable) return handleUnavailable();
     const canvas = canvasRef.current!;
+    let timer: number;
 
     function drawPreview(): void {
+      const startTime = performance.now();
       Object.assign(canvas, getImageSize(PREVIEW_MAX_DIMENSION, getPreviewRotation()));
-      drawCurrentScene(canvas.getContext('2d', { alpha: false, willReadFrequently: true })!);
+      const context = canvas.getContext('2d', { alpha: false, willReadFrequently: true })!;
+      drawCurrentScene(context);
+      // Reading a pixel completes the deferred drawing.
+      context.getImageData(0, 0, 1, 1);
+      const idleTimeMs = (performance.now() - startTime) * IDLE_TO_DRAW_TIME_RATIO;
+      timer = window.setTimeout(drawPreview, Math.max(MIN_FRAME_INTERVAL_MS, idleTimeMs));
     }
 
     drawPreview();
     void ensureSheet();
     handleReady(createSimulatedFeed(files, canvas, (context) => drawCurrentScene(context)));
-    const timer = setInterval(drawPreview, PREVIEW_FRAME_INTERVAL_MS);
-    return () => clearInterval(timer);
+    return () => clearTimeout(timer);
   }, [files, isAvailable]);
 
   return <canvas ref={canvasRef} style={{ position: 'absolute', width: '100%', height: '100%' }} />;

@@ -12,6 +12,7 @@ import {
   updateStabilization,
 } from '../utils/stabilization';
 
+/** Starts after each analysis, so that a slow device still has idle time for saving a shot. */
 export const POLL_INTERVAL_MS = 100;
 
 /** Analyzes the latest frame of `feed`, one frame at a time, until `stopSignal` is aborted. */
@@ -24,14 +25,13 @@ export async function watchFrames(
   let stabilization = INITIAL_STABILIZATION;
 
   while (!stopSignal.aborted) {
-    const nextPoll = delay(POLL_INTERVAL_MS);
     // A failure counts as a missing frame, so a lasting one ends in the `noFrames` status.
     const sample = await readSample(services, feed, stabilization.sheet?.corners).catch(() => null);
     if (stopSignal.aborted) return;
 
     stabilization = updateStabilization(stabilization, sample);
     onUpdate(stabilization);
-    await nextPoll;
+    await delay(POLL_INTERVAL_MS);
   }
 }
 
