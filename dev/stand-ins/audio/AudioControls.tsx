@@ -15,9 +15,9 @@ export function AudioControls({ services: { database, files } }: ControlsProps):
   const [latestNote, setLatestNote] = useState<VoiceNote>();
 
   useEffect(() => {
-    void database
+    database
       .read(({ sql }) => sql.select().from(voiceNotes).orderBy(desc(voiceNotes.createdAt)).limit(1))
-      .then(([voiceNote]) => setLatestNote(voiceNote));
+      .then(([voiceNote]) => setLatestNote(voiceNote), console.warn);
   }, [database]);
 
   return (
