@@ -38,21 +38,29 @@ export function SimulatedPreview({
     if (!isAvailable) return handleUnavailable();
     const canvas = canvasRef.current!;
     let timer: number;
+    let timestampMs: number;
 
     function drawPreview(): void {
-      const startTime = performance.now();
+      timestampMs = performance.now();
       Object.assign(canvas, getImageSize(PREVIEW_MAX_DIMENSION, getPreviewRotation()));
       const context = canvas.getContext('2d', { alpha: false, willReadFrequently: true })!;
       drawCurrentScene(context);
       // Reading a pixel completes the deferred drawing.
       context.getImageData(0, 0, 1, 1);
-      const idleTimeMs = (performance.now() - startTime) * IDLE_TO_DRAW_TIME_RATIO;
+      const idleTimeMs = (performance.now() - timestampMs) * IDLE_TO_DRAW_TIME_RATIO;
       timer = window.setTimeout(drawPreview, Math.max(MIN_FRAME_INTERVAL_MS, idleTimeMs));
     }
 
     drawPreview();
     void ensureSheet();
-    handleReady(createSimulatedFeed(files, canvas, (context) => drawCurrentScene(context)));
+    handleReady(
+      createSimulatedFeed(
+        files,
+        canvas,
+        () => timestampMs,
+        (context) => drawCurrentScene(context),
+      ),
+    );
     return () => clearTimeout(timer);
   }, [files, isAvailable]);
 

@@ -35,6 +35,7 @@ export function getImageSize(maxDimension: number, rotation: Rotation): Size {
 export function createSimulatedFeed(
   files: FileStore,
   previewCanvas: HTMLCanvasElement,
+  getPreviewTimestamp: () => number,
   drawPhoto: (context: OffscreenCanvasRenderingContext2D) => void,
 ): CameraFeed {
   let latestFrame: CameraFrame | null = null;
@@ -48,7 +49,7 @@ export function createSimulatedFeed(
     const { width, height } = getImageSize(FRAME_MAX_DIMENSION, 0);
     const context = copyAtRotation(previewCanvas, FRAME_MAX_DIMENSION, 0);
     const bytes = convertToBgra(context.getImageData(0, 0, width, height));
-    latestFrame = { width, height, bytes, timestampMs: performance.now() };
+    latestFrame = { width, height, bytes, timestampMs: getPreviewTimestamp() };
     // Browser tests wait on this count to show that nothing happens during a number of frames.
     previewCanvas.dataset.frameCount = String(Number(previewCanvas.dataset.frameCount ?? 0) + 1);
     return latestFrame;
