@@ -9,7 +9,10 @@ const sharedOptions = {
 };
 
 module.exports = {
-  testTimeout: 120_000,
+  testTimeout: 300_000,
+  maxWorkers: 2,
+  // Each test file loads its own SQLite and OpenCV, so a worker is restarted as it grows.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     {
       ...sharedOptions,

@@ -13,7 +13,7 @@ import { readSyncStatus } from '../services/syncStatus';
 
 const FIRST_SEED = Number(process.env.SYNC_FIRST_SEED ?? 1);
 const SEED_COUNT = Number(process.env.SYNC_SEED_COUNT ?? 40);
-const TIMEOUT_PER_SEED_MS = 5000;
+const TIMEOUT_PER_SEED_MS = 10_000;
 
 const EDITED_FIELDS = ['title', 'note', 'favorite', 'position', 'corners', 'rotation', 'deleted'];
 

@@ -1,6 +1,11 @@
 import { addTestArtist, addTestDrawing } from '@dev/testing/fixtures';
 import { readDocumentText, readDrawing } from '@dev/testing/queries';
-import { createSyncDevice, createSyncedPair, editServerRecord, syncDevices } from '@dev/testing/syncFixtures';
+import {
+  createSyncDevice,
+  createSyncedPair,
+  editServerRecord,
+  syncDevices,
+} from '@dev/testing/syncFixtures';
 import { addTestVoiceNote } from '@dev/testing/voiceNoteFixtures';
 
 import { editDrawings, rotateDrawing } from '@/features/drawings';
