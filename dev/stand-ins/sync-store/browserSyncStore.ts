@@ -35,7 +35,8 @@ export function createZoneClient(account: string): CloudZone {
       const response = await fetch(`/cloud/${account}/${method}`, {
         method: 'POST',
         headers: { 'Content-Type': 'application/json' },
-        body: JSON.stringify(parameters),
+        // String bodies nearly doubled the page's peak memory in the upload benchmark.
+        body: new Blob([JSON.stringify(parameters)]),
       });
       return await response.json();
     } catch (error) {
