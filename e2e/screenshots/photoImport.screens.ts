@@ -26,7 +26,7 @@ test('import', async ({ app, saveScreenshot }) => {
   await expect(app.getToast()).toBeVisible();
   await saveScreenshot('import-summary');
 
-  await app.getToast().getByRole('button').tap();
+  await app.getToast().locator(app.getButton('Check crop')).tap();
   await expect(getCornerHandle(app, 'Top left')).toBeVisible();
   await saveScreenshot('import-crop-review');
 });
