@@ -115,7 +115,7 @@ test('a drawing held at the bottom edge scrolls past unmounted rows to the end',
   expect(await getThumbnails(app).count()).toBeLessThan(40);
 });
 
-test('a swiped range that gets an earlier date sorts to the front', async ({ app }) => {
+test('Date applies to every drawing in a swiped range', async ({ app }) => {
   await app.loadSketchbook({ drawings: SIX_PAGES });
   await openGallery(app);
   await app.getButton('Select').tap();
@@ -124,7 +124,28 @@ test('a swiped range that gets an earlier date sorts to the front', async ({ app
   await app.getButton('Date').tap();
   await app.pickDate('March', 5, 2021);
   await expect(app.getToast()).toHaveText('3 drawings dated Mar 5, 2021');
-  await app.getButton('Done').tap();
+  const datedThumbnails = getThumbnails(app).filter({ hasText: 'Mar 5, 2021' });
+  await expect(datedThumbnails).toHaveCount(3);
+  for (const title of ['C', 'D', 'E']) {
+    await expect(getThumbnail(app, title)).toContainText('Mar 5, 2021');
+  }
+});
+
+test('Sort by date drawn moves earlier drawings to the front in their page order', async ({
+  app,
+}) => {
+  await app.loadSketchbook({
+    drawings: [
+      { title: 'A', drawnAt: '2022-01-01' },
+      { title: 'B', drawnAt: '2022-02-01' },
+      { title: 'C', drawnAt: '2021-03-05' },
+      { title: 'D', drawnAt: '2021-03-05' },
+      { title: 'E', drawnAt: '2021-03-05' },
+      { title: 'F', drawnAt: '2022-03-01' },
+    ],
+  });
+  await openGallery(app);
+
   await chooseGalleryOption(app, 'Sort by date drawn');
 
   await expectThumbnailTitles(app, ['C', 'D', 'E', 'A', 'B', 'F']);
