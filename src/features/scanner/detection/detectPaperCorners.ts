@@ -1,7 +1,6 @@
 import type { OpenCv } from '@/lib/services/openCv';
 import type { Quadrilateral, Size } from '@/shared/types/geometry';
 
-import type { Line } from '../geometry/line';
 import {
   denormalizeCorners,
   getSides,
@@ -12,13 +11,13 @@ import {
 import { removeStrokes, resizeImage } from '../imaging/matOperations';
 import type { MatImage } from '../types';
 import { enhanceImage } from './enhanceImage';
-import { favorPreviousOutline } from './favorPreviousOutline';
 import { findCandidates } from './findCandidates';
-import { type EdgeSegment, findSegments } from './findSegments';
+import { findSegments } from './findSegments';
+import { getHysteresisBonus } from './getHysteresisBonus';
 import { groupIntoLines } from './groupIntoLines';
 import { attachSupport } from './lineSupport';
 import { refineCorners } from './refineCorners';
-import { scoreCandidate, type ScoredCandidate } from './scoreCandidate';
+import { scoreCandidate } from './scoreCandidate';
 import { selectSheet } from './selectSheet';
 import { traceEdges } from './traceEdges';
 
@@ -52,16 +51,6 @@ export const FRAME_SETTINGS: DetectionSettings = {
   probeCount: 10,
 };
 
-function findScoredCandidates(
-  lines: Line[],
-  segments: EdgeSegment[],
-  size: Size,
-): ScoredCandidate[] {
-  'worklet';
-  const supportedLines = lines.map((line) => attachSupport(line, segments));
-  return findCandidates(supportedLines, size).map((candidate) => scoreCandidate(candidate, size));
-}
-
 /** Returns the approximate normalized corners of the sheet. docs/detection.md has the stages. */
 function locateSheet(
   openCv: OpenCv,
@@ -86,12 +75,15 @@ function locateSheet(
 
   const segments = findSegments(chains, surfaces);
   const lines = groupIntoLines(segments, settings.lineCount);
-  let candidates = findScoredCandidates(lines, segments, workingImage);
-  if (previousCorners) {
-    const outline = denormalizeCorners(previousCorners, workingImage);
-    const trackedCandidates = findScoredCandidates(getSides(outline), segments, workingImage);
-    candidates = favorPreviousOutline(candidates.concat(trackedCandidates), outline);
-  }
+  const previousOutline = previousCorners && denormalizeCorners(previousCorners, workingImage);
+  const lineSets = previousOutline ? [lines, getSides(previousOutline)] : [lines];
+  const candidates = lineSets
+    .map((lineSet) => lineSet.map((line) => attachSupport(line, segments)))
+    .flatMap((supportedLines) => findCandidates(supportedLines, workingImage))
+    .flatMap((candidate) => {
+      const bonus = previousOutline ? getHysteresisBonus(candidate.corners, previousOutline) : 0;
+      return scoreCandidate(candidate, workingImage, bonus) ?? [];
+    });
 
   const corners = selectSheet(candidates, openCv.matToBuffer(workingImage.mat, 'uint8'));
   return corners && normalizeCorners(corners, workingImage);

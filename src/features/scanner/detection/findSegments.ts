@@ -3,8 +3,8 @@ import type { Point } from '@/shared/types/geometry';
 
 import { fitLine, getDistance, type Segment } from '../geometry/line';
 import { addScaledColor, type Color, getColorDistance, sampleColor } from '../imaging/color';
+import { MIN_POINT_COUNT } from './traceEdges';
 
-const MIN_POINT_COUNT = 4;
 const MAX_DEVIATION = 1.2;
 const MIN_LENGTH = 6;
 /** The distance from a segment at which the color on each side is sampled. */
@@ -25,35 +25,28 @@ export interface EdgeSegment extends Segment {
   polarity: Color;
 }
 
-/** Splits `chain` at the point farthest from its chord until every part is straight. */
-function splitIntoStraightParts(chain: Point[]): Point[][] {
+/** Returns the index of the point farthest from the chord of `points`, or null if they are straight. */
+function findSplitIndex(points: Point[]): number | null {
   'worklet';
-  const straightParts: Point[][] = [];
-  const pendingParts = [chain];
-  for (let part = pendingParts.pop(); part; part = pendingParts.pop()) {
-    if (part.length < MIN_POINT_COUNT) continue;
-    const { x, y } = part[0];
-    const chordX = part[part.length - 1].x - x;
-    const chordY = part[part.length - 1].y - y;
-    let maxCrossProduct = MAX_DEVIATION * Math.hypot(chordX, chordY);
-    let splitIndex = 0;
-    for (let index = 1; index < part.length - 1; index++) {
-      const crossProduct = Math.abs((part[index].y - y) * chordX - (part[index].x - x) * chordY);
-      if (crossProduct > maxCrossProduct) {
-        maxCrossProduct = crossProduct;
-        splitIndex = index;
-      }
+  const { x, y } = points[0];
+  const chordX = points[points.length - 1].x - x;
+  const chordY = points[points.length - 1].y - y;
+  let maxSquaredProduct = MAX_DEVIATION * MAX_DEVIATION * (chordX * chordX + chordY * chordY);
+  let splitIndex: number | null = null;
+  for (let index = 1; index < points.length - 1; index++) {
+    const point = points[index];
+    const crossProduct = (point.y - y) * chordX - (point.x - x) * chordY;
+    if (crossProduct * crossProduct > maxSquaredProduct) {
+      maxSquaredProduct = crossProduct * crossProduct;
+      splitIndex = index;
     }
-    if (splitIndex === 0) straightParts.push(part);
-    else pendingParts.push(part.slice(0, splitIndex + 1), part.slice(splitIndex));
   }
-  return straightParts;
+  return splitIndex;
 }
 
-function measureSegment(points: Point[], surfaces: MatBuffer): EdgeSegment {
+function measureSegment(points: Point[], length: number, surfaces: MatBuffer): EdgeSegment {
   'worklet';
   const { x, y, dx, dy } = fitLine(points);
-  const length = getDistance(points[0], points[points.length - 1]);
   const segment = { x, y, dx, dy, length };
   const leftColor = sampleColor(surfaces, segment, -SAMPLE_OFFSET, SAMPLE_COUNT);
   const rightColor = sampleColor(surfaces, segment, SAMPLE_OFFSET, SAMPLE_COUNT);
@@ -68,8 +61,17 @@ function measureSegment(points: Point[], surfaces: MatBuffer): EdgeSegment {
 /** Returns the straight parts of the edge `chains`, with their contrast in `surfaces`. */
 export function findSegments(chains: Point[][], surfaces: MatBuffer): EdgeSegment[] {
   'worklet';
-  return chains
-    .flatMap(splitIntoStraightParts)
-    .filter((points) => getDistance(points[0], points[points.length - 1]) >= MIN_LENGTH)
-    .map((points) => measureSegment(points, surfaces));
+  const segments: EdgeSegment[] = [];
+  const pendingParts = [...chains];
+  for (let points = pendingParts.pop(); points; points = pendingParts.pop()) {
+    if (points.length < MIN_POINT_COUNT) continue;
+    const splitIndex = findSplitIndex(points);
+    if (splitIndex === null) {
+      const length = getDistance(points[0], points[points.length - 1]);
+      if (length >= MIN_LENGTH) segments.push(measureSegment(points, length, surfaces));
+    } else {
+      pendingParts.push(points.slice(0, splitIndex + 1), points.slice(splitIndex));
+    }
+  }
+  return segments;
 }

@@ -33,16 +33,29 @@ function getRank(segment: EdgeSegment): number {
   return (segment.length - NOISE_LENGTH) * segment.weight;
 }
 
-function isCollinear({ firstSegment, line, length }: SegmentGroup, segment: EdgeSegment): boolean {
+function isNearLine({ firstSegment, line, length }: SegmentGroup, segment: EdgeSegment): boolean {
   'worklet';
-  if (Math.abs(getSine(line, segment)) > MAX_SINE) return false;
+  const excessOffset = getMaxOffset(line, segment) - MAX_OFFSET;
+  if (excessOffset <= 0) return true;
   // The direction of a short group is imprecise. A distant segment with the same polarity, such as
   // the other end of an occluded side, is therefore allowed a larger offset.
+  const extrapolation = Math.abs(getPosition(line, segment)) / length;
+  if (excessOffset > EXTRAPOLATION_TOLERANCE * extrapolation) return false;
   const similarity =
     getDotProduct(firstSegment.polarity, segment.polarity) * getCosine(firstSegment, segment);
-  const extrapolation =
-    similarity >= MIN_POLARITY_SIMILARITY ? Math.abs(getPosition(line, segment)) / length : 0;
-  return getMaxOffset(line, segment) <= MAX_OFFSET + EXTRAPOLATION_TOLERANCE * extrapolation;
+  return similarity >= MIN_POLARITY_SIMILARITY;
+}
+
+function findCollinearGroup(groups: SegmentGroup[], segment: EdgeSegment): SegmentGroup | null {
+  'worklet';
+  const { dx, dy } = segment;
+  for (let index = 0; index < groups.length; index++) {
+    const group = groups[index];
+    // `getSine`, inlined because it runs for every pair of a group and a segment.
+    const sine = group.line.dx * dy - group.line.dy * dx;
+    if (sine <= MAX_SINE && sine >= -MAX_SINE && isNearLine(group, segment)) return group;
+  }
+  return null;
 }
 
 /** Merges collinear `segments` and returns the `lineCount` lines with the most evidence. */
@@ -56,7 +69,7 @@ export function groupIntoLines(segments: EdgeSegment[], lineCount: number): Line
   const groups: SegmentGroup[] = [];
   for (const { segment, rank } of rankedSegments) {
     const { points, length } = segment;
-    const match = groups.find((group) => isCollinear(group, segment));
+    const match = findCollinearGroup(groups, segment);
     if (match) {
       const distance = Math.abs(getPosition(match.line, segment));
       match.length = Math.max(match.length, match.length / 2 + distance);

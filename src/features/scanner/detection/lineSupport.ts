@@ -5,69 +5,105 @@ import type { EdgeSegment } from './findSegments';
 const MAX_SINE = 0.25;
 const MAX_OFFSET = 2;
 const BIN_LENGTH = 2;
-/** The bins extend beyond the working image's diagonal on both sides of a line's origin. */
-const BIN_COUNT = 360;
 
-/** A line with the edge segments that lie on it. */
+/** An edge segment, projected onto the line that it lies on. */
+interface EdgeInterval {
+  start: number;
+  end: number;
+  weight: number;
+  /** The color change from the left of the line to its right. */
+  polarity: Color;
+}
+
+/** A line with the edges that lie on it. */
 export interface SupportedLine extends Line {
-  segments: EdgeSegment[];
-  /** For each bin along the line, the sum of the segment weights in all earlier bins. */
-  cumulativeWeights: Float32Array;
+  intervals: EdgeInterval[];
+  /** The position of the first entry of `cumulativeWeights`, in bins. */
+  firstBin: number;
+  /** For each bin from the first edge to the last, the sum of the weights in all earlier bins. */
+  cumulativeWeights: number[];
 }
 
-function getBinIndex(position: number): number {
+function getBin(position: number): number {
   'worklet';
-  return Math.min(Math.max(Math.round(position / BIN_LENGTH) + BIN_COUNT / 2, 0), BIN_COUNT);
+  return Math.round(position / BIN_LENGTH);
 }
 
-/** Collects the segments on `line`, so that `getSupport` takes constant time. */
-export function attachSupport(line: Line, allSegments: EdgeSegment[]): SupportedLine {
+function projectSegments(line: Line, segments: EdgeSegment[]): EdgeInterval[] {
   'worklet';
-  const segments = allSegments.filter(
-    (segment) =>
-      Math.abs(getSine(line, segment)) <= MAX_SINE && getMaxOffset(line, segment) <= MAX_OFFSET,
-  );
-  const weights = new Float32Array(BIN_COUNT);
-  for (const segment of segments) {
+  const { x, y, dx, dy } = line;
+  const intervals: EdgeInterval[] = [];
+  for (let index = 0; index < segments.length; index++) {
+    const segment = segments[index];
+    // `getOffset`, inlined because it runs for every pair of a line and a segment.
+    const offset = (segment.y - y) * dx - (segment.x - x) * dy;
+    if (offset > MAX_OFFSET || offset < -MAX_OFFSET) continue;
+    if (Math.abs(getSine(line, segment)) > MAX_SINE) continue;
+    if (getMaxOffset(line, segment) > MAX_OFFSET) continue;
+
     const center = getPosition(line, segment);
-    const radius = (segment.length + BIN_LENGTH) / 2;
-    const endIndex = getBinIndex(center + radius);
-    for (let index = getBinIndex(center - radius); index < endIndex; index++) {
-      weights[index] = Math.max(weights[index], segment.weight);
+    intervals.push({
+      start: center - segment.length / 2,
+      end: center + segment.length / 2,
+      weight: segment.weight,
+      polarity: addScaledColor([0, 0, 0], segment.polarity, getCosine(line, segment)),
+    });
+  }
+  return intervals;
+}
+
+/** Collects the `segments` on `line`, so that `getSupport` takes constant time. */
+export function attachSupport(line: Line, segments: EdgeSegment[]): SupportedLine {
+  'worklet';
+  const intervals = projectSegments(line, segments);
+  const firstBin = getBin(Math.min(0, ...intervals.map(({ start }) => start))) - 1;
+  const lastBin = getBin(Math.max(0, ...intervals.map(({ end }) => end))) + 1;
+
+  const weights = new Array<number>(lastBin - firstBin).fill(0);
+  for (const { start, end, weight } of intervals) {
+    const endIndex = getBin(end + BIN_LENGTH / 2) - firstBin;
+    for (let index = getBin(start - BIN_LENGTH / 2) - firstBin; index < endIndex; index++) {
+      if (weight > weights[index]) weights[index] = weight;
     }
   }
-  const cumulativeWeights = new Float32Array(BIN_COUNT + 1);
-  for (let index = 0; index < BIN_COUNT; index++) {
-    cumulativeWeights[index + 1] = cumulativeWeights[index] + weights[index];
+  const cumulativeWeights = [0];
+  for (let index = 0; index < weights.length; index++) {
+    cumulativeWeights.push(cumulativeWeights[index] + weights[index]);
   }
-  return { x: line.x, y: line.y, dx: line.dx, dy: line.dy, segments, cumulativeWeights };
+  return { x: line.x, y: line.y, dx: line.dx, dy: line.dy, intervals, firstBin, cumulativeWeights };
+}
+
+function getCumulativeWeight(line: SupportedLine, position: number): number {
+  'worklet';
+  const { firstBin, cumulativeWeights } = line;
+  const index = Math.round(position / BIN_LENGTH) - firstBin;
+  if (index < 0) return 0;
+  return cumulativeWeights[index < cumulativeWeights.length ? index : cumulativeWeights.length - 1];
 }
 
 /** Returns the weighted fraction of `line` between two positions that has an edge, from 0 to 1. */
 export function getSupport(line: SupportedLine, start: number, end: number): number {
   'worklet';
-  const weight =
-    line.cumulativeWeights[getBinIndex(end)] - line.cumulativeWeights[getBinIndex(start)];
+  const weight = getCumulativeWeight(line, end) - getCumulativeWeight(line, start);
   return (weight * BIN_LENGTH) / (end - start);
 }
 
 /** Returns the mean direction of the color change from left to right, going from `start` to `end`. */
-export function getPolarity(line: SupportedLine, start: number, end: number): Color {
+export function getPolarity({ intervals }: SupportedLine, start: number, end: number): Color {
   'worklet';
-  let polaritySum: Color = [0, 0, 0];
+  const minPosition = Math.min(start, end);
+  const maxPosition = Math.max(start, end);
+  const polaritySum: Color = [0, 0, 0];
   let weightSum = Number.EPSILON;
-  for (const segment of line.segments) {
-    const center = getPosition(line, segment);
-    const overlap =
-      Math.min(center + segment.length / 2, Math.max(start, end)) -
-      Math.max(center - segment.length / 2, Math.min(start, end));
-    if (overlap <= 0) continue;
-    polaritySum = addScaledColor(
-      polaritySum,
-      segment.polarity,
-      overlap * segment.weight * getCosine(line, segment),
-    );
-    weightSum += overlap * segment.weight;
+  for (let index = 0; index < intervals.length; index++) {
+    const interval = intervals[index];
+    if (interval.end <= minPosition || interval.start >= maxPosition) continue;
+    const overlap = Math.min(interval.end, maxPosition) - Math.max(interval.start, minPosition);
+    const weight = overlap * interval.weight;
+    polaritySum[0] += interval.polarity[0] * weight;
+    polaritySum[1] += interval.polarity[1] * weight;
+    polaritySum[2] += interval.polarity[2] * weight;
+    weightSum += weight;
   }
   return addScaledColor([0, 0, 0], polaritySum, Math.sign(end - start) / weightSum);
 }

@@ -1,4 +1,4 @@
-import type { Quadrilateral, Size } from '@/shared/types/geometry';
+import type { Size } from '@/shared/types/geometry';
 
 import { getSine } from '../geometry/line';
 import { estimateSheetShape } from '../geometry/sheetShape';
@@ -17,6 +17,9 @@ const OVERSHOOT_WEIGHT = 3;
 const SKEW_WEIGHT = 7;
 const CONVERGENCE_WEIGHT = 3;
 const ASPECT_RATIO_WEIGHT = 2;
+const MAX_POLARITY_SCORE = POLARITY_AGREEMENT_WEIGHT + BRIGHTNESS_WEIGHT;
+
+const MIN_SCORE = 2.8;
 
 /** The length of edge that is examined before and after each corner. */
 const CORNER_LENGTH = 12;
@@ -26,11 +29,8 @@ const CORNER_MARGIN = 3;
 const MIN_TYPICAL_ASPECT_RATIO = 1.27;
 const MAX_TYPICAL_ASPECT_RATIO = 1.5;
 
-export interface ScoredCandidate {
-  corners: Quadrilateral;
+export interface ScoredCandidate extends Omit<Candidate, 'sides'> {
   score: number;
-  /** The mean support of the sides, from 0 to 1. */
-  support: number;
   /** From -1 (darker than its surroundings on every side) to 1 (brighter on every side). */
   brightness: number;
 }
@@ -91,21 +91,30 @@ function comparePolarities(sides: Side[]): { agreement: number; brightness: numb
   };
 }
 
-/** Rates how closely `candidate` resembles the outline of a sheet. A clear one scores about 6. */
-export function scoreCandidate(candidate: Candidate, size: Size): ScoredCandidate {
+/**
+ * Rates how closely `candidate` resembles the outline of a sheet. A clear one scores about 6, plus
+ * `bonus`. Returns null as soon as the remaining terms cannot raise the score to `MIN_SCORE`.
+ */
+export function scoreCandidate(
+  candidate: Candidate,
+  size: Size,
+  bonus: number,
+): ScoredCandidate | null {
   'worklet';
-  const { corners, sides } = candidate;
-  const supports = sides.map((side) => side.support);
-  const support = getMean(supports);
+  const { corners, sides, support } = candidate;
   const sideLength = getMean(sides.map(({ start, end }) => Math.abs(end - start)));
-  const { agreement, brightness } = comparePolarities(sides);
-  const score =
+  let score =
+    bonus +
     (SIZE_WEIGHT * sideLength) / Math.max(size.width, size.height) +
     MEAN_SUPPORT_WEIGHT * support +
-    LOWEST_SUPPORT_WEIGHT * Math.min(...supports) +
-    POLARITY_AGREEMENT_WEIGHT * agreement +
-    BRIGHTNESS_WEIGHT * brightness +
-    scoreCorners(sides) -
-    getShapePenalty(candidate, size);
-  return { corners, score, support, brightness };
+    LOWEST_SUPPORT_WEIGHT * Math.min(...sides.map((side) => side.support)) +
+    scoreCorners(sides);
+  if (score + MAX_POLARITY_SCORE < MIN_SCORE) return null;
+
+  score -= getShapePenalty(candidate, size);
+  if (score + MAX_POLARITY_SCORE < MIN_SCORE) return null;
+
+  const { agreement, brightness } = comparePolarities(sides);
+  score += POLARITY_AGREEMENT_WEIGHT * agreement + BRIGHTNESS_WEIGHT * brightness;
+  return score < MIN_SCORE ? null : { corners, score, support, brightness };
 }

@@ -8,10 +8,8 @@ import { type Color, getColorDistance, sampleColor } from '../imaging/color';
 import type { ScoredCandidate } from './scoreCandidate';
 
 const MIN_SHEET_AREA_RATIO = 0.2;
-const MIN_SCORE = 2.8;
 /** Most dark quadrilaterals are drawn shapes or objects, so a dark sheet needs more evidence. */
 const MIN_DARK_SCORE = 4.1;
-const MIN_SUPPORT = 1 / 3;
 /** An outline with this much support is complete except for a thumb or a corner. */
 const COMPLETE_SUPPORT = 0.75;
 const MAX_DARK_BRIGHTNESS = -0.1;
@@ -102,9 +100,7 @@ export function selectSheet(
   pixels: MatBuffer,
 ): Quadrilateral | null {
   'worklet';
-  const ranking = candidates
-    .filter(({ score, support }) => score >= MIN_SCORE && support >= MIN_SUPPORT)
-    .sort((first, second) => second.score - first.score);
+  const ranking = [...candidates].sort((first, second) => second.score - first.score);
   const sheet = resolveNestedOutlines(ranking, pixels);
   if (!sheet) return null;
 

@@ -7,6 +7,8 @@ import { createEmptyMat } from '../imaging/matOperations';
 const CANNY_LOW_THRESHOLD = 12;
 const CANNY_HIGH_THRESHOLD = 24;
 const EDGE_VALUE = 255;
+/** A chain with fewer points has no reliable direction. */
+export const MIN_POINT_COUNT = 4;
 /** Changes of direction in eighths of a full turn, straightest first. */
 const TURNS = [0, 1, 7, 2, 6, 3, 5, 4];
 
@@ -70,7 +72,9 @@ export function traceEdges(openCv: OpenCv, image: Mat, scale: number): Point[][]
     // The first pixel can be in the middle of an edge, so it is followed in both directions.
     const forward = followEdge(edgeMap, index);
     const backward = followEdge(edgeMap, index);
-    chains.push(backward.reverse().concat(forward));
+    if (forward.length + backward.length >= MIN_POINT_COUNT) {
+      chains.push(backward.reverse().concat(forward));
+    }
     index = edgeMap.pixels.indexOf(EDGE_VALUE, index);
   }
   return chains;

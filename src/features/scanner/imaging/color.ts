@@ -20,6 +20,12 @@ export function getColorDistance(first: Color, second: Color): number {
   return Math.hypot(first[0] - second[0], first[1] - second[1], first[2] - second[2]);
 }
 
+function getPixelIndex(coordinate: number, pixelCount: number): number {
+  'worklet';
+  if (coordinate < 0) return 0;
+  return coordinate < pixelCount ? coordinate | 0 : pixelCount - 1;
+}
+
 /**
  * Returns the mean of `sampleCount` pixels along `segment`, `offset` pixels to its right. A sample
  * outside the image takes the nearest pixel.
@@ -33,15 +39,17 @@ export function sampleColor(
   'worklet';
   const { buffer, cols, rows } = pixels;
   const { x, y, dx, dy, length } = segment;
-  const color: Color = [0, 0, 0];
+  let firstSum = 0;
+  let secondSum = 0;
+  let thirdSum = 0;
   for (let sampleIndex = 0; sampleIndex < sampleCount; sampleIndex++) {
     const position = length * ((sampleIndex + 0.5) / sampleCount - 0.5);
-    const column = Math.min(Math.max(Math.floor(x + position * dx - offset * dy), 0), cols - 1);
-    const row = Math.min(Math.max(Math.floor(y + position * dy + offset * dx), 0), rows - 1);
+    const column = getPixelIndex(x + position * dx - offset * dy, cols);
+    const row = getPixelIndex(y + position * dy + offset * dx, rows);
     const byteOffset = (row * cols + column) * 3;
-    color[0] += buffer[byteOffset] / sampleCount;
-    color[1] += buffer[byteOffset + 1] / sampleCount;
-    color[2] += buffer[byteOffset + 2] / sampleCount;
+    firstSum += buffer[byteOffset];
+    secondSum += buffer[byteOffset + 1];
+    thirdSum += buffer[byteOffset + 2];
   }
-  return color;
+  return [firstSum / sampleCount, secondSum / sampleCount, thirdSum / sampleCount];
 }

@@ -35,14 +35,23 @@ export function resizeMat(openCv: OpenCv, source: Mat, size: Size, interpolation
   return resized;
 }
 
+function scaleImage(openCv: OpenCv, image: MatImage, scale: number): MatImage {
+  'worklet';
+  const width = Math.max(Math.round(image.width * scale), 1);
+  const height = Math.max(Math.round(image.height * scale), 1);
+  return { mat: resizeMat(openCv, image.mat, { width, height }, INTER_LINEAR), width, height };
+}
+
 /** Returns `image` with a long side of `longSide` pixels. */
 export function resizeImage(openCv: OpenCv, image: MatImage, longSide: number): MatImage {
   'worklet';
-  const scale = longSide / Math.max(image.width, image.height);
-  const width = Math.max(Math.round(image.width * scale), 1);
-  const height = Math.max(Math.round(image.height * scale), 1);
-  const interpolation = scale < 0.5 ? INTER_AREA : INTER_LINEAR;
-  return { mat: resizeMat(openCv, image.mat, { width, height }, interpolation), width, height };
+  // Repeated halving averages every pixel like `INTER_AREA`, which is slow at other ratios.
+  let reduced = image;
+  while (Math.max(reduced.width, reduced.height) >= 2 * longSide) {
+    reduced = scaleImage(openCv, reduced, 0.5);
+  }
+  const scale = longSide / Math.max(reduced.width, reduced.height);
+  return scale === 1 ? reduced : scaleImage(openCv, reduced, scale);
 }
 
 /** Each row of `coefficients` defines an output channel: three weights and an optional offset. */
