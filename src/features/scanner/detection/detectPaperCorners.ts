@@ -1,5 +1,5 @@
 import type { OpenCv } from '@/lib/services/openCv';
-import type { Quadrilateral, Size } from '@/shared/types/geometry';
+import type { Quadrilateral } from '@/shared/types/geometry';
 
 import {
   denormalizeCorners,
@@ -46,7 +46,7 @@ export const PHOTO_SETTINGS: DetectionSettings = {
 
 export const FRAME_SETTINGS: DetectionSettings = {
   detailLength: null,
-  lineCount: 20,
+  lineCount: 16,
   refinementLength: 480,
   probeCount: 10,
 };

@@ -1,13 +1,6 @@
 import type { Point } from '@/shared/types/geometry';
 
-import {
-  fitLine,
-  getMaxOffset,
-  getPosition,
-  getSine,
-  getCosine,
-  type Line,
-} from '../geometry/line';
+import { fitLine, getMaxOffset, getPosition, getCosine, type Line } from '../geometry/line';
 import { getDotProduct } from '../imaging/color';
 import type { EdgeSegment } from './findSegments';
 

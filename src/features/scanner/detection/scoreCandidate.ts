@@ -14,6 +14,7 @@ const CORNER_SUPPORT_WEIGHT = 2.4;
 const POLARITY_AGREEMENT_WEIGHT = 0.8;
 const BRIGHTNESS_WEIGHT = 0.5;
 const OVERSHOOT_WEIGHT = 3;
+const INTERIOR_SIDE_WEIGHT = 2;
 const SKEW_WEIGHT = 7;
 const CONVERGENCE_WEIGHT = 3;
 const ASPECT_RATIO_WEIGHT = 2;
@@ -52,7 +53,15 @@ function scoreCorners(sides: Side[]): number {
     inner.map((ends, index) => Math.min(ends[1], inner[(index + 1) % 4][0])),
   );
   const overshoot = getMean(outer.map((ends) => ends[0] + ends[1]));
-  return CORNER_SUPPORT_WEIGHT * cornerSupport - OVERSHOOT_WEIGHT * overshoot;
+  // If both of its neighbors continue past a side, that side is a line inside a longer sheet.
+  const interiorSide = Math.max(
+    ...outer.map((ends, index) => Math.min(ends[1], outer[(index + 2) % 4][0])),
+  );
+  return (
+    CORNER_SUPPORT_WEIGHT * cornerSupport -
+    OVERSHOOT_WEIGHT * overshoot -
+    INTERIOR_SIDE_WEIGHT * interiorSide
+  );
 }
 
 /** Returns 0 for a standard sheet seen from above, and more for a less probable shape. */

@@ -3,7 +3,6 @@ import {
   CV_8U,
   CV_32F,
   DECOMP_LU,
-  INTER_AREA,
   INTER_LINEAR,
   MORPH_CLOSE,
   MORPH_RECT,
