@@ -1,4 +1,4 @@
-import { type Query, QueryClient } from '@tanstack/react-query';
+import { notifyManager, type Query, QueryClient } from '@tanstack/react-query';
 
 import { type Dependency, isAffectedByChanges } from '@/lib/database/dependencies';
 import type { DatabaseChange } from '@/lib/database/types';
@@ -8,6 +8,9 @@ declare module '@tanstack/react-query' {
     queryMeta: { dependencies?: Dependency[] };
   }
 }
+
+// Queries that resolve together then render in one commit. The default timer gives each its own.
+notifyManager.setScheduler(queueMicrotask);
 
 interface QueryClientOptions {
   /** Receives the error of each failed mutation that has no `onError` of its own. */

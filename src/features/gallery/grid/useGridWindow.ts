@@ -40,11 +40,12 @@ export function useGridWindow(
 
   function handleScroll(event: NativeSyntheticEvent<NativeScrollEvent>): void {
     const row = Math.floor(Math.max(0, event.nativeEvent.contentOffset.y) / rowHeight);
-    if (row !== anchorRow) setAnchor({ listKey, index: row * columnCount });
+    if (row === anchorRow) return;
+    setAnchor({ listKey, index: row * columnCount });
     setSettledListKey(listKey);
   }
 
-  // Rows off screen wait until the list scrolls or stops changing, so a keystroke mounts none.
+  // Rows off screen wait until the user scrolls or the list stops changing, so typing mounts none.
   useEffect(() => {
     const timer = setTimeout(() => setSettledListKey(listKey), OVERSCAN_DELAY_MS);
     return () => clearTimeout(timer);

@@ -1,8 +1,9 @@
-import { useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useQuery, type UseQueryOptions } from '@tanstack/react-query';
 import { memoize } from 'es-toolkit/function';
 
 import { PAGE_ORDER_FIELDS } from '@/features/drawings';
 import type { Drawing } from '@/lib/database/schema/records';
+import type { Database } from '@/lib/database/types';
 import { useDatabaseQuery } from '@/lib/query/useDatabaseQuery';
 import { useServices } from '@/lib/services/context';
 
@@ -22,6 +23,8 @@ const FILTER_FIELDS: Record<GalleryFilter, string[]> = {
 
 /** Short, so that scrolling does not leave thousands of rows for each commit to check. */
 const CELL_CACHE_TIME_MS = 10_000;
+/** One screen of cells on the largest phone. */
+const PREFETCH_COUNT = 21;
 
 const getDrawingLoader = memoize(createDrawingLoader);
 
@@ -30,21 +33,39 @@ interface Matches {
   ids: string[];
 }
 
+function getCellQuery(database: Database, id: string): UseQueryOptions<Drawing> {
+  return {
+    queryKey: ['gallery', 'drawing', id],
+    queryFn: () => getDrawingLoader(database)(id),
+    meta: { dependencies: [{ table: 'drawings', id }] },
+    gcTime: CELL_CACHE_TIME_MS,
+    throwOnError: true,
+  };
+}
+
 /** Returns the previous query's matches while `query` loads, and null with no filter or search. */
 export function useMatches(artistId: string, query: GalleryQuery): Matches | null | undefined {
+  const { database } = useServices();
   // An empty search runs too, which loads the search index before the first keystroke.
   const isSearching = query.searchText !== null;
   const fields = [...FILTER_FIELDS[query.filter], ...(isSearching ? ['searchText'] : [])];
 
-  return useDatabaseQuery({
+  const { data } = useQuery({
     queryKey: ['gallery', 'matches', artistId, query],
-    dependencies: [{ table: 'drawings', fields }],
-    async read(context) {
+    async queryFn({ client }) {
       if (!isSearching && query.filter === 'all') return null;
-      return { query, ids: await searchDrawingIds(context, artistId, query) };
+      const ids = await database.read((context) => searchDrawingIds(context, artistId, query));
+      // The first matches replace the previous ones directly, with no empty tiles in between.
+      await Promise.all(
+        ids.slice(0, PREFETCH_COUNT).map((id) => client.prefetchQuery(getCellQuery(database, id))),
+      );
+      return { query, ids };
     },
-    keepsPreviousResult: true,
+    meta: { dependencies: [{ table: 'drawings', fields }] },
+    placeholderData: keepPreviousData,
+    throwOnError: true,
   });
+  return data;
 }
 
 export function useFilterCount(artistId: string, filter: GalleryFilter): number | undefined {
@@ -66,12 +87,5 @@ export function useRecentlyDeletedIds(): string[] | undefined {
 /** Like `useDrawing`, but the cells that mount together share one read and appear together. */
 export function useCellDrawing(id: string): Drawing | undefined {
   const { database } = useServices();
-  const { data } = useQuery({
-    queryKey: ['gallery', 'drawing', id],
-    queryFn: () => getDrawingLoader(database)(id),
-    meta: { dependencies: [{ table: 'drawings', id }] },
-    gcTime: CELL_CACHE_TIME_MS,
-    throwOnError: true,
-  });
-  return data;
+  return useQuery(getCellQuery(database, id)).data;
 }
