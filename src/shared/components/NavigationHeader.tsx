@@ -11,28 +11,24 @@ import { TextButton } from './TextButton';
 
 interface NavigationHeaderProps {
   title?: string;
-  /** Replaces the Back button. */
+  /** Replaces the Back button. Null removes it. */
   leading?: ReactNode;
   trailing?: ReactNode;
+  /** A control in the center, for a header with no `title`. */
+  children?: ReactNode;
 }
 
 export function NavigationHeader({
   title,
   leading,
   trailing,
+  children,
 }: NavigationHeaderProps): ReactElement {
+  const sideStyle = [styles.side, title !== undefined && styles.titleSide];
+
   return (
     <View style={styles.header}>
-      <View style={styles.side}>
-        {leading ?? (
-          <TextButton
-            icon={ChevronLeft}
-            label={commonStrings.back}
-            weight="medium"
-            onPress={navigateBack}
-          />
-        )}
-      </View>
+      <View style={sideStyle}>{leading === undefined ? <BackButton /> : leading} </View>
       {title !== undefined && (
         <AppText
           role="heading"
@@ -44,8 +40,20 @@ export function NavigationHeader({
           {title}
         </AppText>
       )}
-      <View style={[styles.side, styles.trailing]}>{trailing}</View>
+      {children}
+      <View style={[sideStyle, styles.trailing]}>{trailing}</View>
     </View>
+  );
+}
+
+function BackButton(): ReactElement {
+  return (
+    <TextButton
+      icon={ChevronLeft}
+      label={commonStrings.back}
+      weight="medium"
+      onPress={navigateBack}
+    />
   );
 }
 
@@ -56,7 +64,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingHorizontal: spacing.sm,
   },
-  side: { flex: 1, minWidth: 88, flexDirection: 'row', alignItems: 'center' },
+  side: { flex: 1, minWidth: 64, flexDirection: 'row', alignItems: 'center' },
+  titleSide: { minWidth: 88 },
   trailing: { justifyContent: 'flex-end' },
   title: { flexShrink: 1 },
 });

@@ -112,7 +112,7 @@ export function CameraPanel({
 }
 
 const styles = StyleSheet.create({
-  panel: { flex: 1 },
+  panel: { flex: 1, paddingTop: spacing.xs },
   landscapePanel: { flexDirection: 'row', paddingLeft: spacing.lg },
   controls: { alignItems: 'center' },
   landscapeControls: { justifyContent: 'center', paddingHorizontal: spacing.lg },

@@ -1,11 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import { NavigationHeader } from '@/shared/components/NavigationHeader';
 import { Spinner } from '@/shared/components/Spinner';
 import { TextButton } from '@/shared/components/TextButton';
 import { captureStrings } from '@/shared/strings/capture';
 import { commonStrings } from '@/shared/strings/common';
-import { sizes, spacing } from '@/shared/theme/tokens';
+import { sizes } from '@/shared/theme/tokens';
 
 interface CaptureHeaderProps {
   leading?: ReactNode;
@@ -15,34 +16,24 @@ interface CaptureHeaderProps {
 }
 
 export function CaptureHeader({
-  leading,
+  leading = null,
   isFinishing,
   onDone,
   children,
 }: CaptureHeaderProps): ReactElement {
+  const trailing = isFinishing ? (
+    <Spinner accessibilityLabel={captureStrings.hints.saving} style={styles.spinner} />
+  ) : (
+    <TextButton label={commonStrings.done} onPress={onDone} />
+  );
+
   return (
-    <View style={styles.header}>
-      <View style={styles.side}>{leading}</View>
+    <NavigationHeader leading={leading} trailing={trailing}>
       {children}
-      <View style={[styles.side, styles.trailing]}>
-        {isFinishing ? (
-          <Spinner accessibilityLabel={captureStrings.hints.saving} style={styles.spinner} />
-        ) : (
-          <TextButton label={commonStrings.done} onPress={onDone} />
-        )}
-      </View>
-    </View>
+    </NavigationHeader>
   );
 }
 
 const styles = StyleSheet.create({
-  header: {
-    minHeight: sizes.headerHeight,
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingHorizontal: spacing.sm,
-  },
-  side: { flex: 1, minWidth: 64 },
-  trailing: { alignItems: 'flex-end' },
   spinner: { width: sizes.touchTarget },
 });

@@ -1,7 +1,6 @@
 import { type ReactElement, useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, {
-  Easing,
   FadeIn,
   useAnimatedProps,
   useSharedValue,
@@ -12,12 +11,9 @@ import Svg, { Path } from 'react-native-svg';
 import { useColors } from '@/shared/theme/useColors';
 import type { Point, Size } from '@/shared/types/geometry';
 
-import { POLL_INTERVAL_MS } from '../services/watchFrames';
+import { FRAME_TIMING } from '../utils/frameTiming';
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
-
-/** Longer than one poll, so the outline is still moving when the next detection arrives. */
-const MOVE_TIMING = { duration: POLL_INTERVAL_MS * 1.3, easing: Easing.linear };
 
 interface PaperOutlineProps {
   points: Point[];
@@ -31,7 +27,7 @@ export function PaperOutline({ points, size, isHighlighted }: PaperOutlineProps)
   const coordinates = useSharedValue(flattenPoints(points));
 
   useEffect(() => {
-    coordinates.set(withTiming(flattenPoints(points), MOVE_TIMING));
+    coordinates.set(withTiming(flattenPoints(points), FRAME_TIMING));
   }, [coordinates, points]);
 
   const pathProps = useAnimatedProps(() => {

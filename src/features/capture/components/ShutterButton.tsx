@@ -1,18 +1,13 @@
 import { type ReactElement, useEffect } from 'react';
 import { StyleSheet } from 'react-native';
-import Animated, {
-  Easing,
-  useAnimatedProps,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated, { useAnimatedProps, useSharedValue, withTiming } from 'react-native-reanimated';
 import Svg, { Circle } from 'react-native-svg';
 
 import { Touchable } from '@/shared/components/Touchable';
 import { captureStrings } from '@/shared/strings/capture';
 import { useColors } from '@/shared/theme/useColors';
 
-import { POLL_INTERVAL_MS } from '../services/watchFrames';
+import { FRAME_TIMING } from '../utils/frameTiming';
 
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 
@@ -20,7 +15,6 @@ const DIAMETER = 80;
 const CENTER = { cx: DIAMETER / 2, cy: DIAMETER / 2 };
 const RING = { ...CENTER, r: 38, strokeWidth: 4, fill: 'none' };
 const CIRCUMFERENCE = 2 * Math.PI * RING.r;
-const PROGRESS_TIMING = { duration: POLL_INTERVAL_MS, easing: Easing.linear };
 
 interface ShutterButtonProps {
   /** The filled fraction of the ring, from 0 to 1. */
@@ -37,7 +31,7 @@ export function ShutterButton({ progress, disabled, onPress }: ShutterButtonProp
   }));
 
   useEffect(() => {
-    animatedProgress.set(withTiming(progress, PROGRESS_TIMING));
+    animatedProgress.set(withTiming(progress, FRAME_TIMING));
   }, [animatedProgress, progress]);
 
   return (
