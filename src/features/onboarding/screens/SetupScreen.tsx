@@ -47,7 +47,7 @@ export function SetupScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: { justifyContent: 'center', paddingBottom: spacing.xs },
+  content: { justifyContent: 'center', paddingBottom: spacing.sm },
   spacer: { flexGrow: 1, minHeight: spacing.md, maxHeight: 96 },
   privacyNote: {
     flexDirection: 'row',

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { DrawingImage, getDisplayTitle, openPage } from '@/features/drawings';
 import type { Drawing } from '@/lib/database/schema/records';
@@ -7,6 +7,9 @@ import { Touchable } from '@/shared/components/Touchable';
 import { useLayoutSize } from '@/shared/hooks/useLayoutSize';
 import { createThemedStyles } from '@/shared/theme/createThemedStyles';
 import { radii } from '@/shared/theme/tokens';
+
+/** Leaves enough height for the totals and the chart, so that the summary fits without scrolling. */
+const PANEL_TO_WINDOW_HEIGHT_RATIO = 0.27;
 
 /** One layout per drawing count, front to back. Lengths are fractions of the panel's size. */
 const LAYOUTS = [
@@ -29,10 +32,11 @@ interface FeaturedDrawingsProps {
 
 export function FeaturedDrawings({ drawings }: FeaturedDrawingsProps): ReactElement {
   const styles = useStyles();
+  const panelHeight = useWindowDimensions().height * PANEL_TO_WINDOW_HEIGHT_RATIO;
   const [panelSize, handleLayout] = useLayoutSize();
 
   return (
-    <View onLayout={handleLayout} style={styles.panel}>
+    <View onLayout={handleLayout} style={[styles.panel, { height: panelHeight }]}>
       {panelSize &&
         drawings.map((drawing, index) => {
           const { offsetX, rotate, width, height } = LAYOUTS[drawings.length - 1][index];
@@ -58,7 +62,6 @@ export function FeaturedDrawings({ drawings }: FeaturedDrawingsProps): ReactElem
 
 const useStyles = createThemedStyles((colors) => ({
   panel: {
-    aspectRatio: 1.55,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.md,

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/shared/components/AppText';
 import { yearInReviewStrings } from '@/shared/strings/yearInReview';
@@ -8,7 +8,7 @@ import { maxFontScales, spacing } from '@/shared/theme/tokens';
 
 import { findBusiestMonth } from '../utils/findBusiestMonth';
 
-const MAX_BAR_HEIGHT = 154;
+const BAR_TO_WINDOW_HEIGHT_RATIO = 0.18;
 const MIN_BAR_HEIGHT = 2;
 
 interface MonthlyChartProps {
@@ -17,6 +17,7 @@ interface MonthlyChartProps {
 
 export function MonthlyChart({ monthlyCounts }: MonthlyChartProps): ReactElement {
   const styles = useStyles();
+  const maxBarHeight = useWindowDimensions().height * BAR_TO_WINDOW_HEIGHT_RATIO;
   const busiestMonth = findBusiestMonth(monthlyCounts);
 
   return (
@@ -27,7 +28,7 @@ export function MonthlyChart({ monthlyCounts }: MonthlyChartProps): ReactElement
       <View style={styles.columns}>
         {yearInReviewStrings.monthNames.map((monthName, monthIndex) => {
           const drawingCount = monthlyCounts[monthIndex];
-          const height = (MAX_BAR_HEIGHT * drawingCount) / busiestMonth.drawingCount;
+          const height = (maxBarHeight * drawingCount) / busiestMonth.drawingCount;
           const isBusiest = monthIndex === busiestMonth.monthIndex;
           return (
             <View
