@@ -14,7 +14,7 @@ export {
 } from './accessRules';
 export { AccessNotice } from './components/AccessNotice';
 export { PremiumSettingsSection } from './components/PremiumSettingsSection';
-export { useAccess } from './hooks/useAccess';
+export { useAccess, useIsArtistReadOnly } from './hooks/useAccess';
 export { useAccessGuard } from './hooks/useAccessGuard';
 export { useEntitlementRefresh } from './hooks/useEntitlementRefresh';
 export { useRestorePurchases } from './hooks/useRestorePurchases';

@@ -4,7 +4,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { useArtist } from '@/features/artists';
 import { FavoriteButton, getImageSize, useDrawingIds } from '@/features/drawings';
-import { canEditArtist, useAccess } from '@/features/premium';
+import { useIsArtistReadOnly } from '@/features/premium';
 import type { Drawing } from '@/lib/database/schema/records';
 import { NavigationHeader } from '@/shared/components/NavigationHeader';
 import { Screen } from '@/shared/components/Screen';
@@ -28,13 +28,11 @@ interface PageDetailProps {
 
 export function PageDetail({ drawing, onDelete }: PageDetailProps): ReactElement {
   const artist = useArtist(drawing.artistId);
-  const access = useAccess();
   const pageIndex = useDrawingIds(drawing.artistId)?.indexOf(drawing.id) ?? -1;
   const isKeyboardVisible = useKeyboardHeight() > 0;
   const [isViewerOpen, setIsViewerOpen] = useState(false);
   const { pendingRotation, rotatePage } = usePageRotation(drawing);
-  // Editable while `access` loads, which avoids a flash. Each write checks the rule itself.
-  const isEditable = access === undefined || canEditArtist(access, drawing.artistId);
+  const isEditable = !useIsArtistReadOnly(drawing.artistId);
 
   function openViewer(): void {
     Keyboard.dismiss();

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { useActiveArtist } from '@/features/artists';
 import { useDrawingIds } from '@/features/drawings';
-import { AccessNotice, canEditArtist, useAccess } from '@/features/premium';
+import { AccessNotice, useIsArtistReadOnly } from '@/features/premium';
 import { Screen } from '@/shared/components/Screen';
 import { useKeyboardHeight } from '@/shared/hooks/useKeyboardHeight';
 import { sizes, spacing } from '@/shared/theme/tokens';
@@ -38,8 +38,7 @@ function ArtistGallery({ artistId, storedIds }: ArtistGalleryProps): ReactElemen
   const { drawingId } = useLocalSearchParams<{ drawingId?: string }>();
   // Read here because the empty state mounts after the keyboard's event.
   const keyboardHeight = useKeyboardHeight();
-  const access = useAccess();
-  const isReadOnly = access !== undefined && !canEditArtist(access, artistId);
+  const isReadOnly = useIsArtistReadOnly(artistId);
 
   const [query, setQuery] = useState(ALL_DRAWINGS_QUERY);
   const matches = useMatches(artistId, query);

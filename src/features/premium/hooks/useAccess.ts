@@ -1,6 +1,6 @@
 import { useDatabaseQuery } from '@/lib/query/useDatabaseQuery';
 
-import type { Access } from '../accessRules';
+import { type Access, canEditArtist } from '../accessRules';
 import { readAccess } from '../services/readAccess';
 
 export function useAccess(): Access | undefined {
@@ -13,4 +13,10 @@ export function useAccess(): Access | undefined {
     ],
     read: readAccess,
   });
+}
+
+/** Returns false while the access loads, which avoids a flash. Each write checks the rule itself. */
+export function useIsArtistReadOnly(artistId: string): boolean {
+  const access = useAccess();
+  return access !== undefined && !canEditArtist(access, artistId);
 }

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { DrawingDates, FavoriteButton } from '@/features/drawings';
+import { useIsArtistReadOnly } from '@/features/premium';
 import { ListenButton } from '@/features/voice-notes';
 import type { Drawing } from '@/lib/database/schema/records';
 import { AppText } from '@/shared/components/AppText';
@@ -27,6 +28,8 @@ export function PageCaption({ drawing, birthday, isCurrent }: PageCaptionProps):
   const styles = useStyles();
   // Large text gets fewer lines, so that the drawing keeps its share of the page.
   const maxLineCount = useHasLargeText() ? 1 : 2;
+  const isReadOnly = useIsArtistReadOnly(drawing.artistId);
+  const placeholder = isReadOnly ? drawingStrings.untitled : drawingStrings.addTitle;
   const title = drawing.title.trim();
   const noteExcerpt = formatNoteExcerpt(drawing.note);
 
@@ -40,7 +43,7 @@ export function PageCaption({ drawing, birthday, isCurrent }: PageCaptionProps):
             color={title ? 'textPrimary' : 'textSecondary'}
             numberOfLines={maxLineCount}
           >
-            {title || drawingStrings.addTitle}
+            {title || placeholder}
           </AppText>
           <DrawingDates drawing={drawing} birthday={birthday} />
         </View>
