@@ -29,7 +29,7 @@ test('Restore returns a drawing to All', async ({ app }) => {
 
   await app.getButton('Restore').tap();
 
-  await expect(app.getToast()).toHaveText('Drawing restored to Mia’s sketchbook');
+  await expect(app.getToast()).toHaveText('Drawing restored to Mia’s sketchbook.');
   await app.getButton('Back').tap();
   await expectThumbnailTitles(app, ['Our house', 'To the moon']);
 });

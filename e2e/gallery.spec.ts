@@ -123,7 +123,7 @@ test('Date applies to every drawing in a swiped range', async ({ app }) => {
   await swipeThumbnails(app, 2, 4);
   await app.getButton('Date').tap();
   await app.pickDate('March', 5, 2021);
-  await expect(app.getToast()).toHaveText('3 drawings dated Mar 5, 2021');
+  await expect(app.getToast()).toHaveText('3 drawings dated Mar 5, 2021.');
   const datedThumbnails = getThumbnails(app).filter({ hasText: 'Mar 5, 2021' });
   await expect(datedThumbnails).toHaveCount(3);
   for (const title of ['C', 'D', 'E']) {

@@ -1,3 +1,4 @@
+import { usePathname } from 'expo-router';
 import { type ReactElement, useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
@@ -16,13 +17,16 @@ import { dismissToast, toastStore } from './toast';
 
 const MESSAGE_DURATION_MS = 5000;
 const ACTION_DURATION_MS = 9000;
-/** Keeps the toast above a bottom toolbar or the page slider. */
+/** Keeps the toast above a bottom toolbar or button. */
 const BOTTOM_OFFSET = 72;
+/** Keeps the toast below the page's caption and its buttons. */
+const SKETCHBOOK_BOTTOM_OFFSET = spacing.sm;
 
 export function ToastHost(): ReactElement | null {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardHeight();
+  const bottomOffset = usePathname() === '/' ? SKETCHBOOK_BOTTOM_OFFSET : BOTTOM_OFFSET;
   const { toast, openSheetCount } = useStore(toastStore);
 
   useEffect(() => {
@@ -34,7 +38,7 @@ export function ToastHost(): ReactElement | null {
 
   if (!toast) return null;
   const { message, action } = toast;
-  const bottom = Math.max(insets.bottom + BOTTOM_OFFSET, keyboardHeight + spacing.md);
+  const bottom = Math.max(insets.bottom + bottomOffset, keyboardHeight + spacing.md);
   const position = openSheetCount > 0 ? { top: insets.top + spacing.sm } : { bottom };
 
   function handleActionPress(): void {

@@ -9,7 +9,7 @@ export const backupStrings = {
   backingUp: 'Backing up',
   directoryName: 'Cornersun Backup',
   incompleteMarker: 'This backup didn’t finish, so it can’t be restored. Please make a new one.\n',
-  formatSaved: (drawingCount: number) => `Backed up ${formatCount(drawingCount, 'drawing')}`,
+  formatSaved: (drawingCount: number) => `Backed up ${formatCount(drawingCount, 'drawing')}.`,
   partialTitle: 'Backup saved without some files',
   formatPartial: (fileCount: number) =>
     `Every title and story is in the backup, but this device is still waiting for ${formatCount(fileCount, 'file')} from iCloud. Back up again when sync has finished.`,

@@ -12,7 +12,7 @@ export const deletionStrings = {
   formatDeleteTitle: (count: number) => `Delete ${formatObject(count)}?`,
   formatDeleteMessage: (count: number) =>
     `You can bring ${count === 1 ? 'it' : 'them'} back from Recently deleted for 30 days.`,
-  formatDeleted: (count: number) => `${formatSubject(count)} deleted`,
+  formatDeleted: (count: number) => `${formatSubject(count)} deleted.`,
 
   title: 'Recently deleted',
   retention: 'After 30 days, drawings are deleted for good.',
@@ -22,9 +22,9 @@ export const deletionStrings = {
   formatArtist: (name: string) => `By ${name}`,
   restore: 'Restore',
   formatRestored: (count: number, artistName?: string) =>
-    `${formatSubject(count)} restored${artistName ? ` to ${artistName}’s sketchbook` : ''}`,
+    `${formatSubject(count)} restored${artistName ? ` to ${artistName}’s sketchbook` : ''}.`,
   purge: 'Delete now',
   formatPurgeTitle: (count: number) => `Delete ${formatObject(count)} for good?`,
   purgeMessage: 'The picture, story and voice note go too. This can’t be undone.',
-  formatPurged: (count: number) => `${formatSubject(count)} deleted for good`,
+  formatPurged: (count: number) => `${formatSubject(count)} deleted for good.`,
 };

@@ -30,8 +30,8 @@ export const galleryStrings = {
   moveToEnd: 'Move to the end',
 
   sort: 'Sort by date drawn',
-  sorted: 'Sorted by date drawn',
-  alreadySorted: 'The pages are already in date order',
+  sorted: 'Sorted by date drawn.',
+  alreadySorted: 'The pages are already in date order.',
 
   select: 'Select',
   selectAll: 'Select all',
@@ -41,11 +41,11 @@ export const galleryStrings = {
   formatSelectedCount: (count: number) => `${count.toLocaleString()} selected`,
   date: 'Date',
   dateTitle: 'Drawn on',
-  formatDated: (count: number, date: string) => `${formatCount(count, 'drawing')} dated ${date}`,
+  formatDated: (count: number, date: string) => `${formatCount(count, 'drawing')} dated ${date}.`,
   move: 'Move',
   moveTitle: 'Move to another artist',
   formatMoved: (count: number, artistName: string) =>
-    `${formatCount(count, 'drawing')} moved to ${artistName}’s sketchbook`,
+    `${formatCount(count, 'drawing')} moved to ${artistName}’s sketchbook.`,
   rotating: 'Rotating',
   favorite: 'Star',
   unfavorite: 'Unstar',
