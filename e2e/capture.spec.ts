@@ -167,7 +167,7 @@ test.describe('with an empty sketchbook', () => {
 });
 
 test('three drawings add three pages saved today', { tag: '@acceptance-3' }, async ({ app }) => {
-  const today = new Date().toLocaleDateString('en-US', { dateStyle: 'medium', timeZone: 'UTC' });
+  await app.restartAtTime('2026-03-02T12:00:00Z');
   await app.loadSketchbook({ drawings: 2 });
   await openCapture(app, SINGLE_SHEET);
   await waitForShotCount(app, 1);
@@ -179,11 +179,11 @@ test('three drawings add three pages saved today', { tag: '@acceptance-3' }, asy
   await app.getButton('Done').tap();
 
   await expect(getPageCounter(app)).toHaveText('3 of 5');
-  await expect(getCurrentPage(app)).toContainText(`Saved ${today}`);
+  await expect(getCurrentPage(app)).toContainText('Saved Mar 2, 2026');
   await turnPage(app);
-  await expect(getCurrentPage(app)).toContainText(`Saved ${today}`);
+  await expect(getCurrentPage(app)).toContainText('Saved Mar 2, 2026');
   await turnPage(app);
-  await expect(getCurrentPage(app)).toContainText(`Saved ${today}`);
+  await expect(getCurrentPage(app)).toContainText('Saved Mar 2, 2026');
 });
 
 test('capture stops at the free limit and continues after a purchase', async ({ app }) => {

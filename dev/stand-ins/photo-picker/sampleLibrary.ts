@@ -12,7 +12,8 @@ const THUMBNAIL_WIDTH = 360;
 
 export interface LibraryPhoto {
   label: string;
-  dateTimeOriginal: string;
+  /** Only an older photo has one. */
+  dateTimeOriginal: string | null;
   /** The month in which an older photo was taken. */
   caption: string | null;
   thumbnailUrl: string;
@@ -42,7 +43,7 @@ async function createLibraryPhoto(
   const month = takenAt.toLocaleDateString(undefined, { month: 'short', year: 'numeric' });
   return {
     label,
-    dateTimeOriginal: lightFormat(takenAt, 'yyyy:MM:dd HH:mm:ss'),
+    dateTimeOriginal: ageInMonths > 0 ? lightFormat(takenAt, 'yyyy:MM:dd HH:mm:ss') : null,
     caption: ageInMonths > 0 ? month : null,
     thumbnailUrl: createThumbnailUrl(await renderPhoto()),
     loadJpeg: once(async () => encodeJpeg(await renderPhoto())),
