@@ -1,5 +1,5 @@
 import { encodeJpeg } from '@dev/samples/encodeJpeg';
-import { parse as parseMetadata } from 'exifr';
+import { orientation as readOrientation, parse as parseMetadata } from 'exifr';
 
 import type { FileStore } from '@/lib/services/fileStore';
 import {
@@ -10,22 +10,35 @@ import {
 import type { Rotation, Size } from '@/shared/types/geometry';
 import { limitImageSize, rotateSize } from '@/shared/utils/imageSize';
 
+const UPRIGHT_ORIENTATION = 1;
+
 export function createBrowserImageNormalizer(files: FileStore): ImageNormalizer {
   return {
     async createJpeg(sourceUri, { maxDimension, rotation = 0, quality = DEFAULT_JPEG_QUALITY }) {
       const source = await files.readBytes(sourceUri);
-      const colorSpace = await readColorSpace(source);
       const bitmap = await createImageBitmap(new Blob([source as BlobPart])).catch((error) => {
         throw new UnreadableImageError(sourceUri, error);
       });
-      const canvas = drawBitmap(bitmap, limitImageSize(bitmap, maxDimension), rotation, colorSpace);
+      const size = limitImageSize(bitmap, maxDimension);
+      const isUnchanged =
+        rotation === 0 && size.width === bitmap.width && (await isUprightJpeg(source));
+      const output = isUnchanged
+        ? bitmap
+        : drawBitmap(bitmap, size, rotation, await readColorSpace(source));
+      const jpeg = await encodeJpeg(output, quality);
       bitmap.close();
 
       const uri = files.getCacheUri(`ImageManipulator/${crypto.randomUUID()}.jpg`);
-      await files.writeBytes(uri, await encodeJpeg(canvas, quality));
-      return { uri, width: canvas.width, height: canvas.height };
+      await files.writeBytes(uri, jpeg);
+      return { uri, ...rotateSize(size, rotation) };
     },
   };
+}
+
+/** Only a 2D canvas applies EXIF orientation and removes transparency. */
+async function isUprightJpeg(source: Uint8Array): Promise<boolean> {
+  const isJpeg = source[0] === 0xff && source[1] === 0xd8;
+  return isJpeg && ((await readOrientation(source)) ?? UPRIGHT_ORIENTATION) === UPRIGHT_ORIENTATION;
 }
 
 async function readColorSpace(source: Uint8Array): Promise<PredefinedColorSpace> {

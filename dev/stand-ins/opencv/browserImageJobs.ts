@@ -24,17 +24,17 @@ async function decodeJpeg(base64: string): Promise<RawImage> {
   const jpeg = new Blob([Uint8Array.fromBase64(base64)]);
   const bitmap = await createImageBitmap(jpeg, { colorSpaceConversion: 'none' });
   const { width, height } = bitmap;
-  const context = new OffscreenCanvas(width, height).getContext('2d', {
-    willReadFrequently: true,
-  })!;
-  context.drawImage(bitmap, 0, 0);
+  const bytes = new Uint8Array(width * height * 4);
+  // A frame copies the pixels once, and a canvas would copy them twice.
+  const frame = new VideoFrame(bitmap, { timestamp: 0 });
+  await frame.copyTo(bytes, { format: 'RGBA' });
+  frame.close();
   bitmap.close();
-  const { data } = context.getImageData(0, 0, width, height);
-  return { width, height, channels: 4, bytes: new Uint8Array(data.buffer) };
+  return { width, height, channels: 4, bytes };
 }
 
 function encodeRawImage({ width, height, bytes }: RawImage, quality: number): Promise<Uint8Array> {
-  const pixels = new Uint8ClampedArray(bytes.buffer as ArrayBuffer);
+  const pixels = new Uint8ClampedArray(bytes.buffer as ArrayBuffer, bytes.byteOffset, bytes.length);
   return encodeJpeg(new ImageData(pixels, width, height), quality);
 }
 

@@ -23,19 +23,19 @@ export function createWasmImageJobs(host: WasmHost, files: FileStore): ImageJobs
   const runJob: ImageJobs['run'] = async (job, input) => {
     const { jpegBase64 } = input;
     const inputImage = jpegBase64 ? await host.decodeJpeg(jpegBase64).catch(() => null) : null;
-    const outputs: { path: string; image: RawImage; quality: number }[] = [];
+    const outputs: { path: string; getImage: () => RawImage; quality: number }[] = [];
     const openCv = createWasmOpenCv(await host.loadWasmModule(), {
       readImage(base64) {
         if (base64 !== jpegBase64) throw new Error('base64 must equal input.jpegBase64');
         return inputImage;
       },
-      writeImage: (path, image, quality) => outputs.push({ path, image, quality }),
+      writeImage: (path, getImage, quality) => outputs.push({ path, getImage, quality }),
     });
 
     try {
       const result = job(openCv, input);
-      for (const { path, image, quality } of outputs) {
-        await files.writeBytes(encodeURI(path), await host.encodeJpeg(image, quality));
+      for (const { path, getImage, quality } of outputs) {
+        await files.writeBytes(encodeURI(path), await host.encodeJpeg(getImage(), quality));
       }
       return result;
     } finally {

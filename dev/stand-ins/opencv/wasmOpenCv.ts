@@ -17,7 +17,8 @@ export interface RawImage {
 /** The WebAssembly build has no image codecs, so the caller supplies and receives pixels. */
 interface ImageIo {
   readImage(base64: string): RawImage | null;
-  writeImage(path: string, image: RawImage, quality: number): void;
+  /** `getImage` returns a view of WebAssembly memory, which the next OpenCV call can invalidate. */
+  writeImage(path: string, getImage: () => RawImage, quality: number): void;
 }
 
 /** The parameter types that cpp/FOCV_Function.cpp of fast-opencv 0.4.8 reads. */
@@ -125,9 +126,12 @@ export function createWasmOpenCv(wasm: WasmModule, imageIo: ImageIo): OpenCv {
       if (!(quality >= 0 && quality <= 1)) {
         throw new RangeError(`quality must be from 0 to 1, received ${quality}`);
       }
-      const { cols, rows, data } = handles.get('mat', convertColor(handle, wasm.COLOR_BGR2RGBA));
-      const image: RawImage = { width: cols, height: rows, channels: 4, bytes: data.slice() };
-      imageIo.writeImage(path, image, quality);
+      const mat = handles.get('mat', convertColor(handle, wasm.COLOR_BGR2RGBA));
+      imageIo.writeImage(
+        path,
+        () => ({ width: mat.cols, height: mat.rows, channels: 4, bytes: mat.data }),
+        quality,
+      );
     },
     clearBuffers: handles.clear,
   };
