@@ -111,6 +111,16 @@ test('the Check crop chip opens Re-crop', async ({ app, page }) => {
   await expect(page).toHaveURL(`/drawings/${drawingIds[0]}/crop`);
 });
 
+test('a read-only page with no title reads Untitled', async ({ app }) => {
+  await app.setPremium(true);
+  await app.loadSketchbook({ drawings: 0 });
+  await app.loadSketchbook({ artistName: 'Leo', drawings: [{ title: '' }] });
+
+  await app.setPremium(false);
+
+  await expect(getCurrentPage(app)).toContainText('Untitled');
+});
+
 test.describe('with Reduce Motion', () => {
   test.use({ contextOptions: { reducedMotion: 'reduce' } });
 

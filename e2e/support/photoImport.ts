@@ -1,7 +1,7 @@
 import type { PhotoFile } from '../../dev/stand-ins/photo-picker/nodePhotoPicker';
 import type { App } from './App';
 
-/** Sample photos taken today, which import without a question. */
+/** Sample photos with no EXIF date, which import without a question. */
 export const RECENT_PHOTOS = ['Our house', 'To the moon', 'All of us'];
 export const OLDER_PHOTOS = ['After the rain', 'Mr. Cold'];
 export const PHOTO_WITHOUT_PAPER = 'Clay caterpillar';

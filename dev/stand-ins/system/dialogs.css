@@ -36,6 +36,7 @@
 
 .system-alert {
   width: 270px;
+  background: light-dark(#f2f2f7, #333336);
   border-radius: 14px;
   text-align: center;
   overflow-wrap: anywhere;

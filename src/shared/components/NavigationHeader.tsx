@@ -28,7 +28,7 @@ export function NavigationHeader({
 
   return (
     <View style={styles.header}>
-      <View style={sideStyle}>{leading === undefined ? <BackButton /> : leading} </View>
+      <View style={sideStyle}>{leading === undefined ? <BackButton /> : leading}</View>
       {title !== undefined && (
         <AppText
           role="heading"

@@ -19,7 +19,7 @@ const MESSAGE_DURATION_MS = 5000;
 const ACTION_DURATION_MS = 9000;
 /** Keeps the toast above a bottom toolbar or button. */
 const BOTTOM_OFFSET = 72;
-/** Keeps the toast below the page's caption and its buttons. */
+/** Puts the toast over the page slider instead of the caption, because a swipe still turns pages. */
 const SKETCHBOOK_BOTTOM_OFFSET = spacing.sm;
 
 export function ToastHost(): ReactElement | null {

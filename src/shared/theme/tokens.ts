@@ -12,7 +12,7 @@ export const lightColors = {
   highlightOutline: '#A86A12',
   textOnHighlight: '#171E27',
   destructive: '#B3362F',
-  switchTrack: '#33475B',
+  controlActive: '#33475B',
   paper: '#FFFFFF',
   imageOutline: 'rgba(51, 71, 91, 0.14)',
   backdrop: 'rgba(23, 30, 39, 0.45)',
@@ -31,7 +31,7 @@ export const darkColors: Colors = {
   textInverse: '#1C1F24',
   separator: '#3A414A',
   destructive: '#F0857C',
-  switchTrack: '#6F869C',
+  controlActive: '#6F869C',
   imageOutline: 'rgba(232, 234, 237, 0.14)',
   backdrop: 'rgba(0, 0, 0, 0.6)',
 };

@@ -64,7 +64,7 @@ export function Thumbnail({
         {isSelected && <View style={styles.selectionOutline} />}
         {isSelectable && (
           <View style={[styles.checkbox, isSelected && styles.checkedCheckbox]}>
-            {isSelected && <Icon icon={Check} size={15} color="textInverse" />}
+            {isSelected && <Icon icon={Check} size={15} color="paper" />}
           </View>
         )}
       </Tile>
@@ -92,9 +92,9 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radii.full,
     borderWidth: 1.5,
     borderColor: colors.controlBorder,
-    backgroundColor: colors.surface,
+    backgroundColor: colors.paper,
   },
   hidden: { opacity: 0 },
-  checkedCheckbox: { borderColor: colors.surface, backgroundColor: colors.textPrimary },
+  checkedCheckbox: { borderColor: colors.paper, backgroundColor: colors.controlActive },
   caption: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, marginTop: CAPTION_GAP },
 }));

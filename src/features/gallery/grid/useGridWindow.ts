@@ -29,20 +29,21 @@ export function useGridWindow(
   const [settledListKey, setSettledListKey] = useState<string | null>(null);
   if (anchor.listKey !== listKey) setAnchor(initialAnchor);
   const anchorRow = Math.floor(anchor.index / columnCount);
+  const anchorOffset = Math.min(anchorRow * rowHeight, maxScrollOffset);
 
   const scrollToAnchor = useEffectEvent(() => {
-    const y = Math.min(anchorRow * rowHeight, maxScrollOffset);
-    scrollRef.current?.scrollTo({ y, animated: false });
+    scrollRef.current?.scrollTo({ y: anchorOffset, animated: false });
     // On mount, the scroll event can precede the effect in which `useScrollOffset` subscribes.
-    scrollOffset.set(y);
+    scrollOffset.set(anchorOffset);
   });
   useLayoutEffect(() => scrollToAnchor(), [listKey, columnCount, rowHeight]);
 
   function handleScroll(event: NativeSyntheticEvent<NativeScrollEvent>): void {
-    const row = Math.floor(Math.max(0, event.nativeEvent.contentOffset.y) / rowHeight);
-    if (row === anchorRow) return;
-    setAnchor({ listKey, index: row * columnCount });
-    setSettledListKey(listKey);
+    const { y } = event.nativeEvent.contentOffset;
+    const row = Math.floor(Math.max(0, y) / rowHeight);
+    if (row !== anchorRow) setAnchor({ listKey, index: row * columnCount });
+    const isUserScroll = Math.abs(y - anchorOffset) > 1;
+    if (isUserScroll) setSettledListKey(listKey);
   }
 
   // Rows off screen wait until the user scrolls or the list stops changing, so typing mounts none.

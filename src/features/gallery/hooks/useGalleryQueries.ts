@@ -1,7 +1,7 @@
-import { keepPreviousData, useQuery, type UseQueryOptions } from '@tanstack/react-query';
-import { memoize } from 'es-toolkit/function';
+import { useQuery, useQueryClient, type UseQueryOptions } from '@tanstack/react-query';
+import { memoize, noop } from 'es-toolkit/function';
 
-import { PAGE_ORDER_FIELDS } from '@/features/drawings';
+import { getDrawings, PAGE_ORDER_FIELDS } from '@/features/drawings';
 import type { Drawing } from '@/lib/database/schema/records';
 import type { Database } from '@/lib/database/types';
 import { useDatabaseQuery } from '@/lib/query/useDatabaseQuery';
@@ -24,7 +24,7 @@ const FILTER_FIELDS: Record<GalleryFilter, string[]> = {
 /** Short, so that scrolling does not leave thousands of rows for each commit to check. */
 const CELL_CACHE_TIME_MS = 10_000;
 /** One screen of cells on the largest phone. */
-const PREFETCH_COUNT = 21;
+const PRELOADED_CELL_COUNT = 21;
 
 const getDrawingLoader = memoize(createDrawingLoader);
 
@@ -33,7 +33,7 @@ interface Matches {
   ids: string[];
 }
 
-function getCellQuery(database: Database, id: string): UseQueryOptions<Drawing> {
+function getCellQueryOptions(database: Database, id: string): UseQueryOptions<Drawing> {
   return {
     queryKey: ['gallery', 'drawing', id],
     queryFn: () => getDrawingLoader(database)(id),
@@ -46,26 +46,26 @@ function getCellQuery(database: Database, id: string): UseQueryOptions<Drawing> 
 /** Returns the previous query's matches while `query` loads, and null with no filter or search. */
 export function useMatches(artistId: string, query: GalleryQuery): Matches | null | undefined {
   const { database } = useServices();
+  const queryClient = useQueryClient();
   // An empty search runs too, which loads the search index before the first keystroke.
   const isSearching = query.searchText !== null;
   const fields = [...FILTER_FIELDS[query.filter], ...(isSearching ? ['searchText'] : [])];
 
-  const { data } = useQuery({
+  return useDatabaseQuery({
     queryKey: ['gallery', 'matches', artistId, query],
-    async queryFn({ client }) {
+    dependencies: [{ table: 'drawings', fields }],
+    async read(context) {
       if (!isSearching && query.filter === 'all') return null;
-      const ids = await database.read((context) => searchDrawingIds(context, artistId, query));
-      // The first matches replace the previous ones directly, with no empty tiles in between.
-      await Promise.all(
-        ids.slice(0, PREFETCH_COUNT).map((id) => client.prefetchQuery(getCellQuery(database, id))),
-      );
+      const ids = await searchDrawingIds(context, artistId, query);
+      // With their rows cached, the first matches appear without a frame of empty tiles.
+      for (const drawing of await getDrawings(context, ids.slice(0, PRELOADED_CELL_COUNT))) {
+        const options = { ...getCellQueryOptions(database, drawing.id), initialData: drawing };
+        queryClient.query(options).catch(noop);
+      }
       return { query, ids };
     },
-    meta: { dependencies: [{ table: 'drawings', fields }] },
-    placeholderData: keepPreviousData,
-    throwOnError: true,
+    keepsPreviousResult: true,
   });
-  return data;
 }
 
 export function useFilterCount(artistId: string, filter: GalleryFilter): number | undefined {
@@ -87,5 +87,5 @@ export function useRecentlyDeletedIds(): string[] | undefined {
 /** Like `useDrawing`, but the cells that mount together share one read and appear together. */
 export function useCellDrawing(id: string): Drawing | undefined {
   const { database } = useServices();
-  return useQuery(getCellQuery(database, id)).data;
+  return useQuery(getCellQueryOptions(database, id)).data;
 }

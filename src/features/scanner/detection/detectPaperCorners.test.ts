@@ -125,6 +125,16 @@ describe('returns null', () => {
       { layers: [WOOD_TABLE, HOUSE_SHEET], distance: 525 },
     ],
     [
+      'for a band across a sheet whose end is outside the photo',
+      {
+        layers: [
+          WOOD_TABLE,
+          '<path d="M-105 -148H105V400H-105Z" fill="#f4f2ec"/>',
+          drawStroke('M-105 148H105', '#36b', 12),
+        ],
+      },
+    ],
+    [
       'for a drawn border on paper that fills the photo',
       { layers: [drawTable('#f4f2ec'), DRAWN_BORDER] },
     ],

@@ -31,6 +31,13 @@ export interface Candidate {
   support: number;
 }
 
+interface LineNode {
+  line: SupportedLine;
+  index: number;
+  /** The result of `findCornerPosition` for the line at each index. */
+  cornerPositions: (number | null)[];
+}
+
 /** Returns the position on `line` of its corner with `other`, or null if they cannot form one. */
 function findCornerPosition(line: SupportedLine, other: SupportedLine, size: Size): number | null {
   'worklet';
@@ -74,45 +81,40 @@ function createCandidate(sides: Side[], minArea: number): Candidate | null {
   return { corners: corners as Quadrilateral, sides: clockwiseSides, support };
 }
 
-/** Returns null if a corner is missing, or if the side is too short or has too little edge. */
-function createSide(line: SupportedLine, start: number | null, end: number | null): Side | null {
+/** Returns null without both corners, or below `MIN_SIDE_LENGTH` or `MIN_SIDE_SUPPORT`. */
+function createSide(
+  { line, cornerPositions }: LineNode,
+  previousIndex: number,
+  nextIndex: number,
+): Side | null {
   'worklet';
+  const start = cornerPositions[previousIndex];
+  const end = cornerPositions[nextIndex];
   if (start === null || end === null || Math.abs(end - start) < MIN_SIDE_LENGTH) return null;
   const support = getSupport(line, start, end);
   return support < MIN_SIDE_SUPPORT ? null : { line, start, end, support };
 }
 
-/**
- * Returns the four sides of each quadrilateral in which the lines at the indexes `second` and
- * `fourth` are opposite. `cornerPositions[a][b]` is the position on line a of its corner with b.
- */
-function connectOppositeLines(
-  lines: SupportedLine[],
-  cornerPositions: (number | null)[][],
-  second: number,
-  fourth: number,
-): Side[][] {
+/** Returns the four sides of each quadrilateral in which `left` and `right` are opposite. */
+function connectOppositeLines(nodes: LineNode[], left: LineNode, right: LineNode): Side[][] {
   'worklet';
-  const secondPositions = cornerPositions[second];
-  const fourthPositions = cornerPositions[fourth];
   const connectors: { index: number; side: Side }[] = [];
-  for (let index = 0; index < lines.length; index++) {
-    if (secondPositions[index] === null || fourthPositions[index] === null) continue;
-    const positions = cornerPositions[index];
-    const side = createSide(lines[index], positions[fourth], positions[second]);
+  for (let index = 0; index < nodes.length; index++) {
+    if (left.cornerPositions[index] === null || right.cornerPositions[index] === null) continue;
+    const side = createSide(nodes[index], left.index, right.index);
     if (side) connectors.push({ index, side });
   }
 
   const quadrilaterals: Side[][] = [];
-  for (const [offset, { index: first, side: firstSide }] of connectors.entries()) {
-    // Requiring `first` to be the lowest of the four indexes finds each quadrilateral once.
-    if (first > second) break;
-    for (const { index: third, side: thirdSide } of connectors.slice(offset + 1)) {
-      const secondSide = createSide(lines[second], secondPositions[first], secondPositions[third]);
-      if (!secondSide) continue;
-      const fourthSide = createSide(lines[fourth], fourthPositions[third], fourthPositions[first]);
-      if (!fourthSide || !canBeOpposite(lines[first], lines[third])) continue;
-      quadrilaterals.push([firstSide, secondSide, reverseSide(thirdSide), fourthSide]);
+  for (const [connectorIndex, top] of connectors.entries()) {
+    // Requiring `top` to have the lowest of the four indexes finds each quadrilateral once.
+    if (top.index > right.index) break;
+    for (const bottom of connectors.slice(connectorIndex + 1)) {
+      const rightSide = createSide(right, top.index, bottom.index);
+      if (!rightSide) continue;
+      const leftSide = createSide(left, bottom.index, top.index);
+      if (!leftSide || !canBeOpposite(top.side.line, bottom.side.line)) continue;
+      quadrilaterals.push([top.side, rightSide, reverseSide(bottom.side), leftSide]);
     }
   }
   return quadrilaterals;
@@ -121,16 +123,17 @@ function connectOppositeLines(
 /** Returns every large convex quadrilateral that has part of an edge on each of four `lines`. */
 export function findCandidates(lines: SupportedLine[], size: Size): Candidate[] {
   'worklet';
-  const cornerPositions = lines.map((line) =>
-    lines.map((other) => findCornerPosition(line, other, size)),
+  const nodes = lines.map((line, index) => ({
+    line,
+    index,
+    cornerPositions: lines.map((other) => findCornerPosition(line, other, size)),
+  }));
+  const quadrilaterals = nodes.flatMap((right) =>
+    nodes
+      .slice(right.index + 1)
+      .filter((left) => canBeOpposite(left.line, right.line))
+      .flatMap((left) => connectOppositeLines(nodes, left, right)),
   );
-  const quadrilaterals: Side[][] = [];
-  for (let second = 1; second < lines.length; second++) {
-    for (let fourth = second + 1; fourth < lines.length; fourth++) {
-      if (!canBeOpposite(lines[second], lines[fourth])) continue;
-      quadrilaterals.push(...connectOppositeLines(lines, cornerPositions, second, fourth));
-    }
-  }
   const minArea = MIN_CANDIDATE_AREA_RATIO * size.width * size.height;
   return quadrilaterals.flatMap((sides) => createCandidate(sides, minArea) ?? []);
 }

@@ -20,7 +20,7 @@ export interface SupportedLine extends Line {
   intervals: EdgeInterval[];
   /** The position of the first entry of `cumulativeWeights`, in bins. */
   firstBin: number;
-  /** For each bin from the first edge to the last, the sum of the weights in all earlier bins. */
+  /** For each bin from `firstBin`, the sum of the weights in all earlier bins. */
   cumulativeWeights: number[];
 }
 
@@ -76,7 +76,7 @@ export function attachSupport(line: Line, segments: EdgeSegment[]): SupportedLin
 function getCumulativeWeight(line: SupportedLine, position: number): number {
   'worklet';
   const { firstBin, cumulativeWeights } = line;
-  const index = Math.round(position / BIN_LENGTH) - firstBin;
+  const index = getBin(position) - firstBin;
   if (index < 0) return 0;
   return cumulativeWeights[index < cumulativeWeights.length ? index : cumulativeWeights.length - 1];
 }

@@ -54,13 +54,13 @@ function scoreCorners(sides: Side[]): number {
   );
   const overshoot = getMean(outer.map((ends) => ends[0] + ends[1]));
   // If both of its neighbors continue past a side, that side is a line inside a longer sheet.
-  const interiorSide = Math.max(
+  const interiorSideEvidence = Math.max(
     ...outer.map((ends, index) => Math.min(ends[1], outer[(index + 2) % 4][0])),
   );
   return (
     CORNER_SUPPORT_WEIGHT * cornerSupport -
     OVERSHOOT_WEIGHT * overshoot -
-    INTERIOR_SIDE_WEIGHT * interiorSide
+    INTERIOR_SIDE_WEIGHT * interiorSideEvidence
   );
 }
 
@@ -125,5 +125,5 @@ export function scoreCandidate(
 
   const { agreement, brightness } = comparePolarities(sides);
   score += POLARITY_AGREEMENT_WEIGHT * agreement + BRIGHTNESS_WEIGHT * brightness;
-  return score < MIN_SCORE ? null : { corners, score, support, brightness };
+  return score >= MIN_SCORE ? { corners, score, support, brightness } : null;
 }

@@ -41,16 +41,16 @@ function scaleImage(openCv: OpenCv, image: MatImage, scale: number): MatImage {
   return { mat: resizeMat(openCv, image.mat, { width, height }, INTER_LINEAR), width, height };
 }
 
-/** Returns `image` with a long side of `longSide` pixels. */
+/** Returns `image` with a long side of `longSide` pixels. The result can be `image` itself. */
 export function resizeImage(openCv: OpenCv, image: MatImage, longSide: number): MatImage {
   'worklet';
   // Repeated halving averages every pixel like `INTER_AREA`, which is slow at other ratios.
-  let reduced = image;
-  while (Math.max(reduced.width, reduced.height) >= 2 * longSide) {
-    reduced = scaleImage(openCv, reduced, 0.5);
+  let reducedImage = image;
+  while (Math.max(reducedImage.width, reducedImage.height) >= 2 * longSide) {
+    reducedImage = scaleImage(openCv, reducedImage, 0.5);
   }
-  const scale = longSide / Math.max(reduced.width, reduced.height);
-  return scale === 1 ? reduced : scaleImage(openCv, reduced, scale);
+  const scale = longSide / Math.max(reducedImage.width, reducedImage.height);
+  return scale === 1 ? reducedImage : scaleImage(openCv, reducedImage, scale);
 }
 
 /** Each row of `coefficients` defines an output channel: three weights and an optional offset. */

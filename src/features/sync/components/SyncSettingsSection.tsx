@@ -40,7 +40,7 @@ export function SyncSettingsSection(): ReactElement | null {
           <Switch
             accessibilityLabel={syncStrings.toggle}
             value={toggleMutation.isPending ? toggleMutation.variables : status !== null}
-            trackColor={{ true: colors.switchTrack, false: colors.separator }}
+            trackColor={{ true: colors.controlActive, false: colors.separator }}
             onValueChange={(isEnabled) => toggleMutation.mutate(isEnabled)}
           />
         }
