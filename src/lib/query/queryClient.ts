@@ -10,7 +10,7 @@ declare module '@tanstack/react-query' {
 }
 
 // Queries that resolve together then render in one commit. The default timer gives each its own.
-notifyManager.setScheduler(queueMicrotask);
+notifyManager.setScheduler((notifyObservers) => queueMicrotask(notifyObservers));
 
 interface QueryClientOptions {
   /** Receives the error of each failed mutation that has no `onError` of its own. */
