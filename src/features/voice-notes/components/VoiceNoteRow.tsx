@@ -33,7 +33,7 @@ export function VoiceNoteRow({ drawing }: VoiceNoteRowProps): ReactElement {
     return (
       <RecorderRow
         progress={recording.progress}
-        onStop={recording.stopRecording}
+        onStop={recording.finishRecording}
         onCancel={voiceNote && recording.discardRecording}
       />
     );

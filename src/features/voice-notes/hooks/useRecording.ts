@@ -12,6 +12,7 @@ import { recordVoiceNote } from '../services/recordVoiceNote';
 interface RecordingControllers {
   stop: AbortController;
   discard: AbortController;
+  finish: AbortController;
 }
 
 interface RecordingControls {
@@ -19,11 +20,11 @@ interface RecordingControls {
   progress: RecordingProgress | null;
   isMicrophoneDenied: boolean;
   startRecording: () => void;
-  stopRecording: () => void;
+  finishRecording: () => void;
   discardRecording: () => void;
 }
 
-/** Leaving the screen or the foreground stops the recording and saves it. */
+/** Leaving the screen or the foreground stops the recording as an interruption. */
 export function useRecording(drawingId: string): RecordingControls {
   const services = useServices();
   const controllersRef = useRef<RecordingControllers | null>(null);
@@ -31,7 +32,7 @@ export function useRecording(drawingId: string): RecordingControls {
   const [isMicrophoneDenied, setIsMicrophoneDenied] = useState(false);
 
   const recordMutation = useMutation({
-    async mutationFn({ stop, discard }: RecordingControllers) {
+    async mutationFn({ stop, discard, finish }: RecordingControllers) {
       const isGranted = (await services.audio.requestMicrophonePermission()) === 'granted';
       setIsMicrophoneDenied(!isGranted);
       if (!isGranted || stop.signal.aborted) return;
@@ -40,6 +41,7 @@ export function useRecording(drawingId: string): RecordingControls {
       await recordVoiceNote(services, drawingId, {
         stopSignal: stop.signal,
         discardSignal: discard.signal,
+        finishSignal: finish.signal,
         onProgress: setProgress,
       });
     },
@@ -51,12 +53,21 @@ export function useRecording(drawingId: string): RecordingControls {
 
   function startRecording(): void {
     if (controllersRef.current) return;
-    controllersRef.current = { stop: new AbortController(), discard: new AbortController() };
+    controllersRef.current = {
+      stop: new AbortController(),
+      discard: new AbortController(),
+      finish: new AbortController(),
+    };
     recordMutation.mutate(controllersRef.current);
   }
 
   function stopRecording(): void {
     controllersRef.current?.stop.abort();
+  }
+
+  function finishRecording(): void {
+    controllersRef.current?.finish.abort();
+    stopRecording();
   }
 
   function discardRecording(): void {
@@ -73,5 +84,5 @@ export function useRecording(drawingId: string): RecordingControls {
     if (status === 'background') setIsMicrophoneDenied(false);
   });
 
-  return { progress, isMicrophoneDenied, startRecording, stopRecording, discardRecording };
+  return { progress, isMicrophoneDenied, startRecording, finishRecording, discardRecording };
 }

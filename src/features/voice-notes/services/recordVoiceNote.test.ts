@@ -24,15 +24,36 @@ afterEach(() => jest.useRealTimers());
 function startRecording() {
   const stop = new AbortController();
   const discard = new AbortController();
+  const finish = new AbortController();
   const onProgress = jest.fn();
-  const options = { stopSignal: stop.signal, discardSignal: discard.signal, onProgress };
-  return { stop, discard, onProgress, result: recordVoiceNote(services, drawing.id, options) };
+  const options = {
+    stopSignal: stop.signal,
+    discardSignal: discard.signal,
+    finishSignal: finish.signal,
+    onProgress,
+  };
+  return {
+    stop,
+    discard,
+    finish,
+    onProgress,
+    result: recordVoiceNote(services, drawing.id, options),
+  };
 }
 
 async function recordForDuration(durationMs) {
-  const { stop, result } = startRecording();
+  const { stop, finish, result } = startRecording();
   await jest.advanceTimersByTimeAsync(durationMs);
+  finish.abort();
   stop.abort();
+  return result;
+}
+
+async function recordUntilInterruption() {
+  const { result } = startRecording();
+  await jest.advanceTimersByTimeAsync(2950);
+  services.audio.isInterrupted = true;
+  await jest.advanceTimersByTimeAsync(10_000);
   return result;
 }
 
@@ -75,13 +96,35 @@ test('limits a duration that the recorder overran to 60 s', async () => {
 });
 
 test('saves what was recorded before an interruption', async () => {
-  const { result } = startRecording();
-  await jest.advanceTimersByTimeAsync(2950);
-  services.audio.isInterrupted = true;
-  await jest.advanceTimersByTimeAsync(10_000);
-  await result;
+  await recordUntilInterruption();
 
   expect(await listSavedDurations()).toEqual([3000]);
+});
+
+describe('with an earlier note', () => {
+  beforeEach(() => addTestVoiceNote(services, drawing.id));
+
+  test('Stop replaces it without a confirmation', async () => {
+    services.system.confirmationResult = false;
+
+    await recordForDuration(2000);
+
+    expect(await listSavedDurations()).toEqual([2000]);
+  });
+
+  test('an interruption keeps it if the user declines', async () => {
+    services.system.confirmationResult = false;
+
+    await recordUntilInterruption();
+
+    expect(await listSavedDurations()).toEqual([24_000]);
+  });
+
+  test('an interruption replaces it if the user agrees', async () => {
+    await recordUntilInterruption();
+
+    expect(await listSavedDurations()).toEqual([3000]);
+  });
 });
 
 test('reports the duration and one level for each poll', async () => {
