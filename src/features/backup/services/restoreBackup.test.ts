@@ -62,6 +62,17 @@ describe('an intact backup', () => {
     expect((await readDrawing(source, drawing.id)).title).toBe('Newer');
   });
 
+  test('does not delete a drawing that is in this device’s sketchbook', async () => {
+    const { source, target, drawing } = await prepareRestore();
+    await runRestoreFlow(target);
+    await deleteDrawings(source, [drawing.id]);
+    await transferBackup(source, target);
+
+    await runRestoreFlow(target);
+
+    expect(await listPageIds(target, drawing.artistId)).toEqual([drawing.id]);
+  });
+
   test('replaces an empty artist of the same name on a fresh install', async () => {
     const { target, drawing } = await prepareRestore();
     await addTestArtist(target, 'Mia');

@@ -1,4 +1,5 @@
 import { difference } from 'es-toolkit/array';
+import { pick } from 'es-toolkit/object';
 
 import { listArtists } from '@/features/artists';
 import { getDrawing, importPageImage } from '@/features/drawings';
@@ -14,6 +15,7 @@ import {
   restoreArtistsWithDrawings,
   revertPurge,
 } from '@/features/sync';
+import { findRecord } from '@/lib/database/records';
 import type { Transaction } from '@/lib/database/types';
 import { joinUri } from '@/lib/files/joinUri';
 import type { Services } from '@/lib/services/types';
@@ -23,6 +25,8 @@ import type { TaskControl } from '@/shared/feedback/progress';
 import type { BackupEntry } from '../schema';
 import { iterateEntries } from './readManifest';
 import type { VerifiedBackup } from './verifyBackup';
+
+const DELETION_FIELDS = ['deleted', 'deletedAt'] as const;
 
 interface RestoreRequest extends VerifiedBackup {
   /** Whether the drawings in `purgedIds` return to Recently deleted. */
@@ -69,7 +73,10 @@ async function restoreEntry(
   if (backup.revertsPurges && backup.purgedIds.has(record.id)) {
     await revertPurge(transaction, record);
   }
-  const { merged, isNew } = await importRecord(transaction, record);
+  const { merged, isNew } = await importRecord(
+    transaction,
+    await omitConflictingDeletion(transaction, record),
+  );
   if (file && file.path === (await findRequiredPath(transaction, merged))) {
     await restoreFile(services, backup, file.path);
   }
@@ -82,6 +89,22 @@ async function restoreEntry(
     await deleteEmptyDuplicateArtists(transaction, { localOnlyIds, addedIds: [record.id] });
   }
   return isNew;
+}
+
+/** A restore never removes a drawing from a sketchbook: an old `deletedAt` would purge it at once. */
+async function omitConflictingDeletion(
+  transaction: Transaction,
+  record: BackupEntry['record'],
+): Promise<BackupEntry['record']> {
+  if (record.table !== 'drawings' || !record.fields.deleted) return record;
+  const local = await findRecord(transaction, 'drawings', record.id);
+  if (!local || local.deleted) return record;
+
+  return {
+    ...record,
+    fields: { ...record.fields, ...pick(local, DELETION_FIELDS) },
+    fieldUpdatedAt: { ...record.fieldUpdatedAt, ...pick(local.fieldUpdatedAt, DELETION_FIELDS) },
+  };
 }
 
 async function restoreFile(
