@@ -84,6 +84,16 @@ test('a right-to-left note typed just before leaving is saved', async ({ app }) 
   await expect(getCurrentPage(app)).toContainText('הוא עף אל סבתא');
 });
 
+test('leaving with a note that cannot be saved asks before it is discarded', async ({ app }) => {
+  await openFirstPage(app);
+  await app.setControl('Disk is full', true);
+  await getNoteField(app).fill('It can fly.');
+
+  await app.page.goBack();
+
+  await expect(app.getAlert()).toContainText('The story couldn’t be saved');
+});
+
 test('an emoji that is the 80th character of a title stays whole', async ({ app }) => {
   await app.loadSketchbook({ drawings: [{ title: '' }] });
   await openPageDetail(app);

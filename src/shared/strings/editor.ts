@@ -6,8 +6,9 @@ export const pageDetailStrings = {
   drawnOn: 'Drawn on',
   viewFullScreen: 'View full screen',
   recrop: 'Re-crop',
-  titleNotSaved: 'The title couldn’t be saved. Check that this device has free space.',
-  noteNotSaved: 'The story couldn’t be saved. Check that this device has free space.',
+  unsavedTitles: { title: 'The title couldn’t be saved', note: 'The story couldn’t be saved' },
+  checkFreeSpace: 'Check that this device has free space.',
+  premiumEnded: 'Premium has ended, so this sketchbook is read-only.',
 };
 
 export const missingDrawingStrings = {

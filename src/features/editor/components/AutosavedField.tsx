@@ -8,7 +8,8 @@ import { LimitedTextInput } from '@/shared/components/LimitedTextInput';
 import { commonStrings } from '@/shared/strings/common';
 import { sizes, spacing } from '@/shared/theme/tokens';
 
-import { type TextField, useAutosavedText } from '../hooks/useAutosavedText';
+import { useAutosavedText } from '../hooks/useAutosavedText';
+import type { TextField } from '../types';
 
 /** The fraction of `maxLength` from which the length is shown. */
 const COUNTER_THRESHOLD = 0.8;

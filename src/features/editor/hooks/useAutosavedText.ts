@@ -4,19 +4,11 @@ import { useStore } from 'zustand';
 import { editDrawings, getDrawing } from '@/features/drawings';
 import type { Drawing } from '@/lib/database/schema/records';
 import { useServices } from '@/lib/services/context';
-import { showToast } from '@/shared/feedback/toast';
 import { useAppStateChange } from '@/shared/hooks/useAppStateChange';
-import { commonStrings } from '@/shared/strings/common';
-import { pageDetailStrings } from '@/shared/strings/editor';
 
+import { reportSaveFailure } from '../services/reportSaveFailure';
+import type { TextField } from '../types';
 import { createAutosave, getLatestText } from '../utils/createAutosave';
-
-const FAILURE_MESSAGES = {
-  title: pageDetailStrings.titleNotSaved,
-  note: pageDetailStrings.noteNotSaved,
-};
-
-export type TextField = 'title' | 'note';
 
 interface AutosavedText {
   text: string;
@@ -30,21 +22,20 @@ interface AutosavedText {
  */
 export function useAutosavedText(drawing: Drawing, field: TextField): AutosavedText {
   const services = useServices();
-  const [{ draftStore, setText, saveDraft }] = useState(() =>
+  const [{ draftStore, setText, saveDraft, closeAutosave }] = useState(() =>
     createAutosave({
       async saveText(text) {
         await editDrawings(services, [drawing.id], { [field]: text });
         const saved = await services.database.read((context) => getDrawing(context, drawing.id));
         return saved.fieldUpdatedAt[field];
       },
-      onError: (retrySave) =>
-        showToast(FAILURE_MESSAGES[field], { label: commonStrings.retry, onPress: retrySave }),
+      onError: (failure) => void reportSaveFailure(services, field, failure),
     }),
   );
   const draft = useStore(draftStore, (state) => state.draft);
 
   useAppStateChange(saveDraft);
-  useEffect(() => () => void saveDraft(), [saveDraft]);
+  useEffect(() => () => void closeAutosave(), [closeAutosave]);
 
   const stored = { text: drawing[field], updatedAt: drawing.fieldUpdatedAt[field] };
   return { text: getLatestText(stored, draft), setText, saveDraft };

@@ -57,7 +57,7 @@ describe('createAutosave', () => {
     setText('Spotty');
     await saveDraft();
 
-    const [retrySave] = onError.mock.lastCall;
+    const [{ retrySave }] = onError.mock.lastCall;
     await retrySave();
 
     expect(saveText.mock.calls).toEqual([['Spotty'], ['Spotty']]);

@@ -1,4 +1,5 @@
 import { debounce } from 'es-toolkit/function';
+import { attemptAsync } from 'es-toolkit/util';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 const SAVE_DELAY_MS = 600;
@@ -10,10 +11,17 @@ interface TextVersion {
   updatedAt: number;
 }
 
+export interface SaveFailure {
+  error: unknown;
+  /** True after `closeAutosave`, when no field shows the unsaved text. */
+  isClosed: boolean;
+  retrySave: () => Promise<void>;
+}
+
 interface AutosaveOptions {
   /** Resolves to the timestamp of the saved text. */
   saveText: (text: string) => Promise<number>;
-  onError: (retrySave: () => Promise<void>) => void;
+  onError: (failure: SaveFailure) => void;
 }
 
 interface Autosave {
@@ -22,15 +30,19 @@ interface Autosave {
   setText: (text: string) => void;
   /** Saves without waiting for a pause in typing. Writes nothing if there is no unsaved text. */
   saveDraft: () => Promise<void>;
+  /** Saves the draft of a field that has unmounted. */
+  closeAutosave: () => Promise<void>;
 }
 
 export function createAutosave({ saveText, onError }: AutosaveOptions): Autosave {
   const draftStore = createStore<{ draft: TextVersion | null }>(() => ({ draft: null }));
   const scheduleSave = debounce(saveDraft, SAVE_DELAY_MS);
   let isDirty = false;
+  let isClosed = false;
 
   function setText(text: string): void {
     isDirty = true;
+    isClosed = false;
     draftStore.setState({ draft: { text, updatedAt: Infinity } });
     scheduleSave();
   }
@@ -41,19 +53,24 @@ export function createAutosave({ saveText, onError }: AutosaveOptions): Autosave
 
     isDirty = false;
     scheduleSave.cancel();
-    const updatedAt = await saveText(draft.text).catch(() => null);
+    const [error, updatedAt] = await attemptAsync(() => saveText(draft.text));
     // Text typed during the save has its own save.
     if (draftStore.getState().draft !== draft) return;
 
     if (updatedAt === null) {
       isDirty = true;
-      onError(saveDraft);
+      onError({ error, isClosed, retrySave: saveDraft });
     } else {
       draftStore.setState({ draft: { text: draft.text, updatedAt } });
     }
   }
 
-  return { draftStore, setText, saveDraft };
+  function closeAutosave(): Promise<void> {
+    isClosed = true;
+    return saveDraft();
+  }
+
+  return { draftStore, setText, saveDraft, closeAutosave };
 }
 
 /** Returns the text that a field shows. The query for `stored` can lag behind a saved `draft`. */
