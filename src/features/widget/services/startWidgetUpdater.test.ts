@@ -1,10 +1,12 @@
 import { createTestServices, type TestServices } from '@dev/testing/createTestServices';
 import { addTestArtist, addTestDrawing, setRecordFields } from '@dev/testing/fixtures';
+import { millisecondsInDay } from 'date-fns/constants';
 
 import { setActiveArtist } from '@/features/artists';
 import { deleteDrawings, editDrawings } from '@/features/drawings';
 import type { Drawing } from '@/lib/database/schema/records';
 
+import { createSchedule } from './createSchedule';
 import { startWidgetUpdater } from './startWidgetUpdater';
 
 let services: TestServices;
@@ -14,6 +16,7 @@ let updater: ReturnType<typeof startWidgetUpdater>;
 beforeEach(async () => {
   services = createTestServices();
   drawing = await addTestDrawing(services, (await addTestArtist(services)).id);
+  await services.database.write(createSchedule);
   jest.useFakeTimers();
   updater = startWidgetUpdater(services);
 });
@@ -38,6 +41,14 @@ test('delays the first update until 5 s after launch', async () => {
   expect(await countUpdates(1)).toBe(1);
 });
 
+test('updates at once on the first return to the foreground of a day', async () => {
+  services.clock.now += millisecondsInDay;
+
+  await updater.handleForeground();
+
+  expect(await countUpdates(0)).toBe(1);
+});
+
 test('flushUpdate runs the scheduled update at once', async () => {
   updater.flushUpdate();
 
@@ -49,7 +60,7 @@ test('updates again after a failed update', async () => {
   jest.spyOn(services.database, 'write').mockRejectedValueOnce(new Error('disk I/O error'));
   expect(await countUpdates(5000)).toBe(0);
 
-  updater.scheduleUpdate();
+  await updater.handleForeground();
 
   expect(await countUpdates(5000)).toBe(1);
 });
