@@ -61,18 +61,18 @@ describe.each([
   ['analyzeFrame', (services) => analyzeFrame(services, frame)],
 ])('the job of %s', (_, callScanner) => {
   test('reaches only worklets', async () => {
-    const run = jest.fn(imageJobs.run);
+    const runJob = jest.fn(imageJobs.runJob);
 
-    await callScanner({ files, imageJobs: { run } });
+    await callScanner({ files, imageJobs: { runJob } });
 
-    expect(findNonWorklets(run.mock.lastCall[0], 'job')).toEqual([]);
+    expect(findNonWorklets(runJob.mock.lastCall[0], 'job')).toEqual([]);
   });
 
   test('returns the same result in a context with no modules or host globals', async () => {
-    const run = (job, input) => imageJobs.run(copyToContext(job, vm.createContext()), input);
+    const runJob = (job, input) => imageJobs.runJob(copyToContext(job, vm.createContext()), input);
     const expected = await callScanner({ files, imageJobs });
 
-    const result = await callScanner({ files, imageJobs: { run } });
+    const result = await callScanner({ files, imageJobs: { runJob } });
 
     expect(result).not.toBeNull();
     expect(result).toEqual(expected);

@@ -1,7 +1,7 @@
 import { listArtists } from '@/features/artists';
 import { getDrawing, listDrawingIds } from '@/features/drawings';
-import { hasDocumentFile } from '@/features/sync';
 import type { Drawing } from '@/lib/database/schema/records';
+import { hasDocumentFile } from '@/lib/files/documentFiles';
 import type { Services } from '@/lib/services/types';
 
 import type { TestServices } from './createTestServices';

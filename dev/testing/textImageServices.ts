@@ -19,7 +19,7 @@ export function createTextImageServices({
   }
 
   return {
-    imageJobs: { run: writeCrop as ImageJobs['run'] },
+    imageJobs: { runJob: writeCrop as ImageJobs['runJob'] },
     imageNormalizer: {
       async createJpeg(sourceUri, { rotation }) {
         const uri = files.getCacheUri(`${createId()}.jpg`);

@@ -20,7 +20,7 @@ export interface WasmHost {
 export function createWasmImageJobs(host: WasmHost, files: FileStore): ImageJobs {
   const mutex = new Mutex();
 
-  const runJob: ImageJobs['run'] = async (job, input) => {
+  const runJob: ImageJobs['runJob'] = async (job, input) => {
     const { jpegBase64 } = input;
     const inputImage = jpegBase64 ? await host.decodeJpeg(jpegBase64).catch(() => null) : null;
     const outputs: { path: string; getImage: () => RawImage; quality: number }[] = [];
@@ -43,5 +43,5 @@ export function createWasmImageJobs(host: WasmHost, files: FileStore): ImageJobs
     }
   };
 
-  return { run: (job, input) => mutex.runExclusive(() => runJob(job, input)) };
+  return { runJob: (job, input) => mutex.runExclusive(() => runJob(job, input)) };
 }

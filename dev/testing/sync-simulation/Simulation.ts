@@ -3,10 +3,10 @@ import { addTestArtist, addTestDrawing } from '@dev/testing/fixtures';
 import { syncDevices } from '@dev/testing/syncFixtures';
 
 import { editDrawings, purgeExpiredDrawings } from '@/features/drawings';
-import { hasDocumentFile } from '@/features/sync';
 import { runSync } from '@/features/sync/engine/runSync';
 import { findRecord } from '@/lib/database/records';
 import { type Drawing, drawings } from '@/lib/database/schema/records';
+import { hasDocumentFile } from '@/lib/files/documentFiles';
 import type { Services } from '@/lib/services/types';
 
 import { applyEdit, isEditApplicable } from './applyEdit';

@@ -23,4 +23,5 @@ export {
   PAGE_ORDER_FIELDS,
 } from './services/drawingQueries';
 export { getDisplayTitle, getImageSize } from './utils/drawingFields';
+export { openCropEditor, openCropReview } from './utils/openCropEditor';
 export { openPage } from './utils/openPage';

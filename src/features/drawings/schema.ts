@@ -1,5 +1,5 @@
 import type { Drawing } from '@/lib/database/schema/records';
-import { normalizeSearchText } from '@/shared/utils/text';
+import { normalizeSearchText } from '@/shared/utils/normalizeSearchText';
 
 export const MAX_TITLE_LENGTH = 80;
 export const MAX_NOTE_LENGTH = 2000;

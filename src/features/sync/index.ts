@@ -2,7 +2,6 @@ export { SyncSettingsSection } from './components/SyncSettingsSection';
 export { SyncStatusIcon } from './components/SyncStatusIcon';
 export { useAutomaticSync } from './hooks/useAutomaticSync';
 export { useSyncStatus } from './hooks/useSyncStatus';
-export { addDocumentFile, hasDocumentFile, renderIfOutdated } from './records/documentFiles';
 export { findRequiredPath } from './records/fileUsage';
 export {
   deleteEmptyDuplicateArtists,

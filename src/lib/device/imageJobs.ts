@@ -27,7 +27,7 @@ export function createImageJobs(): ImageJobs {
   const getRuntime = once(() => createWorkletRuntime({ name: 'image-jobs' }));
 
   return {
-    async run(job, input) {
+    async runJob(job, input) {
       if (!nativeOpenCv) {
         throw new Error('react-native-fast-opencv failed to load', { cause: loadError });
       }

@@ -11,7 +11,7 @@ export type ImageJob<Input, Result> = (openCv: OpenCv, input: Input) => Result;
 
 export interface ImageJobs {
   /** Runs `job` while no other job is running, then releases every OpenCV buffer. */
-  run<Input extends ImageJobInput, Result>(
+  runJob<Input extends ImageJobInput, Result>(
     job: ImageJob<Input, Result>,
     input: Input,
   ): Promise<Result>;

@@ -3,7 +3,7 @@ import { TextInput, type TextInputProps } from 'react-native';
 
 import { maxFontScales, typography } from '@/shared/theme/tokens';
 import { useColors } from '@/shared/theme/useColors';
-import { limitTextEdit } from '@/shared/utils/text';
+import { limitTextEdit } from '@/shared/utils/limitTextEdit';
 
 interface LimitedTextInputProps extends TextInputProps {
   ref?: Ref<TextInput>;

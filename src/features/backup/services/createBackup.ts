@@ -1,8 +1,9 @@
 import { lightFormat } from 'date-fns/lightFormat';
 import { chunk } from 'es-toolkit/array';
 
-import { findRequiredPath, hasDocumentFile, toSyncRecord } from '@/features/sync';
+import { findRequiredPath, toSyncRecord } from '@/features/sync';
 import { findRecord } from '@/lib/database/records';
+import { hasDocumentFile } from '@/lib/files/documentFiles';
 import { joinUri } from '@/lib/files/joinUri';
 import type { FileStore } from '@/lib/services/fileStore';
 import type { Services } from '@/lib/services/types';

@@ -2,21 +2,19 @@ import { difference } from 'es-toolkit/array';
 import { pick } from 'es-toolkit/object';
 
 import { listArtists } from '@/features/artists';
-import { getDrawing, importPageImage } from '@/features/drawings';
+import { getDrawing, importPageImage, renderIfOutdated } from '@/features/drawings';
 import {
-  addDocumentFile,
   deleteEmptyDuplicateArtists,
   findRequiredPath,
-  hasDocumentFile,
   importRecord,
   mergeDuplicateArtists,
   relinkVoiceNotes,
-  renderIfOutdated,
   restoreArtistsWithDrawings,
   revertPurge,
 } from '@/features/sync';
 import { findRecord } from '@/lib/database/records';
 import type { Transaction } from '@/lib/database/types';
+import { addDocumentFile, hasDocumentFile } from '@/lib/files/documentFiles';
 import { joinUri } from '@/lib/files/joinUri';
 import type { Services } from '@/lib/services/types';
 import { StorageFullError } from '@/shared/errors';

@@ -1,9 +1,9 @@
 import { isNotNull } from 'drizzle-orm';
 import { compact, intersection } from 'es-toolkit/array';
 
-import { hasDocumentFile } from '@/features/sync';
 import { drawings } from '@/lib/database/schema/records';
 import type { ReadContext } from '@/lib/database/types';
+import { hasDocumentFile } from '@/lib/files/documentFiles';
 import type { FileStore } from '@/lib/services/fileStore';
 import type { Services } from '@/lib/services/types';
 import { StorageFullError } from '@/shared/errors';

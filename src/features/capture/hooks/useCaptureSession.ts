@@ -53,7 +53,7 @@ export function useCaptureSession(artistId: string): CaptureSessionControls {
   });
   useEffect(() => handleSavedCountChange(), [savedCount]);
 
-  useEffect(() => () => void session.close(), [session]);
+  useEffect(() => () => void session.closeSession(), [session]);
 
   return { session, failedShot, isFinishing, resumeSession, finishSession };
 }

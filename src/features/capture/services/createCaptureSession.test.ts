@@ -149,7 +149,7 @@ describe('failures', () => {
     failNextSave();
     void takeShot();
 
-    await session.close();
+    await session.closeSession();
 
     expect(services.system.alerts).toEqual([
       { title: '1 drawing wasn’t saved', message: 'Don’t throw the paper away yet.' },
@@ -159,7 +159,7 @@ describe('failures', () => {
   test('shows no alert when every shot was saved', async () => {
     void takeShot();
 
-    await session.close();
+    await session.closeSession();
 
     expect(services.system.alerts).toEqual([]);
   });

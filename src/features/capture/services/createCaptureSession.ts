@@ -31,7 +31,7 @@ export interface CaptureSession {
   /** Resolves to the shots once none of them is exposing or saving. */
   waitForShots(): Promise<Shot[]>;
   /** Waits for the pending shots, then shows an alert if any shot remains failed. */
-  close(): Promise<void>;
+  closeSession(): Promise<void>;
 }
 
 export function createCaptureSession(services: Services, artistId: string): CaptureSession {
@@ -107,7 +107,7 @@ export function createCaptureSession(services: Services, artistId: string): Capt
     });
   }
 
-  async function close(): Promise<void> {
+  async function closeSession(): Promise<void> {
     const failedShots = (await waitForShots()).filter((shot) => shot.status === 'failed');
     if (failedShots.length === 0) return;
 
@@ -116,7 +116,15 @@ export function createCaptureSession(services: Services, artistId: string): Capt
     await system.showAlert(title, captureStrings.keepPaper);
   }
 
-  return { store, takeShot, retryFailedShots, removeFailedShot, discardShot, waitForShots, close };
+  return {
+    store,
+    takeShot,
+    retryFailedShots,
+    removeFailedShot,
+    discardShot,
+    waitForShots,
+    closeSession,
+  };
 }
 
 export function isPendingShot({ status }: Shot): boolean {

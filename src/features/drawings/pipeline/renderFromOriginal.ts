@@ -2,7 +2,7 @@ import { isEqual } from 'es-toolkit/predicate';
 
 import { FULL_FRAME_CORNERS, straightenPhoto } from '@/features/scanner';
 import type { Drawing } from '@/lib/database/schema/records';
-import { hasFile } from '@/lib/files/hasFile';
+import { hasDocumentFile } from '@/lib/files/documentFiles';
 import type { ImageFile } from '@/lib/services/imageNormalizer';
 import type { Services } from '@/lib/services/types';
 import { UserFacingError } from '@/shared/errors';
@@ -29,7 +29,7 @@ export async function assertHasOriginal(
   { files }: Services,
   { originalPath }: Drawing,
 ): Promise<void> {
-  if (!(await hasFile(files, files.getDocumentUri(originalPath)))) {
+  if (!(await hasDocumentFile(files, originalPath))) {
     throw new UserFacingError(
       `originalPath ${originalPath} does not exist`,
       drawingStrings.imagePending,

@@ -82,7 +82,7 @@ test('keeps the whole photo with needsReview when there is no paper', async () =
 
 test('keeps the whole photo with needsReview when OpenCV fails', async () => {
   const { services, request } = await createSaveFixture();
-  services.imageJobs.run = () => Promise.reject(new Error('OpenCV failed to load'));
+  services.imageJobs.runJob = () => Promise.reject(new Error('OpenCV failed to load'));
   jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
 
   const drawing = await saveDrawing(services, request);

@@ -1,10 +1,10 @@
-import { router } from 'expo-router';
 import Crop from 'lucide-react-native/icons/crop';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, useState } from 'react';
 
+import { openCropEditor } from '@/features/drawings';
 import { SharePageSheet } from '@/features/export';
 import type { Drawing } from '@/lib/database/schema/records';
 import { Toolbar, ToolbarButton } from '@/shared/components/Toolbar';
@@ -27,10 +27,6 @@ export function PageToolbar({
   const [isShareSheetOpen, setIsShareSheetOpen] = useState(false);
   const hasImage = drawing.imagePath !== null;
 
-  function openCropEditor(): void {
-    router.navigate({ pathname: '/drawings/[id]/crop', params: { id: drawing.id } });
-  }
-
   return (
     <>
       <Toolbar>
@@ -38,7 +34,7 @@ export function PageToolbar({
           icon={Crop}
           label={pageDetailStrings.recrop}
           disabled={!isEditable || !hasImage}
-          onPress={openCropEditor}
+          onPress={() => openCropEditor(drawing.id)}
         />
         <ToolbarButton
           icon={RotateCw}

@@ -1,8 +1,7 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { openPage } from '@/features/drawings';
+import { openCropReview, openPage } from '@/features/drawings';
 import { requestPremium } from '@/features/premium';
 import { showToast } from '@/shared/feedback/toast';
 import { galleryStrings } from '@/shared/strings/gallery';
@@ -39,7 +38,7 @@ export function GalleryGrid({
   const reorderHandler = canReorder && !reorder.isSaving ? reorder.dragHandler : undefined;
 
   function openDrawing(id: string): void {
-    if (query.filter === 'needsReview') router.navigate(`/drawings/${id}/crop?review=true`);
+    if (query.filter === 'needsReview') openCropReview(id);
     else openPage(id);
   }
 

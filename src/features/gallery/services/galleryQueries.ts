@@ -8,7 +8,7 @@ import {
 } from '@/features/drawings';
 import { drawings } from '@/lib/database/schema/records';
 import type { ReadContext } from '@/lib/database/types';
-import { normalizeSearchText } from '@/shared/utils/text';
+import { normalizeSearchText } from '@/shared/utils/normalizeSearchText';
 
 import type { GalleryFilter, GalleryQuery } from '../utils/galleryQuery';
 

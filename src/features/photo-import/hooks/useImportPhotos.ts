@@ -1,8 +1,7 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { router } from 'expo-router';
 
 import { findActiveArtist } from '@/features/artists';
-import { openPage } from '@/features/drawings';
+import { openCropReview, openPage } from '@/features/drawings';
 import { assertCanAddDrawing, requestPremium, useAccessGuard } from '@/features/premium';
 import { useServices } from '@/lib/services/context';
 import { getUserMessage } from '@/shared/errors';
@@ -44,8 +43,4 @@ export function useImportPhotos(): (options?: ImportOptions) => void {
   return (options = {}) => {
     if (queryClient.isMutating({ mutationKey: MUTATION_KEY }) === 0) mutate(options);
   };
-}
-
-function openCropReview(id: string): void {
-  router.push({ pathname: '/drawings/[id]/crop', params: { id, review: 'true' } });
 }

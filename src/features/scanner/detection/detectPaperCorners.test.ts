@@ -29,7 +29,7 @@ const HOUSE_SHEET = drawSampleSheet('house.jpg', A4_SIZE);
 const DRAWN_BORDER = drawStroke('M-80 -120H80V120H-80Z', '#235', 10);
 
 async function detectCorners(jpeg) {
-  return imageJobs.run(
+  return imageJobs.runJob(
     (openCv, pixels) => detectPaperCorners(openCv, decodeFrame(openCv, pixels), PHOTO_SETTINGS),
     await createFrame(jpeg, 1280),
   );

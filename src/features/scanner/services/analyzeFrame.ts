@@ -26,5 +26,5 @@ export function analyzeFrame(
   { width, height, bytes }: Frame,
   previousCorners?: Quadrilateral,
 ): Promise<FrameAnalysis | null> {
-  return imageJobs.run(runFrameJob, { width, height, bytes, previousCorners });
+  return imageJobs.runJob(runFrameJob, { width, height, bytes, previousCorners });
 }

@@ -59,7 +59,7 @@ export async function scanPhoto(
   request: ScanRequest,
 ): Promise<ScannedPage | null> {
   const jpegBase64 = await files.readBase64(request.sourceUri);
-  const page = await imageJobs.run(runScanJob, { ...request, jpegBase64 });
+  const page = await imageJobs.runJob(runScanJob, { ...request, jpegBase64 });
   if (page) await restoreIccProfile(files, request);
   return page;
 }
@@ -75,7 +75,7 @@ export async function straightenPhoto(
     );
   }
   const jpegBase64 = await files.readBase64(request.sourceUri);
-  const pageSize = await imageJobs.run(runStraightenJob, { ...request, jpegBase64 });
+  const pageSize = await imageJobs.runJob(runStraightenJob, { ...request, jpegBase64 });
   await restoreIccProfile(files, request);
   return pageSize;
 }

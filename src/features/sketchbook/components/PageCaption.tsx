@@ -1,9 +1,8 @@
-import { router } from 'expo-router';
 import Crop from 'lucide-react-native/icons/crop';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { DrawingDates, FavoriteButton } from '@/features/drawings';
+import { DrawingDates, FavoriteButton, openCropEditor } from '@/features/drawings';
 import { useIsArtistReadOnly } from '@/features/premium';
 import { ListenButton } from '@/features/voice-notes';
 import type { Drawing } from '@/lib/database/schema/records';
@@ -58,10 +57,7 @@ export function PageCaption({ drawing, birthday, isCurrent }: PageCaptionProps):
         <View style={styles.actions}>
           <ListenButton drawing={drawing} isActive={isCurrent} />
           {drawing.needsReview && (
-            <Touchable
-              onPress={() => router.navigate(`/drawings/${drawing.id}/crop`)}
-              style={styles.chip}
-            >
+            <Touchable onPress={() => openCropEditor(drawing.id)} style={styles.chip}>
               <Icon icon={Crop} size={sizes.smallIcon} color="textOnHighlight" />
               <AppText
                 weight="semibold"

@@ -4,10 +4,10 @@ import { isEqual } from 'es-toolkit/predicate';
 import { listArtists } from '@/features/artists';
 import { serverRecords, syncQueue } from '@/lib/database/schema/sync';
 import type { ReadContext, Transaction } from '@/lib/database/types';
+import { hasDocumentFile } from '@/lib/files/documentFiles';
 import type { FileStore } from '@/lib/services/fileStore';
 import type { ServerRecord } from '@/lib/services/syncStore';
 
-import { hasDocumentFile } from '../records/documentFiles';
 import { markObsoleteFiles } from '../records/fileUsage';
 import { mergeRecords } from '../records/mergeRecords';
 import { deleteEmptyDuplicateArtists, relinkVoiceNotes } from '../records/repairs';

@@ -8,10 +8,9 @@ import {
 } from '@dev/testing/syncFixtures';
 import { addTestVoiceNote } from '@dev/testing/voiceNoteFixtures';
 
-import { editDrawings, rotateDrawing } from '@/features/drawings';
+import { editDrawings, renderOutdatedPages, rotateDrawing } from '@/features/drawings';
 import { deleteVoiceNote } from '@/features/voice-notes/services/voiceNoteMutations';
 
-import { renderOutdatedPages } from '../records/documentFiles';
 import { readSyncStatus } from '../services/syncStatus';
 import { runSync } from './runSync';
 

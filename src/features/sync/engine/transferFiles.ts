@@ -1,10 +1,11 @@
 import { and, eq, getTableColumns, gt, type SQL, sql as sqlTemplate } from 'drizzle-orm';
 
+import { renderIfOutdated } from '@/features/drawings';
 import { type SyncFile, syncFiles } from '@/lib/database/schema/sync';
+import { addDocumentFile, hasDocumentFile } from '@/lib/files/documentFiles';
 import { hasErrorCode, SyncStoreError } from '@/lib/services/syncStore';
 import { StorageFullError } from '@/shared/errors';
 
-import { addDocumentFile, hasDocumentFile, renderIfOutdated } from '../records/documentFiles';
 import { assertNotAborted, sendRequest, SyncBlockedError, type SyncSession } from './syncSession';
 
 const BATCH_SIZE = 100;

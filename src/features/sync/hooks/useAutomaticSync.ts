@@ -1,9 +1,9 @@
 import { useEffect, useRef } from 'react';
 
+import { renderOutdatedPages } from '@/features/drawings';
 import { useServices } from '@/lib/services/context';
 import { useAppStateChange } from '@/shared/hooks/useAppStateChange';
 
-import { renderOutdatedPages } from '../records/documentFiles';
 import { startSyncScheduler, type SyncScheduler } from '../services/syncScheduler';
 
 /** Keeps this device in sync for as long as the calling component is mounted. */
@@ -16,7 +16,7 @@ export function useAutomaticSync(): void {
     renderOutdatedPages(services).catch((error) => console.warn('page rendering failed', error));
     const scheduler = startSyncScheduler(services);
     schedulerRef.current = scheduler;
-    return () => scheduler.stop();
+    return () => scheduler.stopScheduler();
   }, [services]);
 
   useAppStateChange((status) => {

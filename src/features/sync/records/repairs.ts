@@ -7,7 +7,7 @@ import { findRecord, updateRecord } from '@/lib/database/records';
 import { type Artist, artists, drawings, voiceNotes } from '@/lib/database/schema/records';
 import { readSettings, updateSettings } from '@/lib/database/settings';
 import type { ReadContext, Transaction } from '@/lib/database/types';
-import { normalizeSearchText } from '@/shared/utils/text';
+import { normalizeSearchText } from '@/shared/utils/normalizeSearchText';
 
 import type { SyncRecord } from './syncRecord';
 

@@ -8,25 +8,31 @@ import type { SyncStatusKind } from './syncStatus';
 
 export interface StatusAction {
   label: string;
-  run: (services: Services) => Promise<unknown>;
+  runAction: (services: Services) => Promise<unknown>;
 }
 
 /** Returns the action to offer the user, or null if sync continues by itself. */
 export function findStatusAction(kind: SyncStatusKind): StatusAction | null {
   switch (kind) {
     case 'premiumEnded':
-      return { label: syncStrings.renewPremium, run: () => requestPremium('sync') };
+      return { label: syncStrings.renewPremium, runAction: () => requestPremium('sync') };
     case 'signedOut':
     case 'restricted':
-      return { label: commonStrings.openSettings, run: ({ system }) => system.openAppSettings() };
+      return {
+        label: commonStrings.openSettings,
+        runAction: ({ system }) => system.openAppSettings(),
+      };
     case 'accountChanged':
     case 'zoneDeleted':
-      return { label: syncStrings[kind].action, run: (services) => confirmUpload(services, kind) };
+      return {
+        label: syncStrings[kind].action,
+        runAction: (services) => confirmUpload(services, kind),
+      };
     case 'unavailable':
     case 'quotaExceeded':
     case 'storageFull':
     case 'failed':
-      return { label: commonStrings.retry, run: enableSync };
+      return { label: commonStrings.retry, runAction: enableSync };
     default:
       return null;
   }

@@ -20,7 +20,7 @@ beforeEach(async () => {
 });
 
 afterEach(() => {
-  scheduler.stop();
+  scheduler.stopScheduler();
   jest.useRealTimers();
 });
 

@@ -27,7 +27,7 @@ const SYNCED_DATA: Dependency[] = [
 export interface SyncScheduler {
   /** Also syncs, so that an edit saved on backgrounding is sent before the app is suspended. */
   setForeground(isForeground: boolean): void;
-  stop(): void;
+  stopScheduler(): void;
 }
 
 /** Syncs at once, after each edit and network change, and on a timer while in the foreground. */
@@ -92,7 +92,7 @@ export function startSyncScheduler(services: Services): SyncScheduler {
       isForeground = value;
       requestSync();
     },
-    stop() {
+    stopScheduler() {
       isStopped = true;
       unsubscribeFromDatabase();
       unsubscribeFromNetwork();

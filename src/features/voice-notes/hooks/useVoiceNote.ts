@@ -2,7 +2,7 @@ import { skipToken, useQuery } from '@tanstack/react-query';
 
 import { findRecord } from '@/lib/database/records';
 import type { VoiceNote } from '@/lib/database/schema/records';
-import { hasFile } from '@/lib/files/hasFile';
+import { hasDocumentFile } from '@/lib/files/documentFiles';
 import { useServices } from '@/lib/services/context';
 import type { Services } from '@/lib/services/types';
 
@@ -34,6 +34,6 @@ async function readVoiceNoteState(
   if (!voiceNote) return { status: 'pending' };
   if (voiceNote.deleted) return { status: 'absent' };
 
-  const hasAudioFile = await hasFile(files, files.getDocumentUri(voiceNote.path));
+  const hasAudioFile = await hasDocumentFile(files, voiceNote.path);
   return hasAudioFile ? { status: 'ready', voiceNote } : { status: 'pending' };
 }

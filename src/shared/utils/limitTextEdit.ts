@@ -1,4 +1,3 @@
-import { deburr } from 'es-toolkit/string';
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
 
 /**
@@ -25,9 +24,4 @@ export function limitTextEdit(previousText: string, nextText: string, maxLength:
 function countCommonPrefix(shorter: string[], longer: string[]): number {
   const mismatchIndex = shorter.findIndex((grapheme, index) => grapheme !== longer[index]);
   return mismatchIndex === -1 ? shorter.length : mismatchIndex;
-}
-
-/** Removes the differences that search ignores: case, accents and the style of quotation marks. */
-export function normalizeSearchText(text: string): string {
-  return deburr(text.normalize('NFD')).toLowerCase().replace(/[‘’]/g, "'").replace(/[“”]/g, '"');
 }

@@ -3,7 +3,7 @@ import { readDrawing } from '@dev/testing/queries';
 import { createTestDevice } from '@dev/testing/syncFixtures';
 import { noop } from 'es-toolkit/function';
 
-import { renderOutdatedPages } from './documentFiles';
+import { renderOutdatedPages } from './renderOutdatedPages';
 
 test('renders the later pages when one original cannot be rendered', async () => {
   const device = createTestDevice();

@@ -1,32 +1,11 @@
 import { and, eq } from 'drizzle-orm';
 
-import { renderDrawing } from '@/features/drawings';
 import { findRecord } from '@/lib/database/records';
 import { drawings } from '@/lib/database/schema/records';
-import { hasFile } from '@/lib/files/hasFile';
-import type { FileStore } from '@/lib/services/fileStore';
+import { hasDocumentFile } from '@/lib/files/documentFiles';
 import type { Services } from '@/lib/services/types';
 
-export function hasDocumentFile(files: FileStore, path: string): Promise<boolean> {
-  return hasFile(files, files.getDocumentUri(path));
-}
-
-/** Lets `writeFile` write to the cache, then moves the result, so `path` is never half written. */
-export async function addDocumentFile(
-  { createId, files }: Services,
-  path: string,
-  writeFile: (stagedUri: string) => Promise<void>,
-): Promise<void> {
-  const stagedUri = files.getCacheUri(`staging/${createId()}`);
-  try {
-    await writeFile(stagedUri);
-    // A restore and a sync can fetch the same path at once. Its contents never differ.
-    if (await hasDocumentFile(files, path)) return;
-    await files.moveFile(stagedUri, files.getDocumentUri(path));
-  } finally {
-    await files.deleteFile(stagedUri);
-  }
-}
+import { renderDrawing } from './updateImage';
 
 /** Renders the record with `id` if it is a drawing with an outdated page and a local original. */
 export async function renderIfOutdated(services: Services, id: string): Promise<void> {

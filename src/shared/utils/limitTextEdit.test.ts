@@ -1,4 +1,4 @@
-import { limitTextEdit, normalizeSearchText } from './text';
+import { limitTextEdit } from './limitTextEdit';
 
 describe('limitTextEdit', () => {
   test('counts a joined emoji as one character', () => {
@@ -19,16 +19,5 @@ describe('limitTextEdit', () => {
 
   test('ignores an insertion into text that is over the limit', () => {
     expect(limitTextEdit('abcdef', 'abcdefg', 3)).toBe('abcdef');
-  });
-});
-
-describe('normalizeSearchText', () => {
-  test.each([
-    ['ÉLÉPHANT', 'elephant'],
-    ['e\u0301le\u0301phant', 'elephant'],
-    ['Søren’s “Straße”', 'soren\'s "strasse"'],
-    ['ЁЛКА', 'елка'],
-  ])('converts %s to %s', (text, expected) => {
-    expect(normalizeSearchText(text)).toBe(expected);
   });
 });
