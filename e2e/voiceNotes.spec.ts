@@ -95,7 +95,7 @@ test.describe('with Premium', () => {
     await app.restart();
     await openPageDetail(app);
 
-    await app.getButton(/still on its way.*Delete voice note$/).tap();
+    await app.getButton(/hasn’t arrived.*Delete voice note$/).tap();
     await app.answerAlert('Delete');
 
     await expect(getRecordButton(app)).toBeVisible();

@@ -60,7 +60,12 @@ test('read-only page', async ({ app, saveScreenshot }) => {
 
 test('re-crop', async ({ app, saveScreenshot }) => {
   const { drawingIds } = await app.loadSketchbook({
-    drawings: [{ imagePath: null, thumbPath: null }, {}, {}, {}],
+    drawings: [
+      { originalPath: 'originals/not-synced.jpg', imagePath: null, thumbPath: null },
+      {},
+      {},
+      {},
+    ],
   });
   await app.openLink(`/drawings/${drawingIds[0]}/crop`);
   await expect(app.getText('The photo isn’t here yet')).toBeVisible();

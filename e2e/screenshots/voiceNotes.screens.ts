@@ -46,7 +46,7 @@ test('voice note states', async ({ app, saveScreenshot }) => {
   await app.runControl('Delete the audio files, as if not synced yet');
   await app.restart();
   await openPageDetail(app);
-  await saveRowScreenshot('pending', /still on its way/);
+  await saveRowScreenshot('pending', /hasn’t arrived/);
 });
 
 test('locked voice note row', async ({ app, saveScreenshot }) => {

@@ -12,7 +12,7 @@ export const backupStrings = {
   formatSaved: (drawingCount: number) => `Backed up ${formatCount(drawingCount, 'drawing')}.`,
   partialTitle: 'Backup saved without some files',
   formatPartial: (fileCount: number) =>
-    `Every title and story is in the backup, but this device is still waiting for ${formatCount(fileCount, 'file')} from iCloud. Back up again when sync has finished.`,
+    `Every title and story is in the backup, but this device is missing ${formatCount(fileCount, 'file')}. If iCloud is still syncing, back up again when it has finished.`,
   failedTitle: 'Couldn’t back up',
   failed:
     'The backup couldn’t be saved there. Check that there’s enough space, or choose another folder.',

@@ -4,7 +4,7 @@ export const drawingStrings = {
   checkCrop: 'Check crop',
   addFavorite: 'Add to favorites',
   removeFavorite: 'Remove from favorites',
-  imagePending: 'This drawing is still on its way from iCloud.',
+  imagePending: 'This drawing hasn’t arrived from iCloud or your backup yet.',
   formatSavedDate: (date: string) => `Saved ${date}`,
   formatDrawnDate: (date: string) => `Drawn ${date}`,
 };

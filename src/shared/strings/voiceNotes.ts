@@ -22,7 +22,7 @@ export const voiceNoteStrings = {
   delete: 'Delete voice note',
   deleteTitle: 'Delete this voice note?',
   deleteMessage: 'The recording can’t be brought back. The drawing stays.',
-  pending: 'This voice note is still on its way from iCloud.',
+  pending: 'This voice note hasn’t arrived from iCloud or your backup yet.',
   deniedTitle: 'The microphone is off',
   deniedMessage: 'Allow the microphone in Settings to record voice notes.',
   recordingFailed: 'The microphone isn’t available. If you’re on a call, try again afterwards.',

@@ -96,7 +96,7 @@ describe('rotateDrawing', () => {
     await services.files.deleteFile(services.files.getDocumentUri(drawing.originalPath));
 
     await expect(rotateDrawing(services, id)).rejects.toMatchObject({
-      userMessage: 'This drawing is still on its way from iCloud.',
+      userMessage: 'This drawing hasn’t arrived from iCloud or your backup yet.',
     });
   });
 });

@@ -23,6 +23,7 @@ import { sizes, spacing } from '@/shared/theme/tokens';
 import { navigateBack } from '@/shared/utils/navigation';
 
 import { useCropState } from '../hooks/useCropState';
+import { useHasOriginal } from '../hooks/useHasOriginal';
 import { CropCanvas } from './CropCanvas';
 
 interface CropEditorProps {
@@ -46,7 +47,7 @@ export function CropEditor({
     mutationFn: () => recropDrawing(services, drawing.id, crop.corners),
   });
   const isSaving = recropMutation.isPending || recropMutation.isSuccess;
-  const hasPhoto = drawing.imagePath !== null;
+  const hasPhoto = useHasOriginal(drawing);
 
   function saveCrop(): void {
     recropMutation.mutate(undefined, {

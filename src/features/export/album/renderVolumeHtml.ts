@@ -39,7 +39,7 @@ function renderDrawingPages(drawing: AlbumDrawing, birthday: CalendarDate | null
   const hasNotePage = estimateLineCount(note) > MAX_CAPTION_LINE_COUNT;
 
   const imageAreaStyle = `aspect-ratio: ${imageWidth / imageHeight}; max-height: ${imageHeight}px`;
-  const titleHtml = title ? `<h2 dir="auto">${escape(title)}</h2>` : '';
+  const titleHtml = title.trim() ? `<h2 dir="auto">${escape(title)}</h2>` : '';
   const ageHtml = age ? `<strong>${age}</strong> · ` : '';
   const noteHtml = note ? `<p class="note" dir="auto">${escape(note)}</p>` : '';
 

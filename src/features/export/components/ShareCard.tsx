@@ -69,7 +69,9 @@ export function ShareCard({
           </View>
         )}
       </View>
-      {title !== '' && <CardText text={title} fontSize={titleSize * scale} style={styles.title} />}
+      {title.trim() !== '' && (
+        <CardText text={title} fontSize={titleSize * scale} style={styles.title} />
+      )}
       <CardText
         text={exportStrings.formatByline(artist.name, formatAge(artist.birthday, drawnAt))}
         fontSize={21 * scale}

@@ -30,7 +30,7 @@ export function DrawingCell({ id, tileSize, ...behavior }: DrawingCellProps): Re
   const { title, favorite, needsReview } = drawing;
   const drawnDate = formatCalendarDate(drawing.drawnAt);
   // Dates in Select mode show which drawings have been dated already.
-  const showsDate = title === '' || behavior.isSelected !== undefined;
+  const showsDate = title.trim() === '' || behavior.isSelected !== undefined;
   const labelParts = [
     getDisplayTitle(drawing),
     drawingStrings.formatDrawnDate(drawnDate),
