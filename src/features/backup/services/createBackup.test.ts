@@ -69,7 +69,10 @@ test('reports the count of files that have not arrived', async () => {
   await runBackupFlow(source);
 
   expect(source.system.alerts).toEqual([
-    { title: 'Backup saved without some files', message: expect.stringContaining('1 file from') },
+    {
+      title: 'Backup saved without some files',
+      message: expect.stringContaining('missing 1 file.'),
+    },
   ]);
 });
 
