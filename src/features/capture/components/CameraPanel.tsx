@@ -123,7 +123,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     paddingHorizontal: sizes.screenMargin,
-    paddingVertical: 28,
+    paddingVertical: 26,
   },
   buttonColumn: { alignItems: 'center', gap: spacing.xl, paddingVertical: spacing.xl },
   compactButtons: { paddingVertical: spacing.sm },

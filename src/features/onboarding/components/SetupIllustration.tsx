@@ -9,7 +9,7 @@ import { shadows, spacing } from '@/shared/theme/tokens';
 /** What the rest of the setup screen needs for its button to be visible without scrolling. */
 const FORM_HEIGHT = 590;
 const MIN_HEIGHT = 80;
-const MAX_HEIGHT = 220;
+const MAX_HEIGHT = 200;
 const HEIGHT_TO_WINDOW_WIDTH_RATIO = 0.41;
 
 /** Three drawings that overlap. */
