@@ -31,14 +31,15 @@ export function createZoneClient(account: string): CloudZone {
     method: keyof CloudZone,
     parameters: object = {},
   ): Promise<CloudKitResponse<Value>> {
+    // Under Playwright, the page retains every request and response body that is not a Blob.
     try {
       const response = await fetch(`/cloud/${account}/${method}`, {
         method: 'POST',
         headers: { 'Content-Type': 'application/json' },
-        // String bodies nearly doubled the page's peak memory in the upload benchmark.
         body: new Blob([JSON.stringify(parameters)]),
       });
-      return await response.json();
+      const body = await response.blob();
+      return JSON.parse(await body.text());
     } catch (error) {
       return { error: { code: 'unavailable', message: String(error) } };
     }
