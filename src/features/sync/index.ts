@@ -3,6 +3,7 @@ export { SyncStatusIcon } from './components/SyncStatusIcon';
 export { useAutomaticSync } from './hooks/useAutomaticSync';
 export { useSyncStatus } from './hooks/useSyncStatus';
 export { findRequiredPath } from './records/fileUsage';
+export { DELETION_FIELDS } from './records/mergeRecords';
 export {
   deleteEmptyDuplicateArtists,
   mergeDuplicateArtists,

@@ -5,6 +5,7 @@ import { listArtists } from '@/features/artists';
 import { getDrawing, importPageImage, renderIfOutdated } from '@/features/drawings';
 import {
   deleteEmptyDuplicateArtists,
+  DELETION_FIELDS,
   findRequiredPath,
   importRecord,
   mergeDuplicateArtists,
@@ -23,8 +24,6 @@ import type { TaskControl } from '@/shared/feedback/progress';
 import type { BackupEntry } from '../schema';
 import { iterateEntries } from './readManifest';
 import type { VerifiedBackup } from './verifyBackup';
-
-const DELETION_FIELDS = ['deleted', 'deletedAt'] as const;
 
 interface RestoreRequest extends VerifiedBackup {
   /** Whether the drawings in `purgedIds` return to Recently deleted. */

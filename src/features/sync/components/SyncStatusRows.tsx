@@ -20,7 +20,7 @@ export function SyncStatusRows({ status }: SyncStatusRowsProps): ReactElement {
   const { title, reason, summary } = describeSyncStatus(status, useToday());
   const action = findStatusAction(status.kind);
   const { mutate: runAction } = useMutation({
-    mutationFn: ({ runAction }: StatusAction) => runAction(services),
+    mutationFn: (statusAction: StatusAction) => statusAction.runAction(services),
   });
 
   // A locked screen suspends the app, which would stop a long sync.

@@ -3,11 +3,10 @@ import { pick } from 'es-toolkit/object';
 
 import { isPurged, type SyncRecord } from './syncRecord';
 
+export const DELETION_FIELDS: ('deleted' | 'deletedAt')[] = ['deleted', 'deletedAt'];
+
 /** The fields of a group are valid only together, so all of them come from the same side. */
-const FIELD_GROUPS = [
-  ['avatarKind', 'avatarRef'],
-  ['deleted', 'deletedAt'],
-];
+const FIELD_GROUPS = [['avatarKind', 'avatarRef'], DELETION_FIELDS];
 
 /** The fields that a purge writes. */
 const PURGE_FIELDS = ['purgedAt', 'title', 'note'];
