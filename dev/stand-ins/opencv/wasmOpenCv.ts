@@ -31,6 +31,7 @@ const PARAMETER_TYPES: Record<keyof OpenCvFunctions, (HandleType | 'number')[]> 
   getStructuringElement: ['number', 'size'],
   morphologyEx: ['mat', 'mat', 'number', 'mat'],
   resize: ['mat', 'mat', 'size', 'number', 'number', 'number'],
+  subtract: ['mat', 'mat', 'mat'],
   transform: ['mat', 'mat', 'mat'],
   warpPerspective: ['mat', 'mat', 'mat', 'size', 'number', 'number', 'scalar'],
 };

@@ -34,6 +34,7 @@ export interface OpenCvFunctions {
     scaleY: number,
     interpolation: number,
   ): void;
+  subtract(first: Mat, second: Mat, destination: Mat): void;
   transform(source: Mat, destination: Mat, colorMatrix: Mat): void;
   warpPerspective(
     source: Mat,
