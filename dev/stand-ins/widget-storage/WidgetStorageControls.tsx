@@ -6,14 +6,13 @@ import Sun from 'lucide-react-native/icons/sun';
 import { type ReactElement, useState } from 'react';
 import { useStore } from 'zustand';
 
-import { getDayNumber, redirectWidgetLink } from '@/features/widget';
+import { findScheduledEntry, getDayNumber, redirectWidgetLink } from '@/features/widget';
 import { joinUri } from '@/lib/files/joinUri';
 import type { WidgetEntry } from '@/lib/services/widgetStorage';
 import { lightColors } from '@/shared/theme/tokens';
 import { formatCalendarDate, toCalendarDate } from '@/shared/utils/calendarDate';
 
 import { widgetStore } from './browserWidgetStorage';
-import { findScheduledEntry } from './findScheduledEntry';
 
 const WIDGET_FAMILIES = ['small', 'medium', 'large'];
 
@@ -61,13 +60,16 @@ interface EntryContentProps {
 }
 
 function EntryContent({ entry, imageUri }: EntryContentProps): ReactElement {
+  const title = entry.title ?? 'Today’s drawing';
+
   return (
     <>
       <span className="image">
-        <img src={imageUri} alt={entry.title} />
+        <img className="backdrop" src={imageUri} alt="" />
+        <img src={imageUri} alt={title} />
       </span>
-      <span className="text">
-        <strong>{entry.title}</strong>
+      <span className={entry.title ? 'text' : 'text untitled'}>
+        <strong>{title}</strong>
         <small>{entry.byline}</small>
         <small className="date">{entry.drawnDate}</small>
       </span>

@@ -10,6 +10,7 @@ export const widgetStore = createSwitches<{ schedule: WidgetSchedule | null }>('
 export function createBrowserWidgetStorage(): WidgetStorage {
   return {
     getImageDirectoryUri: () => `${FILE_ROOT_URI}/app-group/widget-images`,
+    readSchedule: () => widgetStore.getState().schedule,
     saveSchedule: (schedule) => widgetStore.setState({ schedule }),
   };
 }

@@ -11,6 +11,7 @@ export function createNodeWidgetStorage(): NodeWidgetStorage {
   return {
     savedSchedules,
     getImageDirectoryUri: () => 'file:///app-group/widget-images',
+    readSchedule: () => savedSchedules.at(-1) ?? null,
     saveSchedule: (schedule) => savedSchedules.push(schedule),
   };
 }

@@ -12,14 +12,15 @@
   }
 
   .widget-preview {
+    position: relative;
     display: flex;
     flex-direction: column;
-    gap: 8px;
+    overflow: hidden;
     box-sizing: border-box;
     width: min(338px, 100%);
     min-width: 0;
     height: 158px;
-    padding: 14px;
+    padding: 0;
     border-radius: 22px;
     background: #f7f1e8;
     box-shadow: 0 0 0 0.5px var(--system-separator);
@@ -36,22 +37,29 @@
     position: relative;
     flex: 1;
     align-self: stretch;
+    overflow: hidden;
   }
 
   img {
     position: absolute;
     inset: 0;
-    max-width: 100%;
-    max-height: 100%;
-    margin: auto;
-    border-radius: 4px;
-    box-shadow: 0 1px 4px rgb(0 0 0 / 20%);
+    width: 100%;
+    height: 100%;
+    object-fit: contain;
+    filter: drop-shadow(0 0 4px rgb(0 0 0 / 25%));
+  }
+
+  .backdrop {
+    object-fit: cover;
+    filter: blur(16px);
+    scale: 1.3;
   }
 
   .text {
     display: grid;
     gap: 2px;
     align-self: center;
+    padding: 12px;
   }
 
   strong {
@@ -63,7 +71,7 @@
   }
 
   small {
-    font-size: 13px;
+    font-size: 12px;
     opacity: 0.85;
   }
 
@@ -78,21 +86,27 @@
   .small {
     width: 158px;
 
-    strong {
-      font-size: 13px;
+    .text {
+      position: absolute;
+      bottom: 5px;
+      max-width: 110px;
+      padding: 2px 8px;
+      border-radius: 999px;
+      background: inherit;
+      font-size: 11px;
     }
   }
 
   .medium {
     flex-direction: row;
-    gap: 14px;
 
     .text {
-      width: 124px;
+      width: 104px;
       text-align: left;
     }
 
     strong {
+      font-size: 15px;
       -webkit-line-clamp: 3;
     }
   }
@@ -102,6 +116,7 @@
   }
 
   .small small,
+  .small .untitled,
   .large .date {
     display: none;
   }

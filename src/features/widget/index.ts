@@ -1,3 +1,3 @@
 export { useWidgetUpdates } from './hooks/useWidgetUpdates';
-export { getDayNumber } from './utils/dailySelection';
+export { findScheduledEntry, getDayNumber } from './utils/dailySelection';
 export { redirectWidgetLink } from './utils/widgetLink';

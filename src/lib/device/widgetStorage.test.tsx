@@ -3,11 +3,12 @@ import { readFileSync } from 'node:fs';
 import { installNativeModule } from '@dev/testing/nativeModules';
 import { Directory, Paths } from 'expo-file-system';
 
-const SCHEDULE = { firstDayNumber: 20_000, entries: [], pinnedEntry: null };
+const SCHEDULE = { firstDayNumber: 20_000, entries: [] };
 const APP_GROUP_SOURCE = readFileSync('targets/widget/AppGroup.swift', 'utf8');
 
 // The shapes are those of @bacons/apple-targets's ExtensionStorageModule.swift.
 const nativeModule = installNativeModule('ExtensionStorage', {
+  get: jest.fn(),
   setString: jest.fn(),
   reloadWidget: jest.fn(),
 });
@@ -20,9 +21,18 @@ test('stores the schedule as one JSON string in the app group', () => {
 
   expect(nativeModule.setString).toHaveBeenCalledWith(
     'widgetSchedule',
-    '{"firstDayNumber":20000,"entries":[],"pinnedEntry":null}',
+    '{"firstDayNumber":20000,"entries":[]}',
     'group.app.cornersun',
   );
+});
+
+test.each([
+  ['{"firstDayNumber":20000,"entries":[]}', SCHEDULE],
+  [null, null],
+])('reads the stored value %s', (json, expectedSchedule) => {
+  nativeModule.get.mockReturnValue(json);
+
+  expect(createWidgetStorage().readSchedule()).toEqual(expectedSchedule);
 });
 
 test('reloads the widget after a save', () => {

@@ -10,11 +10,17 @@ const SCHEDULE_KEY = 'widgetSchedule';
 const IMAGE_DIRECTORY_NAME = 'widget-images';
 
 export function createWidgetStorage(): WidgetStorage {
+  const storage = new ExtensionStorage(APP_GROUP_ID);
+
   return {
     getImageDirectoryUri: () =>
       joinUri(Paths.appleSharedContainers[APP_GROUP_ID].uri, IMAGE_DIRECTORY_NAME),
+    readSchedule() {
+      const json = storage.get(SCHEDULE_KEY);
+      return json ? JSON.parse(json) : null;
+    },
     saveSchedule(schedule) {
-      new ExtensionStorage(APP_GROUP_ID).set(SCHEDULE_KEY, JSON.stringify(schedule));
+      storage.set(SCHEDULE_KEY, JSON.stringify(schedule));
       ExtensionStorage.reloadWidget();
     },
   };

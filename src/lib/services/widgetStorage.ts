@@ -1,7 +1,8 @@
 // targets/widget/WidgetSchedule.swift decodes `WidgetEntry` and `WidgetSchedule` from JSON.
 
 export interface WidgetEntry {
-  title: string;
+  drawingId: string;
+  title: string | null;
   /** The artist's name and age. */
   byline: string;
   drawnDate: string;
@@ -16,14 +17,15 @@ export interface WidgetSchedule {
   firstDayNumber: number;
   /** One entry per day. The sequence repeats after its end. */
   entries: WidgetEntry[];
-  /** Replaces `entries[0]` on `firstDayNumber` only. */
-  pinnedEntry: WidgetEntry | null;
+  /** The drawing that was shown on the day before `firstDayNumber`. */
+  previousDrawingId?: string;
 }
 
 /** The app group that the app shares with the widget. */
 export interface WidgetStorage {
   /** Returns a URI that the `FileStore` methods accept. */
   getImageDirectoryUri(): string;
+  readSchedule(): WidgetSchedule | null;
   /** Replaces the stored schedule and reloads the widget. */
   saveSchedule(schedule: WidgetSchedule): void;
 }

@@ -1,5 +1,4 @@
 // The widget's fixed text is in targets/widget, because it shows before the app has ever run.
 export const widgetStrings = {
-  untitled: 'Today’s drawing',
   formatByline: (name: string, age: string | null) => (age ? `${name} · ${age}` : name),
 };

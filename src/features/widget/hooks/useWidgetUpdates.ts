@@ -11,7 +11,7 @@ export function useWidgetUpdates(): void {
   useEffect(() => {
     const updater = startWidgetUpdater(services);
     const subscription = AppState.addEventListener('change', (status) => {
-      if (status === 'active') void updater.handleForeground();
+      if (status === 'active') updater.scheduleUpdate();
       else updater.flushUpdate();
     });
     return () => {

@@ -1,16 +1,17 @@
 import { setTestPremium } from '@dev/stand-ins/billing/nodeBilling';
-import { findScheduledEntry } from '@dev/stand-ins/widget-storage/findScheduledEntry';
 import { createTestServices, type TestServices } from '@dev/testing/createTestServices';
 import { addTestArtist, addTestDrawing, setRecordFields } from '@dev/testing/fixtures';
 import { millisecondsInDay } from 'date-fns/constants';
+import { range } from 'es-toolkit/math';
 
 import { createArtist, setActiveArtist } from '@/features/artists';
 import { deleteDrawings, editDrawings } from '@/features/drawings';
 import type { Drawing } from '@/lib/database/schema/records';
 
+import { findScheduledEntry } from '../utils/dailySelection';
 import { updateWidget } from './updateWidget';
 
-/** The day number of the test clock's date. Modulo 3 it is 1, and modulo 4 it is 2. */
+/** The day number of the test clock's date. Modulo 3 it is 1. */
 const CURRENT_DAY_NUMBER = 20254;
 
 let services: TestServices;
@@ -41,10 +42,7 @@ async function addDrawing(title: string, ownerId = artistId) {
 }
 
 function findEntry(dayOffset = 0) {
-  return findScheduledEntry(
-    services.widgetStorage.savedSchedules.at(-1)!,
-    CURRENT_DAY_NUMBER + dayOffset,
-  );
+  return findScheduledEntry(services.widgetStorage.readSchedule(), CURRENT_DAY_NUMBER + dayOffset);
 }
 
 function getTitles(dayOffsets: number[]) {
@@ -59,6 +57,7 @@ async function listImageNames() {
 describe('the schedule', () => {
   test('has the title, artist, age, date, image and link of today’s drawing', () => {
     expect(findEntry()).toEqual({
+      drawingId: house.id,
       title: 'House',
       byline: 'Mia · 4 yrs 3 mo',
       drawnDate: 'Jun 15, 2025',
@@ -80,7 +79,30 @@ describe('the schedule', () => {
 
     await updateWidget(services);
 
-    expect(getTitles([0, 1, 2, 3, 4])).toEqual(['House', 'Whale', 'Cat', 'House', 'Rocket']);
+    expect(getTitles([0, 1, 2, 3, 4])).toEqual(['House', 'Rocket', 'Whale', 'Cat', 'House']);
+  });
+
+  test.each(range(12))(
+    'changes overnight after a drawing is added on day %d',
+    async (dayOffset) => {
+      const shownTitle = findEntry(dayOffset)?.title;
+      services.clock.now += dayOffset * millisecondsInDay;
+      await addDrawing('Whale');
+
+      await updateWidget(services);
+
+      expect(findEntry(dayOffset + 1)?.title).not.toBe(shownTitle);
+    },
+  );
+
+  test('does not return to yesterday’s drawing when today’s is deleted', async () => {
+    services.clock.now += millisecondsInDay;
+    await updateWidget(services);
+    await deleteDrawings(services, [rocket.id]);
+
+    await updateWidget(services);
+
+    expect(findEntry(1)?.title).toBe('Cat');
   });
 
   test('selects the next drawing on the next day', async () => {
@@ -110,16 +132,20 @@ describe('the schedule', () => {
     expect(findEntry()).toMatchObject({ title: 'Dinosaur', byline: 'Leo' });
   });
 
-  test('has a default title for an untitled drawing', async () => {
+  test('has no title for an untitled drawing', async () => {
     await editDrawings(services, [house.id], { title: '' });
 
     await updateWidget(services);
 
-    expect(findEntry()?.title).toBe('Today’s drawing');
+    expect(findEntry()?.title).toBeNull();
   });
 
-  test('omits a synced drawing that has no image yet', async () => {
-    await setRecordFields(services, 'drawings', cat.id, { imagePath: null });
+  test.each([
+    ['a synced drawing that has no image yet', { imagePath: null }],
+    ['a Check crop photo', { needsReview: true }],
+    ['a drawing whose image is older than its crop', { needsRender: true }],
+  ])('omits %s', async (_name, fields) => {
+    await setRecordFields(services, 'drawings', cat.id, fields);
 
     await updateWidget(services);
 
@@ -148,6 +174,14 @@ describe('the schedule', () => {
 describe('the image directory', () => {
   test('has no image of a deleted drawing', async () => {
     await deleteDrawings(services, [house.id]);
+
+    await updateWidget(services);
+
+    expect(await listImageNames()).toEqual(new Set([`${cat.id}.jpg`, `${rocket.id}.jpg`]));
+  });
+
+  test('has no image of a Check crop photo', async () => {
+    await setRecordFields(services, 'drawings', house.id, { needsReview: true });
 
     await updateWidget(services);
 

@@ -4,8 +4,7 @@ import { difference } from 'es-toolkit/array';
 import { joinUri } from '@/lib/files/joinUri';
 import type { Services } from '@/lib/services/types';
 
-import { getFileName } from '../utils/getFileName';
-import { createSchedule } from './createSchedule';
+import { createSchedule, getFileName } from './createSchedule';
 
 export type WidgetServices = Pick<Services, 'database' | 'files' | 'widgetStorage'>;
 
@@ -18,7 +17,9 @@ const updateMutex = new Mutex();
  */
 export function updateWidget({ database, files, widgetStorage }: WidgetServices): Promise<void> {
   return updateMutex.runExclusive(async () => {
-    const { schedule, imagePaths } = await database.write(createSchedule);
+    const { schedule, imagePaths } = await database.read((context) =>
+      createSchedule(context, widgetStorage.readSchedule()),
+    );
     const directoryUri = widgetStorage.getImageDirectoryUri();
     const storedNames = (await files.listFiles(directoryUri)).map(getFileName);
 

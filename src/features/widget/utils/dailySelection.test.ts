@@ -11,13 +11,21 @@ test.each([
 });
 
 test('starts at the day number modulo the count and continues in page order', () => {
-  expect(selectDailyIds(['a', 'b', 'c'], '1970-01-05')).toEqual(['b', 'c', 'a']);
+  expect(selectDailyIds(['a', 'b', 'c'], 4, {})).toEqual(['b', 'c', 'a']);
+});
+
+test('continues from the drawing that is shown today', () => {
+  expect(selectDailyIds(['a', 'b', 'c'], 4, { todayId: 'c' })).toEqual(['c', 'a', 'b']);
+});
+
+test('does not start with yesterday’s drawing', () => {
+  expect(selectDailyIds(['a', 'b', 'c'], 5, { yesterdayId: 'c' })).toEqual(['a', 'b', 'c']);
 });
 
 test('selects 30 days from a larger sketchbook', () => {
-  expect(selectDailyIds(range(5000).map(String), '2025-06-15')).toHaveLength(30);
+  expect(selectDailyIds(range(5000).map(String), 4, {})).toHaveLength(30);
 });
 
 test('selects nothing from an empty sketchbook', () => {
-  expect(selectDailyIds([], '2025-06-15')).toEqual([]);
+  expect(selectDailyIds([], 4, {})).toEqual([]);
 });

@@ -1,3 +1,0 @@
-export function getFileName(path: string): string {
-  return path.slice(path.lastIndexOf('/') + 1);
-}
