@@ -1,6 +1,6 @@
 import type * as WasmExports from '@techstark/opencv-js';
 
-import type { Handle, Mat, OpenCv, OpenCvFunctions } from '@/lib/services/openCv';
+import type { Handle, Mat, MatBuffer, OpenCv, OpenCvFunctions } from '@/lib/services/openCv';
 
 import { createHandleStore, type HandleType } from './handleStore';
 
@@ -24,17 +24,35 @@ interface ImageIo {
 /** The parameter types that cpp/FOCV_Function.cpp of fast-opencv 0.4.8 reads. */
 const PARAMETER_TYPES: Record<keyof OpenCvFunctions, (HandleType | 'number')[]> = {
   absdiff: ['mat', 'mat', 'mat'],
+  addWeighted: ['mat', 'number', 'mat', 'number', 'number', 'mat'],
   Canny: ['mat', 'mat', 'number', 'number'],
+  connectedComponents: ['mat', 'mat'],
+  convertTo: ['mat', 'mat', 'number', 'number', 'number'],
   cvtColor: ['mat', 'mat', 'number'],
+  divide: ['mat', 'mat', 'mat', 'number'],
+  exp: ['mat', 'mat'],
   GaussianBlur: ['mat', 'mat', 'size', 'number'],
   getPerspectiveTransform: ['point2f_vector', 'point2f_vector', 'number'],
   getStructuringElement: ['number', 'size'],
+  inRange: ['mat', 'scalar', 'scalar', 'mat'],
+  log: ['mat', 'mat'],
+  max: ['mat', 'mat', 'mat'],
+  min: ['mat', 'mat', 'mat'],
   morphologyEx: ['mat', 'mat', 'number', 'mat'],
+  multiply: ['mat', 'mat', 'mat', 'number'],
   resize: ['mat', 'mat', 'size', 'number', 'number', 'number'],
+  solve: ['mat', 'mat', 'mat', 'number'],
   subtract: ['mat', 'mat', 'mat'],
+  threshold: ['mat', 'mat', 'number', 'number', 'number'],
   transform: ['mat', 'mat', 'mat'],
   warpPerspective: ['mat', 'mat', 'mat', 'size', 'number', 'number', 'scalar'],
 };
+
+const BUFFER_TYPES = {
+  uint8: { depthName: 'CV_8U', viewName: 'data' },
+  int32: { depthName: 'CV_32S', viewName: 'data32S' },
+  float32: { depthName: 'CV_32F', viewName: 'data32F' },
+} as const;
 
 function parseNumber(value: unknown): number {
   if (typeof value !== 'number' || !Number.isFinite(value)) {
@@ -66,7 +84,7 @@ export function createWasmOpenCv(wasm: WasmModule, imageIo: ImageIo): OpenCv {
         return handles.add(type, wasm.matFromArray(points.length, 1, wasm.CV_32FC2, coordinates));
       }
       case 'scalar':
-        return handles.add(type, new wasm.Scalar(getNumber(0)));
+        return handles.add(type, new wasm.Scalar(...parameters.map(parseNumber)));
       case 'size':
         return handles.add(type, new wasm.Size(Math.trunc(getNumber(0)), Math.trunc(getNumber(1))));
     }
@@ -81,7 +99,10 @@ export function createWasmOpenCv(wasm: WasmModule, imageIo: ImageIo): OpenCv {
       type === 'number' ? parseNumber(parameters[index]) : handles.get(type, parameters[index]),
     );
     try {
-      const result: unknown = Reflect.apply(wasm[name], wasm, values);
+      const result: unknown =
+        name === 'convertTo'
+          ? Reflect.apply(wasm.Mat.prototype.convertTo, values[0], values.slice(1))
+          : Reflect.apply(wasm[name], wasm, values);
       return result instanceof wasm.Mat ? handles.add('mat', result) : undefined;
     } catch (error) {
       // A C++ exception reaches JavaScript as a pointer.
@@ -99,6 +120,16 @@ export function createWasmOpenCv(wasm: WasmModule, imageIo: ImageIo): OpenCv {
     return handles.add('mat', mat);
   };
 
+  function matToBuffer(handle: Mat, type: keyof typeof BUFFER_TYPES): MatBuffer<unknown> {
+    const mat = handles.get('mat', handle);
+    const { depthName, viewName } = BUFFER_TYPES[type];
+    if (mat.depth() !== wasm[depthName]) {
+      throw new TypeError(`type ${type} does not match Mat depth ${mat.depth()}`);
+    }
+    const buffer = mat[viewName].slice();
+    return { rows: mat.rows, cols: mat.cols, channels: mat.channels(), buffer };
+  }
+
   function convertColor(source: Mat, conversionCode: number): Mat {
     const destination = handles.add('mat', new wasm.Mat());
     invoke('cvtColor', source, destination, conversionCode);
@@ -115,13 +146,7 @@ export function createWasmOpenCv(wasm: WasmModule, imageIo: ImageIo): OpenCv {
       const mat = bufferToMat('uint8', image.height, image.width, image.channels, image.bytes);
       return image.channels === 1 ? mat : convertColor(mat, wasm.COLOR_RGBA2BGR);
     },
-    matToBuffer(handle, type) {
-      const mat = handles.get('mat', handle);
-      if (mat.depth() !== wasm.CV_8U) {
-        throw new TypeError(`type ${type} does not match Mat depth ${mat.depth()}`);
-      }
-      return { rows: mat.rows, cols: mat.cols, channels: mat.channels(), buffer: mat.data.slice() };
-    },
+    matToBuffer: matToBuffer as OpenCv['matToBuffer'],
     saveMatToFile(handle, path, _format, quality) {
       if (!path.endsWith('.jpg')) throw new Error(`path must end with .jpg, received ${path}`);
       if (!(quality >= 0 && quality <= 1)) {

@@ -6,18 +6,31 @@ export interface Handle<Type extends string> {
 
 export type Mat = Handle<'mat'>;
 
-export interface MatBuffer {
+export interface MatBuffer<Values = Uint8Array> {
   rows: number;
   cols: number;
   channels: number;
-  buffer: Uint8Array;
+  buffer: Values;
 }
 
 /** The functions that the app passes to `invoke`. Every listed parameter is required. */
 export interface OpenCvFunctions {
   absdiff(first: Mat, second: Mat, destination: Mat): void;
+  addWeighted(
+    first: Mat,
+    firstWeight: number,
+    second: Mat,
+    secondWeight: number,
+    offset: number,
+    destination: Mat,
+  ): void;
   Canny(source: Mat, destination: Mat, lowThreshold: number, highThreshold: number): void;
+  /** Writes int32 labels, with 0 for the background. Diagonal neighbors are connected. */
+  connectedComponents(mask: Mat, labels: Mat): void;
+  convertTo(source: Mat, destination: Mat, dataType: number, scale: number, offset: number): void;
   cvtColor(source: Mat, destination: Mat, conversionCode: number): void;
+  divide(dividend: Mat, divisor: Mat, destination: Mat, scale: number): void;
+  exp(source: Mat, destination: Mat): void;
   GaussianBlur(source: Mat, destination: Mat, kernelSize: Handle<'size'>, sigma: number): void;
   getPerspectiveTransform(
     sourcePoints: Handle<'point2f_vector'>,
@@ -25,7 +38,12 @@ export interface OpenCvFunctions {
     solveMethod: number,
   ): Mat;
   getStructuringElement(shape: number, kernelSize: Handle<'size'>): Mat;
+  inRange(source: Mat, lower: Handle<'scalar'>, upper: Handle<'scalar'>, mask: Mat): void;
+  log(source: Mat, destination: Mat): void;
+  max(first: Mat, second: Mat, destination: Mat): void;
+  min(first: Mat, second: Mat, destination: Mat): void;
   morphologyEx(source: Mat, destination: Mat, operation: number, kernel: Mat): void;
+  multiply(first: Mat, second: Mat, destination: Mat, scale: number): void;
   resize(
     source: Mat,
     destination: Mat,
@@ -34,7 +52,9 @@ export interface OpenCvFunctions {
     scaleY: number,
     interpolation: number,
   ): void;
+  solve(matrix: Mat, rightSide: Mat, solution: Mat, solveMethod: number): void;
   subtract(first: Mat, second: Mat, destination: Mat): void;
+  threshold(source: Mat, destination: Mat, threshold: number, maxValue: number, type: number): void;
   transform(source: Mat, destination: Mat, colorMatrix: Mat): void;
   warpPerspective(
     source: Mat,
@@ -52,7 +72,7 @@ export interface OpenCv {
   createObject(type: 'mat', rows: number, cols: number, dataType: number, data?: number[]): Mat;
   createObject(type: 'point2f', x: number, y: number): Handle<'point2f'>;
   createObject(type: 'point2f_vector', points: Handle<'point2f'>[]): Handle<'point2f_vector'>;
-  createObject(type: 'scalar', value: number): Handle<'scalar'>;
+  createObject(type: 'scalar', ...values: [number] | [number, number, number]): Handle<'scalar'>;
   createObject(type: 'size', width: number, height: number): Handle<'size'>;
   invoke<Name extends keyof OpenCvFunctions>(
     name: Name,
@@ -68,7 +88,10 @@ export interface OpenCv {
     channels: 1 | 3 | 4,
     bytes: Uint8Array,
   ): Mat;
+  /** Converts nothing, so `type` must be the depth of `mat`. */
   matToBuffer(mat: Mat, type: 'uint8'): MatBuffer;
+  matToBuffer(mat: Mat, type: 'int32'): MatBuffer<Int32Array>;
+  matToBuffer(mat: Mat, type: 'float32'): MatBuffer<Float32Array>;
   /** Does not percent-decode `path`. `quality` is from 0 to 1. */
   saveMatToFile(mat: Mat, path: string, format: 'jpeg', quality: number): void;
   clearBuffers(): void;
@@ -81,7 +104,11 @@ export const COLOR_GRAY2BGR = 8;
 export const CV_8U = 0;
 export const CV_32F = 5;
 export const DECOMP_LU = 0;
+export const DECOMP_NORMAL = 16;
 export const INTER_LINEAR = 1;
 export const INTER_AREA = 3;
 export const MORPH_CLOSE = 3;
+export const MORPH_GRADIENT = 4;
 export const MORPH_RECT = 0;
+export const THRESH_TOZERO = 3;
+export const THRESH_TRUNC = 2;
