@@ -46,7 +46,7 @@ interface PreparedRestore extends BackupSource {
 }
 
 /** Gives `target` a backup of a new `createBackupSource` device. */
-export async function prepareRestore(target = createTestDevice()): Promise<PreparedRestore> {
+export async function prepareBackupRestore(target = createTestDevice()): Promise<PreparedRestore> {
   const backupSource = await createBackupSource();
   return { ...backupSource, target, backupUri: await transferBackup(backupSource.source, target) };
 }

@@ -16,7 +16,7 @@ export function AudioControls({ services: { database, files } }: ControlsProps):
 
   useEffect(() => {
     database
-      .read(({ sql }) => sql.select().from(voiceNotes).orderBy(desc(voiceNotes.createdAt)).limit(1))
+      .read(({ db }) => db.select().from(voiceNotes).orderBy(desc(voiceNotes.createdAt)).limit(1))
       .then(([voiceNote]) => setLatestNote(voiceNote), console.warn);
   }, [database]);
 

@@ -26,7 +26,7 @@ export interface Write {
 }
 
 export function listAllDrawings({ database }: Services): Promise<Drawing[]> {
-  return database.read(({ sql }) => sql.select().from(drawings).orderBy(drawings.id));
+  return database.read(({ db }) => db.select().from(drawings).orderBy(drawings.id));
 }
 
 async function hasVoiceNote({ database }: Services, id?: string | null): Promise<boolean> {

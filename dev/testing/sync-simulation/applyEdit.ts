@@ -5,7 +5,7 @@ import {
   editDrawings,
   purgeDrawings,
   recropDrawing,
-  restoreDrawings,
+  undeleteDrawings,
   rotateDrawing,
 } from '@/features/drawings';
 import { saveMoves } from '@/features/gallery/services/pageOrder';
@@ -53,10 +53,10 @@ export async function applyEdit(
     case 'delete':
       return deleteDrawings(device, [id]);
     case 'restore':
-      return restoreDrawings(device, [id]);
-    case 'deleteAndRestore':
+      return undeleteDrawings(device, [id]);
+    case 'deleteAndUndelete':
       await deleteDrawings(device, [id]);
-      return restoreDrawings(device, [id]);
+      return undeleteDrawings(device, [id]);
     case 'purge':
       return purgeDrawings(device, [id]);
     case 'deleteAndPurge':

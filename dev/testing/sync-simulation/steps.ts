@@ -13,7 +13,7 @@ const EDIT_KINDS = [
   'rotate',
   'delete',
   'restore',
-  'deleteAndRestore',
+  'deleteAndUndelete',
   'purge',
   'deleteAndPurge',
   'recordVoiceNote',

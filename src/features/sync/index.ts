@@ -8,7 +8,7 @@ export {
   deleteEmptyDuplicateArtists,
   mergeDuplicateArtists,
   relinkVoiceNotes,
-  restoreArtistsWithDrawings,
+  undeleteArtistsWithDrawings,
 } from './records/repairs';
 export { importRecord, revertPurge } from './records/saveMergedRecord';
 export {

@@ -15,7 +15,7 @@ const CONNECTION_PRAGMAS = `
 
 interface OpenDatabase {
   connection: SqliteConnection;
-  sql: SqliteRemoteDatabase;
+  db: SqliteRemoteDatabase;
 }
 
 /** Opens and migrates on first use. After a failure, the next use tries again. */
@@ -37,13 +37,13 @@ export function createDatabase(
   }
 
   return {
-    read: (callback) => runExclusive(({ sql }) => callback({ sql, now: getCurrentTime() })),
+    read: (callback) => runExclusive(({ db }) => callback({ db, now: getCurrentTime() })),
 
     async write(callback) {
       const changes: DatabaseChange[] = [];
-      const result = await runExclusive(({ connection, sql }) =>
+      const result = await runExclusive(({ connection, db }) =>
         runTransaction(connection, () =>
-          callback({ sql, now: getCurrentTime(), reportChange: (change) => changes.push(change) }),
+          callback({ db, now: getCurrentTime(), reportChange: (change) => changes.push(change) }),
         ),
       );
       listeners.forEach((listener) => listener(changes));
@@ -64,7 +64,7 @@ async function openDatabase(
     const connection = await openConnection();
     await connection.executeScript(CONNECTION_PRAGMAS);
     await applyMigrations(connection);
-    return { connection, sql: createQueryBuilder(connection) };
+    return { connection, db: createQueryBuilder(connection) };
   } catch (error) {
     throw new DatabaseOpenError(error);
   }

@@ -1,4 +1,4 @@
-import { eq, sql as sqlTemplate } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { memoize } from 'es-toolkit/function';
 import { mapValues } from 'es-toolkit/object';
 
@@ -47,23 +47,23 @@ export const SYNCED_FIELDS = {
 } as const satisfies { [Table in RecordTable]: (keyof RecordTypes[Table])[] };
 
 /** Every visible item looks up its record, and building the query costs more than running it. */
-const getLookupQueries = memoize((sql: ReadContext['sql']) =>
+const getLookupQueries = memoize((db: ReadContext['db']) =>
   mapValues(RECORD_TABLES, (table) =>
-    sql
+    db
       .select()
       .from(table)
-      .where(eq(table.id, sqlTemplate.placeholder('id')))
+      .where(eq(table.id, sql.placeholder('id')))
       .prepare(),
   ),
 );
 
 /** Returns the record with `id`, deleted or not, or null if there is none. */
 export async function findRecord<Table extends RecordTable>(
-  { sql }: ReadContext,
+  { db }: ReadContext,
   tableName: Table,
   id: string,
 ): Promise<RecordTypes[Table] | null> {
-  const [record] = await getLookupQueries(sql)[tableName].all({ id });
+  const [record] = await getLookupQueries(db)[tableName].all({ id });
   return (record as RecordTypes[Table] | undefined) ?? null;
 }
 
@@ -76,7 +76,7 @@ export async function insertRecord<Table extends RecordTable>(
   const fieldUpdatedAt = createFieldTimestamps(tableName, fields, updatedAt);
   const record = { ...fields, updatedAt, fieldUpdatedAt } as RecordTypes[Table];
 
-  await transaction.sql.insert(RECORD_TABLES[tableName as RecordTable]).values(record);
+  await transaction.db.insert(RECORD_TABLES[tableName as RecordTable]).values(record);
   transaction.reportChange({ table: tableName, id: record.id });
   return record;
 }
@@ -89,7 +89,7 @@ export async function updateRecord<Table extends RecordTable>(
   fields: Partial<RecordFields<Table>>,
 ): Promise<void> {
   const table = RECORD_TABLES[tableName as RecordTable];
-  await transaction.sql
+  await transaction.db
     .update(table)
     .set({ ...fields, ...advanceTimestamps(transaction, tableName, record, fields) })
     .where(eq(table.id, record.id));
@@ -118,11 +118,11 @@ export async function updateRecords<Table extends RecordTable>(
   }
 
   // json_each makes a row of each entry, and ->> reads one of the entry's properties as a SQL value.
-  await transaction.sql
+  await transaction.db
     .update(table)
-    .set(mapValues(columnsById[records[0].id], (_, name) => sqlTemplate`entry.value ->> ${name}`))
-    .from(sqlTemplate`json_each(${JSON.stringify(columnsById)}) as entry`)
-    .where(eq(table.id, sqlTemplate`entry.key`));
+    .set(mapValues(columnsById[records[0].id], (_, name) => sql`entry.value ->> ${name}`))
+    .from(sql`json_each(${JSON.stringify(columnsById)}) as entry`)
+    .where(eq(table.id, sql`entry.key`));
 }
 
 /** Each synced field gets a timestamp later than all of the record's, even if the clock moved back. */

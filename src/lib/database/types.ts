@@ -18,7 +18,7 @@ export interface DatabaseChange {
 }
 
 export interface ReadContext {
-  sql: SqliteRemoteDatabase;
+  db: SqliteRemoteDatabase;
   /** Epoch milliseconds at the start of the read or transaction. */
   now: number;
 }

@@ -2,7 +2,7 @@ import { setTestPremium } from '@dev/stand-ins/billing/nodeBilling';
 import { createTestServices } from '@dev/testing/createTestServices';
 import { addTestArtist, addTestDrawing, createTwoArtists } from '@dev/testing/fixtures';
 
-import { deleteDrawings, restoreDrawings } from '@/features/drawings';
+import { deleteDrawings, undeleteDrawings } from '@/features/drawings';
 
 import { deleteArtist, updateArtist } from './artistMutations';
 import { findActiveArtist } from './artistQueries';
@@ -80,6 +80,6 @@ describe('deleteArtist', () => {
 
     await deleteArtist(services, leo.id);
 
-    expect(await restoreDrawings(services, [drawing.id])).toEqual([mia.id]);
+    expect(await undeleteDrawings(services, [drawing.id])).toEqual([mia.id]);
   });
 });

@@ -7,8 +7,8 @@ import type { ReadContext } from '@/lib/database/types';
 export type DeletionBlocker = 'lastArtist' | 'hasDrawings';
 
 /** Returns the non-deleted artists, oldest first. */
-export function listArtists({ sql }: ReadContext): Promise<Artist[]> {
-  return sql
+export function listArtists({ db }: ReadContext): Promise<Artist[]> {
+  return db
     .select()
     .from(artists)
     .where(eq(artists.deleted, false))
@@ -30,7 +30,7 @@ export async function findDeletionBlocker(
   const allArtists = await listArtists(context);
   if (allArtists.every(({ id }) => id === artistId)) return 'lastArtist';
 
-  const drawingCount = await context.sql.$count(
+  const drawingCount = await context.db.$count(
     drawings,
     and(eq(drawings.deleted, false), eq(drawings.artistId, artistId)),
   );

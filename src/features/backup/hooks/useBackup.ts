@@ -2,7 +2,7 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
 import { useServices } from '@/lib/services/context';
 
-import { runBackupFlow, runRestoreFlow } from '../services/backupFlows';
+import { runBackupFlow, runRestoreBackupFlow } from '../services/backupFlows';
 
 export function useCreateBackup(): UseMutationResult<void, Error, void> {
   const services = useServices();
@@ -11,5 +11,5 @@ export function useCreateBackup(): UseMutationResult<void, Error, void> {
 
 export function useRestoreBackup(): UseMutationResult<void, Error, void> {
   const services = useServices();
-  return useMutation({ mutationFn: () => runRestoreFlow(services) });
+  return useMutation({ mutationFn: () => runRestoreBackupFlow(services) });
 }

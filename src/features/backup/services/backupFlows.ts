@@ -40,7 +40,7 @@ async function reportBackup(
 }
 
 /** Asks for a backup, verifies it, restores it and reports the result. */
-export async function runRestoreFlow(services: Services): Promise<void> {
+export async function runRestoreBackupFlow(services: Services): Promise<void> {
   const backupUri = await services.directoryPicker.pickDirectory();
   if (backupUri === null) return;
 

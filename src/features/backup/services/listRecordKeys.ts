@@ -14,13 +14,13 @@ export interface RecordKey {
  * Lists the artists, then each drawing followed by its voice notes, so that a stopped restore
  * leaves whole pages. Purged drawings are omitted, because their tombstones would erase originals.
  */
-export async function listRecordKeys({ sql }: ReadContext): Promise<RecordKey[]> {
-  const artistRows = await sql.select({ id: artists.id }).from(artists);
-  const drawingRows = await sql
+export async function listRecordKeys({ db }: ReadContext): Promise<RecordKey[]> {
+  const artistRows = await db.select({ id: artists.id }).from(artists);
+  const drawingRows = await db
     .select({ id: drawings.id })
     .from(drawings)
     .where(isNull(drawings.purgedAt));
-  const noteRows = await sql
+  const noteRows = await db
     .select({ id: voiceNotes.id, drawingId: voiceNotes.drawingId })
     .from(voiceNotes);
   const notesByDrawingId = groupBy(noteRows, ({ drawingId }) => drawingId);

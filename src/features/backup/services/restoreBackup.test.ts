@@ -1,5 +1,9 @@
 import { setTestPremium } from '@dev/stand-ins/billing/nodeBilling';
-import { createBackupSource, prepareRestore, transferBackup } from '@dev/testing/backupFixtures';
+import {
+  createBackupSource,
+  prepareBackupRestore,
+  transferBackup,
+} from '@dev/testing/backupFixtures';
 import {
   addTestArtist,
   addTestDrawing,
@@ -22,17 +26,17 @@ import {
   editDrawings,
   purgeDrawings,
   purgeExpiredDrawings,
-  restoreDrawings,
+  undeleteDrawings,
 } from '@/features/drawings';
 import { StorageFullError } from '@/shared/errors';
 
-import { runRestoreFlow } from './backupFlows';
+import { runRestoreBackupFlow } from './backupFlows';
 
 describe('an intact backup', () => {
   test('restores the text, the page, the audio and the avatar', async () => {
-    const { target, drawing, voiceNote } = await prepareRestore();
+    const { target, drawing, voiceNote } = await prepareBackupRestore();
 
-    await runRestoreFlow(target);
+    await runRestoreBackupFlow(target);
 
     const restored = await readDrawing(target, drawing.id);
     expect(restored).toMatchObject({ title: 'Our house 🏠', voiceNoteId: voiceNote.id });
@@ -42,11 +46,11 @@ describe('an intact backup', () => {
   });
 
   test('duplicates nothing when restored twice', async () => {
-    const { target, drawing } = await prepareRestore();
-    await runRestoreFlow(target);
+    const { target, drawing } = await prepareBackupRestore();
+    await runRestoreBackupFlow(target);
     const expectedFiles = target.files.listAllFiles();
 
-    await runRestoreFlow(target);
+    await runRestoreBackupFlow(target);
 
     expect(await listPageIds(target, drawing.artistId)).toEqual([drawing.id]);
     expect(target.files.listAllFiles()).toEqual(expectedFiles);
@@ -57,27 +61,27 @@ describe('an intact backup', () => {
     await transferBackup(source, source);
     await editDrawings(source, [drawing.id], { title: 'Newer' });
 
-    await runRestoreFlow(source);
+    await runRestoreBackupFlow(source);
 
     expect((await readDrawing(source, drawing.id)).title).toBe('Newer');
   });
 
   test('does not delete a drawing that is in this device’s sketchbook', async () => {
-    const { source, target, drawing } = await prepareRestore();
-    await runRestoreFlow(target);
+    const { source, target, drawing } = await prepareBackupRestore();
+    await runRestoreBackupFlow(target);
     await deleteDrawings(source, [drawing.id]);
     await transferBackup(source, target);
 
-    await runRestoreFlow(target);
+    await runRestoreBackupFlow(target);
 
     expect(await listPageIds(target, drawing.artistId)).toEqual([drawing.id]);
   });
 
   test('replaces an empty artist of the same name on a fresh install', async () => {
-    const { target, drawing } = await prepareRestore();
+    const { target, drawing } = await prepareBackupRestore();
     await addTestArtist(target, 'Mia');
 
-    await runRestoreFlow(target);
+    await runRestoreBackupFlow(target);
 
     expect(await listArtistNames(target)).toEqual(['Mia']);
     expect((await target.database.read(findActiveArtist)).id).toBe(drawing.artistId);
@@ -90,39 +94,39 @@ describe('an intact backup', () => {
     const target = createTestDevice();
     await transferBackup(source, target);
 
-    await runRestoreFlow(target);
+    await runRestoreBackupFlow(target);
 
     expect(await listPageIds(target, drawing.artistId)).toHaveLength(501);
   });
 
   test('is uploaded by the next sync', async () => {
-    const { target } = await prepareRestore(await createSyncDevice());
+    const { target } = await prepareBackupRestore(await createSyncDevice());
 
-    await runRestoreFlow(target);
+    await runRestoreBackupFlow(target);
     await syncDevices(target);
 
     expect(target.syncStore.zones.primary.listFilePaths()).toHaveLength(3);
   });
 
   test('continues when sync downloads the file that it is copying', async () => {
-    const { target, backupUri } = await prepareRestore();
+    const { target, backupUri } = await prepareBackupRestore();
     const { copyFile, getDocumentUri } = target.files;
     jest.spyOn(target.files, 'copyFile').mockImplementationOnce(async (sourceUri, stagedUri) => {
       await copyFile(`${backupUri}/avatars/mia.jpg`, getDocumentUri('avatars/mia.jpg'));
       await copyFile(sourceUri, stagedUri);
     });
 
-    await runRestoreFlow(target);
+    await runRestoreBackupFlow(target);
 
     expect(target.system.alerts).toEqual([]);
     expect(await listArtistNames(target)).toEqual(['Mia']);
   });
 
   test('saves no record whose file could not be copied', async () => {
-    const { target } = await prepareRestore();
+    const { target } = await prepareBackupRestore();
     jest.spyOn(target.files, 'copyFile').mockRejectedValue(new StorageFullError());
 
-    await runRestoreFlow(target);
+    await runRestoreBackupFlow(target);
 
     expect(await listArtistNames(target)).toEqual([]);
   });
@@ -130,22 +134,22 @@ describe('an intact backup', () => {
 
 describe('a device with its own drawings by an artist of the same name', () => {
   test('ends with one sketchbook, in which those drawings come last', async () => {
-    const { target, drawing } = await prepareRestore();
+    const { target, drawing } = await prepareBackupRestore();
     const ownIds = await addTestDrawings(target, (await addTestArtist(target, 'Mia')).id, 2);
 
-    await runRestoreFlow(target);
+    await runRestoreBackupFlow(target);
 
     expect(await listArtistNames(target)).toEqual(['Mia']);
     expect(await listPageIds(target, drawing.artistId)).toEqual([drawing.id, ...ownIds]);
   });
 
   test('keeps a birthday that the backup lacks', async () => {
-    const { target } = await prepareRestore();
+    const { target } = await prepareBackupRestore();
     const { id } = await addTestArtist(target, 'Mia');
     await setRecordFields(target, 'artists', id, { birthday: '2020-01-10' });
     await addTestDrawing(target, id);
 
-    await runRestoreFlow(target);
+    await runRestoreBackupFlow(target);
 
     expect(await target.database.read(listArtists)).toMatchObject([{ birthday: '2020-01-10' }]);
   });
@@ -159,7 +163,7 @@ describe('a device with its own drawings by an artist of the same name', () => {
     await addTestDrawing(target, id);
     await transferBackup(source, target);
 
-    await runRestoreFlow(target);
+    await runRestoreBackupFlow(target);
 
     expect(await listArtistNames(target)).toEqual(['Mia', 'Mia']);
   });
@@ -179,7 +183,7 @@ describe('a drawing that was purged after the backup', () => {
     const { source, drawing } = await purgeAfterBackup();
     source.system.confirmationResult = false;
 
-    await runRestoreFlow(source);
+    await runRestoreBackupFlow(source);
 
     expect((await readDrawing(source, drawing.id)).note).toBe('');
     expect(await readDocumentText(source, drawing.originalPath)).toBeNull();
@@ -188,7 +192,7 @@ describe('a drawing that was purged after the backup', () => {
   test('returns to Recently deleted with its text, page and audio', async () => {
     const { source, drawing, voiceNote } = await purgeAfterBackup();
 
-    await runRestoreFlow(source);
+    await runRestoreBackupFlow(source);
 
     const recovered = await readDrawing(source, drawing.id);
     expect(recovered).toMatchObject({ deleted: true, purgedAt: null, note: 'The door is blue' });
@@ -198,7 +202,7 @@ describe('a drawing that was purged after the backup', () => {
 
   test('gets a new retention period', async () => {
     const { source, drawing } = await purgeAfterBackup();
-    await runRestoreFlow(source);
+    await runRestoreBackupFlow(source);
 
     source.clock.now += 29 * millisecondsInDay;
     await purgeExpiredDrawings(source);
@@ -215,8 +219,8 @@ describe('a drawing that was purged after the backup', () => {
     await purgeDrawings(phone, [drawing.id]);
     await syncDevices(phone, tablet);
 
-    await runRestoreFlow(phone);
-    await restoreDrawings(phone, [drawing.id]);
+    await runRestoreBackupFlow(phone);
+    await undeleteDrawings(phone, [drawing.id]);
     await syncDevices(phone, tablet);
 
     const recovered = await readDrawing(tablet, drawing.id);

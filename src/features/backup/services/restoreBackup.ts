@@ -10,7 +10,7 @@ import {
   importRecord,
   mergeDuplicateArtists,
   relinkVoiceNotes,
-  restoreArtistsWithDrawings,
+  undeleteArtistsWithDrawings,
   revertPurge,
 } from '@/features/sync';
 import { findRecord } from '@/lib/database/records';
@@ -79,7 +79,7 @@ async function restoreEntry(
   }
 
   await relinkVoiceNotes(transaction, [merged]);
-  await restoreArtistsWithDrawings(transaction);
+  await undeleteArtistsWithDrawings(transaction);
   if (isNew && record.table === 'artists') {
     const artistIds = (await listArtists(transaction)).map(({ id }) => id);
     const localOnlyIds = difference(artistIds, backup.artistIds);

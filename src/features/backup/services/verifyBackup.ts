@@ -88,8 +88,8 @@ async function verifyManifest(files: FileStore, backupUri: string): Promise<Veri
   return { manifest: { ...manifest, continuations }, damagedPaths };
 }
 
-async function listPurgedIds({ sql }: ReadContext): Promise<string[]> {
-  const rows = await sql
+async function listPurgedIds({ db }: ReadContext): Promise<string[]> {
+  const rows = await db
     .select({ id: drawings.id })
     .from(drawings)
     .where(isNotNull(drawings.purgedAt));

@@ -4,7 +4,7 @@ import { compact } from 'es-toolkit/array';
 import { updateRecord } from '@/lib/database/records';
 import { drawings, voiceNotes } from '@/lib/database/schema/records';
 import { readSettings } from '@/lib/database/settings';
-import { isUnsynced } from '@/lib/database/syncQueue';
+import { matchUnsynced } from '@/lib/database/syncQueue';
 import type { ReadContext } from '@/lib/database/types';
 import type { Services } from '@/lib/services/types';
 
@@ -16,11 +16,11 @@ import { RETENTION_MS } from './retention';
  */
 export function deletePurgedFiles({ database, files }: Services): Promise<void> {
   return database.write(async (transaction) => {
-    const { sql } = transaction;
+    const { db } = transaction;
     const condition = await createCleanupCondition(transaction);
 
-    for (const drawing of await sql.select().from(drawings).where(condition)) {
-      const notes = await sql.select().from(voiceNotes).where(eq(voiceNotes.drawingId, drawing.id));
+    for (const drawing of await db.select().from(drawings).where(condition)) {
+      const notes = await db.select().from(voiceNotes).where(eq(voiceNotes.drawingId, drawing.id));
       const imagePaths = compact([drawing.originalPath, drawing.imagePath, drawing.thumbPath]);
       for (const path of [...imagePaths, ...notes.map((note) => note.path)]) {
         await files.deleteFile(files.getDocumentUri(path));
@@ -48,7 +48,7 @@ async function createCleanupCondition(context: ReadContext): Promise<SQL | undef
     ? and(
         isPurged,
         isRendered,
-        or(not(isUnsynced('drawings')), lte(drawings.purgedAt, retentionStart)),
+        or(not(matchUnsynced('drawings')), lte(drawings.purgedAt, retentionStart)),
       )
     : and(isPurged, or(isRendered, gt(drawings.purgedAt, retentionStart)));
 }

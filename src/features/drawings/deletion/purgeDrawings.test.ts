@@ -12,7 +12,7 @@ import { editDrawings } from '../services/drawingMutations';
 import { deleteDrawings } from './deleteDrawings';
 import { deletePurgedFiles } from './deletePurgedFiles';
 import { purgeDrawings, purgeExpiredDrawings } from './purgeDrawings';
-import { restoreDrawings } from './restoreDrawings';
+import { undeleteDrawings } from './undeleteDrawings';
 
 /** The drawing has four files: the original, the page, the thumbnail and a voice note. */
 async function createDeletedDrawing({ syncEnabled = false } = {}) {
@@ -58,7 +58,7 @@ describe('purgeDrawings', () => {
 
   test('deletes the original of a drawing that was never rendered', async () => {
     const { services, id, originalUri } = await createDeletedDrawing();
-    await services.database.write(async ({ sql }) => sql.update(drawings).set({ imagePath: null }));
+    await services.database.write(async ({ db }) => db.update(drawings).set({ imagePath: null }));
 
     await purgeDrawings(services, [id]);
 
@@ -67,7 +67,7 @@ describe('purgeDrawings', () => {
 
   test('ignores a drawing that has been restored', async () => {
     const { services, id } = await createDeletedDrawing();
-    await restoreDrawings(services, [id]);
+    await undeleteDrawings(services, [id]);
 
     await purgeDrawings(services, [id]);
 
@@ -92,7 +92,7 @@ describe('deletePurgedFiles with sync on', () => {
 
   test('deletes the files once the purge has left the queue', async () => {
     const services = await createUnsyncedPurge();
-    await services.database.write(async ({ sql }) => sql.delete(syncQueue));
+    await services.database.write(async ({ db }) => db.delete(syncQueue));
 
     await deletePurgedFiles(services);
 

@@ -23,8 +23,8 @@ export async function purgeDrawings(services: Services, ids: string[]): Promise<
 
 /** Purges the drawings whose retention period has ended, and completes any interrupted purge. */
 export async function purgeExpiredDrawings(services: Services): Promise<void> {
-  const expiredDrawings = await services.database.read(({ sql, now }) =>
-    sql
+  const expiredDrawings = await services.database.read(({ db, now }) =>
+    db
       .select({ id: drawings.id })
       .from(drawings)
       .where(and(IS_RECENTLY_DELETED, lte(drawings.deletedAt, now - RETENTION_MS))),

@@ -7,7 +7,7 @@ import { deletionStrings } from '@/shared/strings/deletion';
 
 import { getEditableDrawings } from '../services/drawingMutations';
 import { deleteDrawings, type Deletion } from './deleteDrawings';
-import { undoDeletion } from './restoreDrawings';
+import { undoDeletion } from './undeleteDrawings';
 
 /**
  * The returned function confirms, deletes and offers Undo. It resolves to true if it deleted.

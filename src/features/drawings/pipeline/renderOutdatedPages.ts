@@ -17,8 +17,8 @@ export async function renderIfOutdated(services: Services, id: string): Promise<
 
 /** Completes the rendering that an interrupted sync or restore left. It needs no connection. */
 export async function renderOutdatedPages(services: Services): Promise<void> {
-  const outdatedDrawings = await services.database.read(({ sql }) =>
-    sql
+  const outdatedDrawings = await services.database.read(({ db }) =>
+    db
       .select({ id: drawings.id })
       .from(drawings)
       .where(and(eq(drawings.needsRender, true), eq(drawings.deleted, false))),

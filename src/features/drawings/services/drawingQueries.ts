@@ -1,4 +1,4 @@
-import { and, between, eq, inArray, max, type SQL, sql as sqlTemplate } from 'drizzle-orm';
+import { and, between, eq, inArray, max, type SQL, sql } from 'drizzle-orm';
 import { chunk } from 'es-toolkit/array';
 
 import { type Drawing, drawings } from '@/lib/database/schema/records';
@@ -12,35 +12,35 @@ export const PAGE_ORDER_FIELDS = ['artistId', 'deleted', 'position'];
 export const PAGE_ORDER = [drawings.position, drawings.savedAt, drawings.id];
 
 /** Returns the condition that selects the non-deleted drawings of `artistId`. */
-export function isInSketchbook(artistId: string): SQL | undefined {
+export function matchSketchbook(artistId: string): SQL | undefined {
   return and(eq(drawings.deleted, false), eq(drawings.artistId, artistId));
 }
 
 /** Returns the condition that selects the drawings whose `drawnAt` is in `year`. */
-export function isDrawnInYear(year: number): SQL {
+export function matchDrawnYear(year: number): SQL {
   return between(drawings.drawnAt, `${year}-01-01`, `${year}-12-31`);
 }
 
 /** Returns the number of non-deleted drawings of all artists. */
-export async function countDrawings({ sql }: ReadContext): Promise<number> {
-  return sql.$count(drawings, eq(drawings.deleted, false));
+export async function countDrawings({ db }: ReadContext): Promise<number> {
+  return db.$count(drawings, eq(drawings.deleted, false));
 }
 
 /** Returns the ids of the sketchbook's drawings that match `condition`, in page order. */
 export async function listDrawingIds(
-  { sql }: ReadContext,
+  { db }: ReadContext,
   artistId: string,
   condition?: SQL,
 ): Promise<string[]> {
-  const pages = sql
+  const pages = db
     .select({ id: drawings.id })
     .from(drawings)
-    .where(and(isInSketchbook(artistId), condition))
+    .where(and(matchSketchbook(artistId), condition))
     .orderBy(...PAGE_ORDER)
     .as('pages');
   // One string crosses the native boundary much faster than thousands of rows.
-  const [{ joinedIds }] = await sql
-    .select({ joinedIds: sqlTemplate<string | null>`group_concat(${pages.id})` })
+  const [{ joinedIds }] = await db
+    .select({ joinedIds: sql<string | null>`group_concat(${pages.id})` })
     .from(pages);
   return joinedIds?.split(',') ?? [];
 }
@@ -52,10 +52,10 @@ export async function getDrawing(context: ReadContext, id: string): Promise<Draw
 }
 
 /** Returns the drawings with `ids`, deleted or not, in the order of `ids`. */
-export async function getDrawings({ sql }: ReadContext, ids: string[]): Promise<Drawing[]> {
+export async function getDrawings({ db }: ReadContext, ids: string[]): Promise<Drawing[]> {
   const drawingsById = new Map<string, Drawing>();
   for (const batchIds of chunk(ids, MAX_IDS_PER_QUERY)) {
-    const rows = await sql.select().from(drawings).where(inArray(drawings.id, batchIds));
+    const rows = await db.select().from(drawings).where(inArray(drawings.id, batchIds));
     for (const drawing of rows) drawingsById.set(drawing.id, drawing);
   }
   return ids.map((id) => {
@@ -66,10 +66,10 @@ export async function getDrawings({ sql }: ReadContext, ids: string[]): Promise<
 }
 
 /** Returns the position that follows the last page of `artistId`. */
-export async function getNextPosition({ sql }: ReadContext, artistId: string): Promise<number> {
-  const [{ maxPosition }] = await sql
+export async function getNextPosition({ db }: ReadContext, artistId: string): Promise<number> {
+  const [{ maxPosition }] = await db
     .select({ maxPosition: max(drawings.position) })
     .from(drawings)
-    .where(isInSketchbook(artistId));
+    .where(matchSketchbook(artistId));
   return (maxPosition ?? 0) + 1;
 }

@@ -18,7 +18,7 @@ export function CropScreen(): ReactElement {
   const [previousIds, setPreviousIds] = useState<string[]>([]);
   const visitedIds = [...previousIds, id];
 
-  function visitDrawing(nextId: string): void {
+  function openNextDrawing(nextId: string): void {
     setPreviousIds(visitedIds);
     router.setParams({ id: nextId });
   }
@@ -28,7 +28,7 @@ export function CropScreen(): ReactElement {
   return (
     <Screen appearance="viewer">
       {drawing && isReview && (
-        <CropReview drawing={drawing} visitedIds={visitedIds} onVisit={visitDrawing} />
+        <CropReview drawing={drawing} visitedIds={visitedIds} onVisit={openNextDrawing} />
       )}
       {drawing && !isReview && (
         <CropEditor drawing={drawing} title={pageDetailStrings.recrop} onSaved={navigateBack} />

@@ -1,7 +1,7 @@
-import { and, desc, eq, isNotNull, isNull, type SQL, sql as sqlTemplate } from 'drizzle-orm';
+import { and, desc, eq, isNotNull, isNull, type SQL, sql } from 'drizzle-orm';
 import { range } from 'es-toolkit/math';
 
-import { isDrawnInYear, isInSketchbook, listDrawingIds } from '@/features/drawings';
+import { matchDrawnYear, matchSketchbook, listDrawingIds } from '@/features/drawings';
 import { drawings } from '@/lib/database/schema/records';
 import type { ReadContext } from '@/lib/database/types';
 
@@ -24,7 +24,7 @@ export async function readAlbumContents(
   scope: AlbumScope,
 ): Promise<AlbumContents> {
   const listIds = (condition: SQL): Promise<string[]> =>
-    listDrawingIds(context, artistId, and(isInScope(scope), condition));
+    listDrawingIds(context, artistId, and(matchScope(scope), condition));
   const availableIds = await listIds(isNotNull(drawings.imagePath));
   const missingIds = await listIds(isNull(drawings.imagePath));
   return {
@@ -35,20 +35,20 @@ export async function readAlbumContents(
 }
 
 /** Returns the years in which `artistId` has a drawing, latest first. */
-export async function listDrawnYears({ sql }: ReadContext, artistId: string): Promise<number[]> {
-  const year = sqlTemplate`substr(${drawings.drawnAt}, 1, 4)`.mapWith(Number);
-  const rows = await sql
+export async function listDrawnYears({ db }: ReadContext, artistId: string): Promise<number[]> {
+  const year = sql`substr(${drawings.drawnAt}, 1, 4)`.mapWith(Number);
+  const rows = await db
     .selectDistinct({ year })
     .from(drawings)
-    .where(isInSketchbook(artistId))
+    .where(matchSketchbook(artistId))
     .orderBy(desc(year));
   return rows.map((row) => row.year);
 }
 
-function isInScope(scope: AlbumScope): SQL | undefined {
+function matchScope(scope: AlbumScope): SQL | undefined {
   if (scope === 'all') return undefined;
   if (scope === 'favorites') return eq(drawings.favorite, true);
-  return isDrawnInYear(scope);
+  return matchDrawnYear(scope);
 }
 
 /** Volume sizes differ by at most one, so 41 drawings become 21 and 20. */

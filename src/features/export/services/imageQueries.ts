@@ -21,10 +21,10 @@ interface ImageList extends ImageCounts {
 
 /** Lists by artist, then in page order. A missing image leaves a gap in the numbering. */
 export async function listImages(
-  { sql }: ReadContext,
+  { db }: ReadContext,
   selection: ImageSelection,
 ): Promise<ImageList> {
-  const rows = await sql
+  const rows = await db
     .select({
       imagePath: drawings.imagePath,
       title: drawings.title,
@@ -34,7 +34,7 @@ export async function listImages(
     .from(drawings)
     // Sync can deliver a drawing before its artist.
     .leftJoin(artists, eq(artists.id, drawings.artistId))
-    .where(isSelected(selection))
+    .where(matchSelection(selection))
     .orderBy(artists.createdAt, drawings.artistId, ...PAGE_ORDER);
 
   const images = rows.flatMap(({ imagePath, title, drawnAt, artistName }, index) => {
@@ -46,15 +46,15 @@ export async function listImages(
   return { images, availableCount: images.length, missingCount: rows.length - images.length };
 }
 
-export function listLatestDrawings({ sql }: ReadContext, limit: number): Promise<Drawing[]> {
-  return sql
+export function listLatestDrawings({ db }: ReadContext, limit: number): Promise<Drawing[]> {
+  return db
     .select()
     .from(drawings)
-    .where(isSelected('all'))
+    .where(matchSelection('all'))
     .orderBy(desc(drawings.savedAt))
     .limit(limit);
 }
 
-function isSelected(selection: ImageSelection): SQL {
+function matchSelection(selection: ImageSelection): SQL {
   return selection === 'all' ? eq(drawings.deleted, false) : inArray(drawings.id, selection);
 }

@@ -20,7 +20,7 @@ export function DeletedDrawingToolbar({
   ids,
   onRemoved,
 }: DeletedDrawingToolbarProps): ReactElement {
-  const { isPending, restoreDrawings, confirmPurge } = useDeletedDrawingActions(onRemoved);
+  const { isPending, undeleteDrawings, confirmPurge } = useDeletedDrawingActions(onRemoved);
   const shareDrawings = useShareDrawings();
   const isDisabled = ids.length === 0 || isPending;
 
@@ -30,7 +30,7 @@ export function DeletedDrawingToolbar({
         icon={Undo2}
         label={deletionStrings.restore}
         disabled={isDisabled}
-        onPress={() => restoreDrawings(ids)}
+        onPress={() => undeleteDrawings(ids)}
       />
       <ToolbarButton
         icon={Share}

@@ -28,7 +28,7 @@ export function GalleryEmptyState({
 }: GalleryEmptyStateProps): ReactElement {
   return (
     <View style={[styles.container, { paddingBottom: keyboardHeight }]}>
-      <EmptyState {...getContent(query)}>
+      <EmptyState {...describeEmptyResult(query)}>
         {isFiltered(query) ? (
           <Button variant="outlined" label={galleryStrings.showAll} onPress={onShowAll} />
         ) : (
@@ -39,7 +39,7 @@ export function GalleryEmptyState({
   );
 }
 
-function getContent(query: GalleryQuery): ComponentProps<typeof EmptyState> {
+function describeEmptyResult(query: GalleryQuery): ComponentProps<typeof EmptyState> {
   const searchText = query.searchText?.trim();
   if (!searchText)
     return { icon: FILTER_ICONS[query.filter], ...galleryStrings.empty[query.filter] };

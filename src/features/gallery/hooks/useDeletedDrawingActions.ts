@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 
 import { useArtists } from '@/features/artists';
-import { purgeDrawings, restoreDrawings } from '@/features/drawings';
+import { purgeDrawings, undeleteDrawings } from '@/features/drawings';
 import { presentErrorWithRetry } from '@/features/premium';
 import { useServices } from '@/lib/services/context';
 import { showToast } from '@/shared/feedback/toast';
@@ -12,7 +12,7 @@ import { BULK_WRITE_KEY } from './mutationKeys';
 
 interface DeletedDrawingActions {
   isPending: boolean;
-  restoreDrawings: (ids: string[]) => void;
+  undeleteDrawings: (ids: string[]) => void;
   confirmPurge: (ids: string[]) => Promise<void>;
 }
 
@@ -23,7 +23,7 @@ export function useDeletedDrawingActions(onSuccess: () => void): DeletedDrawingA
 
   const restoreMutation = useMutation({
     mutationKey: BULK_WRITE_KEY,
-    mutationFn: (ids: string[]) => restoreDrawings(services, ids),
+    mutationFn: (ids: string[]) => undeleteDrawings(services, ids),
     onSuccess(artistIds) {
       const soleArtist = artists?.find(({ id }) => artistIds.every((artistId) => artistId === id));
       services.system.playHaptic('success');
@@ -55,7 +55,7 @@ export function useDeletedDrawingActions(onSuccess: () => void): DeletedDrawingA
 
   return {
     isPending: restoreMutation.isPending || purgeMutation.isPending,
-    restoreDrawings: restoreMutation.mutate,
+    undeleteDrawings: restoreMutation.mutate,
     confirmPurge,
   };
 }

@@ -1,8 +1,8 @@
-import { and, desc, eq, type SQL, sql as sqlTemplate } from 'drizzle-orm';
+import { and, desc, eq, type SQL, sql } from 'drizzle-orm';
 
 import {
   IS_RECENTLY_DELETED,
-  isInSketchbook,
+  matchSketchbook,
   listDrawingIds,
   PAGE_ORDER,
 } from '@/features/drawings';
@@ -26,21 +26,21 @@ export function searchDrawingIds(
 ): Promise<string[]> {
   const words = searchText === null ? [] : normalizeSearchText(searchText).split(/\s+/);
   // Unlike LIKE, instr gives no character a special meaning. An empty word matches every row.
-  const wordConditions = words.map((word) => sqlTemplate`instr(${drawings.searchText}, ${word})`);
+  const wordConditions = words.map((word) => sql`instr(${drawings.searchText}, ${word})`);
   return listDrawingIds(context, artistId, and(FILTER_CONDITIONS[filter], ...wordConditions));
 }
 
 export async function countDrawingsInFilter(
-  { sql }: ReadContext,
+  { db }: ReadContext,
   artistId: string,
   filter: GalleryFilter,
 ): Promise<number> {
-  return sql.$count(drawings, and(isInSketchbook(artistId), FILTER_CONDITIONS[filter]));
+  return db.$count(drawings, and(matchSketchbook(artistId), FILTER_CONDITIONS[filter]));
 }
 
 /** Returns the restorable drawings of all artists, the latest deletion first. */
-export async function listRecentlyDeletedIds({ sql }: ReadContext): Promise<string[]> {
-  const rows = await sql
+export async function listRecentlyDeletedIds({ db }: ReadContext): Promise<string[]> {
+  const rows = await db
     .select({ id: drawings.id })
     .from(drawings)
     .where(IS_RECENTLY_DELETED)

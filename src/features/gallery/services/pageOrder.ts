@@ -4,7 +4,7 @@ import { isEqual } from 'es-toolkit/predicate';
 import {
   getDrawing,
   getDrawings,
-  isInSketchbook,
+  matchSketchbook,
   listDrawingIds,
   PAGE_ORDER,
 } from '@/features/drawings';
@@ -37,10 +37,10 @@ export function saveMoves(services: Services, artistId: string, moves: Move[]): 
  */
 export function sortByDrawnDate(services: Services, artistId: string): Promise<string[] | null> {
   return editPageOrder(services, artistId, async (transaction, currentIds) => {
-    const sortedRows = await transaction.sql
+    const sortedRows = await transaction.db
       .select({ id: drawings.id })
       .from(drawings)
-      .where(isInSketchbook(artistId))
+      .where(matchSketchbook(artistId))
       .orderBy(drawings.drawnAt, ...PAGE_ORDER);
     const sortedIds = sortedRows.map(({ id }) => id);
     if (isEqual(sortedIds, currentIds)) return null;

@@ -21,8 +21,8 @@ async function createReportFixture(takenDates: (string | null)[]) {
 }
 
 async function listDrawnDates({ database }: TestServices) {
-  const rows = await database.read(({ sql }) =>
-    sql.select().from(drawings).orderBy(drawings.position),
+  const rows = await database.read(({ db }) =>
+    db.select().from(drawings).orderBy(drawings.position),
   );
   return rows.map((drawing) => drawing.drawnAt);
 }

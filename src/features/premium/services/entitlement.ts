@@ -12,11 +12,8 @@ export type BillingServices = Pick<Services, 'billing' | 'database'>;
 const refreshMutex = new Mutex();
 
 /** Returns the stored entitlement, or null if there is none or it has expired. */
-export async function findActiveEntitlement({
-  sql,
-  now,
-}: ReadContext): Promise<Entitlement | null> {
-  const [row] = await sql.select().from(entitlement);
+export async function findActiveEntitlement({ db, now }: ReadContext): Promise<Entitlement | null> {
+  const [row] = await db.select().from(entitlement);
   return isEntitlementActive(row, now) ? row : null;
 }
 
@@ -30,7 +27,7 @@ export function refreshEntitlement({ billing, database }: BillingServices): Prom
 
     return database.write(async (transaction) => {
       if (response.status === 'fulfilled') {
-        await transaction.sql.update(entitlement).set({
+        await transaction.db.update(entitlement).set({
           premium: response.value !== null,
           productId: response.value?.productId ?? null,
           expiresAt: response.value?.expiresAt ?? null,

@@ -7,14 +7,14 @@ import { type Access, FREE_DRAWING_LIMIT } from '../accessRules';
 import { findActiveEntitlement } from './entitlement';
 
 export async function readAccess(context: ReadContext): Promise<Access> {
-  const { sql } = context;
+  const { db } = context;
   const entitlement = await findActiveEntitlement(context);
-  const countedDrawings = await sql
+  const countedDrawings = await db
     .select({ id: drawings.id })
     .from(drawings)
     .where(eq(drawings.deleted, false))
     .limit(FREE_DRAWING_LIMIT);
-  const [firstArtist] = await sql
+  const [firstArtist] = await db
     .select({ id: artists.id })
     .from(artists)
     .where(eq(artists.deleted, false))

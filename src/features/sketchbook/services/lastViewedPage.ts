@@ -5,10 +5,10 @@ import type { ReadContext } from '@/lib/database/types';
 import type { Services } from '@/lib/services/types';
 
 export async function findLastViewedDrawingId(
-  { sql }: ReadContext,
+  { db }: ReadContext,
   artistId: string,
 ): Promise<string | null> {
-  const rows = await sql
+  const rows = await db
     .select()
     .from(lastViewedPages)
     .where(eq(lastViewedPages.artistId, artistId));
@@ -20,8 +20,8 @@ export function saveLastViewedPage(
   artistId: string,
   drawingId: string,
 ): Promise<void> {
-  return database.write(async ({ sql, reportChange }) => {
-    await sql
+  return database.write(async ({ db, reportChange }) => {
+    await db
       .insert(lastViewedPages)
       .values({ artistId, drawingId })
       .onConflictDoUpdate({ target: lastViewedPages.artistId, set: { drawingId } });

@@ -22,11 +22,11 @@ import {
 
 /** Returns the last known server state of those of `keys` that have one. */
 export async function readServerRecords(
-  { sql }: ReadContext,
+  { db }: ReadContext,
   keys: string[],
 ): Promise<Map<string, ServerRecord>> {
   if (keys.length === 0) return new Map();
-  const rows = await sql.select().from(serverRecords).where(inArray(serverRecords.key, keys));
+  const rows = await db.select().from(serverRecords).where(inArray(serverRecords.key, keys));
   return new Map(rows.map((row) => [row.key, row]));
 }
 
@@ -83,26 +83,24 @@ async function mergeWithServer(
 }
 
 async function saveServerRecord(
-  { sql, reportChange }: Transaction,
+  { db, reportChange }: Transaction,
   { key, payload, version }: ServerRecord,
   isReadable: boolean,
 ): Promise<void> {
   const columns = { payload, version, isReadable };
-  await sql
+  await db
     .insert(serverRecords)
     .values({ key, ...columns })
     .onConflictDoUpdate({ target: serverRecords.key, set: columns });
   reportChange({ table: 'serverRecords' });
 }
 
-async function dequeueRecord({ sql }: Transaction, { table, id }: SyncRecord): Promise<void> {
-  await sql
-    .delete(syncQueue)
-    .where(and(eq(syncQueue.tableName, table), eq(syncQueue.recordId, id)));
+async function dequeueRecord({ db }: Transaction, { table, id }: SyncRecord): Promise<void> {
+  await db.delete(syncQueue).where(and(eq(syncQueue.tableName, table), eq(syncQueue.recordId, id)));
 }
 
-async function enqueueRecord({ sql }: Transaction, { table, id }: SyncRecord): Promise<void> {
-  await sql.insert(syncQueue).values({ tableName: table, recordId: id });
+async function enqueueRecord({ db }: Transaction, { table, id }: SyncRecord): Promise<void> {
+  await db.insert(syncQueue).values({ tableName: table, recordId: id });
 }
 
 async function listLocalOnlyArtistIds(context: ReadContext): Promise<string[]> {

@@ -44,7 +44,7 @@ async function expectInvariants(simulation: Simulation) {
 
   const [device] = simulation.devices;
   const allDrawings = await listAllDrawings(device);
-  const allNotes = await device.database.read(({ sql }) => sql.select().from(voiceNotes));
+  const allNotes = await device.database.read(({ db }) => db.select().from(voiceNotes));
   const writtenIds = simulation.writes.map(({ after }) => after.id);
   expect(new Set(allDrawings.map(({ id }) => id))).toEqual(new Set(writtenIds));
 
@@ -58,7 +58,7 @@ async function expectInvariants(simulation: Simulation) {
       expectLatestEdits(drawing, writes);
       await expectVoiceNotes(simulation, drawing, notes, writes);
     } else {
-      expectRestoreToSurvivePurge(drawing, writes);
+      expectUndeleteToSurvivePurge(drawing, writes);
     }
 
     if (drawing.purgedAt === null) await expectCurrentImages(simulation, drawing);
@@ -73,7 +73,7 @@ async function expectConvergence({ devices, zone }: Simulation) {
   for (const { database } of devices) {
     const localRecords = {};
     for (const [tableName, table] of Object.entries(RECORD_TABLES)) {
-      for (const row of await database.read(({ sql }) => sql.select().from(table))) {
+      for (const row of await database.read(({ db }) => db.select().from(table))) {
         localRecords[getRecordKey(tableName, row.id)] = toSyncRecord(tableName, row);
       }
     }
@@ -113,7 +113,7 @@ function expectLatestEdits(drawing, writes: Write[]) {
 }
 
 /** A restore made with the original at hand keeps the drawing, and its text or newer text. */
-function expectRestoreToSurvivePurge(drawing, writes: Write[]) {
+function expectUndeleteToSurvivePurge(drawing, writes: Write[]) {
   const latestWrites = findLatestWrites(writes, 'deleted');
   if (!latestWrites.every(({ after, hadOriginal }) => !after.deleted && hadOriginal)) return;
 

@@ -5,7 +5,7 @@ import type { Transaction } from '@/lib/database/types';
 import type { FileStore } from '@/lib/services/fileStore';
 import { type ChangePage, hasErrorCode } from '@/lib/services/syncStore';
 
-import { restoreArtistsWithDrawings } from '../records/repairs';
+import { undeleteArtistsWithDrawings } from '../records/repairs';
 import { applyServerRecords, readServerRecords } from './applyServerRecords';
 import { sendRequest, type SyncSession } from './syncSession';
 import { clearServerState, readSyncState, updateSyncState } from './syncState';
@@ -54,17 +54,17 @@ async function applyPage(
   await setCloudPresence(transaction, page.uploadedPaths, true);
   await setCloudPresence(transaction, page.deletedPaths, false);
   // On an earlier page, the deletions of the artist's drawings could still follow.
-  if (!page.hasMore) await restoreArtistsWithDrawings(transaction);
+  if (!page.hasMore) await undeleteArtistsWithDrawings(transaction);
   await updateSyncState(transaction, { changeToken: page.token });
 }
 
 async function setCloudPresence(
-  { sql, reportChange }: Transaction,
+  { db, reportChange }: Transaction,
   paths: string[],
   isInCloud: boolean,
 ): Promise<void> {
   if (paths.length === 0) return;
-  await sql
+  await db
     .insert(syncFiles)
     .values(paths.map((path) => ({ path, isInCloud })))
     .onConflictDoUpdate({

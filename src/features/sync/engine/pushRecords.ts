@@ -41,7 +41,7 @@ export async function pushRecords(session: SyncSession): Promise<void> {
 
 /** Returns null if the queue has no entry after `afterSequence`. */
 async function readBatch(context: ReadContext, afterSequence: number): Promise<Batch | null> {
-  const entries = await context.sql
+  const entries = await context.db
     .select()
     .from(syncQueue)
     .where(gt(syncQueue.sequence, afterSequence))
@@ -90,8 +90,8 @@ async function handleFailures(
   for (const { key, error } of failures) {
     if (error.code === 'notFound') {
       // Without its stored version, the record is sent as a new one.
-      await session.services.database.write(({ sql }) =>
-        sql.delete(serverRecords).where(eq(serverRecords.key, key)),
+      await session.services.database.write(({ db }) =>
+        db.delete(serverRecords).where(eq(serverRecords.key, key)),
       );
     } else if (error.code !== 'rejected') {
       throw error;

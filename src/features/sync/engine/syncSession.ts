@@ -44,7 +44,7 @@ export async function openSession(services: Services, signal?: AbortSignal): Pro
 /** A device without records has nothing to disclose, so it follows the signed-in account. */
 async function findBoundAccountId(context: ReadContext): Promise<string | null> {
   for (const table of Object.values(RECORD_TABLES)) {
-    if ((await context.sql.$count(table)) > 0) return (await readSyncState(context)).accountId;
+    if ((await context.db.$count(table)) > 0) return (await readSyncState(context)).accountId;
   }
   return null;
 }

@@ -1,4 +1,4 @@
-import { isNotNull, sql as sqlTemplate } from 'drizzle-orm';
+import { isNotNull, sql } from 'drizzle-orm';
 
 import { RECORD_TABLES } from '@/lib/database/records';
 import {
@@ -10,8 +10,8 @@ import {
 } from '@/lib/database/schema/sync';
 import type { ReadContext, Transaction } from '@/lib/database/types';
 
-export async function readSyncState({ sql }: ReadContext): Promise<SyncState> {
-  const [row] = await sql.select().from(syncState);
+export async function readSyncState({ db }: ReadContext): Promise<SyncState> {
+  const [row] = await db.select().from(syncState);
   return row;
 }
 
@@ -19,7 +19,7 @@ export async function updateSyncState(
   transaction: Transaction,
   fields: Partial<SyncState>,
 ): Promise<void> {
-  await transaction.sql.update(syncState).set(fields);
+  await transaction.db.update(syncState).set(fields);
   transaction.reportChange({ table: 'syncState', fields: Object.keys(fields) });
 }
 
@@ -28,12 +28,12 @@ export async function updateSyncState(
  * sends whatever iCloud turns out to lack. No record or file is deleted.
  */
 export async function clearServerState(transaction: Transaction): Promise<void> {
-  const { sql } = transaction;
+  const { db } = transaction;
   await updateSyncState(transaction, { changeToken: null });
-  await sql.delete(serverRecords);
-  await sql.update(syncFiles).set({ isInCloud: false, isPending: isNotNull(syncFiles.usage) });
+  await db.delete(serverRecords);
+  await db.update(syncFiles).set({ isInCloud: false, isPending: isNotNull(syncFiles.usage) });
   for (const [tableName, table] of Object.entries(RECORD_TABLES)) {
-    await sql.run(sqlTemplate`
+    await db.run(sql`
       insert or ignore into ${syncQueue} (tableName, recordId)
       select ${tableName}, ${table.id} from ${table}`);
   }

@@ -1,4 +1,4 @@
-import { and, eq, getTableColumns, gt, type SQL, sql as sqlTemplate } from 'drizzle-orm';
+import { and, eq, getTableColumns, gt, type SQL, sql } from 'drizzle-orm';
 
 import { renderIfOutdated } from '@/features/drawings';
 import { type SyncFile, syncFiles } from '@/lib/database/schema/sync';
@@ -13,7 +13,7 @@ const BATCH_SIZE = 100;
 /** Downloads stop at this much free space, which stays available for new drawings. */
 const RESERVED_BYTE_COUNT = 200_000_000;
 
-const ROW_ID = sqlTemplate<number>`rowid`;
+const ROW_ID = sql<number>`rowid`;
 const IS_REQUIRED = eq(syncFiles.usage, 'required');
 
 /** Resolves to whether iCloud has the file afterwards. */
@@ -105,8 +105,8 @@ function readPendingFiles(
   condition: SQL | undefined,
   afterRowId: number,
 ): Promise<(SyncFile & { rowId: number })[]> {
-  return services.database.read(({ sql }) =>
-    sql
+  return services.database.read(({ db }) =>
+    db
       .select({ ...getTableColumns(syncFiles), rowId: ROW_ID })
       .from(syncFiles)
       .where(and(eq(syncFiles.isPending, true), condition, gt(ROW_ID, afterRowId)))
@@ -123,8 +123,8 @@ async function processFile(
   const isInCloud = await transferFile(session, file);
   if (file.recordId !== null) await renderIfOutdated(session.services, file.recordId);
 
-  await session.services.database.write(async ({ sql, reportChange }) => {
-    await sql
+  await session.services.database.write(async ({ db, reportChange }) => {
+    await db
       .update(syncFiles)
       .set({ isInCloud, isPending: false })
       .where(eq(syncFiles.path, file.path));

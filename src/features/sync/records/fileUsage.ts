@@ -1,4 +1,4 @@
-import { and, eq, ne, sql as sqlTemplate } from 'drizzle-orm';
+import { and, eq, ne, sql } from 'drizzle-orm';
 
 import { findRecord } from '@/lib/database/records';
 import { type VoiceNote, voiceNotes } from '@/lib/database/schema/records';
@@ -65,16 +65,16 @@ export async function markObsoleteFiles(
 }
 
 async function markReplacedAvatars(
-  { sql }: Transaction,
+  { db }: Transaction,
   artistId: string,
   currentAvatarRef: string,
 ): Promise<void> {
-  await sql
+  await db
     .update(syncFiles)
     .set({ usage: 'obsolete', isPending: true })
     .where(
       and(
-        sqlTemplate`${syncFiles.path} glob 'avatars/*'`,
+        sql`${syncFiles.path} glob 'avatars/*'`,
         eq(syncFiles.recordId, artistId),
         eq(syncFiles.usage, 'required'),
         ne(syncFiles.path, currentAvatarRef),
@@ -83,17 +83,17 @@ async function markReplacedAvatars(
 }
 
 async function setUsage(
-  { sql, reportChange }: Transaction,
+  { db, reportChange }: Transaction,
   file: Pick<SyncFile, 'path' | 'recordId' | 'usage'>,
 ): Promise<void> {
   const columns = { ...file, isPending: true };
-  await sql
+  await db
     .insert(syncFiles)
     .values(columns)
     .onConflictDoUpdate({ target: syncFiles.path, set: columns });
   reportChange({ table: 'syncFiles' });
 }
 
-function listVoiceNotes({ sql }: ReadContext, drawingId: string): Promise<VoiceNote[]> {
-  return sql.select().from(voiceNotes).where(eq(voiceNotes.drawingId, drawingId));
+function listVoiceNotes({ db }: ReadContext, drawingId: string): Promise<VoiceNote[]> {
+  return db.select().from(voiceNotes).where(eq(voiceNotes.drawingId, drawingId));
 }

@@ -29,7 +29,7 @@ function selectSource(first: SyncRecord, second: SyncRecord, fieldName: string):
   if (isPurged(first) !== isPurged(second) && PURGE_FIELDS.includes(fieldName)) {
     return isPurged(first) ? resolvePurge(first, second) : resolvePurge(second, first);
   }
-  return selectLater(first, second, fieldName);
+  return selectLaterRecord(first, second, fieldName);
 }
 
 /**
@@ -37,11 +37,11 @@ function selectSource(first: SyncRecord, second: SyncRecord, fieldName: string):
  * deletion does. A restore therefore keeps its text however late another device purged.
  */
 function resolvePurge(purged: SyncRecord, unpurged: SyncRecord): SyncRecord {
-  return selectLater(purged, unpurged, 'deleted');
+  return selectLaterRecord(purged, unpurged, 'deleted');
 }
 
 /** Settles equal timestamps by comparing values, and returns `first` if those are equal too. */
-function selectLater(first: SyncRecord, second: SyncRecord, fieldName: string): SyncRecord {
+function selectLaterRecord(first: SyncRecord, second: SyncRecord, fieldName: string): SyncRecord {
   const group = FIELD_GROUPS.find((fieldNames) => fieldNames.includes(fieldName)) ?? [fieldName];
   const timeDifference = getLatestTimestamp(first, group) - getLatestTimestamp(second, group);
   if (timeDifference !== 0) return timeDifference > 0 ? first : second;

@@ -15,13 +15,13 @@ import type { SyncRecord } from './syncRecord';
 // ordinary edit, so it syncs to the other devices.
 
 /** Restores each artist that one device deleted while another gave them a drawing. */
-export async function restoreArtistsWithDrawings(transaction: Transaction): Promise<void> {
-  const { sql } = transaction;
-  const visibleDrawings = sql
+export async function undeleteArtistsWithDrawings(transaction: Transaction): Promise<void> {
+  const { db } = transaction;
+  const visibleDrawings = db
     .select({ id: drawings.id })
     .from(drawings)
     .where(and(eq(drawings.deleted, false), eq(drawings.artistId, artists.id)));
-  const deletedArtists = await sql
+  const deletedArtists = await db
     .select()
     .from(artists)
     .where(and(eq(artists.deleted, true), exists(visibleDrawings)));
@@ -100,9 +100,9 @@ function hasSameName(first: Artist, second: Artist): boolean {
 }
 
 /** Includes the drawings in Recently deleted. */
-async function hasDrawings({ sql }: ReadContext, artistId: string): Promise<boolean> {
+async function hasDrawings({ db }: ReadContext, artistId: string): Promise<boolean> {
   const condition = and(eq(drawings.artistId, artistId), isNull(drawings.purgedAt));
-  return (await sql.$count(drawings, condition)) > 0;
+  return (await db.$count(drawings, condition)) > 0;
 }
 
 /**
@@ -119,7 +119,7 @@ export async function relinkVoiceNotes(
   });
   if (drawingIds.length === 0) return;
 
-  const allNotes = await transaction.sql
+  const allNotes = await transaction.db
     .select()
     .from(voiceNotes)
     .where(inArray(voiceNotes.drawingId, drawingIds))

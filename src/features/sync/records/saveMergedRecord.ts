@@ -53,7 +53,7 @@ export async function saveMergedRecord(
   await markRequiredFiles(transaction, local, merged);
 }
 
-async function insertRow({ sql, reportChange }: Transaction, record: SyncRecord): Promise<void> {
+async function insertRow({ db, reportChange }: Transaction, record: SyncRecord): Promise<void> {
   const { table, id } = record;
   const row = {
     id,
@@ -61,12 +61,12 @@ async function insertRow({ sql, reportChange }: Transaction, record: SyncRecord)
     ...getTimestampColumns(record),
     ...getInitialDerivedColumns(record),
   };
-  await sql.insert(RECORD_TABLES[table]).values(row as RecordTypes[RecordTable]);
+  await db.insert(RECORD_TABLES[table]).values(row as RecordTypes[RecordTable]);
   reportChange({ table, id });
 }
 
 async function updateRow(
-  { sql, reportChange }: Transaction,
+  { db, reportChange }: Transaction,
   local: SyncRecord,
   merged: SyncRecord,
 ): Promise<void> {
@@ -82,7 +82,7 @@ async function updateRow(
     ...pick(merged.fields, changedFields),
     ...getChangedDerivedColumns(merged, changedFields),
   };
-  await sql
+  await db
     .update(RECORD_TABLES[table])
     .set({ ...columns, ...timestampColumns } as Partial<RecordTypes[RecordTable]>)
     .where(eq(RECORD_TABLES[table].id, id));

@@ -55,7 +55,7 @@ const IS_AWAITED = and(
 
 /** Returns null while sync is off. Each count reads an index range that is empty when idle. */
 export async function readSyncStatus(context: ReadContext): Promise<SyncStatus | null> {
-  const { sql } = context;
+  const { db } = context;
   const { syncEnabled, lastSyncAt } = await readSettings(context);
 
   function createStatus(kind: SyncStatusKind, itemCount = 0): SyncStatus {
@@ -66,17 +66,17 @@ export async function readSyncStatus(context: ReadContext): Promise<SyncStatus |
   if (!(await readAccess(context)).isPremium) return createStatus('premiumEnded');
 
   const { outcome } = await readSyncState(context);
-  const queuedCount = await sql.$count(syncQueue);
+  const queuedCount = await db.$count(syncQueue);
   if (outcome !== null && outcome !== 'success') {
-    return createStatus(outcome, queuedCount + (await sql.$count(syncFiles, IS_PENDING_UPLOAD)));
+    return createStatus(outcome, queuedCount + (await db.$count(syncFiles, IS_PENDING_UPLOAD)));
   }
 
-  const unreadableCount = await sql.$count(serverRecords, eq(serverRecords.isReadable, false));
+  const unreadableCount = await db.$count(serverRecords, eq(serverRecords.isReadable, false));
   if (outcome !== null && unreadableCount > 0) return createStatus('updateRequired');
 
-  const remainingCount = queuedCount + (await sql.$count(syncFiles, IS_PENDING));
+  const remainingCount = queuedCount + (await db.$count(syncFiles, IS_PENDING));
   if (outcome === null || remainingCount > 0) return createStatus('syncing', remainingCount);
 
-  const awaitedCount = await sql.$count(syncFiles, IS_AWAITED);
+  const awaitedCount = await db.$count(syncFiles, IS_AWAITED);
   return awaitedCount > 0 ? createStatus('awaitingFiles', awaitedCount) : createStatus('upToDate');
 }

@@ -58,7 +58,7 @@ async function recordUntilInterruption() {
 }
 
 async function listSavedDurations() {
-  const rows = await services.database.read(({ sql }) => sql.select().from(voiceNotes));
+  const rows = await services.database.read(({ db }) => db.select().from(voiceNotes));
   return rows.filter((row) => !row.deleted).map((row) => row.durationMs);
 }
 

@@ -1,6 +1,6 @@
-import { and, asc, count, desc, eq, type SQL, sql as sqlTemplate, sum } from 'drizzle-orm';
+import { and, asc, count, desc, eq, type SQL, sql, sum } from 'drizzle-orm';
 
-import { isDrawnInYear, isInSketchbook } from '@/features/drawings';
+import { matchDrawnYear, matchSketchbook } from '@/features/drawings';
 import { type Drawing, drawings } from '@/lib/database/schema/records';
 import type { ReadContext } from '@/lib/database/types';
 import { parseCalendarDate } from '@/shared/utils/calendarDate';
@@ -23,7 +23,7 @@ export async function readYearSummary(
   artistId: string,
   year: number,
 ): Promise<YearSummary> {
-  const isInYear = and(isInSketchbook(artistId), isDrawnInYear(year));
+  const isInYear = and(matchSketchbook(artistId), matchDrawnYear(year));
 
   return {
     year,
@@ -34,17 +34,17 @@ export async function readYearSummary(
   };
 }
 
-async function countByMonth({ sql }: ReadContext, condition?: SQL): Promise<number[]> {
+async function countByMonth({ db }: ReadContext, condition?: SQL): Promise<number[]> {
   // Grouping by day follows the index, so that grouping by month sorts at most 366 rows.
-  const days = sql
+  const days = db
     .select({ drawnAt: drawings.drawnAt, drawingCount: count().as('drawingCount') })
     .from(drawings)
     .where(condition)
     .groupBy(drawings.drawnAt)
     .as('days');
-  const months = await sql
+  const months = await db
     .select({
-      monthIndex: sqlTemplate<number>`substr(${days.drawnAt}, 6, 2) - 1`,
+      monthIndex: sql<number>`substr(${days.drawnAt}, 6, 2) - 1`,
       drawingCount: sum(days.drawingCount).mapWith(Number),
     })
     .from(days)
@@ -55,9 +55,9 @@ async function countByMonth({ sql }: ReadContext, condition?: SQL): Promise<numb
   return monthlyCounts;
 }
 
-async function listFeaturedDrawings({ sql }: ReadContext, condition?: SQL): Promise<Drawing[]> {
+async function listFeaturedDrawings({ db }: ReadContext, condition?: SQL): Promise<Drawing[]> {
   function listLatest(favorite: boolean, limit: number): Promise<Drawing[]> {
-    return sql
+    return db
       .select()
       .from(drawings)
       .where(and(condition, eq(drawings.favorite, favorite)))
@@ -70,14 +70,14 @@ async function listFeaturedDrawings({ sql }: ReadContext, condition?: SQL): Prom
 }
 
 async function findDrawnYear(
-  { sql }: ReadContext,
+  { db }: ReadContext,
   artistId: string,
   order: SQL,
 ): Promise<number | null> {
-  const [drawing] = await sql
+  const [drawing] = await db
     .select({ drawnAt: drawings.drawnAt })
     .from(drawings)
-    .where(isInSketchbook(artistId))
+    .where(matchSketchbook(artistId))
     .orderBy(order)
     .limit(1);
   return drawing ? parseCalendarDate(drawing.drawnAt).getFullYear() : null;

@@ -10,7 +10,7 @@ import { listPageIds } from '@dev/testing/queries';
 
 import { deleteDrawings } from './deleteDrawings';
 import { purgeDrawings } from './purgeDrawings';
-import { restoreDrawings, undoDeletion } from './restoreDrawings';
+import { undeleteDrawings, undoDeletion } from './undeleteDrawings';
 
 /** The account is on the free plan afterward, whatever `drawingCount` is. */
 async function createSketchbook(drawingCount: number) {
@@ -23,12 +23,12 @@ async function createSketchbook(drawingCount: number) {
   return { services, artistId, ids, readIds };
 }
 
-describe('restoreDrawings', () => {
+describe('undeleteDrawings', () => {
   test('returns a drawing to its former page', async () => {
     const { services, ids, readIds } = await createSketchbook(3);
     await deleteDrawings(services, [ids[1]]);
 
-    await restoreDrawings(services, [ids[1]]);
+    await undeleteDrawings(services, [ids[1]]);
 
     expect(await readIds()).toEqual(ids);
   });
@@ -41,7 +41,7 @@ describe('restoreDrawings', () => {
     await deleteDrawings(services, [id]);
     await setRecordFields(services, 'artists', leo.id, { deleted: true });
 
-    await restoreDrawings(services, [id]);
+    await undeleteDrawings(services, [id]);
 
     expect(await readIds()).toEqual([...ids, id]);
   });
@@ -50,7 +50,7 @@ describe('restoreDrawings', () => {
     const { services, ids, readIds } = await createSketchbook(31);
     await deleteDrawings(services, ids.slice(0, 2));
 
-    await expect(restoreDrawings(services, ids.slice(0, 2))).rejects.toMatchObject({
+    await expect(undeleteDrawings(services, ids.slice(0, 2))).rejects.toMatchObject({
       reason: 'drawingLimit',
     });
     expect(await readIds()).toHaveLength(29);
@@ -60,7 +60,7 @@ describe('restoreDrawings', () => {
     const { services, ids, readIds } = await createSketchbook(30);
     await deleteDrawings(services, [ids[0]]);
 
-    await restoreDrawings(services, [ids[0]]);
+    await undeleteDrawings(services, [ids[0]]);
 
     expect(await readIds()).toHaveLength(30);
   });
@@ -70,7 +70,7 @@ describe('restoreDrawings', () => {
     await deleteDrawings(services, ids);
     await purgeDrawings(services, ids);
 
-    await restoreDrawings(services, ids);
+    await undeleteDrawings(services, ids);
 
     expect(await readIds()).toEqual([]);
   });

@@ -22,11 +22,11 @@ import { isRecentlyDeleted } from './retention';
  * Restores those of `ids` that are in Recently deleted, or none of them if they exceed the
  * remaining quota. Returns the id of the artist that received each one.
  */
-export function restoreDrawings({ database }: Services, ids: string[]): Promise<string[]> {
+export function undeleteDrawings({ database }: Services, ids: string[]): Promise<string[]> {
   return database.write(async (transaction) => {
     const deletedDrawings = (await getDrawings(transaction, ids)).filter(isRecentlyDeleted);
     await assertRemainingQuota(transaction, deletedDrawings.length);
-    return restoreRecords(transaction, deletedDrawings);
+    return undeleteRecords(transaction, deletedDrawings);
   });
 }
 
@@ -40,7 +40,7 @@ export function undoDeletion(
     if ((await countDrawings(transaction)) + deletedDrawings.length > previousDrawingCount) {
       await assertRemainingQuota(transaction, deletedDrawings.length);
     }
-    await restoreRecords(transaction, deletedDrawings);
+    await undeleteRecords(transaction, deletedDrawings);
   });
 }
 
@@ -50,7 +50,7 @@ async function assertRemainingQuota(context: ReadContext, drawingCount: number):
   }
 }
 
-async function restoreRecords(
+async function undeleteRecords(
   transaction: Transaction,
   deletedDrawings: Drawing[],
 ): Promise<string[]> {
