@@ -6,9 +6,10 @@ const FEATURE_ROWS = [
   ['premium', 'scanner'],
   ['artists'],
   ['drawings'],
-  ['photo-import', 'voice-notes', 'export', 'year-in-review', 'widget', 'sync'],
-  ['capture', 'sketchbook', 'editor', 'gallery', 'backup'],
-  ['settings', 'onboarding'],
+  ['records', 'voice-notes', 'lighting'],
+  ['photo-import', 'versions', 'export', 'widget', 'sync'],
+  ['capture', 'sketchbook', 'editor', 'gallery', 'backup', 'recovery'],
+  ['album', 'year-in-review', 'paywall', 'settings', 'onboarding'],
 ];
 
 const TEST_FILES = ['**/*.test.{ts,tsx}'];

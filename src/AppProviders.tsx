@@ -2,10 +2,10 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
-import { presentError } from '@/features/premium';
 import { createQueryClient, invalidateAffectedQueries } from '@/lib/query/queryClient';
 import { ServicesContext } from '@/lib/services/context';
 import type { Services } from '@/lib/services/types';
+import { presentError } from '@/shared/feedback/presentError';
 
 interface AppProvidersProps {
   services: Services;

@@ -1,8 +1,9 @@
 import { ExpoRoot } from 'expo-router';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 
 import { AppProviders } from '@/AppProviders';
 import type { Services } from '@/lib/services/types';
+import { runStartupTasks } from '@/runStartupTasks';
 
 const routeContext = require.context('./app');
 
@@ -11,6 +12,8 @@ interface AppRootProps {
 }
 
 export function AppRoot({ services }: AppRootProps): ReactElement {
+  useEffect(() => void runStartupTasks(services), [services]);
+
   return (
     <AppProviders services={services}>
       <ExpoRoot context={routeContext} />

@@ -50,6 +50,8 @@ export function createMemoryFileStore(): MemoryFileStore {
       const prefixLength = joinUri(directoryUri, '').length;
       return listDescendants(directoryUri).filter((uri) => !uri.includes('/', prefixLength));
     },
+    // A directory exists only as the prefix of its files' URIs.
+    createDirectory: async () => {},
     async deleteDirectory(directoryUri) {
       listDescendants(directoryUri).forEach((uri) => contents.delete(uri));
     },

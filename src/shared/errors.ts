@@ -10,6 +10,12 @@ export class UserFacingError extends Error {
   }
 }
 
+/** An error whose cause the user can remove on another screen, such as the Paywall. */
+export abstract class ResolvableError extends Error {
+  /** Opens that screen. Resolves when it has closed, to true if the cause is gone. */
+  abstract requestResolution(): Promise<boolean>;
+}
+
 export class StorageFullError extends UserFacingError {
   constructor(cause?: unknown) {
     super('insufficient free disk space', commonStrings.storageFull, cause);

@@ -57,6 +57,8 @@ export function createBrowserFileStore(): FileStore {
       const prefix = joinUri(directoryUri, '');
       return (await listUris(prefix)).filter((uri) => !uri.includes('/', prefix.length));
     },
+    // A directory exists only as the prefix of its files' URIs.
+    createDirectory: async () => {},
     deleteDirectory: async (directoryUri) =>
       deleteEntries(await listUris(joinUri(directoryUri, ''))),
     getFreeByteCount: async () => (diskSwitches.getState().isFull ? 0 : FREE_BYTE_COUNT),

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-import { createPathSchema, syncRecordSchema } from '@/features/sync';
+import { syncRecordSchema } from '@/features/records';
+import { createPathSchema } from '@/lib/database/syncedFields';
 
 export const FORMAT_NAME = 'cornersun-backup';
 export const FORMAT_VERSION = 1;

@@ -4,7 +4,7 @@ export { FavoriteButton } from './components/FavoriteButton';
 export * from './deletion';
 export { useDrawing, useDrawingIds, useEditDrawing } from './hooks/useDrawings';
 export * from './pipeline';
-export { createSearchText, MAX_NOTE_LENGTH, MAX_TITLE_LENGTH } from './schema';
+export { createSearchText } from './schema';
 export {
   appendToSketchbook,
   editDrawings,

@@ -1,9 +1,6 @@
 import type { Drawing } from '@/lib/database/schema/records';
 import { normalizeSearchText } from '@/shared/utils/normalizeSearchText';
 
-export const MAX_TITLE_LENGTH = 80;
-export const MAX_NOTE_LENGTH = 2000;
-
 /** The fields that change without an effect on the page order or the image. */
 export type DrawingEdit = Partial<Pick<Drawing, 'title' | 'note' | 'drawnAt' | 'favorite'>>;
 

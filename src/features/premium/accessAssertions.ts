@@ -1,3 +1,5 @@
+import { ResolvableError } from '@/shared/errors';
+
 import {
   type Access,
   canAddArtist,
@@ -5,15 +7,20 @@ import {
   getRemainingDrawingCount,
   type PaywallReason,
 } from './accessRules';
+import { requestPremium } from './services/paywall';
 
 // Services call these inside the transaction that writes, with the `Access` read in it.
 
-export class PremiumRequiredError extends Error {
+export class PremiumRequiredError extends ResolvableError {
   readonly reason: PaywallReason;
 
   constructor(reason: PaywallReason) {
     super(`operation requires an active entitlement, reason: ${reason}`);
     this.reason = reason;
+  }
+
+  requestResolution(): Promise<boolean> {
+    return requestPremium(this.reason);
   }
 }
 

@@ -20,6 +20,5 @@ export { useEntitlementRefresh } from './hooks/useEntitlementRefresh';
 export { useRestorePurchases } from './hooks/useRestorePurchases';
 export { refreshEntitlement } from './services/entitlement';
 export { requestPremium } from './services/paywall';
-export { presentError, presentErrorWithRetry } from './services/presentError';
 export { readAccess } from './services/readAccess';
 export { PaywallScreen } from './screens/PaywallScreen';

@@ -4,8 +4,9 @@ import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 import { DatabaseOpenError } from '@/shared/errors';
 
 import { applyMigrations } from './applyMigrations';
+import type { DatabaseChange } from './changes';
 import { runTransaction } from './runTransaction';
-import type { Database, DatabaseChange, SqliteConnection } from './types';
+import type { CommitListener, Database, SqliteConnection } from './types';
 
 // `synchronous = FULL` makes a commit durable before the app reports the drawing as saved.
 const CONNECTION_PRAGMAS = `
@@ -24,7 +25,7 @@ export function createDatabase(
   getCurrentTime: () => number,
 ): Database {
   const mutex = new Mutex();
-  const listeners = new Set<(changes: DatabaseChange[]) => void>();
+  const listeners = new Set<CommitListener>();
   let database: OpenDatabase | undefined;
 
   function runExclusive<Result>(
@@ -39,14 +40,14 @@ export function createDatabase(
   return {
     read: (callback) => runExclusive(({ db }) => callback({ db, now: getCurrentTime() })),
 
-    async write(callback) {
+    async write(callback, origin = 'local') {
       const changes: DatabaseChange[] = [];
       const result = await runExclusive(({ connection, db }) =>
         runTransaction(connection, () =>
           callback({ db, now: getCurrentTime(), reportChange: (change) => changes.push(change) }),
         ),
       );
-      listeners.forEach((listener) => listener(changes));
+      listeners.forEach((listener) => listener(changes, origin));
       return result;
     },
 

@@ -2,8 +2,10 @@ import { eq, sql } from 'drizzle-orm';
 import { memoize } from 'es-toolkit/function';
 import { mapValues } from 'es-toolkit/object';
 
+import { describeUpdate } from './changes';
 import { artists, drawings, voiceNotes } from './schema/records';
 import type { Artist, Drawing, VoiceNote } from './schema/records';
+import { SYNCED_FIELDS } from './syncedFields';
 import type { ReadContext, Transaction } from './types';
 
 export const RECORD_TABLES = { artists, drawings, voiceNotes };
@@ -19,32 +21,6 @@ export type RecordTable = keyof RecordTypes;
 type Timestamps = Pick<RecordTypes[RecordTable], 'updatedAt' | 'fieldUpdatedAt'>;
 
 export type RecordFields<Table extends RecordTable> = Omit<RecordTypes[Table], keyof Timestamps>;
-
-/** The fields that have a timestamp in `fieldUpdatedAt` and are included in sync and backups. */
-export const SYNCED_FIELDS = {
-  artists: ['name', 'birthday', 'avatarKind', 'avatarRef', 'createdAt', 'deleted'],
-  drawings: [
-    'artistId',
-    'position',
-    'originalPath',
-    'originalWidth',
-    'originalHeight',
-    'corners',
-    'autoCorners',
-    'rotation',
-    'title',
-    'note',
-    'drawnAt',
-    'savedAt',
-    'favorite',
-    'needsReview',
-    'voiceNoteId',
-    'deleted',
-    'deletedAt',
-    'purgedAt',
-  ],
-  voiceNotes: ['drawingId', 'path', 'durationMs', 'createdAt', 'deleted'],
-} as const satisfies { [Table in RecordTable]: (keyof RecordTypes[Table])[] };
 
 /** Every visible item looks up its record, and building the query costs more than running it. */
 const getLookupQueries = memoize((db: ReadContext['db']) =>
@@ -70,15 +46,16 @@ export async function findRecord<Table extends RecordTable>(
 export async function insertRecord<Table extends RecordTable>(
   transaction: Transaction,
   tableName: Table,
-  fields: RecordFields<Table>,
+  fields: Omit<(typeof RECORD_TABLES)[Table]['$inferInsert'], keyof Timestamps>,
 ): Promise<RecordTypes[Table]> {
   const updatedAt = transaction.now;
-  const fieldUpdatedAt = createFieldTimestamps(tableName, fields, updatedAt);
-  const record = { ...fields, updatedAt, fieldUpdatedAt } as RecordTypes[Table];
-
-  await transaction.db.insert(RECORD_TABLES[tableName as RecordTable]).values(record);
+  const fieldUpdatedAt = createFieldTimestamps(SYNCED_FIELDS[tableName], updatedAt);
+  const [record] = await transaction.db
+    .insert(RECORD_TABLES[tableName as RecordTable])
+    .values({ ...fields, updatedAt, fieldUpdatedAt } as RecordTypes[RecordTable])
+    .returning();
   transaction.reportChange({ table: tableName, id: record.id });
-  return record;
+  return record as RecordTypes[Table];
 }
 
 /** Writes `fields` to `record`, which must have been read in `transaction`. */
@@ -93,7 +70,7 @@ export async function updateRecord<Table extends RecordTable>(
     .update(table)
     .set({ ...fields, ...advanceTimestamps(transaction, tableName, record, fields) })
     .where(eq(table.id, record.id));
-  transaction.reportChange({ table: tableName, id: record.id, fields: Object.keys(fields) });
+  transaction.reportChange(describeUpdate(tableName, fields, record.id));
 }
 
 /**
@@ -114,7 +91,7 @@ export async function updateRecords<Table extends RecordTable>(
     const fields = getFields(record, index);
     const timestamps = advanceTimestamps(transaction, tableName, record, fields);
     columnsById[record.id] = { ...fields, ...timestamps };
-    transaction.reportChange({ table: tableName, id: record.id, fields: Object.keys(fields) });
+    transaction.reportChange(describeUpdate(tableName, fields, record.id));
   }
 
   // json_each makes a row of each entry, and ->> reads one of the entry's properties as a SQL value.
@@ -132,18 +109,13 @@ function advanceTimestamps(
   record: Timestamps,
   fields: object,
 ): Timestamps {
-  const fieldUpdatedAt = {
-    ...record.fieldUpdatedAt,
-    ...createFieldTimestamps(tableName, fields, Math.max(now, record.updatedAt + 1)),
-  };
-  return { updatedAt: Math.max(...Object.values(fieldUpdatedAt)), fieldUpdatedAt };
+  const syncedFields = SYNCED_FIELDS[tableName].filter((field) => field in fields);
+  const updatedAt =
+    syncedFields.length > 0 ? Math.max(now, record.updatedAt + 1) : record.updatedAt;
+  const timestamps = createFieldTimestamps(syncedFields, updatedAt);
+  return { updatedAt, fieldUpdatedAt: { ...record.fieldUpdatedAt, ...timestamps } };
 }
 
-function createFieldTimestamps(
-  tableName: RecordTable,
-  fields: object,
-  timestamp: number,
-): Record<string, number> {
-  const syncedFields = SYNCED_FIELDS[tableName].filter((field) => field in fields);
-  return Object.fromEntries(syncedFields.map((field) => [field, timestamp]));
+function createFieldTimestamps(fields: string[], timestamp: number): Record<string, number> {
+  return Object.fromEntries(fields.map((field) => [field, timestamp]));
 }

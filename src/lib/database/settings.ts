@@ -1,3 +1,4 @@
+import { describeUpdate } from './changes';
 import { type Settings, settings } from './schema/local';
 import type { ReadContext, Transaction } from './types';
 
@@ -11,5 +12,5 @@ export async function updateSettings(
   fields: Partial<Settings>,
 ): Promise<void> {
   await transaction.db.update(settings).set(fields);
-  transaction.reportChange({ table: 'settings', fields: Object.keys(fields) });
+  transaction.reportChange(describeUpdate('settings', fields));
 }

@@ -1,5 +1,7 @@
 import type { SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 
+import type { DatabaseChange } from './changes';
+
 type SqlValue = string | number | null;
 
 export interface SqliteConnection {
@@ -10,14 +12,13 @@ export interface SqliteConnection {
   isInTransaction(): Promise<boolean>;
 }
 
-/** A committed write. An absent `id` means any row, and absent `fields` means every field. */
-export interface DatabaseChange {
-  table: string;
-  id?: string;
-  fields?: readonly string[];
-}
+/** `sync` marks a commit that stores iCloud's state, and so needs no further sync. */
+export type CommitOrigin = 'local' | 'sync';
+
+export type CommitListener = (changes: DatabaseChange[], origin: CommitOrigin) => void;
 
 export interface ReadContext {
+  /** The Drizzle query builder. */
   db: SqliteRemoteDatabase;
   /** Epoch milliseconds at the start of the read or transaction. */
   now: number;
@@ -34,7 +35,11 @@ export interface Transaction extends ReadContext {
  */
 export interface Database {
   read<Result>(callback: (context: ReadContext) => Promise<Result>): Promise<Result>;
-  write<Result>(callback: (transaction: Transaction) => Promise<Result>): Promise<Result>;
+  /** `origin` defaults to `local`. */
+  write<Result>(
+    callback: (transaction: Transaction) => Promise<Result>,
+    origin?: CommitOrigin,
+  ): Promise<Result>;
   /** Returns the function that unsubscribes `listener`. */
-  subscribeToChanges(listener: (changes: DatabaseChange[]) => void): () => void;
+  subscribeToChanges(listener: CommitListener): () => void;
 }

@@ -19,6 +19,7 @@ export function createFileStore(): FileStore {
     moveFile: (sourceUri, destinationUri) =>
       createFile(destinationUri, (file) => new File(sourceUri).move(file)),
     deleteFile: async (uri) => deleteEntry(new File(uri)),
+    createDirectory: async (directoryUri) => createDirectory(directoryUri),
     deleteDirectory: async (directoryUri) => deleteEntry(new Directory(directoryUri)),
     async getFileSize(uri) {
       const file = new File(uri);
@@ -46,12 +47,16 @@ async function createFile(
 ): Promise<void> {
   try {
     // `File.parentDirectory` decodes the URI and does not encode square brackets again.
-    const directory = new Directory(uri.slice(0, uri.lastIndexOf('/')));
-    if (!directory.exists) directory.create({ intermediates: true });
+    createDirectory(uri.slice(0, uri.lastIndexOf('/')));
     await writeFile(new File(uri));
   } catch (error) {
     throw convertWriteError(error);
   }
+}
+
+function createDirectory(directoryUri: string): void {
+  const directory = new Directory(directoryUri);
+  if (!directory.exists) directory.create({ intermediates: true });
 }
 
 function deleteEntry(entry: File | Directory): void {

@@ -2,6 +2,7 @@ import type { FileStore } from '@/lib/services/fileStore';
 import type { Services } from '@/lib/services/types';
 
 import { hasFile } from './hasFile';
+import { getStagingUri } from './staging';
 
 export function hasDocumentFile(files: FileStore, path: string): Promise<boolean> {
   return hasFile(files, files.getDocumentUri(path));
@@ -13,7 +14,7 @@ export async function addDocumentFile(
   path: string,
   writeFile: (stagedUri: string) => Promise<void>,
 ): Promise<void> {
-  const stagedUri = files.getCacheUri(`staging/${createId()}`);
+  const stagedUri = getStagingUri(files, createId());
   try {
     await writeFile(stagedUri);
     // A restore and a sync can fetch the same path at once. Its contents never differ.

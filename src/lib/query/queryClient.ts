@@ -1,7 +1,6 @@
 import { notifyManager, type Query, QueryClient } from '@tanstack/react-query';
 
-import { type Dependency, isAffectedByChanges } from '@/lib/database/dependencies';
-import type { DatabaseChange } from '@/lib/database/types';
+import { type DatabaseChange, type Dependency, isAffectedByChanges } from '@/lib/database/changes';
 
 declare module '@tanstack/react-query' {
   interface Register {

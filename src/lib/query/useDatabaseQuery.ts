@@ -1,6 +1,6 @@
 import { keepPreviousData, type QueryKey, useQuery } from '@tanstack/react-query';
 
-import type { Dependency } from '@/lib/database/dependencies';
+import type { Dependency } from '@/lib/database/changes';
 import type { ReadContext } from '@/lib/database/types';
 import { useServices } from '@/lib/services/context';
 

@@ -22,6 +22,8 @@ export interface FileStore {
   getFileChecksum(uri: string): Promise<string>;
   /** Returns the URIs of the files directly inside `directoryUri`, which need not exist. */
   listFiles(directoryUri: string): Promise<string[]>;
+  /** Does nothing if `directoryUri` exists. */
+  createDirectory(directoryUri: string): Promise<void>;
   /** Deletes `directoryUri` and its contents. Does nothing if it does not exist. */
   deleteDirectory(directoryUri: string): Promise<void>;
   getFreeByteCount(): Promise<number>;

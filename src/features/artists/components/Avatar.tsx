@@ -2,8 +2,9 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { Artist } from '@/lib/database/schema/records';
+import { useHasFile } from '@/lib/files/useHasFile';
+import { useServices } from '@/lib/services/context';
 
-import { useAvatarPhotoUri } from '../hooks/useAvatarPhotoUri';
 import { getAvatarPreset } from '../utils/avatarPresets';
 import { AvatarPhoto } from './AvatarPhoto';
 import { IconBadge } from './IconBadge';
@@ -14,9 +15,10 @@ interface AvatarProps {
 }
 
 export function Avatar({ artist, size }: AvatarProps): ReactElement {
-  const photoUri = useAvatarPhotoUri(artist);
-  if (photoUri === undefined) return <View style={{ width: size, height: size }} />;
-  if (photoUri !== null) return <AvatarPhoto uri={photoUri} size={size} />;
+  const { files } = useServices();
+  const hasPhoto = useHasFile(artist.avatarKind === 'photo' ? artist.avatarRef : null);
+  if (hasPhoto === undefined) return <View style={{ width: size, height: size }} />;
+  if (hasPhoto) return <AvatarPhoto uri={files.getDocumentUri(artist.avatarRef)} size={size} />;
 
   const { icon, color } = getAvatarPreset(artist.avatarRef);
   return <IconBadge icon={icon} color={color} size={size} />;

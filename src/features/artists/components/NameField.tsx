@@ -1,13 +1,12 @@
 import { type ReactElement, useEffect, useRef } from 'react';
 import { AccessibilityInfo, type TextInput } from 'react-native';
 
+import { MAX_NAME_LENGTH } from '@/lib/database/syncedFields';
 import { AppText } from '@/shared/components/AppText';
 import { LimitedTextInput } from '@/shared/components/LimitedTextInput';
 import { artistStrings } from '@/shared/strings/artists';
 import { createThemedStyles } from '@/shared/theme/createThemedStyles';
 import { fontWeights, sizes, spacing } from '@/shared/theme/tokens';
-
-import { MAX_NAME_LENGTH } from '../schema';
 
 interface NameFieldProps {
   name: string;

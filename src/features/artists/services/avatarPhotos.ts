@@ -1,4 +1,5 @@
 import type { StagedFile } from '@/lib/files/commitWithFiles';
+import { getStagingUri } from '@/lib/files/staging';
 import type { Services } from '@/lib/services/types';
 import { assertDecodableSize } from '@/shared/utils/imageSize';
 
@@ -35,7 +36,7 @@ export async function stagePhoto(
   photo: PendingPhoto | null,
 ): Promise<StagedFile[]> {
   if (!photo) return [];
-  const stagedUri = files.getCacheUri(`avatars/${createId()}.jpg`);
+  const stagedUri = getStagingUri(files, `${createId()}.jpg`);
   await files.copyFile(photo.uri, stagedUri);
   return [{ stagedUri, path: photo.avatarRef }];
 }

@@ -1,7 +1,7 @@
 import { lightFormat } from 'date-fns/lightFormat';
 import { chunk } from 'es-toolkit/array';
 
-import { findRequiredPath, toSyncRecord } from '@/features/sync';
+import { findRequiredPath, toSyncRecord } from '@/features/records';
 import { findRecord } from '@/lib/database/records';
 import { hasDocumentFile } from '@/lib/files/documentFiles';
 import { joinUri } from '@/lib/files/joinUri';

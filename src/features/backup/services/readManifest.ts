@@ -1,6 +1,6 @@
 import type { z } from 'zod';
 
-import { hasInvalidPath } from '@/features/sync';
+import { hasInvalidPath } from '@/lib/database/syncedFields';
 import { hasFile } from '@/lib/files/hasFile';
 import { joinUri } from '@/lib/files/joinUri';
 import type { FileStore } from '@/lib/services/fileStore';

@@ -12,7 +12,7 @@ import {
   relinkVoiceNotes,
   undeleteArtistsWithDrawings,
   revertPurge,
-} from '@/features/sync';
+} from '@/features/records';
 import { findRecord } from '@/lib/database/records';
 import type { Transaction } from '@/lib/database/types';
 import { addDocumentFile, hasDocumentFile } from '@/lib/files/documentFiles';

@@ -2,6 +2,7 @@ import { and, lte } from 'drizzle-orm';
 
 import { updateRecords } from '@/lib/database/records';
 import { drawings } from '@/lib/database/schema/records';
+import { PURGED_VALUES } from '@/lib/database/syncedFields';
 import type { Services } from '@/lib/services/types';
 
 import { getDrawings } from '../services/drawingQueries';
@@ -15,7 +16,7 @@ import { IS_RECENTLY_DELETED, isRecentlyDeleted, RETENTION_MS } from './retentio
 export async function purgeDrawings(services: Services, ids: string[]): Promise<void> {
   await services.database.write(async (transaction) => {
     const deletedDrawings = (await getDrawings(transaction, ids)).filter(isRecentlyDeleted);
-    const fields = { purgedAt: transaction.now, title: '', note: '', searchText: '' };
+    const fields = { ...PURGED_VALUES, purgedAt: transaction.now, searchText: '' };
     await updateRecords(transaction, 'drawings', deletedDrawings, () => fields);
   });
   await deletePurgedFiles(services);

@@ -1,6 +1,6 @@
-import { presentError, presentErrorWithRetry } from '@/features/premium';
 import { useServices } from '@/lib/services/context';
 import type { Services } from '@/lib/services/types';
+import { presentError, presentErrorWithRetry } from '@/shared/feedback/presentError';
 import { showToast } from '@/shared/feedback/toast';
 import { commonStrings } from '@/shared/strings/common';
 import { deletionStrings } from '@/shared/strings/deletion';

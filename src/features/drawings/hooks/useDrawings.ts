@@ -1,10 +1,10 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
-import { presentErrorWithRetry } from '@/features/premium';
 import { findRecord } from '@/lib/database/records';
 import type { Drawing } from '@/lib/database/schema/records';
 import { useDatabaseQuery } from '@/lib/query/useDatabaseQuery';
 import { useServices } from '@/lib/services/context';
+import { presentErrorWithRetry } from '@/shared/feedback/presentError';
 
 import type { DrawingEdit } from '../schema';
 import { editDrawings } from '../services/drawingMutations';

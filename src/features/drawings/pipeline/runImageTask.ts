@@ -1,6 +1,7 @@
 import { Mutex } from 'async-mutex';
 
 import { deleteUnusedFiles } from '@/lib/files/deleteUnusedFiles';
+import { getStagingUri } from '@/lib/files/staging';
 import type { ImageNormalizer } from '@/lib/services/imageNormalizer';
 import type { Services } from '@/lib/services/types';
 import { StorageFullError } from '@/shared/errors';
@@ -33,7 +34,7 @@ export function runImageTask<Result>(
       return jpeg;
     },
     createUri() {
-      const uri = files.getCacheUri(`${createId()}.jpg`);
+      const uri = getStagingUri(files, `${createId()}.jpg`);
       stagedUris.push(uri);
       return uri;
     },
@@ -41,6 +42,8 @@ export function runImageTask<Result>(
 
   return mutex.runExclusive(async () => {
     if ((await files.getFreeByteCount()) < MIN_FREE_BYTE_COUNT) throw new StorageFullError();
+    // OpenCV does not create the directory of the file that it writes.
+    await files.createDirectory(getStagingUri(files, ''));
     try {
       return await task(staging);
     } finally {

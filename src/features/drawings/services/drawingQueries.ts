@@ -1,13 +1,14 @@
 import { and, between, eq, inArray, max, type SQL, sql } from 'drizzle-orm';
 import { chunk } from 'es-toolkit/array';
 
+import type { FieldName } from '@/lib/database/changes';
 import { type Drawing, drawings } from '@/lib/database/schema/records';
 import type { ReadContext } from '@/lib/database/types';
 
 const MAX_IDS_PER_QUERY = 500;
 
 /** The fields that decide which drawings a sketchbook has, and their order. */
-export const PAGE_ORDER_FIELDS = ['artistId', 'deleted', 'position'];
+export const PAGE_ORDER_FIELDS: FieldName<'drawings'>[] = ['artistId', 'deleted', 'position'];
 
 export const PAGE_ORDER = [drawings.position, drawings.savedAt, drawings.id];
 
@@ -32,16 +33,12 @@ export async function listDrawingIds(
   artistId: string,
   condition?: SQL,
 ): Promise<string[]> {
-  const pages = db
-    .select({ id: drawings.id })
-    .from(drawings)
-    .where(and(matchSketchbook(artistId), condition))
-    .orderBy(...PAGE_ORDER)
-    .as('pages');
+  const order = sql.join(PAGE_ORDER, sql`, `);
   // One string crosses the native boundary much faster than thousands of rows.
   const [{ joinedIds }] = await db
-    .select({ joinedIds: sql<string | null>`group_concat(${pages.id})` })
-    .from(pages);
+    .select({ joinedIds: sql<string | null>`group_concat(${drawings.id} order by ${order})` })
+    .from(drawings)
+    .where(and(matchSketchbook(artistId), condition));
   return joinedIds?.split(',') ?? [];
 }
 

@@ -9,6 +9,7 @@ import { StyleSheet, View } from 'react-native';
 import { recropDrawing } from '@/features/drawings';
 import { FULL_FRAME_CORNERS } from '@/features/scanner';
 import type { Drawing } from '@/lib/database/schema/records';
+import { useHasFile } from '@/lib/files/useHasFile';
 import { useServices } from '@/lib/services/context';
 import { AppText } from '@/shared/components/AppText';
 import { EmptyState } from '@/shared/components/EmptyState';
@@ -23,7 +24,6 @@ import { sizes, spacing } from '@/shared/theme/tokens';
 import { navigateBack } from '@/shared/utils/navigation';
 
 import { useCropState } from '../hooks/useCropState';
-import { useHasOriginal } from '../hooks/useHasOriginal';
 import { CropCanvas } from './CropCanvas';
 
 interface CropEditorProps {
@@ -47,7 +47,7 @@ export function CropEditor({
     mutationFn: () => recropDrawing(services, drawing.id, crop.corners),
   });
   const isSaving = recropMutation.isPending || recropMutation.isSuccess;
-  const hasPhoto = useHasOriginal(drawing);
+  const hasPhoto = useHasFile(drawing.originalPath) ?? drawing.imagePath !== null;
 
   function saveCrop(): void {
     recropMutation.mutate(undefined, {

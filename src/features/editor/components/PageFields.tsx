@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { DrawingDates, MAX_NOTE_LENGTH, MAX_TITLE_LENGTH } from '@/features/drawings';
+import { DrawingDates } from '@/features/drawings';
 import { AccessNotice } from '@/features/premium';
 import { VoiceNoteRow } from '@/features/voice-notes';
 import type { Artist, Drawing } from '@/lib/database/schema/records';
+import { MAX_NOTE_LENGTH, MAX_TITLE_LENGTH } from '@/lib/database/syncedFields';
 import { AppText } from '@/shared/components/AppText';
 import { drawingStrings } from '@/shared/strings/drawings';
 import { pageDetailStrings } from '@/shared/strings/editor';

@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 
 import { editDrawings, getDrawing } from '@/features/drawings';
 import type { Drawing } from '@/lib/database/schema/records';
+import { getFieldTimestamp } from '@/lib/database/syncedFields';
 import { useServices } from '@/lib/services/context';
 import { useAppStateChange } from '@/shared/hooks/useAppStateChange';
 
@@ -27,7 +28,7 @@ export function useAutosavedText(drawing: Drawing, field: TextField): AutosavedT
       async saveText(text) {
         await editDrawings(services, [drawing.id], { [field]: text });
         const saved = await services.database.read((context) => getDrawing(context, drawing.id));
-        return saved.fieldUpdatedAt[field];
+        return getFieldTimestamp(saved, field);
       },
       onError: (failure) => void reportSaveFailure(services, field, failure),
     }),
@@ -37,6 +38,6 @@ export function useAutosavedText(drawing: Drawing, field: TextField): AutosavedT
   useAppStateChange(saveDraft);
   useEffect(() => () => void closeAutosave(), [closeAutosave]);
 
-  const stored = { text: drawing[field], updatedAt: drawing.fieldUpdatedAt[field] };
+  const stored = { text: drawing[field], updatedAt: getFieldTimestamp(drawing, field) };
   return { text: getLatestText(stored, draft), setText, saveDraft };
 }

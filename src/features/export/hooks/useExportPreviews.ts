@@ -1,4 +1,5 @@
 import { countDrawings, getDrawings } from '@/features/drawings';
+import type { Dependency } from '@/lib/database/changes';
 import type { Drawing } from '@/lib/database/schema/records';
 import { useDatabaseQuery } from '@/lib/query/useDatabaseQuery';
 
@@ -6,7 +7,7 @@ import { type AlbumScope, listDrawnYears, readAlbumContents } from '../album/alb
 import { listLatestDrawings } from '../services/imageQueries';
 
 const PREVIEW_DRAWING_COUNT = 4;
-const DEPENDENCIES = [{ table: 'drawings' }];
+const DEPENDENCIES: Dependency[] = [{ table: 'drawings' }];
 
 interface AllImagesPreview {
   drawingCount: number;

@@ -1,3 +1,4 @@
+import { getStagingUri } from '@/lib/files/staging';
 import type { FileStore } from '@/lib/services/fileStore';
 
 /**
@@ -5,7 +6,7 @@ import type { FileStore } from '@/lib/services/fileStore';
  * its own files, because the receiving app can read them after the share sheet has closed.
  */
 export async function resetStagingDirectory(files: FileStore): Promise<string> {
-  const directoryUri = files.getCacheUri('exports');
+  const directoryUri = getStagingUri(files, 'exports');
   await files.deleteDirectory(directoryUri);
   return directoryUri;
 }

@@ -2,8 +2,8 @@ import { useMutation } from '@tanstack/react-query';
 
 import { useArtists } from '@/features/artists';
 import { purgeDrawings, undeleteDrawings } from '@/features/drawings';
-import { presentErrorWithRetry } from '@/features/premium';
 import { useServices } from '@/lib/services/context';
+import { presentErrorWithRetry } from '@/shared/feedback/presentError';
 import { showToast } from '@/shared/feedback/toast';
 import { commonStrings } from '@/shared/strings/common';
 import { deletionStrings } from '@/shared/strings/deletion';

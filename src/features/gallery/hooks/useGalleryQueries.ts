@@ -2,6 +2,7 @@ import { useQuery, useQueryClient, type UseQueryOptions } from '@tanstack/react-
 import { memoize, noop } from 'es-toolkit/function';
 
 import { getDrawings, PAGE_ORDER_FIELDS } from '@/features/drawings';
+import type { FieldName } from '@/lib/database/changes';
 import type { Drawing } from '@/lib/database/schema/records';
 import type { Database } from '@/lib/database/types';
 import { useDatabaseQuery } from '@/lib/query/useDatabaseQuery';
@@ -15,7 +16,7 @@ import {
 } from '../services/galleryQueries';
 import type { GalleryFilter, GalleryQuery } from '../utils/galleryQuery';
 
-const FILTER_FIELDS: Record<GalleryFilter, string[]> = {
+const FILTER_FIELDS: Record<GalleryFilter, FieldName<'drawings'>[]> = {
   all: PAGE_ORDER_FIELDS,
   favorites: [...PAGE_ORDER_FIELDS, 'favorite'],
   needsReview: [...PAGE_ORDER_FIELDS, 'needsReview'],
@@ -49,7 +50,7 @@ export function useMatches(artistId: string, query: GalleryQuery): Matches | nul
   const queryClient = useQueryClient();
   // An empty search runs too, which loads the search index before the first keystroke.
   const isSearching = query.searchText !== null;
-  const fields = [...FILTER_FIELDS[query.filter], ...(isSearching ? ['searchText'] : [])];
+  const fields = [...FILTER_FIELDS[query.filter], ...(isSearching ? ['searchText' as const] : [])];
 
   return useDatabaseQuery({
     queryKey: ['gallery', 'matches', artistId, query],

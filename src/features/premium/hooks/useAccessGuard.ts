@@ -2,11 +2,11 @@ import { useRef } from 'react';
 
 import type { Database } from '@/lib/database/types';
 import { useServices } from '@/lib/services/context';
+import { presentError } from '@/shared/feedback/presentError';
 
 import { PremiumRequiredError } from '../accessAssertions';
 import type { Access } from '../accessRules';
 import { requestPremium } from '../services/paywall';
-import { presentError } from '../services/presentError';
 import { readAccess } from '../services/readAccess';
 
 type AccessAssertion = (access: Access) => void;

@@ -1,6 +1,5 @@
 import type { System } from '@/lib/services/system';
-
-import { presentError } from './presentError';
+import { presentError } from '@/shared/feedback/presentError';
 
 const SUBSCRIPTIONS_URL = 'https://apps.apple.com/account/subscriptions';
 const STANDARD_EULA_URL = 'https://www.apple.com/legal/internet-services/itunes/dev/stdeula/';

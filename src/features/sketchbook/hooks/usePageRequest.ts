@@ -2,8 +2,8 @@ import { useLocalSearchParams, useNavigation } from 'expo-router';
 import type { NavigationProp } from 'expo-router/react-navigation';
 import { useEffect } from 'react';
 
-import { presentError } from '@/features/premium';
 import { useServices } from '@/lib/services/context';
+import { presentError } from '@/shared/feedback/presentError';
 
 import { selectDrawingArtist } from '../services/selectDrawingArtist';
 

@@ -2,23 +2,23 @@ import { and, eq, inArray } from 'drizzle-orm';
 import { isEqual } from 'es-toolkit/predicate';
 
 import { listArtists } from '@/features/artists';
+import {
+  deleteEmptyDuplicateArtists,
+  findSyncRecord,
+  getRecordKey,
+  isPurged,
+  markObsoleteFiles,
+  mergeRecords,
+  parsePayload,
+  relinkVoiceNotes,
+  saveMergedRecord,
+  type SyncRecord,
+} from '@/features/records';
 import { serverRecords, syncQueue } from '@/lib/database/schema/sync';
 import type { ReadContext, Transaction } from '@/lib/database/types';
 import { hasDocumentFile } from '@/lib/files/documentFiles';
 import type { FileStore } from '@/lib/services/fileStore';
 import type { ServerRecord } from '@/lib/services/syncStore';
-
-import { markObsoleteFiles } from '../records/fileUsage';
-import { mergeRecords } from '../records/mergeRecords';
-import { deleteEmptyDuplicateArtists, relinkVoiceNotes } from '../records/repairs';
-import { saveMergedRecord } from '../records/saveMergedRecord';
-import {
-  findSyncRecord,
-  getRecordKey,
-  isPurged,
-  parsePayload,
-  type SyncRecord,
-} from '../records/syncRecord';
 
 /** Returns the last known server state of those of `keys` that have one. */
 export async function readServerRecords(

@@ -1,3 +1,4 @@
+import { getRecordKey, toSyncRecord } from '@/features/records';
 import { listAllDrawings, Simulation, type Write } from '@dev/testing/sync-simulation/Simulation';
 import { stepsArbitrary } from '@dev/testing/sync-simulation/steps';
 import { isEqual } from 'es-toolkit/predicate';
@@ -8,7 +9,6 @@ import { FULL_FRAME_CORNERS } from '@/features/scanner';
 import { RECORD_TABLES } from '@/lib/database/records';
 import { voiceNotes } from '@/lib/database/schema/records';
 
-import { getRecordKey, toSyncRecord } from '../records/syncRecord';
 import { readSyncStatus } from '../services/syncStatus';
 
 const FIRST_SEED = Number(process.env.SYNC_FIRST_SEED ?? 1);

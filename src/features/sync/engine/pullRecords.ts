@@ -1,11 +1,11 @@
 import { isNotNull, ne } from 'drizzle-orm';
 
+import { undeleteArtistsWithDrawings } from '@/features/records';
 import { syncFiles } from '@/lib/database/schema/sync';
 import type { Transaction } from '@/lib/database/types';
 import type { FileStore } from '@/lib/services/fileStore';
 import { type ChangePage, hasErrorCode } from '@/lib/services/syncStore';
 
-import { undeleteArtistsWithDrawings } from '../records/repairs';
 import { applyServerRecords, readServerRecords } from './applyServerRecords';
 import { sendRequest, type SyncSession } from './syncSession';
 import { clearServerState, readSyncState, updateSyncState } from './syncState';
@@ -32,7 +32,7 @@ async function pullPages(session: SyncSession): Promise<void> {
       await applyPage(transaction, files, page);
       // iCloud has answered, so the status must stop showing the previous run's failure.
       if (outcome !== 'success') await updateSyncState(transaction, { outcome: null });
-    });
+    }, 'sync');
     hasMore = page.hasMore;
   }
 }

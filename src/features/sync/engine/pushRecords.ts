@@ -1,12 +1,11 @@
 import { eq, gt } from 'drizzle-orm';
 import { isEqual } from 'es-toolkit/predicate';
 
+import { findSyncRecord, getRecordKey, mergeRecords, parsePayload } from '@/features/records';
 import { serverRecords, syncQueue } from '@/lib/database/schema/sync';
 import type { ReadContext } from '@/lib/database/types';
 import type { PushResult, RecordChange, ServerRecord } from '@/lib/services/syncStore';
 
-import { mergeRecords } from '../records/mergeRecords';
-import { findSyncRecord, getRecordKey, parsePayload } from '../records/syncRecord';
 import { applyServerRecords, readServerRecords } from './applyServerRecords';
 import { sendRequest, type SyncSession } from './syncSession';
 
@@ -31,8 +30,9 @@ export async function pushRecords(session: SyncSession): Promise<void> {
   while (batch) {
     const { changes, unchangedRecords, lastSequence } = batch;
     const { records, failures } = await sendChanges(session, changes);
-    await database.write((transaction) =>
-      applyServerRecords(transaction, files, [...unchangedRecords, ...records]),
+    await database.write(
+      (transaction) => applyServerRecords(transaction, files, [...unchangedRecords, ...records]),
+      'sync',
     );
     await handleFailures(session, failures);
     batch = await database.read((context) => readBatch(context, lastSequence));

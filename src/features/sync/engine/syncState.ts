@@ -1,5 +1,6 @@
 import { isNotNull, sql } from 'drizzle-orm';
 
+import { describeUpdate } from '@/lib/database/changes';
 import { RECORD_TABLES } from '@/lib/database/records';
 import {
   serverRecords,
@@ -20,7 +21,7 @@ export async function updateSyncState(
   fields: Partial<SyncState>,
 ): Promise<void> {
   await transaction.db.update(syncState).set(fields);
-  transaction.reportChange({ table: 'syncState', fields: Object.keys(fields) });
+  transaction.reportChange(describeUpdate('syncState', fields));
 }
 
 /**

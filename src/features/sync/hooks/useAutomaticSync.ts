@@ -1,6 +1,5 @@
 import { useEffect, useRef } from 'react';
 
-import { renderOutdatedPages } from '@/features/drawings';
 import { useServices } from '@/lib/services/context';
 import { useAppStateChange } from '@/shared/hooks/useAppStateChange';
 
@@ -12,8 +11,6 @@ export function useAutomaticSync(): void {
   const schedulerRef = useRef<SyncScheduler>(null);
 
   useEffect(() => {
-    // The next launch retries a failure, and the page keeps its previous image until then.
-    renderOutdatedPages(services).catch((error) => console.warn('page rendering failed', error));
     const scheduler = startSyncScheduler(services);
     schedulerRef.current = scheduler;
     return () => scheduler.stopScheduler();

@@ -1,9 +1,9 @@
 import { Mutex } from 'async-mutex';
 import { debounce } from 'es-toolkit/function';
 
-import { type Dependency, isAffectedByChanges } from '@/lib/database/dependencies';
-import { SYNCED_FIELDS } from '@/lib/database/records';
-import type { DatabaseChange } from '@/lib/database/types';
+import { type DatabaseChange, type Dependency, isAffectedByChanges } from '@/lib/database/changes';
+import { SYNCED_FIELDS } from '@/lib/database/syncedFields';
+import type { CommitOrigin } from '@/lib/database/types';
 import { SyncStoreError } from '@/lib/services/syncStore';
 import type { Services } from '@/lib/services/types';
 
@@ -20,7 +20,7 @@ const SYNC_CONDITIONS: Dependency[] = [
 ];
 
 const SYNCED_DATA: Dependency[] = [
-  ...Object.entries(SYNCED_FIELDS).map(([table, fields]) => ({ table, fields })),
+  ...Object.entries(SYNCED_FIELDS).map(([table, fields]) => ({ table, fields }) as Dependency),
   { table: 'syncFiles', fields: ['usage'] },
 ];
 
@@ -77,10 +77,10 @@ export function startSyncScheduler(services: Services): SyncScheduler {
 
   const requestSyncAfterEdits = debounce(requestSync, EDIT_DELAY_MS);
 
-  function handleCommit(changes: DatabaseChange[]): void {
-    const isFromSync = changes.some(({ table }) => table === 'serverRecords');
+  function handleCommit(changes: DatabaseChange[], origin: CommitOrigin): void {
+    if (origin === 'sync') return;
     if (isAffectedByChanges(SYNC_CONDITIONS, changes)) requestSync();
-    else if (!isFromSync && isAffectedByChanges(SYNCED_DATA, changes)) requestSyncAfterEdits();
+    else if (isAffectedByChanges(SYNCED_DATA, changes)) requestSyncAfterEdits();
   }
 
   const unsubscribeFromDatabase = services.database.subscribeToChanges(handleCommit);

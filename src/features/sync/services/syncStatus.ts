@@ -1,7 +1,7 @@
 import { and, eq } from 'drizzle-orm';
 
 import { readAccess } from '@/features/premium';
-import type { Dependency } from '@/lib/database/dependencies';
+import type { Dependency } from '@/lib/database/changes';
 import { serverRecords, syncFiles, type SyncOutcome, syncQueue } from '@/lib/database/schema/sync';
 import { readSettings } from '@/lib/database/settings';
 import type { ReadContext } from '@/lib/database/types';

@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import { presentError } from '@/features/premium';
 import type { VoiceNote } from '@/lib/database/schema/records';
 import { useServices } from '@/lib/services/context';
+import { presentError } from '@/shared/feedback/presentError';
 import { useIsScreenActive } from '@/shared/hooks/useIsScreenActive';
 
 import { playVoiceNote } from '../services/playVoiceNote';

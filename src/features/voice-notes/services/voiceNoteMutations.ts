@@ -5,6 +5,7 @@ import type { VoiceNote } from '@/lib/database/schema/records';
 import type { Transaction } from '@/lib/database/types';
 import { commitWithFiles } from '@/lib/files/commitWithFiles';
 import { deleteUnusedFiles } from '@/lib/files/deleteUnusedFiles';
+import { getStagingUri } from '@/lib/files/staging';
 import type { Services } from '@/lib/services/types';
 
 import type { Recording } from './recordAudio';
@@ -17,7 +18,7 @@ export async function saveVoiceNote(
 ): Promise<void> {
   const id = services.createId();
   const path = `voice-notes/${id}.m4a`;
-  const stagedUri = services.files.getCacheUri(path);
+  const stagedUri = getStagingUri(services.files, `${id}.m4a`);
   await services.files.copyFile(uri, stagedUri);
 
   const replacedNote = await commitWithFiles(

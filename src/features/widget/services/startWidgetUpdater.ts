@@ -1,7 +1,7 @@
 import { debounce } from 'es-toolkit/function';
 
 import { PAGE_ORDER_FIELDS } from '@/features/drawings';
-import { type Dependency, isAffectedByChanges } from '@/lib/database/dependencies';
+import { type Dependency, isAffectedByChanges } from '@/lib/database/changes';
 
 import { updateWidget, type WidgetServices } from './updateWidget';
 

@@ -11,6 +11,7 @@ const recordColumns = {
   deleted: integer({ mode: 'boolean' }).notNull(),
   /** The maximum of `fieldUpdatedAt`. */
   updatedAt: integer().notNull(),
+  /** Lacks the fields that are newer than the row. `getFieldTimestamp` reads it. */
   fieldUpdatedAt: text({ mode: 'json' }).$type<Record<string, number>>().notNull(),
 };
 
@@ -23,6 +24,19 @@ export const artists = sqliteTable('artists', {
   avatarRef: text().notNull(),
   createdAt: integer().notNull(),
 });
+
+/** Each device derives these columns. Every other column syncs and is in `SYNCED_SHAPES`. */
+const derivedDrawingColumns = {
+  /** Null, like `thumbPath`, until this device has rendered the page or restored its image. */
+  imagePath: text(),
+  thumbPath: text(),
+  imageWidth: integer().notNull(),
+  imageHeight: integer().notNull(),
+  /** True until the page has been rendered from the current `corners` and `rotation`. */
+  needsRender: integer({ mode: 'boolean' }).notNull(),
+  /** `title` and `note` without case or accents. */
+  searchText: text().notNull(),
+};
 
 export const drawings = sqliteTable(
   'drawings',
@@ -46,17 +60,7 @@ export const drawings = sqliteTable(
     voiceNoteId: text(),
     deletedAt: integer(),
     purgedAt: integer(),
-
-    // Each device derives the remaining columns.
-    /** Null, like `thumbPath`, until this device has rendered the page or restored its image. */
-    imagePath: text(),
-    thumbPath: text(),
-    imageWidth: integer().notNull(),
-    imageHeight: integer().notNull(),
-    /** True until the page has been rendered from the current `corners` and `rotation`. */
-    needsRender: integer({ mode: 'boolean' }).notNull(),
-    /** `title` and `note` without case or accents. */
-    searchText: text().notNull(),
+    ...derivedDrawingColumns,
   },
   (table) => [
     index('drawings_page_order').on(
@@ -102,3 +106,6 @@ export const voiceNotes = sqliteTable(
 export type Artist = typeof artists.$inferSelect;
 export type Drawing = typeof drawings.$inferSelect;
 export type VoiceNote = typeof voiceNotes.$inferSelect;
+
+export type UnsyncedColumn =
+  'id' | 'updatedAt' | 'fieldUpdatedAt' | keyof typeof derivedDrawingColumns;

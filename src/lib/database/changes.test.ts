@@ -1,4 +1,4 @@
-import { isAffectedByChanges } from './dependencies';
+import { isAffectedByChanges } from './changes';
 
 const dependency = { table: 'drawings', id: 'a', fields: ['position', 'deleted'] };
 

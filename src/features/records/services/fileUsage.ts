@@ -5,7 +5,7 @@ import { type VoiceNote, voiceNotes } from '@/lib/database/schema/records';
 import { type SyncFile, syncFiles } from '@/lib/database/schema/sync';
 import type { ReadContext, Transaction } from '@/lib/database/types';
 
-import { isPurged, type SyncRecord } from './syncRecord';
+import { isPurged, type SyncRecord } from '../schema';
 
 /** Returns the original, audio file or photo avatar that `record` needs, or null if none. */
 export async function findRequiredPath(

@@ -1,10 +1,10 @@
 import { createMemoryFileStore } from '@dev/testing/memoryFileStore';
 
-import { deleteTemporaryFiles } from './deleteTemporaryFiles';
+import { deleteTemporaryFiles } from './staging';
 
 const BYTES = new Uint8Array([1]);
 
-test.each(['ImagePicker/photo.heic', 'exports/Mia.pdf', 'page.jpg'])(
+test.each(['ImagePicker/photo.heic', 'staging/exports/Mia.pdf', 'staging/page.jpg'])(
   'deletes %s from the cache directory',
   async (path) => {
     const files = createMemoryFileStore();
@@ -28,7 +28,7 @@ test('keeps the cache of a system framework', async () => {
 
 test('keeps a document whose directory has the name of a cache directory', async () => {
   const files = createMemoryFileStore();
-  const uri = files.getDocumentUri('voice-notes/note.m4a');
+  const uri = files.getDocumentUri('staging/note.m4a');
   await files.writeBytes(uri, BYTES);
 
   await deleteTemporaryFiles(files);

@@ -1,35 +1,13 @@
-import { and, desc, eq, exists, inArray, isNull } from 'drizzle-orm';
-import { groupBy, partition } from 'es-toolkit/array';
+import { and, eq, isNull } from 'drizzle-orm';
+import { partition } from 'es-toolkit/array';
 
 import { listArtists } from '@/features/artists';
 import { appendToSketchbook, getDrawings, listDrawingIds } from '@/features/drawings';
-import { findRecord, updateRecord } from '@/lib/database/records';
-import { type Artist, artists, drawings, voiceNotes } from '@/lib/database/schema/records';
+import { updateRecord } from '@/lib/database/records';
+import { type Artist, drawings } from '@/lib/database/schema/records';
 import { readSettings, updateSettings } from '@/lib/database/settings';
 import type { ReadContext, Transaction } from '@/lib/database/types';
 import { normalizeSearchText } from '@/shared/utils/normalizeSearchText';
-
-import type { SyncRecord } from './syncRecord';
-
-// Records merge one at a time, which can break a rule that spans several. Each repair is an
-// ordinary edit, so it syncs to the other devices.
-
-/** Restores each artist that one device deleted while another gave them a drawing. */
-export async function undeleteArtistsWithDrawings(transaction: Transaction): Promise<void> {
-  const { db } = transaction;
-  const visibleDrawings = db
-    .select({ id: drawings.id })
-    .from(drawings)
-    .where(and(eq(drawings.deleted, false), eq(drawings.artistId, artists.id)));
-  const deletedArtists = await db
-    .select()
-    .from(artists)
-    .where(and(eq(artists.deleted, true), exists(visibleDrawings)));
-
-  for (const artist of deletedArtists) {
-    await updateRecord(transaction, 'artists', artist, { deleted: false });
-  }
-}
 
 interface ImportedArtists {
   /** The artists that this device had before the import and that the source lacks. */
@@ -103,38 +81,4 @@ function hasSameName(first: Artist, second: Artist): boolean {
 async function hasDrawings({ db }: ReadContext, artistId: string): Promise<boolean> {
   const condition = and(eq(drawings.artistId, artistId), isNull(drawings.purgedAt));
   return (await db.$count(drawings, condition)) > 0;
-}
-
-/**
- * Points each drawing that `records` affect at a non-deleted voice note, if it has any. When two
- * devices record for one drawing, both notes are kept, and deleting one reveals the other.
- */
-export async function relinkVoiceNotes(
-  transaction: Transaction,
-  records: SyncRecord[],
-): Promise<void> {
-  const drawingIds = records.flatMap(({ table, id, fields }) => {
-    if (table === 'artists') return [];
-    return table === 'drawings' ? id : fields.drawingId;
-  });
-  if (drawingIds.length === 0) return;
-
-  const allNotes = await transaction.db
-    .select()
-    .from(voiceNotes)
-    .where(inArray(voiceNotes.drawingId, drawingIds))
-    .orderBy(desc(voiceNotes.createdAt), voiceNotes.id);
-
-  for (const [drawingId, notes] of Object.entries(groupBy(allNotes, (note) => note.drawingId))) {
-    const drawing = await findRecord(transaction, 'drawings', drawingId);
-    if (!drawing || drawing.purgedAt !== null) continue;
-
-    // A link to a note that has not arrived yet is valid.
-    const linkedNote = notes.find(({ id }) => id === drawing.voiceNoteId);
-    const hasValidLink = drawing.voiceNoteId !== null && !linkedNote?.deleted;
-    const voiceNoteId = notes.find(({ deleted }) => !deleted)?.id ?? null;
-    if (!hasValidLink && voiceNoteId !== drawing.voiceNoteId) {
-      await updateRecord(transaction, 'drawings', drawing, { voiceNoteId });
-    }
-  }
 }

@@ -3,19 +3,16 @@ import { pick } from 'es-toolkit/object';
 import { isEqual } from 'es-toolkit/predicate';
 
 import { createSearchText, getDrawing } from '@/features/drawings';
-import {
-  RECORD_TABLES,
-  type RecordTable,
-  type RecordTypes,
-  SYNCED_FIELDS,
-} from '@/lib/database/records';
+import { describeUpdate } from '@/lib/database/changes';
+import { RECORD_TABLES, type RecordTable, type RecordTypes } from '@/lib/database/records';
 import type { Drawing } from '@/lib/database/schema/records';
+import { SYNCED_FIELDS } from '@/lib/database/syncedFields';
 import type { Transaction } from '@/lib/database/types';
 import { rotateSize } from '@/shared/utils/imageSize';
 
 import { markRequiredFiles } from './fileUsage';
-import { mergeRecords } from './mergeRecords';
-import { findSyncRecord, type SyncRecord } from './syncRecord';
+import { mergeRecords } from '../utils/mergeRecords';
+import { findSyncRecord, type SyncRecord } from '../schema';
 
 /** Merges `record` with this device's copy, if there is one, and saves the result. */
 export async function importRecord(
@@ -86,7 +83,7 @@ async function updateRow(
     .update(RECORD_TABLES[table])
     .set({ ...columns, ...timestampColumns } as Partial<RecordTypes[RecordTable]>)
     .where(eq(RECORD_TABLES[table].id, id));
-  reportChange({ table, id, fields: Object.keys(columns) });
+  reportChange(describeUpdate(table, columns, id));
 }
 
 function getTimestampColumns(record: SyncRecord): Pick<Drawing, 'fieldUpdatedAt' | 'updatedAt'> {

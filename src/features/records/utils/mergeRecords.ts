@@ -1,7 +1,9 @@
 import { union } from 'es-toolkit/array';
 import { pick } from 'es-toolkit/object';
 
-import { isPurged, type SyncRecord } from './syncRecord';
+import { getFieldTimestamp, PURGED_VALUES } from '@/lib/database/syncedFields';
+
+import { isPurged, type SyncRecord } from '../schema';
 
 export const DELETION_FIELDS: ('deleted' | 'deletedAt')[] = ['deleted', 'deletedAt'];
 
@@ -9,7 +11,7 @@ export const DELETION_FIELDS: ('deleted' | 'deletedAt')[] = ['deleted', 'deleted
 const FIELD_GROUPS = [['avatarKind', 'avatarRef'], DELETION_FIELDS];
 
 /** The fields that a purge writes. */
-const PURGE_FIELDS = ['purgedAt', 'title', 'note'];
+const PURGE_FIELDS = ['purgedAt', ...Object.keys(PURGED_VALUES)];
 
 /** Returns the later value of each field. The order of the arguments has no effect. */
 export function mergeRecords(first: SyncRecord, second: SyncRecord): SyncRecord {
@@ -49,7 +51,7 @@ function selectLaterRecord(first: SyncRecord, second: SyncRecord, fieldName: str
 }
 
 function getLatestTimestamp(record: SyncRecord, fieldNames: string[]): number {
-  return Math.max(...fieldNames.map((fieldName) => record.fieldUpdatedAt[fieldName] ?? -1));
+  return Math.max(...fieldNames.map((fieldName) => getFieldTimestamp(record, fieldName)));
 }
 
 function serializeValues(record: SyncRecord, fieldNames: string[]): string {

@@ -1,0 +1,62 @@
+import { and, desc, eq, exists, inArray } from 'drizzle-orm';
+import { groupBy } from 'es-toolkit/array';
+
+import { findRecord, updateRecord } from '@/lib/database/records';
+import { artists, drawings, voiceNotes } from '@/lib/database/schema/records';
+import type { Transaction } from '@/lib/database/types';
+
+import type { SyncRecord } from '../schema';
+
+// Records merge one at a time, which can break a rule that spans several. Each repair is an
+// ordinary edit, so it syncs to the other devices.
+
+/** Restores each artist that one device deleted while another gave them a drawing. */
+export async function undeleteArtistsWithDrawings(transaction: Transaction): Promise<void> {
+  const { db } = transaction;
+  const visibleDrawings = db
+    .select({ id: drawings.id })
+    .from(drawings)
+    .where(and(eq(drawings.deleted, false), eq(drawings.artistId, artists.id)));
+  const deletedArtists = await db
+    .select()
+    .from(artists)
+    .where(and(eq(artists.deleted, true), exists(visibleDrawings)));
+
+  for (const artist of deletedArtists) {
+    await updateRecord(transaction, 'artists', artist, { deleted: false });
+  }
+}
+
+/**
+ * Points each drawing that `records` affect at a non-deleted voice note, if it has any. When two
+ * devices record for one drawing, both notes are kept, and deleting one reveals the other.
+ */
+export async function relinkVoiceNotes(
+  transaction: Transaction,
+  records: SyncRecord[],
+): Promise<void> {
+  const drawingIds = records.flatMap(({ table, id, fields }) => {
+    if (table === 'artists') return [];
+    return table === 'drawings' ? id : fields.drawingId;
+  });
+  if (drawingIds.length === 0) return;
+
+  const allNotes = await transaction.db
+    .select()
+    .from(voiceNotes)
+    .where(inArray(voiceNotes.drawingId, drawingIds))
+    .orderBy(desc(voiceNotes.createdAt), voiceNotes.id);
+
+  for (const [drawingId, notes] of Object.entries(groupBy(allNotes, (note) => note.drawingId))) {
+    const drawing = await findRecord(transaction, 'drawings', drawingId);
+    if (!drawing || drawing.purgedAt !== null) continue;
+
+    // A link to a note that has not arrived yet is valid.
+    const linkedNote = notes.find(({ id }) => id === drawing.voiceNoteId);
+    const hasValidLink = drawing.voiceNoteId !== null && !linkedNote?.deleted;
+    const voiceNoteId = notes.find(({ deleted }) => !deleted)?.id ?? null;
+    if (!hasValidLink && voiceNoteId !== drawing.voiceNoteId) {
+      await updateRecord(transaction, 'drawings', drawing, { voiceNoteId });
+    }
+  }
+}
