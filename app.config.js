@@ -8,6 +8,11 @@ const microphonePermission =
 const photosPermission = 'Cornersun adds the photos you choose to your child’s sketchbook.';
 const savePhotosPermission = 'Cornersun saves copies of your child’s drawings to Photos.';
 
+const FONT_PATHS = [
+  './node_modules/@expo-google-fonts/lora/600SemiBold/Lora_600SemiBold.ttf',
+  './node_modules/@expo-google-fonts/lora/400Regular_Italic/Lora_400Regular_Italic.ttf',
+];
+
 const REQUIRED_REASON_APIS = {
   NSPrivacyAccessedAPICategoryDiskSpace: ['E174.1'],
   NSPrivacyAccessedAPICategoryFileTimestamp: ['C617.1'],
@@ -50,6 +55,7 @@ module.exports = {
     ['expo-router', { sitemap: false }],
     // Without scene support, a build made with Xcode 27 crashes at launch.
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    ['expo-font', { fonts: FONT_PATHS }],
     ['expo-camera', { cameraPermission, microphonePermission }],
     ['expo-image-picker', { cameraPermission, microphonePermission, photosPermission }],
     ['expo-audio', { microphonePermission, enableBackgroundPlayback: false }],

@@ -10,6 +10,7 @@ import { exposeAutomation } from './automation';
 import { ControlPanel } from './control-panel/ControlPanel';
 import { createPreviewServices } from './createPreviewServices';
 import { startFileServer } from './stand-ins/files/browserFileStore';
+import { installNativeStacking } from './stand-ins/system/nativeStacking';
 import { installTouchArbitration } from './stand-ins/system/touchArbitration';
 
 const services = createPreviewServices();
@@ -24,6 +25,7 @@ function Preview(): ReactElement {
 }
 
 void startFileServer().then(() => {
+  installNativeStacking();
   registerRootComponent(Preview);
   installTouchArbitration(document.getElementById('root')!);
   exposeAutomation(services);

@@ -25,9 +25,14 @@ body,
   user-select: none;
 }
 
-/* Inter stands in for San Francisco. */
+body,
+button,
+input,
+select {
+  font-family: 'Segoe UI', sans-serif;
+}
+
 body * {
-  font-family: Inter, sans-serif !important;
   scrollbar-width: none;
   -webkit-tap-highlight-color: transparent;
   -webkit-user-drag: none;

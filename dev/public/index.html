@@ -6,10 +6,20 @@
     <title>Cornersun preview</title>
     <link rel="icon" href="data:," />
     <style>
+      /* Inter stands in for San Francisco, under a name in react-native-web's system font list. */
       @font-face {
-        font-family: Inter;
+        font-family: 'Segoe UI';
         font-weight: 100 900;
         src: url('/vendor/inter.woff2') format('woff2');
+      }
+      @font-face {
+        font-family: Lora-SemiBold;
+        font-weight: 600;
+        src: url('/vendor/Lora-SemiBold.ttf');
+      }
+      @font-face {
+        font-family: Lora-Italic;
+        src: url('/vendor/Lora-Italic.ttf');
       }
     </style>
   </head>

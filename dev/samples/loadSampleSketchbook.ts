@@ -41,6 +41,7 @@ export async function loadSampleSketchbook(
         searchText: createSearchText({ title, note, ...override }),
         favorite,
         drawnAt: toCalendarDate(savedDate),
+        savedOn: toCalendarDate(override.savedAt ?? savedDate),
         savedAt: savedDate.getTime(),
         needsReview: false,
         needsRender: false,

@@ -52,7 +52,7 @@ test('selecting', async ({ app, saveScreenshot }) => {
   await saveScreenshot('gallery-select');
 
   await app.getButton('Date').tap();
-  await expect(app.getText('Drawn on')).toBeVisible();
+  await expect(app.getText(/^When did/)).toBeVisible();
   await saveScreenshot('gallery-select-date');
 
   await app.getButton('Close').tap({ position: { x: 100, y: 100 } });

@@ -71,7 +71,10 @@ export class App {
       const wheel = this.page.getByRole('listbox', { name });
       await wheel.getByRole('option', { name: `${option}`, exact: true }).dispatchEvent('click');
     }
-    await this.page.getByRole('dialog').locator(this.getButton('Done')).tap();
+    await this.page
+      .getByRole('dialog')
+      .locator(this.getButton(/^(Done$|Use )/))
+      .tap();
     await expect(this.page.getByRole('listbox')).toHaveCount(0);
   }
 

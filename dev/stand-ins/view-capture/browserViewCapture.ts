@@ -1,3 +1,4 @@
+import { getStagingUri } from '@/lib/files/staging';
 import { encodeJpeg } from '@dev/samples/encodeJpeg';
 
 import type { FileStore } from '@/lib/services/fileStore';
@@ -15,7 +16,7 @@ export function createBrowserViewCapture(files: FileStore): ViewCapture {
       const canvas = new OffscreenCanvas(image.width * PIXEL_RATIO, image.height * PIXEL_RATIO);
       canvas.getContext('2d')!.drawImage(image, 0, 0, canvas.width, canvas.height);
 
-      const uri = files.getCacheUri(`${crypto.randomUUID()}.jpg`);
+      const uri = getStagingUri(files, `${crypto.randomUUID()}.jpg`);
       await files.writeBytes(uri, await encodeJpeg(canvas));
       return uri;
     },
@@ -24,11 +25,11 @@ export function createBrowserViewCapture(files: FileStore): ViewCapture {
 
 /** An SVG image can contain HTML, but it loads no external resource. */
 async function renderAsImage(element: HTMLElement): Promise<HTMLImageElement> {
-  const fontUri = await fetchDataUri('/vendor/inter.woff2');
+  const fontFaces = await inlineFontFaces();
   const markup = new XMLSerializer().serializeToString(await cloneWithResources(element));
   const { offsetWidth, offsetHeight } = element;
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${offsetWidth}" height="${offsetHeight}">
-    <style>@font-face { font-family: Inter; font-weight: 100 900; src: url(${fontUri}) }</style>
+    <style>${fontFaces.join('')}</style>
     <foreignObject width="100%" height="100%">${markup}</foreignObject>
   </svg>`;
 
@@ -36,6 +37,18 @@ async function renderAsImage(element: HTMLElement): Promise<HTMLImageElement> {
   image.src = `data:image/svg+xml,${encodeURIComponent(svg)}`;
   await image.decode();
   return image;
+}
+
+function inlineFontFaces(): Promise<string[]> {
+  const rules = [...document.styleSheets]
+    .flatMap(({ cssRules }) => [...cssRules])
+    .filter((rule) => rule instanceof CSSFontFaceRule);
+  return Promise.all(
+    rules.map(async ({ cssText }) => {
+      const [, uri] = /url\("(.+?)"\)/.exec(cssText)!;
+      return cssText.replace(uri, await fetchDataUri(uri));
+    }),
+  );
 }
 
 /** Copies `node` and its descendants with inline styles and images. */

@@ -1,6 +1,6 @@
+import type { DrawnDate } from '@/features/drawings';
 import type { Drawing } from '@/lib/database/schema/records';
 import type { Rotation } from '@/shared/types/geometry';
-import type { CalendarDate } from '@/shared/utils/calendarDate';
 
 export type CaptureMode = 'auto' | 'manual';
 
@@ -8,7 +8,7 @@ export interface ShotPhoto {
   sourceUri: string;
   /** Turns the photo to match the preview. */
   rotation: Rotation;
-  drawnAt: CalendarDate | undefined;
+  drawnDate: DrawnDate | undefined;
 }
 
 export type ShotState =

@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { findRecord, type RecordTable, type RecordTypes } from '@/lib/database/records';
 import {
   createPathSchema,
+  getFieldTimestamp,
   idSchema,
   SYNCED_FIELDS,
   SYNCED_SHAPES,
@@ -24,13 +25,31 @@ const voiceNoteFieldsSchema = z.looseObject(SYNCED_SHAPES.voiceNotes);
 
 const envelope = { id: idSchema, fieldUpdatedAt: z.record(z.string(), timestampSchema) };
 
-export const syncRecordSchema = z.discriminatedUnion('table', [
+const storedRecordSchema = z.discriminatedUnion('table', [
   z.object({ table: z.literal('artists'), ...envelope, fields: artistFieldsSchema }),
   z.object({ table: z.literal('drawings'), ...envelope, fields: drawingFieldsSchema }),
   z.object({ table: z.literal('voiceNotes'), ...envelope, fields: voiceNoteFieldsSchema }),
 ]);
 
-export type SyncRecord = z.infer<typeof syncRecordSchema>;
+export type SyncRecord = z.infer<typeof storedRecordSchema>;
+
+export const syncRecordSchema = storedRecordSchema.transform(alignDrawnPrecision);
+
+/**
+ * Gives `drawnPrecision` the timestamp of `drawnAt`. A version 1 device writes an exact `drawnAt`
+ * and passes any earlier precision on unchanged, so a precision with another timestamp is void.
+ */
+function alignDrawnPrecision(record: SyncRecord): SyncRecord {
+  const timestamp = getFieldTimestamp(record, 'drawnAt');
+  if (record.table !== 'drawings' || getFieldTimestamp(record, 'drawnPrecision') === timestamp) {
+    return record;
+  }
+  return {
+    ...record,
+    fields: { ...record.fields, drawnPrecision: 'day' },
+    fieldUpdatedAt: { ...record.fieldUpdatedAt, drawnPrecision: timestamp },
+  };
+}
 
 /** Returns the name of the record in iCloud. */
 export function getRecordKey(table: RecordTable, id: string): string {
@@ -49,7 +68,8 @@ export function parsePayload(key: string, payload: string): SyncRecord | null {
 
 export function toSyncRecord(table: RecordTable, row: RecordTypes[RecordTable]): SyncRecord {
   const fields = pick(row as Record<string, unknown>, SYNCED_FIELDS[table]);
-  return { table, id: row.id, fields, fieldUpdatedAt: row.fieldUpdatedAt } as SyncRecord;
+  const { id, fieldUpdatedAt } = row;
+  return alignDrawnPrecision({ table, id, fields, fieldUpdatedAt } as SyncRecord);
 }
 
 export async function findSyncRecord(

@@ -1,7 +1,13 @@
 import { mapValues } from 'es-toolkit/object';
 import { z } from 'zod';
 
-import type { Artist, Drawing, UnsyncedColumn, VoiceNote } from './schema/records';
+import {
+  type Artist,
+  type Drawing,
+  drawings,
+  type UnsyncedColumn,
+  type VoiceNote,
+} from './schema/records';
 
 // These limits apply at input, in graphemes. Longer stored or synced text stays valid.
 export const MAX_NAME_LENGTH = 40;
@@ -47,13 +53,18 @@ export const SYNCED_SHAPES = {
     originalPath: createPathSchema('originals'),
     originalWidth: z.int().positive(),
     originalHeight: z.int().positive(),
+    focalLength: z.number().positive().nullable().default(null),
+    sourceChecksum: z.string().nullable().default(null),
     corners: cornersSchema,
     autoCorners: cornersSchema.nullable(),
     rotation: z.literal([0, 90, 180, 270]),
+    lightMode: z.enum(drawings.lightMode.enumValues).default('original'),
     title: z.string().default(''),
     note: z.string().default(''),
     drawnAt: z.iso.date(),
+    drawnPrecision: z.enum(drawings.drawnPrecision.enumValues).default('day'),
     savedAt: timestampSchema,
+    savedOn: z.iso.date().nullable().default(null),
     favorite: z.boolean(),
     needsReview: z.boolean(),
     voiceNoteId: idSchema.nullable(),

@@ -1,11 +1,19 @@
 import type { ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
 
-import { type ColorName, fontWeights, maxFontScales, typography } from '@/shared/theme/tokens';
+import {
+  type ColorName,
+  fontWeights,
+  maxFontScales,
+  typefaces,
+  typography,
+} from '@/shared/theme/tokens';
 import { useColors } from '@/shared/theme/useColors';
 
 interface AppTextProps extends TextProps {
   variant?: keyof typeof typography;
+  /** Defaults to the system font. */
+  typeface?: keyof typeof typefaces;
   weight?: keyof typeof fontWeights;
   color?: ColorName;
   isCentered?: boolean;
@@ -13,6 +21,7 @@ interface AppTextProps extends TextProps {
 
 export function AppText({
   variant = 'label',
+  typeface,
   weight,
   color = 'textPrimary',
   isCentered = false,
@@ -27,6 +36,7 @@ export function AppText({
       style={[
         typography[variant],
         { color: colors[color] },
+        typeface && typefaces[typeface],
         weight && { fontWeight: fontWeights[weight] },
         isCentered && { textAlign: 'center' },
         // iOS does not shrink a line height, so a frame rounded down gives the text a 4-point font.

@@ -1,15 +1,11 @@
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { useServices } from '@/lib/services/context';
-import { useToday } from '@/shared/hooks/useToday';
 import { commonStrings } from '@/shared/strings/common';
-import { spacing } from '@/shared/theme/tokens';
-import { useColors } from '@/shared/theme/useColors';
 import type { CalendarDate } from '@/shared/utils/calendarDate';
 
 import { BottomSheet } from './BottomSheet';
 import { Button } from './Button';
+import { DayPicker } from './DayPicker';
 
 interface DateSheetProps {
   isOpen: boolean;
@@ -46,26 +42,12 @@ interface DateFormProps {
 }
 
 function DateForm({ initialDate, onSubmit }: DateFormProps): ReactElement {
-  const { DatePicker } = useServices().system;
-  const colors = useColors();
-  const today = useToday();
   const [date, setDate] = useState(initialDate);
 
   return (
     <>
-      <View style={styles.picker}>
-        <DatePicker
-          value={date}
-          maximumDate={today}
-          textColor={colors.textPrimary}
-          onChange={setDate}
-        />
-      </View>
+      <DayPicker value={date} onChange={setDate} />
       <Button label={commonStrings.done} onPress={() => onSubmit(date)} />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  picker: { alignItems: 'center', marginBottom: spacing.md },
-});

@@ -2,7 +2,6 @@ import { formatCount } from './common';
 
 export const captureStrings = {
   drawnToday: 'Drawn today',
-  dateSheetTitle: 'When were these drawn?',
   turnTorchOn: 'Turn the light on',
   turnTorchOff: 'Turn the light off',
   modeGroup: 'Capture mode',

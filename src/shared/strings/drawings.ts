@@ -7,4 +7,20 @@ export const drawingStrings = {
   imagePending: 'This drawing hasn’t arrived from iCloud or your backup yet.',
   formatSavedDate: (date: string) => `Saved ${date}`,
   formatDrawnDate: (date: string) => `Drawn ${date}`,
+  formatWholeAge: (age: number) => (age === 0 ? 'Under 1' : `Age ${age}`),
+  formatApproximateAge: (age: number) => (age === 0 ? 'Under 1' : `About age ${age}`),
+  formatApproximateYear: (year: number) => `Around ${year}`,
+  formatYearRange: (firstYear: number, lastYear: number) =>
+    firstYear === lastYear ? `${firstYear}` : `${firstYear}–${String(lastYear).slice(2)}`,
+};
+
+export const drawnDateStrings = {
+  formatTitle: (name: string, isPlural: boolean) =>
+    `When did ${name} draw ${isPlural ? 'these' : 'this'}?`,
+  precisions: { age: 'Age', year: 'Year', month: 'Month', day: 'Day' },
+  formatSubmit: (date: string) => `Use “${date}”`,
+  formatBirthdayRequest: (name: string) => `To date drawings by age, add ${name}’s birthday.`,
+  saveBirthday: 'Save birthday',
+  formatBeforeBirthday: (name: string, birthday: string) =>
+    `That’s before ${name}’s birthday, ${birthday}.`,
 };

@@ -40,7 +40,6 @@ export const galleryStrings = {
   extendSelection: 'Extend selection to here',
   formatSelectedCount: (count: number) => `${count.toLocaleString()} selected`,
   date: 'Date',
-  dateTitle: 'Drawn on',
   formatDated: (count: number, date: string) => `${formatCount(count, 'drawing')} dated ${date}.`,
   move: 'Move',
   moveTitle: 'Move to another artist',

@@ -2,23 +2,7 @@ import { formatCount } from './common';
 
 export const yearInReviewStrings = {
   title: 'Year in Review',
-  previousYear: 'Previous year',
-  nextYear: 'Next year',
   chartTitle: 'Month by month',
-  monthNames: [
-    'January',
-    'February',
-    'March',
-    'April',
-    'May',
-    'June',
-    'July',
-    'August',
-    'September',
-    'October',
-    'November',
-    'December',
-  ],
   formatTotalCaption: (drawingCount: number, name: string) =>
     `${drawingCount === 1 ? 'drawing' : 'drawings'} by ${name}`,
   formatBusiestCaption: (drawingCount: number) =>

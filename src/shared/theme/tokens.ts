@@ -2,6 +2,8 @@ export const lightColors = {
   background: '#F7F1E8',
   surface: '#FFFBF5',
   surfaceInset: '#EFE6DA',
+  /** A selected control on `surfaceInset`. */
+  surfaceRaised: '#FFFBF5',
   textPrimary: '#33475B',
   textSecondary: '#52687E',
   /** Text and icons on a `textPrimary` fill. */
@@ -26,6 +28,7 @@ export const darkColors: Colors = {
   background: '#1C1F24',
   surface: '#282D34',
   surfaceInset: '#31373F',
+  surfaceRaised: '#505864',
   textPrimary: '#E8EAED',
   textSecondary: '#A8B0BA',
   textInverse: '#1C1F24',
@@ -61,6 +64,7 @@ export const sizes = {
   headerHeight: 56,
   controlHeight: 54,
   touchTarget: 44,
+  chipHeight: 36,
   icon: 22,
   smallIcon: 18,
   /** The widest column of text and controls on an iPad. */
@@ -74,6 +78,12 @@ export const typography = {
   body: { fontSize: 17, lineHeight: 24, fontWeight: '400', letterSpacing: -0.2 },
   label: { fontSize: 15, lineHeight: 21, fontWeight: '400', letterSpacing: -0.1 },
   caption: { fontSize: 13, lineHeight: 18, fontWeight: '400', letterSpacing: 0 },
+} as const;
+
+/** Lora, for the family's own words. iOS selects a bundled face by its PostScript name. */
+export const typefaces = {
+  title: { fontFamily: 'Lora-SemiBold', fontWeight: '600', letterSpacing: 0 },
+  story: { fontFamily: 'Lora-Italic', fontWeight: '400', letterSpacing: 0 },
 } as const;
 
 export const fontWeights = {

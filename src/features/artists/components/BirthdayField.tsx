@@ -18,8 +18,12 @@ import {
   toCalendarDate,
 } from '@/shared/utils/calendarDate';
 
-/** The date picker opens at the birthday of a child of this age. */
 const TYPICAL_AGE_IN_YEARS = 4;
+
+/** Returns the date at which a birthday picker opens. */
+export function getTypicalBirthday(today: CalendarDate): CalendarDate {
+  return toCalendarDate(subYears(parseCalendarDate(today), TYPICAL_AGE_IN_YEARS));
+}
 
 interface BirthdayFieldProps {
   birthday: CalendarDate | null;
@@ -30,7 +34,6 @@ export function BirthdayField({ birthday, onChange }: BirthdayFieldProps): React
   const styles = useStyles();
   const today = useToday();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const typicalBirthday = toCalendarDate(subYears(parseCalendarDate(today), TYPICAL_AGE_IN_YEARS));
   const dateText = birthday && formatCalendarDate(birthday);
 
   return (
@@ -66,7 +69,7 @@ export function BirthdayField({ birthday, onChange }: BirthdayFieldProps): React
       <DateSheet
         isOpen={isPickerOpen}
         title={artistStrings.birthday}
-        initialDate={birthday ?? typicalBirthday}
+        initialDate={birthday ?? getTypicalBirthday(today)}
         onSelect={onChange}
         onClose={() => setIsPickerOpen(false)}
       />

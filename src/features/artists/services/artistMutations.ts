@@ -12,6 +12,7 @@ import { artistStrings } from '@/shared/strings/artists';
 import { type ArtistProfile, artistProfileSchema } from '../schema';
 import { findDeletionBlocker } from './artistQueries';
 import { type PendingPhoto, stagePhoto } from './avatarPhotos';
+import { preserveDrawnAges } from './preserveDrawnAges';
 
 /** Creates an artist and makes them the active artist. */
 export async function createArtist(
@@ -43,6 +44,7 @@ export async function updateArtist(
   const previous = await commitWithFiles(services, stagedFiles, async (transaction) => {
     const artist = await getEditableArtist(transaction, id);
     await updateRecord(transaction, 'artists', artist, fields);
+    if (fields.birthday) await preserveDrawnAges(transaction, artist, fields.birthday);
     return artist;
   });
 

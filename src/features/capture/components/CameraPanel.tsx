@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import type { DrawnDate } from '@/features/drawings';
 import { AccessNotice } from '@/features/premium';
 import type { CameraFeed } from '@/lib/services/camera';
 import { useServices } from '@/lib/services/context';
@@ -11,7 +12,6 @@ import { useIsScreenActive } from '@/shared/hooks/useIsScreenActive';
 import { useWakeLock } from '@/shared/hooks/useWakeLock';
 import { commonStrings } from '@/shared/strings/common';
 import { sizes, spacing } from '@/shared/theme/tokens';
-import type { CalendarDate } from '@/shared/utils/calendarDate';
 
 import { useStabilization } from '../hooks/useStabilization';
 import { type CaptureSession, isPendingShot } from '../services/createCaptureSession';
@@ -31,7 +31,7 @@ const MIN_REGULAR_HEIGHT = 700;
 interface CameraPanelProps {
   session: CaptureSession;
   artistId: string;
-  settings: { mode: CaptureMode; isTorchOn: boolean; drawnAt: CalendarDate | undefined };
+  settings: { mode: CaptureMode; isTorchOn: boolean; drawnDate: DrawnDate | undefined };
   /** Stops detection and shots while something covers the camera. */
   isPaused: boolean;
   onModeChange: (mode: CaptureMode) => void;
@@ -42,7 +42,7 @@ interface CameraPanelProps {
 export function CameraPanel({
   session,
   artistId,
-  settings: { mode, isTorchOn, drawnAt },
+  settings: { mode, isTorchOn, drawnDate },
   isPaused,
   onModeChange,
   onImport,
@@ -60,7 +60,7 @@ export function CameraPanel({
 
   function takeShot({ sheet }: Stabilization): void {
     if (!activeFeed) return;
-    void session.takeShot({ feed: activeFeed, fingerprint: sheet?.fingerprint ?? null, drawnAt });
+    void session.takeShot({ feed: activeFeed, fingerprint: sheet?.fingerprint ?? null, drawnDate });
   }
 
   const stabilization = useStabilization(activeFeed, (update) => {

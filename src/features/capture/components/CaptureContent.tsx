@@ -2,13 +2,11 @@ import { useIsFocused } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useStore } from 'zustand';
 
+import { createExactDate, type DrawnDate, DrawnDateSheet } from '@/features/drawings';
 import { useImportPhotos } from '@/features/photo-import';
 import { useAccess } from '@/features/premium';
-import { DateSheet } from '@/shared/components/DateSheet';
 import { progressStore } from '@/shared/feedback/progress';
 import { useToday } from '@/shared/hooks/useToday';
-import { captureStrings } from '@/shared/strings/capture';
-import type { CalendarDate } from '@/shared/utils/calendarDate';
 
 import { useCameraPermission } from '../hooks/useCameraPermission';
 import { useCaptureSession } from '../hooks/useCaptureSession';
@@ -37,7 +35,7 @@ export function CaptureContent({ artistId }: CaptureContentProps): ReactElement 
     useCaptureSession(artistId);
   const [mode, setMode] = useState<CaptureMode>('auto');
   const [isTorchOn, setIsTorchOn] = useState(false);
-  const [drawnAt, setDrawnAt] = useState<CalendarDate>();
+  const [drawnDate, setDrawnDate] = useState<DrawnDate>();
   const [isDateSheetOpen, setIsDateSheetOpen] = useState(false);
   const [hasCameraFailed, setHasCameraFailed] = useState(false);
   const availability = getAvailability({ access, artistId, permission, hasCameraFailed });
@@ -65,7 +63,7 @@ export function CaptureContent({ artistId }: CaptureContentProps): ReactElement 
           onRequestPermission={requestPermission}
           onRequestPremium={resumeSession}
           onRetryCamera={() => setHasCameraFailed(false)}
-          onImport={() => importPhotos({ drawnAt })}
+          onImport={() => importPhotos({ drawnDate })}
         />
       </>
     );
@@ -78,24 +76,29 @@ export function CaptureContent({ artistId }: CaptureContentProps): ReactElement 
         isFinishing={isFinishing}
         onDone={finishSession}
       >
-        <DrawnDateButton date={drawnAt ?? today} onPress={() => setIsDateSheetOpen(true)} />
+        <DrawnDateButton
+          artistId={artistId}
+          date={drawnDate ?? createExactDate(today)}
+          onPress={() => setIsDateSheetOpen(true)}
+        />
       </CaptureHeader>
       {isFocused && (
         <CameraPanel
           session={session}
           artistId={artistId}
-          settings={{ mode, isTorchOn, drawnAt }}
+          settings={{ mode, isTorchOn, drawnDate }}
           isPaused={isDateSheetOpen || isImporting || isFinishing}
           onModeChange={setMode}
-          onImport={() => importPhotos({ drawnAt })}
+          onImport={() => importPhotos({ drawnDate })}
           onUnavailable={() => setHasCameraFailed(true)}
         />
       )}
-      <DateSheet
+      <DrawnDateSheet
         isOpen={isDateSheetOpen && isFocused}
-        title={captureStrings.dateSheetTitle}
-        initialDate={drawnAt ?? today}
-        onSelect={setDrawnAt}
+        artistId={artistId}
+        isPlural
+        initialDate={drawnDate ?? createExactDate(today)}
+        onSelect={setDrawnDate}
         onClose={() => setIsDateSheetOpen(false)}
       />
     </>

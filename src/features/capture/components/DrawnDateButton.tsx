@@ -1,24 +1,26 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactElement } from 'react';
 
+import { useArtist } from '@/features/artists';
+import { type DrawnDate, formatDrawnDate } from '@/features/drawings';
 import { AppText } from '@/shared/components/AppText';
 import { Icon } from '@/shared/components/Icon';
 import { Touchable } from '@/shared/components/Touchable';
 import { useToday } from '@/shared/hooks/useToday';
 import { captureStrings } from '@/shared/strings/capture';
-import { drawingStrings } from '@/shared/strings/drawings';
 import { createThemedStyles } from '@/shared/theme/createThemedStyles';
 import { maxFontScales, radii, sizes, spacing } from '@/shared/theme/tokens';
-import { type CalendarDate, formatCalendarDate } from '@/shared/utils/calendarDate';
 
 interface DrawnDateButtonProps {
-  date: CalendarDate;
+  artistId: string;
+  date: DrawnDate;
   onPress: () => void;
 }
 
-export function DrawnDateButton({ date, onPress }: DrawnDateButtonProps): ReactElement {
+export function DrawnDateButton({ artistId, date, onPress }: DrawnDateButtonProps): ReactElement {
   const styles = useStyles();
-  const isToday = date === useToday();
+  const isToday = date.drawnAt === useToday() && date.drawnPrecision === 'day';
+  const birthday = useArtist(artistId)?.birthday ?? null;
 
   return (
     <Touchable onPress={onPress} style={styles.button}>
@@ -29,9 +31,7 @@ export function DrawnDateButton({ date, onPress }: DrawnDateButtonProps): ReactE
         maxFontSizeMultiplier={maxFontScales.bar}
         style={styles.label}
       >
-        {isToday
-          ? captureStrings.drawnToday
-          : drawingStrings.formatDrawnDate(formatCalendarDate(date))}
+        {isToday ? captureStrings.drawnToday : formatDrawnDate(date, birthday)}
       </AppText>
       <Icon icon={ChevronDown} size={sizes.smallIcon} />
     </Touchable>

@@ -56,7 +56,7 @@ test('deletes the camera file of a saved shot', async () => {
 });
 
 test('gives the drawing the date chosen for the session', async () => {
-  await takeShot({ drawnAt: '2023-03-04' });
+  await takeShot({ drawnDate: { drawnAt: '2023-03-04', drawnPrecision: 'day' } });
 
   expect(getShots()[0].drawing.drawnAt).toBe('2023-03-04');
 });

@@ -1,11 +1,10 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { deleteDrawings, saveDrawing } from '@/features/drawings';
+import { deleteDrawings, type DrawnDate, saveDrawing } from '@/features/drawings';
 import { deleteUnusedFiles } from '@/lib/files/deleteUnusedFiles';
 import type { CameraFeed } from '@/lib/services/camera';
 import type { Services } from '@/lib/services/types';
 import { captureStrings } from '@/shared/strings/capture';
-import type { CalendarDate } from '@/shared/utils/calendarDate';
 
 import type { FailedShot, SavedShot, Shot, ShotPhoto, ShotState } from '../types';
 import { getPhotoRotation } from '../utils/previewGeometry';
@@ -14,7 +13,7 @@ interface ShotRequest {
   feed: CameraFeed;
   fingerprint: Shot['fingerprint'];
   /** Defaults to the saved date. */
-  drawnAt?: CalendarDate;
+  drawnDate?: DrawnDate;
 }
 
 /** The shots of one mount of the Capture screen. Saves continue after the screen has closed. */
@@ -49,7 +48,7 @@ export function createCaptureSession(services: Services, artistId: string): Capt
     updateShot(shot, { status: 'failed', error, photo });
   }
 
-  async function takeShot({ feed, fingerprint, drawnAt }: ShotRequest): Promise<void> {
+  async function takeShot({ feed, fingerprint, drawnDate }: ShotRequest): Promise<void> {
     const { shots } = store.getState();
     if (shots.some(({ status }) => status === 'exposing')) return;
 
@@ -61,7 +60,7 @@ export function createCaptureSession(services: Services, artistId: string): Capt
       // The user moves the paper after this haptic, so it must follow the exposure.
       system.playHaptic('mediumImpact');
       const rotation = getPhotoRotation(previewRotation, exifRotation);
-      await saveShot(shot, { sourceUri: uri, rotation, drawnAt });
+      await saveShot(shot, { sourceUri: uri, rotation, drawnDate });
     } catch (error) {
       failShot(shot, error, null);
     }

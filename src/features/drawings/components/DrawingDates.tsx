@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
 
-import { formatAge } from '@/features/artists';
 import type { Drawing } from '@/lib/database/schema/records';
 import { AppText } from '@/shared/components/AppText';
 import { drawingStrings } from '@/shared/strings/drawings';
-import { type CalendarDate, formatCalendarDate, toCalendarDate } from '@/shared/utils/calendarDate';
+import { type CalendarDate, formatCalendarDate } from '@/shared/utils/calendarDate';
+
+import { formatDrawnAge, formatDrawnCalendarDate } from '../dates/drawnDate';
+import { getSavedDate } from '../utils/drawingFields';
 
 const SEPARATOR = ' · ';
 
@@ -15,10 +17,10 @@ interface DrawingDatesProps {
 
 /** The age and the saved date, with the drawn date when that differs. */
 export function DrawingDates({ drawing, birthday }: DrawingDatesProps): ReactElement {
-  const age = formatAge(birthday, drawing.drawnAt);
-  const savedDate = toCalendarDate(drawing.savedAt);
-  const savedText = drawingStrings.formatSavedDate(formatCalendarDate(savedDate));
-  const drawnText = drawingStrings.formatDrawnDate(formatCalendarDate(drawing.drawnAt));
+  const age = formatDrawnAge(drawing, birthday);
+  const savedDate = formatCalendarDate(getSavedDate(drawing));
+  const savedText = drawingStrings.formatSavedDate(savedDate);
+  const drawnDate = formatDrawnCalendarDate(drawing, birthday);
 
   return (
     <AppText variant="caption" color="textSecondary">
@@ -30,7 +32,9 @@ export function DrawingDates({ drawing, birthday }: DrawingDatesProps): ReactEle
           {SEPARATOR}
         </>
       )}
-      {drawing.drawnAt === savedDate ? savedText : `${drawnText}\n${savedText}`}
+      {drawnDate === null || drawnDate === savedDate
+        ? savedText
+        : `${drawingStrings.formatDrawnDate(drawnDate)}\n${savedText}`}
     </AppText>
   );
 }

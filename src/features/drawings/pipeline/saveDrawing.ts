@@ -6,8 +6,8 @@ import type { ImageFile } from '@/lib/services/imageNormalizer';
 import type { Services } from '@/lib/services/types';
 import { StorageFullError } from '@/shared/errors';
 import type { Quadrilateral, Rotation } from '@/shared/types/geometry';
-import type { CalendarDate } from '@/shared/utils/calendarDate';
 
+import type { DrawnDate } from '../dates/drawnDate';
 import { insertDrawing } from '../services/drawingMutations';
 import { copyWholePhoto, MAX_IMAGE_DIMENSION, stagePageFiles } from './pageFiles';
 import { runImageTask, type Staging } from './runImageTask';
@@ -17,7 +17,7 @@ interface SaveRequest {
   sourceUri: string;
   artistId: string;
   /** Defaults to the saved date. */
-  drawnAt?: CalendarDate;
+  drawnDate?: DrawnDate;
   /** Turns the photo upright before it is stored as the original. */
   rotation?: Rotation;
 }
@@ -29,7 +29,7 @@ interface DetectedPage extends ImageFile {
 /** Stores a photo as the last page of a sketchbook. A failure leaves no row and no file. */
 export function saveDrawing(
   services: Services,
-  { sourceUri, artistId, drawnAt, rotation }: SaveRequest,
+  { sourceUri, artistId, drawnDate, rotation }: SaveRequest,
 ): Promise<Drawing> {
   return runImageTask(services, async (staging) => {
     // Fails before the image work. `insertDrawing` repeats the check in the transaction.
@@ -50,7 +50,7 @@ export function saveDrawing(
         ...imageFields,
         id,
         artistId,
-        drawnAt,
+        drawnDate,
         originalPath: originalFile.path,
         originalWidth: original.width,
         originalHeight: original.height,

@@ -3,8 +3,9 @@ import { insertRecord, updateRecords } from '@/lib/database/records';
 import type { Drawing } from '@/lib/database/schema/records';
 import type { ReadContext, Transaction } from '@/lib/database/types';
 import type { Services } from '@/lib/services/types';
-import { type CalendarDate, toCalendarDate } from '@/shared/utils/calendarDate';
+import { toCalendarDate } from '@/shared/utils/calendarDate';
 
+import { createExactDate, type DrawnDate } from '../dates/drawnDate';
 import { createSearchText, type DrawingEdit } from '../schema';
 import { getDrawings, getNextPosition } from './drawingQueries';
 
@@ -21,18 +22,21 @@ type RequiredField =
   | 'imageWidth'
   | 'imageHeight';
 
-interface NewDrawing extends Pick<Drawing, RequiredField> {
+type OptionalField = 'focalLength' | 'sourceChecksum' | 'lightMode';
+
+interface NewDrawing extends Pick<Drawing, RequiredField>, Partial<Pick<Drawing, OptionalField>> {
   /** Defaults to the saved date. */
-  drawnAt?: CalendarDate;
+  drawnDate?: DrawnDate;
 }
 
 /** Adds a drawing after the last page of its artist's sketchbook. */
 export async function insertDrawing(
   transaction: Transaction,
-  newDrawing: NewDrawing,
+  { drawnDate, ...newDrawing }: NewDrawing,
 ): Promise<Drawing> {
   assertCanAddDrawing(await readAccess(transaction), newDrawing.artistId);
 
+  const savedOn = toCalendarDate(transaction.now);
   return insertRecord(transaction, 'drawings', {
     ...newDrawing,
     position: await getNextPosition(transaction, newDrawing.artistId),
@@ -40,8 +44,9 @@ export async function insertDrawing(
     title: '',
     note: '',
     searchText: '',
-    drawnAt: newDrawing.drawnAt ?? toCalendarDate(transaction.now),
+    ...(drawnDate ?? createExactDate(savedOn)),
     savedAt: transaction.now,
+    savedOn,
     favorite: false,
     needsReview: newDrawing.autoCorners === null,
     needsRender: false,

@@ -1,15 +1,14 @@
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
-import { useEditDrawing } from '@/features/drawings';
+import { useArtist } from '@/features/artists';
+import { DrawnDateSheet, formatDrawnDate, useEditDrawing } from '@/features/drawings';
 import type { Drawing } from '@/lib/database/schema/records';
 import { AppText } from '@/shared/components/AppText';
-import { DateSheet } from '@/shared/components/DateSheet';
 import { ListItem } from '@/shared/components/ListItem';
 import { pageDetailStrings } from '@/shared/strings/editor';
 import { createThemedStyles } from '@/shared/theme/createThemedStyles';
 import { radii, spacing } from '@/shared/theme/tokens';
-import { formatCalendarDate } from '@/shared/utils/calendarDate';
 
 interface DrawnDateRowProps {
   drawing: Drawing;
@@ -18,6 +17,7 @@ interface DrawnDateRowProps {
 
 export function DrawnDateRow({ drawing, isEditable }: DrawnDateRowProps): ReactElement {
   const styles = useStyles();
+  const birthday = useArtist(drawing.artistId)?.birthday ?? null;
   const editMutation = useEditDrawing(drawing.id);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
@@ -27,16 +27,17 @@ export function DrawnDateRow({ drawing, isEditable }: DrawnDateRowProps): ReactE
         title={pageDetailStrings.drawnOn}
         trailing={
           <View style={isEditable && styles.dateChip}>
-            <AppText>{formatCalendarDate(drawing.drawnAt)}</AppText>
+            <AppText>{formatDrawnDate(drawing, birthday)}</AppText>
           </View>
         }
         onPress={isEditable ? () => setIsSheetOpen(true) : undefined}
       />
-      <DateSheet
+      <DrawnDateSheet
         isOpen={isSheetOpen}
-        title={pageDetailStrings.drawnOn}
-        initialDate={drawing.drawnAt}
-        onSelect={(drawnAt) => editMutation.mutate({ drawnAt })}
+        artistId={drawing.artistId}
+        isPlural={false}
+        initialDate={drawing}
+        onSelect={editMutation.mutate}
         onClose={() => setIsSheetOpen(false)}
       />
     </>

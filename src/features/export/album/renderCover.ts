@@ -1,7 +1,7 @@
 import { compact, uniq } from 'es-toolkit/array';
 import { escape } from 'es-toolkit/string';
 
-import { formatAge } from '@/features/artists';
+import { createExactDate, formatDrawnAge } from '@/features/drawings';
 import { albumStrings } from '@/shared/strings/export';
 import { lightColors } from '@/shared/theme/tokens';
 
@@ -27,7 +27,9 @@ export function renderCover({
   const sortedDates = drawings.map((drawing) => drawing.drawnAt).sort();
   const dateRange = [sortedDates[0], sortedDates[sortedDates.length - 1]];
   const yearRange = uniq(dateRange.map((date) => date.slice(0, 4))).join('–');
-  const [firstAge, lastAge] = dateRange.map((date) => formatAge(artist.birthday, date));
+  const [firstAge, lastAge] = dateRange.map((date) =>
+    formatDrawnAge(createExactDate(date), artist.birthday),
+  );
 
   const title = albumStrings.formatCoverTitle(artist.name);
   const titleClass = title.length > MAX_FULL_SIZE_TITLE_LENGTH ? 'long-title' : '';

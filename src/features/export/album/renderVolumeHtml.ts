@@ -1,9 +1,9 @@
 import { sumBy } from 'es-toolkit/math';
 import { escape } from 'es-toolkit/string';
 
-import { formatAge } from '@/features/artists';
+import { formatDrawnAge, formatDrawnCalendarDate } from '@/features/drawings';
 import { albumStrings } from '@/shared/strings/export';
-import { type CalendarDate, formatCalendarDate } from '@/shared/utils/calendarDate';
+import { type CalendarDate } from '@/shared/utils/calendarDate';
 
 import { renderCover } from './renderCover';
 import { renderStyleSheet } from './renderStyleSheet';
@@ -32,8 +32,8 @@ export function renderVolumeHtml(volume: Volume): string {
 
 /** Returns the drawing's page, followed by a page for its note if that is too long for a caption. */
 function renderDrawingPages(drawing: AlbumDrawing, birthday: CalendarDate | null): string {
-  const { title, drawnAt, imageWidth, imageHeight, imageDataUri, drawingNumber } = drawing;
-  const age = formatAge(birthday, drawnAt);
+  const { title, imageWidth, imageHeight, imageDataUri, drawingNumber } = drawing;
+  const age = formatDrawnAge(drawing, birthday);
   // A run of empty lines could fill a page.
   const note = drawing.note.trim().replace(/\n\s*\n/g, '\n\n');
   const hasNotePage = estimateLineCount(note) > MAX_CAPTION_LINE_COUNT;
@@ -51,7 +51,7 @@ function renderDrawingPages(drawing: AlbumDrawing, birthday: CalendarDate | null
         </div>
         <div class="caption">
           ${titleHtml}
-          <p class="details">${ageHtml}${formatCalendarDate(drawnAt)}</p>
+          <p class="details">${ageHtml}${formatDrawnCalendarDate(drawing, birthday) ?? ''}</p>
           ${hasNotePage ? '' : noteHtml}
         </div>
       </div>

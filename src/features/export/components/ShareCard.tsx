@@ -2,15 +2,13 @@ import { Image } from 'expo-image';
 import { type ReactElement, useRef } from 'react';
 import { StyleSheet, Text, type TextStyle, View } from 'react-native';
 
-import { formatAge } from '@/features/artists';
-import { getImageSize } from '@/features/drawings';
+import { formatDrawnAge, formatDrawnCalendarDate, getImageSize } from '@/features/drawings';
 import type { Artist, Drawing } from '@/lib/database/schema/records';
 import { useServices } from '@/lib/services/context';
 import { CornerSun } from '@/shared/components/CornerSun';
 import { useLayoutSize } from '@/shared/hooks/useLayoutSize';
 import { exportStrings } from '@/shared/strings/export';
 import { fontWeights, lightColors, shadows } from '@/shared/theme/tokens';
-import { formatCalendarDate } from '@/shared/utils/calendarDate';
 import { fitSize } from '@/shared/utils/fitSize';
 
 import type { CaptureHandlers } from '../hooks/useShareCard';
@@ -40,7 +38,7 @@ export function ShareCard({
   const { files } = useServices();
   const cardRef = useRef<View>(null);
   const [imageBounds, handleLayout] = useLayoutSize();
-  const { title, drawnAt } = drawing;
+  const { title } = drawing;
   const scale = width / CARD_SIZE.width;
   const titleSize = title.length > MAX_LARGE_TITLE_LENGTH ? 24 : 32;
 
@@ -73,12 +71,16 @@ export function ShareCard({
         <CardText text={title} fontSize={titleSize * scale} style={styles.title} />
       )}
       <CardText
-        text={exportStrings.formatByline(artist.name, formatAge(artist.birthday, drawnAt))}
+        text={exportStrings.formatByline(artist.name, formatDrawnAge(drawing, artist.birthday))}
         fontSize={21 * scale}
         style={styles.byline}
       />
       <View style={[styles.footer, { marginTop: 16 * scale, paddingTop: 12 * scale }]}>
-        <CardText text={formatCalendarDate(drawnAt)} fontSize={15 * scale} style={styles.date} />
+        <CardText
+          text={formatDrawnCalendarDate(drawing, artist.birthday) ?? ''}
+          fontSize={15 * scale}
+          style={styles.date}
+        />
         <CardText text={exportStrings.appName} fontSize={15 * scale} style={styles.appName} />
       </View>
     </View>

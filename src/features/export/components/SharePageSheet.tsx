@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { formatAge, useArtist } from '@/features/artists';
-import { DrawingImage } from '@/features/drawings';
+import { useArtist } from '@/features/artists';
+import { DrawingImage, formatDrawnAge } from '@/features/drawings';
 import type { Drawing } from '@/lib/database/schema/records';
 import { BottomSheet } from '@/shared/components/BottomSheet';
 import { useActionAfterClose } from '@/shared/hooks/useActionAfterClose';
@@ -35,7 +35,7 @@ export function SharePageSheet({
 
   const { imagePath, thumbPath } = drawing;
   if (!artist || imagePath === null || thumbPath === null) return null;
-  const hasAge = formatAge(artist.birthday, drawing.drawnAt) !== null;
+  const hasAge = formatDrawnAge(drawing, artist.birthday) !== null;
 
   return (
     <>

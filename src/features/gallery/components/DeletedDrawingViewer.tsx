@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
-import { DrawingImage, getDisplayTitle } from '@/features/drawings';
+import { DrawingImage, formatDrawnDate, getDisplayTitle } from '@/features/drawings';
 import { AppText } from '@/shared/components/AppText';
 import { NavigationHeader } from '@/shared/components/NavigationHeader';
 import { Screen } from '@/shared/components/Screen';
@@ -11,9 +11,7 @@ import { TextButton } from '@/shared/components/TextButton';
 import { useLayoutSize } from '@/shared/hooks/useLayoutSize';
 import { commonStrings } from '@/shared/strings/common';
 import { deletionStrings } from '@/shared/strings/deletion';
-import { drawingStrings } from '@/shared/strings/drawings';
 import { sizes, spacing } from '@/shared/theme/tokens';
-import { formatCalendarDate } from '@/shared/utils/calendarDate';
 
 import { useDeletedDrawing } from '../hooks/useDeletedDrawing';
 import { DeletedDrawingToolbar } from './DeletedDrawingToolbar';
@@ -36,7 +34,7 @@ export function DeletedDrawingViewer({
   const title = getDisplayTitle(drawing);
   const details = [
     artist && deletionStrings.formatArtist(artist.name),
-    drawingStrings.formatDrawnDate(formatCalendarDate(drawing.drawnAt)),
+    formatDrawnDate(drawing, artist?.birthday ?? null),
   ];
 
   return (

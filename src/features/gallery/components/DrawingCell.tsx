@@ -3,13 +3,12 @@ import Star from 'lucide-react-native/icons/star';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { getDisplayTitle } from '@/features/drawings';
+import { formatDrawnDate, getDisplayTitle } from '@/features/drawings';
 import { AppText } from '@/shared/components/AppText';
 import { Icon } from '@/shared/components/Icon';
 import { drawingStrings } from '@/shared/strings/drawings';
 import { galleryStrings } from '@/shared/strings/gallery';
 import { maxFontScales } from '@/shared/theme/tokens';
-import { formatCalendarDate } from '@/shared/utils/calendarDate';
 
 import { useCellDrawing } from '../hooks/useGalleryQueries';
 import type { CellBehavior } from '../utils/cellBehavior';
@@ -28,7 +27,7 @@ export function DrawingCell({ id, tileSize, ...behavior }: DrawingCellProps): Re
   if (!drawing) return <Tile size={tileSize} />;
 
   const { title, favorite, needsReview } = drawing;
-  const drawnDate = formatCalendarDate(drawing.drawnAt);
+  const drawnDate = formatDrawnDate(drawing, null);
   // Dates in Select mode show which drawings have been dated already.
   const showsDate = title.trim() === '' || behavior.isSelected !== undefined;
   const labelParts = [

@@ -20,7 +20,7 @@ import { sizes } from '@/shared/theme/tokens';
 import { useBulkActions } from '../hooks/useBulkActions';
 import { useMatches } from '../hooks/useGalleryQueries';
 import type { Selection } from '../hooks/useSelection';
-import { DrawnDateSheet } from './DrawnDateSheet';
+import { SelectionDateSheet } from './SelectionDateSheet';
 import { MoveToArtistSheet } from './MoveToArtistSheet';
 
 interface SelectionToolbarProps {
@@ -87,7 +87,8 @@ export function SelectionToolbar({ artistId, selection }: SelectionToolbarProps)
         onPress={actions.deleteSelection}
         {...buttonProps}
       />
-      <DrawnDateSheet
+      <SelectionDateSheet
+        artistId={artistId}
         isOpen={openSheet === 'date'}
         selectedIds={selectedIds}
         onSelect={actions.setDrawnDate}

@@ -1,12 +1,17 @@
 import { useMutation } from '@tanstack/react-query';
 
-import { editDrawings, useDeleteDrawings } from '@/features/drawings';
+import { useActiveArtist } from '@/features/artists';
+import {
+  type DrawnDate,
+  editDrawings,
+  formatDrawnDate,
+  useDeleteDrawings,
+} from '@/features/drawings';
 import type { Artist } from '@/lib/database/schema/records';
 import { useServices } from '@/lib/services/context';
 import { runWithProgress } from '@/shared/feedback/progress';
 import { showToast } from '@/shared/feedback/toast';
 import { galleryStrings } from '@/shared/strings/gallery';
-import { type CalendarDate, formatCalendarDate } from '@/shared/utils/calendarDate';
 
 import { moveDrawingsToArtist, rotateDrawings } from '../services/bulkActions';
 import { BULK_WRITE_KEY } from './mutationKeys';
@@ -14,7 +19,7 @@ import type { Selection } from './useSelection';
 
 interface BulkActions {
   isPending: boolean;
-  setDrawnDate: (drawnAt: CalendarDate) => void;
+  setDrawnDate: (drawnDate: DrawnDate) => void;
   setFavorite: (favorite: boolean) => void;
   moveToArtist: (artist: Artist) => void;
   rotateSelection: () => void;
@@ -24,6 +29,7 @@ interface BulkActions {
 /** Returns the actions on the selected drawings. None of them ends Select mode. */
 export function useBulkActions({ selectedIds, deselectAll }: Selection): BulkActions {
   const services = useServices();
+  const birthday = useActiveArtist()?.birthday ?? null;
   const deleteDrawings = useDeleteDrawings();
 
   function finishAction(message: string): void {
@@ -34,9 +40,11 @@ export function useBulkActions({ selectedIds, deselectAll }: Selection): BulkAct
 
   const dateMutation = useMutation({
     mutationKey: BULK_WRITE_KEY,
-    async mutationFn(drawnAt: CalendarDate) {
-      await editDrawings(services, selectedIds, { drawnAt });
-      finishAction(galleryStrings.formatDated(selectedIds.length, formatCalendarDate(drawnAt)));
+    async mutationFn(drawnDate: DrawnDate) {
+      await editDrawings(services, selectedIds, drawnDate);
+      finishAction(
+        galleryStrings.formatDated(selectedIds.length, formatDrawnDate(drawnDate, birthday)),
+      );
     },
   });
 

@@ -1,12 +1,11 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 
 import { findActiveArtist } from '@/features/artists';
-import { openCropReview, openPage } from '@/features/drawings';
+import { type DrawnDate, openCropReview, openPage } from '@/features/drawings';
 import { assertCanAddDrawing, requestPremium, useAccessGuard } from '@/features/premium';
 import { useServices } from '@/lib/services/context';
 import { getUserMessage } from '@/shared/errors';
 import { photoStrings } from '@/shared/strings/photos';
-import type { CalendarDate } from '@/shared/utils/calendarDate';
 
 import { importPhotos } from '../services/importPhotos';
 import { reportImport } from '../services/reportImport';
@@ -15,7 +14,7 @@ const MUTATION_KEY = ['importPhotos'];
 
 interface ImportOptions {
   /** Defaults to the saved date. */
-  drawnAt?: CalendarDate;
+  drawnDate?: DrawnDate;
 }
 
 /** Returns the function that imports photos for the active artist and opens the first new page. */
@@ -24,12 +23,12 @@ export function useImportPhotos(): (options?: ImportOptions) => void {
   const queryClient = useQueryClient();
   const checkAccess = useAccessGuard();
 
-  async function runImport({ drawnAt }: ImportOptions): Promise<void> {
+  async function runImport({ drawnDate }: ImportOptions): Promise<void> {
     const artist = await services.database.read(findActiveArtist);
     if (!artist) throw new Error('import requires an active artist');
     if (!(await checkAccess((access) => assertCanAddDrawing(access, artist.id)))) return;
 
-    const result = await importPhotos(services, { artistId: artist.id, drawnAt, requestPremium });
+    const result = await importPhotos(services, { artistId: artist.id, drawnDate, requestPremium });
     if (result.imported.length > 0) openPage(result.imported[0].drawing.id);
     await reportImport(services, result, openCropReview);
   }

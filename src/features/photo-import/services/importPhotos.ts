@@ -1,13 +1,12 @@
 import { noop } from 'es-toolkit/function';
 
-import { saveDrawing } from '@/features/drawings';
+import { type DrawnDate, saveDrawing } from '@/features/drawings';
 import { type PaywallReason, PremiumRequiredError } from '@/features/premium';
 import { deleteUnusedFiles } from '@/lib/files/deleteUnusedFiles';
 import type { PickedPhoto } from '@/lib/services/photoPicker';
 import type { Services } from '@/lib/services/types';
 import { runWithProgress, type TaskControl } from '@/shared/feedback/progress';
 import { photoStrings } from '@/shared/strings/photos';
-import type { CalendarDate } from '@/shared/utils/calendarDate';
 import { assertDecodableSize } from '@/shared/utils/imageSize';
 import { waitForAbort } from '@/shared/utils/waitForAbort';
 
@@ -16,7 +15,7 @@ import { parseExifDate } from '../utils/parseExifDate';
 
 interface ImportRequest {
   artistId: string;
-  drawnAt?: CalendarDate;
+  drawnDate?: DrawnDate;
   /** Called when an access rule stops the import, which continues if this resolves to true. */
   requestPremium: (reason: PaywallReason) => Promise<boolean>;
 }
@@ -24,7 +23,7 @@ interface ImportRequest {
 /** Opens the photo picker and saves the selection in order, behind the progress sheet. */
 export async function importPhotos(
   services: Services,
-  { artistId, drawnAt, requestPremium }: ImportRequest,
+  { artistId, drawnDate, requestPremium }: ImportRequest,
 ): Promise<ImportResult> {
   const imported: ImportedPhoto[] = [];
   const failures: ImportFailure[] = [];
@@ -38,7 +37,7 @@ export async function importPhotos(
       control.reportProgress(index + 1, photos.length);
       try {
         assertDecodableSize(photo);
-        const drawing = await saveDrawing(services, { sourceUri: photo.uri, artistId, drawnAt });
+        const drawing = await saveDrawing(services, { sourceUri: photo.uri, artistId, drawnDate });
         imported.push({ drawing, takenAt: parseExifDate(photo.dateTimeOriginal) });
       } catch (error) {
         if (error instanceof PremiumRequiredError) return error.reason;

@@ -1,4 +1,4 @@
-import { getEditableDrawings } from '@/features/drawings';
+import { createExactDate, getEditableDrawings } from '@/features/drawings';
 import { updateRecord } from '@/lib/database/records';
 import type { Services } from '@/lib/services/types';
 import { getUserMessage } from '@/shared/errors';
@@ -45,7 +45,7 @@ function applyDateChanges({ database }: Services, changes: DateChange[]): Promis
   return database.write(async (transaction) => {
     const ids = changes.map(({ id }) => id);
     for (const [index, drawing] of (await getEditableDrawings(transaction, ids)).entries()) {
-      await updateRecord(transaction, 'drawings', drawing, { drawnAt: changes[index].drawnAt });
+      await updateRecord(transaction, 'drawings', drawing, createExactDate(changes[index].drawnAt));
     }
   });
 }

@@ -14,6 +14,8 @@ import { markRequiredFiles } from './fileUsage';
 import { mergeRecords } from '../utils/mergeRecords';
 import { findSyncRecord, type SyncRecord } from '../schema';
 
+const RENDERED_FIELDS: (keyof Drawing)[] = ['corners', 'rotation', 'lightMode', 'focalLength'];
+
 /** Merges `record` with this device's copy, if there is one, and saves the result. */
 export async function importRecord(
   transaction: Transaction,
@@ -115,7 +117,7 @@ function getChangedDerivedColumns(
   if (changedFields.includes('title') || changedFields.includes('note')) {
     columns.searchText = createSearchText(fields);
   }
-  if (changedFields.includes('corners') || changedFields.includes('rotation')) {
+  if (RENDERED_FIELDS.some((field) => changedFields.includes(field))) {
     columns.needsRender = true;
   }
   return columns;

@@ -8,7 +8,7 @@ import { isPurged, type SyncRecord } from '../schema';
 export const DELETION_FIELDS: ('deleted' | 'deletedAt')[] = ['deleted', 'deletedAt'];
 
 /** The fields of a group are valid only together, so all of them come from the same side. */
-const FIELD_GROUPS = [['avatarKind', 'avatarRef'], DELETION_FIELDS];
+const FIELD_GROUPS = [['avatarKind', 'avatarRef'], ['drawnAt', 'drawnPrecision'], DELETION_FIELDS];
 
 /** The fields that a purge writes. */
 const PURGE_FIELDS = ['purgedAt', ...Object.keys(PURGED_VALUES)];

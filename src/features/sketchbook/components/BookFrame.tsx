@@ -27,7 +27,7 @@ export function BookFrame({ renderPages, footer }: BookFrameProps): ReactElement
     <View onLayout={handleLayout} style={styles.container}>
       {pageSize && (
         <View style={styles.book}>
-          <View style={pageSize}>
+          <View style={[styles.pages, pageSize]}>
             <PageSurface style={styles.bottomPage} />
             <PageSurface style={styles.middlePage} />
             {renderPages(pageSize)}
@@ -56,8 +56,10 @@ const styles = StyleSheet.create({
     marginTop: spacing.sm + spacing.xs,
     marginHorizontal: sizes.screenMargin,
   },
-  book: { position: 'absolute' },
+  book: { position: 'absolute', isolation: 'isolate' },
+  // A turning page passes over the footer.
+  pages: { zIndex: 1 },
   bottomPage: { transform: [{ translateX: 7 }, { translateY: 5 }], boxShadow: shadows.raised },
   middlePage: { transform: [{ translateX: 3.5 }, { translateY: 2.5 }] },
-  footer: { height: FOOTER_HEIGHT, justifyContent: 'flex-end', zIndex: -1 },
+  footer: { height: FOOTER_HEIGHT, justifyContent: 'flex-end' },
 });

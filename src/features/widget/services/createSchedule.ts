@@ -1,12 +1,17 @@
 import { and, eq, isNotNull, type SQL } from 'drizzle-orm';
 
-import { findActiveArtist, formatAge } from '@/features/artists';
-import { getDrawings, listDrawingIds } from '@/features/drawings';
+import { findActiveArtist } from '@/features/artists';
+import {
+  formatDrawnAge,
+  formatDrawnCalendarDate,
+  getDrawings,
+  listDrawingIds,
+} from '@/features/drawings';
 import { type Artist, type Drawing, drawings } from '@/lib/database/schema/records';
 import type { ReadContext } from '@/lib/database/types';
 import type { WidgetEntry, WidgetSchedule } from '@/lib/services/widgetStorage';
 import { widgetStrings } from '@/shared/strings/widget';
-import { formatCalendarDate, toCalendarDate } from '@/shared/utils/calendarDate';
+import { toCalendarDate } from '@/shared/utils/calendarDate';
 
 import { getDayNumber, getShownIds, selectDailyIds } from '../utils/dailySelection';
 import { createWidgetLink } from '../utils/widgetLink';
@@ -53,12 +58,13 @@ function matchCroppedPages(): SQL | undefined {
   );
 }
 
-function createEntry({ id, title, drawnAt, imagePath }: Drawing, artist: Artist): WidgetEntry {
+function createEntry(drawing: Drawing, artist: Artist): WidgetEntry {
+  const { id, title, imagePath } = drawing;
   return {
     drawingId: id,
     title: title.trim() || null,
-    byline: widgetStrings.formatByline(artist.name, formatAge(artist.birthday, drawnAt)),
-    drawnDate: formatCalendarDate(drawnAt),
+    byline: widgetStrings.formatByline(artist.name, formatDrawnAge(drawing, artist.birthday)),
+    drawnDate: formatDrawnCalendarDate(drawing, artist.birthday) ?? '',
     imageName: getFileName(imagePath!),
     url: createWidgetLink(id),
   };

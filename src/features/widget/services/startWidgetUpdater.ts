@@ -11,7 +11,15 @@ const DEBOUNCE_MS = 5000;
 const DEPENDENCIES: Dependency[] = [
   {
     table: 'drawings',
-    fields: [...PAGE_ORDER_FIELDS, 'title', 'drawnAt', 'imagePath', 'needsReview', 'needsRender'],
+    fields: [
+      ...PAGE_ORDER_FIELDS,
+      'title',
+      'drawnAt',
+      'drawnPrecision',
+      'imagePath',
+      'needsReview',
+      'needsRender',
+    ],
   },
   { table: 'artists', fields: ['name', 'birthday', 'deleted'] },
   { table: 'settings', fields: ['activeArtistId'] },

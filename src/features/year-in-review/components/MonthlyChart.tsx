@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/shared/components/AppText';
+import { commonStrings } from '@/shared/strings/common';
 import { yearInReviewStrings } from '@/shared/strings/yearInReview';
 import { createThemedStyles } from '@/shared/theme/createThemedStyles';
 import { maxFontScales, spacing } from '@/shared/theme/tokens';
@@ -26,7 +27,7 @@ export function MonthlyChart({ monthlyCounts }: MonthlyChartProps): ReactElement
         {yearInReviewStrings.chartTitle}
       </AppText>
       <View style={styles.columns}>
-        {yearInReviewStrings.monthNames.map((monthName, monthIndex) => {
+        {commonStrings.monthNames.map((monthName, monthIndex) => {
           const drawingCount = monthlyCounts[monthIndex];
           const height = (maxBarHeight * drawingCount) / busiestMonth.drawingCount;
           const isBusiest = monthIndex === busiestMonth.monthIndex;

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/shared/components/AppText';
 import { IconButton } from '@/shared/components/IconButton';
-import { yearInReviewStrings } from '@/shared/strings/yearInReview';
+import { commonStrings } from '@/shared/strings/common';
 import { spacing } from '@/shared/theme/tokens';
 
 interface YearStepperProps {
@@ -20,7 +20,7 @@ export function YearStepper({ year, minYear, maxYear, onChange }: YearStepperPro
     <View style={styles.stepper}>
       <IconButton
         icon={ChevronLeft}
-        label={yearInReviewStrings.previousYear}
+        label={commonStrings.previousYear}
         disabled={year <= minYear}
         onPress={() => onChange(year - 1)}
       />
@@ -29,7 +29,7 @@ export function YearStepper({ year, minYear, maxYear, onChange }: YearStepperPro
       </AppText>
       <IconButton
         icon={ChevronRight}
-        label={yearInReviewStrings.nextYear}
+        label={commonStrings.nextYear}
         disabled={year >= maxYear}
         onPress={() => onChange(year + 1)}
       />

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/shared/components/AppText';
+import { commonStrings } from '@/shared/strings/common';
 import { yearInReviewStrings } from '@/shared/strings/yearInReview';
 import { createThemedStyles } from '@/shared/theme/createThemedStyles';
 import { radii, spacing } from '@/shared/theme/tokens';
@@ -27,7 +28,7 @@ export function YearTotals({ artistName, monthlyCounts }: YearTotalsProps): Reac
       />
       <View style={styles.separator} />
       <Statistic
-        value={yearInReviewStrings.monthNames[busiestMonth.monthIndex]}
+        value={commonStrings.monthNames[busiestMonth.monthIndex]}
         caption={yearInReviewStrings.formatBusiestCaption(busiestMonth.drawingCount)}
       />
     </View>

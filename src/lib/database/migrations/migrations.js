@@ -1,14 +1,18 @@
+// This file is required for Expo/React Native SQLite migrations - https://orm.drizzle.team/quick-sqlite/expo
+
 import journal from './meta/_journal.json';
 import m0000 from './0000_create_tables.sql';
 import m0001 from './0001_insert_single_rows.sql';
 import m0002 from './0002_create_sync_triggers.sql';
+import m0003 from './0003_add_drawing_fields.sql';
 
   export default {
     journal,
     migrations: {
       m0000,
 m0001,
-m0002
+m0002,
+m0003
     }
   }
   

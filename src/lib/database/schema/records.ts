@@ -32,7 +32,7 @@ const derivedDrawingColumns = {
   thumbPath: text(),
   imageWidth: integer().notNull(),
   imageHeight: integer().notNull(),
-  /** True until the page has been rendered from the current `corners` and `rotation`. */
+  /** True until the page has been rendered from the current `corners`, `rotation` and `lightMode`. */
   needsRender: integer({ mode: 'boolean' }).notNull(),
   /** `title` and `note` without case or accents. */
   searchText: text().notNull(),
@@ -47,14 +47,27 @@ export const drawings = sqliteTable(
     originalPath: text().notNull(),
     originalWidth: integer().notNull(),
     originalHeight: integer().notNull(),
+    /** The photo's 35 mm equivalent focal length, or null if its file has none. */
+    focalLength: real(),
+    /** The SHA-256 digest of the imported file, or null for a shot. */
+    sourceChecksum: text(),
     corners: text({ mode: 'json' }).$type<Quadrilateral>().notNull(),
     /** The detected corners, or null if no paper was found. Never changes. */
     autoCorners: text({ mode: 'json' }).$type<Quadrilateral>(),
     rotation: integer().$type<Rotation>().notNull(),
+    lightMode: text({ enum: ['original', 'paperColor', 'clean'] })
+      .notNull()
+      .default('original'),
     title: text().notNull(),
     note: text().notNull(),
+    /** For an approximate date, the middle day of its period. */
     drawnAt: text().$type<CalendarDate>().notNull(),
+    drawnPrecision: text({ enum: ['age', 'year', 'month', 'day'] })
+      .notNull()
+      .default('day'),
     savedAt: integer().notNull(),
+    /** The local day of `savedAt` where the drawing was saved, or null if that is unknown. */
+    savedOn: text().$type<CalendarDate>(),
     favorite: integer({ mode: 'boolean' }).notNull(),
     needsReview: integer({ mode: 'boolean' }).notNull(),
     voiceNoteId: text(),
