@@ -1,7 +1,8 @@
-import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { integer, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
 
 import type { ProductId } from '@/lib/services/billing';
-import type { CalendarDate } from '@/shared/utils/calendarDate';
+
+import type { Retention } from '../retention';
 
 // The tables that stay on this device. A migration inserts the one row of `settings` and of
 // `entitlement`.
@@ -10,8 +11,6 @@ export const settings = sqliteTable('settings', {
   activeArtistId: text(),
   syncEnabled: integer({ mode: 'boolean' }).notNull().default(false),
   lastSyncAt: integer(),
-  widgetDay: text().$type<CalendarDate>(),
-  widgetDrawingId: text(),
 });
 
 export const entitlement = sqliteTable('entitlement', {
@@ -19,6 +18,11 @@ export const entitlement = sqliteTable('entitlement', {
   productId: text().$type<ProductId>(),
   expiresAt: integer(),
   lastVerifiedAt: integer(),
+  /** What the App Store does when the subscription's period ends, even if Lifetime is owned too. */
+  renewal: text({ enum: ['renewing', 'cancelled', 'paymentFailed'] }),
+  /** The last purchase that needed approval, and the time of its request. */
+  pendingProductId: text().$type<ProductId>(),
+  pendingSince: integer(),
 });
 
 export const lastViewedPages = sqliteTable('last_viewed_pages', {
@@ -26,5 +30,18 @@ export const lastViewedPages = sqliteTable('last_viewed_pages', {
   drawingId: text().notNull(),
 });
 
+/** The stories that a merge did not select, or that the parent exchanged for an earlier one. */
+export const storyVersions = sqliteTable(
+  'story_versions',
+  {
+    id: integer().primaryKey({ autoIncrement: true }),
+    drawingId: text().notNull(),
+    text: text().notNull(),
+    retention: text({ mode: 'json' }).$type<Retention>().notNull(),
+  },
+  (table) => [uniqueIndex('story_versions_text').on(table.drawingId, table.text)],
+);
+
+export type StoryVersion = typeof storyVersions.$inferSelect;
 export type Settings = typeof settings.$inferSelect;
 export type Entitlement = typeof entitlement.$inferSelect;

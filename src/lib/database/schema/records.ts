@@ -3,16 +3,20 @@ import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core
 import type { Quadrilateral, Rotation } from '@/shared/types/geometry';
 import type { CalendarDate } from '@/shared/utils/calendarDate';
 
+import type { Retention } from '../retention';
+
 // The tables whose rows sync. Timestamps are epoch milliseconds, and paths are relative to the
 // documents directory. There are no foreign keys, because sync delivers records in any order.
 
 const recordColumns = {
   id: text().primaryKey(),
   deleted: integer({ mode: 'boolean' }).notNull(),
-  /** The maximum of `fieldUpdatedAt`. */
+  /** Increases with each change to a synced field on this device. The merge does not read it. */
   updatedAt: integer().notNull(),
   /** Lacks the fields that are newer than the row. `getFieldTimestamp` reads it. */
   fieldUpdatedAt: text({ mode: 'json' }).$type<Record<string, number>>().notNull(),
+  /** Set from the time that this device learns of a deletion until it has erased the content. */
+  retention: text({ mode: 'json' }).$type<Retention>(),
 };
 
 export const artists = sqliteTable('artists', {
@@ -23,6 +27,8 @@ export const artists = sqliteTable('artists', {
   /** A preset name or a photo path, according to `avatarKind`. */
   avatarRef: text().notNull(),
   createdAt: integer().notNull(),
+  /** What a deletion erased from the record. It stays on this device, in case the artist returns. */
+  formerProfile: text({ mode: 'json' }).$type<{ name: string; birthday: CalendarDate | null }>(),
 });
 
 /** Each device derives these columns. Every other column syncs and is in `SYNCED_SHAPES`. */
@@ -121,4 +127,9 @@ export type Drawing = typeof drawings.$inferSelect;
 export type VoiceNote = typeof voiceNotes.$inferSelect;
 
 export type UnsyncedColumn =
-  'id' | 'updatedAt' | 'fieldUpdatedAt' | keyof typeof derivedDrawingColumns;
+  | 'id'
+  | 'updatedAt'
+  | 'fieldUpdatedAt'
+  | 'retention'
+  | 'formerProfile'
+  | keyof typeof derivedDrawingColumns;

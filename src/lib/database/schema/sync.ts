@@ -7,6 +7,8 @@ export const syncState = sqliteTable('sync_state', {
   /** The only iCloud account that this device syncs with. Null before the first sync. */
   accountId: text(),
   changeToken: text(),
+  /** The path after which the next run continues to look for missing and truncated files. */
+  lastCheckedPath: text().notNull().default(''),
   /** How the last sync ended. Null while a sync that the user requested has no result yet. */
   outcome: text({
     enum: [
@@ -58,10 +60,12 @@ export const syncFiles = sqliteTable(
   'sync_files',
   {
     path: text().primaryKey(),
-    /** Null while no record says whether the file is in use. */
+    /** Whether iCloud must have the file. Null while no record names it. */
     usage: text({ enum: ['required', 'obsolete'] }),
     /** The record that refers, or referred, to the file. */
     recordId: text(),
+    /** The size of the complete file, or null if this device has never had it. */
+    byteCount: integer(),
     isInCloud: integer({ mode: 'boolean' }).notNull().default(false),
     /** True until the file has been compared with `usage`, on this device and in iCloud. */
     isPending: integer({ mode: 'boolean' }).notNull().default(false),
