@@ -58,15 +58,60 @@ test.describe('with an empty sketchbook', () => {
     await expect(getPageCounter(app)).toHaveText('1 of 2');
   });
 
-  test('a hand that passes over a captured sheet gives no further shot', async ({ app }) => {
+  test('a hand that rests on a captured sheet gives no further shot', async ({ app }) => {
     await openCapture(app, SINGLE_SHEET);
     await waitForShotCount(app, 1);
 
-    await app.runControl('Pass a hand over the sheet');
+    await app.setControl('Camera scene', 'resting hand');
+    await expect(app.getText('Looks like the last one')).toBeVisible();
+    await app.setControl('Camera scene', 'still sheet');
     await waitForFrames(app, OBSERVED_FRAME_COUNT);
     await app.getButton('Done').tap();
 
     await expect(getPageCounter(app)).toHaveText('1 of 1');
+  });
+
+  test('reopening Capture over the last sheet gives no further shot', async ({ app }) => {
+    await openCapture(app, SINGLE_SHEET);
+    await waitForShotCount(app, 1);
+    await app.getButton('Done').tap();
+
+    await openCapture(app);
+
+    await expect(app.getText('Looks like the last one')).toBeVisible();
+    await expect(getShotCounter(app)).toHaveCount(0);
+  });
+
+  test('Back from the story returns to the camera with no further shot', async ({ app }) => {
+    await openCapture(app, SINGLE_SHEET);
+    await app.getButton('Add the story').tap();
+
+    await app.getButton('Back').tap();
+
+    await expect(app.getText('Looks like the last one')).toBeVisible();
+    await expect(getShotCounter(app)).toHaveText('1');
+  });
+
+  test('Retake replaces a blurred page', async ({ app }) => {
+    await openCapture(app, { ...SINGLE_SHEET, 'Camera fault': 'photo is blurred' });
+    await expect(app.getText('That shot looks blurry')).toBeVisible();
+    await app.setControl('Camera fault', 'none');
+
+    await app.getButton('Retake').tap();
+    await expect(app.getButton('Add the story')).toBeVisible();
+    await app.getButton('Done').tap();
+
+    await expect(getPageCounter(app)).toHaveText('1 of 1');
+  });
+
+  test('an interrupted camera disables the shutter until it resumes', async ({ app }) => {
+    await openCapture(app, { ...SINGLE_SHEET, 'Camera state': 'multitasking' });
+    await expect(app.getText('The camera needs the whole screen')).toBeVisible();
+    await expect(app.getButton('Take photo')).toBeDisabled();
+
+    await app.setControl('Camera state', 'running');
+
+    await waitForShotCount(app, 1);
   });
 
   test('a moving sheet gives no shot', async ({ app }) => {
@@ -186,13 +231,44 @@ test('three drawings add three pages saved today', { tag: '@acceptance-3' }, asy
   await expect(getCurrentPage(app)).toContainText('Saved Mar 2, 2026');
 });
 
+test('the artist chip chooses the sketchbook of the next shot', async ({ app }) => {
+  await app.setPremium(true);
+  await app.loadSketchbook({ drawings: 2 });
+  await app.loadSketchbook({ artistName: 'Leo', drawings: 0 });
+  await openCapture(app, SINGLE_SHEET);
+  await waitForShotCount(app, 1);
+
+  await app.getButton('Leo’s sketchbook').tap();
+  await app.getButton('Mia').tap();
+  await app.runControl('Next sheet');
+  await waitForShotCount(app, 2);
+  await app.getButton('Done').tap();
+
+  await expect(getPageCounter(app)).toHaveText('3 of 3');
+});
+
+test('a failed shot at the free limit offers only Premium, which saves it', async ({ app }) => {
+  await app.setPremium(true);
+  await app.loadSketchbook({ drawings: 30 });
+  await openCapture(app, { ...SINGLE_SHEET, 'Camera fault': 'photo fills the disk' });
+  await expect(app.getButton('Try saving again')).toBeVisible();
+  await app.setControl('Disk is full', false);
+  await app.setPremium(false);
+  await expect(app.getButton('Capture it again')).toHaveCount(0);
+
+  await app.getButton('Get Premium').tap();
+  await buyPremium(app);
+
+  await waitForShotCount(app, 1);
+});
+
 test('capture stops at the free limit and continues after a purchase', async ({ app }) => {
   await app.loadSketchbook({ drawings: 29 });
   await openCapture(app, SINGLE_SHEET);
   await expect(getPaywallHeading(app)).toBeVisible();
 
   await buyPremium(app);
-  await expect(app.getText('Saved. Ready for the next one')).toBeVisible();
+  await expect(app.getText('Looks like the last one')).toBeVisible();
   await app.runControl('Next sheet');
   await waitForShotCount(app, 2);
   await app.getButton('Done').tap();

@@ -31,10 +31,12 @@ test('capture session', async ({ app, saveScreenshot }) => {
   await getShotCounter(app).tap();
   await expect(app.getButton('Discard')).toBeVisible();
   await saveScreenshot('capture-last-shot');
-  await app.getButton('Keep').tap();
+  await app.getButton('Discard').tap();
+  await expect(app.getText('Discarded')).toBeVisible();
+  await saveScreenshot('capture-discarded');
 
   await app.getButton('Drawn today').tap();
-  await expect(app.getText('When were these drawn?')).toBeVisible();
+  await expect(app.getText('When did Mia draw these?')).toBeVisible();
   await saveScreenshot('capture-date');
   await app.pickDate('September', 28, 2024);
 
@@ -58,6 +60,46 @@ test('capture session', async ({ app, saveScreenshot }) => {
   await app.getButton('Take photo').tap();
   await expect(app.getButton('Try saving again')).toBeVisible();
   await saveScreenshot('capture-save-failed');
+
+  await app.getButton('Try saving again').tap();
+  await expect(app.getText('It still couldn’t be saved')).toBeVisible();
+  await saveScreenshot('capture-retry-failed');
+});
+
+test('capture with Premium', async ({ app, saveScreenshot }) => {
+  await app.setPremium(true);
+  await app.loadSketchbook({ artistName: 'Maximiliana-Josephine', drawings: 0 });
+  await app.loadSketchbook({ drawings: 0 });
+  await openCapture(app, SINGLE_SHEET);
+  await expect(app.getButton('Tell me about it')).toBeVisible();
+  await waitForFrames(app, 5);
+  await saveScreenshot('capture-tell-me');
+
+  await app.getButton('Mia’s sketchbook').tap();
+  await expect(app.getText('Whose drawings are next?')).toBeVisible();
+  await saveScreenshot('capture-artists');
+  await app.getButton('Maximiliana-Josephine').tap();
+  await expect(app.getText('Looks like the last one')).toBeVisible();
+  await saveScreenshot('capture-similar');
+
+  await app.setControl('Camera fault', 'photo is blurred');
+  await app.runControl('Next sheet');
+  await waitForShotCount(app, 2);
+  await waitForFrames(app, 5);
+  await saveScreenshot('capture-blurred');
+
+  await getShotCounter(app).tap();
+  await expect(app.getButton('Rotate')).toBeVisible();
+  await saveScreenshot('capture-shots');
+
+  await app.setControl('Camera scene', 'no paper');
+  await app.page.getByRole('dialog').getByRole('button', { name: 'Retake' }).tap();
+  await expect(app.getText('Ready to retake')).toBeVisible();
+  await saveScreenshot('capture-retake');
+
+  await app.setControl('Camera state', 'inUse');
+  await expect(app.getText('The camera is in use')).toBeVisible();
+  await saveScreenshot('capture-interrupted');
 });
 
 test('capture without a camera', async ({ app, saveScreenshot }) => {

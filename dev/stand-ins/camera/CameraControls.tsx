@@ -6,7 +6,7 @@ import {
 } from '@dev/control-panel/controls';
 import type { ReactElement } from 'react';
 
-import { cameraSwitches, FAULTS, SCENES } from './cameraSwitches';
+import { cameraSwitches, FAULTS, SCENES, STATES } from './cameraSwitches';
 import { coverSheet, passHand, swapSheet } from './scene';
 
 export function CameraControls(): ReactElement {
@@ -28,6 +28,12 @@ export function CameraControls(): ReactElement {
         switches={cameraSwitches}
         field="fault"
         options={FAULTS}
+      />
+      <OptionControl
+        label="Camera state"
+        switches={cameraSwitches}
+        field="state"
+        options={STATES}
       />
       <ActionControl label="Next sheet" onRun={swapSheet} />
       <ActionControl label="Lay the next sheet exactly on top" onRun={coverSheet} />

@@ -1,22 +1,34 @@
 import { createSwitches } from '@dev/control-panel/createSwitches';
 
-export const SCENES = ['still sheet', 'moving sheet', 'no paper'] as const;
+import type { CameraState } from '@/lib/services/camera';
+
+export const STATES: CameraState[] = ['running', 'multitasking', 'inUse', 'overheated', 'stopped'];
+export const SCENES = [
+  'still sheet',
+  'moving sheet',
+  'resting hand',
+  'out of focus',
+  'no paper',
+] as const;
 export const FAULTS = [
   'none',
   'frozen frames',
   'no frames',
+  'photo is blurred',
   'photo fails',
   'photo fills the disk',
   'unavailable',
 ] as const;
 
 interface CameraSwitches {
+  state: CameraState;
   swapsSheets: boolean;
   scene: (typeof SCENES)[number];
   fault: (typeof FAULTS)[number];
 }
 
 export const cameraSwitches = createSwitches<CameraSwitches>('camera', {
+  state: 'running',
   swapsSheets: true,
   scene: 'still sheet',
   fault: 'none',

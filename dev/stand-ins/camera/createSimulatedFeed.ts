@@ -11,6 +11,7 @@ import type { FileStore } from '@/lib/services/fileStore';
 import type { Rotation, Size } from '@/shared/types/geometry';
 
 import { cameraSwitches } from './cameraSwitches';
+import { applyDefocus } from './drawScene';
 import { advanceStack } from './scene';
 
 const PHOTO_MAX_DIMENSION = 1600;
@@ -42,7 +43,8 @@ export function createSimulatedFeed(
   let isTakingPhoto = false;
 
   async function readLatestFrame(): Promise<CameraFrame | null> {
-    const { fault } = cameraSwitches.getState();
+    const { fault, state } = cameraSwitches.getState();
+    if (state !== 'running') return latestFrame;
     if (fault === 'no frames') return null;
     if (fault === 'frozen frames' && latestFrame) return latestFrame;
 
@@ -58,6 +60,7 @@ export function createSimulatedFeed(
   async function writePhoto(): Promise<CameraPhoto> {
     const uprightContext = createContext(getImageSize(PHOTO_MAX_DIMENSION, getPreviewRotation()));
     drawPhoto(uprightContext);
+    if (cameraSwitches.getState().fault === 'photo is blurred') applyDefocus(uprightContext);
     const context = copyAtRotation(uprightContext.canvas, PHOTO_MAX_DIMENSION, FLAT_EXIF_ROTATION);
     const uri = files.getCacheUri(`Camera/${crypto.randomUUID()}.jpg`);
     await files.writeBytes(uri, await encodeJpeg(context.canvas));
@@ -69,6 +72,13 @@ export function createSimulatedFeed(
   }
 
   async function takePhoto(): Promise<CameraPhoto> {
+    const { state } = cameraSwitches.getState();
+    if (state !== 'running') {
+      // On a phone this call can end the app, so the error is also reported as uncaught.
+      const error = new Error(`camera state must be running, received ${state}`);
+      reportError(error);
+      throw error;
+    }
     if (!previewCanvas.isConnected) throw new Error('the camera preview is unmounted');
     if (isTakingPhoto) throw new Error('an earlier takePhoto call is pending');
     if (cameraSwitches.getState().fault === 'photo fails') throw new Error('photo capture failed');
@@ -79,7 +89,7 @@ export function createSimulatedFeed(
     });
   }
 
-  return { readLatestFrame, takePhoto };
+  return { getState: async () => cameraSwitches.getState().state, readLatestFrame, takePhoto };
 }
 
 function createContext({ width, height }: Size): OffscreenCanvasRenderingContext2D {

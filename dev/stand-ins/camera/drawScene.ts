@@ -1,3 +1,5 @@
+import { applyLampLight } from '@dev/samples/lampLight';
+
 import { fitSize } from '@/shared/utils/fitSize';
 
 import { cameraSwitches } from './cameraSwitches';
@@ -6,6 +8,8 @@ import { getTableImage } from './sceneImages';
 
 type Context = CanvasRenderingContext2D | OffscreenCanvasRenderingContext2D;
 
+/** A fraction of the view's longer side. */
+const DEFOCUS_RADIUS = 0.004;
 const SHAKE_AMPLITUDE = 0.004;
 const SHEET_ANGLE_RADIANS = 0.045;
 /** The sheet image's share of the view, including the image's transparent margin. */
@@ -42,12 +46,22 @@ export function drawScene(context: Context, timeMs: number, isTorchOn: boolean):
 
   const handProgress = getAnimationProgress('handPass', timeMs);
   if (handProgress !== null) drawHand(context, 1 - 2.1 * handProgress);
+  if (cameraSwitches.getState().scene === 'resting hand') drawHand(context, 0.1);
   context.restore();
+  applyLampLight(context);
+  if (cameraSwitches.getState().scene === 'out of focus') applyDefocus(context);
 
   if (isTorchOn) {
     context.fillStyle = '#fff6e024';
     context.fillRect(0, 0, width, height);
   }
+}
+
+export function applyDefocus(context: Context): void {
+  const { width, height } = context.canvas;
+  context.filter = `blur(${DEFOCUS_RADIUS * Math.max(width, height)}px)`;
+  context.drawImage(context.canvas, 0, 0);
+  context.filter = 'none';
 }
 
 function applyShake(context: Context, timeMs: number): void {

@@ -4,22 +4,27 @@ import { renderBlankImage } from '@dev/testing/testPhotos';
 
 import type { Camera, CameraFeed } from '@/lib/services/camera';
 import type { FileStore } from '@/lib/services/fileStore';
-import type { Rotation } from '@/shared/types/geometry';
+import type { Rotation, Size } from '@/shared/types/geometry';
 
 interface NodeCamera extends Camera {
   previewRotation: Rotation;
-  /** Has no frames, and takes blank portrait photos, as a device held flat does. */
+  /** What the camera photographs. Null gives a blank image. */
+  photo: { jpeg: Uint8Array; size: Size } | null;
+  /** Has no frames, and takes portrait photos, as a device held flat does. */
   feed: CameraFeed;
 }
 
 export function createNodeCamera(files: FileStore): NodeCamera {
   const camera: NodeCamera = {
     previewRotation: 90,
+    photo: null,
     feed: {
+      getState: async () => 'running',
       readLatestFrame: async () => null,
       async takePhoto() {
         const uri = files.getCacheUri(`Camera/${randomUUID()}.jpg`);
-        await files.writeBytes(uri, await renderBlankImage(120, 160).jpeg().toBuffer());
+        const jpeg = camera.photo?.jpeg ?? (await renderBlankImage(120, 160).jpeg().toBuffer());
+        await files.writeBytes(uri, jpeg);
         return { uri, exifRotation: 90 };
       },
     },

@@ -1,29 +1,49 @@
 import type { DrawnDate } from '@/features/drawings';
+import type { FrameAnalysis, ImageDefect } from '@/features/scanner';
 import type { Drawing } from '@/lib/database/schema/records';
 import type { Rotation } from '@/shared/types/geometry';
 
 export type CaptureMode = 'auto' | 'manual';
 
-export interface ShotPhoto {
+/** The paper in one live frame. */
+export interface PaperView extends FrameAnalysis {
+  timestampMs: number;
+}
+
+/** Where a shot is saved. */
+export interface ShotDestination {
+  artistId: string;
+  /** Defaults to the saved date. */
+  drawnDate?: DrawnDate;
+}
+
+export interface ShotPhoto extends ShotDestination {
   sourceUri: string;
   /** Turns the photo to match the preview. */
   rotation: Rotation;
-  drawnDate: DrawnDate | undefined;
 }
 
 export type ShotState =
   | { status: 'exposing' }
   | { status: 'saving' }
-  | { status: 'saved'; drawing: Drawing }
+  | { status: 'saved'; drawing: Drawing; defect: ImageDefect | null }
   /** `photo` is null if the camera produced none. */
-  | { status: 'failed'; error: unknown; photo: ShotPhoto | null }
-  | { status: 'discarded' };
+  | { status: 'failed'; error: unknown; photo: ShotPhoto | null; isRetry: boolean };
 
 export type Shot = ShotState & {
   id: string;
-  /** The content of the sheet in view at the shutter, or null if none was detected. */
-  fingerprint: number[] | null;
+  /** The paper in view at the shutter, or null if none was detected. */
+  paper: PaperView | null;
+  /** For a retake, the drawing that this shot replaces once it is saved. */
+  replacedDrawingId?: string;
 };
 
 export type SavedShot = Extract<Shot, { status: 'saved' }>;
 export type FailedShot = Extract<Shot, { status: 'failed' }>;
+
+/** The shot that each live frame is compared with. */
+export interface ReferenceShot {
+  shot: Shot;
+  /** `last` and `retake` are shots of this session, and `previous` ended the session before it. */
+  role: 'last' | 'retake' | 'previous';
+}

@@ -1,5 +1,6 @@
-export { isSameContent } from './fingerprint/isSameContent';
+export { hasSameColors, isSameContent } from './fingerprint/isSameContent';
+export { isPhotoBlurred } from './focus/isPhotoBlurred';
 export { FULL_FRAME_CORNERS, isValidCrop } from './geometry/quadrilateral';
 export { analyzeFrame } from './services/analyzeFrame';
 export { scanPhoto, straightenPhoto } from './services/scanPhoto';
-export type { Frame, FrameAnalysis } from './types';
+export type { Frame, FrameAnalysis, ImageDefect } from './types';

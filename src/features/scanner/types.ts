@@ -13,10 +13,23 @@ export interface Frame extends Size {
   bytes: Uint8Array;
 }
 
+/** The content of the straightened paper, as three square grids. */
+export interface Fingerprint {
+  /** The mean BGR color of each cell. */
+  colors: Uint8Array;
+  /** 1 for each cell of `colors` that a hand covers. */
+  handMask: Uint8Array;
+  /** How much darker each pixel is than its surroundings. */
+  strokes: Uint8Array;
+}
+
+/** A reason to wait before a shot, or to retake it. `covered` means that a hand is on the paper. */
+export type ImageDefect = 'blurred' | 'covered';
+
 export interface FrameAnalysis {
   corners: Quadrilateral;
-  /** A summary of the sheet's content, for `isSameContent`. */
-  fingerprint: number[];
+  fingerprint: Fingerprint;
+  defect: ImageDefect | null;
 }
 
 /** A three-channel Mat and its size, which fast-opencv reports only by copying the pixels. */

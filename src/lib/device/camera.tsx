@@ -5,8 +5,11 @@ import { findNodeHandle, StyleSheet } from 'react-native';
 
 import {
   type Camera,
+  type CameraFeed,
+  type CameraInterruption,
   type CameraPhoto,
   type CameraPreviewProps,
+  type CameraState,
   FRAME_MAX_DIMENSION,
 } from '@/lib/services/camera';
 import type { Rotation } from '@/shared/types/geometry';
@@ -14,6 +17,14 @@ import type { Rotation } from '@/shared/types/geometry';
 import { convertWriteError } from './convertWriteError';
 
 const EXIF_ROTATIONS: Record<number, Rotation> = { 1: 0, 6: 90, 3: 180, 8: 270 };
+
+/** By the raw value of `AVCaptureSession.InterruptionReason`. */
+const INTERRUPTIONS: Record<number, CameraInterruption | undefined> = {
+  2: 'inUse', // audioDeviceInUseByAnotherClient
+  3: 'inUse', // videoDeviceInUseByAnotherClient
+  4: 'multitasking', // videoDeviceNotAvailableWithMultipleForegroundApps
+  5: 'overheated', // videoDeviceNotAvailableDueToSystemPressure
+};
 
 export function createCamera(): Camera {
   return {
@@ -36,11 +47,14 @@ function CameraPreview({ isTorchOn, onReady, onUnavailable }: CameraPreviewProps
     const viewTag = findNodeHandle(view);
     if (!view || viewTag === null) return;
 
-    // After a failed attachment there are no frames, but photos still work.
-    await Promise.allSettled([CameraFrames.attachToCameraView(viewTag)]);
+    // After a failed attachment there are no frames and no state, but photos still work.
+    const [attachment] = await Promise.allSettled([CameraFrames.attachToCameraView(viewTag)]);
+    const getState: CameraFeed['getState'] =
+      attachment.status === 'fulfilled' ? readState : async () => 'running';
     onReady({
+      getState,
       readLatestFrame: () => CameraFrames.readLatestFrame(FRAME_MAX_DIMENSION),
-      takePhoto: () => takePhoto(view),
+      takePhoto: () => takePhoto(view, getState),
     });
   }
 
@@ -55,7 +69,17 @@ function CameraPreview({ isTorchOn, onReady, onUnavailable }: CameraPreviewProps
   );
 }
 
-async function takePhoto(view: CameraView): Promise<CameraPhoto> {
+async function readState(): Promise<CameraState> {
+  const session = await CameraFrames.getSessionState();
+  if (session.isInterrupted) return INTERRUPTIONS[session.interruptionReason] ?? 'stopped';
+  return session.isRunning && session.isPhotoConnectionActive ? 'running' : 'stopped';
+}
+
+async function takePhoto(view: CameraView, getState: CameraFeed['getState']): Promise<CameraPhoto> {
+  // On an inactive connection, expo-camera raises an Objective-C exception that ends the app.
+  const state = await getState();
+  if (state !== 'running') throw new Error(`camera state must be running, received ${state}`);
+
   const { uri, exif } = await view.takePictureAsync({ exif: true });
   // A failed file write still resolves.
   if (!uri) throw convertWriteError(new Error('takePictureAsync returned no uri'));

@@ -20,11 +20,17 @@ export interface CameraPhoto {
   exifRotation: Rotation;
 }
 
-/** The running camera of one mounted `Preview`. */
+/** Why a mounted `Preview` has no image. iOS resumes it when the cause ends. */
+export type CameraInterruption = 'multitasking' | 'inUse' | 'overheated' | 'stopped';
+
+export type CameraState = 'running' | CameraInterruption;
+
+/** The camera of one mounted `Preview`. */
 export interface CameraFeed {
+  getState(): Promise<CameraState>;
   /** Resolves to null until the first frame has arrived. */
   readLatestFrame(): Promise<CameraFrame | null>;
-  /** Rejects while an earlier call is pending. */
+  /** Rejects while an earlier call is pending, and unless the state is `running`. */
   takePhoto(): Promise<CameraPhoto>;
 }
 

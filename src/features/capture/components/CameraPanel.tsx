@@ -13,16 +13,19 @@ import { useWakeLock } from '@/shared/hooks/useWakeLock';
 import { commonStrings } from '@/shared/strings/common';
 import { sizes, spacing } from '@/shared/theme/tokens';
 
+import { useCameraState } from '../hooks/useCamera';
+import { useHintAction } from '../hooks/useHintAction';
 import { useStabilization } from '../hooks/useStabilization';
-import { type CaptureSession, isPendingShot } from '../services/createCaptureSession';
-import type { CaptureMode, SavedShot } from '../types';
-import { getCaptureStatus, getHoldProgress, shouldTakeShot } from '../utils/autoCapture';
+import { type CaptureSession, getReferenceShot } from '../services/createCaptureSession';
+import type { CaptureMode } from '../types';
+import { getCaptureStatus, getHoldProgress, needsShot, shouldTakeShot } from '../utils/autoCapture';
+import { isKeptShot, isPendingShot } from '../utils/shots';
 import type { Stabilization } from '../utils/stabilization';
-import { LastShotSheet } from './LastShotSheet';
 import { ModeSelector } from './ModeSelector';
 import { ShotCounter } from './ShotCounter';
 import { ShutterButton } from './ShutterButton';
 import { ShutterFlash } from './ShutterFlash';
+import { StatusHint } from './StatusHint';
 import { Viewfinder } from './Viewfinder';
 
 /** Below this window height, the buttons get less padding so that the preview is larger. */
@@ -35,6 +38,7 @@ interface CameraPanelProps {
   /** Stops detection and shots while something covers the camera. */
   isPaused: boolean;
   onModeChange: (mode: CaptureMode) => void;
+  onReview: () => void;
   onImport: () => void;
   onUnavailable: () => void;
 }
@@ -45,6 +49,7 @@ export function CameraPanel({
   settings: { mode, isTorchOn, drawnDate },
   isPaused,
   onModeChange,
+  onReview,
   onImport,
   onUnavailable,
 }: CameraPanelProps): ReactElement {
@@ -52,32 +57,36 @@ export function CameraPanel({
   const { width, height } = useWindowDimensions();
   const isLandscape = width > height;
   const isScreenActive = useIsScreenActive();
-  const shots = useStore(session.store, (state) => state.shots);
-  const lastShot = shots.at(-1);
+  const sessionState = useStore(session.store);
+  const { shots } = sessionState;
   const [feed, setFeed] = useState<CameraFeed | null>(null);
-  const [reviewedShot, setReviewedShot] = useState<SavedShot | null>(null);
-  const activeFeed = isScreenActive && !isPaused && !reviewedShot ? feed : null;
+  const cameraState = useCameraState(feed);
+  const isRunning = cameraState === 'running';
+  const activeFeed = isRunning && isScreenActive && !isPaused ? feed : null;
 
-  function takeShot({ sheet }: Stabilization): void {
-    if (!activeFeed) return;
-    void session.takeShot({ feed: activeFeed, fingerprint: sheet?.fingerprint ?? null, drawnDate });
+  function takeShot({ paper }: Stabilization): void {
+    if (activeFeed) void session.takeShot({ feed: activeFeed, paper, artistId, drawnDate });
   }
 
-  const stabilization = useStabilization(activeFeed, (update) => {
-    if (shouldTakeShot({ stabilization: update, mode, lastShot })) takeShot(update);
+  const stabilization = useStabilization(session, activeFeed, (update) => {
+    if (mode === 'auto' && shouldTakeShot(update)) takeShot(update);
   });
-  const status = getCaptureStatus({ stabilization, mode, lastShot });
+  const status = getCaptureStatus(stabilization, mode, getReferenceShot(sessionState));
+  const isShotNeeded = needsShot(stabilization);
+  const hintAction = useHintAction(session, isShotNeeded);
   useWakeLock(isScreenActive);
 
   return (
     <View style={[styles.panel, isLandscape && styles.landscapePanel]}>
       <Viewfinder
-        status={status}
-        corners={status === 'noFrames' ? undefined : stabilization.sheet?.corners}
+        corners={status === 'noFrames' ? undefined : stabilization.paper?.corners}
+        isShotNeeded={isShotNeeded}
+        interruption={isRunning ? undefined : cameraState}
         notice={<AccessNotice artistId={artistId} />}
+        hint={<StatusHint status={status} action={hintAction} />}
       >
         <Preview isTorchOn={isTorchOn} onReady={setFeed} onUnavailable={onUnavailable} />
-        <ShutterFlash isExposing={lastShot?.status === 'exposing'} />
+        <ShutterFlash isExposing={shots.at(-1)?.status === 'exposing'} />
       </Viewfinder>
       <View style={[styles.controls, isLandscape && styles.landscapeControls]}>
         <ModeSelector mode={mode} onChange={onModeChange} />
@@ -88,25 +97,18 @@ export function CameraPanel({
           ]}
         >
           <ShotCounter
-            savedShots={shots.filter((shot) => shot.status === 'saved')}
+            keptShots={shots.filter(isKeptShot)}
             isSaving={shots.some(isPendingShot)}
-            onPress={setReviewedShot}
+            onPress={onReview}
           />
           <ShutterButton
-            progress={getHoldProgress({ stabilization, mode, lastShot })}
-            disabled={!feed}
+            progress={mode === 'auto' ? getHoldProgress(stabilization) : 0}
+            disabled={!feed || !isRunning}
             onPress={() => takeShot(stabilization)}
           />
           <ToolbarButton icon={Images} label={commonStrings.import} onPress={onImport} />
         </View>
       </View>
-      {reviewedShot && (
-        <LastShotSheet
-          drawing={reviewedShot.drawing}
-          onDiscard={() => session.discardShot(reviewedShot)}
-          onClosed={() => setReviewedShot(null)}
-        />
-      )}
     </View>
   );
 }

@@ -4,7 +4,6 @@ import { StyleSheet } from 'react-native';
 import { NavigationHeader } from '@/shared/components/NavigationHeader';
 import { Spinner } from '@/shared/components/Spinner';
 import { TextButton } from '@/shared/components/TextButton';
-import { captureStrings } from '@/shared/strings/capture';
 import { commonStrings } from '@/shared/strings/common';
 import { sizes } from '@/shared/theme/tokens';
 
@@ -22,7 +21,7 @@ export function CaptureHeader({
   children,
 }: CaptureHeaderProps): ReactElement {
   const trailing = isFinishing ? (
-    <Spinner accessibilityLabel={captureStrings.hints.saving} style={styles.spinner} />
+    <Spinner accessibilityLabel={commonStrings.saving} style={styles.spinner} />
   ) : (
     <TextButton label={commonStrings.done} onPress={onDone} />
   );

@@ -3,39 +3,45 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import { PremiumRequiredError } from '@/features/premium';
 import { AppText } from '@/shared/components/AppText';
 import { Button } from '@/shared/components/Button';
 import { Icon } from '@/shared/components/Icon';
 import { UserFacingError } from '@/shared/errors';
 import { useAnnouncement } from '@/shared/hooks/useAnnouncement';
 import { captureStrings } from '@/shared/strings/capture';
+import { premiumStrings } from '@/shared/strings/premium';
 import { createThemedStyles } from '@/shared/theme/createThemedStyles';
 import { radii, sizes, spacing } from '@/shared/theme/tokens';
 
+import type { RecoveryAction } from '../hooks/useCaptureSession';
 import type { FailedShot } from '../types';
+import type { AccessBlocker } from '../utils/getAvailability';
 
 interface FailedShotStateProps {
   shot: FailedShot;
-  onRetry: () => void;
-  onCaptureAgain: () => void;
+  /** Set if no photo can be saved without Premium. */
+  accessBlocker: AccessBlocker | null;
+  pendingRecovery: RecoveryAction | undefined;
+  onRecover: (action: RecoveryAction) => void;
 }
 
-/** Replaces the camera. It shows the photo, because the next sheet may already be on the table. */
+/** Replaces the camera. It shows the photo, because the next paper may already be on the table. */
 export function FailedShotState({
-  shot: { photo, error },
-  onRetry,
-  onCaptureAgain,
+  shot: { photo, error, isRetry },
+  accessBlocker,
+  pendingRecovery,
+  onRecover,
 }: FailedShotStateProps): ReactElement {
   const styles = useStyles();
-  useAnnouncement(`${captureStrings.failureTitle}. ${captureStrings.keepPaper}`);
+  const title = isRetry ? captureStrings.repeatedFailureTitle : captureStrings.failureTitle;
+  useAnnouncement(pendingRecovery ? null : `${title}. ${captureStrings.keepPaper}`);
 
   return (
     <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.container}>
       <View style={styles.banner}>
         <Icon icon={TriangleAlert} size={32} color="textInverse" />
         <AppText role="heading" variant="heading" color="textInverse" isCentered>
-          {captureStrings.failureTitle}
+          {title}
         </AppText>
         <AppText variant="body" weight="medium" color="textInverse" isCentered>
           {captureStrings.keepPaper}
@@ -52,15 +58,26 @@ export function FailedShotState({
         />
       )}
       <AppText color="textSecondary" isCentered>
-        {getFailureReason(error)}
+        {accessBlocker ? captureStrings.accessFailures[accessBlocker] : getFailureReason(error)}
       </AppText>
       <View style={styles.actions}>
-        {photo && <Button label={captureStrings.retrySave} onPress={onRetry} />}
-        <Button
-          variant={photo ? 'outlined' : 'filled'}
-          label={captureStrings.captureAgain}
-          onPress={onCaptureAgain}
-        />
+        {(photo || accessBlocker) && (
+          <Button
+            label={accessBlocker ? premiumStrings.getPremium : captureStrings.retrySave}
+            isBusy={pendingRecovery === 'saveAgain'}
+            disabled={pendingRecovery === 'captureAgain'}
+            onPress={() => onRecover('saveAgain')}
+          />
+        )}
+        {!accessBlocker && (
+          <Button
+            variant={photo ? 'outlined' : 'filled'}
+            label={captureStrings.captureAgain}
+            isBusy={pendingRecovery === 'captureAgain'}
+            disabled={pendingRecovery === 'saveAgain'}
+            onPress={() => onRecover('captureAgain')}
+          />
+        )}
       </View>
     </ScrollView>
   );
@@ -68,7 +85,6 @@ export function FailedShotState({
 
 /** The app's generic error message says that every drawing is safe, which is untrue here. */
 function getFailureReason(error: unknown): string {
-  if (error instanceof PremiumRequiredError) return captureStrings.limitFailure;
   return error instanceof UserFacingError ? error.userMessage : captureStrings.unexpectedFailure;
 }
 

@@ -1,6 +1,7 @@
 import { type ReactElement, useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, {
+  Easing,
   FadeIn,
   useAnimatedProps,
   useSharedValue,
@@ -11,14 +12,17 @@ import Svg, { Path } from 'react-native-svg';
 import { useColors } from '@/shared/theme/useColors';
 import type { Point, Size } from '@/shared/types/geometry';
 
-import { FRAME_TIMING } from '../utils/frameTiming';
+import { POLL_INTERVAL_MS } from '../services/watchFrames';
+
+/** Outlasts one poll and its analysis, so an animation is still running at the next frame. */
+export const FRAME_TIMING = { duration: POLL_INTERVAL_MS * 1.5, easing: Easing.linear };
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 
 interface PaperOutlineProps {
   points: Point[];
   size: Size;
-  /** True for a sheet that has not been captured yet. */
+  /** True for paper that has not been captured yet. */
   isHighlighted: boolean;
 }
 

@@ -12,20 +12,22 @@ import { createThemedStyles } from '@/shared/theme/createThemedStyles';
 import { maxFontScales, radii } from '@/shared/theme/tokens';
 
 import type { SavedShot } from '../types';
+import { DefectBadge } from './ShotStrip';
 
 const THUMBNAIL_BOUNDS = { width: 62, height: 62 };
 
 interface ShotCounterProps {
-  savedShots: SavedShot[];
+  keptShots: SavedShot[];
   isSaving: boolean;
-  onPress: (lastShot: SavedShot) => void;
+  onPress: () => void;
 }
 
 /** The last saved shot, with the number of shots that have been committed in this session. */
-export function ShotCounter({ savedShots, isSaving, onPress }: ShotCounterProps): ReactElement {
+export function ShotCounter({ keptShots, isSaving, onPress }: ShotCounterProps): ReactElement {
   const styles = useStyles();
-  const lastShot = savedShots.at(-1);
-  const label = captureStrings.formatShotCount(savedShots.length);
+  const lastShot = keptShots.at(-1);
+  const hasDefect = keptShots.some(({ defect }) => defect !== null);
+  const label = captureStrings.formatShotCount(keptShots.length);
   useAnnouncement(lastShot ? label : null);
 
   return (
@@ -33,9 +35,11 @@ export function ShotCounter({ savedShots, isSaving, onPress }: ShotCounterProps)
       {lastShot && (
         <Touchable
           aria-label={label}
-          accessibilityHint={captureStrings.reviewHint}
+          accessibilityHint={
+            hasDefect ? captureStrings.reviewDefectHint : captureStrings.reviewHint
+          }
           disabled={isSaving}
-          onPress={() => onPress(lastShot)}
+          onPress={onPress}
           style={styles.container}
         >
           <Animated.View key={lastShot.id} entering={ZoomIn.duration(200)}>
@@ -52,10 +56,11 @@ export function ShotCounter({ savedShots, isSaving, onPress }: ShotCounterProps)
                 color="textOnHighlight"
                 maxFontSizeMultiplier={maxFontScales.bar}
               >
-                {savedShots.length}
+                {keptShots.length}
               </AppText>
             </View>
           </Animated.View>
+          {hasDefect && <DefectBadge />}
         </Touchable>
       )}
       {isSaving && <Spinner aria-hidden color="paper" style={styles.spinner} />}

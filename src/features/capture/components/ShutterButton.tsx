@@ -7,7 +7,7 @@ import { Touchable } from '@/shared/components/Touchable';
 import { captureStrings } from '@/shared/strings/capture';
 import { useColors } from '@/shared/theme/useColors';
 
-import { FRAME_TIMING } from '../utils/frameTiming';
+import { FRAME_TIMING } from './PaperOutline';
 
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 

@@ -1,55 +1,89 @@
-import Check from 'lucide-react-native/icons/check';
+import type { LucideIcon } from 'lucide-react-native';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/shared/components/AppText';
 import { Icon } from '@/shared/components/Icon';
+import { Touchable } from '@/shared/components/Touchable';
 import { useAnnouncement } from '@/shared/hooks/useAnnouncement';
 import { captureStrings } from '@/shared/strings/capture';
 import { createThemedStyles } from '@/shared/theme/createThemedStyles';
 import { maxFontScales, radii, sizes, spacing } from '@/shared/theme/tokens';
 
-import type { CaptureStatus } from '../utils/autoCapture';
+import { type CaptureStatus, isDefectiveShot } from '../utils/autoCapture';
 
-/** `ShotCounter` announces each save. Announcing the other statuses would interrupt it. */
-const ANNOUNCED_STATUSES: CaptureStatus[] = ['holding', 'noPaper', 'noFrames'];
+/** `ShotCounter` announces each save, and announcing these statuses would interrupt it. */
+const SILENT_STATUSES: CaptureStatus[] = ['searching', 'exposing', 'saving', 'saved'];
+const ACTION_INSET = 6;
+
+export interface HintAction {
+  icon: LucideIcon;
+  label: string;
+  onPress: () => void;
+}
 
 interface StatusHintProps {
   status: CaptureStatus;
+  action: HintAction | null;
 }
 
-export function StatusHint({ status }: StatusHintProps): ReactElement {
+export function StatusHint({ status, action }: StatusHintProps): ReactElement {
   const styles = useStyles();
-  const hint = captureStrings.hints[status];
-  useAnnouncement(ANNOUNCED_STATUSES.includes(status) ? hint : null);
+  const { title, detail }: { title: string; detail?: string } = captureStrings.hints[status];
+  useAnnouncement(SILENT_STATUSES.includes(status) ? null : `${title}. ${detail ?? ''}`);
 
   return (
-    <View style={styles.pill}>
-      {status === 'saved' && <Icon icon={Check} size={sizes.smallIcon} color="highlight" />}
-      <AppText
-        weight="semibold"
-        isCentered
-        maxFontSizeMultiplier={maxFontScales.bar}
-        style={styles.text}
-      >
-        {hint}
-      </AppText>
+    <View style={[styles.bar, action && styles.barWithAction]}>
+      {status === 'saved' && <Icon icon={CircleCheck} size={20} color="highlight" />}
+      {isDefectiveShot(status) && <Icon icon={TriangleAlert} size={20} color="highlight" />}
+      <View style={styles.text}>
+        <AppText weight="semibold" isCentered={!action} maxFontSizeMultiplier={maxFontScales.bar}>
+          {title}
+        </AppText>
+        {detail !== undefined && (
+          <AppText variant="caption" isCentered={!action} maxFontSizeMultiplier={maxFontScales.bar}>
+            {detail}
+          </AppText>
+        )}
+      </View>
+      {action && (
+        <Touchable onPress={action.onPress} style={styles.action}>
+          <Icon icon={action.icon} size={sizes.smallIcon} color="textOnHighlight" />
+          <AppText
+            weight="semibold"
+            color="textOnHighlight"
+            maxFontSizeMultiplier={maxFontScales.bar}
+          >
+            {action.label}
+          </AppText>
+        </Touchable>
+      )}
     </View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  pill: {
+  bar: {
     maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 6,
-    marginBottom: 6,
+    gap: spacing.sm,
     paddingHorizontal: spacing.md,
-    paddingVertical: 7,
-    borderRadius: radii.lg,
+    paddingVertical: ACTION_INSET,
+    borderRadius: sizes.touchTarget / 2 + ACTION_INSET,
     backgroundColor: colors.background,
-    opacity: 0.92,
   },
-  text: { flexShrink: 1 },
+  barWithAction: { width: '100%', paddingRight: ACTION_INSET },
+  text: { flexGrow: 1, flexShrink: 1 },
+  action: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: 14,
+    borderRadius: radii.full,
+    backgroundColor: colors.highlight,
+  },
 }));

@@ -3,6 +3,7 @@ import BookOpenCheck from 'lucide-react-native/icons/book-open-check';
 import Camera from 'lucide-react-native/icons/camera';
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import Images from 'lucide-react-native/icons/images';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 
 import { useServices } from '@/lib/services/context';
@@ -16,18 +17,23 @@ import type { Availability } from '../utils/getAvailability';
 
 interface UnavailableStateProps {
   availability: Exclude<Availability, 'available'>;
+  hasDefectiveShot: boolean;
   onRequestPermission: () => void;
   onRequestPremium: () => void;
   onRetryCamera: () => void;
   onImport: () => void;
+  /** Opens the session's shots. Absent if there are none. */
+  onReview?: () => void;
 }
 
 export function UnavailableState({
   availability,
+  hasDefectiveShot,
   onRequestPermission,
   onRequestPremium,
   onRetryCamera,
   onImport,
+  onReview,
 }: UnavailableStateProps): ReactElement | null {
   const { system } = useServices();
   if (availability === 'loading') return null;
@@ -49,6 +55,14 @@ export function UnavailableState({
       return (
         <EmptyState icon={BookOpenCheck} {...text}>
           {premiumButton}
+          {onReview && (
+            <Button
+              variant="outlined"
+              icon={hasDefectiveShot ? TriangleAlert : undefined}
+              label={hasDefectiveShot ? captureStrings.reviewDefect : captureStrings.review}
+              onPress={onReview}
+            />
+          )}
         </EmptyState>
       );
     case 'permissionUndetermined':

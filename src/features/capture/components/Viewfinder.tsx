@@ -1,32 +1,44 @@
+import CameraOff from 'lucide-react-native/icons/camera-off';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import type { CameraInterruption } from '@/lib/services/camera';
+import { EmptyState } from '@/shared/components/EmptyState';
+import { useAnnouncement } from '@/shared/hooks/useAnnouncement';
 import { useLayoutSize } from '@/shared/hooks/useLayoutSize';
+import { captureStrings } from '@/shared/strings/capture';
 import { createThemedStyles } from '@/shared/theme/createThemedStyles';
-import { spacing } from '@/shared/theme/tokens';
 import type { Quadrilateral } from '@/shared/types/geometry';
 
-import { usePreviewRotation } from '../hooks/usePreviewRotation';
-import type { CaptureStatus } from '../utils/autoCapture';
+import { usePreviewRotation } from '../hooks/useCamera';
 import { getPreviewSize, projectCorners } from '../utils/previewGeometry';
 import { PaperOutline } from './PaperOutline';
-import { StatusHint } from './StatusHint';
-
-const UNCAPTURED_STATUSES: CaptureStatus[] = ['holding', 'manual', 'exposing'];
 
 interface ViewfinderProps {
-  status: CaptureStatus;
-  /** The detected sheet, normalized to the sensor. */
+  /** The detected paper, normalized to the sensor. */
   corners: Quadrilateral | undefined;
+  isShotNeeded: boolean;
+  /** Covers the preview with its reason. */
+  interruption: CameraInterruption | undefined;
   notice: ReactNode;
+  hint: ReactNode;
   /** The camera preview. */
   children: ReactNode;
 }
 
-export function Viewfinder({ status, corners, notice, children }: ViewfinderProps): ReactElement {
+export function Viewfinder({
+  corners,
+  isShotNeeded,
+  interruption,
+  notice,
+  hint,
+  children,
+}: ViewfinderProps): ReactElement {
   const styles = useStyles();
   const rotation = usePreviewRotation();
   const [bounds, handleLayout] = useLayoutSize();
+  const interruptionText = interruption && captureStrings.interruptions[interruption];
+  useAnnouncement(interruptionText?.title ?? null);
   if (!bounds || rotation === undefined) {
     return <View onLayout={handleLayout} style={styles.container} />;
   }
@@ -40,13 +52,19 @@ export function Viewfinder({ status, corners, notice, children }: ViewfinderProp
           <PaperOutline
             points={projectCorners(corners, rotation, size)}
             size={size}
-            isHighlighted={UNCAPTURED_STATUSES.includes(status)}
+            isHighlighted={isShotNeeded}
           />
         )}
-        <View style={styles.overlay}>
-          <View style={styles.notice}>{notice}</View>
-          <StatusHint status={status} />
-        </View>
+        {interruptionText ? (
+          <View style={styles.interruption}>
+            <EmptyState icon={CameraOff} {...interruptionText} />
+          </View>
+        ) : (
+          <View style={styles.overlay}>
+            <View style={styles.notice}>{notice}</View>
+            {hint}
+          </View>
+        )}
       </View>
     </View>
   );
@@ -55,6 +73,15 @@ export function Viewfinder({ status, corners, notice, children }: ViewfinderProp
 const useStyles = createThemedStyles((colors) => ({
   container: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   preview: { position: 'absolute', overflow: 'hidden', backgroundColor: colors.surface },
-  overlay: { flex: 1, alignItems: 'center', justifyContent: 'space-between', padding: spacing.sm },
-  notice: { width: '100%', maxWidth: 380 },
+  overlay: {
+    flex: 1,
+    width: '100%',
+    maxWidth: 440,
+    alignSelf: 'center',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    padding: 12,
+  },
+  notice: { width: '100%' },
+  interruption: { flex: 1, backgroundColor: colors.surface },
 }));

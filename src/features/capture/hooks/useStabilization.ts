@@ -3,11 +3,13 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import type { CameraFeed } from '@/lib/services/camera';
 import { useServices } from '@/lib/services/context';
 
+import { type CaptureSession, getReferenceShot } from '../services/createCaptureSession';
 import { watchFrames } from '../services/watchFrames';
 import { INITIAL_STABILIZATION, type Stabilization } from '../utils/stabilization';
 
-/** Tracks the sheet in `feed`. A null `feed` pauses tracking, which then starts from zero. */
+/** Tracks the paper in `feed`. A null `feed` pauses tracking, which then starts from zero. */
 export function useStabilization(
+  session: CaptureSession,
   feed: CameraFeed | null,
   onUpdate: (stabilization: Stabilization) => void,
 ): Stabilization {
@@ -22,12 +24,15 @@ export function useStabilization(
   useEffect(() => {
     if (!feed) return;
     const controller = new AbortController();
-    void watchFrames(services, feed, controller.signal, (update) => handleUpdate(update));
+    void watchFrames(services, feed, controller.signal, {
+      getReference: () => getReferenceShot(session.store.getState()),
+      onUpdate: (update) => handleUpdate(update),
+    });
     return () => {
       controller.abort();
       setStabilization(INITIAL_STABILIZATION);
     };
-  }, [services, feed]);
+  }, [services, session, feed]);
 
   return stabilization;
 }

@@ -8,9 +8,5 @@ import { CaptureContent } from '../components/CaptureContent';
 export function CaptureScreen(): ReactElement {
   const artist = useActiveArtist();
 
-  return (
-    <Screen appearance="viewer">
-      {artist && <CaptureContent key={artist.id} artistId={artist.id} />}
-    </Screen>
-  );
+  return <Screen appearance="viewer">{artist && <CaptureContent artist={artist} />}</Screen>;
 }

@@ -1,66 +1,98 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { deleteDrawings, type DrawnDate, saveDrawing } from '@/features/drawings';
+import { getDrawings, saveDrawing } from '@/features/drawings';
+import { type ImageDefect, isPhotoBlurred } from '@/features/scanner';
+import type { Drawing } from '@/lib/database/schema/records';
 import { deleteUnusedFiles } from '@/lib/files/deleteUnusedFiles';
 import type { CameraFeed } from '@/lib/services/camera';
 import type { Services } from '@/lib/services/types';
+import { presentError } from '@/shared/feedback/presentError';
 import { captureStrings } from '@/shared/strings/capture';
 
-import type { FailedShot, SavedShot, Shot, ShotPhoto, ShotState } from '../types';
+import type {
+  FailedShot,
+  PaperView,
+  ReferenceShot,
+  SavedShot,
+  Shot,
+  ShotDestination,
+  ShotPhoto,
+  ShotState,
+} from '../types';
 import { getPhotoRotation } from '../utils/previewGeometry';
+import { isKeptShot, isPendingShot } from '../utils/shots';
+import { replaceDrawing } from './replaceDrawing';
 
-interface ShotRequest {
+interface ShotRequest extends ShotDestination {
   feed: CameraFeed;
-  fingerprint: Shot['fingerprint'];
-  /** Defaults to the saved date. */
-  drawnDate?: DrawnDate;
+  paper: PaperView | null;
+}
+
+interface SessionState {
+  shots: Shot[];
+  /** The shot that the next one replaces. */
+  retakeShot: SavedShot | null;
+  /** The last shot of the previous session, whose paper can still be under the camera. */
+  previousShot: Shot | null;
 }
 
 /** The shots of one mount of the Capture screen. Saves continue after the screen has closed. */
 export interface CaptureSession {
-  store: StoreApi<{ shots: Shot[] }>;
+  store: StoreApi<SessionState>;
   /** Takes and saves a photo, unless another shot is exposing. An error gives a `failed` shot. */
   takeShot(request: ShotRequest): Promise<void>;
+  /** Makes the next shot replace `shot`. Null cancels the retake. */
+  setRetakeShot(shot: SavedShot | null): void;
   /** Saves the photo of every failed shot again. */
   retryFailedShots(): Promise<void>;
-  /** Removes `shot` and its photo, so that its sheet can be captured again. */
+  /** Removes `shot` and its photo, so that its paper can be captured again. */
   removeFailedShot(shot: FailedShot): Promise<void>;
-  /** Moves the drawing of `shot` to Recently deleted. */
-  discardShot(shot: SavedShot): Promise<void>;
+  /** Reads the drawing of each saved shot again, after it may have been edited or deleted. */
+  refreshDrawings(): Promise<void>;
   /** Resolves to the shots once none of them is exposing or saving. */
   waitForShots(): Promise<Shot[]>;
   /** Waits for the pending shots, then shows an alert if any shot remains failed. */
   closeSession(): Promise<void>;
 }
 
-export function createCaptureSession(services: Services, artistId: string): CaptureSession {
-  const { camera, files, system } = services;
-  const store = createStore<{ shots: Shot[] }>(() => ({ shots: [] }));
+/** The latest saved shot of each running app. */
+const latestShots = new WeakMap<Services, Shot>();
 
-  function updateShot({ id, fingerprint }: Shot, state: ShotState): void {
+export function createCaptureSession(services: Services): CaptureSession {
+  const { camera, database, files, system } = services;
+  const store = createStore<SessionState>(() => ({
+    shots: [],
+    retakeShot: null,
+    previousShot: latestShots.get(services) ?? null,
+  }));
+
+  function updateShot({ id, paper, replacedDrawingId }: Shot, state: ShotState): Shot {
+    const updatedShot = { id, paper, replacedDrawingId, ...state };
     store.setState(({ shots }) => ({
-      shots: shots.map((shot) => (shot.id === id ? { id, fingerprint, ...state } : shot)),
+      shots: shots.map((shot) => (shot.id === id ? updatedShot : shot)),
     }));
+    return updatedShot;
   }
 
   function failShot(shot: Shot, error: unknown, photo: ShotPhoto | null): void {
     system.playHaptic('error');
-    updateShot(shot, { status: 'failed', error, photo });
+    updateShot(shot, { status: 'failed', error, photo, isRetry: shot.status === 'failed' });
   }
 
-  async function takeShot({ feed, fingerprint, drawnDate }: ShotRequest): Promise<void> {
-    const { shots } = store.getState();
+  async function takeShot({ feed, paper, ...destination }: ShotRequest): Promise<void> {
+    const { shots, retakeShot } = store.getState();
     if (shots.some(({ status }) => status === 'exposing')) return;
 
-    const shot: Shot = { id: services.createId(), fingerprint, status: 'exposing' };
-    store.setState({ shots: [...shots, shot] });
+    const replacedDrawingId = retakeShot?.drawing.id;
+    const shot: Shot = { id: services.createId(), paper, replacedDrawingId, status: 'exposing' };
+    store.setState({ shots: [...shots, shot], retakeShot: null });
     try {
       const previewRotation = await camera.getPreviewRotation();
       const { uri, exifRotation } = await feed.takePhoto();
       // The user moves the paper after this haptic, so it must follow the exposure.
       system.playHaptic('mediumImpact');
       const rotation = getPhotoRotation(previewRotation, exifRotation);
-      await saveShot(shot, { sourceUri: uri, rotation, drawnDate });
+      await saveShot(shot, { ...destination, sourceUri: uri, rotation });
     } catch (error) {
       failShot(shot, error, null);
     }
@@ -69,12 +101,23 @@ export function createCaptureSession(services: Services, artistId: string): Capt
   async function saveShot(shot: Shot, photo: ShotPhoto): Promise<void> {
     updateShot(shot, { status: 'saving' });
     try {
-      const drawing = await saveDrawing(services, { ...photo, artistId });
+      const drawing = await saveDrawing(services, photo);
       await deleteUnusedFiles(files, [photo.sourceUri]);
-      updateShot(shot, { status: 'saved', drawing });
+      await completeShot(shot, drawing);
     } catch (error) {
       failShot(shot, error, photo);
     }
+  }
+
+  /** Never rejects, because `drawing` is already committed and a retry would save it twice. */
+  async function completeShot(shot: Shot, drawing: Drawing): Promise<void> {
+    if (shot.replacedDrawingId) {
+      await replaceDrawing(services, shot.replacedDrawingId, drawing.id).catch(presentError);
+    }
+    const defect = await findDefect(services, shot, drawing).catch(() => null);
+    latestShots.set(services, updateShot(shot, { status: 'saved', drawing, defect }));
+    if (defect) system.playHaptic('error');
+    if (shot.replacedDrawingId) await refreshDrawings().catch(presentError);
   }
 
   async function retryFailedShots(): Promise<void> {
@@ -87,9 +130,22 @@ export function createCaptureSession(services: Services, artistId: string): Capt
     if (photo) await deleteUnusedFiles(files, [photo.sourceUri]);
   }
 
-  async function discardShot(shot: SavedShot): Promise<void> {
-    await deleteDrawings(services, [shot.drawing.id]);
-    updateShot(shot, { status: 'discarded' });
+  async function refreshDrawings(): Promise<void> {
+    const { shots, previousShot } = store.getState();
+    const savedShots = [previousShot, ...shots].filter((shot) => shot?.status === 'saved');
+    const ids = savedShots.map(({ drawing }) => drawing.id);
+    const drawings = await database.read((context) => getDrawings(context, ids));
+    const drawingsById = new Map(drawings.map((drawing) => [drawing.id, drawing]));
+
+    function refreshShot(shot: Shot): Shot {
+      if (shot.status !== 'saved') return shot;
+      return { ...shot, drawing: drawingsById.get(shot.drawing.id) ?? shot.drawing };
+    }
+
+    store.setState((state) => ({
+      shots: state.shots.map(refreshShot),
+      previousShot: state.previousShot && refreshShot(state.previousShot),
+    }));
   }
 
   function waitForShots(): Promise<Shot[]> {
@@ -118,14 +174,31 @@ export function createCaptureSession(services: Services, artistId: string): Capt
   return {
     store,
     takeShot,
+    setRetakeShot: (retakeShot) => store.setState({ retakeShot }),
     retryFailedShots,
     removeFailedShot,
-    discardShot,
+    refreshDrawings,
     waitForShots,
     closeSession,
   };
 }
 
-export function isPendingShot({ status }: Shot): boolean {
-  return status === 'exposing' || status === 'saving';
+export function getReferenceShot(state: SessionState): ReferenceShot | null {
+  const { shots, retakeShot, previousShot } = state;
+  const lastShot = shots.at(-1);
+  if (retakeShot) return { shot: retakeShot, role: 'retake' };
+  if (lastShot) return { shot: lastShot, role: 'last' };
+  return previousShot && isKeptShot(previousShot) ? { shot: previousShot, role: 'previous' } : null;
+}
+
+/** Measures blur on the photo itself, because the camera can move after the last frame. */
+async function findDefect(
+  services: Services,
+  { paper }: Shot,
+  { originalPath, originalWidth, originalHeight, corners }: Drawing,
+): Promise<ImageDefect | null> {
+  if (paper?.defect === 'covered') return 'covered';
+  const uri = services.files.getDocumentUri(originalPath);
+  const size = { width: originalWidth, height: originalHeight };
+  return (await isPhotoBlurred(services, uri, { size, corners })) ? 'blurred' : null;
 }

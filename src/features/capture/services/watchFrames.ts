@@ -5,6 +5,7 @@ import type { CameraFeed } from '@/lib/services/camera';
 import type { Services } from '@/lib/services/types';
 import type { Quadrilateral } from '@/shared/types/geometry';
 
+import type { ReferenceShot } from '../types';
 import {
   type FrameSample,
   INITIAL_STABILIZATION,
@@ -15,21 +16,26 @@ import {
 /** Starts after each analysis, so that a slow device still has idle time for saving a shot. */
 export const POLL_INTERVAL_MS = 100;
 
+interface FrameObserver {
+  getReference: () => ReferenceShot | null;
+  onUpdate: (stabilization: Stabilization) => void;
+}
+
 /** Analyzes the latest frame of `feed`, one frame at a time, until `stopSignal` is aborted. */
 export async function watchFrames(
   services: Services,
   feed: CameraFeed,
   stopSignal: AbortSignal,
-  onUpdate: (stabilization: Stabilization) => void,
+  { getReference, onUpdate }: FrameObserver,
 ): Promise<void> {
   let stabilization = INITIAL_STABILIZATION;
 
   while (!stopSignal.aborted) {
     // A failure counts as a missing frame, so a lasting one ends in the `noFrames` status.
-    const sample = await readSample(services, feed, stabilization.sheet?.corners).catch(() => null);
+    const sample = await readSample(services, feed, stabilization.paper?.corners).catch(() => null);
     if (stopSignal.aborted) return;
 
-    stabilization = updateStabilization(stabilization, sample);
+    stabilization = updateStabilization(stabilization, sample, getReference());
     onUpdate(stabilization);
     await delay(POLL_INTERVAL_MS);
   }
@@ -42,6 +48,6 @@ async function readSample(
 ): Promise<FrameSample | null> {
   const frame = await feed.readLatestFrame();
   if (!frame) return null;
-  const sheet = await analyzeFrame(services, frame, previousCorners);
-  return { timestampMs: frame.timestampMs, sheet };
+  const paper = await analyzeFrame(services, frame, previousCorners);
+  return { timestampMs: frame.timestampMs, paper };
 }

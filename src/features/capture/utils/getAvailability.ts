@@ -1,11 +1,12 @@
 import { type Access, canEditArtist, getRemainingDrawingCount } from '@/features/premium';
 import type { PermissionStatus } from '@/lib/services/permission';
 
+export type AccessBlocker = 'readOnlyArtist' | 'drawingLimit';
+
 export type Availability =
   | 'available'
   | 'loading'
-  | 'readOnlyArtist'
-  | 'drawingLimit'
+  | AccessBlocker
   | 'permissionUndetermined'
   | 'permissionDenied'
   | 'cameraFailed';
@@ -15,6 +16,13 @@ interface AvailabilityInput {
   artistId: string;
   permission: PermissionStatus | undefined;
   hasCameraFailed: boolean;
+  isSaving: boolean;
+}
+
+/** Returns why a drawing cannot be added for `artistId` without Premium, or null if it can. */
+export function getAccessBlocker(access: Access, artistId: string): AccessBlocker | null {
+  if (!canEditArtist(access, artistId)) return 'readOnlyArtist';
+  return getRemainingDrawingCount(access) === 0 ? 'drawingLimit' : null;
 }
 
 /** Returns `available`, or the first reason why the camera cannot be shown. */
@@ -23,10 +31,12 @@ export function getAvailability({
   artistId,
   permission,
   hasCameraFailed,
+  isSaving,
 }: AvailabilityInput): Availability {
   if (!access || !permission) return 'loading';
-  if (!canEditArtist(access, artistId)) return 'readOnlyArtist';
-  if (getRemainingDrawingCount(access) === 0) return 'drawingLimit';
+  const accessBlocker = getAccessBlocker(access, artistId);
+  // A retake uses one more page only until its save has ended.
+  if (accessBlocker && !isSaving) return accessBlocker;
   if (permission === 'undetermined') return 'permissionUndetermined';
   if (permission === 'denied') return 'permissionDenied';
   return hasCameraFailed ? 'cameraFailed' : 'available';

@@ -1,22 +1,37 @@
-import { type FrameAnalysis, isSameContent } from '@/features/scanner';
+import { type FrameAnalysis, hasSameColors, isSameContent } from '@/features/scanner';
+
+import type { PaperView, ReferenceShot } from '../types';
 
 /** The distance that a corner may move from its anchor, as a fraction of the frame. */
 const MAX_CORNER_DRIFT = 0.025;
-/** The detector may miss the sheet for this long before the sheet counts as removed. */
+/** The detector may miss the paper for this long before the paper counts as removed. */
 const MAX_DROPOUT_MS = 300;
 /** Caps the time credited to one frame, so that two frames around a stall are not stable. */
 const MAX_FRAME_INTERVAL_MS = 250;
+/** A change in one restarts the stable period, so that one misread frame cannot cause a shot. */
+const COMPARISON_FIELDS = ['match', 'referenceShotId', 'isRetake'] as const;
 
 export interface FrameSample {
   timestampMs: number;
-  sheet: FrameAnalysis | null;
+  paper: FrameAnalysis | null;
 }
+
+/**
+ * How the paper in view relates to the reference shot. `tracked` paper has been in view ever since
+ * that shot. `similar` paper only looks like it, and could be another drawing.
+ */
+type PaperMatch = 'tracked' | 'similar' | 'different';
 
 export interface Stabilization {
   /** The latest detection, kept through a dropout. */
-  sheet: FrameAnalysis | null;
+  paper: PaperView | null;
   /** The detection at the start of the current stable period. */
-  anchor: FrameAnalysis | null;
+  anchor: PaperView | null;
+  match: PaperMatch;
+  referenceShotId: string | undefined;
+  isRetake: boolean;
+  /** The timestamp since which the paper has not left the view, changed or been touched. */
+  trackingStartMs: number;
   stableDurationMs: number;
   /** The time since the latest detection. */
   missingDurationMs: number;
@@ -27,8 +42,12 @@ export interface Stabilization {
 }
 
 export const INITIAL_STABILIZATION: Stabilization = {
-  sheet: null,
+  paper: null,
   anchor: null,
+  match: 'different',
+  referenceShotId: undefined,
+  isRetake: false,
+  trackingStartMs: Infinity,
   stableDurationMs: 0,
   missingDurationMs: 0,
   stalePollCount: 0,
@@ -39,33 +58,71 @@ export const INITIAL_STABILIZATION: Stabilization = {
 export function updateStabilization(
   state: Stabilization,
   sample: FrameSample | null,
+  reference: ReferenceShot | null,
 ): Stabilization {
   if (!sample || sample.timestampMs === state.timestampMs) {
     return { ...state, stalePollCount: state.stalePollCount + 1 };
   }
 
-  const { timestampMs, sheet } = sample;
+  const { timestampMs } = sample;
   const elapsedMs = timestampMs - (state.timestampMs ?? timestampMs);
   const resetState = { ...INITIAL_STABILIZATION, timestampMs };
 
-  if (!sheet) {
+  if (!sample.paper) {
     const missingDurationMs = state.missingDurationMs + elapsedMs;
     return missingDurationMs > MAX_DROPOUT_MS
       ? { ...resetState, missingDurationMs }
       : { ...state, timestampMs, stalePollCount: 0, missingDurationMs };
   }
-  if (!state.anchor || !matchesAnchor(sheet, state.anchor)) {
-    return { ...resetState, sheet, anchor: sheet };
-  }
+
+  const paper = { ...sample.paper, timestampMs };
+  const { anchor } = state;
+  const isUnchanged = anchor !== null && hasSameSurface(paper, anchor);
+  const trackingStartMs = isUnchanged ? state.trackingStartMs : timestampMs;
+  const nextState = {
+    ...resetState,
+    paper,
+    anchor: paper,
+    trackingStartMs,
+    match: matchPaper(paper, reference?.shot.paper ?? null, trackingStartMs),
+    referenceShotId: reference?.shot.id,
+    isRetake: reference?.role === 'retake',
+  };
+  const isStable =
+    isUnchanged &&
+    hasSameCorners(paper, anchor) &&
+    COMPARISON_FIELDS.every((field) => nextState[field] === state[field]);
+  if (!isStable) return nextState;
+
   const stableDurationMs = state.stableDurationMs + Math.min(elapsedMs, MAX_FRAME_INTERVAL_MS);
-  return { ...resetState, sheet, anchor: state.anchor, stableDurationMs };
+  return { ...nextState, anchor, stableDurationMs };
 }
 
-/** Content counts too: a hand or the next sheet can cover the paper without moving its corners. */
-function matchesAnchor(sheet: FrameAnalysis, anchor: FrameAnalysis): boolean {
-  const hasSameCorners = sheet.corners.every(({ x, y }, index) => {
+function hasSameCorners(paper: PaperView, anchor: PaperView): boolean {
+  return paper.corners.every(({ x, y }, index) => {
     const anchorCorner = anchor.corners[index];
     return Math.hypot(x - anchorCorner.x, y - anchorCorner.y) <= MAX_CORNER_DRIFT;
   });
-  return hasSameCorners && isSameContent(sheet.fingerprint, anchor.fingerprint);
+}
+
+/** A hand or the next drawing can cover the paper without moving its corners. */
+function hasSameSurface(paper: PaperView, anchor: PaperView): boolean {
+  const hasNewHand = paper.defect === 'covered' && anchor.defect !== 'covered';
+  return !hasNewHand && hasSameColors(paper.fingerprint, anchor.fingerprint);
+}
+
+function matchPaper(
+  paper: PaperView,
+  shotPaper: PaperView | null,
+  trackingStartMs: number,
+): PaperMatch {
+  if (!shotPaper) return 'different';
+
+  const isTracked = trackingStartMs <= shotPaper.timestampMs;
+  // Blur removes the strokes, so only tracking can identify blurred paper.
+  const isBlurred = paper.defect === 'blurred' || shotPaper.defect === 'blurred';
+  if (isBlurred) return isTracked ? 'tracked' : 'different';
+
+  if (!isSameContent(paper.fingerprint, shotPaper.fingerprint)) return 'different';
+  return isTracked ? 'tracked' : 'similar';
 }

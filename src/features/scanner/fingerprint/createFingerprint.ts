@@ -1,5 +1,5 @@
-import { INTER_AREA, type Mat, type OpenCv } from '@/lib/services/openCv';
-import type { Quadrilateral } from '@/shared/types/geometry';
+import { INTER_AREA, type OpenCv } from '@/lib/services/openCv';
+import type { Quadrilateral, Size } from '@/shared/types/geometry';
 
 import {
   blurMat,
@@ -9,52 +9,69 @@ import {
   resizeMat,
   warpToRectangle,
 } from '../imaging/matOperations';
-import type { MatImage } from '../types';
+import type { Fingerprint, MatImage } from '../types';
+import { findHandCells, MARGIN_CELL_COUNT, PADDED_GRID_LENGTH } from './findHandCells';
+import { COLOR_GRID_LENGTH, STROKE_GRID_LENGTH } from './grid';
 
-const SHEET_SIZE = { width: 120, height: 120 };
-const GRID_LENGTH = 20;
-const GRID_SIZE = { width: GRID_LENGTH, height: GRID_LENGTH };
-const BLUR_KERNEL_WIDTH = 3;
-/** Keeps a pale pencil stroke above the rounding error of a cell's 8-bit mean. */
-const DETAIL_GAIN = 6;
-/** Added to each channel, so that noise does not change the color fractions of a black cell. */
-const COLOR_OFFSET = 10;
+/** The long side of the image that the colors are sampled from. */
+const COLOR_IMAGE_LENGTH = 120;
+/** Without this blur, the warp would skip pixels, and thin strokes with them. */
+const ANTIALIAS_KERNEL_WIDTH = 3;
+/** Wider than a stroke, and narrower than the edge of a shadow. */
+const BACKGROUND_KERNEL_WIDTH = 9;
 
-/** Returns the magnitude of fine detail: high at strokes, and near 0 for a soft shadow. */
-function extractDetail(openCv: OpenCv, sheet: Mat): Mat {
+function getSquareSize(length: number): Size {
   'worklet';
-  const difference = createEmptyMat(openCv);
-  openCv.invoke('absdiff', sheet, blurMat(openCv, sheet, BLUR_KERNEL_WIDTH), difference);
-  return mixChannels(openCv, difference, [[DETAIL_GAIN, DETAIL_GAIN, DETAIL_GAIN]]);
+  return { width: length, height: length };
 }
 
-/**
- * Divides the straightened sheet into a grid and returns three numbers for each cell: its detail,
- * and the blue and red fractions of its color. Border cells can contain table, so they are omitted.
- */
+/** Returns the mean colors of the paper and of `MARGIN_CELL_COUNT` cells around it. */
+function readPaddedColors(openCv: OpenCv, image: MatImage, corners: Quadrilateral): Uint8Array {
+  'worklet';
+  const margin = MARGIN_CELL_COUNT / COLOR_GRID_LENGTH;
+  const paddedCorners = corners.map(({ x, y }, index) => {
+    const opposite = corners[(index + 2) % 4];
+    return { x: x + (x - opposite.x) * margin, y: y + (y - opposite.y) * margin };
+  }) as Quadrilateral;
+  const reduced = resizeImage(openCv, image, COLOR_IMAGE_LENGTH);
+  const warpedSize = getSquareSize(2 * PADDED_GRID_LENGTH);
+  const warped = warpToRectangle(openCv, reduced, paddedCorners, warpedSize);
+  const cells = resizeMat(openCv, warped, getSquareSize(PADDED_GRID_LENGTH), INTER_AREA);
+  return openCv.matToBuffer(cells, 'uint8').buffer;
+}
+
+function removeMargin(paddedColors: Uint8Array): Uint8Array {
+  'worklet';
+  const rowLength = COLOR_GRID_LENGTH * 3;
+  const colors = new Uint8Array(COLOR_GRID_LENGTH * rowLength);
+  for (let row = 0; row < COLOR_GRID_LENGTH; row++) {
+    const start = ((row + MARGIN_CELL_COUNT) * PADDED_GRID_LENGTH + MARGIN_CELL_COUNT) * 3;
+    colors.set(paddedColors.subarray(start, start + rowLength), row * rowLength);
+  }
+  return colors;
+}
+
+function readStrokes(openCv: OpenCv, image: MatImage, corners: Quadrilateral): Uint8Array {
+  'worklet';
+  const gray = mixChannels(openCv, image.mat, [[1 / 3, 1 / 3, 1 / 3]]);
+  const smoothImage = { ...image, mat: blurMat(openCv, gray, ANTIALIAS_KERNEL_WIDTH) };
+  const paper = warpToRectangle(openCv, smoothImage, corners, getSquareSize(STROKE_GRID_LENGTH));
+  const strokes = createEmptyMat(openCv);
+  openCv.invoke('subtract', blurMat(openCv, paper, BACKGROUND_KERNEL_WIDTH), paper, strokes);
+  return openCv.matToBuffer(strokes, 'uint8').buffer;
+}
+
+/** Summarizes the content of the paper inside the normalized `corners`, for `isSameContent`. */
 export function createFingerprint(
   openCv: OpenCv,
   image: MatImage,
   corners: Quadrilateral,
-): number[] {
+): Fingerprint {
   'worklet';
-  // A warp directly from the frame would skip pixels, and thin strokes with them.
-  const reducedImage = resizeImage(openCv, image, 2 * SHEET_SIZE.width);
-  const sheet = warpToRectangle(openCv, reducedImage, corners, SHEET_SIZE);
-  const [colors, details] = [sheet, extractDetail(openCv, sheet)].map(
-    (mat) => openCv.matToBuffer(resizeMat(openCv, mat, GRID_SIZE, INTER_AREA), 'uint8').buffer,
-  );
-
-  const fingerprint: number[] = [];
-  for (let row = 1; row < GRID_LENGTH - 1; row++) {
-    for (let column = 1; column < GRID_LENGTH - 1; column++) {
-      const index = row * GRID_LENGTH + column;
-      const blue = colors[index * 3] + COLOR_OFFSET;
-      const green = colors[index * 3 + 1] + COLOR_OFFSET;
-      const red = colors[index * 3 + 2] + COLOR_OFFSET;
-      const total = blue + green + red;
-      fingerprint.push(details[index], blue / total, red / total);
-    }
-  }
-  return fingerprint;
+  const paddedColors = readPaddedColors(openCv, image, corners);
+  return {
+    colors: removeMargin(paddedColors),
+    handMask: findHandCells(paddedColors, corners),
+    strokes: readStrokes(openCv, image, corners),
+  };
 }

@@ -1,8 +1,12 @@
-import sharp from 'sharp';
-
-import { createNodeImageJobs } from '@dev/stand-ins/opencv/nodeImageJobs';
-import { createMemoryFileStore } from '@dev/testing/memoryFileStore';
-import { createFrame } from '@dev/testing/scenes/createFrame';
+import {
+  analyzePaperFrame,
+  drawHand,
+  FLOWER_PATH,
+  GRAPH_PAPER,
+  LINED_PAPER,
+  PERSON_PATH,
+  WORKSHEET,
+} from '@dev/testing/scenes/captureScenes';
 import {
   A4_SIZE,
   drawRectangle,
@@ -10,43 +14,32 @@ import {
   drawShadow,
   drawStroke,
   WHITE_SHEET,
-  WOOD_TABLE,
 } from '@dev/testing/scenes/layers';
-import { renderScene } from '@dev/testing/scenes/renderScene';
 
-import { analyzeFrame } from '../services/analyzeFrame';
 import { isSameContent } from './isSameContent';
 
-const imageJobs = createNodeImageJobs(createMemoryFileStore());
+const CAT_PAPER = drawSampleSheet('cat.jpg', A4_SIZE);
+const PALE_ZIGZAG_PAPER = WHITE_SHEET + drawStroke('M-40 -50L30 -20L-30 10L40 50', '#bbb', 1);
+const PALE_ARC_PAPER = WHITE_SHEET + drawStroke('M-40 40Q0 -120 40 40', '#bbb', 1);
 
-const CAT_SHEET = drawSampleSheet('cat.jpg', A4_SIZE);
-const PALE_ZIGZAG_SHEET = WHITE_SHEET + drawStroke('M-40 -50L30 -20L-30 10L40 50', '#bbb', 1);
-const PALE_ARC_SHEET = WHITE_SHEET + drawStroke('M-40 40Q0 -120 40 40', '#bbb', 1);
-
-async function getFingerprint(sheet, { exposure = 1, ...cameraOptions } = {}) {
-  const { jpeg } = await renderScene({
-    layers: [WOOD_TABLE, sheet],
-    sheetSize: A4_SIZE,
-    ...cameraOptions,
-  });
-  const exposedJpeg = await sharp(jpeg).linear(exposure).toBuffer();
-  const { fingerprint } = await analyzeFrame({ imageJobs }, await createFrame(exposedJpeg, 480));
-  return fingerprint;
+async function getFingerprint(paper, options) {
+  return (await analyzePaperFrame(paper, options)).fingerprint;
 }
 
 describe.each([
-  ['a dense drawing', CAT_SHEET],
-  ['a sparse, pale drawing', PALE_ZIGZAG_SHEET],
+  ['a dense drawing', CAT_PAPER],
+  ['a sparse, pale drawing', PALE_ZIGZAG_PAPER],
+  ['pencil on lined paper', LINED_PAPER + drawStroke(FLOWER_PATH, '#888', 0.5)],
   ['a blank sheet', WHITE_SHEET],
-])('for %s', (_, sheet) => {
+])('for %s', (_, paper) => {
   let fingerprint;
 
   beforeAll(async () => {
-    fingerprint = await getFingerprint(sheet);
+    fingerprint = await getFingerprint(paper);
   });
 
   test('returns true after the camera moves', async () => {
-    const moved = await getFingerprint(sheet, {
+    const moved = await getFingerprint(paper, {
       distance: 350,
       rotationDegrees: 7,
       tiltDegrees: 5,
@@ -56,11 +49,21 @@ describe.each([
   });
 
   test('returns true after the exposure decreases by 30%', async () => {
-    expect(isSameContent(fingerprint, await getFingerprint(sheet, { exposure: 0.7 }))).toBe(true);
+    expect(isSameContent(fingerprint, await getFingerprint(paper, { exposure: 0.7 }))).toBe(true);
+  });
+
+  test.each([90, 180, 270])('returns true after a rotation of %d°', async (rotationDegrees) => {
+    const rotated = await getFingerprint(paper, { rotationDegrees, distance: 360 });
+
+    expect(isSameContent(fingerprint, rotated)).toBe(true);
+  });
+
+  test.each(['#f1c9b0', '#c68e6a', '#5c3a28'])('returns true under a %s hand', async (color) => {
+    expect(isSameContent(fingerprint, await getFingerprint(paper + drawHand(color)))).toBe(true);
   });
 
   test('returns true under a shadow', async () => {
-    const shadowed = await getFingerprint(sheet + drawShadow('M-20 0H200V300H-20Z'));
+    const shadowed = await getFingerprint(paper + drawShadow('M-20 0H200V300H-20Z'));
 
     expect(isSameContent(fingerprint, shadowed)).toBe(true);
   });
@@ -74,13 +77,30 @@ function drawColoringPage(color) {
   );
 }
 
+function drawTwoDrawings(paper, color, width) {
+  return [FLOWER_PATH, PERSON_PATH].map((path) => paper + drawStroke(path, color, width));
+}
+
 test.each([
-  ['two dense drawings', CAT_SHEET, drawSampleSheet('monster.jpg', A4_SIZE)],
-  ['two sparse, pale drawings', PALE_ZIGZAG_SHEET, PALE_ARC_SHEET],
-  ['a pale drawing and a blank sheet', PALE_ARC_SHEET, WHITE_SHEET],
+  ['two drawings on a worksheet', ...drawTwoDrawings(WORKSHEET, '#c34', 1)],
+  ['two yellow drawings on a worksheet', ...drawTwoDrawings(WORKSHEET, '#f5dc50', 1)],
+  ['two pencil drawings on lined paper', ...drawTwoDrawings(LINED_PAPER, '#999', 0.5)],
+  ['two pencil drawings on graph paper', ...drawTwoDrawings(GRAPH_PAPER, '#777', 0.5)],
+  [
+    'one shape in two colors',
+    ...['#d33', '#25b'].map((color) => WORKSHEET + drawStroke(FLOWER_PATH, color, 1.5)),
+  ],
+  [
+    'a dense drawing with and without a name',
+    CAT_PAPER,
+    CAT_PAPER + drawStroke('M-90 60v-12l5 8l5 -8v12m5 0v-12', '#555', 0.8),
+  ],
+  ['two dense drawings', CAT_PAPER, drawSampleSheet('monster.jpg', A4_SIZE)],
+  ['two sparse, pale drawings', PALE_ZIGZAG_PAPER, PALE_ARC_PAPER],
+  ['a pale drawing and a blank sheet', PALE_ARC_PAPER, WHITE_SHEET],
   ['one outline filled with two colors', drawColoringPage('#e77'), drawColoringPage('#7ae')],
-])('returns false for %s at the same position', async (_, firstSheet, secondSheet) => {
-  expect(isSameContent(await getFingerprint(firstSheet), await getFingerprint(secondSheet))).toBe(
+])('returns false for %s at the same position', async (_, firstPaper, secondPaper) => {
+  expect(isSameContent(await getFingerprint(firstPaper), await getFingerprint(secondPaper))).toBe(
     false,
   );
 });

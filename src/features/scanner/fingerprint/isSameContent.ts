@@ -1,53 +1,169 @@
-import { chunk, sum, zipWith } from 'es-toolkit';
+import { groupBy, range, sortBy } from 'es-toolkit';
 
-import { getQuantile } from '../geometry/statistics';
+import { getMedian } from '../geometry/statistics';
+import type { Fingerprint } from '../types';
+import {
+  COLOR_GRID_LENGTH,
+  getBorderDistance,
+  getCellPosition,
+  listNeighborIndexes,
+  rotateGrid,
+  STROKE_GRID_LENGTH,
+} from './grid';
 
-const VALUES_PER_CELL = 3;
-/** This fraction of the cells is assumed to be blank, so that their detail is sensor noise. */
-const BLANK_CELL_FRACTION = 0.1;
-const NOISE_MARGIN = 4;
-/** The edge of a soft shadow has about this much detail, and a pale stroke five times as much. */
-const SHADOW_DETAIL = 10;
-/** Exposure, focus and hand shake change a cell's detail by less than this factor. */
-const MAX_DETAIL_RATIO = 2;
-/** Added to the total detail, so that two frames of a blank sheet do not differ by their noise. */
-const DETAIL_REGULARIZATION = 150;
-const MAX_UNMATCHED_DETAIL_FRACTION = 0.1;
-const MAX_CELL_COLOR_DISTANCE = 0.05;
-const MAX_RECOLORED_CELL_FRACTION = 0.04;
+/** The outermost cells can contain table, so they are not compared. */
+const INNER_CELL_INDEXES = range(COLOR_GRID_LENGTH ** 2).filter(
+  (index) => getBorderDistance(index, COLOR_GRID_LENGTH) > 0,
+);
 
-/** Returns the detail of each cell that noise and shadows do not explain. */
-function getDetails(cells: number[][]): number[] {
-  const details = cells.map(([detail]) => detail);
-  const noiseLevel = getQuantile(details, BLANK_CELL_FRACTION) + NOISE_MARGIN;
-  return details.map((detail) => Math.max(detail - Math.max(noiseLevel, SHADOW_DETAIL), 0));
+/** Added to each channel, so that noise does not change the color fractions of a black cell. */
+const COLOR_OFFSET = 20;
+const MAX_RECOLORED_CELL_COUNT = 2;
+/** A shadow keeps a cell's color fractions, and more than half of its brightness. */
+const COLOR_FEATURES: ColorFeature[] = [
+  { tolerance: 0.03, getValue: (blue, green, red) => blue / (blue + green + red) },
+  { tolerance: 0.03, getValue: (blue, green, red) => red / (blue + green + red) },
+  { tolerance: 1, getValue: (blue, green, red) => Math.log2(blue + green + red) },
+];
+
+/** Noise and the edge of a shadow stay below this contrast, and faint pencil is above it. */
+const STROKE_NOISE_LEVEL = 5;
+/** Exposure, distance and hand shake change a stroke's contrast by less than this factor. */
+const MAX_CONTRAST_RATIO = 2;
+/** Strokes are aligned and compared in square blocks of this many cells a side. */
+const BLOCK_LENGTH = 5;
+const MAX_UNMATCHED_PIXEL_COUNT = 5;
+/** Curled paper and corner errors move a block by at most this many pixels. */
+const MAX_BLOCK_SHIFT = 3;
+
+const PIXELS_PER_CELL = STROKE_GRID_LENGTH / COLOR_GRID_LENGTH;
+const BLOCK_SHIFTS = listPixelOffsets(-MAX_BLOCK_SHIFT, MAX_BLOCK_SHIFT);
+const CELL_PIXEL_OFFSETS = listPixelOffsets(0, PIXELS_PER_CELL - 1);
+const BLOCKS = Object.values(
+  groupBy(INNER_CELL_INDEXES, (index) => {
+    const { x, y } = getCellPosition(index, COLOR_GRID_LENGTH);
+    return `${Math.ceil(x / BLOCK_LENGTH)},${Math.ceil(y / BLOCK_LENGTH)}`;
+  }),
+);
+
+interface ColorFeature {
+  tolerance: number;
+  getValue: (blue: number, green: number, red: number) => number;
 }
 
-/** The result is relative to the total detail, so sparse drawings differ as much as dense ones. */
-function calculateUnmatchedDetailFraction(firstCells: number[][], secondCells: number[][]): number {
-  const firstDetails = getDetails(firstCells);
-  const secondDetails = getDetails(secondCells);
-  const unmatchedDetails = zipWith(firstDetails, secondDetails, (first, second) => {
-    const maxMatchedDetail = MAX_DETAIL_RATIO * Math.min(first, second) + NOISE_MARGIN;
-    return Math.max(Math.max(first, second) - maxMatchedDetail, 0);
+/** Returns whether two fingerprints have the same colors and strokes, in any orientation. */
+export function isSameContent(first: Fingerprint, second: Fingerprint): boolean {
+  let rotated = second;
+  for (let turnCount = 0; turnCount < 4; turnCount++) {
+    if (turnCount > 0) rotated = rotateFingerprint(rotated);
+    if (hasSameColors(first, rotated) && hasSameStrokes(first, rotated)) return true;
+  }
+  return false;
+}
+
+/** Returns whether no area has changed color. Blur does not affect it, and neither do thin lines. */
+export function hasSameColors(first: Fingerprint, second: Fingerprint): boolean {
+  const cellIndexes = removeCoveredCells(INNER_CELL_INDEXES, first, second);
+
+  return COLOR_FEATURES.every((feature) => {
+    const firstValues = readFeature(first.colors, feature);
+    const secondValues = readFeature(second.colors, feature);
+    // Exposure and white balance move every cell by about the same amount.
+    const drift = getMedian(cellIndexes.map((index) => secondValues[index] - firstValues[index]));
+    const recoloredIndexes = cellIndexes.filter(
+      (index) =>
+        isOutsideNeighborRange(firstValues[index] + drift, secondValues, index, feature) ||
+        isOutsideNeighborRange(secondValues[index] - drift, firstValues, index, feature),
+    );
+    return recoloredIndexes.length <= MAX_RECOLORED_CELL_COUNT;
   });
-  return sum(unmatchedDetails) / (sum(firstDetails) + sum(secondDetails) + DETAIL_REGULARIZATION);
 }
 
-function calculateRecoloredCellFraction(firstCells: number[][], secondCells: number[][]): number {
-  const recoloredCells = firstCells.filter(([, firstBlue, firstRed], index) => {
-    const [, secondBlue, secondRed] = secondCells[index];
-    return Math.hypot(firstBlue - secondBlue, firstRed - secondRed) > MAX_CELL_COLOR_DISTANCE;
+function readFeature(colors: Uint8Array, { getValue }: ColorFeature): number[] {
+  const values: number[] = [];
+  for (let index = 0; index < colors.length; index += 3) {
+    const blue = colors[index] + COLOR_OFFSET;
+    values.push(getValue(blue, colors[index + 1] + COLOR_OFFSET, colors[index + 2] + COLOR_OFFSET));
+  }
+  return values;
+}
+
+/** A misaligned cell is a mix of its neighbors, so its value stays within their range. */
+function isOutsideNeighborRange(
+  value: number,
+  values: number[],
+  index: number,
+  { tolerance }: ColorFeature,
+): boolean {
+  if (Math.abs(value - values[index]) <= tolerance) return false;
+  const neighbors = listNeighborIndexes(index, COLOR_GRID_LENGTH, 1).map((cell) => values[cell]);
+  return value < Math.min(...neighbors) - tolerance || value > Math.max(...neighbors) + tolerance;
+}
+
+/** Every block must match on its own, so print that two pages share cannot hide a difference. */
+function hasSameStrokes(first: Fingerprint, second: Fingerprint): boolean {
+  return BLOCKS.every((block) => {
+    const cellIndexes = removeCoveredCells(block, first, second);
+    return (
+      containsStrokes(first.strokes, second.strokes, cellIndexes) &&
+      containsStrokes(second.strokes, first.strokes, cellIndexes)
+    );
   });
-  return recoloredCells.length / firstCells.length;
 }
 
-/** Returns whether two fingerprints from `analyzeFrame` show the same sheet. */
-export function isSameContent(firstFingerprint: number[], secondFingerprint: number[]): boolean {
-  const firstCells = chunk(firstFingerprint, VALUES_PER_CELL);
-  const secondCells = chunk(secondFingerprint, VALUES_PER_CELL);
-  return (
-    calculateUnmatchedDetailFraction(firstCells, secondCells) <= MAX_UNMATCHED_DETAIL_FRACTION &&
-    calculateRecoloredCellFraction(firstCells, secondCells) <= MAX_RECOLORED_CELL_FRACTION
+/** Returns whether one shift of `strokes` has a stroke wherever `expected` has one in the cells. */
+function containsStrokes(
+  strokes: Uint8Array,
+  expected: Uint8Array,
+  cellIndexes: number[],
+): boolean {
+  const pixelIndexes = listStrokePixels(expected, cellIndexes);
+  return BLOCK_SHIFTS.some((shift) => {
+    let unmatchedCount = 0;
+    for (const index of pixelIndexes) {
+      const maxContrast = MAX_CONTRAST_RATIO * getPeakContrast(strokes, index + shift);
+      if (expected[index] > maxContrast + STROKE_NOISE_LEVEL) unmatchedCount++;
+      if (unmatchedCount > MAX_UNMATCHED_PIXEL_COUNT) return false;
+    }
+    return true;
+  });
+}
+
+function listStrokePixels(strokes: Uint8Array, cellIndexes: number[]): number[] {
+  const pixelIndexes: number[] = [];
+  for (const cellIndex of cellIndexes) {
+    const { x, y } = getCellPosition(cellIndex, COLOR_GRID_LENGTH);
+    const origin = (y * STROKE_GRID_LENGTH + x) * PIXELS_PER_CELL;
+    for (const offset of CELL_PIXEL_OFFSETS) {
+      if (strokes[origin + offset] > STROKE_NOISE_LEVEL) pixelIndexes.push(origin + offset);
+    }
+  }
+  return pixelIndexes;
+}
+
+/** Returns the maximum of 2 × 2 pixels, because a shift aligns only to the nearest pixel. */
+function getPeakContrast(strokes: Uint8Array, index: number): number {
+  const below = index + STROKE_GRID_LENGTH;
+  return Math.max(strokes[index], strokes[index + 1], strokes[below], strokes[below + 1]);
+}
+
+/** Returns the index offsets of the pixels from `min` to `max` on both axes, the nearest first. */
+function listPixelOffsets(min: number, max: number): number[] {
+  const coordinates = range(min, max + 1);
+  const points = coordinates.flatMap((y) => coordinates.map((x) => ({ x, y })));
+  return sortBy(points, [({ x, y }) => Math.hypot(x, y)]).map(
+    ({ x, y }) => y * STROKE_GRID_LENGTH + x,
   );
+}
+
+function removeCoveredCells(indexes: number[], first: Fingerprint, second: Fingerprint): number[] {
+  return indexes.filter((index) => first.handMask[index] === 0 && second.handMask[index] === 0);
+}
+
+function rotateFingerprint({ colors, handMask, strokes }: Fingerprint): Fingerprint {
+  return {
+    colors: rotateGrid(colors, COLOR_GRID_LENGTH),
+    handMask: rotateGrid(handMask, COLOR_GRID_LENGTH),
+    strokes: rotateGrid(strokes, STROKE_GRID_LENGTH),
+  };
 }

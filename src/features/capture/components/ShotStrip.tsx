@@ -1,0 +1,82 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactElement } from 'react';
+import { FlatList, View } from 'react-native';
+
+import { DrawingImage } from '@/features/drawings';
+import { Icon } from '@/shared/components/Icon';
+import { Touchable } from '@/shared/components/Touchable';
+import { captureStrings } from '@/shared/strings/capture';
+import { createThemedStyles } from '@/shared/theme/createThemedStyles';
+import { radii, spacing } from '@/shared/theme/tokens';
+
+import type { SavedShot } from '../types';
+
+const THUMBNAIL_BOUNDS = { width: 54, height: 54 };
+
+interface ShotStripProps {
+  shots: SavedShot[];
+  selectedId: string;
+  onSelect: (id: string) => void;
+}
+
+/** A row of thumbnails, the newest first. */
+export function ShotStrip({ shots, selectedId, onSelect }: ShotStripProps): ReactElement {
+  const styles = useStyles();
+
+  return (
+    <FlatList
+      horizontal
+      role="radiogroup"
+      data={[...shots].reverse()}
+      extraData={selectedId}
+      showsHorizontalScrollIndicator={false}
+      contentContainerStyle={styles.row}
+      renderItem={({ item: { id, drawing, defect }, index }) => (
+        <Touchable
+          role="radio"
+          aria-checked={id === selectedId}
+          aria-label={captureStrings.formatShotLabel(shots.length - index)}
+          accessibilityHint={defect ? captureStrings.warnings[defect] : undefined}
+          onPress={() => onSelect(id)}
+          style={[styles.cell, id === selectedId && styles.selectedCell]}
+        >
+          <DrawingImage drawing={drawing} resolution="thumbnail" bounds={THUMBNAIL_BOUNDS} />
+          {defect && <DefectBadge />}
+        </Touchable>
+      )}
+    />
+  );
+}
+
+/** Marks the bottom-left corner of its parent. */
+export function DefectBadge(): ReactElement {
+  const styles = useStyles();
+
+  return (
+    <View style={styles.badge}>
+      <Icon icon={TriangleAlert} size={14} color="textInverse" />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  row: { flexGrow: 1, justifyContent: 'center', gap: spacing.xs },
+  cell: {
+    width: 68,
+    height: 68,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 2,
+    borderRadius: radii.sm,
+    borderColor: 'transparent',
+  },
+  selectedCell: { borderColor: colors.highlight },
+  badge: {
+    position: 'absolute',
+    bottom: 0,
+    left: 0,
+    padding: spacing.xs,
+    borderRadius: radii.full,
+    backgroundColor: colors.destructive,
+  },
+}));

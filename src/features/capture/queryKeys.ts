@@ -1,0 +1,5 @@
+export const captureQueryKeys = {
+  permission: ['capture', 'permission'],
+  previewRotation: ['capture', 'previewRotation'],
+  cameraState: ['capture', 'cameraState'],
+} as const;
