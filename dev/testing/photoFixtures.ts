@@ -1,5 +1,7 @@
 import type { Sharp } from 'sharp';
 
+import type { Size } from '@/shared/types/geometry';
+
 import { createTestServices, type TestServices } from './createTestServices';
 import { addTestArtist } from './fixtures';
 import { renderSheetPhoto } from './testPhotos';
@@ -7,13 +9,16 @@ import { renderSheetPhoto } from './testPhotos';
 interface SaveFixture {
   services: TestServices;
   /** The argument for `saveDrawing`. */
-  request: { sourceUri: string; artistId: string };
+  request: { sourceUri: string; sourceSize: Size; artistId: string };
 }
 
 /** Creates an empty sketchbook, and `photo` as the only file. */
 export async function createSaveFixture(photo: Sharp = renderSheetPhoto()): Promise<SaveFixture> {
   const services = createTestServices();
   const sourceUri = services.files.getCacheUri('source.jpg');
-  await services.files.writeBytes(sourceUri, await photo.jpeg().toBuffer());
-  return { services, request: { sourceUri, artistId: (await addTestArtist(services)).id } };
+  const { data, info } = await photo.jpeg().toBuffer({ resolveWithObject: true });
+  await services.files.writeBytes(sourceUri, data);
+  const sourceSize = { width: info.width, height: info.height };
+  const { id: artistId } = await addTestArtist(services);
+  return { services, request: { sourceUri, sourceSize, artistId } };
 }

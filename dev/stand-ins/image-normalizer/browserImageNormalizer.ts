@@ -14,12 +14,13 @@ const UPRIGHT_ORIENTATION = 1;
 
 export function createBrowserImageNormalizer(files: FileStore): ImageNormalizer {
   return {
-    async createJpeg(sourceUri, { maxDimension, rotation = 0, quality = DEFAULT_JPEG_QUALITY }) {
+    async createJpeg(sourceUri, options) {
+      const { sourceSize, maxDimension, rotation = 0, quality = DEFAULT_JPEG_QUALITY } = options;
       const source = await files.readBytes(sourceUri);
       const bitmap = await createImageBitmap(new Blob([source as BlobPart])).catch((error) => {
         throw new UnreadableImageError(sourceUri, error);
       });
-      const size = limitImageSize(bitmap, maxDimension);
+      const size = limitImageSize(sourceSize ?? bitmap, maxDimension);
       const isUnchanged =
         rotation === 0 && size.width === bitmap.width && (await isUprightJpeg(source));
       const output = isUnchanged

@@ -9,6 +9,7 @@ import {
   type JpegOptions,
   UnreadableImageError,
 } from '@/lib/services/imageNormalizer';
+import { limitImageSize } from '@/shared/utils/imageSize';
 
 export function createNodeImageNormalizer(files: FileStore): ImageNormalizer {
   return {
@@ -26,13 +27,15 @@ export function createNodeImageNormalizer(files: FileStore): ImageNormalizer {
 
 async function convertToJpeg(
   source: Uint8Array,
-  { maxDimension, rotation = 0, quality = DEFAULT_JPEG_QUALITY }: JpegOptions,
+  { sourceSize, maxDimension, rotation = 0, quality = DEFAULT_JPEG_QUALITY }: JpegOptions,
 ): Promise<{ data: Uint8Array; info: OutputInfo }> {
   const image = sharp(source, { autoOrient: true });
+  const { autoOrient: decodedSize, space } = await image.metadata();
+  // As on the phone, a wrong `sourceSize` distorts the image.
+  const { width, height } = limitImageSize(sourceSize ?? decodedSize, maxDimension);
   // sharp reports every 8-bit RGB image as `srgb`, whatever its profile.
-  const isRgb = (await image.metadata()).space === 'srgb';
-  return (isRgb ? image.keepIccProfile() : image.toColorspace('srgb'))
-    .resize(maxDimension, maxDimension, { fit: 'inside', withoutEnlargement: true })
+  return (space === 'srgb' ? image.keepIccProfile() : image.toColorspace('srgb'))
+    .resize(width, height, { fit: 'fill' })
     .rotate(rotation)
     .flatten({ background: 'white' })
     .jpeg({ quality: Math.round(quality * 100) })

@@ -1,11 +1,30 @@
+import { Mutex } from 'async-mutex';
+
 import type { FileStore } from '@/lib/services/fileStore';
 import type { Services } from '@/lib/services/types';
 
 import { hasFile } from './hasFile';
 import { getStagingUri } from './staging';
 
+/** A backup and a sync can deliver the same path at once. */
+const moveMutex = new Mutex();
+
 export function hasDocumentFile(files: FileStore, path: string): Promise<boolean> {
   return hasFile(files, files.getDocumentUri(path));
+}
+
+/** Returns the files of `directoryPath` as the database stores them: `pages/name.jpg`. */
+export async function listDocumentPaths(
+  files: FileStore,
+  directoryPath: string,
+): Promise<string[]> {
+  const uris = await files.listFiles(files.getDocumentUri(directoryPath));
+  return uris.map((uri) => directoryPath + decodeURIComponent(uri.slice(uri.lastIndexOf('/'))));
+}
+
+/** Returns the file name in `path` without its extension. */
+export function getFileStem(path: string): string {
+  return path.slice(path.lastIndexOf('/') + 1).replace(/\.[^.]*$/, '');
 }
 
 /** Lets `writeFile` write to the cache, then moves the result, so `path` is never half written. */
@@ -17,10 +36,21 @@ export async function addDocumentFile(
   const stagedUri = getStagingUri(files, createId());
   try {
     await writeFile(stagedUri);
-    // A restore and a sync can fetch the same path at once. Its contents never differ.
-    if (await hasDocumentFile(files, path)) return;
-    await files.moveFile(stagedUri, files.getDocumentUri(path));
+    await moveMutex.runExclusive(() => moveIfLonger(files, stagedUri, files.getDocumentUri(path)));
   } finally {
     await files.deleteFile(stagedUri);
   }
+}
+
+/** A file never changes, so the shorter of two copies is truncated. */
+async function moveIfLonger(
+  files: FileStore,
+  sourceUri: string,
+  destinationUri: string,
+): Promise<void> {
+  const sourceSize = (await files.getFileSize(sourceUri)) ?? 0;
+  const destinationSize = await files.getFileSize(destinationUri);
+  if (destinationSize !== null && destinationSize >= sourceSize) return;
+  await files.deleteFile(destinationUri);
+  await files.moveFile(sourceUri, destinationUri);
 }

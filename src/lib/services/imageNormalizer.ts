@@ -9,6 +9,11 @@ export interface ImageFile extends Size {
 }
 
 export interface JpegOptions {
+  /**
+   * The size of the source after its EXIF orientation. Pass it wherever it is known: without it,
+   * the phone holds a full-size bitmap until the next garbage collection.
+   */
+  sourceSize?: Size;
   /** The limit for the longer side, in pixels. A smaller image is not enlarged. */
   maxDimension: number;
   /** Applied after the source's EXIF orientation. */

@@ -8,6 +8,7 @@ export const photoStrings = {
     `This photo is too large. Cornersun opens photos of up to ${maxMegapixels} megapixels.`,
   loadFailed:
     'A photo may still be in iCloud. Check your connection, or open it in Photos first, then try again.',
+  repeatedlyInterrupted: 'Cornersun closed several times while saving this photo.',
 
   importing: 'Importing photos',
   importFailed: 'Your photos couldn’t be imported',

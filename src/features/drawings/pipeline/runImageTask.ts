@@ -1,4 +1,5 @@
 import { Mutex } from 'async-mutex';
+import { noop } from 'es-toolkit/function';
 
 import { deleteUnusedFiles } from '@/lib/files/deleteUnusedFiles';
 import { getStagingUri } from '@/lib/files/staging';
@@ -50,4 +51,14 @@ export function runImageTask<Result>(
       await deleteUnusedFiles(files, stagedUris);
     }
   });
+}
+
+/** Resolves when every task that was queued before this call has ended. */
+export function waitForImageTasks(): Promise<void> {
+  return mutex.runExclusive(noop);
+}
+
+/** Runs `callback` while no task has files without a row. It needs no free space. */
+export function runBetweenImageTasks(callback: () => Promise<void>): Promise<void> {
+  return mutex.runExclusive(callback);
 }

@@ -5,16 +5,20 @@ import { commitWithFiles } from '@/lib/files/commitWithFiles';
 import type { ImageFile } from '@/lib/services/imageNormalizer';
 import type { Services } from '@/lib/services/types';
 import { StorageFullError } from '@/shared/errors';
-import type { Quadrilateral, Rotation } from '@/shared/types/geometry';
+import type { Quadrilateral, Rotation, Size } from '@/shared/types/geometry';
 
 import type { DrawnDate } from '../dates/drawnDate';
 import { insertDrawing } from '../services/drawingMutations';
 import { copyWholePhoto, MAX_IMAGE_DIMENSION, stagePageFiles } from './pageFiles';
 import { runImageTask, type Staging } from './runImageTask';
 
-interface SaveRequest {
+export interface SaveRequest extends Partial<
+  Pick<Drawing, 'id' | 'focalLength' | 'sourceChecksum'>
+> {
   /** An image in any format that the device decodes. The caller deletes it. */
   sourceUri: string;
+  /** The size that the picker or the camera reported. */
+  sourceSize?: Size;
   artistId: string;
   /** Defaults to the saved date. */
   drawnDate?: DrawnDate;
@@ -26,16 +30,30 @@ interface DetectedPage extends ImageFile {
   corners: Quadrilateral;
 }
 
+export function getOriginalPath(drawingId: string): string {
+  return `originals/${drawingId}.jpg`;
+}
+
 /** Stores a photo as the last page of a sketchbook. A failure leaves no row and no file. */
 export function saveDrawing(
   services: Services,
-  { sourceUri, artistId, drawnDate, rotation }: SaveRequest,
+  {
+    id = services.createId(),
+    sourceUri,
+    sourceSize,
+    artistId,
+    drawnDate,
+    rotation,
+    focalLength = null,
+    sourceChecksum,
+  }: SaveRequest,
 ): Promise<Drawing> {
   return runImageTask(services, async (staging) => {
     // Fails before the image work. `insertDrawing` repeats the check in the transaction.
     assertCanAddDrawing(await services.database.read(readAccess), artistId);
 
     const original = await staging.createJpeg(sourceUri, {
+      sourceSize,
       maxDimension: MAX_IMAGE_DIMENSION,
       rotation,
     });
@@ -43,14 +61,15 @@ export function saveDrawing(
     const page = detectedPage ?? (await copyWholePhoto(services, staging, original));
     const { stagedFiles, imageFields } = await stagePageFiles(services, staging, page);
 
-    const id = services.createId();
-    const originalFile = { stagedUri: original.uri, path: `originals/${id}.jpg` };
+    const originalFile = { stagedUri: original.uri, path: getOriginalPath(id) };
     return commitWithFiles(services, [originalFile, ...stagedFiles], (transaction) =>
       insertDrawing(transaction, {
         ...imageFields,
         id,
         artistId,
         drawnDate,
+        focalLength,
+        sourceChecksum,
         originalPath: originalFile.path,
         originalWidth: original.width,
         originalHeight: original.height,
