@@ -14,6 +14,8 @@ export {
 export { DrawnDateSheet } from './dates/DrawnDateSheet';
 export * from './deletion';
 export { useDrawing, useDrawingIds, useEditDrawing } from './hooks/useDrawings';
+export { movePage, renumberPages } from './order/positions';
+export { separateConcurrentBatches } from './order/separateConcurrentBatches';
 export * from './pipeline';
 export { createSearchText } from './schema';
 export {
@@ -33,6 +35,12 @@ export {
   PAGE_ORDER,
   PAGE_ORDER_FIELDS,
 } from './services/drawingQueries';
+export {
+  describeChange,
+  type DrawingChange,
+  offerUndo,
+  revertChanges,
+  updateDrawings,
+} from './services/undo';
 export { getDisplayTitle, getImageSize, getSavedDate } from './utils/drawingFields';
-export { openCropEditor, openCropReview } from './utils/openCropEditor';
-export { openPage } from './utils/openPage';
+export { openCropEditor, openCropReview, openPage } from './utils/navigation';

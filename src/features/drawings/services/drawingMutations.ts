@@ -8,6 +8,7 @@ import { toCalendarDate } from '@/shared/utils/calendarDate';
 import { createExactDate, type DrawnDate } from '../dates/drawnDate';
 import { createSearchText, type DrawingEdit } from '../schema';
 import { getDrawings, getNextPosition } from './drawingQueries';
+import { type DrawingChange, updateDrawings } from './undo';
 
 type RequiredField =
   | 'id'
@@ -62,9 +63,9 @@ export async function appendToSketchbook(
   transaction: Transaction,
   movedDrawings: Drawing[],
   artistId: string,
-): Promise<void> {
+): Promise<DrawingChange[]> {
   const firstPosition = await getNextPosition(transaction, artistId);
-  await updateRecords(transaction, 'drawings', movedDrawings, (_, index) => ({
+  return updateDrawings(transaction, movedDrawings, (_, index) => ({
     artistId,
     position: firstPosition + index,
   }));

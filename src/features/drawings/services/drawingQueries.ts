@@ -17,6 +17,14 @@ export function matchSketchbook(artistId: string): SQL | undefined {
   return and(eq(drawings.deleted, false), eq(drawings.artistId, artistId));
 }
 
+/**
+ * Returns the condition that selects the drawings of `artistId`, deleted or not. It names both
+ * values of `deleted`, because that is the first column of the `drawings_page_order` index.
+ */
+export function matchArtist(artistId: string): SQL | undefined {
+  return and(inArray(drawings.deleted, [false, true]), eq(drawings.artistId, artistId));
+}
+
 /** Returns the condition that selects the drawings whose `drawnAt` is in `year`. */
 export function matchDrawnYear(year: number): SQL {
   return between(drawings.drawnAt, `${year}-01-01`, `${year}-12-31`);
@@ -62,11 +70,11 @@ export async function getDrawings({ db }: ReadContext, ids: string[]): Promise<D
   });
 }
 
-/** Returns the position that follows the last page of `artistId`. */
+/** Returns the position after the last drawing of `artistId`. A deleted one keeps its position. */
 export async function getNextPosition({ db }: ReadContext, artistId: string): Promise<number> {
   const [{ maxPosition }] = await db
     .select({ maxPosition: max(drawings.position) })
     .from(drawings)
-    .where(matchSketchbook(artistId));
+    .where(matchArtist(artistId));
   return (maxPosition ?? 0) + 1;
 }

@@ -1,0 +1,4 @@
+export const drawingKeys = {
+  ids: (artistId: string) => ['drawings', 'ids', artistId] as const,
+  record: (id: string) => ['drawings', 'record', id] as const,
+};
