@@ -1,5 +1,4 @@
-import { openPageDetail } from './support/editor';
-import { getCurrentPage } from './support/sketchbook';
+import { getCurrentPage, openPageDetail } from './support/sketchbook';
 import { expect, test } from './support/test';
 
 test('dating by age asks for a missing birthday, then shows only the age', async ({ app }) => {

@@ -1,4 +1,4 @@
-import { openPageDetail } from '../support/editor';
+import { openPageDetail } from '../support/sketchbook';
 import { test } from './test';
 
 test('date sheet', async ({ app, saveScreenshot }) => {
