@@ -1,6 +1,13 @@
 import type * as WasmExports from '@techstark/opencv-js';
 
-import type { Handle, Mat, MatBuffer, OpenCv, OpenCvFunctions } from '@/lib/services/openCv';
+import {
+  CV_32FC3,
+  type Handle,
+  type Mat,
+  type MatBuffer,
+  type OpenCv,
+  type OpenCvFunctions,
+} from '@/lib/services/openCv';
 
 import { createHandleStore, type HandleType } from './handleStore';
 
@@ -24,7 +31,7 @@ interface ImageIo {
 /** The parameter types that cpp/FOCV_Function.cpp of fast-opencv 0.4.8 reads. */
 const PARAMETER_TYPES: Record<keyof OpenCvFunctions, (HandleType | 'number')[]> = {
   absdiff: ['mat', 'mat', 'mat'],
-  addWeighted: ['mat', 'number', 'mat', 'number', 'number', 'mat'],
+  add: ['mat', 'mat', 'mat'],
   Canny: ['mat', 'mat', 'number', 'number'],
   connectedComponents: ['mat', 'mat'],
   convertTo: ['mat', 'mat', 'number', 'number', 'number'],
@@ -74,7 +81,9 @@ export function createWasmOpenCv(wasm: WasmModule, imageIo: ImageIo): OpenCv {
     switch (type) {
       case 'mat': {
         const data = (parameters[3] ?? []) as number[];
-        return handles.add(type, wasm.matFromArray(getNumber(0), getNumber(1), getNumber(2), data));
+        // OpenCV 5 numbers its multichannel types differently from the phone's OpenCV 4.
+        const dataType = getNumber(2) === CV_32FC3 ? wasm.CV_32FC3 : getNumber(2);
+        return handles.add(type, wasm.matFromArray(getNumber(0), getNumber(1), dataType, data));
       }
       case 'point2f':
         return handles.add(type, new wasm.Point(getNumber(0), getNumber(1)));
@@ -90,6 +99,19 @@ export function createWasmOpenCv(wasm: WasmModule, imageIo: ImageIo): OpenCv {
     }
   }
 
+  function callWasm(name: keyof OpenCvFunctions, values: unknown[]): unknown {
+    if (name === 'convertTo') {
+      return Reflect.apply(wasm.Mat.prototype.convertTo, values[0], values.slice(1));
+    }
+    // In the WebAssembly build, the bounds of `inRange` are Mats and not scalars.
+    const parameters = values.map((value) =>
+      name === 'inRange' && value instanceof wasm.Scalar
+        ? handles.get('mat', createObject('mat', 4, 1, wasm.CV_64F, value))
+        : value,
+    );
+    return Reflect.apply(wasm[name], wasm, parameters);
+  }
+
   function invoke(name: keyof OpenCvFunctions, ...parameters: unknown[]): Mat | undefined {
     const types = PARAMETER_TYPES[name];
     if (types?.length !== parameters.length) {
@@ -99,10 +121,7 @@ export function createWasmOpenCv(wasm: WasmModule, imageIo: ImageIo): OpenCv {
       type === 'number' ? parseNumber(parameters[index]) : handles.get(type, parameters[index]),
     );
     try {
-      const result: unknown =
-        name === 'convertTo'
-          ? Reflect.apply(wasm.Mat.prototype.convertTo, values[0], values.slice(1))
-          : Reflect.apply(wasm[name], wasm, values);
+      const result = callWasm(name, values);
       return result instanceof wasm.Mat ? handles.add('mat', result) : undefined;
     } catch (error) {
       // A C++ exception reaches JavaScript as a pointer.

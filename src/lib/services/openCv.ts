@@ -16,14 +16,7 @@ export interface MatBuffer<Values = Uint8Array> {
 /** The functions that the app passes to `invoke`. Every listed parameter is required. */
 export interface OpenCvFunctions {
   absdiff(first: Mat, second: Mat, destination: Mat): void;
-  addWeighted(
-    first: Mat,
-    firstWeight: number,
-    second: Mat,
-    secondWeight: number,
-    offset: number,
-    destination: Mat,
-  ): void;
+  add(first: Mat, second: Mat, destination: Mat): void;
   Canny(source: Mat, destination: Mat, lowThreshold: number, highThreshold: number): void;
   /** Writes int32 labels, with 0 for the background. Diagonal neighbors are connected. */
   connectedComponents(mask: Mat, labels: Mat): void;
@@ -103,6 +96,7 @@ export const COLOR_BGRA2BGR = 1;
 export const COLOR_GRAY2BGR = 8;
 export const CV_8U = 0;
 export const CV_32F = 5;
+export const CV_32FC3 = 21;
 export const DECOMP_LU = 0;
 export const DECOMP_NORMAL = 16;
 export const INTER_LINEAR = 1;

@@ -1,0 +1,84 @@
+import { INTER_AREA, type Mat, type OpenCv } from '@/lib/services/openCv';
+import type { Size } from '@/shared/types/geometry';
+
+import type { Color } from '../imaging/color';
+import { mixChannels, removeStrokes, resizeImage, resizeMat } from '../imaging/matOperations';
+import type { MatImage } from '../types';
+import { GAMMA, PIXEL_OFFSET, PIXEL_RANGE, TO_OPPONENT, UNBOUNDED } from './logColor';
+import { combineMats, createRangeMask, mapMat, scaleMat } from './matArithmetic';
+
+const LONG_SIDE_CELL_COUNT = 144;
+const PIXELS_PER_CELL = 3;
+/** Strokes narrower than this many cells are removed from the grid. */
+const THIN_STROKE_WIDTH = 3;
+/** A dark area narrower than this many cells is a stroke and never a shadow. */
+const WIDE_STROKE_WIDTH = 7;
+const MIN_STROKE_CONTRAST = 0.07;
+const SAMPLE_SPACING = 4;
+
+/** The page at low resolution, without its thin strokes. A cell is one pixel of the grid. */
+export interface Grid extends Size {
+  /** The log color of each cell. */
+  colors: Mat;
+  /** The cells that are not part of a wide stroke. */
+  strokeFreeMask: Mat;
+  /** Evenly spaced cell indices. Statistics use only these, because Hermes has no JIT. */
+  sampleIndices: number[];
+}
+
+function convertToLogColors(openCv: OpenCv, pixels: Mat, size: Size): Mat {
+  'worklet';
+  const normalized = scaleMat(openCv, pixels, 1 / PIXEL_RANGE, PIXEL_OFFSET / PIXEL_RANGE);
+  const cells = resizeMat(openCv, normalized, size, INTER_AREA);
+  return scaleMat(openCv, mapMat(openCv, 'log', cells), GAMMA, 0);
+}
+
+function findStrokeFreeCells(openCv: OpenCv, colors: Mat): Mat {
+  'worklet';
+  const opponent = mixChannels(openCv, colors, TO_OPPONENT);
+  const surroundings = removeStrokes(openCv, opponent, WIDE_STROKE_WIDTH);
+  const contrast = combineMats(openCv, 'subtract', surroundings, opponent);
+  return createRangeMask(openCv, contrast, [0, 0, 0], [MIN_STROKE_CONTRAST, UNBOUNDED, UNBOUNDED]);
+}
+
+function listSampleIndices({ width, height }: Size): number[] {
+  'worklet';
+  const indices = [];
+  for (let row = (height >> 1) % SAMPLE_SPACING; row < height; row += SAMPLE_SPACING) {
+    for (let column = (width >> 1) % SAMPLE_SPACING; column < width; column += SAMPLE_SPACING) {
+      indices.push(row * width + column);
+    }
+  }
+  return indices;
+}
+
+export function createGrid(openCv: OpenCv, page: MatImage): Grid {
+  'worklet';
+  const reduced = resizeImage(openCv, page, LONG_SIDE_CELL_COUNT * PIXELS_PER_CELL);
+  const size = {
+    width: Math.ceil(reduced.width / PIXELS_PER_CELL),
+    height: Math.ceil(reduced.height / PIXELS_PER_CELL),
+  };
+  const background = removeStrokes(openCv, reduced.mat, THIN_STROKE_WIDTH * PIXELS_PER_CELL);
+  const colors = convertToLogColors(openCv, background, size);
+  return {
+    ...size,
+    colors,
+    strokeFreeMask: findStrokeFreeCells(openCv, colors),
+    sampleIndices: listSampleIndices(size),
+  };
+}
+
+/** Returns the cells at `indices` of a grid-sized Mat with three float channels. */
+export function readColors(openCv: OpenCv, colors: Mat, indices: number[]): Color[] {
+  'worklet';
+  const values = openCv.matToBuffer(colors, 'float32').buffer;
+  return indices.map((index) => [values[3 * index], values[3 * index + 1], values[3 * index + 2]]);
+}
+
+/** Returns the sample indices of `grid` that are inside `mask`. */
+export function listSamplesInMask(openCv: OpenCv, grid: Grid, mask: Mat): number[] {
+  'worklet';
+  const values = openCv.matToBuffer(mask, 'uint8').buffer;
+  return grid.sampleIndices.filter((index) => values[index] !== 0);
+}

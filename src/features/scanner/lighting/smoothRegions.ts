@@ -1,0 +1,94 @@
+import type { Mat, OpenCv } from '@/lib/services/openCv';
+
+import type { Color } from '../imaging/color';
+import { createEmptyMat, mixChannels } from '../imaging/matOperations';
+import type { Grid } from './createGrid';
+import { TO_OPPONENT, UNBOUNDED } from './logColor';
+import { createRangeMask, getLocalRange, intersectMasks } from './matArithmetic';
+
+/** The most that light changes lightness, warmth and tint across three cells. */
+const MAX_LOCAL_RANGE: Color = [0.6, 0.06, 0.036];
+/** A shadow has a color of its own, so its edge excuses some change in warmth and tint. */
+const SHADOW_EDGE_ALLOWANCE = [
+  [1, 0, 0],
+  [-0.35, 1, 0],
+  [-0.2, 0, 1],
+];
+// A mask takes in a region if it covers this fraction of the region or this many of its cells.
+const MIN_OVERLAP_FRACTION = 0.15;
+const SUFFICIENT_OVERLAP_CELL_COUNT = 90;
+const NO_REGION = 0;
+
+/**
+ * Connected areas in which color changes only gradually. Paint and crayon have edges and grain, and
+ * light has neither, so a region is one surface even where a shadow falls on it.
+ */
+export interface SmoothRegions {
+  /** The region of each cell, or `NO_REGION`. */
+  labels: Int32Array;
+  /** Indexed by label. */
+  cellCounts: Int32Array;
+}
+
+export function findSmoothRegions(openCv: OpenCv, grid: Grid): SmoothRegions {
+  'worklet';
+  const localRange = getLocalRange(openCv, mixChannels(openCv, grid.colors, TO_OPPONENT));
+  const smoothMask = createRangeMask(
+    openCv,
+    mixChannels(openCv, localRange, SHADOW_EDGE_ALLOWANCE),
+    [0, -UNBOUNDED, -UNBOUNDED],
+    MAX_LOCAL_RANGE,
+  );
+  const labelMat = createEmptyMat(openCv);
+  const regionMask = intersectMasks(openCv, smoothMask, grid.strokeFreeMask);
+  openCv.invoke('connectedComponents', regionMask, labelMat);
+
+  const labels = openCv.matToBuffer(labelMat, 'int32').buffer;
+  const cellCount = labels.length;
+  const cellCounts = new Int32Array(cellCount + 1);
+  for (let index = 0; index < cellCount; index++) cellCounts[labels[index]]++;
+  cellCounts[NO_REGION] = 0;
+  return { labels, cellCounts };
+}
+
+/** Returns `mask` with the whole of each region that it overlaps enough. */
+export function expandToRegions(openCv: OpenCv, regions: SmoothRegions, mask: Mat): Mat {
+  'worklet';
+  const { labels, cellCounts } = regions;
+  const { rows, cols, buffer: cells } = openCv.matToBuffer(mask, 'uint8');
+  const cellCount = rows * cols;
+  const overlaps = new Int32Array(cellCounts.length);
+  for (let index = 0; index < cellCount; index++) {
+    if (cells[index] !== 0) overlaps[labels[index]]++;
+  }
+  overlaps[NO_REGION] = 0;
+
+  for (let index = 0; index < cellCount; index++) {
+    if (cells[index] !== 0) continue;
+    const label = labels[index];
+    const overlap = overlaps[label];
+    if (
+      overlap > SUFFICIENT_OVERLAP_CELL_COUNT ||
+      overlap > MIN_OVERLAP_FRACTION * cellCounts[label]
+    ) {
+      cells[index] = 255;
+    }
+  }
+  return openCv.bufferToMat('uint8', rows, cols, 1, cells);
+}
+
+/** Returns the mask of the largest region, or null if it covers less than `minCoverage`. */
+export function findLargestRegion(
+  openCv: OpenCv,
+  grid: Grid,
+  { labels, cellCounts }: SmoothRegions,
+  minCoverage: number,
+): Mat | null {
+  'worklet';
+  const largestLabel = grid.sampleIndices
+    .map((index) => labels[index])
+    .reduce((largest, label) => (cellCounts[label] > cellCounts[largest] ? label : largest));
+  if (cellCounts[largestLabel] < minCoverage * labels.length) return null;
+  const cells = new Uint8Array(labels.map((label) => (label === largestLabel ? 255 : 0)));
+  return openCv.bufferToMat('uint8', grid.height, grid.width, 1, cells);
+}
