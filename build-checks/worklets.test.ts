@@ -12,7 +12,7 @@ import {
 import { createNodeImageJobs } from '@dev/stand-ins/opencv/nodeImageJobs';
 import { createMemoryFileStore } from '@dev/testing/memoryFileStore';
 import { createFrame } from '@dev/testing/scenes/createFrame';
-import { A4_SIZE, drawSampleSheet, WOOD_TABLE } from '@dev/testing/scenes/layers';
+import { A4_SIZE, drawSampleSheet, drawShadow, WOOD_TABLE } from '@dev/testing/scenes/layers';
 import { renderScene } from '@dev/testing/scenes/renderScene';
 
 const files = createMemoryFileStore();
@@ -21,6 +21,9 @@ const request = {
   sourceUri: 'file:///photo.jpg',
   size: { width: 960, height: 1280 },
   outputUri: 'file:///page.jpg',
+  focalLength: 26,
+  lightMode: 'clean',
+  isKnownPaper: true,
 };
 let frame;
 
@@ -46,7 +49,7 @@ function copyToContext(worklet, context) {
 }
 
 beforeAll(async () => {
-  const layers = [WOOD_TABLE, drawSampleSheet('cat.jpg', A4_SIZE)];
+  const layers = [WOOD_TABLE, drawSampleSheet('cat.jpg', A4_SIZE), drawShadow('M0 0H400V400H0Z')];
   const { jpeg } = await renderScene({ layers, sheetSize: A4_SIZE });
   await files.writeBytes(request.sourceUri, jpeg);
   frame = await createFrame(jpeg, 480);

@@ -1,4 +1,13 @@
+export { preparePages, type RenderedDrawing } from './preparePages';
 export { assertHasOriginal } from './renderFromOriginal';
+export { type LightPreviews, renderLightPreviews } from './renderLightPreviews';
 export { renderIfOutdated, renderOutdatedPages } from './renderOutdatedPages';
 export { saveDrawing } from './saveDrawing';
-export { importPageImage, recropDrawing, renderDrawing, rotateDrawing } from './updateImage';
+export {
+  editPage,
+  importPageImage,
+  recropDrawing,
+  RENDERED_FIELDS,
+  renderDrawing,
+  rotateDrawing,
+} from './updateImage';

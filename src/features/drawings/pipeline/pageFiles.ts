@@ -8,9 +8,16 @@ export const MAX_IMAGE_DIMENSION = 4032;
 
 const THUMBNAIL_OPTIONS = { maxDimension: 512, quality: 0.8 };
 
+export interface ImageFields {
+  imagePath: string;
+  thumbPath: string;
+  imageWidth: number;
+  imageHeight: number;
+}
+
 interface PageFiles {
   stagedFiles: StagedFile[];
-  imageFields: { imagePath: string; thumbPath: string; imageWidth: number; imageHeight: number };
+  imageFields: ImageFields;
 }
 
 /** Creates the thumbnail of `page`, and gives both files new paths in the documents directory. */

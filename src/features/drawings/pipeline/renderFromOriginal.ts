@@ -11,17 +11,23 @@ import { drawingStrings } from '@/shared/strings/drawings';
 import { copyWholePhoto, MAX_IMAGE_DIMENSION } from './pageFiles';
 import type { Staging } from './runImageTask';
 
-/** Applies `corners`, then `rotation`. Starting from the original avoids cumulative JPEG loss. */
+/** Applies the `corners`, `lightMode` and `rotation` of `drawing` to `original`, in that order. */
 export async function renderFromOriginal(
   services: Services,
   staging: Staging,
+  original: ImageFile,
   drawing: Drawing,
 ): Promise<ImageFile> {
   const { rotation } = drawing;
-  await assertHasOriginal(services, drawing);
-  const page = await cropOriginal(services, staging, drawing);
+  const page = await renderUnrotatedPage(services, staging, original, drawing);
   if (rotation === 0) return page;
   return staging.createJpeg(page.uri, { maxDimension: MAX_IMAGE_DIMENSION, rotation });
+}
+
+export async function getOriginal(services: Services, drawing: Drawing): Promise<ImageFile> {
+  await assertHasOriginal(services, drawing);
+  const uri = services.files.getDocumentUri(drawing.originalPath);
+  return { uri, width: drawing.originalWidth, height: drawing.originalHeight };
 }
 
 /** Sync can deliver a drawing before its original. */
@@ -37,18 +43,19 @@ export async function assertHasOriginal(
   }
 }
 
-async function cropOriginal(
+async function renderUnrotatedPage(
   services: Services,
   staging: Staging,
-  { originalPath, originalWidth, originalHeight, corners }: Drawing,
+  original: ImageFile,
+  { corners, autoCorners, focalLength, lightMode }: Drawing,
 ): Promise<ImageFile> {
-  const sourceUri = services.files.getDocumentUri(originalPath);
-  const size = { width: originalWidth, height: originalHeight };
-  if (isEqual(corners, FULL_FRAME_CORNERS)) {
-    return copyWholePhoto(services, staging, { ...size, uri: sourceUri });
-  }
+  const isCropped = !isEqual(corners, FULL_FRAME_CORNERS);
+  if (!isCropped && lightMode === 'original') return copyWholePhoto(services, staging, original);
 
+  const { uri: sourceUri, ...size } = original;
   const outputUri = staging.createUri();
-  const pageSize = await straightenPhoto(services, { sourceUri, size, corners, outputUri });
+  const isKnownPaper = isCropped || autoCorners !== null;
+  const settings = { corners, focalLength, lightMode, isKnownPaper };
+  const pageSize = await straightenPhoto(services, { ...settings, sourceUri, size, outputUri });
   return { ...pageSize, uri: outputUri };
 }

@@ -5,6 +5,7 @@ import { drawings } from '@/lib/database/schema/records';
 import { hasDocumentFile } from '@/lib/files/documentFiles';
 import type { Services } from '@/lib/services/types';
 
+import { preparePages } from './preparePages';
 import { renderDrawing } from './updateImage';
 
 /** Renders the record with `id` if it is a drawing with an outdated page and a local original. */
@@ -23,10 +24,8 @@ export async function renderOutdatedPages(services: Services): Promise<void> {
       .from(drawings)
       .where(and(eq(drawings.needsRender, true), eq(drawings.deleted, false))),
   );
-  for (const { id } of outdatedDrawings) {
-    // One original that cannot be decoded must not block the later pages at every launch.
-    await renderIfOutdated(services, id).catch((error) =>
-      console.warn(`rendering failed for drawing ${id}`, error),
-    );
-  }
+  await preparePages(
+    services,
+    outdatedDrawings.map(({ id }) => id),
+  );
 }

@@ -12,19 +12,37 @@ import type { Quadrilateral, Rotation } from '@/shared/types/geometry';
 import { getEditableDrawings } from '../services/drawingMutations';
 import { getDrawing } from '../services/drawingQueries';
 import { MAX_IMAGE_DIMENSION, stagePageFiles } from './pageFiles';
-import { renderFromOriginal } from './renderFromOriginal';
+import { getOriginal, renderFromOriginal } from './renderFromOriginal';
 import { runImageTask, type Staging } from './runImageTask';
 
+/** A change to one of these fields outdates the page and its thumbnail. */
+export const RENDERED_FIELDS: (keyof Drawing)[] = [
+  'corners',
+  'rotation',
+  'lightMode',
+  'focalLength',
+];
+
 /** A render is valid only while these fields keep the values that it started from. */
-const RENDER_INPUT_FIELDS = ['originalPath', 'corners', 'rotation', 'purgedAt'] as const;
+const RENDER_INPUT_FIELDS: (keyof Drawing)[] = [...RENDERED_FIELDS, 'originalPath', 'purgedAt'];
+
+type PageEdit = Partial<Pick<Drawing, 'corners' | 'rotation' | 'lightMode' | 'needsReview'>>;
 
 interface ImageUpdate {
   /** Called before the render, and again in the transaction that commits it. */
   readDrawing: (context: ReadContext) => Promise<Drawing>;
-  createEdit: (drawing: Drawing) => Partial<Pick<Drawing, 'corners' | 'rotation' | 'needsReview'>>;
+  createEdit: (drawing: Drawing) => PageEdit;
 }
 
 class StaleRenderError extends Error {}
+
+/** Commits `edit` and the page that it produces in one transaction. */
+export function editPage(services: Services, id: string, edit: PageEdit): Promise<void> {
+  return updateImage(services, {
+    readDrawing: (context) => getEditableDrawing(context, id),
+    createEdit: () => edit,
+  });
+}
 
 /** Turns the page 90° clockwise. */
 export function rotateDrawing(services: Services, id: string): Promise<void> {
@@ -40,10 +58,7 @@ export function recropDrawing(
   id: string,
   corners: Quadrilateral,
 ): Promise<void> {
-  return updateImage(services, {
-    readDrawing: (context) => getEditableDrawing(context, id),
-    createEdit: () => ({ corners, needsReview: false }),
-  });
+  return editPage(services, id, { corners, needsReview: false });
 }
 
 /** Renders a row that has `needsRender`. Checks no access rule and changes no synced field. */
@@ -74,13 +89,16 @@ async function getEditableDrawing(context: ReadContext, id: string): Promise<Dra
 }
 
 /** Sync or a purge can change the row during a render. The update then restarts from the new row. */
-async function updateImage(services: Services, update: ImageUpdate): Promise<void> {
-  try {
-    await runImageTask(services, (staging) => renderAndCommit(services, staging, update));
-  } catch (error) {
-    if (!(error instanceof StaleRenderError)) throw error;
-    await updateImage(services, update);
-  }
+function updateImage(services: Services, update: ImageUpdate): Promise<void> {
+  return runImageTask(services, async (staging) => {
+    for (;;) {
+      try {
+        return await renderAndCommit(services, staging, update);
+      } catch (error) {
+        if (!(error instanceof StaleRenderError)) throw error;
+      }
+    }
+  });
 }
 
 async function renderAndCommit(
@@ -93,7 +111,8 @@ async function renderAndCommit(
   if (drawing.purgedAt !== null) return;
 
   const edit = createEdit(drawing);
-  const page = await renderFromOriginal(services, staging, { ...drawing, ...edit });
+  const original = await getOriginal(services, drawing);
+  const page = await renderFromOriginal(services, staging, original, { ...drawing, ...edit });
   const { stagedFiles, imageFields } = await stagePageFiles(services, staging, page);
 
   const replacedPaths = await commitWithFiles(services, stagedFiles, async (transaction) => {

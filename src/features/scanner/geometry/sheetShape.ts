@@ -6,7 +6,9 @@ import { getTriangleArea } from './quadrilateral';
 const TYPICAL_FOCAL_LENGTH = 0.65;
 const MIN_FOCAL_LENGTH = 0.5;
 const MAX_FOCAL_LENGTH = 1.8;
-const TYPICAL_FOCAL_LENGTH_WEIGHT = 0.002;
+const EXPECTED_FOCAL_LENGTH_WEIGHT = 0.002;
+/** The diagonal of a 35 mm film frame, in millimeters. */
+const FILM_DIAGONAL = 43.27;
 
 interface SheetShape {
   /** Width divided by height. */
@@ -44,24 +46,23 @@ function unprojectSides(corners: Quadrilateral, imageSize: Size): SideVector[] {
 
 /**
  * Solves for the focal length that makes `top` and `left` perpendicular. The equation is singular
- * when either is parallel to the sensor, so it is regularized toward `TYPICAL_FOCAL_LENGTH`.
+ * when either is parallel to the sensor, so it is regularized toward `expectedLength`.
  */
-function estimateFocalLength(top: SideVector, left: SideVector): number {
+function solveFocalLength([top, left]: SideVector[], expectedLength: number): number {
   'worklet';
   const scale = Math.hypot(top.x, top.y) * Math.hypot(left.x, left.y);
   const planarProduct = (top.x * left.x + top.y * left.y) / scale;
   const depthProduct = (top.z * left.z) / scale;
   const squaredLength =
-    (TYPICAL_FOCAL_LENGTH_WEIGHT * TYPICAL_FOCAL_LENGTH ** 2 - planarProduct * depthProduct) /
-    (TYPICAL_FOCAL_LENGTH_WEIGHT + depthProduct ** 2);
-  return Math.min(Math.sqrt(Math.max(squaredLength, MIN_FOCAL_LENGTH ** 2)), MAX_FOCAL_LENGTH);
+    (EXPECTED_FOCAL_LENGTH_WEIGHT * expectedLength ** 2 - planarProduct * depthProduct) /
+    (EXPECTED_FOCAL_LENGTH_WEIGHT + depthProduct ** 2);
+  const minLength = Math.min(MIN_FOCAL_LENGTH, expectedLength);
+  const maxLength = Math.max(MAX_FOCAL_LENGTH, expectedLength);
+  return Math.min(Math.sqrt(Math.max(squaredLength, minLength ** 2)), maxLength);
 }
 
-/** Recovers the physical shape of a sheet from its `corners` in pixels, with a pinhole camera. */
-export function estimateSheetShape(corners: Quadrilateral, imageSize: Size): SheetShape {
+function measureShape([top, left]: SideVector[], focalLength: number): SheetShape {
   'worklet';
-  const [top, left] = unprojectSides(corners, imageSize);
-  const focalLength = estimateFocalLength(top, left);
   const width = Math.hypot(top.x, top.y, top.z * focalLength);
   const height = Math.hypot(left.x, left.y, left.z * focalLength);
   const dotProduct = top.x * left.x + top.y * left.y + top.z * left.z * focalLength ** 2;
@@ -69,4 +70,32 @@ export function estimateSheetShape(corners: Quadrilateral, imageSize: Size): She
     aspectRatio: width / height,
     skewAngle: Math.abs(Math.asin(dotProduct / (width * height))),
   };
+}
+
+/** Recovers the physical shape of paper from its `corners` in pixels, with a pinhole camera. */
+export function estimateSheetShape(corners: Quadrilateral, imageSize: Size): SheetShape {
+  'worklet';
+  const sides = unprojectSides(corners, imageSize);
+  return measureShape(sides, solveFocalLength(sides, TYPICAL_FOCAL_LENGTH));
+}
+
+/**
+ * Returns the physical aspect ratio of the area inside `corners`, which are in pixels.
+ * `exifFocalLength` is a 35 mm equivalent. It is only an expectation, because cropping a photo
+ * changes its focal length and not its metadata.
+ */
+export function estimateAspectRatio(
+  corners: Quadrilateral,
+  imageSize: Size,
+  exifFocalLength: number | null,
+): number {
+  'worklet';
+  const sides = unprojectSides(corners, imageSize);
+  const expectedLength = exifFocalLength ? exifFocalLength / FILM_DIAGONAL : TYPICAL_FOCAL_LENGTH;
+  // A corner that the photo's border forms is not a right angle on the paper.
+  const isCutOff = corners.some(
+    ({ x, y }) => Math.abs(Math.min(x, y, imageSize.width - x, imageSize.height - y)) < 0.5,
+  );
+  const focalLength = isCutOff ? expectedLength : solveFocalLength(sides, expectedLength);
+  return measureShape(sides, focalLength).aspectRatio;
 }

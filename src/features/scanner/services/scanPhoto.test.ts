@@ -12,11 +12,14 @@ const REQUEST = {
   sourceUri: 'file:///cache/photo.jpg',
   size: { width: 960, height: 1280 },
   outputUri: 'file:///cache/new%20pages/page.jpg',
+  focalLength: null,
+  lightMode: 'clean',
+  isKnownPaper: true,
 };
 
-async function renderPhoto(sheet, cameraOptions) {
+async function renderPhoto(paper, cameraOptions) {
   const scene = await renderScene({
-    layers: [WOOD_TABLE, sheet],
+    layers: [WOOD_TABLE, paper],
     sheetSize: A4_SIZE,
     ...cameraOptions,
   });
@@ -65,7 +68,7 @@ describe('scanPhoto', () => {
     expect(blue.min).toBeGreaterThan(200);
   });
 
-  test('keeps the color of the sheet', async () => {
+  test('keeps the color of blue paper', async () => {
     const page = await scanToPage(await renderPhoto(drawRectangle(A4_SIZE, 'rgb(40, 120, 200)')));
 
     expect((await page.stats()).dominant).toEqual({ r: 40, g: 120, b: 200 });
@@ -92,11 +95,19 @@ describe('scanPhoto', () => {
     expect(size.height / size.width).toBeCloseTo(1.414, 1);
   });
 
-  test('returns null and writes no file for a photo with no sheet', async () => {
+  test('writes the whole photo and returns no corners when there is no paper', async () => {
     const services = await createServices(await renderPhoto(''));
 
-    expect(await scanPhoto(services, REQUEST)).toBeNull();
-    expect(services.files.listAllFiles()).toEqual(['file:///cache/photo.jpg']);
+    const { corners } = await scanPhoto(services, REQUEST);
+
+    expect(corners).toBeNull();
+    expect(await sharp(await readOutput(services)).metadata()).toMatchObject(REQUEST.size);
+  });
+
+  test('whitens paper under a warm lamp', async () => {
+    const page = await scanToPage(await renderPhoto(drawRectangle(A4_SIZE, 'rgb(205, 185, 160)')));
+
+    expect((await page.stats()).dominant).toEqual({ r: 248, g: 248, b: 248 });
   });
 
   test('rejects a source that is not an image', async () => {

@@ -1,15 +1,15 @@
-import type { FileStore } from '@/lib/services/fileStore';
+import type { ImageJob } from '@/lib/services/imageJobs';
 import type { OpenCv } from '@/lib/services/openCv';
 import type { Quadrilateral, Size } from '@/shared/types/geometry';
 
 import { detectPaperCorners, PHOTO_SETTINGS } from '../detection/detectPaperCorners';
-import { isValidCrop } from '../geometry/quadrilateral';
+import { FULL_FRAME_CORNERS, isValidCrop } from '../geometry/quadrilateral';
 import { decodePhoto } from '../imaging/decodeImage';
 import { copyIccProfile } from '../rendering/iccProfile';
-import { renderPage } from '../rendering/renderPage';
+import { DEFAULT_LIGHT_MODE, type PageSettings, renderPage } from '../rendering/renderPage';
 import type { ScannerServices } from '../types';
 
-interface ScanRequest {
+interface ScanRequest extends Pick<PageSettings, 'focalLength'> {
   /** An upright JPEG. */
   sourceUri: string;
   /** The pixel size of `sourceUri`. */
@@ -18,55 +18,62 @@ interface ScanRequest {
   outputUri: string;
 }
 
-interface StraightenRequest extends ScanRequest {
-  corners: Quadrilateral;
-}
+type StraightenRequest = ScanRequest & PageSettings;
 
-interface ScannedPage {
-  /** Normalized. A corner that the photo cuts off is slightly outside 0–1. */
-  corners: Quadrilateral;
+interface ScannedPage extends Pick<PageSettings, 'lightMode'> {
+  /** Normalized, or null if no paper was detected. */
+  corners: Quadrilateral | null;
   size: Size;
 }
 
 type JobInput<Request> = Request & { jpegBase64: string };
 
-function runScanJob(openCv: OpenCv, input: JobInput<ScanRequest>): ScannedPage | null {
+function runScanJob(openCv: OpenCv, input: JobInput<ScanRequest>): ScannedPage {
   'worklet';
   const photo = decodePhoto(openCv, input.jpegBase64, input.size);
   const corners = detectPaperCorners(openCv, photo, PHOTO_SETTINGS);
-  return corners && { corners, size: renderPage(openCv, photo, corners, input.outputUri) };
+  const settings: PageSettings = {
+    corners: corners ?? FULL_FRAME_CORNERS,
+    focalLength: input.focalLength,
+    lightMode: DEFAULT_LIGHT_MODE,
+    isKnownPaper: corners !== null,
+  };
+  const size = renderPage(openCv, photo, settings, input.outputUri);
+  return { corners, size, lightMode: settings.lightMode };
 }
 
 function runStraightenJob(openCv: OpenCv, input: JobInput<StraightenRequest>): Size {
   'worklet';
   const photo = decodePhoto(openCv, input.jpegBase64, input.size);
-  return renderPage(openCv, photo, input.corners, input.outputUri);
+  return renderPage(openCv, photo, input, input.outputUri);
 }
 
-/** OpenCV writes no ICC profile, and Display P3 pixels look desaturated without theirs. */
-async function restoreIccProfile(files: FileStore, request: ScanRequest): Promise<void> {
+async function runPageJob<Request extends ScanRequest, Result>(
+  { imageJobs, files }: ScannerServices,
+  job: ImageJob<JobInput<Request>, Result>,
+  request: Request,
+): Promise<Result> {
+  const jpegBase64 = await files.readBase64(request.sourceUri);
+  const result = await imageJobs.runJob(job, { ...request, jpegBase64 });
+
+  // OpenCV writes no ICC profile, and Display P3 pixels look desaturated without theirs.
   const sourceJpeg = await files.readBytes(request.sourceUri);
   const pageJpeg = await files.readBytes(request.outputUri);
   await files.writeBytes(request.outputUri, copyIccProfile(sourceJpeg, pageJpeg));
+  return result;
 }
 
 /**
- * Detects the sheet in a photo and writes the straightened page to `outputUri`. Returns null and
- * writes nothing if no sheet is detected.
+ * Detects the paper in a photo and writes its page to `outputUri`, with the default light
+ * correction. If there is no paper, the page is the whole photo.
  */
-export async function scanPhoto(
-  { imageJobs, files }: ScannerServices,
-  request: ScanRequest,
-): Promise<ScannedPage | null> {
-  const jpegBase64 = await files.readBase64(request.sourceUri);
-  const page = await imageJobs.runJob(runScanJob, { ...request, jpegBase64 });
-  if (page) await restoreIccProfile(files, request);
-  return page;
+export function scanPhoto(services: ScannerServices, request: ScanRequest): Promise<ScannedPage> {
+  return runPageJob(services, runScanJob, request);
 }
 
-/** Writes the straightened region inside `corners` to `outputUri` and returns its size. */
+/** Writes the page that the settings in `request` describe to `outputUri` and returns its size. */
 export async function straightenPhoto(
-  { imageJobs, files }: ScannerServices,
+  services: ScannerServices,
   request: StraightenRequest,
 ): Promise<Size> {
   if (!isValidCrop(request.corners)) {
@@ -74,8 +81,5 @@ export async function straightenPhoto(
       `corners must be clockwise and convex, received ${JSON.stringify(request.corners)}`,
     );
   }
-  const jpegBase64 = await files.readBase64(request.sourceUri);
-  const pageSize = await imageJobs.runJob(runStraightenJob, { ...request, jpegBase64 });
-  await restoreIccProfile(files, request);
-  return pageSize;
+  return runPageJob(services, runStraightenJob, request);
 }

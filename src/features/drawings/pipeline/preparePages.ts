@@ -1,0 +1,65 @@
+import type { Drawing } from '@/lib/database/schema/records';
+import type { Services } from '@/lib/services/types';
+import { StorageFullError } from '@/shared/errors';
+import type { TaskControl } from '@/shared/feedback/progress';
+
+import { getDrawing } from '../services/drawingQueries';
+import { waitForImageTasks } from './runImageTask';
+import { renderDrawing } from './updateImage';
+
+/** A drawing whose page file exists. */
+export type RenderedDrawing = Drawing & { imagePath: string; thumbPath: string };
+
+interface PreparedPages {
+  /** The current rows, in the order of `ids`. */
+  available: RenderedDrawing[];
+  /** The drawings that have no page file and no original that can be rendered. */
+  unavailable: Drawing[];
+}
+
+/**
+ * Call this before reading page files. It waits for pending edits, then renders each missing or
+ * outdated page and thumbnail again. After an abort, the result lacks the remaining drawings.
+ */
+export async function preparePages(
+  services: Services,
+  ids: string[],
+  control?: TaskControl,
+): Promise<PreparedPages> {
+  await waitForImageTasks();
+  const pages: PreparedPages = { available: [], unavailable: [] };
+  for (const [index, id] of ids.entries()) {
+    if (control?.signal.aborted) break;
+    control?.reportProgress(index, ids.length);
+    const drawing = await repairPage(services, id);
+    if (await hasImage(services, drawing.imagePath))
+      pages.available.push(drawing as RenderedDrawing);
+    else pages.unavailable.push(drawing);
+  }
+  return pages;
+}
+
+/** Returns the current row. If the render fails, the drawing keeps any page that it has. */
+async function repairPage(services: Services, id: string): Promise<Drawing> {
+  const readDrawing = (): Promise<Drawing> =>
+    services.database.read((context) => getDrawing(context, id));
+  const drawing = await readDrawing();
+  const isCurrent =
+    !drawing.needsRender &&
+    (await hasImage(services, drawing.imagePath)) &&
+    (await hasImage(services, drawing.thumbPath));
+  if (isCurrent || !(await hasImage(services, drawing.originalPath))) return drawing;
+
+  try {
+    await renderDrawing(services, id);
+  } catch (error) {
+    if (error instanceof StorageFullError) throw error;
+    console.warn(`rendering failed for drawing ${id}`, error);
+  }
+  return readDrawing();
+}
+
+/** An empty file counts as missing. */
+async function hasImage({ files }: Services, path: string | null): Promise<boolean> {
+  return path !== null && Boolean(await files.getFileSize(files.getDocumentUri(path)));
+}
