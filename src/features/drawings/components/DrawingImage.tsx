@@ -13,6 +13,7 @@ import { shadows, spacing } from '@/shared/theme/tokens';
 import type { Size } from '@/shared/types/geometry';
 import { fitSize } from '@/shared/utils/fitSize';
 
+import { preparePages } from '../pipeline/preparePages';
 import { getDisplayTitle, getImageSize } from '../utils/drawingFields';
 
 interface DrawingImageProps {
@@ -33,7 +34,8 @@ export function DrawingImage({
   style,
 }: DrawingImageProps): ReactElement {
   const styles = useStyles();
-  const { files } = useServices();
+  const services = useServices();
+  const { files } = services;
   const { imagePath, thumbPath } = drawing;
   const size = fitSize(getImageSize(drawing), bounds);
 
@@ -63,6 +65,8 @@ export function DrawingImage({
         enforceEarlyResizing={allowDownscaling}
         cachePolicy="memory"
         recyclingKey={imagePath}
+        // Renders a missing page or thumbnail again.
+        onError={() => void preparePages(services, [drawing.id]).catch(console.warn)}
         accessibilityLabel={getDisplayTitle(drawing)}
         accessibilityIgnoresInvertColors
         style={styles.image}
