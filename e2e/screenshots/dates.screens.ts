@@ -1,5 +1,5 @@
 import { openPageDetail } from '../support/sketchbook';
-import { test } from './test';
+import { expect, test } from './test';
 
 test('date sheet', async ({ app, saveScreenshot }) => {
   await app.loadSketchbook({ birthday: '2020-06-10', drawings: [{ drawnAt: '2024-09-28' }] });
@@ -21,5 +21,6 @@ test('date sheet without a birthday', async ({ app, saveScreenshot }) => {
 
   await app.getButton('Save birthday').tap();
   await app.page.getByRole('radio', { name: 'Day' }).tap();
+  await expect(app.getText(/^That’s before Mia’s birthday/)).toBeVisible();
   await saveScreenshot('date-before-birthday');
 });

@@ -10,7 +10,7 @@ import { SegmentedControl } from '@/shared/components/SegmentedControl';
 import { TextButton } from '@/shared/components/TextButton';
 import { useToday } from '@/shared/hooks/useToday';
 import { drawnDateStrings } from '@/shared/strings/drawings';
-import { spacing } from '@/shared/theme/tokens';
+import { maxFontScales, sizes, spacing } from '@/shared/theme/tokens';
 import { formatCalendarDate } from '@/shared/utils/calendarDate';
 
 import { BirthdayForm } from './BirthdayForm';
@@ -18,7 +18,7 @@ import { createDrawnDate, type DrawnDate, formatDrawnDate } from './drawnDate';
 import { DrawnDatePicker } from './DrawnDatePicker';
 
 /** One height for every precision, so that the segments stay under the finger. */
-const FORM_HEIGHT = 330;
+const PICKER_HEIGHT = 268;
 
 interface DrawnDateSheetProps {
   isOpen: boolean;
@@ -99,12 +99,17 @@ function DrawnDateForm({ artist, initialDate, onSubmit }: DrawnDateFormProps): R
                 bounds={{ birthday, today }}
                 onChange={setDate}
               />
+              {birthday !== null && drawnDate.drawnAt < birthday && (
+                <AppText
+                  variant="caption"
+                  maxFontSizeMultiplier={maxFontScales.bar}
+                  color="textSecondary"
+                  isCentered
+                >
+                  {drawnDateStrings.formatBeforeBirthday(name, formatCalendarDate(birthday))}
+                </AppText>
+              )}
             </View>
-            {birthday !== null && drawnDate.drawnAt < birthday && (
-              <AppText role="alert" variant="caption" color="textSecondary" isCentered>
-                {drawnDateStrings.formatBeforeBirthday(name, formatCalendarDate(birthday))}
-              </AppText>
-            )}
             <Button
               label={drawnDateStrings.formatSubmit(formatDrawnDate(drawnDate, birthday))}
               onPress={() => onSubmit(drawnDate)}
@@ -118,7 +123,11 @@ function DrawnDateForm({ artist, initialDate, onSubmit }: DrawnDateFormProps): R
 
 const styles = StyleSheet.create({
   precisions: { marginTop: spacing.xs, marginBottom: spacing.sm },
-  form: { minHeight: FORM_HEIGHT, justifyContent: 'space-between', gap: spacing.sm },
-  picker: { flex: 1, minHeight: 232 },
+  form: {
+    minHeight: PICKER_HEIGHT + spacing.sm + sizes.controlHeight,
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
+  picker: { height: PICKER_HEIGHT },
   skipButton: { marginTop: spacing.sm },
 });
