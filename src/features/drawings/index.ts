@@ -20,6 +20,7 @@ export * from './pipeline';
 export { createSearchText } from './schema';
 export {
   appendToSketchbook,
+  createDrawingFields,
   editDrawings,
   getEditableDrawings,
   insertDrawing,

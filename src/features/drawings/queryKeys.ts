@@ -1,4 +1,4 @@
-export const drawingKeys = {
+export const drawingQueryKeys = {
   ids: (artistId: string) => ['drawings', 'ids', artistId] as const,
   record: (id: string) => ['drawings', 'record', id] as const,
 };

@@ -1,4 +1,4 @@
-export const galleryKeys = {
+export const galleryQueryKeys = {
   /** The mutation key of each write that `SavingIndicator` reports. */
   bulkWrite: ['gallery', 'bulkWrite'],
 };

@@ -6,7 +6,7 @@ import { useDatabaseQuery } from '@/lib/query/useDatabaseQuery';
 import { useServices } from '@/lib/services/context';
 import { presentErrorWithRetry } from '@/shared/feedback/presentError';
 
-import { drawingKeys } from '../queryKeys';
+import { drawingQueryKeys } from '../queryKeys';
 import type { DrawingEdit } from '../schema';
 import { editDrawings } from '../services/drawingMutations';
 import { listDrawingIds, PAGE_ORDER_FIELDS } from '../services/drawingQueries';
@@ -14,7 +14,7 @@ import { listDrawingIds, PAGE_ORDER_FIELDS } from '../services/drawingQueries';
 /** Lists hold only ids, and each visible item reads its own record, so an edit reloads one row. */
 export function useDrawingIds(artistId: string): string[] | undefined {
   return useDatabaseQuery({
-    queryKey: drawingKeys.ids(artistId),
+    queryKey: drawingQueryKeys.ids(artistId),
     dependencies: [{ table: 'drawings', fields: PAGE_ORDER_FIELDS }],
     read: (context) => listDrawingIds(context, artistId),
   });
@@ -23,7 +23,7 @@ export function useDrawingIds(artistId: string): string[] | undefined {
 /** Returns the drawing with `id`, deleted or not, or null if there is none. */
 export function useDrawing(id: string): Drawing | null | undefined {
   return useDatabaseQuery({
-    queryKey: drawingKeys.record(id),
+    queryKey: drawingQueryKeys.record(id),
     dependencies: [{ table: 'drawings', id }],
     read: (context) => findRecord(context, 'drawings', id),
   });

@@ -1,6 +1,6 @@
 import { assertCanAddDrawing, assertCanEditArtist, readAccess } from '@/features/premium';
 import { insertRecord, updateRecords } from '@/lib/database/records';
-import type { Drawing } from '@/lib/database/schema/records';
+import type { Drawing, drawings } from '@/lib/database/schema/records';
 import type { ReadContext, Transaction } from '@/lib/database/types';
 import type { Services } from '@/lib/services/types';
 import { toCalendarDate } from '@/shared/utils/calendarDate';
@@ -33,20 +33,27 @@ interface NewDrawing extends Pick<Drawing, RequiredField>, Partial<Pick<Drawing,
 /** Adds a drawing after the last page of its artist's sketchbook. */
 export async function insertDrawing(
   transaction: Transaction,
-  { drawnDate, ...newDrawing }: NewDrawing,
+  newDrawing: NewDrawing,
 ): Promise<Drawing> {
   assertCanAddDrawing(await readAccess(transaction), newDrawing.artistId);
+  return insertRecord(transaction, 'drawings', await createDrawingFields(transaction, newDrawing));
+}
 
-  const savedOn = toCalendarDate(transaction.now);
-  return insertRecord(transaction, 'drawings', {
+/** Returns the fields of a new last page that is saved at `context.now`. */
+export async function createDrawingFields(
+  context: ReadContext,
+  { drawnDate, ...newDrawing }: NewDrawing,
+): Promise<Omit<typeof drawings.$inferInsert, 'updatedAt' | 'fieldUpdatedAt'>> {
+  const savedOn = toCalendarDate(context.now);
+  return {
     ...newDrawing,
-    position: await getNextPosition(transaction, newDrawing.artistId),
+    position: await getNextPosition(context, newDrawing.artistId),
     rotation: 0,
     title: '',
     note: '',
     searchText: '',
     ...(drawnDate ?? createExactDate(savedOn)),
-    savedAt: transaction.now,
+    savedAt: context.now,
     savedOn,
     favorite: false,
     needsReview: newDrawing.autoCorners === null,
@@ -55,7 +62,7 @@ export async function insertDrawing(
     deleted: false,
     deletedAt: null,
     purgedAt: null,
-  });
+  };
 }
 
 /** Moves `movedDrawings`, in order, after the last page of `artistId`. Checks no access rule. */
