@@ -139,6 +139,7 @@ test('the app is entitled to its CloudKit container', () => {
 test.each([
   ['camera-frames', 'CameraFrames'],
   ['cloud-sync', 'CloudSync'],
+  ['file-coordination', 'FileCoordination'],
   ['store-billing', 'StoreBilling'],
 ])('autolinking finds the pod and the module class of %s', (packageName, podName) => {
   const output = execFileSync('npx', [

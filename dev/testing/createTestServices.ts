@@ -59,7 +59,7 @@ export function createTestServices(): TestServices {
     billing: createNodeBilling(getCurrentTime),
     camera: createNodeCamera(files),
     connectivity: createNodeConnectivity(),
-    directoryPicker: createNodeDirectoryPicker(),
+    directoryPicker: createNodeDirectoryPicker(files),
     imageJobs: createNodeImageJobs(files),
     imageNormalizer: createNodeImageNormalizer(files),
     photoLibrary: createNodePhotoLibrary(files),

@@ -5,6 +5,7 @@ import {
   ToggleControl,
 } from '@dev/control-panel/controls';
 import { networkSwitches } from '@dev/stand-ins/connectivity/browserConnectivity';
+import { evictExternalFiles } from '@dev/stand-ins/directory-picker/browserDirectoryPicker';
 import type { ReactElement } from 'react';
 
 import { cloudSwitches, createZoneClient } from './browserSyncStore';
@@ -28,6 +29,7 @@ export function SyncStoreControls(): ReactElement {
       />
       <ActionControl label="Expire change tokens" onRun={() => getCurrentZone().expireTokens()} />
       <ActionControl label="Delete the iCloud zone" onRun={() => getCurrentZone().deleteZone()} />
+      <ActionControl label="Remove downloads in Files" onRun={evictExternalFiles} />
     </ControlGroup>
   );
 }

@@ -7,6 +7,7 @@ import type { CloudSwitches, CloudZone } from './types';
 
 const SLOW_RESPONSE_MS = 1500;
 const THROTTLE_DELAY_MS = 10_000;
+const QUOTA_DELAY_MS = 315_000;
 
 const OFFLINE: CloudKitError = { code: 'offline', message: 'network connection was lost' };
 
@@ -16,12 +17,14 @@ const REQUEST_ERRORS: Partial<Record<CloudSwitches['condition'], CloudKitError>>
 };
 
 const SAVE_ERRORS: Partial<Record<CloudSwitches['condition'], CloudKitError>> = {
-  quotaExceeded: { code: 'quotaExceeded', message: 'quota exceeded' },
+  quotaExceeded: { code: 'quotaExceeded', message: 'quota exceeded', retryAfterMs: QUOTA_DELAY_MS },
   recordFailures: { code: 'rejected', message: 'server rejected the record' },
 };
 
 interface FakeDevice {
   files: FileStore;
+  /** Receives the key of each background task for as long as it is open. */
+  backgroundTaskKeys?: Set<string>;
   isOnline(): boolean;
   getSwitches(): CloudSwitches;
   getZone(account: 'primary' | 'secondary'): CloudZone;
@@ -29,7 +32,8 @@ interface FakeDevice {
 
 /** The device side of the fake, with the interface of the Swift module. It injects the faults. */
 export function createFakeCloudSync(device: FakeDevice): CloudSyncModule {
-  const { files } = device;
+  const { files, backgroundTaskKeys } = device;
+  let backgroundTaskCount = 0;
 
   async function sendRequest<Value>(
     request: (zone: CloudZone) => Promise<CloudKitResponse<Value>>,
@@ -84,5 +88,13 @@ export function createFakeCloudSync(device: FakeDevice): CloudSyncModule {
         return { value: null };
       }),
     deleteFile: (path) => sendWrite((zone) => zone.deleteFile(path)),
+    async beginBackgroundTask() {
+      const key = `task-${++backgroundTaskCount}`;
+      backgroundTaskKeys?.add(key);
+      return key;
+    },
+    async endBackgroundTask(key) {
+      backgroundTaskKeys?.delete(key);
+    },
   };
 }

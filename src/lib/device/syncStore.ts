@@ -34,6 +34,14 @@ export function adaptCloudSync(cloudSync: CloudSyncModule): SyncStore {
     async deleteFile(path) {
       unwrapResponse(await cloudSync.deleteFile(path));
     },
+    async runWithBackgroundTime(runTask) {
+      const key = await cloudSync.beginBackgroundTask();
+      try {
+        await runTask();
+      } finally {
+        await cloudSync.endBackgroundTask(key);
+      }
+    },
   };
 }
 

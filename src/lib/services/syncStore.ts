@@ -76,4 +76,6 @@ export interface SyncStore {
   downloadFile(path: string, destinationUri: string): Promise<void>;
   /** Resolves, or rejects with `notFound`, if there is no file at `path`. */
   deleteFile(path: string): Promise<void>;
+  /** Delays the app's suspension until `runTask` settles, for about 30 seconds at most. */
+  runWithBackgroundTime(runTask: () => Promise<void>): Promise<void>;
 }

@@ -5,6 +5,7 @@ import { Keyboard } from 'react-native';
 import type { Artist } from '@/lib/database/schema/records';
 import { deleteUnusedFiles } from '@/lib/files/deleteUnusedFiles';
 import { useServices } from '@/lib/services/context';
+import { presentErrorWithRetry } from '@/shared/feedback/presentError';
 
 import { type ArtistProfile, artistProfileSchema } from '../schema';
 import { createArtist, updateArtist } from '../services/artistMutations';
@@ -54,6 +55,7 @@ export function useArtistForm({ artist, usedAvatarRefs = [] }: ArtistFormOptions
       else await createArtist(services, profile, pendingPhoto);
     },
     onSuccess: () => services.system.playHaptic('success'),
+    onError: (error): void => presentErrorWithRetry(error, () => saveMutation.mutate()),
   });
   const isSubmitting = saveMutation.isPending || saveMutation.isSuccess;
 
