@@ -4,7 +4,8 @@ export const drawingStrings = {
   checkCrop: 'Check crop',
   addFavorite: 'Add to favorites',
   removeFavorite: 'Remove from favorites',
-  imagePending: 'This drawing hasn’t arrived from iCloud or your backup yet.',
+  imagePending:
+    'This picture isn’t on this device. Sync or a backup that has it will bring it here.',
   formatSavedDate: (date: string) => `Saved ${date}`,
   formatDrawnDate: (date: string) => `Drawn ${date}`,
   formatWholeAge: (age: number) => (age === 0 ? 'Under 1' : `Age ${age}`),

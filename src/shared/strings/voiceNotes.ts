@@ -22,7 +22,7 @@ export const voiceNoteStrings = {
   delete: 'Delete voice note',
   deleteTitle: 'Delete this voice note?',
   deleteMessage: 'The recording can’t be brought back. The drawing stays.',
-  pending: 'This voice note hasn’t arrived from iCloud or your backup yet.',
+  pending: 'This voice note isn’t on this device. Sync or a backup that has it will bring it here.',
   deniedTitle: 'The microphone is off',
   deniedMessage: 'Allow the microphone in Settings to record voice notes.',
   recordingFailed: 'The microphone isn’t available. If you’re on a call, try again afterwards.',
