@@ -58,3 +58,35 @@ test('from a subscription to Lifetime', async ({ app, saveScreenshot }) => {
   await expect(app.getText('Yours for good')).toBeVisible();
   await saveScreenshot('premium-settings-lifetime');
 });
+
+test('a failed payment and a lapse', async ({ app, saveScreenshot }) => {
+  await app.loadSketchbook({ drawings: 25 });
+  await app.loadSketchbook({ artistName: 'Leo', drawings: 5 });
+  await app.loadSketchbook({ drawings: 0 });
+  await app.setPremium(true);
+  await app.runControl('Start a grace period');
+  await expect(app.getText('Your Premium payment failed')).toBeVisible();
+  await saveScreenshot('premium-payment-failed');
+
+  await app.openLink('/settings');
+  await expect(app.getText('Your Premium payment failed')).toBeVisible();
+  await saveScreenshot('premium-settings-payment-failed');
+
+  await app.setPremium(false);
+  await expect(app.getText(/^Premium ended on/)).toBeVisible();
+  await saveScreenshot('premium-settings-ended');
+
+  await app.restart();
+  await expect(app.getText(/^Premium ended/)).toBeVisible();
+  await saveScreenshot('premium-ended');
+});
+
+test('the Paywall with few drawings and a long name', async ({ app, saveScreenshot }) => {
+  await app.openLink('/paywall');
+  await expect(getSubscribeButton(app)).toBeVisible();
+  await saveScreenshot('premium-paywall-first-run');
+
+  await app.loadSketchbook({ artistName: 'Maximiliana Wolfeschlegelsteinhausen', drawings: 2 });
+  await expect(app.getText(/^Room for all that Maximiliana/)).toBeVisible();
+  await saveScreenshot('premium-paywall-two-drawings');
+});

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { PaywallScreen } from '@/features/premium';
+import { PaywallScreen } from '@/features/paywall';
 
 export default function PaywallRoute(): ReactElement {
   return <PaywallScreen />;

@@ -8,12 +8,20 @@ import {
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
+import { refreshEntitlement } from '@/features/premium';
+
 import { previewStoreKit, setPreviewPremium } from './browserBilling';
 import { STORE_OUTCOMES } from './FakeStoreKit';
 
 export function BillingControls({ services }: ControlsProps): ReactElement {
   const switches = previewStoreKit.state;
-  const isPremium = useStore(switches, () => previewStoreKit.listEntitledTransactions().length > 0);
+  const isPremium = useStore(switches, () => previewStoreKit.hasActivePurchase());
+
+  /** For a change without a store event, which a phone finds on its return to the foreground. */
+  async function runAndRefresh(changeStore: () => void): Promise<void> {
+    changeStore();
+    await refreshEntitlement(services);
+  }
 
   return (
     <ControlGroup title="App Store">
@@ -32,13 +40,18 @@ export function BillingControls({ services }: ControlsProps): ReactElement {
         options={STORE_OUTCOMES}
       />
       <ToggleControl label="Pause store requests" switches={switches} field="isPaused" />
+      <ToggleControl label="Store omits purchases" switches={switches} field="omitsTransactions" />
       <ActionControl
         label="Approve the pending purchase"
         onRun={() => previewStoreKit.approvePendingPurchase()}
       />
       <ActionControl
         label="Start a grace period"
-        onRun={() => previewStoreKit.startGracePeriod()}
+        onRun={() => runAndRefresh(() => previewStoreKit.startGracePeriod())}
+      />
+      <ActionControl
+        label="Cancel the subscription"
+        onRun={() => runAndRefresh(() => previewStoreKit.cancelSubscription())}
       />
       <ActionControl label="Refund all purchases" onRun={() => previewStoreKit.refundPurchases()} />
       <ActionControl

@@ -5,14 +5,16 @@ import type {
 } from '@modules/store-billing';
 import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
+import { unionBy } from 'es-toolkit/array';
+import { omit } from 'es-toolkit/object';
 import type { StoreApi } from 'zustand/vanilla';
 
 import { STORE_IDENTIFIERS } from '@/lib/billing/createStoreBilling';
 import type { ProductId, PurchaseOutcome } from '@/lib/services/billing';
 
 /**
- * The first three are the result of a purchase. `unreachable` rejects every request, and `expired`
- * reports every subscription as ended, a new one included.
+ * The first three are the result of a purchase. `unreachable` leaves only the cached transactions,
+ * and `expired` reports every subscription as ended, a new one included.
  */
 export const STORE_OUTCOMES = [
   'success',
@@ -24,31 +26,35 @@ export const STORE_OUTCOMES = [
 
 const GRACE_PERIOD_DAY_COUNT = 16;
 
+const RENEWING = { willAutoRenew: true, isInBillingRetry: false };
+const CANCELLED = { willAutoRenew: false, isInBillingRetry: false };
+
 const CATALOG = [
-  { identifier: STORE_IDENTIFIERS.lifetime, displayPrice: '$49.99', monthCount: null },
-  { identifier: STORE_IDENTIFIERS.monthly, displayPrice: '$2.99', monthCount: 1 },
-  { identifier: STORE_IDENTIFIERS.yearly, displayPrice: '$19.99', monthCount: 12 },
+  { identifier: STORE_IDENTIFIERS.lifetime, price: 49.99, monthCount: null },
+  { identifier: STORE_IDENTIFIERS.monthly, price: 2.99, monthCount: 1 },
+  { identifier: STORE_IDENTIFIERS.yearly, price: 19.99, monthCount: 12 },
 ];
 
 interface FakeStoreState {
   outcome: (typeof STORE_OUTCOMES)[number];
   /** Suspends every request until it is false again. */
   isPaused: boolean;
-  /** The transactions that this device has. */
+  /** Reports no transaction, as StoreKit does when it cannot load or verify them. */
+  omitsTransactions: boolean;
+  /** This device's last transaction of each product. */
   transactions: StoreKitTransaction[];
   /** The account's transactions that reach this device only through `syncTransactions`. */
   unsyncedTransactions: StoreKitTransaction[];
   pendingIdentifier: string | null;
-  gracePeriodEnd: number | null;
 }
 
 export const INITIAL_STORE_STATE: FakeStoreState = {
   outcome: 'success',
   isPaused: false,
+  omitsTransactions: false,
   transactions: [],
   unsyncedTransactions: [],
   pendingIdentifier: null,
-  gracePeriodEnd: null,
 };
 
 /** Replaces modules/store-billing in the preview and in Jest. */
@@ -66,38 +72,39 @@ export class FakeStoreKit implements StoreBillingModule {
   }
 
   async getProducts(identifiers: string[]): Promise<StoreKitProduct[]> {
-    await this.waitForResponse();
-    return CATALOG.filter(({ identifier }) => identifiers.includes(identifier));
+    await this.waitForServer();
+    return CATALOG.filter(({ identifier }) => identifiers.includes(identifier)).map(
+      ({ identifier, price }) => ({ identifier, price, displayPrice: `$${price}` }),
+    );
   }
 
   async purchaseProduct(identifier: string): Promise<PurchaseOutcome> {
-    const { outcome } = await this.waitForResponse();
+    const { outcome } = await this.waitForServer();
     if (outcome === 'cancelled') return 'cancelled';
     if (outcome === 'pending') {
       this.state.setState({ pendingIdentifier: identifier });
       return 'pending';
     }
-    this.addTransaction(identifier);
+    this.saveTransactions([this.createTransaction(identifier)]);
     return 'success';
   }
 
   async syncTransactions(): Promise<'success' | 'cancelled'> {
-    const { outcome, transactions, unsyncedTransactions } = await this.waitForResponse();
+    const { outcome, unsyncedTransactions } = await this.waitForServer();
     if (outcome === 'cancelled') return 'cancelled';
-    this.state.setState({
-      transactions: [...transactions, ...unsyncedTransactions],
-      unsyncedTransactions: [],
-    });
+    this.saveTransactions(unsyncedTransactions);
+    this.state.setState({ unsyncedTransactions: [] });
     return 'success';
   }
 
-  async getEntitledTransactions(): Promise<StoreKitTransaction[]> {
-    await this.waitForResponse();
-    return this.listEntitledTransactions();
-  }
-
-  async getGracePeriodEnd(): Promise<number | null> {
-    return (await this.waitForResponse()).gracePeriodEnd;
+  async getLatestTransactions(identifiers: string[]): Promise<StoreKitTransaction[]> {
+    const { outcome, omitsTransactions } = await this.waitWhilePaused();
+    if (omitsTransactions) return [];
+    return this.listTransactions()
+      .filter(({ productIdentifier }) => identifiers.includes(productIdentifier))
+      .map((transaction) =>
+        outcome === 'unreachable' ? omit(transaction, ['renewalInfo']) : transaction,
+      );
   }
 
   addListener(_eventName: 'onTransactionUpdate', listener: () => void): { remove(): void } {
@@ -107,19 +114,17 @@ export class FakeStoreKit implements StoreBillingModule {
 
   // The remaining public methods are for tests and the control panel.
 
-  listEntitledTransactions(): StoreKitTransaction[] {
-    const { outcome, transactions, gracePeriodEnd } = this.state.getState();
-    const now = this.getCurrentTime();
-    return transactions.filter(
-      ({ expiresAt }) =>
-        expiresAt === undefined || (outcome !== 'expired' && now < (gracePeriodEnd ?? expiresAt)),
-    );
+  hasActivePurchase(): boolean {
+    return this.listTransactions().some((transaction) => this.isActive(transaction));
   }
 
-  /** Resets the store to a reachable one whose account owns only `productId`, or nothing. */
+  /** Resets the store to a reachable one, ends every purchase, and then adds `productId`. */
   setOwnedProduct(productId: ProductId | null): void {
-    const transactions = productId ? [this.createTransaction(STORE_IDENTIFIERS[productId])] : [];
+    const transactions = this.listTransactions().map((transaction) =>
+      this.endPurchase(transaction),
+    );
     this.state.setState({ ...INITIAL_STORE_STATE, transactions });
+    if (productId) this.saveTransactions([this.createTransaction(STORE_IDENTIFIERS[productId])]);
     this.notifyListeners();
   }
 
@@ -131,32 +136,40 @@ export class FakeStoreKit implements StoreBillingModule {
   approvePendingPurchase(): void {
     const { pendingIdentifier } = this.state.getState();
     if (pendingIdentifier === null) throw new Error('no purchase is pending');
-    this.addTransaction(pendingIdentifier);
+    this.saveTransactions([this.createTransaction(pendingIdentifier)]);
+    this.state.setState({ pendingIdentifier: null });
     this.notifyListeners();
   }
 
-  /** Ends the subscription's paid period now, as a failed renewal does. */
+  /** Turns renewal off. This creates no transaction, so StoreKit sends no event. */
+  cancelSubscription(): void {
+    this.saveTransactions([{ ...this.getActiveSubscription(), renewalInfo: CANCELLED }]);
+  }
+
+  /** Ends the subscription's paid period now, as a failed renewal does. StoreKit sends no event. */
   startGracePeriod(): void {
-    const subscription = this.listEntitledTransactions().find(({ expiresAt }) => expiresAt);
-    if (!subscription) throw new Error('no subscription is active');
     const now = this.getCurrentTime();
-    this.state.setState(({ transactions }) => ({
-      transactions: transactions.map((transaction) =>
-        transaction === subscription ? { ...transaction, expiresAt: now } : transaction,
-      ),
-      gracePeriodEnd: addDays(now, GRACE_PERIOD_DAY_COUNT).getTime(),
-    }));
-    this.notifyListeners();
+    const gracePeriodExpiresAt = addDays(now, GRACE_PERIOD_DAY_COUNT).getTime();
+    const renewalInfo = { willAutoRenew: true, isInBillingRetry: true, gracePeriodExpiresAt };
+    this.saveTransactions([{ ...this.getActiveSubscription(), expiresAt: now, renewalInfo }]);
   }
 
   refundPurchases(): void {
-    this.state.setState({ transactions: [], gracePeriodEnd: null });
+    const revokedAt = this.getCurrentTime();
+    this.saveTransactions(
+      this.listTransactions().map((transaction) => ({ ...transaction, revokedAt })),
+    );
     this.notifyListeners();
   }
 
-  private async waitForResponse(): Promise<FakeStoreState> {
+  private async waitForServer(): Promise<FakeStoreState> {
+    const state = await this.waitWhilePaused();
+    if (state.outcome === 'unreachable') throw new Error('store is unreachable');
+    return state;
+  }
+
+  private async waitWhilePaused(): Promise<FakeStoreState> {
     while (this.state.getState().isPaused) await this.waitForStateChange();
-    if (this.state.getState().outcome === 'unreachable') throw new Error('store is unreachable');
     return this.state.getState();
   }
 
@@ -174,15 +187,44 @@ export class FakeStoreKit implements StoreBillingModule {
     if (!product) throw new Error(`no product has identifier ${productIdentifier}`);
     if (product.monthCount === null) return { productIdentifier };
     const expiresAt = addMonths(this.getCurrentTime(), product.monthCount).getTime();
-    return { productIdentifier, expiresAt };
+    return { productIdentifier, expiresAt, renewalInfo: RENEWING };
   }
 
-  private addTransaction(productIdentifier: string): void {
+  private listTransactions(): StoreKitTransaction[] {
+    const { outcome, transactions } = this.state.getState();
+    return transactions.map((transaction) =>
+      outcome === 'expired' && transaction.expiresAt ? this.endPurchase(transaction) : transaction,
+    );
+  }
+
+  private saveTransactions(newTransactions: StoreKitTransaction[]): void {
     this.state.setState(({ transactions }) => ({
-      transactions: [...transactions, this.createTransaction(productIdentifier)],
-      pendingIdentifier: null,
-      gracePeriodEnd: null,
+      transactions: unionBy(
+        newTransactions,
+        transactions,
+        ({ productIdentifier }) => productIdentifier,
+      ),
     }));
+  }
+
+  private getActiveSubscription(): StoreKitTransaction {
+    const subscription = this.listTransactions().find(
+      (transaction) => transaction.expiresAt && this.isActive(transaction),
+    );
+    if (!subscription) throw new Error('no subscription is active');
+    return subscription;
+  }
+
+  private isActive({ expiresAt = Infinity, revokedAt }: StoreKitTransaction): boolean {
+    return revokedAt === undefined && this.getCurrentTime() < expiresAt;
+  }
+
+  /** Returns a subscription as expired, and a lifetime purchase as refunded. */
+  private endPurchase(transaction: StoreKitTransaction): StoreKitTransaction {
+    const now = this.getCurrentTime();
+    return transaction.expiresAt
+      ? { ...transaction, expiresAt: Math.min(transaction.expiresAt, now), renewalInfo: CANCELLED }
+      : { ...transaction, revokedAt: now };
   }
 
   private notifyListeners(): void {

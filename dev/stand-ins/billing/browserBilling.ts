@@ -7,15 +7,13 @@ import type { Services } from '@/lib/services/types';
 
 import { FakeStoreKit, INITIAL_STORE_STATE } from './FakeStoreKit';
 
-const getCurrentTime = (): number => Date.now();
-
 export const previewStoreKit = new FakeStoreKit(
   createSwitches('billing', INITIAL_STORE_STATE),
-  getCurrentTime,
+  () => Date.now(),
 );
 
 export function createBrowserBilling(): Billing {
-  return createStoreBilling(previewStoreKit, getCurrentTime);
+  return createStoreBilling(previewStoreKit);
 }
 
 /** Starts or ends a yearly subscription, and resolves when the app has stored the entitlement. */

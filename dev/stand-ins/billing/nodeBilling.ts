@@ -14,10 +14,10 @@ interface NodeBilling extends Billing {
 export function createNodeBilling(getCurrentTime: () => number): NodeBilling {
   const state = createStore(() => INITIAL_STORE_STATE);
   const storeKit = new FakeStoreKit(state, getCurrentTime);
-  return { ...createStoreBilling(storeKit, getCurrentTime), storeKit };
+  return { ...createStoreBilling(storeKit), storeKit };
 }
 
-/** Grants or ends lifetime Premium, and resolves when the entitlement is stored. */
+/** Grants or refunds lifetime Premium, and resolves when the entitlement is stored. */
 export async function setTestPremium(
   services: { billing: NodeBilling; database: Database },
   isPremium: boolean,

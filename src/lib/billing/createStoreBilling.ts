@@ -1,10 +1,14 @@
-import type { StoreBillingModule } from '@modules/store-billing';
-import { maxBy } from 'es-toolkit/array';
+import type {
+  StoreBillingModule,
+  StoreKitRenewalInfo,
+  StoreKitTransaction,
+} from '@modules/store-billing';
 
 import {
   type Billing,
   PRODUCT_IDS,
   type ProductId,
+  type Renewal,
   type StoreEntitlement,
 } from '@/lib/services/billing';
 
@@ -16,17 +20,14 @@ export const STORE_IDENTIFIERS: Record<ProductId, string> = {
 };
 
 /** Implements `Billing` on `storeKit`, which is the native module or its fake. */
-export function createStoreBilling(
-  storeKit: StoreBillingModule,
-  getCurrentTime: () => number,
-): Billing {
+export function createStoreBilling(storeKit: StoreBillingModule): Billing {
   return {
     async getProducts() {
       const storeProducts = await storeKit.getProducts(Object.values(STORE_IDENTIFIERS));
       return PRODUCT_IDS.flatMap((id) =>
         storeProducts
           .filter(({ identifier }) => identifier === STORE_IDENTIFIERS[id])
-          .map(({ displayPrice }) => ({ id, displayPrice })),
+          .map(({ price, displayPrice }) => ({ id, price, displayPrice })),
       );
     },
 
@@ -34,14 +35,13 @@ export function createStoreBilling(
 
     restorePurchases: () => storeKit.syncTransactions(),
 
-    async getCurrentEntitlement() {
-      const entitlement = await findLongestEntitlement(storeKit);
-      if (!entitlement?.expiresAt || entitlement.expiresAt > getCurrentTime()) return entitlement;
-
-      // StoreKit lists a subscription past its expiration date only during a grace period.
-      const { productId, expiresAt } = entitlement;
-      const gracePeriodEnd = await storeKit.getGracePeriodEnd(STORE_IDENTIFIERS[productId]);
-      return { productId, expiresAt: gracePeriodEnd ?? expiresAt };
+    async getEntitlements() {
+      const transactions = await storeKit.getLatestTransactions(Object.values(STORE_IDENTIFIERS));
+      return PRODUCT_IDS.flatMap((id) =>
+        transactions
+          .filter(({ productIdentifier }) => productIdentifier === STORE_IDENTIFIERS[id])
+          .map((transaction) => toEntitlement(id, transaction)),
+      );
     },
 
     subscribeToEntitlement(listener) {
@@ -51,14 +51,22 @@ export function createStoreBilling(
   };
 }
 
-async function findLongestEntitlement(
-  storeKit: StoreBillingModule,
-): Promise<StoreEntitlement | null> {
-  const transactions = await storeKit.getEntitledTransactions();
-  const entitlements = PRODUCT_IDS.flatMap((productId) =>
-    transactions
-      .filter(({ productIdentifier }) => productIdentifier === STORE_IDENTIFIERS[productId])
-      .map(({ expiresAt }) => ({ productId, expiresAt: expiresAt ?? null })),
-  );
-  return maxBy(entitlements, ({ expiresAt }) => expiresAt ?? Infinity) ?? null;
+function toEntitlement(
+  productId: ProductId,
+  { expiresAt, revokedAt, renewalInfo }: StoreKitTransaction,
+): StoreEntitlement {
+  const gracePeriodExpiresAt = renewalInfo?.isInBillingRetry
+    ? renewalInfo.gracePeriodExpiresAt
+    : undefined;
+  return {
+    productId,
+    expiresAt: revokedAt ?? gracePeriodExpiresAt ?? expiresAt ?? null,
+    isRevoked: revokedAt !== undefined,
+    renewal: renewalInfo ? toRenewal(renewalInfo) : null,
+  };
+}
+
+function toRenewal({ willAutoRenew, isInBillingRetry }: StoreKitRenewalInfo): Renewal {
+  if (!willAutoRenew) return 'cancelled';
+  return isInBillingRetry ? 'paymentFailed' : 'renewing';
 }

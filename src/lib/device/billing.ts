@@ -4,5 +4,5 @@ import { createStoreBilling } from '@/lib/billing/createStoreBilling';
 import type { Billing } from '@/lib/services/billing';
 
 export function createBilling(): Billing {
-  return createStoreBilling(requireStoreBillingModule(), Date.now);
+  return createStoreBilling(requireStoreBillingModule());
 }

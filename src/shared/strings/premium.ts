@@ -2,6 +2,11 @@ import { formatCount } from './common';
 
 /** After a lapse, a parent can have many more drawings than the free limit. */
 const DRAWINGS_KEPT = 'Every drawing stays yours.';
+const NO_FREE_PAGES = 'No free pages left';
+
+function formatAllDrawings(artistName: string | null): string {
+  return artistName === null ? 'every drawing' : `all that ${artistName} draws`;
+}
 
 export const premiumStrings = {
   title: 'Premium',
@@ -12,21 +17,26 @@ export const premiumStrings = {
   restoreFailed: 'Your purchases couldn’t be restored. Check your connection and try again.',
   purchaseFailed: 'The purchase didn’t go through. Check your connection and try again.',
   purchaseUnconfirmed: 'The App Store hasn’t confirmed Premium yet. Try Restore purchases.',
+  paymentFailed: 'Your Premium payment failed',
+  updatePayment: 'Update',
+  drawingsKept: DRAWINGS_KEPT,
+  formatSharedUsage: (usage: string) => `${usage}, across all sketchbooks`,
   productTitles: { yearly: 'Yearly', monthly: 'Monthly', lifetime: 'Lifetime' },
 };
 
 export const paywallStrings = {
-  heading: 'Room for every drawing',
-  defaultIntroduction: 'Keep their whole childhood. Premium adds:',
-  formatLimitIntroduction: (limit: number) => `Your ${limit} free pages are full. Premium adds:`,
+  formatHeading: (name: string | null) => `Room for ${formatAllDrawings(name)}`,
+  formatLimitIntroduction: (limit: number) => `Your ${limit} free pages are full.`,
+  formatSharedLimitIntroduction: (limit: number) =>
+    `Together, your sketchbooks fill the ${limit} free pages.`,
   introductions: {
-    additionalArtist: 'Another little artist? Premium adds:',
-    readOnlyArtist: 'This sketchbook is read-only. Premium adds:',
-    voiceNote: 'Voice notes come with Premium. You get:',
-    pdfAlbum: 'PDF albums come with Premium. You get:',
-    sync: 'iCloud sync comes with Premium. You get:',
+    additionalArtist: 'More sketchbooks come with Premium.',
+    readOnlyArtist: 'This sketchbook is read-only without Premium.',
+    voiceNote: 'Voice notes come with Premium.',
+    pdfAlbum: 'PDF albums come with Premium.',
+    sync: 'iCloud sync comes with Premium.',
   },
-  upgradeIntroduction: 'Pay once, and keep all of this for good:',
+  upgradeIntroduction: 'Pay once, and keep Premium for good.',
   benefits: {
     drawings: 'Unlimited drawings',
     artists: 'A sketchbook for each child',
@@ -40,6 +50,7 @@ export const paywallStrings = {
     monthly: 'Renews every month',
     lifetime: 'Pay once',
   },
+  formatSaving: (percent: number) => `Save ${percent}%`,
   loadingPrices: 'Getting prices…',
   unreachableTitle: 'Can’t reach the App Store',
   unreachableMessage: 'Check your connection, then try again to see the plans and prices.',
@@ -49,32 +60,53 @@ export const paywallStrings = {
     lifetime: (price: string) => `Buy for ${price}`,
   },
   waitingForStore: 'Waiting for the App Store…',
-  pending: 'Waiting for approval. Premium starts as soon as the purchase is approved.',
+  pending: 'Waiting for approval. Your plan starts as soon as the purchase is approved.',
   renewalTerms:
     'Subscriptions renew until you cancel.\nIf Premium ends, every drawing stays yours.',
   lifetimeTerms: 'One payment. Nothing renews.',
   terms: 'Terms',
   successHeading: 'Welcome to Premium',
-  successMessage: 'Thank you! All of this is now yours:',
+  formatSuccessMessage: (name: string | null) =>
+    `Thank you! There’s room now for ${formatAllDrawings(name)}.`,
   cancelSubscription:
     'Your subscription doesn’t end by itself. Cancel it now so you aren’t charged again.',
   manageSubscription: 'Manage subscription',
 };
 
-export const premiumSettingsStrings = {
+const formatActiveUntil = (date: string): string => `Active until ${date}`;
+
+export const premiumStatusStrings = {
   formatFreeUsage: (usedCount: number, limit: number) =>
-    usedCount < limit
-      ? `${usedCount} of ${limit} free pages used`
-      : `No free pages left. ${DRAWINGS_KEPT}`,
-  formatActiveUntil: (date: string) => `Active until ${date}`,
+    usedCount < limit ? `${usedCount} of ${limit} free pages used` : NO_FREE_PAGES,
+  periodEnds: {
+    renewing: (date: string) => `Renews on ${date}`,
+    cancelled: (date: string) => `Ends on ${date}`,
+    paymentFailed: formatActiveUntil,
+    unknown: formatActiveUntil,
+  },
   manage: 'Manage',
-  lifetimeStatus: 'Yours for good',
+  lifetime: 'Yours for good',
   switchToLifetime: 'Switch to Lifetime',
+  formatEnded: (date: string) => `Premium ended on ${date}`,
+  payToKeep: 'Update your payment method to keep Premium.',
+  payToResume: 'Premium has ended. Update your payment method to get it back.',
+  approvalPending: {
+    title: 'Waiting for approval',
+    subtitle: 'Your plan starts as soon as the purchase is approved.',
+  },
+  redundantSubscription: {
+    title: 'Your subscription still renews',
+    subtitle: 'You have Lifetime. Cancel the subscription so you aren’t charged again.',
+  },
+  renewalUnconfirmed: {
+    title: 'Premium is paused',
+    subtitle: 'The App Store hasn’t confirmed your renewal. Go online, then restore purchases.',
+  },
 };
 
 export const accessNoticeStrings = {
-  formatRemainingPages: (count: number) => `${formatCount(count, 'free page')} left`,
-  full: 'No free pages left',
-  fullDetail: DRAWINGS_KEPT,
+  formatRemainingPages: (count: number) =>
+    count > 0 ? `${formatCount(count, 'free page')} left` : NO_FREE_PAGES,
+  premiumEnded: `Premium ended. ${DRAWINGS_KEPT}`,
   readOnly: 'Read-only. The free plan includes one sketchbook.',
 };

@@ -2,6 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 
+import { useServices } from '@/lib/services/context';
 import { AppText } from '@/shared/components/AppText';
 import { Icon } from '@/shared/components/Icon';
 import { Touchable } from '@/shared/components/Touchable';
@@ -9,7 +10,8 @@ import { premiumStrings } from '@/shared/strings/premium';
 import { createThemedStyles } from '@/shared/theme/createThemedStyles';
 import { maxFontScales, radii, sizes, spacing } from '@/shared/theme/tokens';
 
-import { useAccess } from '../hooks/useAccess';
+import { useAccess, usePremiumStatus } from '../hooks/useAccess';
+import { openStorePage } from '../services/links';
 import { requestPremium } from '../services/paywall';
 import { getAccessNotice } from '../utils/getAccessNotice';
 
@@ -18,17 +20,25 @@ interface AccessNoticeProps {
   style?: StyleProp<ViewStyle>;
 }
 
-/** Shows the last free pages or why the artist is read-only. A tap opens the Paywall. */
+/** Shows the last free pages, a failed payment, or why the artist is read-only. */
 export function AccessNotice({ artistId, style }: AccessNoticeProps): ReactElement | null {
   const styles = useStyles();
+  const { system } = useServices();
   const access = useAccess();
-  const notice = access && getAccessNotice(access, artistId);
+  const status = usePremiumStatus();
+  const notice = access && status && getAccessNotice(access, status, artistId);
+  const hasPaymentFailed = status?.renewal === 'paymentFailed';
 
   if (!notice) return null;
 
   return (
     <View style={style}>
-      <Touchable onPress={() => requestPremium(notice.reason)} style={styles.notice}>
+      <Touchable
+        onPress={() =>
+          hasPaymentFailed ? openStorePage(system, 'paymentMethods') : requestPremium(notice.reason)
+        }
+        style={styles.notice}
+      >
         <View style={styles.message}>
           <AppText variant="caption" maxFontSizeMultiplier={maxFontScales.bar}>
             {notice.message}
@@ -40,7 +50,7 @@ export function AccessNotice({ artistId, style }: AccessNoticeProps): ReactEleme
           )}
         </View>
         <AppText variant="caption" weight="semibold" maxFontSizeMultiplier={maxFontScales.bar}>
-          {premiumStrings.getPremium}
+          {hasPaymentFailed ? premiumStrings.updatePayment : premiumStrings.getPremium}
         </AppText>
         <Icon icon={ChevronRight} size={16} />
       </Touchable>

@@ -1,4 +1,6 @@
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactElement } from 'react';
 
 import { useServices } from '@/lib/services/context';
@@ -7,22 +9,31 @@ import { Icon } from '@/shared/components/Icon';
 import { ListItem } from '@/shared/components/ListItem';
 import { ListSection } from '@/shared/components/ListSection';
 import { Spinner } from '@/shared/components/Spinner';
-import { premiumSettingsStrings, premiumStrings } from '@/shared/strings/premium';
-import { formatCalendarDate, toCalendarDate } from '@/shared/utils/calendarDate';
+import { premiumStrings } from '@/shared/strings/premium';
 
-import { FREE_DRAWING_LIMIT } from '../accessRules';
-import { useAccess } from '../hooks/useAccess';
-import { useActiveEntitlement } from '../hooks/useActiveEntitlement';
+import { useAccess, usePremiumStatus } from '../hooks/useAccess';
 import { useRestorePurchases } from '../hooks/useRestorePurchases';
-import { openSubscriptionManagement } from '../services/links';
+import { openStorePage } from '../services/links';
 import { requestPremium } from '../services/paywall';
+import { describePremiumStatus, type StatusRow } from '../utils/describePremiumStatus';
+
+const BADGES = {
+  owned: { icon: BadgeCheck, color: 'textPrimary' },
+  waiting: { icon: Hourglass, color: 'textSecondary' },
+  warning: { icon: CircleAlert, color: 'destructive' },
+} as const;
 
 export function PremiumSettingsSection(): ReactElement {
+  const access = useAccess();
+  const status = usePremiumStatus();
+  const rows = status && access ? describePremiumStatus(status, access) : [];
   const { mutate: restorePurchases, isPending: isRestoring } = useRestorePurchases();
 
   return (
     <ListSection title={premiumStrings.title}>
-      <StatusRows />
+      {rows.map((row) => (
+        <StatusListItem key={row.title} row={row} />
+      ))}
       <ListItem
         title={premiumStrings.restore}
         trailing={isRestoring && <Spinner />}
@@ -33,53 +44,27 @@ export function PremiumSettingsSection(): ReactElement {
   );
 }
 
-function StatusRows(): ReactElement | null {
+interface StatusListItemProps {
+  row: StatusRow;
+}
+
+function StatusListItem({ row }: StatusListItemProps): ReactElement {
   const { system } = useServices();
-  const access = useAccess();
-  const entitlement = useActiveEntitlement();
+  const { title, subtitle, badge, destination, actionLabel } = row;
 
-  if (access === undefined || entitlement === undefined) return null;
-
-  if (!entitlement?.productId) {
-    return (
-      <ListItem
-        title={premiumStrings.getPremium}
-        subtitle={premiumSettingsStrings.formatFreeUsage(
-          access.usedDrawingCount,
-          FREE_DRAWING_LIMIT,
-        )}
-        hasChevron
-        onPress={requestPremium}
-      />
-    );
+  function openDestination(): void {
+    if (destination === 'paywall') void requestPremium();
+    else if (destination) openStorePage(system, destination);
   }
 
-  const productTitle = premiumStrings.productTitles[entitlement.productId];
-  if (entitlement.expiresAt === null) {
-    return (
-      <ListItem
-        title={productTitle}
-        subtitle={premiumSettingsStrings.lifetimeStatus}
-        trailing={<Icon icon={BadgeCheck} />}
-      />
-    );
-  }
-
-  const expirationDate = formatCalendarDate(toCalendarDate(entitlement.expiresAt));
   return (
-    <>
-      <ListItem
-        title={productTitle}
-        subtitle={premiumSettingsStrings.formatActiveUntil(expirationDate)}
-        trailing={<AppText color="textSecondary">{premiumSettingsStrings.manage}</AppText>}
-        hasChevron
-        onPress={() => openSubscriptionManagement(system)}
-      />
-      <ListItem
-        title={premiumSettingsStrings.switchToLifetime}
-        hasChevron
-        onPress={requestPremium}
-      />
-    </>
+    <ListItem
+      title={title}
+      subtitle={subtitle}
+      leading={badge && <Icon {...BADGES[badge]} />}
+      trailing={actionLabel && <AppText color="textSecondary">{actionLabel}</AppText>}
+      hasChevron={destination !== undefined}
+      onPress={destination && openDestination}
+    />
   );
 }

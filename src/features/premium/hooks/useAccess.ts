@@ -1,11 +1,22 @@
 import { useDatabaseQuery } from '@/lib/query/useDatabaseQuery';
 
-import { type Access, canEditArtist } from '../accessRules';
+import { premiumQueryKeys } from '../queryKeys';
+import { readPremiumStatus } from '../services/entitlement';
 import { readAccess } from '../services/readAccess';
+import { type Access, canEditArtist } from '../utils/accessRules';
+import type { PremiumStatus } from '../utils/entitlementRules';
+
+export function usePremiumStatus(): PremiumStatus | undefined {
+  return useDatabaseQuery({
+    queryKey: premiumQueryKeys.status,
+    dependencies: [{ table: 'entitlement' }],
+    read: readPremiumStatus,
+  });
+}
 
 export function useAccess(): Access | undefined {
   return useDatabaseQuery({
-    queryKey: ['access'],
+    queryKey: premiumQueryKeys.access,
     dependencies: [
       { table: 'entitlement' },
       { table: 'drawings', fields: ['deleted'] },

@@ -4,10 +4,10 @@ import type { Database } from '@/lib/database/types';
 import { useServices } from '@/lib/services/context';
 import { presentError } from '@/shared/feedback/presentError';
 
-import { PremiumRequiredError } from '../accessAssertions';
-import type { Access } from '../accessRules';
+import { PremiumRequiredError } from '../services/accessAssertions';
 import { requestPremium } from '../services/paywall';
 import { readAccess } from '../services/readAccess';
+import type { Access } from '../utils/accessRules';
 
 type AccessAssertion = (access: Access) => void;
 

@@ -4,14 +4,14 @@ import { useServices } from '@/lib/services/context';
 import { showToast } from '@/shared/feedback/toast';
 import { premiumStrings } from '@/shared/strings/premium';
 
-import { type RestoreOutcome, restorePremium } from '../services/purchases';
+import { type RestorePurchasesOutcome, restorePurchases } from '../services/purchases';
 
 /** Returns the mutation that restores purchases and shows the outcome in a toast. */
-export function useRestorePurchases(): UseMutationResult<RestoreOutcome, Error, void> {
+export function useRestorePurchases(): UseMutationResult<RestorePurchasesOutcome, Error, void> {
   const services = useServices();
 
   return useMutation({
-    mutationFn: () => restorePremium(services),
+    mutationFn: () => restorePurchases(services),
     onSuccess(outcome) {
       if (outcome === 'success') showToast(premiumStrings.restored);
       if (outcome === 'nothingToRestore') showToast(premiumStrings.nothingToRestore);

@@ -2,71 +2,125 @@ import { setImmediate } from 'node:timers/promises';
 
 import { createTestServices } from '@dev/testing/createTestServices';
 
-import { findActiveEntitlement, refreshEntitlement } from './entitlement';
+import { readPremiumStatus, refreshEntitlement } from './entitlement';
 
-async function createSubscriber() {
+async function createOwner(productId = 'monthly') {
   const services = createTestServices();
   const { storeKit } = services.billing;
-  storeKit.setOwnedProduct('monthly');
+  storeKit.setOwnedProduct(productId);
   await refreshEntitlement(services);
-  const entitlement = (await services.database.read(findActiveEntitlement))!;
-  return { services, storeKit, entitlement };
+  const { expiresAt } = await services.database.read(readPremiumStatus);
+  return { services, storeKit, expiresAt };
 }
 
-test('the entitlement ends at expiresAt without a refresh', async () => {
-  const { services, entitlement } = await createSubscriber();
+afterEach(() => jest.useRealTimers());
 
-  services.clock.now = entitlement.expiresAt! - 1;
-  expect(await services.database.read(findActiveEntitlement)).toEqual(entitlement);
-  services.clock.now = entitlement.expiresAt!;
-  expect(await services.database.read(findActiveEntitlement)).toBeNull();
+test.each([
+  [-1, true],
+  [0, false],
+])('%d ms after expiresAt, without a refresh, isActive is %s', async (offsetMs, isActive) => {
+  const { services, expiresAt } = await createOwner();
+
+  services.clock.now = expiresAt + offsetMs;
+
+  expect(await services.database.read(readPremiumStatus)).toMatchObject({ isActive });
 });
 
-test('an unreachable store leaves the last verified entitlement unchanged', async () => {
-  const { services, storeKit, entitlement } = await createSubscriber();
-  storeKit.state.setState({ outcome: 'unreachable' });
+describe('Premium continues', () => {
+  test.each(['monthly', 'lifetime'])('when the reply omits the %s purchase', async (productId) => {
+    const { services, storeKit } = await createOwner(productId);
+    storeKit.state.setState({ omitsTransactions: true });
 
-  await refreshEntitlement(services);
+    expect(await refreshEntitlement(services)).toBe(true);
+  });
 
-  expect(await services.database.read(findActiveEntitlement)).toEqual(entitlement);
+  test('when the reply omits Lifetime and lists an expired subscription', async () => {
+    const { services, storeKit } = await createOwner('lifetime');
+    storeKit.state.setState({ transactions: [], outcome: 'expired' });
+    await services.billing.purchaseProduct('monthly');
+
+    expect(await refreshEntitlement(services)).toBe(true);
+  });
+
+  test('while the store is unreachable', async () => {
+    const { services, storeKit } = await createOwner();
+    storeKit.state.setState({ outcome: 'unreachable' });
+
+    expect(await refreshEntitlement(services)).toBe(true);
+  });
+
+  test('during a grace period', async () => {
+    const { services, storeKit } = await createOwner();
+    storeKit.startGracePeriod();
+
+    expect(await refreshEntitlement(services)).toBe(true);
+  });
+
+  test('when an offline reply omits the grace period', async () => {
+    const { services, storeKit } = await createOwner();
+    storeKit.startGracePeriod();
+    await refreshEntitlement(services);
+    storeKit.state.setState({ outcome: 'unreachable' });
+
+    expect(await refreshEntitlement(services)).toBe(true);
+  });
+
+  test('through a subscription when Lifetime is refunded', async () => {
+    const { services, storeKit } = await createOwner('lifetime');
+    storeKit.refundPurchases();
+    await services.billing.purchaseProduct('monthly');
+
+    await refreshEntitlement(services);
+
+    expect(await services.database.read(readPremiumStatus)).toMatchObject({
+      isActive: true,
+      productId: 'monthly',
+    });
+  });
 });
 
-test('an unreachable store does not extend Premium past expiresAt', async () => {
-  const { services, storeKit, entitlement } = await createSubscriber();
-  storeKit.state.setState({ outcome: 'unreachable' });
-  services.clock.now = entitlement.expiresAt!;
+describe('Premium ends', () => {
+  test('at expiresAt when the reply is empty', async () => {
+    const { services, storeKit, expiresAt } = await createOwner();
+    storeKit.state.setState({ omitsTransactions: true });
+    services.clock.now = expiresAt;
 
-  expect(await refreshEntitlement(services)).toBe(false);
-});
+    expect(await refreshEntitlement(services)).toBe(false);
+  });
 
-test('an expired subscription ends Premium', async () => {
-  const { services, storeKit } = await createSubscriber();
-  storeKit.state.setState({ outcome: 'expired' });
+  test('when the store reports an expiry', async () => {
+    const { services, storeKit } = await createOwner();
+    storeKit.state.setState({ outcome: 'expired' });
 
-  expect(await refreshEntitlement(services)).toBe(false);
-});
+    expect(await refreshEntitlement(services)).toBe(false);
+  });
 
-test('a refund ends Premium before expiresAt', async () => {
-  const { services, storeKit } = await createSubscriber();
-  storeKit.refundPurchases();
+  test.each(['monthly', 'lifetime'])('when the %s purchase is refunded', async (productId) => {
+    const { services, storeKit } = await createOwner(productId);
+    storeKit.refundPurchases();
 
-  expect(await refreshEntitlement(services)).toBe(false);
-});
+    expect(await refreshEntitlement(services)).toBe(false);
+  });
 
-test('Premium continues during a grace period', async () => {
-  const { services, storeKit } = await createSubscriber();
-  storeKit.startGracePeriod();
+  test('10 s into a store request that never completes', async () => {
+    const { services, storeKit, expiresAt } = await createOwner();
+    storeKit.state.setState({ isPaused: true });
+    services.clock.now = expiresAt;
+    jest.useFakeTimers();
 
-  expect(await refreshEntitlement(services)).toBe(true);
+    const refresh = refreshEntitlement(services);
+    await jest.advanceTimersByTimeAsync(10_000);
+
+    expect(await refresh).toBe(false);
+  });
 });
 
 test('a slow earlier response does not overwrite a later one', async () => {
-  const { services } = await createSubscriber();
-  jest.spyOn(services.billing, 'getCurrentEntitlement').mockReturnValueOnce(setImmediate(null));
+  const { services } = await createOwner();
+  const expired = { productId: 'monthly', expiresAt: 0, isRevoked: false, renewal: 'cancelled' };
+  jest.spyOn(services.billing, 'getEntitlements').mockReturnValueOnce(setImmediate([expired]));
 
   await Promise.all([refreshEntitlement(services), refreshEntitlement(services)]);
 
-  expect(await services.database.read(findActiveEntitlement)).toMatchObject({
-    productId: 'monthly',
-  });
+  expect(await services.database.read(readPremiumStatus)).toMatchObject({ isActive: true });
 });

@@ -1,13 +1,14 @@
 import type { System } from '@/lib/services/system';
 import { presentError } from '@/shared/feedback/presentError';
 
-const SUBSCRIPTIONS_URL = 'https://apps.apple.com/account/subscriptions';
-const STANDARD_EULA_URL = 'https://www.apple.com/legal/internet-services/itunes/dev/stdeula/';
+const STORE_PAGE_URLS = {
+  subscriptions: 'https://apps.apple.com/account/subscriptions',
+  paymentMethods: 'https://apps.apple.com/account/billing',
+  terms: 'https://www.apple.com/legal/internet-services/itunes/dev/stdeula/',
+};
 
-export function openSubscriptionManagement(system: System): void {
-  system.openUrl(SUBSCRIPTIONS_URL).catch(presentError);
-}
+export type StorePage = keyof typeof STORE_PAGE_URLS;
 
-export function openTerms(system: System): void {
-  system.openUrl(STANDARD_EULA_URL).catch(presentError);
+export function openStorePage(system: System, page: StorePage): void {
+  system.openUrl(STORE_PAGE_URLS[page]).catch(presentError);
 }

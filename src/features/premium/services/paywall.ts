@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 
 import type { Database } from '@/lib/database/types';
 
-import type { PaywallReason } from '../accessRules';
-import { findActiveEntitlement } from './entitlement';
+import type { PaywallReason } from '../utils/accessRules';
+import { readPremiumStatus } from './entitlement';
 
 const pendingResolvers: ((isPremium: boolean) => void)[] = [];
 
@@ -19,6 +19,6 @@ export function requestPremium(reason?: PaywallReason): Promise<boolean> {
 /** Resolves every pending `requestPremium` call. The Paywall calls it when it unmounts. */
 export async function resolvePremiumRequests(database: Database): Promise<void> {
   const resolvers = pendingResolvers.splice(0);
-  const entitlement = await database.read(findActiveEntitlement).catch(() => null);
-  resolvers.forEach((resolve) => resolve(entitlement !== null));
+  const status = await database.read(readPremiumStatus).catch(() => null);
+  resolvers.forEach((resolve) => resolve(status?.isActive ?? false));
 }

@@ -1,8 +1,8 @@
 import { setTestPremium } from '@dev/stand-ins/billing/nodeBilling';
 import { createTestServices, type TestServices } from '@dev/testing/createTestServices';
 
-import { findActiveEntitlement, refreshEntitlement } from './entitlement';
-import { purchasePremium, restorePremium } from './purchases';
+import { readPremiumStatus, refreshEntitlement } from './entitlement';
+import { purchasePremium, restorePurchases } from './purchases';
 
 let services: TestServices;
 let storeKit: TestServices['billing']['storeKit'];
@@ -13,7 +13,8 @@ beforeEach(() => {
 });
 
 async function readActiveProductId() {
-  return (await services.database.read(findActiveEntitlement))?.productId ?? null;
+  const { isActive, productId } = await services.database.read(readPremiumStatus);
+  return isActive ? productId : null;
 }
 
 describe('purchasePremium', () => {
@@ -59,23 +60,23 @@ describe('purchasePremium', () => {
   });
 });
 
-describe('restorePremium', () => {
+describe('restorePurchases', () => {
   test('stores a purchase from another device', async () => {
     storeKit.addRestorablePurchase('lifetime');
 
-    expect(await restorePremium(services)).toBe('success');
+    expect(await restorePurchases(services)).toBe('success');
     expect(await readActiveProductId()).toBe('lifetime');
   });
 
   test('reports an account that has no purchase', async () => {
-    expect(await restorePremium(services)).toBe('nothingToRestore');
+    expect(await restorePurchases(services)).toBe('nothingToRestore');
   });
 
   test('keeps Premium if the store is unreachable', async () => {
     await setTestPremium(services, true);
     storeKit.state.setState({ outcome: 'unreachable' });
 
-    await expect(restorePremium(services)).rejects.toThrow('failed to restore purchases');
+    await expect(restorePurchases(services)).rejects.toThrow('failed to restore purchases');
     expect(await readActiveProductId()).toBe('lifetime');
   });
 
@@ -83,7 +84,7 @@ describe('restorePremium', () => {
     await setTestPremium(services, true);
     storeKit.state.setState({ outcome: 'cancelled', transactions: [] });
 
-    expect(await restorePremium(services)).toBe('cancelled');
+    expect(await restorePurchases(services)).toBe('cancelled');
     expect(await readActiveProductId()).toBe('lifetime');
   });
 });

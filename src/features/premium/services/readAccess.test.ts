@@ -3,7 +3,7 @@ import { addTestDrawings, createTwoArtists, setRecordFields } from '@dev/testing
 
 import { deleteDrawings } from '@/features/drawings';
 
-import { getRemainingDrawingCount } from '../accessRules';
+import { getRemainingDrawingCount } from '../utils/accessRules';
 import { readAccess } from './readAccess';
 
 test('counts the non-deleted drawings of all artists', async () => {

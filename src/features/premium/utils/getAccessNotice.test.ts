@@ -1,6 +1,10 @@
 import { getAccessNotice } from './getAccessNotice';
 
-const FREE = { isPremium: false, usedDrawingCount: 0, firstArtistId: 'mia' };
+function getNotice(accessFields, statusFields = {}, artistId = 'mia') {
+  const access = { isPremium: false, usedDrawingCount: 30, artistCount: 1, firstArtistId: 'mia' };
+  const status = { hasEnded: false, productId: null, renewal: null };
+  return getAccessNotice({ ...access, ...accessFields }, { ...status, ...statusFields }, artistId);
+}
 
 test.each([
   [24, null],
@@ -11,13 +15,31 @@ test.each([
     { message: 'No free pages left', detail: 'Every drawing stays yours.', reason: 'drawingLimit' },
   ],
 ])('with %d drawings on the free tier, the notice is %j', (usedDrawingCount, expectedNotice) => {
-  expect(getAccessNotice({ ...FREE, usedDrawingCount }, 'mia')).toEqual(expectedNotice);
+  expect(getNotice({ usedDrawingCount })).toEqual(expectedNotice);
+});
+
+test('says that the other artists’ drawings count', () => {
+  expect(getNotice({ artistCount: 2 })?.message).toBe('No free pages left, across all sketchbooks');
 });
 
 test('explains a read-only artist instead of counting pages', () => {
-  expect(getAccessNotice({ ...FREE, usedDrawingCount: 27 }, 'leo')?.reason).toBe('readOnlyArtist');
+  expect(getNotice({ usedDrawingCount: 27 }, {}, 'leo')?.reason).toBe('readOnlyArtist');
+});
+
+test('says that Premium ended', () => {
+  expect(getNotice({}, { hasEnded: true })?.detail).toBe(
+    'Premium ended. Every drawing stays yours.',
+  );
+});
+
+test('warns of a failed payment while Premium is still active', () => {
+  expect(getNotice({ isPremium: true }, { productId: 'yearly', renewal: 'paymentFailed' })).toEqual(
+    {
+      message: 'Your Premium payment failed',
+    },
+  );
 });
 
 test('returns no notice with Premium', () => {
-  expect(getAccessNotice({ ...FREE, isPremium: true, usedDrawingCount: 30 }, 'leo')).toBeNull();
+  expect(getNotice({ isPremium: true }, {}, 'leo')).toBeNull();
 });

@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { BackupRows } from '@/features/backup';
-import { PremiumSettingsSection } from '@/features/premium';
-import { SyncSettingsSection } from '@/features/sync';
+import { PremiumSettingsSection, useAccess, usePremiumStatus } from '@/features/premium';
+import { SyncSettingsSection, useSyncStatus } from '@/features/sync';
 import { AppText } from '@/shared/components/AppText';
 import { ListItem } from '@/shared/components/ListItem';
 import { ListSection } from '@/shared/components/ListSection';
@@ -17,6 +17,9 @@ import { settingsStrings } from '@/shared/strings/settings';
 import { spacing } from '@/shared/theme/tokens';
 
 export function SettingsScreen(): ReactElement {
+  // These queries decide which rows exist. A row that appeared later would move the rows below it.
+  const isLoaded = ![useAccess(), usePremiumStatus(), useSyncStatus()].includes(undefined);
+
   return (
     <Screen hasBottomInset={false}>
       <NavigationHeader />
@@ -24,32 +27,40 @@ export function SettingsScreen(): ReactElement {
         <AppText role="heading" variant="display">
           {settingsStrings.title}
         </AppText>
-        <PremiumSettingsSection />
-        <SyncSettingsSection />
-        <ListSection title={settingsStrings.drawingsSection}>
-          <BackupRows />
-          <ListItem
-            title={deletionStrings.title}
-            subtitle={settingsStrings.recentlyDeletedHint}
-            hasChevron
-            onPress={() => router.navigate('/recently-deleted')}
-          />
-        </ListSection>
-        <ListSection title={settingsStrings.privacy}>
-          <AppText color="textSecondary" style={styles.privacySummary}>
-            {settingsStrings.privacySummary}
-          </AppText>
-          <ListItem
-            title={settingsStrings.privacyPolicy}
-            hasChevron
-            onPress={() => router.navigate('/privacy')}
-          />
-        </ListSection>
-        <AppText variant="caption" color="textSecondary" isCentered style={styles.version}>
-          {settingsStrings.formatVersion(Constants.expoConfig?.version ?? '')}
-        </AppText>
+        {isLoaded && <SettingsSections />}
       </ScrollContent>
     </Screen>
+  );
+}
+
+function SettingsSections(): ReactElement {
+  return (
+    <>
+      <PremiumSettingsSection />
+      <SyncSettingsSection />
+      <ListSection title={settingsStrings.drawingsSection}>
+        <BackupRows />
+        <ListItem
+          title={deletionStrings.title}
+          subtitle={settingsStrings.recentlyDeletedHint}
+          hasChevron
+          onPress={() => router.navigate('/recently-deleted')}
+        />
+      </ListSection>
+      <ListSection title={settingsStrings.privacy}>
+        <AppText color="textSecondary" style={styles.privacySummary}>
+          {settingsStrings.privacySummary}
+        </AppText>
+        <ListItem
+          title={settingsStrings.privacyPolicy}
+          hasChevron
+          onPress={() => router.navigate('/privacy')}
+        />
+      </ListSection>
+      <AppText variant="caption" color="textSecondary" isCentered style={styles.version}>
+        {settingsStrings.formatVersion(Constants.expoConfig?.version ?? '')}
+      </AppText>
+    </>
   );
 }
 

@@ -6,8 +6,8 @@ import {
   canEditArtist,
   getRemainingDrawingCount,
   type PaywallReason,
-} from './accessRules';
-import { requestPremium } from './services/paywall';
+} from '../utils/accessRules';
+import { requestPremium } from './paywall';
 
 // Services call these inside the transaction that writes, with the `Access` read in it.
 

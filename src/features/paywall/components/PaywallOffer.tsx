@@ -1,35 +1,35 @@
-import X from 'lucide-react-native/icons/x';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { FREE_DRAWING_LIMIT, type PaywallReason, useAccess } from '@/features/premium';
 import type { ProductId } from '@/lib/services/billing';
 import { AppText } from '@/shared/components/AppText';
 import { Button } from '@/shared/components/Button';
-import { IconButton } from '@/shared/components/IconButton';
 import { ScrollContent } from '@/shared/components/ScrollContent';
 import { useHasLargeText } from '@/shared/hooks/useHasLargeText';
 import { commonStrings } from '@/shared/strings/common';
 import { paywallStrings } from '@/shared/strings/premium';
 import { sizes, spacing } from '@/shared/theme/tokens';
-import { navigateBack } from '@/shared/utils/navigation';
 
-import { FREE_DRAWING_LIMIT, type PaywallReason } from '../accessRules';
 import { useCheckout } from '../hooks/useCheckout';
-import { useProducts } from '../hooks/useProducts';
-import { AppIcon } from './AppIcon';
+import { useProducts } from '../hooks/usePaywallQueries';
+import type { Showcase } from '../services/readShowcase';
 import { BenefitList } from './BenefitList';
 import { PaywallFooter } from './PaywallFooter';
+import { PaywallHeader } from './PaywallHeader';
 import { ProductList, ProductListSkeleton } from './ProductList';
 import { StoreUnreachableCard } from './StoreUnreachableCard';
 
 interface PaywallOfferProps {
+  showcase: Showcase;
   reason: PaywallReason | undefined;
   /** Offers Lifetime only. */
   isUpgrade: boolean;
 }
 
-export function PaywallOffer({ reason, isUpgrade }: PaywallOfferProps): ReactElement {
+export function PaywallOffer({ showcase, reason, isUpgrade }: PaywallOfferProps): ReactElement {
   const checkout = useCheckout();
+  const artistCount = useAccess()?.artistCount ?? 0;
   // With large text, a fixed footer would hide the benefits and the plans behind it.
   const isFooterFixed = !useHasLargeText();
   const { data: allProducts = [], isFetching: isLoading, refetch } = useProducts();
@@ -37,6 +37,9 @@ export function PaywallOffer({ reason, isUpgrade }: PaywallOfferProps): ReactEle
 
   const products = allProducts.filter(({ id }) => !isUpgrade || id === 'lifetime');
   const product = products.find(({ id }) => id === selectedId) ?? products.at(0);
+  const introduction = isUpgrade
+    ? paywallStrings.upgradeIntroduction
+    : reason && getIntroduction(reason, artistCount);
 
   function renderProducts(): ReactElement {
     if (isLoading) return <ProductListSkeleton rowCount={isUpgrade ? 1 : 3} />;
@@ -73,17 +76,16 @@ export function PaywallOffer({ reason, isUpgrade }: PaywallOfferProps): ReactEle
 
   return (
     <>
-      <View style={styles.header}>
-        <AppIcon size={52} />
-        <IconButton icon={X} label={commonStrings.close} onPress={navigateBack} />
-      </View>
-      <ScrollContent alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-        <AppText role="heading" variant="display">
-          {paywallStrings.heading}
+      <PaywallHeader drawings={showcase.drawings} />
+      <ScrollContent
+        alwaysBounceVertical={false}
+        style={styles.scrollView}
+        contentContainerStyle={styles.content}
+      >
+        <AppText role="heading" variant="title">
+          {paywallStrings.formatHeading(showcase.artistName)}
         </AppText>
-        <AppText color="textSecondary">
-          {isUpgrade ? paywallStrings.upgradeIntroduction : getIntroduction(reason)}
-        </AppText>
+        {introduction !== undefined && <AppText color="textSecondary">{introduction}</AppText>}
         <BenefitList />
         {renderProducts()}
         {!isFooterFixed && footer}
@@ -93,20 +95,20 @@ export function PaywallOffer({ reason, isUpgrade }: PaywallOfferProps): ReactEle
   );
 }
 
-function getIntroduction(reason: PaywallReason | undefined): string {
-  if (reason === undefined) return paywallStrings.defaultIntroduction;
-  if (reason === 'drawingLimit') return paywallStrings.formatLimitIntroduction(FREE_DRAWING_LIMIT);
-  return paywallStrings.introductions[reason];
+function getIntroduction(reason: PaywallReason, artistCount: number): string {
+  if (reason !== 'drawingLimit') return paywallStrings.introductions[reason];
+  return artistCount > 1
+    ? paywallStrings.formatSharedLimitIntroduction(FREE_DRAWING_LIMIT)
+    : paywallStrings.formatLimitIntroduction(FREE_DRAWING_LIMIT);
 }
 
 const styles = StyleSheet.create({
-  header: {
-    flexDirection: 'row',
-    justifyContent: 'space-between',
-    paddingLeft: sizes.screenMargin,
-    paddingRight: 12,
-    paddingVertical: spacing.sm,
+  scrollView: { flexGrow: 0 },
+  content: { gap: 2, paddingTop: 14, paddingBottom: spacing.sm },
+  fixedFooter: {
+    width: '100%',
+    maxWidth: sizes.maxContentWidth,
+    alignSelf: 'center',
+    paddingHorizontal: sizes.screenMargin,
   },
-  content: { gap: spacing.xs, paddingTop: spacing.xs, paddingBottom: spacing.sm },
-  fixedFooter: { paddingHorizontal: sizes.screenMargin },
 });

@@ -1,5 +1,3 @@
-import type { Entitlement } from '@/lib/database/schema/local';
-
 export const FREE_DRAWING_LIMIT = 30;
 
 /** The facts that every free-tier and lapse rule depends on. */
@@ -7,6 +5,7 @@ export interface Access {
   isPremium: boolean;
   /** The non-deleted drawings of all artists, counted up to `FREE_DRAWING_LIMIT`. */
   usedDrawingCount: number;
+  artistCount: number;
   /** The oldest non-deleted artist, or null if there is none. */
   firstArtistId: string | null;
 }
@@ -22,10 +21,6 @@ export const PAYWALL_REASONS = [
 
 /** The rule that an action needs Premium to pass. */
 export type PaywallReason = (typeof PAYWALL_REASONS)[number];
-
-export function isEntitlementActive({ premium, expiresAt }: Entitlement, now: number): boolean {
-  return premium && (expiresAt === null || now < expiresAt);
-}
 
 /** Returns how many more drawings can be added, which is Infinity with Premium. */
 export function getRemainingDrawingCount(access: Access): number {

@@ -13,6 +13,8 @@ import { paywallStrings, premiumStrings } from '@/shared/strings/premium';
 import { createThemedStyles } from '@/shared/theme/createThemedStyles';
 import { radii, spacing } from '@/shared/theme/tokens';
 
+import { calculateYearlySaving } from '../utils/calculateYearlySaving';
+
 interface ProductListProps {
   products: Product[];
   selectedId: ProductId;
@@ -29,6 +31,7 @@ export function ProductList({
 }: ProductListProps): ReactElement {
   const { system } = useServices();
   const styles = useStyles();
+  const yearlySaving = calculateYearlySaving(products);
 
   function selectProduct(productId: ProductId): void {
     system.playHaptic('selection');
@@ -50,7 +53,16 @@ export function ProductList({
           >
             <Icon icon={isSelected ? CircleCheck : Circle} />
             <View style={styles.text}>
-              <AppText weight="semibold">{premiumStrings.productTitles[id]}</AppText>
+              <View style={styles.titleRow}>
+                <AppText weight="semibold">{premiumStrings.productTitles[id]}</AppText>
+                {id === 'yearly' && yearlySaving !== null && (
+                  <View style={styles.savingBadge}>
+                    <AppText variant="caption" weight="semibold" color="textOnHighlight">
+                      {paywallStrings.formatSaving(yearlySaving)}
+                    </AppText>
+                  </View>
+                )}
+              </View>
               <AppText variant="caption" color="textSecondary">
                 {paywallStrings.productPeriods[id]}
               </AppText>
@@ -97,4 +109,10 @@ const useStyles = createThemedStyles((colors) => ({
   selected: { borderWidth: 2, paddingHorizontal: 14, borderColor: colors.textPrimary },
   skeleton: { backgroundColor: colors.surfaceInset },
   text: { flex: 1 },
+  titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  savingBadge: {
+    paddingHorizontal: spacing.sm,
+    borderRadius: radii.sm,
+    backgroundColor: colors.highlight,
+  },
 }));

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { openStorePage } from '@/features/premium';
 import type { ProductId } from '@/lib/services/billing';
 import { useServices } from '@/lib/services/context';
 import { AppText } from '@/shared/components/AppText';
@@ -11,7 +12,6 @@ import { settingsStrings } from '@/shared/strings/settings';
 import { maxFontScales, sizes, spacing } from '@/shared/theme/tokens';
 
 import type { Checkout } from '../hooks/useCheckout';
-import { openTerms } from '../services/links';
 import { PaywallMessage } from './PaywallMessage';
 
 interface PaywallFooterProps {
@@ -47,7 +47,7 @@ export function PaywallFooter({ checkout, productId, children }: PaywallFooterPr
           disabled={checkout.isPurchasing || checkout.isRestoring}
           onPress={checkout.restorePurchases}
         />
-        <FooterLink label={paywallStrings.terms} onPress={() => openTerms(system)} />
+        <FooterLink label={paywallStrings.terms} onPress={() => openStorePage(system, 'terms')} />
         <FooterLink label={settingsStrings.privacy} onPress={() => router.navigate('/privacy')} />
       </View>
     </View>

@@ -9,7 +9,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/shared/components/AppText';
 import { Icon } from '@/shared/components/Icon';
 import { paywallStrings } from '@/shared/strings/premium';
-import { spacing } from '@/shared/theme/tokens';
+import { sizes, spacing } from '@/shared/theme/tokens';
 
 /** Below this window height, the row gap shrinks so that the products fit without scrolling. */
 const MIN_REGULAR_WINDOW_HEIGHT = 800;
@@ -29,10 +29,8 @@ export function BenefitList(): ReactElement {
     <View style={isCompact ? styles.compactList : styles.regularList}>
       {BENEFITS.map(({ icon, label }) => (
         <View key={label} style={styles.row}>
-          <Icon icon={icon} size={20} />
-          <AppText weight="medium" style={styles.label}>
-            {label}
-          </AppText>
+          <Icon icon={icon} size={sizes.smallIcon} />
+          <AppText style={styles.label}>{label}</AppText>
         </View>
       ))}
     </View>
@@ -40,8 +38,8 @@ export function BenefitList(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  regularList: { gap: 14, paddingVertical: spacing.md },
-  compactList: { gap: 5, paddingTop: 6, paddingBottom: 10 },
-  row: { flexDirection: 'row', alignItems: 'center', gap: 14 },
+  regularList: { gap: spacing.sm, paddingTop: spacing.sm, paddingBottom: 12 },
+  compactList: { gap: 2, paddingVertical: spacing.xs },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   label: { flexShrink: 1 },
 });

@@ -1,6 +1,8 @@
 import { type ReactElement, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { openStorePage } from '@/features/premium';
+import { SyncSettingsSection } from '@/features/sync';
 import { useServices } from '@/lib/services/context';
 import { AppText } from '@/shared/components/AppText';
 import { Button } from '@/shared/components/Button';
@@ -11,17 +13,25 @@ import { paywallStrings } from '@/shared/strings/premium';
 import { sizes, spacing } from '@/shared/theme/tokens';
 import { navigateBack } from '@/shared/utils/navigation';
 
-import { openSubscriptionManagement } from '../services/links';
-import { AppIcon } from './AppIcon';
-import { BenefitList } from './BenefitList';
+import type { Showcase } from '../services/readShowcase';
+import { Confetti } from './Confetti';
+import { DrawingFan } from './DrawingFan';
 import { PaywallMessage } from './PaywallMessage';
 
+const DRAWING_COUNT = 3;
+
 interface PaywallSuccessProps {
+  showcase: Showcase;
+  hasSyncSwitch: boolean;
   /** The App Store does not cancel a subscription when its owner buys Lifetime. */
   hasSubscriptionToCancel: boolean;
 }
 
-export function PaywallSuccess({ hasSubscriptionToCancel }: PaywallSuccessProps): ReactElement {
+export function PaywallSuccess({
+  showcase,
+  hasSyncSwitch,
+  hasSubscriptionToCancel,
+}: PaywallSuccessProps): ReactElement {
   const { system } = useServices();
 
   useAnnouncement(paywallStrings.successHeading);
@@ -30,16 +40,19 @@ export function PaywallSuccess({ hasSubscriptionToCancel }: PaywallSuccessProps)
   }, [system]);
 
   return (
-    <>
+    <View style={styles.column}>
       <ScrollContent alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-        <AppIcon size={104} />
+        <View style={styles.artwork}>
+          <Confetti />
+          <DrawingFan drawings={showcase.drawings.slice(0, DRAWING_COUNT)} />
+        </View>
         <AppText role="heading" variant="display" isCentered style={styles.heading}>
           {paywallStrings.successHeading}
         </AppText>
-        <AppText color="textSecondary" isCentered>
-          {paywallStrings.successMessage}
+        <AppText variant="body" color="textSecondary" isCentered>
+          {paywallStrings.formatSuccessMessage(showcase.artistName)}
         </AppText>
-        <BenefitList />
+        {hasSyncSwitch && <SyncSettingsSection />}
       </ScrollContent>
       <View style={styles.footer}>
         {hasSubscriptionToCancel && (
@@ -47,7 +60,7 @@ export function PaywallSuccess({ hasSubscriptionToCancel }: PaywallSuccessProps)
             <PaywallMessage text={paywallStrings.cancelSubscription} />
             <Button
               label={paywallStrings.manageSubscription}
-              onPress={() => openSubscriptionManagement(system)}
+              onPress={() => openStorePage(system, 'subscriptions')}
             />
           </>
         )}
@@ -57,17 +70,25 @@ export function PaywallSuccess({ hasSubscriptionToCancel }: PaywallSuccessProps)
           onPress={navigateBack}
         />
       </View>
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  column: {
+    flex: 1,
+    width: '100%',
+    maxWidth: sizes.maxContentWidth,
+    maxHeight: 900,
+    margin: 'auto',
+  },
   content: {
-    alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
-    paddingTop: spacing.lg,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.md,
   },
+  artwork: { flexGrow: 1, minHeight: 170, maxHeight: 460, padding: spacing.lg },
   heading: { marginTop: spacing.md },
   footer: { gap: 10, paddingHorizontal: sizes.screenMargin, paddingVertical: spacing.md },
 });

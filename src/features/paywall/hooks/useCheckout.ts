@@ -2,25 +2,25 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
+import { purchasePremium, restorePurchases, usePremiumStatus } from '@/features/premium';
 import type { ProductId } from '@/lib/services/billing';
 import { useServices } from '@/lib/services/context';
 import { getUserMessage } from '@/shared/errors';
 import { paywallStrings, premiumStrings } from '@/shared/strings/premium';
-
-import { purchasePremium, restorePremium } from '../services/purchases';
 
 export interface Checkout {
   purchaseProduct: (productId: ProductId) => void;
   restorePurchases: () => void;
   isPurchasing: boolean;
   isRestoring: boolean;
-  /** Why the last request did not grant Premium. Null if the user cancelled it. */
+  /** Why no request has granted Premium yet. A cancelled request leaves no message. */
   message: string | null;
 }
 
 /** Runs the Paywall's store requests. Their success shows as a change of the entitlement. */
 export function useCheckout(): Checkout {
   const services = useServices();
+  const isApprovalPending = usePremiumStatus()?.isApprovalPending;
   const [message, setMessage] = useState<string | null>(null);
 
   function showMessage(text: string): void {
@@ -41,7 +41,7 @@ export function useCheckout(): Checkout {
   });
   const restoreMutation = useMutation({
     ...sharedOptions,
-    mutationFn: () => restorePremium(services),
+    mutationFn: () => restorePurchases(services),
     onSuccess(outcome) {
       if (outcome === 'nothingToRestore') showMessage(premiumStrings.nothingToRestore);
     },
@@ -52,6 +52,6 @@ export function useCheckout(): Checkout {
     restorePurchases: () => restoreMutation.mutate(),
     isPurchasing: purchaseMutation.isPending,
     isRestoring: restoreMutation.isPending,
-    message,
+    message: message ?? (isApprovalPending ? paywallStrings.pending : null),
   };
 }

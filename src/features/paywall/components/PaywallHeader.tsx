@@ -1,0 +1,52 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { Drawing } from '@/lib/database/schema/records';
+import { CornerSun } from '@/shared/components/CornerSun';
+import { IconButton } from '@/shared/components/IconButton';
+import { commonStrings } from '@/shared/strings/common';
+import { createThemedStyles } from '@/shared/theme/createThemedStyles';
+import { spacing } from '@/shared/theme/tokens';
+import { navigateBack } from '@/shared/utils/navigation';
+
+import { DrawingFan } from './DrawingFan';
+
+const MIN_CONTENT_HEIGHT = 96;
+
+interface PaywallHeaderProps {
+  drawings: Drawing[];
+}
+
+/** Takes the height that the offer leaves, and extends its background under the status bar. */
+export function PaywallHeader({ drawings }: PaywallHeaderProps): ReactElement {
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+
+  return (
+    <View style={[styles.header, { marginTop: -top, paddingTop: top }]}>
+      {drawings.length > 0 && <CornerSun size={76} />}
+      <View style={styles.content}>
+        <IconButton
+          icon={X}
+          label={commonStrings.close}
+          onPress={navigateBack}
+          style={styles.closeButton}
+        />
+        <DrawingFan drawings={drawings} />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  header: { flexGrow: 1, backgroundColor: colors.surfaceInset },
+  content: {
+    flexGrow: 1,
+    minHeight: MIN_CONTENT_HEIGHT,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: 12,
+  },
+  closeButton: { position: 'absolute', top: 0, left: spacing.sm, zIndex: 1 },
+}));

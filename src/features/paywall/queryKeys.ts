@@ -1,0 +1,4 @@
+export const paywallQueryKeys = {
+  products: ['paywall', 'products'],
+  showcase: ['paywall', 'showcase'],
+} as const;

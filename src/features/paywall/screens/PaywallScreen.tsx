@@ -1,0 +1,61 @@
+import { useLocalSearchParams } from 'expo-router';
+import { type ReactElement, useEffect, useState } from 'react';
+
+import {
+  hasRedundantSubscription,
+  PAYWALL_REASONS,
+  type PremiumStatus,
+  resolvePremiumRequests,
+  usePremiumStatus,
+} from '@/features/premium';
+import { useServices } from '@/lib/services/context';
+import { Screen } from '@/shared/components/Screen';
+
+import { PaywallOffer } from '../components/PaywallOffer';
+import { PaywallSuccess } from '../components/PaywallSuccess';
+import { useShowcase } from '../hooks/usePaywallQueries';
+import type { Showcase } from '../services/readShowcase';
+
+export function PaywallScreen(): ReactElement {
+  const { database } = useServices();
+  const status = usePremiumStatus();
+  const showcase = useShowcase();
+
+  useEffect(() => {
+    return () => void resolvePremiumRequests(database);
+  }, [database]);
+
+  return (
+    <Screen>{status && showcase && <PaywallContent status={status} showcase={showcase} />}</Screen>
+  );
+}
+
+interface PaywallContentProps {
+  status: PremiumStatus;
+  showcase: Showcase;
+}
+
+function PaywallContent({ status, showcase }: PaywallContentProps): ReactElement {
+  const params = useLocalSearchParams<{ reason?: string }>();
+  const reason = PAYWALL_REASONS.find((knownReason) => knownReason === params.reason);
+  const [wasSubscriber] = useState(status.isActive && status.productId !== 'lifetime');
+
+  // A subscriber who comes from Settings, and so has no `reason`, is offered Lifetime only.
+  const isUpgrade = wasSubscriber && reason === undefined;
+  const isComplete = status.isActive && (!isUpgrade || status.productId === 'lifetime');
+
+  // The sync switch in Settings and the first-run flow turn sync on themselves after Continue.
+  const isSyncRequested = reason === 'sync' || showcase.artistName === null;
+
+  return isComplete ? (
+    <PaywallSuccess
+      showcase={showcase}
+      hasSyncSwitch={!isSyncRequested}
+      hasSubscriptionToCancel={
+        isUpgrade ? status.renewal !== 'cancelled' : hasRedundantSubscription(status)
+      }
+    />
+  ) : (
+    <PaywallOffer showcase={showcase} reason={reason} isUpgrade={isUpgrade} />
+  );
+}

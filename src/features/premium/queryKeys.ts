@@ -1,0 +1,4 @@
+export const premiumQueryKeys = {
+  access: ['premium', 'access'],
+  status: ['premium', 'status'],
+} as const;
