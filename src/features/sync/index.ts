@@ -1,6 +1,7 @@
+export { SyncNotice } from './components/SyncNotice';
 export { SyncSettingsSection } from './components/SyncSettingsSection';
 export { SyncStatusIcon } from './components/SyncStatusIcon';
 export { useAutomaticSync } from './hooks/useAutomaticSync';
 export { useSyncStatus } from './hooks/useSyncStatus';
-export { enableSync } from './services/syncSettings';
+export { disableSyncIfEmpty, enableSync } from './services/syncSettings';
 export { describeSyncStatus } from './utils/describeSyncStatus';

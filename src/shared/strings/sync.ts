@@ -29,12 +29,24 @@ export const syncStrings = {
     storageFull: 'This device is nearly full. Free up some space to get the rest of your drawings.',
     signedOut: 'Your drawings are still here. Sign in from the Settings app to keep syncing.',
     restricted: 'Screen Time or a device profile is blocking iCloud.',
-    accountChanged: 'This device now uses a different iCloud account. Nothing has been sent to it.',
+    accountChanged:
+      'This device now uses a different iCloud account. Sync won’t use it until you agree.',
     zoneDeleted: 'Your sketchbook was removed from iCloud. It’s still on this device.',
     awaitingFiles: 'Open Cornersun there so it can finish uploading.',
     updateRequired: 'Some changes came from a newer version of the app.',
     failed: 'Your drawings are safe, and Cornersun will try again.',
   },
+
+  notices: {
+    quotaExceeded: 'Not syncing: iCloud is full',
+    storageFull: 'Not syncing: this device is full',
+    signedOut: 'Not syncing: signed out of iCloud',
+    restricted: 'Not syncing: iCloud is blocked',
+    accountChanged: 'Not syncing: different iCloud account',
+    zoneDeleted: 'Not syncing: removed from iCloud',
+    updateRequired: 'Update Cornersun to finish syncing',
+  },
+  noticeAction: 'Details',
 
   renewPremium: 'Renew Premium',
   upload: 'Upload',

@@ -7,8 +7,8 @@ import { useCreateBackup, useRestoreBackup } from '../hooks/useBackup';
 
 export function BackupRows(): ReactElement {
   const backupMutation = useCreateBackup();
-  const restoreMutation = useRestoreBackup();
-  const isBusy = backupMutation.isPending || restoreMutation.isPending;
+  const restoreBackupMutation = useRestoreBackup();
+  const isBusy = backupMutation.isPending || restoreBackupMutation.isPending;
 
   return (
     <>
@@ -23,7 +23,7 @@ export function BackupRows(): ReactElement {
         title={backupStrings.restore}
         hasChevron
         disabled={isBusy}
-        onPress={restoreMutation.mutate}
+        onPress={restoreBackupMutation.mutate}
       />
     </>
   );

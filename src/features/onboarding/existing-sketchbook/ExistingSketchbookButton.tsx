@@ -1,15 +1,16 @@
 import { useMutation } from '@tanstack/react-query';
 import Cloud from 'lucide-react-native/icons/cloud';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 
 import { useRestoreBackup } from '@/features/backup';
 import { refreshEntitlement, requestPremium } from '@/features/premium';
-import { enableSync } from '@/features/sync';
+import { disableSyncIfEmpty, enableSync } from '@/features/sync';
 import { useServices } from '@/lib/services/context';
 import { BottomSheet } from '@/shared/components/BottomSheet';
 import { ListItem } from '@/shared/components/ListItem';
 import { TextButton } from '@/shared/components/TextButton';
+import { presentError } from '@/shared/feedback/presentError';
 import { existingSketchbookStrings as strings } from '@/shared/strings/existingSketchbook';
 
 import { CloudSearchStep } from './CloudSearchStep';
@@ -22,7 +23,7 @@ export function ExistingSketchbookButton(): ReactElement {
   const services = useServices();
   const [isOpen, setIsOpen] = useState(false);
   const [step, setStep] = useState<Step>('source');
-  const restoreMutation = useRestoreBackup();
+  const restoreBackupMutation = useRestoreBackup();
 
   const startSyncMutation = useMutation({
     async mutationFn(): Promise<Step> {
@@ -33,6 +34,12 @@ export function ExistingSketchbookButton(): ReactElement {
     onSuccess: openStep,
   });
 
+  // During setup, sync is on only while its step is visible. The first call covers a relaunch.
+  const isSearchingCloud = isOpen && step === 'cloudSearch';
+  useEffect(() => {
+    if (!isSearchingCloud) disableSyncIfEmpty(services).catch(presentError);
+  }, [services, isSearchingCloud]);
+
   function openStep(nextStep: Step): void {
     setStep(nextStep);
     setIsOpen(true);
@@ -40,7 +47,7 @@ export function ExistingSketchbookButton(): ReactElement {
 
   function handleBackupPress(): void {
     setIsOpen(false);
-    restoreMutation.mutate();
+    restoreBackupMutation.mutate();
   }
 
   async function handlePaywallPress(): Promise<void> {
@@ -78,7 +85,10 @@ export function ExistingSketchbookButton(): ReactElement {
           </>
         )}
         {step === 'premium' && (
-          <PremiumStep onRestored={startSyncMutation.mutate} onPaywallPress={handlePaywallPress} />
+          <PremiumStep
+            onPurchasesRestored={startSyncMutation.mutate}
+            onPaywallPress={handlePaywallPress}
+          />
         )}
         {step === 'cloudSearch' && (
           <CloudSearchStep onRetry={startSyncMutation.mutate} onBack={() => setStep('source')} />

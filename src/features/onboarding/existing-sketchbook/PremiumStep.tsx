@@ -11,17 +11,20 @@ import { premiumStrings } from '@/shared/strings/premium';
 import { STEP_ICON_SIZE, StepLayout } from './StepLayout';
 
 interface PremiumStepProps {
-  onRestored: () => void;
+  onPurchasesRestored: () => void;
   onPaywallPress: () => void;
 }
 
-export function PremiumStep({ onRestored, onPaywallPress }: PremiumStepProps): ReactElement {
-  const restoreMutation = useRestorePurchases();
+export function PremiumStep({
+  onPurchasesRestored,
+  onPaywallPress,
+}: PremiumStepProps): ReactElement {
+  const restorePurchasesMutation = useRestorePurchases();
 
-  function handleRestorePress(): void {
-    restoreMutation.mutate(undefined, {
+  function handleRestorePurchasesPress(): void {
+    restorePurchasesMutation.mutate(undefined, {
       onSuccess(outcome) {
-        if (outcome === 'success') onRestored();
+        if (outcome === 'success') onPurchasesRestored();
       },
     });
   }
@@ -34,8 +37,8 @@ export function PremiumStep({ onRestored, onPaywallPress }: PremiumStepProps): R
     >
       <Button
         label={premiumStrings.restore}
-        isBusy={restoreMutation.isPending}
-        onPress={handleRestorePress}
+        isBusy={restorePurchasesMutation.isPending}
+        onPress={handleRestorePurchasesPress}
       />
       <TextButton label={strings.seePremium} onPress={() => onPaywallPress()} />
     </StepLayout>

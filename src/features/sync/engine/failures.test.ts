@@ -29,9 +29,16 @@ describe('accounts', () => {
 
     expect((await runSync(phone)).outcome).toBe('accountChanged');
     expect(otherZone.listRecordKeys()).toEqual([]);
+  });
+
+  test('another account receives everything once the parent agrees', async () => {
+    const { phone, drawing } = await createSyncedPair();
+    const otherZone = phone.syncStore.zones.secondary;
+    phone.syncStore.account = 'secondary';
 
     await acceptCurrentAccount(phone);
     await syncDevices(phone);
+
     expect(otherZone.listRecordKeys()).toHaveLength(2);
     expect(otherZone.listFilePaths()).toEqual([drawing.originalPath]);
   });
@@ -69,16 +76,23 @@ describe('accounts', () => {
     expect(await listArtistNames(newDevice)).toEqual(['Mia']);
   });
 
-  test('a deleted zone is recreated only after the parent agrees', async () => {
-    const { phone, drawing } = await createSyncedPair();
+  test('a deleted zone stays empty until the parent agrees', async () => {
+    const { phone } = await createSyncedPair();
     const zone = phone.syncStore.zones.primary;
     await zone.deleteZone();
 
     expect((await runSync(phone)).outcome).toBe('zoneDeleted');
     expect(zone.listRecordKeys()).toEqual([]);
+  });
+
+  test('a deleted zone is filled again once the parent agrees', async () => {
+    const { phone, drawing } = await createSyncedPair();
+    const zone = phone.syncStore.zones.primary;
+    await zone.deleteZone();
 
     await acceptCurrentAccount(phone);
     await syncDevices(phone);
+
     expect(zone.listFilePaths()).toEqual([drawing.originalPath]);
   });
 });

@@ -1,12 +1,22 @@
+import { useStore } from 'zustand';
+
 import { useDatabaseQuery } from '@/lib/query/useDatabaseQuery';
 
-import { readSyncStatus, SYNC_STATUS_DEPENDENCIES, type SyncStatus } from '../services/syncStatus';
+import { syncKeys } from '../queryKeys';
+import {
+  readSyncStatus,
+  SYNC_STATUS_DEPENDENCIES,
+  type SyncStatus,
+  unsavedFailureStore,
+} from '../services/syncStatus';
 
 /** Returns null while sync is off. */
 export function useSyncStatus(): SyncStatus | null | undefined {
-  return useDatabaseQuery({
-    queryKey: ['sync', 'status'],
+  const { failure } = useStore(unsavedFailureStore);
+  const status = useDatabaseQuery({
+    queryKey: syncKeys.status,
     dependencies: SYNC_STATUS_DEPENDENCIES,
     read: readSyncStatus,
   });
+  return status && failure ? { ...status, kind: failure } : status;
 }

@@ -3,9 +3,11 @@ import { readDrawing } from '@dev/testing/queries';
 import { createSyncedPair, syncDevices } from '@dev/testing/syncFixtures';
 
 import { editDrawings } from '@/features/drawings';
+import { StorageFullError } from '@/shared/errors';
 
 import { startSyncScheduler } from './syncScheduler';
-import { disableSync } from './syncSettings';
+import { disableSync, enableSync } from './syncSettings';
+import { readSyncStatus, unsavedFailureStore } from './syncStatus';
 
 let phone, tablet, drawing, scheduler;
 /** Each run checks the network once. */
@@ -87,6 +89,61 @@ test('sends no request until the server’s retry delay has passed', async () =>
 
   expect(await countRunsWithin(9999)).toBe(0);
   expect(await countRunsWithin(1)).toBe(1);
+});
+
+test('Retry after a full iCloud syncs before the server’s retry delay has passed', async () => {
+  phone.syncStore.condition = 'quotaExceeded';
+  await editDrawings(phone, [drawing.id], { title: 'Cat' });
+  await jest.advanceTimersByTimeAsync(2000);
+  phone.syncStore.condition = 'normal';
+
+  await enableSync(phone);
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect((await phone.database.read(readSyncStatus)).kind).toBe('upToDate');
+});
+
+describe('in the background', () => {
+  test('holds a background task for exactly as long as the run lasts', async () => {
+    phone.syncStore.condition = 'slow';
+    scheduler.setForeground(false);
+
+    await jest.advanceTimersByTimeAsync(1499);
+    expect(phone.syncStore.backgroundTaskKeys.size).toBe(1);
+    await jest.advanceTimersByTimeAsync(1);
+    expect(phone.syncStore.backgroundTaskKeys.size).toBe(0);
+  });
+
+  test('sends an edit without the usual delay', async () => {
+    scheduler.setForeground(false);
+    await jest.advanceTimersByTimeAsync(0);
+
+    await editDrawings(phone, [drawing.id], { title: 'Cat' });
+    await jest.advanceTimersByTimeAsync(0);
+
+    await syncDevices(tablet);
+    expect((await readDrawing(tablet, drawing.id)).title).toBe('Cat');
+  });
+});
+
+describe('on a disk too full to store the outcome', () => {
+  let write;
+
+  beforeEach(async () => {
+    write = jest.spyOn(phone.database, 'write').mockRejectedValue(new StorageFullError());
+    await jest.advanceTimersByTimeAsync(60_000);
+  });
+
+  test('reports the full disk', () => {
+    expect(unsavedFailureStore.getState().failure).toBe('storageFull');
+  });
+
+  test('stops reporting it after a run with free space', async () => {
+    write.mockRestore();
+    await jest.advanceTimersByTimeAsync(5000);
+
+    expect(unsavedFailureStore.getState().failure).toBeNull();
+  });
 });
 
 describe('during slow uploads', () => {

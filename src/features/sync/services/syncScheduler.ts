@@ -6,18 +6,19 @@ import { SYNCED_FIELDS } from '@/lib/database/syncedFields';
 import type { CommitOrigin } from '@/lib/database/types';
 import { SyncStoreError } from '@/lib/services/syncStore';
 import type { Services } from '@/lib/services/types';
+import { StorageFullError } from '@/shared/errors';
 
 import { runSync, type SyncResult } from '../engine/runSync';
+import { unsavedFailureStore } from './syncStatus';
 
 const EDIT_DELAY_MS = 2000;
 const POLL_INTERVAL_MS = 60_000;
 const MIN_RETRY_DELAY_MS = 5000;
 const MAX_RETRY_DELAY_MS = 300_000;
 
-const SYNC_CONDITIONS: Dependency[] = [
-  { table: 'settings', fields: ['syncEnabled'] },
-  { table: 'entitlement' },
-];
+/** The toggle and Retry both write this field. */
+const USER_REQUEST: Dependency[] = [{ table: 'settings', fields: ['syncEnabled'] }];
+const ENTITLEMENT: Dependency[] = [{ table: 'entitlement' }];
 
 const SYNCED_DATA: Dependency[] = [
   ...Object.entries(SYNCED_FIELDS).map(([table, fields]) => ({ table, fields }) as Dependency),
@@ -35,7 +36,7 @@ export function startSyncScheduler(services: Services): SyncScheduler {
   const mutex = new Mutex();
   let abortController = new AbortController();
   let nextRunTimer: ReturnType<typeof setTimeout> | undefined;
-  /** Set while the server's retry delay is running. */
+  /** Set while the server's retry delay is running. Only a request by the user ends it early. */
   let throttleTimer: ReturnType<typeof setTimeout> | undefined;
   let failureCount = 0;
   let isForeground = true;
@@ -48,16 +49,14 @@ export function startSyncScheduler(services: Services): SyncScheduler {
     abortController = new AbortController();
     const { signal } = abortController;
 
-    void mutex.runExclusive(async () => {
-      if (signal.aborted || throttleTimer !== undefined) return;
-      // `runSync` rejects only if the database cannot store the outcome.
-      const result = await runSync(services, signal).catch((error): SyncResult => ({
-        outcome: 'failed',
-        error,
-      }));
-      if (result.outcome === 'failed') console.warn('sync failed', result.error);
-      if (!isStopped) scheduleNextRun(result);
-    });
+    void services.syncStore.runWithBackgroundTime(() =>
+      mutex.runExclusive(async () => {
+        if (signal.aborted || throttleTimer !== undefined) return;
+        const result = await runSyncAndKeepFailure(services, signal);
+        if (result.outcome === 'failed') console.warn('sync failed', result.error);
+        if (!isStopped) scheduleNextRun(result);
+      }),
+    );
   }
 
   function scheduleNextRun({ outcome, error }: SyncResult): void {
@@ -71,7 +70,11 @@ export function startSyncScheduler(services: Services): SyncScheduler {
   }
 
   function endThrottling(): void {
-    throttleTimer = undefined;
+    // This waits for the current run, which can still start a delay.
+    void mutex.runExclusive(() => {
+      clearTimeout(throttleTimer);
+      throttleTimer = undefined;
+    });
     requestSync();
   }
 
@@ -79,8 +82,15 @@ export function startSyncScheduler(services: Services): SyncScheduler {
 
   function handleCommit(changes: DatabaseChange[], origin: CommitOrigin): void {
     if (origin === 'sync') return;
-    if (isAffectedByChanges(SYNC_CONDITIONS, changes)) requestSync();
-    else if (isAffectedByChanges(SYNCED_DATA, changes)) requestSyncAfterEdits();
+    if (isAffectedByChanges(USER_REQUEST, changes)) {
+      endThrottling();
+    } else if (isAffectedByChanges(ENTITLEMENT, changes)) {
+      requestSync();
+    } else if (isAffectedByChanges(SYNCED_DATA, changes)) {
+      requestSyncAfterEdits();
+      // In the background, the app would be suspended before the delay ends.
+      if (!isForeground) requestSyncAfterEdits.flush();
+    }
   }
 
   const unsubscribeFromDatabase = services.database.subscribeToChanges(handleCommit);
@@ -102,6 +112,19 @@ export function startSyncScheduler(services: Services): SyncScheduler {
       abortController.abort();
     },
   };
+}
+
+/** `runSync` rejects only if the database cannot store the outcome, as on a full disk. */
+async function runSyncAndKeepFailure(services: Services, signal: AbortSignal): Promise<SyncResult> {
+  try {
+    const result = await runSync(services, signal);
+    if (!signal.aborted) unsavedFailureStore.setState({ failure: null });
+    return result;
+  } catch (error) {
+    const failure = error instanceof StorageFullError ? 'storageFull' : 'failed';
+    unsavedFailureStore.setState({ failure });
+    return { outcome: failure, error };
+  }
 }
 
 function getNextRunDelay(failureCount: number): number {

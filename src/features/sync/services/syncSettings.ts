@@ -1,5 +1,6 @@
 import { assertPremium, readAccess } from '@/features/premium';
-import { updateSettings } from '@/lib/database/settings';
+import { artists } from '@/lib/database/schema/records';
+import { readSettings, updateSettings } from '@/lib/database/settings';
 import type { Transaction } from '@/lib/database/types';
 import type { Services } from '@/lib/services/types';
 
@@ -13,6 +14,16 @@ export function enableSync({ database }: Services): Promise<void> {
 /** Keeps the local data, the queue and the contents of iCloud. */
 export function disableSync({ database }: Services): Promise<void> {
   return database.write((transaction) => updateSettings(transaction, { syncEnabled: false }));
+}
+
+/** Turns sync off unless it has delivered an artist, so that a new sketchbook is not uploaded. */
+export function disableSyncIfEmpty({ database }: Services): Promise<void> {
+  return database.write(async (transaction) => {
+    const { syncEnabled } = await readSettings(transaction);
+    if (syncEnabled && (await transaction.db.$count(artists)) === 0) {
+      await updateSettings(transaction, { syncEnabled: false });
+    }
+  });
 }
 
 /** Records the user's consent to upload everything to a different or emptied iCloud account. */

@@ -1,4 +1,5 @@
 import { and, eq } from 'drizzle-orm';
+import { createStore } from 'zustand/vanilla';
 
 import { readAccess } from '@/features/premium';
 import type { Dependency } from '@/lib/database/changes';
@@ -27,6 +28,11 @@ export interface SyncStatus {
   itemCount: number;
   lastSyncAt: number | null;
 }
+
+/** The last run's failure if the database could not store it. It overrides the stored outcome. */
+export const unsavedFailureStore = createStore<{ failure: 'storageFull' | 'failed' | null }>(
+  () => ({ failure: null }),
+);
 
 export const SYNC_STATUS_DEPENDENCIES: Dependency[] = [
   { table: 'settings', fields: ['syncEnabled', 'lastSyncAt'] },

@@ -1,4 +1,4 @@
-import { describeSyncStatus } from './describeSyncStatus';
+import { describeSyncStatus, findNoticeMessage } from './describeSyncStatus';
 
 const lastSyncAt = new Date(2025, 5, 15, 8, 14).getTime();
 
@@ -21,4 +21,21 @@ test('gives the reason for waiting when iCloud is full', () => {
     title: 'Waiting for connection',
     reason: 'Your iCloud storage is full. Free up some space in the Settings app.',
   });
+});
+
+test('makes no claim about what a different account has received before', () => {
+  const status = { kind: 'accountChanged', itemCount: 0, lastSyncAt };
+
+  expect(describeSyncStatus(status, '2025-06-15').reason).toBe(
+    'This device now uses a different iCloud account. Sync won’t use it until you agree.',
+  );
+});
+
+test.each([
+  ['quotaExceeded', 'Not syncing: iCloud is full'],
+  ['signedOut', 'Not syncing: signed out of iCloud'],
+  ['offline', null],
+  ['throttled', null],
+])('the notice for %s is %s', (kind, expected) => {
+  expect(findNoticeMessage(kind)).toBe(expected);
 });

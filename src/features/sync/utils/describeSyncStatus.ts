@@ -32,6 +32,12 @@ const TITLES: Record<SyncStatusKind, string> = {
 };
 
 const REASONS: Partial<Record<SyncStatusKind, string>> = syncStrings.reasons;
+const NOTICES: Partial<Record<SyncStatusKind, string>> = syncStrings.notices;
+
+/** Returns the Sketchbook's notice for `kind`, or null if sync continues by itself. */
+export function findNoticeMessage(kind: SyncStatusKind): string | null {
+  return NOTICES[kind] ?? null;
+}
 
 export function describeSyncStatus(status: SyncStatus, today: CalendarDate): SyncStatusText {
   const summaryParts = [formatItemCount(status), formatLastSync(status.lastSyncAt, today)];

@@ -1,0 +1,3 @@
+export const syncKeys = {
+  status: ['sync', 'status'],
+};
