@@ -12,6 +12,8 @@ export interface MemoryFileStore extends FileStore {
 
 export function createMemoryFileStore(): MemoryFileStore {
   const contents = new Map<string, Uint8Array>();
+  /** Keyed by the bytes, which a copy or a move shares. */
+  const modificationTimes = new WeakMap<Uint8Array, number>();
 
   function getBytes(uri: string): Uint8Array {
     const bytes = contents.get(uri);
@@ -35,6 +37,7 @@ export function createMemoryFileStore(): MemoryFileStore {
     readBase64: async (uri) => Buffer.from(getBytes(uri)).toString('base64'),
     async writeBytes(uri, bytes) {
       contents.set(uri, new Uint8Array(bytes));
+      modificationTimes.set(getBytes(uri), Date.now());
     },
     copyFile: async (sourceUri, destinationUri) => copyBytes(sourceUri, destinationUri),
     async moveFile(sourceUri, destinationUri) {
@@ -45,6 +48,7 @@ export function createMemoryFileStore(): MemoryFileStore {
       contents.delete(uri);
     },
     getFileSize: async (uri) => contents.get(uri)?.length ?? null,
+    getModificationTime: async (uri) => modificationTimes.get(getBytes(uri))!,
     getFileChecksum: async (uri) => createHash('sha256').update(getBytes(uri)).digest('hex'),
     async listFiles(directoryUri) {
       const prefixLength = joinUri(directoryUri, '').length;

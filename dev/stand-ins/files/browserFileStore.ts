@@ -49,6 +49,7 @@ export function createBrowserFileStore(): FileStore {
     },
     deleteFile: (uri) => deleteEntries([uri]),
     getFileSize: async (uri) => (await readContent(uri))?.size ?? null,
+    getModificationTime: async (uri) => (await readFile(uri)).lastModified,
     async getFileChecksum(uri) {
       const hash = await crypto.subtle.digest('SHA-256', await readBytes(uri));
       return new Uint8Array(hash).toHex();
@@ -80,9 +81,13 @@ export async function startFileServer(): Promise<void> {
 }
 
 async function readBytes(uri: string): Promise<Uint8Array<ArrayBuffer>> {
+  return new Uint8Array(await (await readFile(uri)).arrayBuffer());
+}
+
+async function readFile(uri: string): Promise<File> {
   const content = await readContent(uri);
   if (!content) throw new Error(`file does not exist: ${uri}`);
-  return new Uint8Array(await content.arrayBuffer());
+  return content;
 }
 
 function assertFreeSpace(): void {

@@ -3,7 +3,7 @@ import { type DBSchema, type IDBPTransaction, openDB } from 'idb';
 /** Entries share contents, so a copy takes no space, as on the phone's file system. */
 interface FileSchema extends DBSchema {
   entries: { key: string; value: { contentId: string }; indexes: { contentId: string } };
-  contents: { key: string; value: Blob };
+  contents: { key: string; value: File };
 }
 
 type FileTransaction = IDBPTransaction<FileSchema, ['entries', 'contents'], 'readwrite'>;
@@ -15,7 +15,7 @@ export const fileDatabase = openDB<FileSchema>('cornersun-files', 1, {
   },
 });
 
-export async function readContent(uri: string): Promise<Blob | undefined> {
+export async function readContent(uri: string): Promise<File | undefined> {
   const transaction = (await fileDatabase).transaction(['entries', 'contents']);
   const entry = await transaction.objectStore('entries').get(uri);
   return entry && transaction.objectStore('contents').get(entry.contentId);
@@ -28,8 +28,9 @@ export async function listUris(prefix: string): Promise<string[]> {
 export function writeContent(uri: string, content: Blob): Promise<void> {
   return runTransaction(async (transaction) => {
     const contentId = crypto.randomUUID();
+    const file = new File([content], contentId, { type: content.type });
     await unlinkEntry(transaction, uri);
-    await transaction.objectStore('contents').add(content, contentId);
+    await transaction.objectStore('contents').add(file, contentId);
     await transaction.objectStore('entries').add({ contentId }, uri);
   });
 }

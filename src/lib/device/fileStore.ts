@@ -1,6 +1,6 @@
 import { CryptoDigestAlgorithm, digest } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
-import { getFreeDiskStorageAsync } from 'expo-file-system/legacy';
+import { getFreeDiskStorageAsync, readDirectoryAsync } from 'expo-file-system/legacy';
 
 import { joinUri } from '@/lib/files/joinUri';
 import type { FileStore } from '@/lib/services/fileStore';
@@ -25,6 +25,11 @@ export function createFileStore(): FileStore {
       const file = new File(uri);
       return file.exists ? file.size : null;
     },
+    async getModificationTime(uri) {
+      const { lastModified } = new File(uri);
+      if (lastModified === null) throw new Error(`uri does not exist: ${uri}`);
+      return lastModified;
+    },
     async getFileChecksum(uri) {
       const hash = await digest(CryptoDigestAlgorithm.SHA256, await new File(uri).bytes());
       return Array.from(new Uint8Array(hash), (byte) => byte.toString(16).padStart(2, '0')).join(
@@ -32,9 +37,9 @@ export function createFileStore(): FileStore {
       );
     },
     async listFiles(directoryUri) {
-      const directory = new Directory(directoryUri);
-      const entries = directory.exists ? directory.list() : [];
-      return entries.filter((entry) => entry instanceof File).map((file) => file.uri);
+      if (!new Directory(directoryUri).exists) return [];
+      // `Directory.list` blocks the JavaScript thread and creates a native object for each entry.
+      return (await readDirectoryAsync(directoryUri)).map((name) => joinUri(directoryUri, name));
     },
     // Unlike `Paths.availableDiskSpace`, this includes the space that the system can purge.
     getFreeByteCount: getFreeDiskStorageAsync,

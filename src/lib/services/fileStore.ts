@@ -18,9 +18,11 @@ export interface FileStore {
   deleteFile(uri: string): Promise<void>;
   /** Returns the size in bytes, or null if `uri` does not exist. */
   getFileSize(uri: string): Promise<number | null>;
+  /** Returns the time of the last write, in epoch milliseconds. A copy or a move keeps it. */
+  getModificationTime(uri: string): Promise<number>;
   /** Returns the SHA-256 digest of the file, in lowercase hexadecimal. */
   getFileChecksum(uri: string): Promise<string>;
-  /** Returns the URIs of the files directly inside `directoryUri`, which need not exist. */
+  /** Returns the URIs of the files in `directoryUri`, which need not exist and has no subdirectory. */
   listFiles(directoryUri: string): Promise<string[]>;
   /** Does nothing if `directoryUri` exists. */
   createDirectory(directoryUri: string): Promise<void>;
