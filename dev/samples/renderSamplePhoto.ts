@@ -1,10 +1,11 @@
 import type { Quadrilateral } from '@/shared/types/geometry';
 
+import { applyLampLight } from './lampLight';
 import type { SampleDrawing } from './sampleDrawings';
 
-/** The photo's size as a multiple of the sheet's. */
+/** The photo's size as a multiple of the paper's. */
 const PHOTO_SCALE = 1.3;
-const SHEET_ANGLE_DEGREES = 4;
+const PAPER_ANGLE_DEGREES = 4;
 const GRAIN_LINE_COUNT = 500;
 
 export interface SamplePhoto {
@@ -17,20 +18,21 @@ export async function loadSampleBitmap({ uri }: SampleDrawing): Promise<ImageBit
   return createImageBitmap(await response.blob());
 }
 
-/** Draws `sheet` lying at a slight angle on a wooden table. */
-export function renderSamplePhoto(sheet: ImageBitmap): SamplePhoto {
-  const canvas = new OffscreenCanvas(sheet.width * PHOTO_SCALE, sheet.height * PHOTO_SCALE);
+/** Draws `paper` lying at a slight angle on a wooden table, under a lamp. */
+export function renderSamplePhoto(paper: ImageBitmap): SamplePhoto {
+  const canvas = new OffscreenCanvas(paper.width * PHOTO_SCALE, paper.height * PHOTO_SCALE);
   const context = canvas.getContext('2d')!;
   drawTable(context);
 
   const transform = new DOMMatrix()
     .translate(canvas.width / 2, canvas.height / 2)
-    .rotate(SHEET_ANGLE_DEGREES)
-    .translate(-sheet.width / 2, -sheet.height / 2);
+    .rotate(PAPER_ANGLE_DEGREES)
+    .translate(-paper.width / 2, -paper.height / 2);
   context.setTransform(transform);
-  context.drawImage(sheet, 0, 0);
+  context.drawImage(paper, 0, 0);
+  applyLampLight(context);
 
-  const { p1, p2, p3, p4 } = DOMQuad.fromRect(sheet);
+  const { p1, p2, p3, p4 } = DOMQuad.fromRect(paper);
   const corners = [p1, p2, p3, p4]
     .map((corner) => corner.matrixTransform(transform))
     .map(({ x, y }) => ({ x: x / canvas.width, y: y / canvas.height })) as Quadrilateral;

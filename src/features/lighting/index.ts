@@ -1,0 +1,2 @@
+export { BulkLightSheet } from './components/BulkLightSheet';
+export { LightSheet } from './components/LightSheet';
