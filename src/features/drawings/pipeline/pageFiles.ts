@@ -26,7 +26,7 @@ export async function stagePageFiles(
   staging: Staging,
   page: ImageFile,
 ): Promise<PageFiles> {
-  const thumbnail = await staging.createJpeg(page.uri, THUMBNAIL_OPTIONS);
+  const thumbnail = await staging.createJpeg(page.uri, { ...THUMBNAIL_OPTIONS, sourceSize: page });
   const fileName = `${createId()}.jpg`;
   const imagePath = `pages/${fileName}`;
   const thumbPath = `thumbnails/${fileName}`;

@@ -21,7 +21,11 @@ export async function renderFromOriginal(
   const { rotation } = drawing;
   const page = await renderUnrotatedPage(services, staging, original, drawing);
   if (rotation === 0) return page;
-  return staging.createJpeg(page.uri, { maxDimension: MAX_IMAGE_DIMENSION, rotation });
+  return staging.createJpeg(page.uri, {
+    maxDimension: MAX_IMAGE_DIMENSION,
+    rotation,
+    sourceSize: page,
+  });
 }
 
 export async function getOriginal(services: Services, drawing: Drawing): Promise<ImageFile> {

@@ -8,7 +8,7 @@ import { getDrawing } from '../services/drawingQueries';
 import { getOriginal, renderFromOriginal } from './renderFromOriginal';
 import { runImageTask } from './runImageTask';
 
-const PREVIEW_OPTIONS = { maxDimension: 1600 };
+const MAX_PREVIEW_DIMENSION = 1600;
 const PREVIEW_DIRECTORY = 'light-previews';
 
 export type LightPreviews = Record<LightMode, ImageFile>;
@@ -20,7 +20,10 @@ export function renderLightPreviews(services: Services, id: string): Promise<Lig
   return runImageTask(services, async (staging) => {
     const drawing = await database.read((context) => getDrawing(context, id));
     const original = await getOriginal(services, drawing);
-    const reduced = await staging.createJpeg(original.uri, PREVIEW_OPTIONS);
+    const reduced = await staging.createJpeg(original.uri, {
+      maxDimension: MAX_PREVIEW_DIMENSION,
+      sourceSize: original,
+    });
     await files.deleteDirectory(getStagingUri(files, PREVIEW_DIRECTORY));
 
     const previews = {} as LightPreviews;
