@@ -1,12 +1,21 @@
 import { diskSwitches } from '@dev/stand-ins/files/browserFileStore';
+import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 
 import type { SqliteConnection } from '@/lib/database/types';
-import { openSqliteConnection } from '@/lib/device/sqliteConnection';
+import {
+  createSqliteConnection,
+  DATABASE_NAME,
+  SNAPSHOT_NAME,
+} from '@/lib/device/sqliteConnection';
 
-/** Opens the phone's adapter, which also runs in a browser, with the disk switches applied. */
+/**
+ * Opens the phone's adapter, which also runs in a browser, with the disk switches applied. The
+ * browser build of SQLite has a fixed pool of six files, so it keeps no archived database.
+ */
 export async function openBrowserSqliteConnection(): Promise<SqliteConnection> {
   if (diskSwitches.getState().isDatabaseUnreadable) throw new Error('unable to open database file');
-  const connection = await openSqliteConnection();
+  const database = await openDatabaseAsync(DATABASE_NAME);
+  const connection = createSqliteConnection(database);
 
   return {
     ...connection,
@@ -14,6 +23,11 @@ export async function openBrowserSqliteConnection(): Promise<SqliteConnection> {
       const isWrite = /^(insert|update)/i.test(statement);
       if (isWrite && diskSwitches.getState().isFull) throw new Error('database or disk is full');
       return connection.executeStatement(statement, parameters);
+    },
+    deleteSnapshot: () => deleteDatabaseAsync(SNAPSHOT_NAME),
+    async archiveDatabase() {
+      await database.closeAsync();
+      await deleteDatabaseAsync(DATABASE_NAME);
     },
   };
 }

@@ -2,10 +2,33 @@ import initSqlJs from 'sql.js';
 
 import type { SqliteConnection } from '@/lib/database/types';
 
-/** Opens an empty in-memory database on SQLite's WebAssembly build. */
-export async function openNodeSqliteConnection(): Promise<SqliteConnection & { close(): void }> {
+/** The content of a device's database files. Null means that the file does not exist. */
+export interface DatabaseFiles {
+  /** Read when a connection opens, and written when it closes. */
+  database: Uint8Array | null;
+  snapshot: Uint8Array | null;
+  archives: Uint8Array[];
+}
+
+export function createDatabaseFiles(): DatabaseFiles {
+  return { database: null, snapshot: null, archives: [] };
+}
+
+/** Opens `files.database` in memory, on SQLite's WebAssembly build. */
+export async function openNodeSqliteConnection(
+  files: DatabaseFiles = createDatabaseFiles(),
+): Promise<SqliteConnection & { close(): void }> {
   const { Database } = await initSqlJs();
-  const database = new Database();
+  const openCopy = (bytes: Uint8Array | null) => new Database(bytes && Uint8Array.from(bytes));
+  let database = openCopy(files.database);
+
+  /** `export` reopens the database, which resets its pragmas. */
+  function exportDatabase(): Uint8Array {
+    const [{ values }] = database.exec('PRAGMA secure_delete');
+    const bytes = database.export();
+    database.run(`PRAGMA secure_delete = ${values[0][0]}`);
+    return bytes;
+  }
 
   return {
     async executeScript(script) {
@@ -30,6 +53,31 @@ export async function openNodeSqliteConnection(): Promise<SqliteConnection & { c
         return true;
       }
     },
-    close: () => database.close(),
+    async writeSnapshot() {
+      // Like SQLite's backup API, this fails if the destination is not a database.
+      const previousSnapshot = openCopy(files.snapshot);
+      try {
+        previousSnapshot.run('PRAGMA user_version');
+      } finally {
+        previousSnapshot.close();
+      }
+      files.snapshot = exportDatabase();
+    },
+    async loadSnapshot() {
+      database.close();
+      database = openCopy(files.snapshot);
+    },
+    async deleteSnapshot() {
+      files.snapshot = null;
+    },
+    async archiveDatabase() {
+      files.archives.push(database.export());
+      files.database = null;
+      database.close();
+    },
+    close() {
+      files.database = database.export();
+      database.close();
+    },
   };
 }

@@ -20,4 +20,13 @@ export async function applyMigrations(connection: SqliteConnection): Promise<voi
       await connection.executeScript(`PRAGMA user_version = ${index + 1}`);
     });
   }
+
+  const isUpgrade = appliedCount > 0 && appliedCount < MIGRATION_SCRIPTS.length;
+  if (isUpgrade) {
+    // Free pages can hold text that was deleted without `secure_delete`. A full disk fails this
+    // step, which must not keep the database from opening.
+    await connection
+      .executeScript('VACUUM; PRAGMA wal_checkpoint(TRUNCATE)')
+      .catch((error) => console.warn('VACUUM failed', error));
+  }
 }

@@ -1,9 +1,14 @@
-import { openNodeSqliteConnection } from '@dev/stand-ins/database/nodeSqliteConnection';
+import {
+  createDatabaseFiles,
+  openNodeSqliteConnection,
+} from '@dev/stand-ins/database/nodeSqliteConnection';
 
 import { DatabaseOpenError, StorageFullError } from '@/shared/errors';
 
 import { createDatabase } from './createDatabase';
+import generated from './migrations/migrations';
 import { readSettings, updateSettings } from './settings';
+import { DatabaseCorruptError } from './sqliteErrors';
 
 function openDatabase(connection) {
   return createDatabase(async () => connection, Date.now);
@@ -86,6 +91,72 @@ describe('write', () => {
 
     await Promise.allSettled([writeThenFail(database), writeArtistId(database, 'committed')]);
 
-    expect(listener.mock.calls).toEqual([[[{ table: 'settings', fields: ['activeArtistId'] }]]]);
+    expect(listener.mock.calls).toEqual([
+      [[{ table: 'settings', fields: ['activeArtistId'] }], 'local'],
+    ]);
   });
+});
+
+describe('corruption', () => {
+  async function failNextWrite(message, value) {
+    const connection = await openNodeSqliteConnection();
+    const database = openDatabase(connection);
+    await readArtistId(database);
+    jest.spyOn(connection, 'executeStatement').mockRejectedValueOnce(new Error(message));
+    await Promise.allSettled([writeArtistId(database, value)]);
+    return database;
+  }
+
+  test('blocks every later write', async () => {
+    const database = await failNextWrite('Error code 11: database disk image is malformed', 'a');
+
+    await expect(writeArtistId(database, 'b')).rejects.toThrow(DatabaseCorruptError);
+  });
+
+  test('is not inferred from the parameters of a failed statement', async () => {
+    const database = await failNextWrite('database is locked', 'file is not a database');
+
+    await expect(readArtistId(database)).resolves.toBeNull();
+  });
+});
+
+describe('deleted text', () => {
+  const SECRET = 'secret story '.repeat(2000);
+
+  test.each(['database', 'snapshot'])('is erased from the %s', async (fileName) => {
+    const files = createDatabaseFiles();
+    const connection = await openNodeSqliteConnection(files);
+    const database = openDatabase(connection);
+    await writeArtistId(database, SECRET);
+    await database.saveSnapshot();
+    await writeArtistId(database, null);
+
+    await database.eraseDeletedContent();
+
+    connection.close();
+    expect(Buffer.from(files[fileName]).includes('secret story')).toBe(false);
+  });
+
+  test('of an earlier release is erased by the upgrade', async () => {
+    const files = createDatabaseFiles();
+    const connection = await openNodeSqliteConnection(files);
+    await connection.executeScript(`
+      ${Object.values(generated.migrations).slice(0, 3).join('\n')}
+      PRAGMA user_version = 3;
+      UPDATE settings SET activeArtistId = '${SECRET.repeat(5)}';
+      UPDATE settings SET activeArtistId = NULL;`);
+
+    await readArtistId(openDatabase(connection));
+
+    connection.close();
+    expect(Buffer.from(files.database).includes('secret story')).toBe(false);
+  });
+});
+
+test('saveSnapshot replaces a snapshot that is not a database', async () => {
+  const files = { ...createDatabaseFiles(), snapshot: new Uint8Array(4096).fill(7) };
+
+  await openDatabase(await openNodeSqliteConnection(files)).saveSnapshot();
+
+  expect(Buffer.from(files.snapshot).toString('latin1', 0, 15)).toBe('SQLite format 3');
 });

@@ -1,8 +1,7 @@
 import { StorageFullError } from '@/shared/errors';
 
+import { isDiskFullError } from './sqliteErrors';
 import type { SqliteConnection } from './types';
-
-const SQLITE_FULL_MESSAGE = 'database or disk is full';
 
 export async function runTransaction<Result>(
   connection: SqliteConnection,
@@ -16,14 +15,6 @@ export async function runTransaction<Result>(
   } catch (error) {
     // SQLite rolls back by itself after some errors. A second rollback would replace `error`.
     if (await connection.isInTransaction()) await connection.executeScript('ROLLBACK');
-    throw isSqliteFullError(error) ? new StorageFullError(error) : error;
+    throw isDiskFullError(error) ? new StorageFullError(error) : error;
   }
-}
-
-/** Drizzle wraps the driver's error, so the message can be in `error.cause`. */
-function isSqliteFullError(error: unknown): boolean {
-  return (
-    error instanceof Error &&
-    (error.message.includes(SQLITE_FULL_MESSAGE) || isSqliteFullError(error.cause))
-  );
 }

@@ -10,6 +10,13 @@ export interface SqliteConnection {
   /** Runs one statement and returns each row as an array of column values. */
   executeStatement(statement: string, parameters: SqlValue[]): Promise<unknown[][]>;
   isInTransaction(): Promise<boolean>;
+  /** Copies the database over the snapshot, a second database file, in one transaction. */
+  writeSnapshot(): Promise<void>;
+  /** Copies the snapshot over the database. A missing snapshot counts as an empty one. */
+  loadSnapshot(): Promise<void>;
+  deleteSnapshot(): Promise<void>;
+  /** Closes the connection and moves the database aside, so that the next one opens empty. */
+  archiveDatabase(): Promise<void>;
 }
 
 /** `sync` marks a commit that stores iCloud's state, and so needs no further sync. */
@@ -42,4 +49,10 @@ export interface Database {
   ): Promise<Result>;
   /** Returns the function that unsubscribes `listener`. */
   subscribeToChanges(listener: CommitListener): () => void;
+  /** Replaces the snapshot with a copy of the database, unless the database is corrupt. */
+  saveSnapshot(): Promise<void>;
+  /** Removes deleted content from the WAL and the snapshot. */
+  eraseDeletedContent(): Promise<void>;
+  /** Archives the database, and continues from the snapshot, or empty if none is intact. */
+  replaceWithSnapshot(): Promise<void>;
 }

@@ -1,0 +1,38 @@
+import { formatCount } from './common';
+
+export const recoveryStrings = {
+  needsRepair: 'Your sketchbook needs a repair. Close Cornersun and open it again to start.',
+
+  offerTitle: 'Your sketchbook needs a repair',
+  causes: {
+    corrupt: 'The file that lists your drawings is damaged.',
+    missing: 'The file that lists your drawings is missing.',
+    interrupted: 'The last repair stopped before it was finished.',
+  },
+  formatOffer: (photoCount: number) =>
+    photoCount === 0
+      ? 'Cornersun can set it aside and rebuild it.'
+      : `Cornersun found ${formatCount(photoCount, 'drawing')} on this device and can put your sketchbook back together.`,
+  repair: 'Repair sketchbook',
+  nothingDeleted: 'The repair deletes no photo and no recording.',
+
+  repairing: 'Repairing your sketchbook',
+  keepOpen: 'Please keep Cornersun open.',
+
+  failedTitle: 'The repair didn’t finish',
+  tryAgain: 'Try again',
+
+  doneTitle: 'Your sketchbook is back',
+  formatFromSnapshot: (drawingCount: number) =>
+    `${formatCount(drawingCount, 'drawing')} from the safety copy`,
+  fromSnapshotDetail: 'With titles, stories and dates. Your very last changes may be missing.',
+  formatFromPhotos: (drawingCount: number) =>
+    `${formatCount(drawingCount, 'drawing')} from ${drawingCount === 1 ? 'its photo' : 'their photos'}`,
+  fromPhotosDetail:
+    'Without titles or stories. If you use iCloud or have a backup, it brings those back.',
+  formatUnreadable: (photoCount: number) =>
+    `${formatCount(photoCount, 'photo')} couldn’t be opened`,
+  unreadableDetail: 'iCloud or a backup may have a good copy.',
+  openSketchbook: 'Open sketchbook',
+  artistName: 'Recovered',
+};
