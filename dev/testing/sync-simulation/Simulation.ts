@@ -2,7 +2,7 @@ import { FakeZone } from '@dev/stand-ins/sync-store/FakeZone';
 import { addTestArtist, addTestDrawing } from '@dev/testing/fixtures';
 import { syncDevices } from '@dev/testing/syncFixtures';
 
-import { editDrawings, purgeExpiredDrawings } from '@/features/drawings';
+import { editDrawings, purgeExpiredContent } from '@/features/drawings';
 import { runSync } from '@/features/sync/engine/runSync';
 import { findRecord } from '@/lib/database/records';
 import { type Drawing, drawings } from '@/lib/database/schema/records';
@@ -73,7 +73,7 @@ export class Simulation {
         return device.connectivity.setOnline(step.isOnline);
       case 'skewClock':
         device.clock.now += step.offsetMs;
-        return this.logWrites(device, () => purgeExpiredDrawings(device));
+        return this.logWrites(device, () => purgeExpiredContent(device));
       case 'expireTokens':
         return this.zone.expireTokens();
     }

@@ -1,14 +1,17 @@
 export {
   findSyncRecord,
-  getRecordKey,
   isPurged,
   parsePayload,
   type SyncRecord,
   syncRecordSchema,
   toSyncRecord,
 } from './schema';
-export { findRequiredPath, markObsoleteFiles } from './services/fileUsage';
 export { deleteEmptyDuplicateArtists, mergeDuplicateArtists } from './services/duplicateArtists';
-export { relinkVoiceNotes, undeleteArtistsWithDrawings } from './services/repairs';
-export { importRecord, revertPurge, saveMergedRecord } from './services/saveMergedRecord';
-export { DELETION_FIELDS, mergeRecords } from './utils/mergeRecords';
+export { importRecord, revertPurge } from './services/importRecord';
+export { relinkVoiceNotes } from './services/repairs';
+export { findRequiredPath, isFileRequired } from './services/requiredFiles';
+export { saveMergedRecord } from './services/saveMergedRecord';
+export { includesStory, keepLosingStory, saveStoryVersion } from './services/storyVersions';
+export { undeleteArtist, undeleteArtistsWithDrawings } from './services/undeleteArtists';
+export { DELETION_FIELDS } from '@/lib/database/syncedFields';
+export { mergeIntoLocal, mergeRecords } from './utils/mergeRecords';

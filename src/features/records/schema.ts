@@ -1,4 +1,4 @@
-import { pick } from 'es-toolkit/object';
+import { omit, pick } from 'es-toolkit/object';
 import { z } from 'zod';
 
 import { findRecord, type RecordTable, type RecordTypes } from '@/lib/database/records';
@@ -6,10 +6,12 @@ import {
   createPathSchema,
   getFieldTimestamp,
   idSchema,
+  PURGED_VALUES,
   SYNCED_FIELDS,
   SYNCED_SHAPES,
   timestampSchema,
 } from '@/lib/database/syncedFields';
+import { getRecordKey } from '@/lib/database/syncTables';
 import type { ReadContext } from '@/lib/database/types';
 
 // The record format of iCloud and of backups. A loose object keeps a newer version's fields.
@@ -33,7 +35,12 @@ const storedRecordSchema = z.discriminatedUnion('table', [
 
 export type SyncRecord = z.infer<typeof storedRecordSchema>;
 
-export const syncRecordSchema = storedRecordSchema.transform(alignDrawnPrecision);
+export const syncRecordSchema = storedRecordSchema
+  .transform(alignDrawnPrecision)
+  .transform(omitInvalidPurge);
+
+/** The fields that a purge writes. */
+export const PURGE_FIELDS = ['purgedAt', ...Object.keys(PURGED_VALUES)];
 
 /**
  * Gives `drawnPrecision` the timestamp of `drawnAt`. A version 1 device writes an exact `drawnAt`
@@ -51,9 +58,11 @@ function alignDrawnPrecision(record: SyncRecord): SyncRecord {
   };
 }
 
-/** Returns the name of the record in iCloud. */
-export function getRecordKey(table: RecordTable, id: string): string {
-  return `${table}/${id}`;
+/** Version 1 could leave a drawing purged but not deleted. That counts as a later undeletion. */
+function omitInvalidPurge(record: SyncRecord): SyncRecord {
+  if (!isPurged(record) || record.fields.deleted) return record;
+  const deleted = getFieldTimestamp(record, 'deleted') + 1;
+  return omitPurge({ ...record, fieldUpdatedAt: { ...record.fieldUpdatedAt, deleted } });
 }
 
 /** Returns null unless `payload` is a valid record that belongs at `key`. */
@@ -83,4 +92,14 @@ export async function findSyncRecord(
 
 export function isPurged(record: SyncRecord): boolean {
   return record.table === 'drawings' && record.fields.purgedAt !== null;
+}
+
+/** Turns a tombstone into a plain deletion, whose erased fields lose to any other value. */
+export function omitPurge(record: SyncRecord): SyncRecord {
+  if (record.table !== 'drawings' || !isPurged(record)) return record;
+  return {
+    ...record,
+    fields: { ...record.fields, purgedAt: null },
+    fieldUpdatedAt: omit(record.fieldUpdatedAt, PURGE_FIELDS),
+  };
 }

@@ -1,11 +1,13 @@
 import { eq, sql } from 'drizzle-orm';
 import { memoize } from 'es-toolkit/function';
-import { mapValues } from 'es-toolkit/object';
+import { mapValues, pick } from 'es-toolkit/object';
 
 import { describeUpdate } from './changes';
+import { startRetention } from './retention';
 import { artists, drawings, voiceNotes } from './schema/records';
 import type { Artist, Drawing, VoiceNote } from './schema/records';
-import { SYNCED_FIELDS } from './syncedFields';
+import { ERASED_PROFILE, getFieldGroup, getLatestTimestamp, SYNCED_FIELDS } from './syncedFields';
+import { getNextTimestamp } from './timestamps';
 import type { ReadContext, Transaction } from './types';
 
 export const RECORD_TABLES = { artists, drawings, voiceNotes };
@@ -66,10 +68,8 @@ export async function updateRecord<Table extends RecordTable>(
   fields: Partial<RecordFields<Table>>,
 ): Promise<void> {
   const table = RECORD_TABLES[tableName as RecordTable];
-  await transaction.db
-    .update(table)
-    .set({ ...fields, ...advanceTimestamps(transaction, tableName, record, fields) })
-    .where(eq(table.id, record.id));
+  const columns = getUpdatedColumns(transaction, tableName, record, fields);
+  await transaction.db.update(table).set(columns).where(eq(table.id, record.id));
   transaction.reportChange(describeUpdate(tableName, fields, record.id));
 }
 
@@ -89,8 +89,7 @@ export async function updateRecords<Table extends RecordTable>(
   const columnsById: Record<string, Record<string, unknown>> = {};
   for (const [index, record] of records.entries()) {
     const fields = getFields(record, index);
-    const timestamps = advanceTimestamps(transaction, tableName, record, fields);
-    columnsById[record.id] = { ...fields, ...timestamps };
+    columnsById[record.id] = getUpdatedColumns(transaction, tableName, record, fields);
     transaction.reportChange(describeUpdate(tableName, fields, record.id));
   }
 
@@ -102,18 +101,34 @@ export async function updateRecords<Table extends RecordTable>(
     .where(eq(table.id, sql`entry.key`));
 }
 
-/** Each synced field gets a timestamp later than all of the record's, even if the clock moved back. */
-function advanceTimestamps(
+/** Deletes `artist` and erases their profile from the record. The caller deletes a photo avatar. */
+export function writeArtistTombstone(transaction: Transaction, artist: Artist): Promise<void> {
+  const formerProfile = pick(artist, ['name', 'birthday']);
+  return updateRecord(transaction, 'artists', artist, {
+    ...ERASED_PROFILE,
+    deleted: true,
+    formerProfile,
+  });
+}
+
+/** Returns `fields` with their new timestamps, and with the retention that `deleted` implies. */
+function getUpdatedColumns(
   { now }: Transaction,
   tableName: RecordTable,
   record: Timestamps,
-  fields: object,
-): Timestamps {
+  fields: Record<string, unknown>,
+): Record<string, unknown> {
   const syncedFields = SYNCED_FIELDS[tableName].filter((field) => field in fields);
-  const updatedAt =
-    syncedFields.length > 0 ? Math.max(now, record.updatedAt + 1) : record.updatedAt;
-  const timestamps = createFieldTimestamps(syncedFields, updatedAt);
-  return { updatedAt, fieldUpdatedAt: { ...record.fieldUpdatedAt, ...timestamps } };
+  if (syncedFields.length === 0) return fields;
+
+  const previousTimestamp = getLatestTimestamp(record, syncedFields.flatMap(getFieldGroup));
+  const timestamps = createFieldTimestamps(syncedFields, getNextTimestamp(previousTimestamp, now));
+  return {
+    ...fields,
+    ...('deleted' in fields && { retention: fields.deleted ? startRetention(now) : null }),
+    updatedAt: Math.max(now, record.updatedAt + 1),
+    fieldUpdatedAt: { ...record.fieldUpdatedAt, ...timestamps },
+  };
 }
 
 function createFieldTimestamps(fields: string[], timestamp: number): Record<string, number> {

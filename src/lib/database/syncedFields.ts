@@ -1,4 +1,4 @@
-import { mapValues } from 'es-toolkit/object';
+import { mapValues, omit } from 'es-toolkit/object';
 import { z } from 'zod';
 
 import {
@@ -88,10 +88,49 @@ export const SYNCED_FIELDS = mapValues(SYNCED_SHAPES, (shape) => Object.keys(sha
   [Table in keyof SyncedShapes]: (keyof SyncedShapes[Table])[];
 };
 
-/** The default of each drawing field that has one. */
-export const PURGED_VALUES = z.object(SYNCED_SHAPES.drawings).partial().parse({});
+export const DELETION_FIELDS: ('deleted' | 'deletedAt')[] = ['deleted', 'deletedAt'];
+
+/** The fields of a group are valid only together, so a merge takes all of them from one side. */
+const FIELD_GROUPS: string[][] = [
+  ['avatarKind', 'avatarRef'],
+  ['drawnAt', 'drawnPrecision'],
+  DELETION_FIELDS,
+];
+
+const DRAWING_DEFAULTS = z.object(SYNCED_SHAPES.drawings).partial().parse({});
+
+/**
+ * What a purge writes. The omitted fields say nothing about the family, and a version 1 device
+ * that undeletes the drawing has no copy of them.
+ */
+export const PURGED_VALUES = omit(DRAWING_DEFAULTS, [
+  'focalLength',
+  'lightMode',
+  'drawnPrecision',
+  'savedOn',
+]);
+
+/** What deleting an artist writes. */
+export const ERASED_PROFILE = {
+  name: '',
+  birthday: null,
+  avatarKind: 'preset',
+  avatarRef: '',
+} as const;
+
+/** Returns the fields that merge as one value with `field`, including `field`. */
+export function getFieldGroup(field: string): string[] {
+  return FIELD_GROUPS.find((group) => group.includes(field)) ?? [field];
+}
 
 /** Returns when `field` was last written, or 0 if `record` is older than the field. */
 export function getFieldTimestamp(record: Pick<Drawing, 'fieldUpdatedAt'>, field: string): number {
   return record.fieldUpdatedAt[field] ?? 0;
+}
+
+export function getLatestTimestamp(
+  record: Pick<Drawing, 'fieldUpdatedAt'>,
+  fields: string[],
+): number {
+  return Math.max(...fields.map((field) => getFieldTimestamp(record, field)));
 }

@@ -10,12 +10,15 @@ function formatSubject(count: number): string {
 
 export const deletionStrings = {
   formatDeleteTitle: (count: number) => `Delete ${formatObject(count)}?`,
-  formatDeleteMessage: (count: number) =>
-    `You can bring ${count === 1 ? 'it' : 'them'} back from Recently deleted for 30 days.`,
+  formatDeleteMessage: (count: number, isPremium: boolean) =>
+    `You can bring ${count === 1 ? 'it' : 'them'} back from Recently deleted for 30 days.` +
+    (isPremium
+      ? ''
+      : ' Once you add another drawing, that takes room in the free plan, or Premium.'),
   formatDeleted: (count: number) => `${formatSubject(count)} deleted.`,
 
   title: 'Recently deleted',
-  retention: 'After 30 days, drawings are deleted for good.',
+  retention: 'Drawings wait here for at least 30 days, then go for good.',
   emptyTitle: 'Nothing here',
   emptyMessage: 'Drawings you delete wait here for 30 days, in case you change your mind.',
   formatRemainingDays: (dayCount: number) => `${formatCount(dayCount, 'day')} left`,
@@ -26,5 +29,10 @@ export const deletionStrings = {
   purge: 'Delete now',
   formatPurgeTitle: (count: number) => `Delete ${formatObject(count)} for good?`,
   purgeMessage: 'The picture, story and voice note go too. This can’t be undone.',
+  syncedPurgeMessage:
+    'The picture, story and voice note leave this device now, and iCloud at the next sync. Your other devices keep their copy in Recently deleted until its days run out.',
   formatPurged: (count: number) => `${formatSubject(count)} deleted for good.`,
+
+  /** The name of a deleted artist who returns when no device knows their name any more. */
+  unnamedArtist: 'Young artist',
 };

@@ -1,7 +1,7 @@
 export { deleteDrawings } from './deleteDrawings';
-export { deletePurgedFiles } from './deletePurgedFiles';
-export { purgeDrawings, purgeExpiredDrawings } from './purgeDrawings';
+export { deletePurgedFiles, purgeDrawings } from './purgeDrawings';
+export { purgeExpiredContent } from './purgeExpiredContent';
+export { IS_RECENTLY_DELETED, isRecentlyDeleted } from './recentlyDeleted';
 export { undeleteDrawings } from './undeleteDrawings';
-export { countRemainingDays, IS_RECENTLY_DELETED, isRecentlyDeleted } from './retention';
 export { useDeleteDrawings } from './useDeleteDrawings';
 export { useStorageCleanup } from './useStorageCleanup';

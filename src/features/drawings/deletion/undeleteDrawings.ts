@@ -3,7 +3,6 @@ import { groupBy } from 'es-toolkit/array';
 import { findActiveArtist } from '@/features/artists';
 import {
   type Access,
-  assertCanEditArtist,
   canEditArtist,
   getRemainingDrawingCount,
   PremiumRequiredError,
@@ -14,62 +13,47 @@ import type { Drawing } from '@/lib/database/schema/records';
 import type { ReadContext, Transaction } from '@/lib/database/types';
 import type { Services } from '@/lib/services/types';
 
-import { countDrawings, getDrawings, getNextPosition } from '../services/drawingQueries';
-import type { Deletion } from './deleteDrawings';
-import { isRecentlyDeleted } from './retention';
+import { getDrawings, getNextPosition } from '../services/drawingQueries';
+import { endFreeUndeletion, isRecentlyDeleted } from './recentlyDeleted';
 
 /**
- * Restores those of `ids` that are in Recently deleted, or none of them if they exceed the
- * remaining quota. Returns the id of the artist that received each one.
+ * Undeletes those of `ids` that are in Recently deleted, and returns the id of the artist that
+ * received each one. That is free, unless a drawing has been added since one of them was deleted:
+ * it then follows the rules of an addition, and undeletes all of them or none.
  */
 export function undeleteDrawings({ database }: Services, ids: string[]): Promise<string[]> {
   return database.write(async (transaction) => {
+    const access = await readAccess(transaction);
     const deletedDrawings = (await getDrawings(transaction, ids)).filter(isRecentlyDeleted);
-    await assertRemainingQuota(transaction, deletedDrawings.length);
-    return undeleteRecords(transaction, deletedDrawings);
-  });
-}
-
-/** Needs no quota unless drawings were added since, so it also works above the free limit. */
-export function undoDeletion(
-  { database }: Services,
-  { ids, previousDrawingCount }: Deletion,
-): Promise<void> {
-  return database.write(async (transaction) => {
-    const deletedDrawings = (await getDrawings(transaction, ids)).filter(isRecentlyDeleted);
-    if ((await countDrawings(transaction)) + deletedDrawings.length > previousDrawingCount) {
-      await assertRemainingQuota(transaction, deletedDrawings.length);
+    const isAddition = deletedDrawings.some(({ retention }) => retention?.needsQuota);
+    if (isAddition && deletedDrawings.length > getRemainingDrawingCount(access)) {
+      throw new PremiumRequiredError('drawingLimit');
     }
-    await undeleteRecords(transaction, deletedDrawings);
+
+    const receivingArtistIds: string[] = [];
+    const drawingsByOwnerId = groupBy(deletedDrawings, (drawing) => drawing.artistId);
+    for (const [ownerId, group] of Object.entries(drawingsByOwnerId)) {
+      const artistId = await findReceivingArtistId(transaction, access, ownerId);
+      await returnToSketchbook(transaction, group, artistId);
+      receivingArtistIds.push(...group.map(() => artistId));
+    }
+    if (isAddition) await endFreeUndeletion(transaction);
+    return receivingArtistIds;
   });
 }
 
-async function assertRemainingQuota(context: ReadContext, drawingCount: number): Promise<void> {
-  if (drawingCount > getRemainingDrawingCount(await readAccess(context))) {
-    throw new PremiumRequiredError('drawingLimit');
-  }
-}
-
-async function undeleteRecords(
+async function returnToSketchbook(
   transaction: Transaction,
   deletedDrawings: Drawing[],
-): Promise<string[]> {
-  const access = await readAccess(transaction);
-  const fields = { deleted: false, deletedAt: null, purgedAt: null };
-  const receivingArtistIds: string[] = [];
-
-  for (const [ownerId, group] of Object.entries(
-    groupBy(deletedDrawings, (drawing) => drawing.artistId),
-  )) {
-    const artistId = await findReceivingArtistId(transaction, access, ownerId);
-    assertCanEditArtist(access, artistId);
-    const nextPosition = await getNextPosition(transaction, artistId);
-    await updateRecords(transaction, 'drawings', group, (_, index) =>
-      artistId === ownerId ? fields : { ...fields, artistId, position: nextPosition + index },
-    );
-    receivingArtistIds.push(...group.map(() => artistId));
-  }
-  return receivingArtistIds;
+  artistId: string,
+): Promise<void> {
+  const fields = { deleted: false, deletedAt: null };
+  const nextPosition = await getNextPosition(transaction, artistId);
+  await updateRecords(transaction, 'drawings', deletedDrawings, (drawing, index) =>
+    artistId === drawing.artistId
+      ? fields
+      : { ...fields, artistId, position: nextPosition + index },
+  );
 }
 
 /** Returns `ownerId`, or an editable artist's id if that artist is deleted. */

@@ -1,3 +1,4 @@
+import { readAccess } from '@/features/premium';
 import { useServices } from '@/lib/services/context';
 import type { Services } from '@/lib/services/types';
 import { presentError, presentErrorWithRetry } from '@/shared/feedback/presentError';
@@ -6,12 +7,12 @@ import { commonStrings } from '@/shared/strings/common';
 import { deletionStrings } from '@/shared/strings/deletion';
 
 import { getEditableDrawings } from '../services/drawingMutations';
-import { deleteDrawings, type Deletion } from './deleteDrawings';
-import { undoDeletion } from './undeleteDrawings';
+import { deleteDrawings } from './deleteDrawings';
+import { undeleteDrawings } from './undeleteDrawings';
 
 /**
  * The returned function confirms, deletes and offers Undo. It resolves to true if it deleted.
- * `onUndone` is called when Undo has restored the drawings.
+ * `onUndone` is called when Undo has undeleted the drawings.
  */
 export function useDeleteDrawings(onUndone?: () => void): (ids: string[]) => Promise<boolean> {
   const services = useServices();
@@ -30,26 +31,28 @@ async function deleteWithConfirmation(
 ): Promise<boolean> {
   // A read-only drawing opens the Paywall before the confirmation instead of after it.
   await services.database.read((context) => getEditableDrawings(context, ids.slice(0, 1)));
+  const { isPremium } = await services.database.read(readAccess);
 
   const isConfirmed = await services.system.requestConfirmation({
     title: deletionStrings.formatDeleteTitle(ids.length),
-    message: deletionStrings.formatDeleteMessage(ids.length),
+    message: deletionStrings.formatDeleteMessage(ids.length, isPremium),
     confirmLabel: commonStrings.delete,
     cancelLabel: commonStrings.cancel,
     isDestructive: true,
   });
   if (!isConfirmed) return false;
 
-  const deletion = await deleteDrawings(services, ids);
+  await deleteDrawings(services, ids);
   showToast(deletionStrings.formatDeleted(ids.length), {
     label: commonStrings.undo,
-    onPress: () => runUndo(services, deletion, onUndone),
+    onPress: () => runUndo(services, ids, onUndone),
   });
   return true;
 }
 
-function runUndo(services: Services, deletion: Deletion, onUndone?: () => void): void {
-  undoDeletion(services, deletion).then(onUndone, (error) =>
-    presentErrorWithRetry(error, () => runUndo(services, deletion, onUndone)),
+function runUndo(services: Services, ids: string[], onUndone?: () => void): void {
+  undeleteDrawings(services, ids).then(
+    () => onUndone?.(),
+    (error) => presentErrorWithRetry(error, () => runUndo(services, ids, onUndone)),
   );
 }

@@ -4,12 +4,12 @@ import { useServices } from '@/lib/services/context';
 import type { Services } from '@/lib/services/types';
 import { useAppStateChange } from '@/shared/hooks/useAppStateChange';
 
-import { purgeExpiredDrawings } from './purgeDrawings';
+import { purgeExpiredContent } from './purgeExpiredContent';
 
 /** Lets the first screen's queries run before the cleanup. */
 const LAUNCH_DELAY_MS = 2000;
 
-/** Purges expired drawings shortly after launch and on each return to the foreground. */
+/** Purges expired content shortly after launch and on each return to the foreground. */
 export function useStorageCleanup(): void {
   const services = useServices();
 
@@ -25,5 +25,5 @@ export function useStorageCleanup(): void {
 
 /** The user did not start this work and loses nothing if it fails, and the next run retries it. */
 function runCleanup(services: Services): void {
-  purgeExpiredDrawings(services).catch((error) => console.warn('storage cleanup failed', error));
+  purgeExpiredContent(services).catch((error) => console.warn('storage cleanup failed', error));
 }

@@ -9,7 +9,6 @@ import { deletionStrings } from '@/shared/strings/deletion';
 import { useDeletedDrawing } from '../hooks/useDeletedDrawing';
 import type { CellBehavior } from '../utils/cellBehavior';
 import { Thumbnail } from './Thumbnail';
-import { Tile } from './Tile';
 
 const WARNING_DAY_COUNT = 3;
 
@@ -22,10 +21,10 @@ export function DeletedDrawingCell({
   id,
   tileSize,
   ...behavior
-}: DeletedDrawingCellProps): ReactElement {
+}: DeletedDrawingCellProps): ReactElement | null {
   const deletedDrawing = useDeletedDrawing(id);
   const artistCount = useArtists()?.length ?? 0;
-  if (!deletedDrawing) return <Tile size={tileSize} />;
+  if (!deletedDrawing) return null;
 
   const { drawing, artist, remainingDayCount } = deletedDrawing;
   const remainingDays = deletionStrings.formatRemainingDays(remainingDayCount);
@@ -52,5 +51,5 @@ export function DeletedDrawingCell({
 }
 
 const styles = StyleSheet.create({
-  caption: { flex: 1 },
+  caption: { flexShrink: 1 },
 });

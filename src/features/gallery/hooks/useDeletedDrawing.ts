@@ -1,12 +1,11 @@
 import { useState } from 'react';
 
 import { useArtists } from '@/features/artists';
-import { countRemainingDays } from '@/features/drawings';
+import { useDrawing } from '@/features/drawings';
+import { countRemainingDays } from '@/lib/database/retention';
 import type { Artist, Drawing } from '@/lib/database/schema/records';
 import { useServices } from '@/lib/services/context';
 import { useAppStateChange } from '@/shared/hooks/useAppStateChange';
-
-import { useCellDrawing } from './useGalleryQueries';
 
 interface DeletedDrawing {
   drawing: Drawing;
@@ -15,18 +14,18 @@ interface DeletedDrawing {
   remainingDayCount: number;
 }
 
-/** Returns undefined while loading, and once the drawing has been restored. */
+/** Returns undefined while loading, and once the drawing has been undeleted or purged. */
 export function useDeletedDrawing(id: string): DeletedDrawing | undefined {
   const { getCurrentTime } = useServices();
-  const drawing = useCellDrawing(id);
+  const drawing = useDrawing(id);
   const artists = useArtists();
   const [now, setNow] = useState(getCurrentTime);
   useAppStateChange(() => setNow(getCurrentTime()));
 
-  if (!drawing || drawing.deletedAt === null) return undefined;
+  if (!drawing?.retention) return undefined;
   return {
     drawing,
     artist: artists?.find((artist) => artist.id === drawing.artistId),
-    remainingDayCount: countRemainingDays(drawing.deletedAt, now),
+    remainingDayCount: countRemainingDays(drawing.retention, now),
   };
 }

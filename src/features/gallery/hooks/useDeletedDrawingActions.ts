@@ -2,13 +2,12 @@ import { useMutation } from '@tanstack/react-query';
 
 import { useArtists } from '@/features/artists';
 import { purgeDrawings, undeleteDrawings } from '@/features/drawings';
+import { readSettings } from '@/lib/database/settings';
 import { useServices } from '@/lib/services/context';
 import { presentErrorWithRetry } from '@/shared/feedback/presentError';
 import { showToast } from '@/shared/feedback/toast';
 import { commonStrings } from '@/shared/strings/common';
 import { deletionStrings } from '@/shared/strings/deletion';
-
-import { BULK_WRITE_KEY } from './mutationKeys';
 
 interface DeletedDrawingActions {
   isPending: boolean;
@@ -22,7 +21,6 @@ export function useDeletedDrawingActions(onSuccess: () => void): DeletedDrawingA
   const artists = useArtists();
 
   const restoreMutation = useMutation({
-    mutationKey: BULK_WRITE_KEY,
     mutationFn: (ids: string[]) => undeleteDrawings(services, ids),
     onSuccess(artistIds) {
       const soleArtist = artists?.find(({ id }) => artistIds.every((artistId) => artistId === id));
@@ -34,7 +32,6 @@ export function useDeletedDrawingActions(onSuccess: () => void): DeletedDrawingA
   });
 
   const purgeMutation = useMutation({
-    mutationKey: BULK_WRITE_KEY,
     mutationFn: (ids: string[]) => purgeDrawings(services, ids),
     onSuccess(_result, ids) {
       showToast(deletionStrings.formatPurged(ids.length));
@@ -43,9 +40,11 @@ export function useDeletedDrawingActions(onSuccess: () => void): DeletedDrawingA
   });
 
   async function confirmPurge(ids: string[]): Promise<void> {
+    const { lastSyncAt } = await services.database.read(readSettings);
     const isConfirmed = await services.system.requestConfirmation({
       title: deletionStrings.formatPurgeTitle(ids.length),
-      message: deletionStrings.purgeMessage,
+      message:
+        lastSyncAt === null ? deletionStrings.purgeMessage : deletionStrings.syncedPurgeMessage,
       confirmLabel: commonStrings.delete,
       cancelLabel: commonStrings.cancel,
       isDestructive: true,

@@ -1,31 +1,14 @@
-import { and, desc, eq, exists, inArray } from 'drizzle-orm';
+import { desc, inArray } from 'drizzle-orm';
 import { groupBy } from 'es-toolkit/array';
 
 import { findRecord, updateRecord } from '@/lib/database/records';
-import { artists, drawings, voiceNotes } from '@/lib/database/schema/records';
+import { voiceNotes } from '@/lib/database/schema/records';
 import type { Transaction } from '@/lib/database/types';
 
 import type { SyncRecord } from '../schema';
 
 // Records merge one at a time, which can break a rule that spans several. Each repair is an
 // ordinary edit, so it syncs to the other devices.
-
-/** Restores each artist that one device deleted while another gave them a drawing. */
-export async function undeleteArtistsWithDrawings(transaction: Transaction): Promise<void> {
-  const { db } = transaction;
-  const visibleDrawings = db
-    .select({ id: drawings.id })
-    .from(drawings)
-    .where(and(eq(drawings.deleted, false), eq(drawings.artistId, artists.id)));
-  const deletedArtists = await db
-    .select()
-    .from(artists)
-    .where(and(eq(artists.deleted, true), exists(visibleDrawings)));
-
-  for (const artist of deletedArtists) {
-    await updateRecord(transaction, 'artists', artist, { deleted: false });
-  }
-}
 
 /**
  * Points each drawing that `records` affect at a non-deleted voice note, if it has any. When two

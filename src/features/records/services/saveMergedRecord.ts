@@ -1,45 +1,20 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { pick } from 'es-toolkit/object';
 import { isEqual } from 'es-toolkit/predicate';
 
-import { createSearchText, getDrawing } from '@/features/drawings';
+import { createSearchText } from '@/features/drawings';
 import { describeUpdate } from '@/lib/database/changes';
 import { RECORD_TABLES, type RecordTable, type RecordTypes } from '@/lib/database/records';
-import type { Drawing } from '@/lib/database/schema/records';
-import { SYNCED_FIELDS } from '@/lib/database/syncedFields';
+import { startRetention } from '@/lib/database/retention';
+import type { Artist, Drawing } from '@/lib/database/schema/records';
+import { DELETION_FIELDS, ERASED_PROFILE, SYNCED_FIELDS } from '@/lib/database/syncedFields';
 import type { Transaction } from '@/lib/database/types';
 import { rotateSize } from '@/shared/utils/imageSize';
 
-import { markRequiredFiles } from './fileUsage';
-import { mergeRecords } from '../utils/mergeRecords';
-import { findSyncRecord, type SyncRecord } from '../schema';
+import { isPurged, type SyncRecord } from '../schema';
+import { keepLosingStory } from './storyVersions';
 
 const RENDERED_FIELDS: (keyof Drawing)[] = ['corners', 'rotation', 'lightMode', 'focalLength'];
-
-/** Merges `record` with this device's copy, if there is one, and saves the result. */
-export async function importRecord(
-  transaction: Transaction,
-  record: SyncRecord,
-): Promise<{ merged: SyncRecord; isNew: boolean }> {
-  const local = await findSyncRecord(transaction, record.table, record.id);
-  const merged = local ? mergeRecords(local, record) : record;
-  await saveMergedRecord(transaction, local, merged);
-  return { merged, isNew: local === null };
-}
-
-/**
- * Returns a purged drawing to Recently deleted, with the text of `record`. A purge completes one
- * deletion, so a later deletion reverts it on every device.
- */
-export async function revertPurge(transaction: Transaction, record: SyncRecord): Promise<void> {
-  const { updatedAt } = await getDrawing(transaction, record.id);
-  const timestamp = Math.max(transaction.now, updatedAt + 1);
-  await importRecord(transaction, {
-    ...record,
-    fields: { ...record.fields, deleted: true, deletedAt: transaction.now },
-    fieldUpdatedAt: { ...record.fieldUpdatedAt, deleted: timestamp, deletedAt: timestamp },
-  } as SyncRecord);
-}
 
 /** Replaces `local` with `merged`, keeping its timestamps. No access rule applies. */
 export async function saveMergedRecord(
@@ -47,50 +22,66 @@ export async function saveMergedRecord(
   local: SyncRecord | null,
   merged: SyncRecord,
 ): Promise<void> {
-  if (local) await updateRow(transaction, local, merged);
-  else await insertRow(transaction, merged);
-  await markRequiredFiles(transaction, local, merged);
+  if (!local) return insertRow(transaction, merged);
+  await updateRow(transaction, local, merged);
+  await keepLosingStory(transaction, local, merged);
 }
 
-async function insertRow({ db, reportChange }: Transaction, record: SyncRecord): Promise<void> {
+async function insertRow(
+  { db, now, reportChange }: Transaction,
+  record: SyncRecord,
+): Promise<void> {
   const { table, id } = record;
   const row = {
     id,
     ...pick(record.fields, SYNCED_FIELDS[table]),
-    ...getTimestampColumns(record),
+    ...getRetentionColumn(record, now),
     ...getInitialDerivedColumns(record),
+    fieldUpdatedAt: pick(record.fieldUpdatedAt, SYNCED_FIELDS[table]),
+    updatedAt: now,
   };
   await db.insert(RECORD_TABLES[table]).values(row as RecordTypes[RecordTable]);
   reportChange({ table, id });
 }
 
 async function updateRow(
-  { db, reportChange }: Transaction,
+  { db, now, reportChange }: Transaction,
   local: SyncRecord,
   merged: SyncRecord,
 ): Promise<void> {
-  const { table, id } = merged;
-  const timestampColumns = getTimestampColumns(merged);
-  const changedFields = SYNCED_FIELDS[table].filter(
+  const { table: tableName, id } = merged;
+  const fieldUpdatedAt = pick(merged.fieldUpdatedAt, SYNCED_FIELDS[tableName]);
+  const changedFields = SYNCED_FIELDS[tableName].filter(
     (field) => !isEqual(local.fields[field], merged.fields[field]),
   );
-  const hasSameTimestamps = isEqual(local.fieldUpdatedAt, timestampColumns.fieldUpdatedAt);
-  if (changedFields.length === 0 && hasSameTimestamps) return;
+  if (changedFields.length === 0 && isEqual(local.fieldUpdatedAt, fieldUpdatedAt)) return;
 
+  const changesDeletion = DELETION_FIELDS.some((field) => changedFields.includes(field));
   const columns = {
     ...pick(merged.fields, changedFields),
+    ...(changesDeletion && getRetentionColumn(merged, now)),
+    ...getFormerProfileColumn(local, merged),
     ...getChangedDerivedColumns(merged, changedFields),
   };
+  const table = RECORD_TABLES[tableName];
   await db
-    .update(RECORD_TABLES[table])
-    .set({ ...columns, ...timestampColumns } as Partial<RecordTypes[RecordTable]>)
-    .where(eq(RECORD_TABLES[table].id, id));
-  reportChange(describeUpdate(table, columns, id));
+    .update(table)
+    .set({ ...columns, fieldUpdatedAt, updatedAt: sql`max(${now}, ${table.updatedAt} + 1)` })
+    .where(eq(table.id, id));
+  reportChange(describeUpdate(tableName, columns, id));
 }
 
-function getTimestampColumns(record: SyncRecord): Pick<Drawing, 'fieldUpdatedAt' | 'updatedAt'> {
-  const fieldUpdatedAt = pick(record.fieldUpdatedAt, SYNCED_FIELDS[record.table]);
-  return { fieldUpdatedAt, updatedAt: Math.max(0, ...Object.values(fieldUpdatedAt)) };
+/** A deletion from elsewhere gets its whole retention here, counted from its arrival. */
+function getRetentionColumn(record: SyncRecord, now: number): Partial<Pick<Drawing, 'retention'>> {
+  if (isPurged(record)) return {};
+  return { retention: record.fields.deleted ? startRetention(now) : null };
+}
+
+function getFormerProfileColumn(local: SyncRecord, merged: SyncRecord): Partial<Artist> {
+  const erasesName =
+    local.fields.name !== ERASED_PROFILE.name && merged.fields.name === ERASED_PROFILE.name;
+  if (local.table !== 'artists' || !erasesName) return {};
+  return { formerProfile: pick(local.fields, ['name', 'birthday']) };
 }
 
 /** Until the page is rendered, its placeholder has the proportions of the rotated original. */

@@ -1,17 +1,9 @@
 import { union } from 'es-toolkit/array';
-import { pick } from 'es-toolkit/object';
+import { omit, pick } from 'es-toolkit/object';
 
-import { getFieldTimestamp, PURGED_VALUES } from '@/lib/database/syncedFields';
+import { getFieldGroup, getLatestTimestamp } from '@/lib/database/syncedFields';
 
-import { isPurged, type SyncRecord } from '../schema';
-
-export const DELETION_FIELDS: ('deleted' | 'deletedAt')[] = ['deleted', 'deletedAt'];
-
-/** The fields of a group are valid only together, so all of them come from the same side. */
-const FIELD_GROUPS = [['avatarKind', 'avatarRef'], ['drawnAt', 'drawnPrecision'], DELETION_FIELDS];
-
-/** The fields that a purge writes. */
-const PURGE_FIELDS = ['purgedAt', ...Object.keys(PURGED_VALUES)];
+import { isPurged, omitPurge, PURGE_FIELDS, type SyncRecord } from '../schema';
 
 /** Returns the later value of each field. The order of the arguments has no effect. */
 export function mergeRecords(first: SyncRecord, second: SyncRecord): SyncRecord {
@@ -23,35 +15,36 @@ export function mergeRecords(first: SyncRecord, second: SyncRecord): SyncRecord 
   return {
     ...first,
     fields: { ...first.fields, ...pick(second.fields, secondFieldNames) },
-    fieldUpdatedAt: { ...first.fieldUpdatedAt, ...pick(second.fieldUpdatedAt, secondFieldNames) },
+    fieldUpdatedAt: {
+      ...omit(first.fieldUpdatedAt, secondFieldNames),
+      ...pick(second.fieldUpdatedAt, secondFieldNames),
+    },
   } as SyncRecord;
 }
 
-function selectSource(first: SyncRecord, second: SyncRecord, fieldName: string): SyncRecord {
-  if (isPurged(first) !== isPurged(second) && PURGE_FIELDS.includes(fieldName)) {
-    return isPurged(first) ? resolvePurge(first, second) : resolvePurge(second, first);
-  }
-  return selectLaterRecord(first, second, fieldName);
+/** Returns what this device stores. Only its own purge erases content that it holds. */
+export function mergeIntoLocal(local: SyncRecord, incoming: SyncRecord): SyncRecord {
+  return mergeRecords(local, isPurged(local) ? incoming : omitPurge(incoming));
 }
 
 /**
  * A purge completes one deletion, so its own time is irrelevant: it stands exactly when that
- * deletion does. A restore therefore keeps its text however late another device purged.
+ * deletion does. An undeletion therefore keeps its text however late another device purged.
  */
-function resolvePurge(purged: SyncRecord, unpurged: SyncRecord): SyncRecord {
+function selectSource(first: SyncRecord, second: SyncRecord, fieldName: string): SyncRecord {
+  if (isPurged(first) === isPurged(second) || !PURGE_FIELDS.includes(fieldName)) {
+    return selectLaterRecord(first, second, fieldName);
+  }
+  const [purged, unpurged] = isPurged(first) ? [first, second] : [second, first];
   return selectLaterRecord(purged, unpurged, 'deleted');
 }
 
 /** Settles equal timestamps by comparing values, and returns `first` if those are equal too. */
 function selectLaterRecord(first: SyncRecord, second: SyncRecord, fieldName: string): SyncRecord {
-  const group = FIELD_GROUPS.find((fieldNames) => fieldNames.includes(fieldName)) ?? [fieldName];
+  const group = getFieldGroup(fieldName);
   const timeDifference = getLatestTimestamp(first, group) - getLatestTimestamp(second, group);
   if (timeDifference !== 0) return timeDifference > 0 ? first : second;
   return serializeValues(first, group) >= serializeValues(second, group) ? first : second;
-}
-
-function getLatestTimestamp(record: SyncRecord, fieldNames: string[]): number {
-  return Math.max(...fieldNames.map((fieldName) => getFieldTimestamp(record, fieldName)));
 }
 
 function serializeValues(record: SyncRecord, fieldNames: string[]): string {

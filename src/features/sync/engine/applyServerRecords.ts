@@ -1,46 +1,40 @@
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { isEqual } from 'es-toolkit/predicate';
 
 import { listArtists } from '@/features/artists';
 import {
   deleteEmptyDuplicateArtists,
   findSyncRecord,
-  getRecordKey,
   isPurged,
-  markObsoleteFiles,
+  keepLosingStory,
+  mergeIntoLocal,
   mergeRecords,
   parsePayload,
-  relinkVoiceNotes,
   saveMergedRecord,
   type SyncRecord,
 } from '@/features/records';
-import { serverRecords, syncQueue } from '@/lib/database/schema/sync';
+import { syncQueue } from '@/lib/database/schema/sync';
+import { getRecordKey, purgeStoredPayloads } from '@/lib/database/syncTables';
 import type { ReadContext, Transaction } from '@/lib/database/types';
-import { hasDocumentFile } from '@/lib/files/documentFiles';
-import type { FileStore } from '@/lib/services/fileStore';
-import type { ServerRecord } from '@/lib/services/syncStore';
+import type { RecordChange, ServerRecord } from '@/lib/services/syncStore';
 
-/** Returns the last known server state of those of `keys` that have one. */
-export async function readServerRecords(
-  { db }: ReadContext,
-  keys: string[],
-): Promise<Map<string, ServerRecord>> {
-  if (keys.length === 0) return new Map();
-  const rows = await db.select().from(serverRecords).where(inArray(serverRecords.key, keys));
-  return new Map(rows.map((row) => [row.key, row]));
-}
+import { updateFileUsage } from './fileUsage';
+import { readServerRecords, saveServerRecord } from './serverRecords';
 
 /**
  * Merges the server's current state of `records` into the database. A pulled record, a conflict
- * and an acknowledgement are all handled alike: the record stays in the queue exactly when the
- * result differs from the server's copy, as it does after an edit made during a push.
+ * and the acknowledgement of one of `sentChanges` are all handled alike.
  */
 export async function applyServerRecords(
   transaction: Transaction,
-  files: FileStore,
   records: ServerRecord[],
+  sentChanges: RecordChange[] = [],
 ): Promise<void> {
-  const mergedRecords: SyncRecord[] = [];
+  const knownRecords = await readServerRecords(
+    transaction,
+    records.map(({ key }) => key),
+  );
+  const seenRecords = [...knownRecords.values(), ...sentChanges];
   const addedArtistIds: string[] = [];
 
   for (const serverRecord of records) {
@@ -49,50 +43,39 @@ export async function applyServerRecords(
     if (!remote) continue;
 
     const local = await findSyncRecord(transaction, remote.table, remote.id);
-    const merged = local ? await mergeWithServer(files, local, remote) : remote;
+    const merged = local ? mergeIntoLocal(local, remote) : remote;
     await saveMergedRecord(transaction, local, merged);
-    await dequeueRecord(transaction, merged);
-    if (isEqual(merged, remote)) await markObsoleteFiles(transaction, merged);
-    else await enqueueRecord(transaction, merged);
+    if (!hasSeenStory(remote, seenRecords)) await keepLosingStory(transaction, remote, merged);
+    if (isPurged(merged) && !isPurged(remote)) await purgeStoredPayloads(transaction, [remote.id]);
+    await scheduleTransfers(transaction, merged, remote);
 
-    mergedRecords.push(merged);
     if (!local && merged.table === 'artists') addedArtistIds.push(merged.id);
   }
 
-  await relinkVoiceNotes(transaction, mergedRecords);
   if (addedArtistIds.length > 0) {
     const localOnlyIds = await listLocalOnlyArtistIds(transaction);
     await deleteEmptyDuplicateArtists(transaction, { localOnlyIds, addedIds: addedArtistIds });
   }
 }
 
-/**
- * Once a purge has reached iCloud, the original there can be deleted at any moment. Only a device
- * that has its own copy to upload can therefore revert the purge.
- */
-async function mergeWithServer(
-  files: FileStore,
-  local: SyncRecord,
-  remote: SyncRecord,
-): Promise<SyncRecord> {
-  const isPurgeFinal =
-    remote.table === 'drawings' &&
-    isPurged(remote) &&
-    !(await hasDocumentFile(files, remote.fields.originalPath));
-  return isPurgeFinal ? remote : mergeRecords(local, remote);
+/** If this device has had the story of `remote`, a different one here is an edit and no conflict. */
+function hasSeenStory(remote: SyncRecord, seenRecords: RecordChange[]): boolean {
+  return seenRecords
+    .filter(({ key }) => key === getRecordKey(remote.table, remote.id))
+    .some(({ key, payload }) => parsePayload(key, payload)?.fields.note === remote.fields.note);
 }
 
-async function saveServerRecord(
-  { db, reportChange }: Transaction,
-  { key, payload, version }: ServerRecord,
-  isReadable: boolean,
+/** Keeps `local` in the queue exactly when a push would change `remote`, and schedules its files. */
+async function scheduleTransfers(
+  transaction: Transaction,
+  local: SyncRecord,
+  remote: SyncRecord,
 ): Promise<void> {
-  const columns = { payload, version, isReadable };
-  await db
-    .insert(serverRecords)
-    .values({ key, ...columns })
-    .onConflictDoUpdate({ target: serverRecords.key, set: columns });
-  reportChange({ table: 'serverRecords' });
+  const outgoing = mergeRecords(local, remote);
+  const isSaved = isEqual(outgoing, remote);
+  await dequeueRecord(transaction, local);
+  if (!isSaved) await enqueueRecord(transaction, local);
+  await updateFileUsage(transaction, outgoing, isSaved);
 }
 
 async function dequeueRecord({ db }: Transaction, { table, id }: SyncRecord): Promise<void> {

@@ -3,10 +3,10 @@ import { isNotNull, ne } from 'drizzle-orm';
 import { undeleteArtistsWithDrawings } from '@/features/records';
 import { syncFiles } from '@/lib/database/schema/sync';
 import type { Transaction } from '@/lib/database/types';
-import type { FileStore } from '@/lib/services/fileStore';
 import { type ChangePage, hasErrorCode } from '@/lib/services/syncStore';
 
-import { applyServerRecords, readServerRecords } from './applyServerRecords';
+import { applyServerRecords } from './applyServerRecords';
+import { readServerRecords } from './serverRecords';
 import { sendRequest, type SyncSession } from './syncSession';
 import { clearServerState, readSyncState, updateSyncState } from './syncState';
 
@@ -22,14 +22,14 @@ export async function pullRecords(session: SyncSession): Promise<void> {
 }
 
 async function pullPages(session: SyncSession): Promise<void> {
-  const { database, files } = session.services;
+  const { database } = session.services;
 
   let hasMore = true;
   while (hasMore) {
     const { changeToken, outcome } = await database.read(readSyncState);
     const page = await sendRequest(session, (syncStore) => syncStore.pullChanges(changeToken));
     await database.write(async (transaction) => {
-      await applyPage(transaction, files, page);
+      await applyPage(transaction, page);
       // iCloud has answered, so the status must stop showing the previous run's failure.
       if (outcome !== 'success') await updateSyncState(transaction, { outcome: null });
     }, 'sync');
@@ -38,11 +38,7 @@ async function pullPages(session: SyncSession): Promise<void> {
 }
 
 /** The token commits with the rows, so a crash cannot skip a page. */
-async function applyPage(
-  transaction: Transaction,
-  files: FileStore,
-  page: ChangePage,
-): Promise<void> {
+async function applyPage(transaction: Transaction, page: ChangePage): Promise<void> {
   const keys = page.records.map(({ key }) => key);
   const knownRecords = await readServerRecords(transaction, keys);
   // A skipped record can have a newer version. The conflict at its next push then stores that.
@@ -50,7 +46,7 @@ async function applyPage(
     ({ key, payload }) => knownRecords.get(key)?.payload !== payload,
   );
 
-  await applyServerRecords(transaction, files, changedRecords);
+  await applyServerRecords(transaction, changedRecords);
   await setCloudPresence(transaction, page.uploadedPaths, true);
   await setCloudPresence(transaction, page.deletedPaths, false);
   // On an earlier page, the deletions of the artist's drawings could still follow.

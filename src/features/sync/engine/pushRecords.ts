@@ -1,12 +1,14 @@
 import { eq, gt } from 'drizzle-orm';
 import { isEqual } from 'es-toolkit/predicate';
 
-import { findSyncRecord, getRecordKey, mergeRecords, parsePayload } from '@/features/records';
+import { findSyncRecord, mergeRecords, parsePayload } from '@/features/records';
 import { serverRecords, syncQueue } from '@/lib/database/schema/sync';
+import { getRecordKey } from '@/lib/database/syncTables';
 import type { ReadContext } from '@/lib/database/types';
 import type { PushResult, RecordChange, ServerRecord } from '@/lib/services/syncStore';
 
-import { applyServerRecords, readServerRecords } from './applyServerRecords';
+import { applyServerRecords } from './applyServerRecords';
+import { readServerRecords } from './serverRecords';
 import { sendRequest, type SyncSession } from './syncSession';
 
 /** CloudKit accepts about 400 records and 2 MB in one request. */
@@ -24,14 +26,14 @@ interface Batch {
  * merged result. A rejected record stays at its index for the next run.
  */
 export async function pushRecords(session: SyncSession): Promise<void> {
-  const { database, files } = session.services;
+  const { database } = session.services;
 
   let batch = await database.read((context) => readBatch(context, 0));
   while (batch) {
     const { changes, unchangedRecords, lastSequence } = batch;
     const { records, failures } = await sendChanges(session, changes);
     await database.write(
-      (transaction) => applyServerRecords(transaction, files, [...unchangedRecords, ...records]),
+      (transaction) => applyServerRecords(transaction, [...unchangedRecords, ...records], changes),
       'sync',
     );
     await handleFailures(session, failures);

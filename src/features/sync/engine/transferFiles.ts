@@ -1,11 +1,13 @@
 import { and, eq, getTableColumns, gt, type SQL, sql } from 'drizzle-orm';
 
 import { renderIfOutdated } from '@/features/drawings';
+import { isFileRequired } from '@/features/records';
 import { type SyncFile, syncFiles } from '@/lib/database/schema/sync';
 import { addDocumentFile, hasDocumentFile } from '@/lib/files/documentFiles';
 import { hasErrorCode, SyncStoreError } from '@/lib/services/syncStore';
 import { StorageFullError } from '@/shared/errors';
 
+import { hasCompleteFile, markChangedFiles } from './fileChecks';
 import { assertNotAborted, sendRequest, SyncBlockedError, type SyncSession } from './syncSession';
 
 const BATCH_SIZE = 100;
@@ -23,8 +25,9 @@ export function deleteObsoleteFiles(session: SyncSession): Promise<void> {
   return processPendingFiles(session, eq(syncFiles.usage, 'obsolete'), deleteFile);
 }
 
-export function uploadFiles(session: SyncSession): Promise<void> {
-  return processPendingFiles(session, and(IS_REQUIRED, eq(syncFiles.isInCloud, false)), uploadFile);
+export async function uploadFiles(session: SyncSession): Promise<void> {
+  await markChangedFiles(session);
+  await processPendingFiles(session, and(IS_REQUIRED, eq(syncFiles.isInCloud, false)), uploadFile);
 }
 
 export function downloadFiles(session: SyncSession): Promise<void> {
@@ -36,8 +39,6 @@ export function downloadFiles(session: SyncSession): Promise<void> {
 }
 
 async function deleteFile(session: SyncSession, { path, isInCloud }: SyncFile): Promise<boolean> {
-  const { files } = session.services;
-  await files.deleteFile(files.getDocumentUri(path));
   try {
     if (isInCloud) await sendRequest(session, (syncStore) => syncStore.deleteFile(path));
   } catch (error) {
@@ -47,24 +48,24 @@ async function deleteFile(session: SyncSession, { path, isInCloud }: SyncFile): 
 }
 
 /** A file that this device lacks becomes pending again when another device uploads it. */
-async function uploadFile(session: SyncSession, { path }: SyncFile): Promise<boolean> {
+async function uploadFile(session: SyncSession, { path, byteCount }: SyncFile): Promise<boolean> {
   const { files } = session.services;
-  if (!(await hasDocumentFile(files, path))) return false;
+  if (!(await hasCompleteFile(files, path, byteCount))) return false;
 
   const sourceUri = files.getDocumentUri(path);
   try {
     await sendRequest(session, (syncStore) => syncStore.uploadFile(path, sourceUri));
     return true;
   } catch (error) {
-    // The user can delete a voice note or replace an avatar during its upload.
+    // The user can purge a drawing or replace an avatar during the upload.
     if (await hasDocumentFile(files, path)) throw error;
     return false;
   }
 }
 
-async function downloadFile(session: SyncSession, { path }: SyncFile): Promise<boolean> {
+async function downloadFile(session: SyncSession, { path, byteCount }: SyncFile): Promise<boolean> {
   const { files } = session.services;
-  if (await hasDocumentFile(files, path)) return true;
+  if (await hasCompleteFile(files, path, byteCount)) return true;
   if ((await files.getFreeByteCount()) < RESERVED_BYTE_COUNT) throw new StorageFullError();
 
   try {
@@ -120,16 +121,23 @@ async function processFile(
   file: SyncFile,
   transferFile: FileTransfer,
 ): Promise<void> {
+  const { database, files } = session.services;
+  const { path, recordId } = file;
+  const uri = files.getDocumentUri(path);
   const isInCloud = await transferFile(session, file);
-  if (file.recordId !== null) await renderIfOutdated(session.services, file.recordId);
+  const byteCount = Math.max(file.byteCount ?? 0, (await files.getFileSize(uri)) ?? 0) || null;
+  if (recordId !== null) await renderIfOutdated(session.services, recordId);
 
-  await session.services.database.write(async ({ db, reportChange }) => {
-    await db
+  await database.write(async (transaction) => {
+    // `file.usage` can be outdated by now, so the current records decide what this device keeps.
+    const isUnused = recordId !== null && !(await isFileRequired(transaction, path, recordId));
+    if (isUnused) await files.deleteFile(uri);
+    await transaction.db
       .update(syncFiles)
-      .set({ isInCloud, isPending: false })
-      .where(eq(syncFiles.path, file.path));
-    reportChange({ table: 'syncFiles', fields: ['isInCloud', 'isPending'] });
-  });
+      .set({ isInCloud, isPending: false, byteCount })
+      .where(eq(syncFiles.path, path));
+    transaction.reportChange({ table: 'syncFiles', fields: ['isInCloud', 'isPending'] });
+  }, 'sync');
 }
 
 function affectsEveryFile(error: unknown): boolean {

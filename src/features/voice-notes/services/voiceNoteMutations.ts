@@ -1,10 +1,9 @@
 import { getEditableDrawings } from '@/features/drawings';
 import { assertPremium, readAccess } from '@/features/premium';
 import { findRecord, insertRecord, updateRecord } from '@/lib/database/records';
-import type { VoiceNote } from '@/lib/database/schema/records';
+import type { Drawing } from '@/lib/database/schema/records';
 import type { Transaction } from '@/lib/database/types';
 import { commitWithFiles } from '@/lib/files/commitWithFiles';
-import { deleteUnusedFiles } from '@/lib/files/deleteUnusedFiles';
 import { getStagingUri } from '@/lib/files/staging';
 import type { Services } from '@/lib/services/types';
 
@@ -21,42 +20,31 @@ export async function saveVoiceNote(
   const stagedUri = getStagingUri(services.files, `${id}.m4a`);
   await services.files.copyFile(uri, stagedUri);
 
-  const replacedNote = await commitWithFiles(
-    services,
-    [{ stagedUri, path }],
-    async (transaction) => {
-      assertPremium(await readAccess(transaction), 'voiceNote');
-      const createdAt = transaction.now;
-      const fields = { id, drawingId, path, durationMs, createdAt, deleted: false };
-      await insertRecord(transaction, 'voiceNotes', fields);
-      return replaceVoiceNote(transaction, drawingId, id);
-    },
-  );
-  if (replacedNote) await deleteAudioFile(services, replacedNote);
+  await commitWithFiles(services, [{ stagedUri, path }], async (transaction) => {
+    assertPremium(await readAccess(transaction), 'voiceNote');
+    const [drawing] = await getEditableDrawings(transaction, [drawingId]);
+    const fields = { id, drawingId, path, durationMs, createdAt: transaction.now, deleted: false };
+    await insertRecord(transaction, 'voiceNotes', fields);
+    await replaceVoiceNote(transaction, drawing, id);
+  });
 }
 
-export async function deleteVoiceNote(services: Services, drawingId: string): Promise<void> {
-  const deletedNote = await services.database.write((transaction) =>
-    replaceVoiceNote(transaction, drawingId, null),
-  );
-  if (deletedNote) await deleteAudioFile(services, deletedNote);
+export function deleteVoiceNote({ database }: Services, drawingId: string): Promise<void> {
+  return database.write(async (transaction) => {
+    const [drawing] = await getEditableDrawings(transaction, [drawingId]);
+    await replaceVoiceNote(transaction, drawing, null);
+  });
 }
 
-/** Sets the drawing's `voiceNoteId`, then tombstones and returns its previous note, if any. */
-async function replaceVoiceNote(
+/** Sets `drawing.voiceNoteId` and deletes the previous note, which stays as an earlier version. */
+export async function replaceVoiceNote(
   transaction: Transaction,
-  drawingId: string,
+  drawing: Drawing,
   voiceNoteId: string | null,
-): Promise<VoiceNote | null> {
-  const [drawing] = await getEditableDrawings(transaction, [drawingId]);
+): Promise<void> {
   await updateRecord(transaction, 'drawings', drawing, { voiceNoteId });
-  if (drawing.voiceNoteId === null) return null;
+  if (drawing.voiceNoteId === null) return;
 
   const previousNote = await findRecord(transaction, 'voiceNotes', drawing.voiceNoteId);
   if (previousNote) await updateRecord(transaction, 'voiceNotes', previousNote, { deleted: true });
-  return previousNote;
-}
-
-function deleteAudioFile({ files }: Services, { path }: VoiceNote): Promise<void> {
-  return deleteUnusedFiles(files, [files.getDocumentUri(path)]);
 }

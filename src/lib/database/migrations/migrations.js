@@ -1,9 +1,11 @@
+// This file is required for Expo/React Native SQLite migrations - https://orm.drizzle.team/quick-sqlite/expo
+
 import journal from './meta/_journal.json';
 import m0000 from './0000_create_tables.sql';
 import m0001 from './0001_insert_single_rows.sql';
 import m0002 from './0002_create_sync_triggers.sql';
-import m0003 from './0003_add_version_2_columns.sql';
-import m0004 from './0004_upgrade_version_1_rows.sql';
+import m0003 from './0003_add_columns.sql';
+import m0004 from './0004_upgrade_version_1_data.sql';
 
   export default {
     journal,

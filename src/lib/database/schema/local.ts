@@ -11,6 +11,8 @@ export const settings = sqliteTable('settings', {
   activeArtistId: text(),
   syncEnabled: integer({ mode: 'boolean' }).notNull().default(false),
   lastSyncAt: integer(),
+  /** The version of `normalizeSearchText` that wrote the stored `searchText` values. */
+  searchTextVersion: integer().notNull().default(1),
 });
 
 export const entitlement = sqliteTable('entitlement', {

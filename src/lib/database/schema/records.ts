@@ -102,6 +102,8 @@ export const drawings = sqliteTable(
       table.id,
       table.favorite,
       table.needsReview,
+      table.drawnAt,
+      table.drawnPrecision,
       table.searchText,
       table.imagePath,
     ),

@@ -1,3 +1,5 @@
+ALTER TABLE `settings` DROP COLUMN `widgetDay`;--> statement-breakpoint
+ALTER TABLE `settings` DROP COLUMN `widgetDrawingId`;--> statement-breakpoint
 -- Pins each saved date as this device shows it. The timestamp 1 outranks a record without the field.
 UPDATE `drawings`
 SET `savedOn` = date(`savedAt` / 1000, 'unixepoch', 'localtime'),
@@ -8,7 +10,7 @@ DELETE FROM `server_records`;--> statement-breakpoint
 UPDATE `sync_files` SET `isInCloud` = false, `isPending` = `usage` IS NOT NULL;--> statement-breakpoint
 UPDATE `sync_state` SET `changeToken` = NULL;
 --> statement-breakpoint
--- Version 1 could leave a drawing purged but not deleted. This undeletes it, as `repairRecord` does.
+-- Version 1 could leave a drawing purged but not deleted. This undeletes it, as `omitInvalidPurge` does.
 UPDATE `drawings`
 SET `purgedAt` = NULL,
 	`fieldUpdatedAt` = json_set(

@@ -1,0 +1,50 @@
+import { and, eq, gt } from 'drizzle-orm';
+
+import { syncFiles } from '@/lib/database/schema/sync';
+import { requestFileCheck } from '@/lib/database/syncTables';
+import type { FileStore } from '@/lib/services/fileStore';
+
+import type { SyncSession } from './syncSession';
+import { readSyncState, updateSyncState } from './syncState';
+
+/** Keeps a run short however many drawings there are. */
+const FILES_PER_RUN = 100;
+
+/** Files never change, so one that is empty or shorter than `byteCount` has been truncated. */
+export async function hasCompleteFile(
+  files: FileStore,
+  path: string,
+  byteCount: number | null,
+): Promise<boolean> {
+  const fileSize = await files.getFileSize(files.getDocumentUri(path));
+  return fileSize !== null && fileSize >= (byteCount ?? 1);
+}
+
+/**
+ * Schedules a transfer for each file that only one of this device and iCloud still has whole. Each
+ * run continues after the last path of the previous one.
+ */
+export async function markChangedFiles({
+  services: { database, files },
+}: SyncSession): Promise<void> {
+  const { lastCheckedPath } = await database.read(readSyncState);
+  const batch = await database.read(({ db }) =>
+    db
+      .select()
+      .from(syncFiles)
+      .where(and(eq(syncFiles.usage, 'required'), gt(syncFiles.path, lastCheckedPath)))
+      .orderBy(syncFiles.path)
+      .limit(FILES_PER_RUN),
+  );
+
+  const changedPaths: string[] = [];
+  for (const { path, byteCount, isInCloud } of batch) {
+    if (isInCloud !== (await hasCompleteFile(files, path, byteCount))) changedPaths.push(path);
+  }
+  await database.write(async (transaction) => {
+    for (const path of changedPaths) await requestFileCheck(transaction, path);
+    await updateSyncState(transaction, {
+      lastCheckedPath: batch.at(FILES_PER_RUN - 1)?.path ?? '',
+    });
+  }, 'sync');
+}
