@@ -1,4 +1,4 @@
-import { omit, pick } from 'es-toolkit/object';
+import { pick } from 'es-toolkit/object';
 import { z } from 'zod';
 
 import { findRecord, type RecordTable, type RecordTypes } from '@/lib/database/records';
@@ -12,6 +12,7 @@ import {
   timestampSchema,
 } from '@/lib/database/syncedFields';
 import { getRecordKey } from '@/lib/database/syncTables';
+import { createFieldTimestamps } from '@/lib/database/timestamps';
 import type { ReadContext } from '@/lib/database/types';
 
 // The record format of iCloud and of backups. A loose object keeps a newer version's fields.
@@ -36,11 +37,20 @@ const storedRecordSchema = z.discriminatedUnion('table', [
 export type SyncRecord = z.infer<typeof storedRecordSchema>;
 
 export const syncRecordSchema = storedRecordSchema
-  .transform(alignDrawnPrecision)
+  .transform(normalizeTimestamps)
   .transform(omitInvalidPurge);
 
 /** The fields that a purge writes. */
 export const PURGE_FIELDS = ['purgedAt', ...Object.keys(PURGED_VALUES)];
+
+/** Gives every known field a timestamp, so that equal records are also structurally equal. */
+function normalizeTimestamps(record: SyncRecord): SyncRecord {
+  const fieldUpdatedAt = {
+    ...createFieldTimestamps(SYNCED_FIELDS[record.table], 0),
+    ...record.fieldUpdatedAt,
+  };
+  return alignDrawnPrecision({ ...record, fieldUpdatedAt });
+}
 
 /**
  * Gives `drawnPrecision` the timestamp of `drawnAt`. A version 1 device writes an exact `drawnAt`
@@ -78,7 +88,7 @@ export function parsePayload(key: string, payload: string): SyncRecord | null {
 export function toSyncRecord(table: RecordTable, row: RecordTypes[RecordTable]): SyncRecord {
   const fields = pick(row as Record<string, unknown>, SYNCED_FIELDS[table]);
   const { id, fieldUpdatedAt } = row;
-  return alignDrawnPrecision({ table, id, fields, fieldUpdatedAt } as SyncRecord);
+  return normalizeTimestamps({ table, id, fields, fieldUpdatedAt } as SyncRecord);
 }
 
 export async function findSyncRecord(
@@ -100,6 +110,6 @@ export function omitPurge(record: SyncRecord): SyncRecord {
   return {
     ...record,
     fields: { ...record.fields, purgedAt: null },
-    fieldUpdatedAt: omit(record.fieldUpdatedAt, PURGE_FIELDS),
+    fieldUpdatedAt: { ...record.fieldUpdatedAt, ...createFieldTimestamps(PURGE_FIELDS, 0) },
   };
 }

@@ -7,7 +7,7 @@ import { startRetention } from './retention';
 import { artists, drawings, voiceNotes } from './schema/records';
 import type { Artist, Drawing, VoiceNote } from './schema/records';
 import { ERASED_PROFILE, getFieldGroup, getLatestTimestamp, SYNCED_FIELDS } from './syncedFields';
-import { getNextTimestamp } from './timestamps';
+import { createFieldTimestamps, getNextTimestamp } from './timestamps';
 import type { ReadContext, Transaction } from './types';
 
 export const RECORD_TABLES = { artists, drawings, voiceNotes };
@@ -129,8 +129,4 @@ function getUpdatedColumns(
     updatedAt: Math.max(now, record.updatedAt + 1),
     fieldUpdatedAt: { ...record.fieldUpdatedAt, ...timestamps },
   };
-}
-
-function createFieldTimestamps(fields: string[], timestamp: number): Record<string, number> {
-  return Object.fromEntries(fields.map((field) => [field, timestamp]));
 }

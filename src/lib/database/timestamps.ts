@@ -18,3 +18,7 @@ export function getNextTimestamp(previousTimestamp: number, now: number): number
     ? timestamp + GENERATION_SIZE
     : Math.max(timestamp, previousTimestamp + 1);
 }
+
+export function createFieldTimestamps(fields: string[], timestamp: number): Record<string, number> {
+  return Object.fromEntries(fields.map((field) => [field, timestamp]));
+}

@@ -1,12 +1,12 @@
 import { readAccess } from '@/features/premium';
 import { useServices } from '@/lib/services/context';
 import type { Services } from '@/lib/services/types';
-import { presentError, presentErrorWithRetry } from '@/shared/feedback/presentError';
-import { showToast } from '@/shared/feedback/toast';
+import { presentError } from '@/shared/feedback/presentError';
 import { commonStrings } from '@/shared/strings/common';
 import { deletionStrings } from '@/shared/strings/deletion';
 
 import { getEditableDrawings } from '../services/drawingMutations';
+import { offerUndo } from '../services/undo';
 import { deleteDrawings } from './deleteDrawings';
 import { undeleteDrawings } from './undeleteDrawings';
 
@@ -14,7 +14,9 @@ import { undeleteDrawings } from './undeleteDrawings';
  * The returned function confirms, deletes and offers Undo. It resolves to true if it deleted.
  * `onUndone` is called when Undo has undeleted the drawings.
  */
-export function useDeleteDrawings(onUndone?: () => void): (ids: string[]) => Promise<boolean> {
+export function useDeleteDrawings(
+  onUndone?: (ids: string[]) => void,
+): (ids: string[]) => Promise<boolean> {
   const services = useServices();
 
   return (ids) =>
@@ -27,7 +29,7 @@ export function useDeleteDrawings(onUndone?: () => void): (ids: string[]) => Pro
 async function deleteWithConfirmation(
   services: Services,
   ids: string[],
-  onUndone?: () => void,
+  onUndone?: (ids: string[]) => void,
 ): Promise<boolean> {
   // A read-only drawing opens the Paywall before the confirmation instead of after it.
   await services.database.read((context) => getEditableDrawings(context, ids.slice(0, 1)));
@@ -43,16 +45,9 @@ async function deleteWithConfirmation(
   if (!isConfirmed) return false;
 
   await deleteDrawings(services, ids);
-  showToast(deletionStrings.formatDeleted(ids.length), {
-    label: commonStrings.undo,
-    onPress: () => runUndo(services, ids, onUndone),
+  offerUndo(services, deletionStrings.formatDeleted(ids.length), async () => {
+    await undeleteDrawings(services, ids);
+    onUndone?.(ids);
   });
   return true;
-}
-
-function runUndo(services: Services, ids: string[], onUndone?: () => void): void {
-  undeleteDrawings(services, ids).then(
-    () => onUndone?.(),
-    (error) => presentErrorWithRetry(error, () => runUndo(services, ids, onUndone)),
-  );
 }

@@ -5,7 +5,7 @@ import { findRecord, updateRecord } from '@/lib/database/records';
 import { startRetention } from '@/lib/database/retention';
 import { DELETION_FIELDS, getFieldTimestamp } from '@/lib/database/syncedFields';
 import { requestFileCheck } from '@/lib/database/syncTables';
-import { getNextTimestamp } from '@/lib/database/timestamps';
+import { createFieldTimestamps, getNextTimestamp } from '@/lib/database/timestamps';
 import type { Transaction } from '@/lib/database/types';
 
 import { findSyncRecord, isPurged, type SyncRecord } from '../schema';
@@ -43,7 +43,10 @@ export async function revertPurge(transaction: Transaction, record: SyncRecord):
   await importRecord(transaction, {
     ...record,
     fields: { ...record.fields, deleted: true, deletedAt: transaction.now },
-    fieldUpdatedAt: { ...record.fieldUpdatedAt, deleted: timestamp, deletedAt: timestamp },
+    fieldUpdatedAt: {
+      ...record.fieldUpdatedAt,
+      ...createFieldTimestamps(DELETION_FIELDS, timestamp),
+    },
   } as SyncRecord);
 }
 

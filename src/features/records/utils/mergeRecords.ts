@@ -1,5 +1,5 @@
 import { union } from 'es-toolkit/array';
-import { omit, pick } from 'es-toolkit/object';
+import { pick } from 'es-toolkit/object';
 
 import { getFieldGroup, getLatestTimestamp } from '@/lib/database/syncedFields';
 
@@ -15,10 +15,7 @@ export function mergeRecords(first: SyncRecord, second: SyncRecord): SyncRecord 
   return {
     ...first,
     fields: { ...first.fields, ...pick(second.fields, secondFieldNames) },
-    fieldUpdatedAt: {
-      ...omit(first.fieldUpdatedAt, secondFieldNames),
-      ...pick(second.fieldUpdatedAt, secondFieldNames),
-    },
+    fieldUpdatedAt: { ...first.fieldUpdatedAt, ...pick(second.fieldUpdatedAt, secondFieldNames) },
   } as SyncRecord;
 }
 

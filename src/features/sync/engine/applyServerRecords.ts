@@ -23,19 +23,21 @@ import { readServerRecords, saveServerRecord } from './serverRecords';
 
 /**
  * Merges the server's current state of `records` into the database. A pulled record, a conflict
- * and the acknowledgement of one of `sentChanges` are all handled alike.
+ * and the acknowledgement of one of `sentChanges` are all handled alike. Returns the ids of the
+ * drawings that are new to this device.
  */
 export async function applyServerRecords(
   transaction: Transaction,
   records: ServerRecord[],
   sentChanges: RecordChange[] = [],
-): Promise<void> {
+): Promise<string[]> {
   const knownRecords = await readServerRecords(
     transaction,
     records.map(({ key }) => key),
   );
   const seenRecords = [...knownRecords.values(), ...sentChanges];
   const addedArtistIds: string[] = [];
+  const addedDrawingIds: string[] = [];
 
   for (const serverRecord of records) {
     const remote = parsePayload(serverRecord.key, serverRecord.payload);
@@ -50,12 +52,14 @@ export async function applyServerRecords(
     await scheduleTransfers(transaction, merged, remote);
 
     if (!local && merged.table === 'artists') addedArtistIds.push(merged.id);
+    if (!local && merged.table === 'drawings') addedDrawingIds.push(merged.id);
   }
 
   if (addedArtistIds.length > 0) {
     const localOnlyIds = await listLocalOnlyArtistIds(transaction);
     await deleteEmptyDuplicateArtists(transaction, { localOnlyIds, addedIds: addedArtistIds });
   }
+  return addedDrawingIds;
 }
 
 /** If this device has had the story of `remote`, a different one here is an edit and no conflict. */

@@ -1,5 +1,6 @@
 import { isNotNull, ne } from 'drizzle-orm';
 
+import { separateConcurrentBatches } from '@/features/drawings';
 import { undeleteArtistsWithDrawings } from '@/features/records';
 import { syncFiles } from '@/lib/database/schema/sync';
 import type { Transaction } from '@/lib/database/types';
@@ -23,13 +24,19 @@ export async function pullRecords(session: SyncSession): Promise<void> {
 
 async function pullPages(session: SyncSession): Promise<void> {
   const { database } = session.services;
+  const addedDrawingIds: string[] = [];
 
   let hasMore = true;
   while (hasMore) {
     const { changeToken, outcome } = await database.read(readSyncState);
     const page = await sendRequest(session, (syncStore) => syncStore.pullChanges(changeToken));
     await database.write(async (transaction) => {
-      await applyPage(transaction, page);
+      addedDrawingIds.push(...(await applyPage(transaction, page)));
+      // These rules span several records, and the pages of a pull are unordered.
+      if (!page.hasMore) {
+        await undeleteArtistsWithDrawings(transaction);
+        await separateConcurrentBatches(transaction, addedDrawingIds);
+      }
       // iCloud has answered, so the status must stop showing the previous run's failure.
       if (outcome !== 'success') await updateSyncState(transaction, { outcome: null });
     }, 'sync');
@@ -37,8 +44,8 @@ async function pullPages(session: SyncSession): Promise<void> {
   }
 }
 
-/** The token commits with the rows, so a crash cannot skip a page. */
-async function applyPage(transaction: Transaction, page: ChangePage): Promise<void> {
+/** Returns the added drawings' ids. The token commits with the rows, so a crash skips no page. */
+async function applyPage(transaction: Transaction, page: ChangePage): Promise<string[]> {
   const keys = page.records.map(({ key }) => key);
   const knownRecords = await readServerRecords(transaction, keys);
   // A skipped record can have a newer version. The conflict at its next push then stores that.
@@ -46,12 +53,11 @@ async function applyPage(transaction: Transaction, page: ChangePage): Promise<vo
     ({ key, payload }) => knownRecords.get(key)?.payload !== payload,
   );
 
-  await applyServerRecords(transaction, changedRecords);
+  const addedDrawingIds = await applyServerRecords(transaction, changedRecords);
   await setCloudPresence(transaction, page.uploadedPaths, true);
   await setCloudPresence(transaction, page.deletedPaths, false);
-  // On an earlier page, the deletions of the artist's drawings could still follow.
-  if (!page.hasMore) await undeleteArtistsWithDrawings(transaction);
   await updateSyncState(transaction, { changeToken: page.token });
+  return addedDrawingIds;
 }
 
 async function setCloudPresence(
