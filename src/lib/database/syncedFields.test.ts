@@ -1,7 +1,7 @@
 import { getTableColumns } from 'drizzle-orm';
 
 import { drawings } from './schema/records';
-import { PURGED_VALUES, SYNCED_FIELDS } from './syncedFields';
+import { DRAWING_DEFAULTS, PURGED_VALUES, SYNCED_FIELDS } from './syncedFields';
 
 test('a purge resets the title and the note', () => {
   expect(PURGED_VALUES).toMatchObject({ title: '', note: '' });
@@ -13,5 +13,5 @@ test('a migrated row and a record of an earlier release get the same defaults', 
     .filter((field) => columns[field].hasDefault)
     .map((field) => [field, columns[field].default]);
 
-  expect(PURGED_VALUES).toMatchObject(Object.fromEntries(columnDefaults));
+  expect(DRAWING_DEFAULTS).toMatchObject(Object.fromEntries(columnDefaults));
 });

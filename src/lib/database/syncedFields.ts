@@ -35,7 +35,7 @@ type SyncedShape<Row> = { [Field in Exclude<keyof Row, UnsyncedColumn>]: z.ZodTy
 
 /**
  * The fields that sync and backups carry. A field takes its default when a record lacks it, as the
- * records of an earlier release do, and when its drawing is purged.
+ * records of an earlier release do. `PURGED_VALUES` derives from the defaults too.
  */
 export const SYNCED_SHAPES = {
   artists: {
@@ -97,7 +97,7 @@ const FIELD_GROUPS: string[][] = [
   DELETION_FIELDS,
 ];
 
-const DRAWING_DEFAULTS = z.object(SYNCED_SHAPES.drawings).partial().parse({});
+export const DRAWING_DEFAULTS = z.object(SYNCED_SHAPES.drawings).partial().parse({});
 
 /**
  * What a purge writes. The omitted fields say nothing about the family, and a version 1 device

@@ -9,6 +9,8 @@ import { showToast } from '@/shared/feedback/toast';
 import { commonStrings } from '@/shared/strings/common';
 import { deletionStrings } from '@/shared/strings/deletion';
 
+import { galleryQueryKeys } from '../queryKeys';
+
 interface DeletedDrawingActions {
   isPending: boolean;
   undeleteDrawings: (ids: string[]) => void;
@@ -21,6 +23,7 @@ export function useDeletedDrawingActions(onSuccess: () => void): DeletedDrawingA
   const artists = useArtists();
 
   const restoreMutation = useMutation({
+    mutationKey: galleryQueryKeys.bulkWrite,
     mutationFn: (ids: string[]) => undeleteDrawings(services, ids),
     onSuccess(artistIds) {
       const soleArtist = artists?.find(({ id }) => artistIds.every((artistId) => artistId === id));
@@ -32,6 +35,7 @@ export function useDeletedDrawingActions(onSuccess: () => void): DeletedDrawingA
   });
 
   const purgeMutation = useMutation({
+    mutationKey: galleryQueryKeys.bulkWrite,
     mutationFn: (ids: string[]) => purgeDrawings(services, ids),
     onSuccess(_result, ids) {
       showToast(deletionStrings.formatPurged(ids.length));
