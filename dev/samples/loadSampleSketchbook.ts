@@ -36,6 +36,7 @@ export async function loadSampleSketchbook(
         position: firstPosition + index,
         autoCorners: fileFields[index].corners,
         rotation: 0,
+        lightMode: 'clean',
         title,
         note,
         searchText: createSearchText({ title, note, ...override }),

@@ -96,7 +96,8 @@ describe('rotateDrawing', () => {
     await services.files.deleteFile(services.files.getDocumentUri(drawing.originalPath));
 
     await expect(rotateDrawing(services, id)).rejects.toMatchObject({
-      userMessage: 'This drawing hasn’t arrived from iCloud or your backup yet.',
+      userMessage:
+        'This picture isn’t on this device. Sync or a backup that has it will bring it here.',
     });
   });
 });

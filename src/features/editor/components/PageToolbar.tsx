@@ -1,15 +1,18 @@
 import Crop from 'lucide-react-native/icons/crop';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Share from 'lucide-react-native/icons/share';
+import Sun from 'lucide-react-native/icons/sun';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, useState } from 'react';
 
 import { openCropEditor } from '@/features/drawings';
 import { SharePageSheet } from '@/features/export';
+import { LightSheet } from '@/features/lighting';
 import type { Drawing } from '@/lib/database/schema/records';
 import { Toolbar, ToolbarButton } from '@/shared/components/Toolbar';
 import { commonStrings } from '@/shared/strings/common';
 import { pageDetailStrings } from '@/shared/strings/editor';
+import { lightStrings } from '@/shared/strings/lighting';
 
 interface PageToolbarProps {
   drawing: Drawing;
@@ -25,6 +28,7 @@ export function PageToolbar({
   onDelete,
 }: PageToolbarProps): ReactElement {
   const [isShareSheetOpen, setIsShareSheetOpen] = useState(false);
+  const [isLightSheetOpen, setIsLightSheetOpen] = useState(false);
   const hasImage = drawing.imagePath !== null;
 
   return (
@@ -35,6 +39,12 @@ export function PageToolbar({
           label={pageDetailStrings.recrop}
           disabled={!isEditable || !hasImage}
           onPress={() => openCropEditor(drawing.id)}
+        />
+        <ToolbarButton
+          icon={Sun}
+          label={lightStrings.title}
+          disabled={!isEditable || !hasImage}
+          onPress={() => setIsLightSheetOpen(true)}
         />
         <ToolbarButton
           icon={RotateCw}
@@ -56,6 +66,11 @@ export function PageToolbar({
           onPress={onDelete}
         />
       </Toolbar>
+      <LightSheet
+        drawing={drawing}
+        isOpen={isLightSheetOpen}
+        onClose={() => setIsLightSheetOpen(false)}
+      />
       <SharePageSheet
         drawing={drawing}
         isOpen={isShareSheetOpen}
