@@ -13,7 +13,8 @@ export const voiceNoteStrings = {
   formatRemainingTime: (time: string) => `${time} left`,
   recordAgain: 'Record again',
   replaceTitle: 'Record again?',
-  replaceMessage: 'The new recording will replace this voice note.',
+  replaceMessage:
+    'The new recording will replace this one, which stays in Earlier versions for 30 days.',
   replaceConfirm: 'Record',
   interruptedTitle: 'The recording was cut short',
   interruptedMessage: 'Which voice note do you want to keep? The other one can’t be brought back.',
@@ -21,7 +22,7 @@ export const voiceNoteStrings = {
   keepEarlier: 'The earlier one',
   delete: 'Delete voice note',
   deleteTitle: 'Delete this voice note?',
-  deleteMessage: 'The recording can’t be brought back. The drawing stays.',
+  deleteMessage: 'You can bring it back from Earlier versions for 30 days. The drawing stays.',
   pending: 'This voice note isn’t on this device. Sync or a backup that has it will bring it here.',
   deniedTitle: 'The microphone is off',
   deniedMessage: 'Allow the microphone in Settings to record voice notes.',

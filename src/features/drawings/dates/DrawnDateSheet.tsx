@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useArtist } from '@/features/artists';
@@ -31,6 +31,8 @@ interface DrawnDateSheetProps {
   onSelect: (drawnDate: DrawnDate) => void;
   /** Called after `onSelect`, and when the user dismisses the sheet. */
   onClose: () => void;
+  /** Shown above the form. */
+  children?: ReactNode;
 }
 
 /** Asks when drawings were made, as an age, a year, a month or a day. */
@@ -42,6 +44,7 @@ export function DrawnDateSheet({
   skipLabel,
   onSelect,
   onClose,
+  children,
 }: DrawnDateSheetProps): ReactElement | null {
   const artist = useArtist(artistId);
   if (!artist) return null;
@@ -58,6 +61,7 @@ export function DrawnDateSheet({
       hasDraggableContent
       onDismiss={onClose}
     >
+      {children}
       <DrawnDateForm artist={artist} initialDate={initialDate} onSubmit={handleSubmit} />
       {skipLabel !== undefined && (
         <TextButton label={skipLabel} onPress={() => onClose()} style={styles.skipButton} />
