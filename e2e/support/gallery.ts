@@ -7,7 +7,11 @@ const DAY_MS = 86_400_000;
 
 /** Returns the sample fields of a drawing that was deleted `dayCount` days ago. */
 export function createDeletedFields(dayCount: number) {
-  return { deleted: true, deletedAt: Date.now() - dayCount * DAY_MS };
+  return {
+    deleted: true,
+    deletedAt: Date.now() - dayCount * DAY_MS,
+    retention: { remainingMs: Math.max(30 - dayCount, 0) * DAY_MS, checkedAt: Date.now() },
+  };
 }
 
 export async function openGallery(app: App) {

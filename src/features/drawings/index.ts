@@ -14,7 +14,7 @@ export {
 export { DrawnDateSheet } from './dates/DrawnDateSheet';
 export * from './deletion';
 export { useDrawing, useDrawingIds, useEditDrawing } from './hooks/useDrawings';
-export { movePage, renumberPages } from './order/positions';
+export { listUnpurgedDrawings, movePage, renumberPages } from './order/positions';
 export { separateConcurrentBatches } from './order/separateConcurrentBatches';
 export * from './pipeline';
 export { createSearchText } from './schema';

@@ -6,6 +6,7 @@ import type { Services } from '@/lib/services/types';
 import { toCalendarDate } from '@/shared/utils/calendarDate';
 
 import { createExactDate, type DrawnDate } from '../dates/drawnDate';
+import { endFreeUndeletion } from '../deletion/recentlyDeleted';
 import { createSearchText, type DrawingEdit } from '../schema';
 import { getDrawings, getNextPosition } from './drawingQueries';
 import { type DrawingChange, updateDrawings } from './undo';
@@ -36,6 +37,7 @@ export async function insertDrawing(
   newDrawing: NewDrawing,
 ): Promise<Drawing> {
   assertCanAddDrawing(await readAccess(transaction), newDrawing.artistId);
+  await endFreeUndeletion(transaction);
   return insertRecord(transaction, 'drawings', await createDrawingFields(transaction, newDrawing));
 }
 
