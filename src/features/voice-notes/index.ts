@@ -1,5 +1,5 @@
 export { ListenButton } from './components/ListenButton';
 export { VoiceNoteRow } from './components/VoiceNoteRow';
-export { usePlayback } from './hooks/usePlayback';
+export { playVoiceNote } from './services/playVoiceNote';
 export { replaceVoiceNote } from './services/voiceNoteMutations';
 export { formatDuration } from './utils/formatDuration';
