@@ -8,7 +8,10 @@ import { enableSync } from '@/features/sync';
 import { createDatabase } from '@/lib/database/createDatabase';
 import type { SqliteConnection } from '@/lib/database/types';
 
+import { ContentTracker } from './ContentTracker';
+
 export interface SimulatedDevice extends TestServices {
+  contentTracker: ContentTracker;
   /** The app crashes when this reaches 0: no later statement runs until `restart`. */
   statementsUntilCrash: number;
   restart(): void;
@@ -33,6 +36,7 @@ export async function createSimulatedDevice(
   const device: SimulatedDevice = {
     ...services,
     ...createTextImageServices(services),
+    contentTracker: new ContentTracker(),
     statementsUntilCrash: Infinity,
     restart() {
       device.statementsUntilCrash = Infinity;

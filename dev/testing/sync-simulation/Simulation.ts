@@ -1,15 +1,22 @@
+import { setTestPremium } from '@dev/stand-ins/billing/nodeBilling';
 import { FakeZone } from '@dev/stand-ins/sync-store/FakeZone';
 import { addTestArtist, addTestDrawing } from '@dev/testing/fixtures';
-import { syncDevices } from '@dev/testing/syncFixtures';
+import {
+  createTestBackup,
+  listAllDrawings,
+  restoreTestBackup,
+  syncDevices,
+  type TestBackup,
+} from '@dev/testing/syncFixtures';
+import { daysInWeek, millisecondsInDay } from 'date-fns/constants';
+import { clamp } from 'es-toolkit/math';
 
 import { editDrawings, purgeExpiredContent } from '@/features/drawings';
+import { readAccess } from '@/features/premium';
 import { runSync } from '@/features/sync/engine/runSync';
-import { findRecord } from '@/lib/database/records';
-import { type Drawing, drawings } from '@/lib/database/schema/records';
-import { hasDocumentFile } from '@/lib/files/documentFiles';
-import type { Services } from '@/lib/services/types';
+import type { Drawing } from '@/lib/database/schema/records';
 
-import { applyEdit, isEditApplicable } from './applyEdit';
+import { applyEdit, isEditApplicable, isErasedByEdit } from './applyEdit';
 import { createSimulatedDevice, type SimulatedDevice } from './SimulatedDevice';
 import { DEVICE_COUNT, type Step } from './steps';
 
@@ -20,18 +27,6 @@ const MAX_CONVERGENCE_SYNC_COUNT = 20;
 export interface Write {
   before: Drawing | undefined;
   after: Drawing;
-  hadOriginal: boolean;
-  /** Whether the record of `before.voiceNoteId` had arrived on the device. */
-  hadVoiceNote: boolean;
-}
-
-export function listAllDrawings({ database }: Services): Promise<Drawing[]> {
-  return database.read(({ db }) => db.select().from(drawings).orderBy(drawings.id));
-}
-
-async function hasVoiceNote({ database }: Services, id?: string | null): Promise<boolean> {
-  if (!id) return false;
-  return (await database.read((context) => findRecord(context, 'voiceNotes', id))) !== null;
 }
 
 /** Several devices on one iCloud account, with a log of what their users did. */
@@ -39,6 +34,7 @@ export class Simulation {
   readonly zone = new FakeZone({ pageSize: PAGE_SIZE });
   readonly devices: SimulatedDevice[] = [];
   readonly writes: Write[] = [];
+  private readonly backups: TestBackup[] = [];
   private idCount = 0;
   private editCount = 0;
 
@@ -51,36 +47,26 @@ export class Simulation {
     await this.logWrites(firstDevice, async () => {
       const artist = await addTestArtist(firstDevice);
       const { id } = await addTestDrawing(firstDevice, artist.id, Buffer.from('original'));
-      await editDrawings(firstDevice, [id], { title: 'title', note: 'note' });
+      await editDrawings(firstDevice, [id], { title: 'title', note: 'note 0.' });
     });
-    await syncDevices(...this.devices);
+    await this.syncUntilConverged();
   }
 
-  async runStep(step: Step): Promise<unknown> {
+  /** Rejects if the step costs its device any content. */
+  async runStep(step: Step): Promise<void> {
     const device = this.devices[step.deviceIndex];
-    switch (step.type) {
-      case 'edit':
-        return this.logWrites(device, async (allDrawings) => {
-          const candidates = allDrawings.filter((drawing) => isEditApplicable(step.kind, drawing));
-          const drawing = candidates[step.drawingIndex % candidates.length];
-          if (drawing) await applyEdit(device, step.kind, drawing, ++this.editCount);
-        });
-      case 'sync':
-        return this.syncDevice(device);
-      case 'disruptedSync':
-        return this.runDisruptedSync(device, step);
-      case 'setOnline':
-        return device.connectivity.setOnline(step.isOnline);
-      case 'skewClock':
-        device.clock.now += step.offsetMs;
-        return this.logWrites(device, () => purgeExpiredContent(device));
-      case 'expireTokens':
-        return this.zone.expireTokens();
-    }
+    if (step.type === 'edit') return this.runEdit(device, step);
+    await this.runEvent(device, step);
+    await device.contentTracker.assertNoLoss(device);
   }
 
   /** Syncs the devices in turn, without faults, until each has synced since the last upload. */
   async syncUntilConverged(): Promise<void> {
+    for (const device of this.devices) {
+      device.connectivity.setOnline(true);
+      await setTestPremium(device, true);
+    }
+
     let idleSyncCount = 0;
     for (let syncIndex = 0; idleSyncCount < DEVICE_COUNT; syncIndex++) {
       if (syncIndex === MAX_CONVERGENCE_SYNC_COUNT) {
@@ -88,14 +74,61 @@ export class Simulation {
       }
       const device = this.devices[syncIndex % DEVICE_COUNT];
       const previousChangeCount = this.zone.getChangeCount();
-      device.connectivity.setOnline(true);
       await syncDevices(device);
+      await device.contentTracker.assertNoLoss(device);
       idleSyncCount = this.zone.getChangeCount() === previousChangeCount ? idleSyncCount + 1 : 1;
     }
   }
 
   close(): void {
     this.devices.forEach((device) => device.close());
+  }
+
+  private async runEdit(
+    device: SimulatedDevice,
+    { kind, drawingIndex }: Extract<Step, { type: 'edit' }>,
+  ): Promise<void> {
+    const { isPremium } = await device.database.read(readAccess);
+    await this.logWrites(device, async (allDrawings) => {
+      const candidates = allDrawings.filter((drawing) =>
+        isEditApplicable(kind, drawing, isPremium),
+      );
+      const drawing = candidates[drawingIndex % candidates.length];
+      if (!drawing) return;
+
+      await applyEdit(device, kind, drawing, ++this.editCount);
+      await device.contentTracker.assertNoLoss(
+        device,
+        (content) => content.drawingId === drawing.id && isErasedByEdit(kind, content),
+      );
+    });
+  }
+
+  private async runEvent(
+    device: SimulatedDevice,
+    step: Exclude<Step, { type: 'edit' }>,
+  ): Promise<unknown> {
+    switch (step.type) {
+      case 'sync':
+        return this.syncDevice(device);
+      case 'disruptedSync':
+        return this.runDisruptedSync(device, step);
+      case 'createBackup':
+        return this.backups.push(await createTestBackup(device));
+      case 'restoreBackup': {
+        const backup = this.backups[step.backupIndex % this.backups.length];
+        device.system.confirmationResult = step.revertsPurges;
+        return backup && this.logWrites(device, () => restoreTestBackup(device, backup));
+      }
+      case 'moveClock':
+        return this.logWrites(device, () => moveClock(device, step.offsetDays));
+      case 'setOnline':
+        return device.connectivity.setOnline(step.isOnline);
+      case 'setPremium':
+        return setTestPremium(device, step.isPremium);
+      case 'expireTokens':
+        return this.zone.expireTokens();
+    }
   }
 
   private async runDisruptedSync(
@@ -113,7 +146,8 @@ export class Simulation {
         syncStore.condition = disruption.condition;
       } else if (disruption.type === 'crash') {
         device.statementsUntilCrash = disruption.statementCount;
-      } else if (disruption.type === 'edit' || disruption.deviceIndex !== deviceIndex) {
+      } else if (disruption.type !== 'sync' || disruption.deviceIndex !== deviceIndex) {
+        await device.contentTracker.assertNoLoss(device);
         await this.runStep(disruption);
       }
       return getStatus();
@@ -144,13 +178,15 @@ export class Simulation {
     await runAction(previousDrawings);
     for (const after of await listAllDrawings(device)) {
       const before = previousDrawings.find(({ id }) => id === after.id);
-      if (before?.updatedAt === after.updatedAt) continue;
-      this.writes.push({
-        before,
-        after,
-        hadOriginal: await hasDocumentFile(device.files, after.originalPath),
-        hadVoiceNote: await hasVoiceNote(device, before?.voiceNoteId),
-      });
+      if (before?.updatedAt !== after.updatedAt) this.writes.push({ before, after });
     }
+  }
+}
+
+async function moveClock(device: SimulatedDevice, offsetDays: number[]): Promise<void> {
+  for (const dayCount of offsetDays) {
+    device.clock.now += dayCount * millisecondsInDay;
+    device.contentTracker.addElapsedDays(clamp(dayCount, 0, daysInWeek));
+    await purgeExpiredContent(device);
   }
 }

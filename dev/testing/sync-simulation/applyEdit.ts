@@ -1,29 +1,38 @@
 import { addTestDrawing } from '@dev/testing/fixtures';
+import { listVersions } from '@dev/testing/syncFixtures';
 
 import {
   deleteDrawings,
   editDrawings,
+  isRecentlyDeleted,
   purgeDrawings,
   recropDrawing,
-  undeleteDrawings,
   rotateDrawing,
+  undeleteDrawings,
 } from '@/features/drawings';
 import { saveMoves } from '@/features/gallery/services/pageOrder';
 import { FULL_FRAME_CORNERS } from '@/features/scanner';
+import { revertToVersion } from '@/features/versions/services/earlierVersions';
 import { deleteVoiceNote, saveVoiceNote } from '@/features/voice-notes/services/voiceNoteMutations';
 import type { Drawing } from '@/lib/database/schema/records';
 import type { Services } from '@/lib/services/types';
 
+import type { Content } from './ContentTracker';
 import type { EditKind } from './steps';
 
 /** Returns whether the app offers the edit `kind` for `drawing`. */
-export function isEditApplicable(
-  kind: EditKind,
-  { deleted, purgedAt, imagePath }: Drawing,
-): boolean {
+export function isEditApplicable(kind: EditKind, drawing: Drawing, isPremium: boolean): boolean {
   if (kind === 'addDrawing') return true;
-  if (kind === 'recrop' || kind === 'rotate') return !deleted && imagePath !== null;
-  return kind === 'restore' || kind === 'purge' ? deleted && purgedAt === null : !deleted;
+  if (kind === 'undelete' || kind === 'purge') return isRecentlyDeleted(drawing);
+  if (drawing.deleted) return false;
+  if (kind === 'recrop' || kind === 'rotate') return drawing.imagePath !== null;
+  return kind !== 'recordVoiceNote' || isPremium;
+}
+
+/** Returns whether a user who applies `kind` to a drawing expects it to erase `content` of it. */
+export function isErasedByEdit(kind: EditKind, content: Content): boolean {
+  if (kind === 'editNote') return content.kind === 'story' && content.isOnPage;
+  return kind === 'purge' || kind === 'deleteAndPurge';
 }
 
 /** Edits through the app's own services. `editNumber` makes each written value unique. */
@@ -39,7 +48,11 @@ export async function applyEdit(
     case 'editTitle':
       return editDrawings(device, [id], { title: `title ${editNumber}` });
     case 'editNote':
-      return editDrawings(device, [id], { note: `note ${editNumber}` });
+      return editDrawings(device, [id], { note: `note ${editNumber}.` });
+    case 'editDate': {
+      const drawnPrecision = editNumber % 2 === 0 ? 'year' : 'day';
+      return editDrawings(device, [id], { drawnAt: `${1980 + editNumber}-07-02`, drawnPrecision });
+    }
     case 'toggleFavorite':
       return editDrawings(device, [id], { favorite: !favorite });
     case 'move':
@@ -52,7 +65,7 @@ export async function applyEdit(
       return rotateDrawing(device, id);
     case 'delete':
       return deleteDrawings(device, [id]);
-    case 'restore':
+    case 'undelete':
       return undeleteDrawings(device, [id]);
     case 'deleteAndUndelete':
       await deleteDrawings(device, [id]);
@@ -69,5 +82,9 @@ export async function applyEdit(
     }
     case 'deleteVoiceNote':
       return deleteVoiceNote(device, id);
+    case 'revertToVersion': {
+      const versions = await listVersions(device, id);
+      return versions.length > 0 && revertToVersion(device, versions[editNumber % versions.length]);
+    }
   }
 }

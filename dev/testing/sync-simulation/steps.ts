@@ -1,4 +1,3 @@
-import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import fc from 'fast-check';
 
 export const DEVICE_COUNT = 3;
@@ -7,17 +6,19 @@ const EDIT_KINDS = [
   'addDrawing',
   'editTitle',
   'editNote',
+  'editDate',
   'toggleFavorite',
   'move',
   'recrop',
   'rotate',
   'delete',
-  'restore',
+  'undelete',
   'deleteAndUndelete',
   'purge',
   'deleteAndPurge',
   'recordVoiceNote',
   'deleteVoiceNote',
+  'revertToVersion',
 ] as const;
 
 export type EditKind = (typeof EDIT_KINDS)[number];
@@ -34,13 +35,25 @@ const editStep = fc.record({
 
 const syncStep = fc.record({ type: fc.constant('sync'), deviceIndex });
 
+const backupStep = fc.record({ type: fc.constant('createBackup'), deviceIndex });
+
+const restoreBackupStep = fc.record({
+  type: fc.constant('restoreBackup'),
+  deviceIndex,
+  /** Selects among the backups that any device has made so far. */
+  backupIndex: fc.nat(3),
+  revertsPurges: fc.boolean(),
+});
+
 const environmentStep = fc.oneof(
   fc.record({ type: fc.constant('setOnline'), deviceIndex, isOnline: fc.boolean() }),
   fc.record({
-    type: fc.constant('skewClock'),
+    type: fc.constant('moveClock'),
     deviceIndex,
-    offsetMs: fc.constantFrom(-millisecondsInDay, millisecondsInMinute, 45 * millisecondsInDay),
+    /** The app is opened after each offset. The last list is a month of ordinary use. */
+    offsetDays: fc.constantFrom<number[]>([-365], [-1], [0.001], [31], [365], [7, 7, 7, 7, 1, 1]),
   }),
+  fc.record({ type: fc.constant('setPremium'), deviceIndex, isPremium: fc.boolean() }),
   fc.record({ type: fc.constant('expireTokens'), deviceIndex }),
 );
 
@@ -57,15 +70,18 @@ const disruptedSyncStep = fc.record({
     fc.record({ type: fc.constant('crash'), statementCount: fc.nat(12) }),
     editStep,
     syncStep,
+    restoreBackupStep,
   ),
 });
 
 export const stepsArbitrary = fc.array(
   fc.oneof(
-    { arbitrary: editStep, weight: 6 },
-    { arbitrary: syncStep, weight: 2 },
+    { arbitrary: editStep, weight: 8 },
+    { arbitrary: syncStep, weight: 3 },
     { arbitrary: disruptedSyncStep, weight: 3 },
-    { arbitrary: environmentStep, weight: 2 },
+    { arbitrary: environmentStep, weight: 3 },
+    { arbitrary: backupStep, weight: 1 },
+    { arbitrary: restoreBackupStep, weight: 1 },
   ),
   { maxLength: 30, size: 'max' },
 );

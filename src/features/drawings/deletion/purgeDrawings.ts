@@ -21,6 +21,7 @@ export async function purgeDrawings(services: Services, ids: string[]): Promise<
     writeTombstones(transaction, await getDrawings(transaction, ids)),
   );
   await deletePurgedFiles(services);
+  await services.database.eraseDeletedContent();
 }
 
 /**

@@ -18,13 +18,14 @@ import { deletePurgedFiles, writeTombstones } from './purgeDrawings';
 /** Advances every retention, erases what has expired, and completes any interrupted purge. */
 export async function purgeExpiredContent(services: Services): Promise<void> {
   const { database, files } = services;
-  await database.write(async (transaction) => [
+  const purgedCounts = await database.write(async (transaction) => [
     await purgeExpiredDrawings(transaction),
     await purgeExpiredVoiceNotes(transaction, files),
     await purgeExpiredArtists(transaction, files),
     await purgeExpiredStories(transaction),
   ]);
   await deletePurgedFiles(services);
+  if (purgedCounts.some((count) => count > 0)) await database.eraseDeletedContent();
 }
 
 async function purgeExpiredDrawings(transaction: Transaction): Promise<number> {

@@ -2,7 +2,7 @@ import { eq, sql } from 'drizzle-orm';
 import { pick } from 'es-toolkit/object';
 import { isEqual } from 'es-toolkit/predicate';
 
-import { createSearchText } from '@/features/drawings';
+import { createSearchText, RENDERED_FIELDS } from '@/features/drawings';
 import { describeUpdate } from '@/lib/database/changes';
 import { RECORD_TABLES, type RecordTable, type RecordTypes } from '@/lib/database/records';
 import { startRetention } from '@/lib/database/retention';
@@ -13,8 +13,6 @@ import { rotateSize } from '@/shared/utils/imageSize';
 
 import { isPurged, type SyncRecord } from '../schema';
 import { keepLosingStory } from './storyVersions';
-
-const RENDERED_FIELDS: (keyof Drawing)[] = ['corners', 'rotation', 'lightMode', 'focalLength'];
 
 /** Replaces `local` with `merged`, keeping its timestamps. No access rule applies. */
 export async function saveMergedRecord(

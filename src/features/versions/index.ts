@@ -1,0 +1,1 @@
+export { EarlierVersionsRow } from './components/EarlierVersionsRow';

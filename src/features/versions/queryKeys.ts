@@ -1,0 +1,3 @@
+export const versionQueryKeys = {
+  list: (drawingId: string) => ['versions', drawingId] as const,
+};
