@@ -1,7 +1,7 @@
 import { setTestPremium } from '@dev/stand-ins/billing/nodeBilling';
 import { millisecondsInDay } from 'date-fns/constants';
 
-import { runRestoreFlow } from '@/features/backup/services/backupFlows';
+import { runRestoreBackupFlow } from '@/features/backup/services/backupFlows';
 import { createBackup } from '@/features/backup/services/createBackup';
 import { purgeExpiredContent } from '@/features/drawings';
 import { enableSync } from '@/features/sync';
@@ -107,7 +107,7 @@ export async function restoreTestBackup(device: TestServices, backup: TestBackup
     await device.files.writeBytes(`${backupUri}/${path}`, bytes);
   }
   device.directoryPicker.pickedUri = backupUri;
-  await runRestoreFlow(device);
+  await runRestoreBackupFlow(device);
   await device.files.deleteDirectory(backupUri);
 }
 

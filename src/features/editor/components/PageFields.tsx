@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { DrawingDates } from '@/features/drawings';
 import { AccessNotice } from '@/features/premium';
+import { EarlierVersionsRow } from '@/features/versions';
 import { VoiceNoteRow } from '@/features/voice-notes';
 import type { Artist, Drawing } from '@/lib/database/schema/records';
 import { MAX_NOTE_LENGTH, MAX_TITLE_LENGTH } from '@/lib/database/syncedFields';
@@ -59,6 +60,7 @@ export function PageFields({ drawing, artist, isEditable }: PageFieldsProps): Re
       </View>
       <DrawnDateRow drawing={drawing} isEditable={isEditable} />
       <VoiceNoteRow drawing={drawing} />
+      <EarlierVersionsRow drawing={drawing} />
     </>
   );
 }

@@ -1,9 +1,7 @@
 import { and, eq } from 'drizzle-orm';
 import { isEqual } from 'es-toolkit/predicate';
 
-import { listArtists } from '@/features/artists';
 import {
-  deleteEmptyDuplicateArtists,
   findSyncRecord,
   isPurged,
   keepLosingStory,
@@ -15,7 +13,7 @@ import {
 } from '@/features/records';
 import { syncQueue } from '@/lib/database/schema/sync';
 import { getRecordKey, purgeStoredPayloads } from '@/lib/database/syncTables';
-import type { ReadContext, Transaction } from '@/lib/database/types';
+import type { Transaction } from '@/lib/database/types';
 import type { RecordChange, ServerRecord } from '@/lib/services/syncStore';
 
 import { updateFileUsage } from './fileUsage';
@@ -36,7 +34,6 @@ export async function applyServerRecords(
     records.map(({ key }) => key),
   );
   const seenRecords = [...knownRecords.values(), ...sentChanges];
-  const addedArtistIds: string[] = [];
   const addedDrawingIds: string[] = [];
 
   for (const serverRecord of records) {
@@ -51,13 +48,7 @@ export async function applyServerRecords(
     if (isPurged(merged) && !isPurged(remote)) await purgeStoredPayloads(transaction, [remote.id]);
     await scheduleTransfers(transaction, merged, remote);
 
-    if (!local && merged.table === 'artists') addedArtistIds.push(merged.id);
     if (!local && merged.table === 'drawings') addedDrawingIds.push(merged.id);
-  }
-
-  if (addedArtistIds.length > 0) {
-    const localOnlyIds = await listLocalOnlyArtistIds(transaction);
-    await deleteEmptyDuplicateArtists(transaction, { localOnlyIds, addedIds: addedArtistIds });
   }
   return addedDrawingIds;
 }
@@ -88,11 +79,4 @@ async function dequeueRecord({ db }: Transaction, { table, id }: SyncRecord): Pr
 
 async function enqueueRecord({ db }: Transaction, { table, id }: SyncRecord): Promise<void> {
   await db.insert(syncQueue).values({ tableName: table, recordId: id });
-}
-
-async function listLocalOnlyArtistIds(context: ReadContext): Promise<string[]> {
-  const ids = (await listArtists(context)).map(({ id }) => id);
-  const keys = ids.map((id) => getRecordKey('artists', id));
-  const syncedArtists = await readServerRecords(context, keys);
-  return ids.filter((id) => !syncedArtists.has(getRecordKey('artists', id)));
 }

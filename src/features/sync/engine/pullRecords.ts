@@ -1,9 +1,11 @@
 import { isNotNull, ne } from 'drizzle-orm';
 
+import { listArtists } from '@/features/artists';
 import { separateConcurrentBatches } from '@/features/drawings';
-import { undeleteArtistsWithDrawings } from '@/features/records';
+import { mergeDuplicateArtists, undeleteArtistsWithDrawings } from '@/features/records';
 import { syncFiles } from '@/lib/database/schema/sync';
-import type { Transaction } from '@/lib/database/types';
+import { getRecordKey } from '@/lib/database/syncTables';
+import type { ReadContext, Transaction } from '@/lib/database/types';
 import { type ChangePage, hasErrorCode } from '@/lib/services/syncStore';
 
 import { applyServerRecords } from './applyServerRecords';
@@ -36,6 +38,7 @@ async function pullPages(session: SyncSession): Promise<void> {
       if (!page.hasMore) {
         await undeleteArtistsWithDrawings(transaction);
         await separateConcurrentBatches(transaction, addedDrawingIds);
+        await mergeDuplicateArtists(transaction, await listSyncedArtistIds(transaction));
       }
       // iCloud has answered, so the status must stop showing the previous run's failure.
       if (outcome !== 'success') await updateSyncState(transaction, { outcome: null });
@@ -75,4 +78,11 @@ async function setCloudPresence(
       setWhere: ne(syncFiles.isInCloud, isInCloud),
     });
   reportChange({ table: 'syncFiles', fields: ['isInCloud', 'isPending'] });
+}
+
+async function listSyncedArtistIds(context: ReadContext): Promise<string[]> {
+  const ids = (await listArtists(context)).map(({ id }) => id);
+  const keys = ids.map((id) => getRecordKey('artists', id));
+  const syncedArtists = await readServerRecords(context, keys);
+  return ids.filter((id) => syncedArtists.has(getRecordKey('artists', id)));
 }
