@@ -27,7 +27,7 @@ test('changes the timestamps of the written fields only', async () => {
 test('advances the timestamp when the clock has moved back', async () => {
   const drawing = await updateDrawingSavedAt1000(200, { favorite: true });
 
-  expect(drawing.updatedAt).toBe(1001);
+  expect(drawing.fieldUpdatedAt.favorite).toBe(1001);
 });
 
 test('keeps updatedAt when only a derived field changes', async () => {

@@ -10,7 +10,7 @@ import { listPageIds } from '@dev/testing/queries';
 
 import { deleteDrawings } from './deleteDrawings';
 import { purgeDrawings } from './purgeDrawings';
-import { undeleteDrawings, undoDeletion } from './undeleteDrawings';
+import { undeleteDrawings } from './undeleteDrawings';
 
 /** The account is on the free plan afterward, whatever `drawingCount` is. */
 async function createSketchbook(drawingCount: number) {
@@ -46,25 +46,6 @@ describe('undeleteDrawings', () => {
     expect(await readIds()).toEqual([...ids, id]);
   });
 
-  test('restores none of the drawings when they exceed the remaining quota', async () => {
-    const { services, ids, readIds } = await createSketchbook(31);
-    await deleteDrawings(services, ids.slice(0, 2));
-
-    await expect(undeleteDrawings(services, ids.slice(0, 2))).rejects.toMatchObject({
-      reason: 'drawingLimit',
-    });
-    expect(await readIds()).toHaveLength(29);
-  });
-
-  test('can use the last free page', async () => {
-    const { services, ids, readIds } = await createSketchbook(30);
-    await deleteDrawings(services, [ids[0]]);
-
-    await undeleteDrawings(services, [ids[0]]);
-
-    expect(await readIds()).toHaveLength(30);
-  });
-
   test('ignores a purged drawing', async () => {
     const { services, ids, readIds } = await createSketchbook(1);
     await deleteDrawings(services, ids);
@@ -76,22 +57,47 @@ describe('undeleteDrawings', () => {
   });
 });
 
-describe('undoDeletion', () => {
-  test('works above the free limit', async () => {
+describe('without Premium', () => {
+  test('undeleting works above the free limit, also one drawing at a time', async () => {
     const { services, ids, readIds } = await createSketchbook(40);
-    const deletion = await deleteDrawings(services, [ids[0]]);
+    await deleteDrawings(services, [ids[0]]);
+    await deleteDrawings(services, [ids[1]]);
 
-    await undoDeletion(services, deletion);
+    await undeleteDrawings(services, [ids[0]]);
+    await undeleteDrawings(services, [ids[1]]);
 
     expect(await readIds()).toHaveLength(40);
   });
 
-  test('applies the free limit when a drawing was added after the deletion', async () => {
-    const { services, artistId, ids } = await createSketchbook(30);
-    const deletion = await deleteDrawings(services, [ids[0]]);
+  test('after an addition, none of the drawings returns if they exceed the quota', async () => {
+    const { services, artistId, ids, readIds } = await createSketchbook(30);
+    await deleteDrawings(services, ids.slice(0, 2));
     await addTestDrawing(services, artistId);
 
-    await expect(undoDeletion(services, deletion)).rejects.toMatchObject({
+    await expect(undeleteDrawings(services, ids.slice(0, 2))).rejects.toMatchObject({
+      reason: 'drawingLimit',
+    });
+    expect(await readIds()).toHaveLength(29);
+  });
+
+  test('after an addition, a drawing can use the last free page', async () => {
+    const { services, artistId, ids, readIds } = await createSketchbook(29);
+    await deleteDrawings(services, [ids[0]]);
+    await addTestDrawing(services, artistId);
+
+    await undeleteDrawings(services, [ids[0]]);
+
+    expect(await readIds()).toHaveLength(30);
+  });
+
+  test('two drawings cannot both return to the one free page', async () => {
+    const { services, artistId, ids } = await createSketchbook(30);
+    await deleteDrawings(services, [ids[0]]);
+    const { id } = await addTestDrawing(services, artistId);
+    await deleteDrawings(services, [id]);
+    await undeleteDrawings(services, [ids[0]]);
+
+    await expect(undeleteDrawings(services, [id])).rejects.toMatchObject({
       reason: 'drawingLimit',
     });
   });

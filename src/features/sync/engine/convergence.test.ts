@@ -1,4 +1,3 @@
-import { getRecordKey, toSyncRecord } from '@/features/records';
 import { listCacheFiles, readDocumentText, readDrawing } from '@dev/testing/queries';
 import { Simulation, type Write } from '@dev/testing/sync-simulation/Simulation';
 import { stepsArbitrary } from '@dev/testing/sync-simulation/steps';

@@ -1,4 +1,4 @@
-import { addTestArtist, addTestDrawing } from '@dev/testing/fixtures';
+import { addTestArtist, addTestDrawing, addTestDrawings } from '@dev/testing/fixtures';
 import { readDocumentText, readDrawing } from '@dev/testing/queries';
 import {
   createSyncDevice,
@@ -7,9 +7,15 @@ import {
   syncDevices,
 } from '@dev/testing/syncFixtures';
 import { addTestVoiceNote } from '@dev/testing/voiceNoteFixtures';
+import { millisecondsInDay } from 'date-fns/constants';
 
-import { editDrawings, renderOutdatedPages, rotateDrawing } from '@/features/drawings';
-import { deleteVoiceNote } from '@/features/voice-notes/services/voiceNoteMutations';
+import {
+  deleteDrawings,
+  editDrawings,
+  purgeDrawings,
+  renderOutdatedPages,
+  rotateDrawing,
+} from '@/features/drawings';
 
 import { readSyncStatus } from '../services/syncStatus';
 import { runSync } from './runSync';
@@ -80,6 +86,68 @@ describe('records', () => {
   });
 });
 
+describe('after one edit with a clock that was a year ahead', () => {
+  test.each([{ favorite: true }, { note: 'From the future' }])(
+    'of %j, the newer of two stories wins',
+    async (edit) => {
+      const { phone, tablet, drawing } = await createSyncedPair();
+      phone.clock.now += 365 * millisecondsInDay;
+      await editDrawings(phone, [drawing.id], edit);
+      phone.clock.now -= 365 * millisecondsInDay;
+      await syncDevices(phone, tablet);
+      await editDrawings(phone, [drawing.id], { note: 'Old' });
+      await editDrawings(phone, [drawing.id], { note: 'Older' });
+      tablet.clock.now += 60_000;
+      await editDrawings(tablet, [drawing.id], { note: 'Newer' });
+
+      await syncDevices(phone, tablet, phone);
+
+      expect((await readDrawing(phone, drawing.id)).note).toBe('Newer');
+    },
+  );
+});
+
+describe('a drawn date and its precision', () => {
+  const YEAR = { drawnAt: '2024-07-02', drawnPrecision: 'year' };
+
+  test('come from the same edit', async () => {
+    const { phone, tablet, drawing } = await createSyncedPair();
+    const exactDate = { drawnAt: '2023-03-05', drawnPrecision: 'day' };
+    await editDrawings(phone, [drawing.id], YEAR);
+    tablet.clock.now += 1000;
+    await editDrawings(tablet, [drawing.id], exactDate);
+
+    await syncDevices(phone, tablet, phone);
+
+    expect(await readDrawing(phone, drawing.id)).toMatchObject(exactDate);
+  });
+
+  test('become an exact date when a version 1 device edits the date', async () => {
+    const { phone, drawing } = await createSyncedPair();
+    await editDrawings(phone, [drawing.id], YEAR);
+    await syncDevices(phone);
+    await editServerRecord(phone, `drawings/${drawing.id}`, { drawnAt: '2023-03-05' });
+
+    await syncDevices(phone);
+
+    expect(await readDrawing(phone, drawing.id)).toMatchObject({
+      drawnAt: '2023-03-05',
+      drawnPrecision: 'day',
+    });
+  });
+
+  test('both outrank an earlier date from a version 1 device', async () => {
+    const { phone, tablet, drawing } = await createSyncedPair();
+    await editServerRecord(phone, `drawings/${drawing.id}`, { drawnAt: '2023-03-05' });
+    tablet.clock.now += 1000;
+    await editDrawings(tablet, [drawing.id], YEAR);
+
+    await syncDevices(tablet, phone);
+
+    expect(await readDrawing(phone, drawing.id)).toMatchObject(YEAR);
+  });
+});
+
 describe('records from a newer app version', () => {
   test('unknown fields survive a round trip', async () => {
     const { phone, drawing } = await createSyncedPair();
@@ -123,6 +191,38 @@ describe('files', () => {
     const { tablet, drawing } = await createSyncedPair();
 
     expect(await readDocumentText(tablet, drawing.originalPath)).toBe('\x01\x02\x03');
+  });
+
+  test('a missing original is downloaded again', async () => {
+    const { phone, drawing } = await createSyncedPair();
+    await phone.files.deleteFile(phone.files.getDocumentUri(drawing.originalPath));
+
+    await syncDevices(phone);
+
+    expect(await readDocumentText(phone, drawing.originalPath)).toBe('\x01\x02\x03');
+  });
+
+  test('a truncated original is replaced', async () => {
+    const { phone, drawing } = await createSyncedPair();
+    await phone.files.writeBytes(
+      phone.files.getDocumentUri(drawing.originalPath),
+      Uint8Array.of(1),
+    );
+
+    await syncDevices(phone);
+
+    expect(await readDocumentText(phone, drawing.originalPath)).toBe('\x01\x02\x03');
+  });
+
+  test('two runs find every missing original among 101', async () => {
+    const { phone, drawing } = await createSyncedPair();
+    await addTestDrawings(phone, drawing.artistId, 100);
+    await syncDevices(phone);
+    await phone.files.deleteDirectory(phone.files.getDocumentUri('originals'));
+
+    await syncDevices(phone, phone);
+
+    expect(await phone.files.listFiles(phone.files.getDocumentUri('originals'))).toHaveLength(101);
   });
 
   test('the second device renders a synced rotation', async () => {
@@ -181,12 +281,13 @@ describe('files', () => {
     expect((await tablet.database.read(readSyncStatus)).kind).toBe('awaitingFiles');
   });
 
-  test('deleting a voice note during its upload does not fail the sync', async () => {
+  test('purging a drawing during the upload of its audio does not fail the sync', async () => {
     const { phone, drawing } = await createSyncedPair();
     await addTestVoiceNote(phone, drawing.id);
     const { uploadFile } = phone.syncStore;
     phone.syncStore.uploadFile = async (path, sourceUri) => {
-      await deleteVoiceNote(phone, drawing.id);
+      await deleteDrawings(phone, [drawing.id]);
+      await purgeDrawings(phone, [drawing.id]);
       return uploadFile(path, sourceUri);
     };
 
