@@ -102,6 +102,7 @@ export const DECOMP_NORMAL = 16;
 export const INTER_LINEAR = 1;
 export const INTER_AREA = 3;
 export const MORPH_CLOSE = 3;
+export const MORPH_DILATE = 1;
 export const MORPH_GRADIENT = 4;
 export const MORPH_RECT = 0;
 export const THRESH_TOZERO = 3;

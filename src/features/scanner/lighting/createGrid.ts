@@ -1,11 +1,11 @@
-import { INTER_AREA, type Mat, type OpenCv } from '@/lib/services/openCv';
+import { INTER_AREA, INTER_LINEAR, MORPH_DILATE, MORPH_GRADIENT, type Mat, type OpenCv } from '@/lib/services/openCv';
 import type { Size } from '@/shared/types/geometry';
 
 import type { Color } from '../imaging/color';
 import { mixChannels, removeStrokes, resizeImage, resizeMat } from '../imaging/matOperations';
 import type { MatImage } from '../types';
 import { GAMMA, PIXEL_OFFSET, PIXEL_RANGE, TO_OPPONENT, UNBOUNDED } from './logColor';
-import { combineMats, createRangeMask, mapMat, scaleMat } from './matArithmetic';
+import { applyMorphology, combineMats, createRangeMask, mapMat, scaleMat } from './matArithmetic';
 
 const LONG_SIDE_CELL_COUNT = 144;
 const PIXELS_PER_CELL = 3;
@@ -20,17 +20,25 @@ const SAMPLE_SPACING = 4;
 export interface Grid extends Size {
   /** The log color of each cell. */
   colors: Mat;
+  /** The sharpest change of log color around any pixel of each cell. */
+  steps: Mat;
   /** The cells that are not part of a wide stroke. */
   strokeFreeMask: Mat;
   /** Evenly spaced cell indices. Statistics use only these, because Hermes has no JIT. */
   sampleIndices: number[];
 }
 
-function convertToLogColors(openCv: OpenCv, pixels: Mat, size: Size): Mat {
+function convertToLogColors(openCv: OpenCv, pixels: Mat): Mat {
   'worklet';
   const normalized = scaleMat(openCv, pixels, 1 / PIXEL_RANGE, PIXEL_OFFSET / PIXEL_RANGE);
-  const cells = resizeMat(openCv, normalized, size, INTER_AREA);
-  return scaleMat(openCv, mapMat(openCv, 'log', cells), GAMMA, 0);
+  return scaleMat(openCv, mapMat(openCv, 'log', normalized), GAMMA, 0);
+}
+
+function measureSteps(openCv: OpenCv, pixelColors: Mat, gridSize: Size): Mat {
+  'worklet';
+  const pixelSteps = applyMorphology(openCv, pixelColors, MORPH_GRADIENT, 3);
+  const maxSteps = applyMorphology(openCv, pixelSteps, MORPH_DILATE, PIXELS_PER_CELL);
+  return resizeMat(openCv, maxSteps, gridSize, INTER_LINEAR);
 }
 
 function findStrokeFreeCells(openCv: OpenCv, colors: Mat): Mat {
@@ -60,10 +68,12 @@ export function createGrid(openCv: OpenCv, page: MatImage): Grid {
     height: Math.ceil(reduced.height / PIXELS_PER_CELL),
   };
   const background = removeStrokes(openCv, reduced.mat, THIN_STROKE_WIDTH * PIXELS_PER_CELL);
-  const colors = convertToLogColors(openCv, background, size);
+  const pixelColors = convertToLogColors(openCv, background);
+  const colors = resizeMat(openCv, pixelColors, size, INTER_AREA);
   return {
     ...size,
     colors,
+    steps: measureSteps(openCv, pixelColors, size),
     strokeFreeMask: findStrokeFreeCells(openCv, colors),
     sampleIndices: listSampleIndices(size),
   };

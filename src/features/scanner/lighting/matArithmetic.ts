@@ -1,6 +1,5 @@
 import {
   CV_32F,
-  MORPH_GRADIENT,
   MORPH_RECT,
   THRESH_TOZERO,
   THRESH_TRUNC,
@@ -78,13 +77,12 @@ export function getMaxChannel(openCv: OpenCv, source: Mat): Mat {
   return combineMats(openCv, 'max', first, combineMats(openCv, 'max', second, third));
 }
 
-/** Returns the maximum minus the minimum of each 3 × 3 neighborhood. */
-export function getLocalRange(openCv: OpenCv, source: Mat): Mat {
+export function applyMorphology(openCv: OpenCv, source: Mat, operation: number, kernelWidth: number): Mat {
   'worklet';
-  const kernelSize = openCv.createObject('size', 3, 3);
+  const kernelSize = openCv.createObject('size', kernelWidth, kernelWidth);
   const kernel = openCv.invoke('getStructuringElement', MORPH_RECT, kernelSize);
   const result = createEmptyMat(openCv);
-  openCv.invoke('morphologyEx', source, result, MORPH_GRADIENT, kernel);
+  openCv.invoke('morphologyEx', source, result, operation, kernel);
   return result;
 }
 

@@ -1,19 +1,18 @@
-import type { Mat, OpenCv } from '@/lib/services/openCv';
+import { MORPH_GRADIENT, type Mat, type OpenCv } from '@/lib/services/openCv';
 
-import type { Color } from '../imaging/color';
 import { createEmptyMat, mixChannels } from '../imaging/matOperations';
 import type { Grid } from './createGrid';
 import { TO_OPPONENT, UNBOUNDED } from './logColor';
-import { createRangeMask, getLocalRange, intersectMasks } from './matArithmetic';
+import { applyMorphology, combineMats, createRangeMask, intersectMasks } from './matArithmetic';
 
-/** The most that light changes lightness, warmth and tint across three cells. */
-const MAX_LOCAL_RANGE: Color = [0.6, 0.06, 0.036];
-/** A shadow has a color of its own, so its edge excuses some change in warmth and tint. */
-const SHADOW_EDGE_ALLOWANCE = [
-  [1, 0, 0],
-  [-0.35, 1, 0],
-  [-0.2, 0, 1],
-];
+// The most that evenly lit paper changes: in lightness within a cell, and in hue across three cells.
+const MAX_LIGHTNESS_STEP = 0.07;
+const MAX_WARMTH_RANGE = 0.06;
+const MAX_TINT_RANGE = 0.036;
+// The edge of a shadow raises those limits by these fractions of its range of lightness.
+const SHADOW_STEP_FRACTION = 0.55;
+const SHADOW_WARMTH_FRACTION = 0.5;
+const SHADOW_TINT_FRACTION = 0.3;
 // A mask takes in a region if it covers this fraction of the region or this many of its cells.
 const MIN_OVERLAP_FRACTION = 0.15;
 const SUFFICIENT_OVERLAP_CELL_COUNT = 90;
@@ -30,17 +29,33 @@ export interface SmoothRegions {
   cellCounts: Int32Array;
 }
 
+function findSmoothCells(openCv: OpenCv, grid: Grid): Mat {
+  'worklet';
+  const [toLightness] = TO_OPPONENT;
+  const opponent = mixChannels(openCv, grid.colors, TO_OPPONENT);
+  const ranges = applyMorphology(openCv, opponent, MORPH_GRADIENT, 3);
+  const excess = combineMats(
+    openCv,
+    'add',
+    mixChannels(openCv, grid.steps, [toLightness, [0, 0, 0], [0, 0, 0]]),
+    mixChannels(openCv, ranges, [
+      [-SHADOW_STEP_FRACTION, 0, 0],
+      [-SHADOW_WARMTH_FRACTION, 1, 0],
+      [-SHADOW_TINT_FRACTION, 0, 1],
+    ]),
+  );
+  return createRangeMask(
+    openCv,
+    excess,
+    [-UNBOUNDED, -UNBOUNDED, -UNBOUNDED],
+    [MAX_LIGHTNESS_STEP, MAX_WARMTH_RANGE, MAX_TINT_RANGE],
+  );
+}
+
 export function findSmoothRegions(openCv: OpenCv, grid: Grid): SmoothRegions {
   'worklet';
-  const localRange = getLocalRange(openCv, mixChannels(openCv, grid.colors, TO_OPPONENT));
-  const smoothMask = createRangeMask(
-    openCv,
-    mixChannels(openCv, localRange, SHADOW_EDGE_ALLOWANCE),
-    [0, -UNBOUNDED, -UNBOUNDED],
-    MAX_LOCAL_RANGE,
-  );
   const labelMat = createEmptyMat(openCv);
-  const regionMask = intersectMasks(openCv, smoothMask, grid.strokeFreeMask);
+  const regionMask = intersectMasks(openCv, findSmoothCells(openCv, grid), grid.strokeFreeMask);
   openCv.invoke('connectedComponents', regionMask, labelMat);
 
   const labels = openCv.matToBuffer(labelMat, 'int32').buffer;
