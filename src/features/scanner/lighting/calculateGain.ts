@@ -13,7 +13,7 @@ const PAPER_WHITE = Math.log(0.925);
 /** No cell is raised above this. */
 const CLIPPING_LIMIT = Math.log(0.96);
 // Without white paper the true exposure is unknown, so the highlight is raised only this far.
-const HIGHLIGHT_TARGET = Math.log(0.86);
+const HIGHLIGHT_TARGET = Math.log(0.88);
 const MAX_EXPOSURE_GAIN = Math.log(1.8);
 /** The lightness of paper varies less than this in a scan, and more in any photo. */
 const MAX_SCAN_UNEVENNESS = 0.04;

@@ -1,11 +1,26 @@
-import { INTER_AREA, INTER_LINEAR, MORPH_DILATE, MORPH_GRADIENT, type Mat, type OpenCv } from '@/lib/services/openCv';
+import {
+  INTER_AREA,
+  INTER_LINEAR,
+  MORPH_DILATE,
+  MORPH_GRADIENT,
+  type Mat,
+  type OpenCv,
+} from '@/lib/services/openCv';
 import type { Size } from '@/shared/types/geometry';
 
 import type { Color } from '../imaging/color';
 import { mixChannels, removeStrokes, resizeImage, resizeMat } from '../imaging/matOperations';
 import type { MatImage } from '../types';
 import { GAMMA, PIXEL_OFFSET, PIXEL_RANGE, TO_OPPONENT, UNBOUNDED } from './logColor';
-import { applyMorphology, combineMats, createRangeMask, mapMat, scaleMat } from './matArithmetic';
+import {
+  applyMorphology,
+  combineMats,
+  createRangeMask,
+  intersectMasks,
+  mapMat,
+  scaleMat,
+  uniteMasks,
+} from './matArithmetic';
 
 const LONG_SIDE_CELL_COUNT = 144;
 const PIXELS_PER_CELL = 3;
@@ -13,7 +28,10 @@ const PIXELS_PER_CELL = 3;
 const THIN_STROKE_WIDTH = 3;
 /** A dark area narrower than this many cells is a stroke and never a shadow. */
 const WIDE_STROKE_WIDTH = 7;
-const MIN_STROKE_CONTRAST = 0.07;
+/** A dark area narrower than this many cells is shading if it has grain, which a shadow lacks. */
+const SHADING_WIDTH = 15;
+const MIN_MARK_CONTRAST = 0.07;
+const MIN_GRAIN_CONTRAST = 0.08;
 const SAMPLE_SPACING = 4;
 
 /** The page at low resolution, without its thin strokes. A cell is one pixel of the grid. */
@@ -22,8 +40,8 @@ export interface Grid extends Size {
   colors: Mat;
   /** The sharpest change of log color around any pixel of each cell. */
   steps: Mat;
-  /** The cells that are not part of a wide stroke. */
-  strokeFreeMask: Mat;
+  /** The cells that are not part of a wide stroke or of shading. */
+  unmarkedMask: Mat;
   /** Evenly spaced cell indices. Statistics use only these, because Hermes has no JIT. */
   sampleIndices: number[];
 }
@@ -41,12 +59,26 @@ function measureSteps(openCv: OpenCv, pixelColors: Mat, gridSize: Size): Mat {
   return resizeMat(openCv, maxSteps, gridSize, INTER_LINEAR);
 }
 
-function findStrokeFreeCells(openCv: OpenCv, colors: Mat): Mat {
+/** Returns the mask of the cells that are at most `maxContrast` darker than `reference`. */
+function findLowContrastCells(
+  openCv: OpenCv,
+  colors: Mat,
+  reference: Mat,
+  maxContrast: number,
+): Mat {
   'worklet';
-  const opponent = mixChannels(openCv, colors, TO_OPPONENT);
-  const surroundings = removeStrokes(openCv, opponent, WIDE_STROKE_WIDTH);
-  const contrast = combineMats(openCv, 'subtract', surroundings, opponent);
-  return createRangeMask(openCv, contrast, [0, 0, 0], [MIN_STROKE_CONTRAST, UNBOUNDED, UNBOUNDED]);
+  const difference = combineMats(openCv, 'subtract', reference, colors);
+  const contrast = mixChannels(openCv, difference, [TO_OPPONENT[0]]);
+  return createRangeMask(openCv, contrast, [-UNBOUNDED, 0, 0], [maxContrast, 0, 0]);
+}
+
+function findUnmarkedCells(openCv: OpenCv, colors: Mat, colorsWithStrokes: Mat): Mat {
+  'worklet';
+  const [outsideStrokes, outsidePatches] = [WIDE_STROKE_WIDTH, SHADING_WIDTH].map((width) =>
+    findLowContrastCells(openCv, colors, removeStrokes(openCv, colors, width), MIN_MARK_CONTRAST),
+  );
+  const withoutGrain = findLowContrastCells(openCv, colorsWithStrokes, colors, MIN_GRAIN_CONTRAST);
+  return intersectMasks(openCv, outsideStrokes, uniteMasks(openCv, outsidePatches, withoutGrain));
 }
 
 function listSampleIndices({ width, height }: Size): number[] {
@@ -70,11 +102,15 @@ export function createGrid(openCv: OpenCv, page: MatImage): Grid {
   const background = removeStrokes(openCv, reduced.mat, THIN_STROKE_WIDTH * PIXELS_PER_CELL);
   const pixelColors = convertToLogColors(openCv, background);
   const colors = resizeMat(openCv, pixelColors, size, INTER_AREA);
+  const colorsWithStrokes = convertToLogColors(
+    openCv,
+    resizeMat(openCv, reduced.mat, size, INTER_AREA),
+  );
   return {
     ...size,
     colors,
     steps: measureSteps(openCv, pixelColors, size),
-    strokeFreeMask: findStrokeFreeCells(openCv, colors),
+    unmarkedMask: findUnmarkedCells(openCv, colors, colorsWithStrokes),
     sampleIndices: listSampleIndices(size),
   };
 }

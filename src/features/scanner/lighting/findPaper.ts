@@ -21,9 +21,13 @@ const MIN_DEVIATION: Color = [-0.18, -0.07, -0.035];
 const MAX_DEVIATION: Color = [UNBOUNDED, 0.07, 0.035];
 /** The paper's color is taken at this quantile of its lightness, which is outside the shadows. */
 const LIT_QUANTILE = 0.8;
-/** With less white paper than this, the largest smooth region is also tried as the paper. */
-const SPARSE_COVERAGE = 0.05;
+/** Below this coverage of the brightest area, the largest smooth region is also a candidate. */
+const CONCLUSIVE_COVERAGE = 0.35;
 const MIN_REGION_COVERAGE = 0.25;
+/** A white area this large shows the light's color better than colored paper does. */
+const MIN_WHITE_COVERAGE = 0.03;
+/** A neutral region that is this much darker than the brightest area is gray and not white. */
+const MAX_LIGHTNESS_DEFICIT = 0.25;
 
 /** The part of the page that has nothing drawn on it. */
 export interface Paper {
@@ -54,7 +58,7 @@ function findMatchingCells(openCv: OpenCv, grid: Grid, blankPage: Mat): Mat {
   const difference = combineMats(openCv, 'subtract', grid.colors, blankPage);
   const deviation = mixChannels(openCv, difference, TO_OPPONENT);
   const mask = createRangeMask(openCv, deviation, MIN_DEVIATION, MAX_DEVIATION);
-  return intersectMasks(openCv, mask, grid.strokeFreeMask);
+  return intersectMasks(openCv, mask, grid.unmarkedMask);
 }
 
 function getLitColor(colors: Color[]): Color {
@@ -84,14 +88,22 @@ function growPaper(openCv: OpenCv, grid: Grid, regions: SmoothRegions, seedMask:
   };
 }
 
-/** White paper is the brightest thing on a page. Colored paper can be darker than its paint. */
+function selectPaper(brightest: Paper, largest: Paper): Paper {
+  'worklet';
+  const deficit = getLightness(brightest.color) - getLightness(largest.color);
+  if (getWhiteness(largest.color) === 1 && deficit < MAX_LIGHTNESS_DEFICIT) return largest;
+  const whiteCoverage = getWhiteness(brightest.color) * brightest.coverage;
+  return whiteCoverage >= MIN_WHITE_COVERAGE ? brightest : largest;
+}
+
+/** Paper is usually the brightest area. Colored or shadowed paper is the largest smooth one. */
 export function findPaper(openCv: OpenCv, grid: Grid): Paper {
   'worklet';
   const regions = findSmoothRegions(openCv, grid);
   const brightest = growPaper(openCv, grid, regions, findBrightestCells(openCv, grid));
-  const minCoverage = getWhiteness(brightest.color) > 0 ? SPARSE_COVERAGE : MIN_REGION_COVERAGE;
-  if (brightest.coverage >= minCoverage) return brightest;
+  if (brightest.coverage >= CONCLUSIVE_COVERAGE) return brightest;
 
   const regionMask = findLargestRegion(openCv, grid, regions, MIN_REGION_COVERAGE);
-  return regionMask ? growPaper(openCv, grid, regions, regionMask) : brightest;
+  if (!regionMask) return brightest;
+  return selectPaper(brightest, growPaper(openCv, grid, regions, regionMask));
 }

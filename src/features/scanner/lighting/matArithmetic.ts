@@ -77,7 +77,12 @@ export function getMaxChannel(openCv: OpenCv, source: Mat): Mat {
   return combineMats(openCv, 'max', first, combineMats(openCv, 'max', second, third));
 }
 
-export function applyMorphology(openCv: OpenCv, source: Mat, operation: number, kernelWidth: number): Mat {
+export function applyMorphology(
+  openCv: OpenCv,
+  source: Mat,
+  operation: number,
+  kernelWidth: number,
+): Mat {
   'worklet';
   const kernelSize = openCv.createObject('size', kernelWidth, kernelWidth);
   const kernel = openCv.invoke('getStructuringElement', MORPH_RECT, kernelSize);

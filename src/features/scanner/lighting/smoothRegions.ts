@@ -55,7 +55,7 @@ function findSmoothCells(openCv: OpenCv, grid: Grid): Mat {
 export function findSmoothRegions(openCv: OpenCv, grid: Grid): SmoothRegions {
   'worklet';
   const labelMat = createEmptyMat(openCv);
-  const regionMask = intersectMasks(openCv, findSmoothCells(openCv, grid), grid.strokeFreeMask);
+  const regionMask = intersectMasks(openCv, findSmoothCells(openCv, grid), grid.unmarkedMask);
   openCv.invoke('connectedComponents', regionMask, labelMat);
 
   const labels = openCv.matToBuffer(labelMat, 'int32').buffer;
