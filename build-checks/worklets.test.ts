@@ -5,6 +5,7 @@ import { mapValues } from 'es-toolkit';
 import {
   analyzeFrame,
   FULL_FRAME_CORNERS,
+  isPhotoBlurred,
   isValidCrop,
   scanPhoto,
   straightenPhoto,
@@ -62,6 +63,14 @@ describe.each([
     (services) => straightenPhoto(services, { ...request, corners: FULL_FRAME_CORNERS }),
   ],
   ['analyzeFrame', (services) => analyzeFrame(services, frame)],
+  [
+    'isPhotoBlurred',
+    (services) =>
+      isPhotoBlurred(services, request.sourceUri, {
+        size: request.size,
+        corners: FULL_FRAME_CORNERS,
+      }),
+  ],
 ])('the job of %s', (_, callScanner) => {
   test('reaches only worklets', async () => {
     const runJob = jest.fn(imageJobs.runJob);
@@ -72,7 +81,8 @@ describe.each([
   });
 
   test('returns the same result in a context with no modules or host globals', async () => {
-    const runJob = (job, input) => imageJobs.runJob(copyToContext(job, vm.createContext()), input);
+    const runJob = (job, input) =>
+      imageJobs.runJob(copyToContext(job, vm.createContext({ Uint8Array })), input);
     const expected = await callScanner({ files, imageJobs });
 
     const result = await callScanner({ files, imageJobs: { runJob } });
