@@ -17,7 +17,6 @@ export { useDrawing, useDrawingIds, useEditDrawing } from './hooks/useDrawings';
 export { listUnpurgedDrawings, movePage, renumberPages } from './order/positions';
 export { separateConcurrentBatches } from './order/separateConcurrentBatches';
 export * from './pipeline';
-export { createSearchText } from './schema';
 export {
   appendToSketchbook,
   createDrawingFields,
@@ -36,6 +35,12 @@ export {
   PAGE_ORDER,
   PAGE_ORDER_FIELDS,
 } from './services/drawingQueries';
+export {
+  createSearchText,
+  listSearchWords,
+  matchSearchWords,
+  rebuildSearchText,
+} from './services/search';
 export {
   describeChange,
   type DrawingChange,

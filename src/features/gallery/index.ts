@@ -1,2 +1,3 @@
+export { DrawingPicker } from './screens/DrawingPicker';
 export { GalleryScreen } from './screens/GalleryScreen';
 export { RecentlyDeletedScreen } from './screens/RecentlyDeletedScreen';

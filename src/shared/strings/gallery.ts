@@ -1,10 +1,17 @@
 import { formatCount } from './common';
 
 export const galleryStrings = {
-  title: 'All drawings',
+  formatTitle: (artistName: string) => `${artistName}’s drawings`,
   filters: { all: 'All', favorites: 'Favorites', needsReview: 'Check crop' },
+  headings: { all: 'All drawings', favorites: 'Favorites', needsReview: 'Check crop' },
+  countedNouns: { all: 'drawing', favorites: 'favorite', needsReview: 'unchecked crop' },
+  formatPeriodLabel: (period: string, count: number) =>
+    `${period}, ${formatCount(count, 'drawing')}`,
+  clearDatesHint: 'Shows drawings from every date',
   search: 'Search',
-  searchPlaceholder: 'Search titles and stories',
+  searchResults: 'Results',
+  favoritesOnly: 'Favorites only',
+  searchPlaceholder: 'Titles and stories',
   clearSearch: 'Clear search',
   moreOptions: 'More options',
   favoriteState: 'Favorite',
@@ -15,10 +22,17 @@ export const galleryStrings = {
     needsReview: { title: 'Every crop is checked', message: 'No more pages need a second look.' },
   },
   noMatchesTitle: 'No drawings found',
-  formatNoMatches: (searchText: string) => `No title or story here has “${searchText}” in it.`,
+  formatNoMatches: (searchText: string, scope: string) =>
+    `No title or story ${scope ? `in ${scope}` : 'here'} has “${searchText}” in it.`,
+  formatEmptyScope: (scope: string) => `There’s nothing in ${scope}.`,
+  searchAll: 'Search all drawings',
   showAll: 'Show all drawings',
 
+  acceptCrops: 'Accept all',
+  formatCropsAccepted: (count: number) => `${formatCount(count, 'crop')} accepted.`,
+
   reorder: 'Reorder pages',
+  reordered: 'New order saved.',
   reorderTitle: 'Reorder',
   reorderHint: 'Hold a drawing, then drag it to its new place.',
   reorderUnavailable: 'To reorder, show all drawings first.',
@@ -41,11 +55,15 @@ export const galleryStrings = {
   formatSelectedCount: (count: number) => `${count.toLocaleString()} selected`,
   date: 'Date',
   formatDated: (count: number, date: string) => `${formatCount(count, 'drawing')} dated ${date}.`,
-  move: 'Move',
-  moveTitle: 'Move to another artist',
+  moreActions: 'More',
+  formatMoveTo: (artistName: string) => `Move to ${artistName}’s sketchbook`,
   formatMoved: (count: number, artistName: string) =>
     `${formatCount(count, 'drawing')} moved to ${artistName}’s sketchbook.`,
   rotating: 'Rotating',
+  formatRotated: (count: number) => `${formatCount(count, 'drawing')} rotated.`,
   favorite: 'Star',
+  formatStarred: (count: number) => `${formatCount(count, 'drawing')} starred.`,
   unfavorite: 'Unstar',
+  formatUnstarred: (count: number) => `${formatCount(count, 'drawing')} unstarred.`,
+  unchanged: 'No drawings were changed.',
 };

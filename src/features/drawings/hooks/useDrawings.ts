@@ -7,9 +7,11 @@ import { useServices } from '@/lib/services/context';
 import { presentErrorWithRetry } from '@/shared/feedback/presentError';
 
 import { drawingQueryKeys } from '../queryKeys';
-import type { DrawingEdit } from '../schema';
-import { editDrawings } from '../services/drawingMutations';
+import { type DrawingEdit, editDrawings } from '../services/drawingMutations';
 import { listDrawingIds, PAGE_ORDER_FIELDS } from '../services/drawingQueries';
+
+/** Short, so that scrolling does not leave thousands of rows for each commit to check. */
+const RECORD_GC_TIME_MS = 10_000;
 
 /** Lists hold only ids, and each visible item reads its own record, so an edit reloads one row. */
 export function useDrawingIds(artistId: string): string[] | undefined {
@@ -26,6 +28,7 @@ export function useDrawing(id: string): Drawing | null | undefined {
     queryKey: drawingQueryKeys.record(id),
     dependencies: [{ table: 'drawings', id }],
     read: (context) => findRecord(context, 'drawings', id),
+    gcTime: RECORD_GC_TIME_MS,
   });
 }
 

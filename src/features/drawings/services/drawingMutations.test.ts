@@ -53,7 +53,7 @@ describe('editDrawings', () => {
     await editDrawings(services, [id], { note: 'Zoë’s' });
 
     const drawing = await readDrawing(services, id);
-    expect(drawing.searchText).toBe("cafe\nzoe's");
+    expect(drawing.searchText).toBe('cafe zoes ');
   });
 
   test('rejects an edit to a second artist’s drawing after a lapse', async () => {

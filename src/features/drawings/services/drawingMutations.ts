@@ -7,9 +7,12 @@ import { toCalendarDate } from '@/shared/utils/calendarDate';
 
 import { createExactDate, type DrawnDate } from '../dates/drawnDate';
 import { endFreeUndeletion } from '../deletion/recentlyDeleted';
-import { createSearchText, type DrawingEdit } from '../schema';
 import { getDrawings, getNextPosition } from './drawingQueries';
+import { createSearchText } from './search';
 import { type DrawingChange, updateDrawings } from './undo';
+
+/** The fields that change without an effect on the page order or the image. */
+export type DrawingEdit = Partial<Pick<Drawing, 'title' | 'note' | 'favorite'>> | DrawnDate;
 
 type RequiredField =
   | 'id'

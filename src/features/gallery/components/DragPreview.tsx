@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { DrawingImage } from '@/features/drawings';
+import { DrawingImage, useDrawing } from '@/features/drawings';
 import { createThemedStyles } from '@/shared/theme/createThemedStyles';
 import { shadows } from '@/shared/theme/tokens';
-
-import { useCellDrawing } from '../hooks/useGalleryQueries';
 
 interface DragPreviewProps {
   id: string;
@@ -15,7 +13,7 @@ interface DragPreviewProps {
 /** The copy of the dragged thumbnail that follows the pointer. */
 export function DragPreview({ id, tileSize }: DragPreviewProps): ReactElement {
   const styles = useStyles();
-  const drawing = useCellDrawing(id);
+  const drawing = useDrawing(id);
   const size = { width: tileSize, height: tileSize };
 
   return (

@@ -1,60 +1,123 @@
 import Crop from 'lucide-react-native/icons/crop';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { View } from 'react-native';
 
-import { formatDrawnDate, getDisplayTitle } from '@/features/drawings';
+import { formatDrawnDate, getDisplayTitle, useDrawing } from '@/features/drawings';
+import type { Drawing } from '@/lib/database/schema/records';
 import { AppText } from '@/shared/components/AppText';
 import { Icon } from '@/shared/components/Icon';
 import { drawingStrings } from '@/shared/strings/drawings';
 import { galleryStrings } from '@/shared/strings/gallery';
-import { maxFontScales } from '@/shared/theme/tokens';
+import { createThemedStyles } from '@/shared/theme/createThemedStyles';
+import { maxFontScales, radii, shadows } from '@/shared/theme/tokens';
+import { type CalendarDate, GREGORIAN_LOCALE } from '@/shared/utils/calendarDate';
 
-import { useCellDrawing } from '../hooks/useGalleryQueries';
 import type { CellBehavior } from '../utils/cellBehavior';
 import { Thumbnail } from './Thumbnail';
-import { Tile } from './Tile';
 
-const BADGE_SIZE = 14;
+const BADGE_SIZE = 20;
+
+/** "September 2024" is wider than a cell. */
+const shortMonthFormat = new Intl.DateTimeFormat(GREGORIAN_LOCALE, {
+  timeZone: 'UTC',
+  year: 'numeric',
+  month: 'short',
+});
 
 interface DrawingCellProps extends CellBehavior {
   id: string;
+  /** The drawing in the preceding cell, if there is one. */
+  previousId: string | undefined;
+  birthday: CalendarDate | null;
   tileSize: number;
 }
 
-export function DrawingCell({ id, tileSize, ...behavior }: DrawingCellProps): ReactElement {
-  const drawing = useCellDrawing(id);
-  if (!drawing) return <Tile size={tileSize} />;
+export function DrawingCell({
+  id,
+  previousId,
+  birthday,
+  tileSize,
+  ...behavior
+}: DrawingCellProps): ReactElement | null {
+  const styles = useStyles();
+  const drawing = useDrawing(id);
+  if (!drawing) return null;
 
-  const { title, favorite, needsReview } = drawing;
-  const drawnDate = formatDrawnDate(drawing, null);
-  // Dates in Select mode show which drawings have been dated already.
-  const showsDate = title.trim() === '' || behavior.isSelected !== undefined;
+  const { favorite, needsReview } = drawing;
   const labelParts = [
     getDisplayTitle(drawing),
-    drawingStrings.formatDrawnDate(drawnDate),
+    drawingStrings.formatDrawnDate(formatDrawnDate(drawing, birthday)),
     favorite && galleryStrings.favoriteState,
     needsReview && drawingStrings.checkCrop,
   ];
+  const badges = (
+    <>
+      {needsReview && (
+        <View style={styles.cropBadge}>
+          <Icon icon={Crop} size={13} />
+        </View>
+      )}
+      {favorite && <Icon icon={Star} size={BADGE_SIZE} color="highlightOutline" fill="highlight" />}
+    </>
+  );
 
   return (
-    <Thumbnail drawing={drawing} tileSize={tileSize} labelParts={labelParts} {...behavior}>
-      <AppText
-        variant="caption"
-        weight={showsDate ? 'regular' : 'medium'}
-        color={showsDate ? 'textSecondary' : 'textPrimary'}
-        numberOfLines={1}
-        maxFontSizeMultiplier={showsDate ? maxFontScales.bar : maxFontScales.content}
-        style={styles.caption}
-      >
-        {showsDate ? drawnDate : title}
-      </AppText>
-      {needsReview && <Icon icon={Crop} size={BADGE_SIZE} color="textSecondary" />}
-      {favorite && <Icon icon={Star} size={BADGE_SIZE} color="highlightOutline" fill="highlight" />}
+    <Thumbnail
+      drawing={drawing}
+      tileSize={tileSize}
+      labelParts={labelParts}
+      badges={badges}
+      {...behavior}
+    >
+      {behavior.isSelected !== undefined && (
+        <DateCaption drawing={drawing} previousId={previousId} birthday={birthday} />
+      )}
     </Thumbnail>
   );
 }
 
-const styles = StyleSheet.create({
-  caption: { flex: 1 },
-});
+interface DateCaptionProps extends Pick<DrawingCellProps, 'previousId' | 'birthday'> {
+  drawing: Drawing;
+}
+
+/** Marks where the date changes, which shows in Select mode how far a box has been dated. */
+function DateCaption({
+  drawing,
+  previousId = '',
+  birthday,
+}: DateCaptionProps): ReactElement | null {
+  const styles = useStyles();
+  const previous = useDrawing(previousId);
+  const { drawnAt, drawnPrecision } = drawing;
+  const isRepeated = previous?.drawnAt === drawnAt && previous.drawnPrecision === drawnPrecision;
+  if (previous === undefined || isRepeated) return null;
+
+  return (
+    <AppText
+      variant="caption"
+      color="textSecondary"
+      numberOfLines={1}
+      adjustsFontSizeToFit
+      maxFontSizeMultiplier={maxFontScales.bar}
+      style={styles.caption}
+    >
+      {drawnPrecision === 'month'
+        ? shortMonthFormat.format(new Date(drawnAt))
+        : formatDrawnDate(drawing, birthday)}
+    </AppText>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  cropBadge: {
+    width: BADGE_SIZE,
+    height: BADGE_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.full,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.image,
+  },
+  caption: { flexShrink: 1 },
+}));

@@ -1,46 +1,50 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { openCropReview, openPage } from '@/features/drawings';
+import { openCropReview } from '@/features/drawings';
 import { requestPremium } from '@/features/premium';
 import { showToast } from '@/shared/feedback/toast';
 import { galleryStrings } from '@/shared/strings/gallery';
+import type { CalendarDate } from '@/shared/utils/calendarDate';
 
 import type { GridItem } from '../grid/GridCell';
-import { VirtualGrid } from '../grid/VirtualGrid';
 import type { Reorder } from '../hooks/useReorder';
 import type { Selection } from '../hooks/useSelection';
-import { type GalleryQuery, isFiltered } from '../utils/galleryQuery';
+import { ResultsGrid } from '../results/ResultsGrid';
+import type { GalleryQuery, GalleryResults } from '../types';
 import { type CellBehavior, getReorderBehavior, getSelectionBehavior } from '../utils/cellBehavior';
+import { isFiltered } from '../utils/galleryQuery';
+import { AcceptCropsChip } from './AcceptCropsChip';
 import { DragPreview } from './DragPreview';
-import { DrawingCell } from './DrawingCell';
 
 interface GalleryGridProps {
-  ids: string[];
-  query: GalleryQuery;
-  /** The drawing that the unfiltered grid opens at. */
-  initialId?: string;
+  results: GalleryResults;
+  birthday: CalendarDate | null;
+  /** The drawing that the grid opens at. */
+  initialId: string | undefined;
   isReadOnly: boolean;
   selection: Selection;
   reorder: Reorder;
+  onQueryChange: (query: GalleryQuery) => void;
+  onOpenResult: (id: string) => void;
 }
 
+/** Gives the results the behavior of the current mode: browsing, Select or reorder. */
 export function GalleryGrid({
-  ids,
-  query,
+  results,
+  birthday,
   initialId,
   isReadOnly,
   selection,
   reorder,
+  onQueryChange,
+  onOpenResult,
 }: GalleryGridProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const { query, ids } = results;
   const canReorder = !isReadOnly && !isFiltered(query);
+  const canReviewCrops = !isReadOnly && query.filter === 'needsReview';
   const reorderHandler = canReorder && !reorder.isSaving ? reorder.dragHandler : undefined;
-
-  function openDrawing(id: string): void {
-    if (query.filter === 'needsReview') openCropReview(id);
-    else openPage(id);
-  }
 
   function handleBlockedReorder(): void {
     if (isReadOnly) void requestPremium('readOnlyArtist');
@@ -51,24 +55,30 @@ export function GalleryGrid({
     if (selection.isActive) return getSelectionBehavior(selection, item);
     if (reorder.isActive) return getReorderBehavior(reorder, item);
     return {
-      onPress: () => openDrawing(item.id),
+      onPress: () => (canReviewCrops ? openCropReview(item.id) : onOpenResult(item.id)),
       onLongPress: canReorder ? undefined : handleBlockedReorder,
     };
   }
 
+  function renderHeadingAction(): ReactNode {
+    if (selection.isActive || reorder.isActive) return null;
+    return canReviewCrops && <AcceptCropsChip ids={ids} />;
+  }
+
   return (
-    <VirtualGrid
-      ids={ids}
-      listKey={`${query.filter}:${query.searchText ?? ''}`}
-      initialIndex={initialId && !isFiltered(query) ? ids.indexOf(initialId) : 0}
+    <ResultsGrid
+      results={{ ...results, ids: reorder.orderedIds }}
+      birthday={birthday}
+      canChangePeriod={!reorder.isActive}
+      headingAction={renderHeadingAction()}
+      initialIndex={initialId ? ids.indexOf(initialId) : 0}
       bottomInset={selection.isActive ? 0 : insets.bottom}
       dragHandler={selection.isActive ? selection.dragHandler : reorderHandler}
-      renderItem={(item) => (
-        <DrawingCell id={item.id} tileSize={item.tileSize} {...getBehavior(item)} />
-      )}
+      getBehavior={getBehavior}
       renderDragPreview={(tileSize) =>
         reorder.draggedId !== null && <DragPreview id={reorder.draggedId} tileSize={tileSize} />
       }
+      onQueryChange={onQueryChange}
     />
   );
 }

@@ -6,13 +6,15 @@ import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, useState } from 'react';
 
 import { assertCanEditArtist, useAccessGuard } from '@/features/premium';
+import { useServices } from '@/lib/services/context';
 import { BottomSheet } from '@/shared/components/BottomSheet';
 import { IconButton } from '@/shared/components/IconButton';
 import { ListItem } from '@/shared/components/ListItem';
 import { deletionStrings } from '@/shared/strings/deletion';
 import { galleryStrings } from '@/shared/strings/gallery';
 
-import { useSortByDate } from '../hooks/useSortByDate';
+import { useBulkEdit } from '../hooks/useBulkEdit';
+import { sortByDrawnDate } from '../services/pageOrder';
 
 interface GalleryMenuProps {
   artistId: string;
@@ -23,12 +25,21 @@ interface GalleryMenuProps {
 /** The "More options" button and its sheet. */
 export function GalleryMenu({ artistId, drawingCount, onReorder }: GalleryMenuProps): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
-  const sortPages = useSortByDate(artistId);
+  const services = useServices();
+  const { mutate } = useBulkEdit();
   const checkAccess = useAccessGuard();
 
   async function startEdit(editPages: () => void): Promise<void> {
     setIsOpen(false);
     if (await checkAccess((access) => assertCanEditArtist(access, artistId))) editPages();
+  }
+
+  function sortPages(): void {
+    mutate({
+      applyEdit: () => sortByDrawnDate(services, artistId),
+      formatMessage: () => galleryStrings.sorted,
+      unchangedMessage: galleryStrings.alreadySorted,
+    });
   }
 
   function openRecentlyDeleted(): void {

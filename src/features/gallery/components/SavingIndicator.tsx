@@ -2,14 +2,16 @@ import { useIsMutating } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Animated, { FadeIn, ReduceMotion } from 'react-native-reanimated';
+import { useStore } from 'zustand';
 
 import { AppText } from '@/shared/components/AppText';
 import { Spinner } from '@/shared/components/Spinner';
+import { progressStore } from '@/shared/feedback/progress';
 import { commonStrings } from '@/shared/strings/common';
 import { createThemedStyles } from '@/shared/theme/createThemedStyles';
 import { radii, shadows, spacing } from '@/shared/theme/tokens';
 
-import { BULK_WRITE_KEY } from '../hooks/mutationKeys';
+import { galleryQueryKeys } from '../queryKeys';
 
 /** The delay hides the indicator for a short write, and Reduce Motion must not skip it. */
 const DELAYED_FADE_IN = FadeIn.delay(500).reduceMotion(ReduceMotion.Never);
@@ -17,8 +19,9 @@ const DELAYED_FADE_IN = FadeIn.delay(500).reduceMotion(ReduceMotion.Never);
 /** Appears over the grid while a write to many drawings is in progress. */
 export function SavingIndicator(): ReactElement | null {
   const styles = useStyles();
-  const isSaving = useIsMutating({ mutationKey: BULK_WRITE_KEY }) > 0;
-  if (!isSaving) return null;
+  const isSaving = useIsMutating({ mutationKey: galleryQueryKeys.bulkWrite }) > 0;
+  const hasProgressSheet = useStore(progressStore, ({ tasks }) => tasks.length > 0);
+  if (!isSaving || hasProgressSheet) return null;
 
   return (
     <View style={styles.container}>

@@ -13,7 +13,7 @@ interface SelectionHeaderProps {
 }
 
 export function SelectionHeader({ selection }: SelectionHeaderProps): ReactElement {
-  const { selectedIds, isAllSelected, selectAll, deselectAll, exitMode } = selection;
+  const { selectedIds, isAllSelected, toggleAll, exitMode } = selection;
 
   return (
     <>
@@ -23,7 +23,7 @@ export function SelectionHeader({ selection }: SelectionHeaderProps): ReactEleme
           <TextButton
             label={isAllSelected ? galleryStrings.deselectAll : galleryStrings.selectAll}
             weight="medium"
-            onPress={isAllSelected ? deselectAll : selectAll}
+            onPress={toggleAll}
           />
         }
         trailing={<TextButton label={commonStrings.done} onPress={exitMode} />}

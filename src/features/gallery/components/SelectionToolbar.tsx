@@ -1,41 +1,43 @@
 import { isSubset } from 'es-toolkit/array';
 import Calendar from 'lucide-react-native/icons/calendar';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Share from 'lucide-react-native/icons/share';
 import Star from 'lucide-react-native/icons/star';
 import StarOff from 'lucide-react-native/icons/star-off';
 import Trash from 'lucide-react-native/icons/trash';
-import UsersRound from 'lucide-react-native/icons/users-round';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useArtists } from '@/features/artists';
 import { useShareDrawings } from '@/features/export';
+import { BulkLightSheet } from '@/features/lighting';
 import { assertCanEditArtist, useAccessGuard } from '@/features/premium';
+import type { Artist } from '@/lib/database/schema/records';
 import { Toolbar, ToolbarButton } from '@/shared/components/Toolbar';
 import { commonStrings } from '@/shared/strings/common';
 import { galleryStrings } from '@/shared/strings/gallery';
 import { sizes } from '@/shared/theme/tokens';
 
 import { useBulkActions } from '../hooks/useBulkActions';
-import { useMatches } from '../hooks/useGalleryQueries';
+import { useGalleryResults } from '../hooks/useGalleryQueries';
 import type { Selection } from '../hooks/useSelection';
+import { ALL_DRAWINGS_QUERY } from '../utils/galleryQuery';
 import { SelectionDateSheet } from './SelectionDateSheet';
-import { MoveToArtistSheet } from './MoveToArtistSheet';
+import { SelectionMenu } from './SelectionMenu';
 
 interface SelectionToolbarProps {
-  artistId: string;
+  artist: Artist;
   selection: Selection;
 }
 
-export function SelectionToolbar({ artistId, selection }: SelectionToolbarProps): ReactElement {
+export function SelectionToolbar({ artist, selection }: SelectionToolbarProps): ReactElement {
   const { selectedIds } = selection;
-  const [openSheet, setOpenSheet] = useState<'date' | 'artist' | null>(null);
-  const actions = useBulkActions(selection);
+  const [openSheet, setOpenSheet] = useState<'date' | 'menu' | 'light' | null>(null);
+  const actions = useBulkActions(artist, selection);
   const shareDrawings = useShareDrawings();
   const checkAccess = useAccessGuard();
-  const otherArtists = useArtists()?.filter(({ id }) => id !== artistId) ?? [];
-  const favoriteIds = useMatches(artistId, { filter: 'favorites', searchText: null })?.ids ?? [];
+  const favoriteIds =
+    useGalleryResults(artist, { ...ALL_DRAWINGS_QUERY, filter: 'favorites' })?.ids ?? [];
   const areAllFavorites = selectedIds.length > 0 && isSubset(favoriteIds, selectedIds);
   const buttonProps = {
     disabled: selectedIds.length === 0 || actions.isPending,
@@ -43,7 +45,7 @@ export function SelectionToolbar({ artistId, selection }: SelectionToolbarProps)
   };
 
   async function startEdit(editSelection: () => void): Promise<void> {
-    if (await checkAccess((access) => assertCanEditArtist(access, artistId))) editSelection();
+    if (await checkAccess((access) => assertCanEditArtist(access, artist.id))) editSelection();
   }
 
   return (
@@ -54,14 +56,6 @@ export function SelectionToolbar({ artistId, selection }: SelectionToolbarProps)
         onPress={() => startEdit(() => setOpenSheet('date'))}
         {...buttonProps}
       />
-      {otherArtists.length > 0 && (
-        <ToolbarButton
-          icon={UsersRound}
-          label={galleryStrings.move}
-          onPress={() => startEdit(() => setOpenSheet('artist'))}
-          {...buttonProps}
-        />
-      )}
       <ToolbarButton
         icon={RotateCw}
         label={commonStrings.rotate}
@@ -87,17 +81,31 @@ export function SelectionToolbar({ artistId, selection }: SelectionToolbarProps)
         onPress={actions.deleteSelection}
         {...buttonProps}
       />
+      <ToolbarButton
+        icon={Ellipsis}
+        label={galleryStrings.moreActions}
+        onPress={() => setOpenSheet('menu')}
+        {...buttonProps}
+      />
       <SelectionDateSheet
-        artistId={artistId}
+        artistId={artist.id}
         isOpen={openSheet === 'date'}
         selectedIds={selectedIds}
         onSelect={actions.setDrawnDate}
         onClose={() => setOpenSheet(null)}
       />
-      <MoveToArtistSheet
-        isOpen={openSheet === 'artist'}
-        artists={otherArtists}
-        onSelect={actions.moveToArtist}
+      <SelectionMenu
+        isOpen={openSheet === 'menu'}
+        artistId={artist.id}
+        selectedIds={selectedIds}
+        onOpenLight={() => startEdit(() => setOpenSheet('light'))}
+        onMove={(otherArtist) => startEdit(() => actions.moveToArtist(otherArtist))}
+        onClose={() => setOpenSheet(null)}
+      />
+      <BulkLightSheet
+        isOpen={openSheet === 'light'}
+        drawingIds={selectedIds}
+        onSelect={actions.setLightMode}
         onClose={() => setOpenSheet(null)}
       />
     </Toolbar>

@@ -1,34 +1,36 @@
 import { compact } from 'es-toolkit/array';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { DrawingImage } from '@/features/drawings';
 import type { Drawing } from '@/lib/database/schema/records';
 import { Icon } from '@/shared/components/Icon';
 import { Touchable } from '@/shared/components/Touchable';
 import { createThemedStyles } from '@/shared/theme/createThemedStyles';
-import { radii, spacing } from '@/shared/theme/tokens';
+import { maxFontScales, radii, spacing, typography } from '@/shared/theme/tokens';
 
-import { CAPTION_GAP } from '../grid/gridLayout';
 import type { CellBehavior } from '../utils/cellBehavior';
-import { Tile } from './Tile';
 
-const TILE_PADDING = 6;
+const CHECKBOX_SIZE = 20;
+const SELECTION_OUTLINE_WIDTH = 2.5;
 
 interface ThumbnailProps extends CellBehavior {
   drawing: Drawing;
   tileSize: number;
   /** The strings among these form the accessibility label. */
   labelParts: (string | false | undefined)[];
+  /** Shown at the drawing's bottom right corner. */
+  badges?: ReactNode;
   /** The caption. */
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 export function Thumbnail({
   drawing,
   tileSize,
   labelParts,
+  badges,
   children,
   isSelected,
   pageLabel,
@@ -38,8 +40,12 @@ export function Thumbnail({
   onLongPress,
 }: ThumbnailProps): ReactElement {
   const styles = useStyles();
-  const imageSize = tileSize - 2 * TILE_PADDING;
+  const fontScale = Math.min(useWindowDimensions().fontScale, maxFontScales.content);
   const isSelectable = isSelected !== undefined;
+  // The checkbox and the caption take their space from the drawing, so they never cover it.
+  const hasCaption = isSelectable || Boolean(children);
+  const captionHeight = Math.max(CHECKBOX_SIZE, typography.caption.lineHeight * fontScale);
+  const bounds = { width: tileSize, height: hasCaption ? tileSize - captionHeight : tileSize };
 
   return (
     <Touchable
@@ -53,48 +59,56 @@ export function Thumbnail({
       }
       onPress={onPress}
       onLongPress={onLongPress}
+      style={isDragged && styles.dragged}
     >
-      <Tile size={tileSize}>
-        <DrawingImage
-          drawing={drawing}
-          resolution="thumbnail"
-          bounds={{ width: imageSize, height: imageSize }}
-          style={isDragged && styles.hidden}
-        />
-        {isSelected && <View style={styles.selectionOutline} />}
-        {isSelectable && (
-          <View style={[styles.checkbox, isSelected && styles.checkedCheckbox]}>
-            {isSelected && <Icon icon={Check} size={15} color="paper" />}
-          </View>
-        )}
-      </Tile>
-      <View style={[styles.caption, isDragged && styles.hidden]}>{children}</View>
+      <View style={[styles.imageArea, bounds, hasCaption && styles.captionedImageArea]}>
+        <View>
+          {isSelected && <View style={styles.selectionOutline} />}
+          <DrawingImage drawing={drawing} resolution="thumbnail" bounds={bounds} />
+          <View style={styles.badges}>{badges}</View>
+        </View>
+      </View>
+      {hasCaption && (
+        <View style={styles.caption}>
+          {isSelectable && (
+            <View style={[styles.checkbox, isSelected && styles.checkedCheckbox]}>
+              {isSelected && <Icon icon={Check} size={14} color="textInverse" />}
+            </View>
+          )}
+          {children}
+        </View>
+      )}
     </Touchable>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  dragged: { opacity: 0.2 },
+  imageArea: { alignItems: 'center', justifyContent: 'center' },
+  captionedImageArea: { justifyContent: 'flex-end' },
   selectionOutline: {
     position: 'absolute',
-    inset: 0,
-    borderRadius: radii.sm,
-    borderWidth: 2.5,
-    borderColor: colors.textPrimary,
+    inset: -SELECTION_OUTLINE_WIDTH,
+    borderRadius: 2 * SELECTION_OUTLINE_WIDTH,
+    backgroundColor: colors.controlActive,
+  },
+  badges: { position: 'absolute', right: -spacing.xs, bottom: -spacing.xs, flexDirection: 'row' },
+  caption: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    marginTop: spacing.xs,
+    marginHorizontal: -spacing.xs,
   },
   checkbox: {
-    position: 'absolute',
-    right: TILE_PADDING,
-    bottom: TILE_PADDING,
-    width: 24,
-    height: 24,
+    width: CHECKBOX_SIZE,
+    height: CHECKBOX_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.full,
     borderWidth: 1.5,
     borderColor: colors.controlBorder,
-    backgroundColor: colors.paper,
   },
-  hidden: { opacity: 0 },
-  checkedCheckbox: { borderColor: colors.paper, backgroundColor: colors.controlActive },
-  caption: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, marginTop: CAPTION_GAP },
+  checkedCheckbox: { borderColor: colors.textPrimary, backgroundColor: colors.textPrimary },
 }));

@@ -36,6 +36,7 @@ export function GridCell({
 
   return (
     <Animated.View
+      testID="grid-cell"
       style={[
         styles.cell,
         {

@@ -17,11 +17,14 @@ import type { GridDragHandler } from './types';
 import { useGridDrag } from './useGridDrag';
 import { useGridWindow } from './useGridWindow';
 
-interface VirtualGridProps {
+export interface VirtualGridProps {
   ids: string[];
   /** Identifies the list that `ids` holds. A new key scrolls to `initialIndex`. */
   listKey?: string;
   initialIndex?: number;
+  /** Scrolls with the grid, above its first row. */
+  header?: ReactNode;
+  headerHeight?: number;
   bottomInset: number;
   dragHandler?: GridDragHandler;
   renderItem: RenderGridItem;
@@ -44,6 +47,8 @@ function MeasuredGrid({
   ids,
   listKey = '',
   initialIndex = 0,
+  header,
+  headerHeight,
   bottomInset,
   dragHandler,
   renderItem,
@@ -53,7 +58,7 @@ function MeasuredGrid({
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const scrollOffset = useScrollOffset(scrollRef);
   const { fontScale } = useWindowDimensions();
-  const layout = calculateGridLayout(width, fontScale);
+  const layout = calculateGridLayout(width, fontScale, headerHeight);
   const contentHeight = getContentHeight(layout, ids.length) + bottomInset;
   const maxScrollOffset = Math.max(0, contentHeight - height);
   const viewport = {
@@ -86,6 +91,7 @@ function MeasuredGrid({
           onScrollBeginDrag={Keyboard.dismiss}
           contentContainerStyle={{ height: contentHeight }}
         >
+          {header}
           {ids.slice(startIndex, endIndex).map((id, offset) => (
             <GridCell
               key={id}

@@ -18,6 +18,10 @@ describe('getCellIndex', () => {
     expect(getCellIndex(layout, { x: 195, y: 200 })).toBe(4);
   });
 
+  test('counts rows from below the header', () => {
+    expect(getCellIndex(calculateGridLayout(390, 1, 180), { x: 195, y: 200 })).toBe(1);
+  });
+
   test('stays in the same row for a point in the right margin', () => {
     expect(getCellIndex(layout, { x: 389, y: 20 })).toBe(2);
   });

@@ -121,6 +121,10 @@ export function useGridDrag(
     return Gesture.Pan()
       .enabled(handler?.kind === kind)
       .maxPointers(1)
+      .onTouchesDown(({ allTouches: [touch] }, stateManager) => {
+        // An active pan would cancel the header's own taps and horizontal scrolling.
+        if (touch.y + scrollOffset.get() < layout.headerHeight) stateManager.fail();
+      })
       .onBegin(({ x, y }) => touchDownPoint.set({ x, y }))
       .onStart(() => startDrag(touchDownPoint.get()))
       .onUpdate(moveDrag)

@@ -2,7 +2,7 @@ import { clamp } from 'es-toolkit/math';
 import { useEffect, useEffectEvent, useLayoutEffect, useState } from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 
-import type { GridLayout } from './gridLayout';
+import { getRowIndex, type GridLayout } from './gridLayout';
 import type { GridViewport } from './types';
 
 const OVERSCAN_ROW_COUNT = 4;
@@ -23,13 +23,14 @@ export function useGridWindow(
   listKey: string,
   initialIndex: number,
 ): GridWindow {
-  const { columnCount, rowHeight } = layout;
+  const { columnCount, rowHeight, headerHeight } = layout;
   const initialAnchor = { listKey, index: getInitialAnchorIndex(layout, height, initialIndex) };
   const [anchor, setAnchor] = useState(initialAnchor);
   const [settledListKey, setSettledListKey] = useState<string | null>(null);
   if (anchor.listKey !== listKey) setAnchor(initialAnchor);
   const anchorRow = Math.floor(anchor.index / columnCount);
-  const anchorOffset = Math.min(anchorRow * rowHeight, maxScrollOffset);
+  const anchorOffset =
+    anchorRow === 0 ? 0 : Math.min(headerHeight + anchorRow * rowHeight, maxScrollOffset);
 
   const scrollToAnchor = useEffectEvent(() => {
     scrollRef.current?.scrollTo({ y: anchorOffset, animated: false });
@@ -40,7 +41,7 @@ export function useGridWindow(
 
   function handleScroll(event: NativeSyntheticEvent<NativeScrollEvent>): void {
     const { y } = event.nativeEvent.contentOffset;
-    const row = Math.floor(Math.max(0, y) / rowHeight);
+    const row = getRowIndex(layout, y);
     if (row !== anchorRow) setAnchor({ listKey, index: row * columnCount });
     const isUserScroll = Math.abs(y - anchorOffset) > 1;
     if (isUserScroll) setSettledListKey(listKey);
@@ -66,6 +67,6 @@ export function useGridWindow(
 
 /** Returns 0 if `index` is on the first screen, or else an index in the row above it. */
 function getInitialAnchorIndex(layout: GridLayout, viewportHeight: number, index: number): number {
-  const firstScreenItemCount = Math.floor(viewportHeight / layout.rowHeight) * layout.columnCount;
+  const firstScreenItemCount = getRowIndex(layout, viewportHeight) * layout.columnCount;
   return index < firstScreenItemCount ? 0 : Math.max(0, index - layout.columnCount);
 }

@@ -1,85 +1,83 @@
-import { useMutation } from '@tanstack/react-query';
-
-import { useActiveArtist } from '@/features/artists';
-import {
-  type DrawnDate,
-  editDrawings,
-  formatDrawnDate,
-  useDeleteDrawings,
-} from '@/features/drawings';
+import { type DrawnDate, formatDrawnDate, useDeleteDrawings } from '@/features/drawings';
+import type { LightMode } from '@/features/scanner';
 import type { Artist } from '@/lib/database/schema/records';
 import { useServices } from '@/lib/services/context';
 import { runWithProgress } from '@/shared/feedback/progress';
-import { showToast } from '@/shared/feedback/toast';
 import { galleryStrings } from '@/shared/strings/gallery';
+import { lightStrings } from '@/shared/strings/lighting';
 
-import { moveDrawingsToArtist, rotateDrawings } from '../services/bulkActions';
-import { BULK_WRITE_KEY } from './mutationKeys';
+import {
+  moveDrawingsToArtist,
+  rotateDrawings,
+  setDrawingFields,
+  setLightMode,
+} from '../services/bulkActions';
+import { type BulkEdit, useBulkEdit } from './useBulkEdit';
+import { useReturnToOpenPage } from './useGalleryRoute';
 import type { Selection } from './useSelection';
 
 interface BulkActions {
   isPending: boolean;
   setDrawnDate: (drawnDate: DrawnDate) => void;
   setFavorite: (favorite: boolean) => void;
+  setLightMode: (lightMode: LightMode) => void;
   moveToArtist: (artist: Artist) => void;
+  /** Unlike the other actions, keeps the selection, because half a turn takes two taps. */
   rotateSelection: () => void;
   deleteSelection: () => void;
 }
 
 /** Returns the actions on the selected drawings. None of them ends Select mode. */
-export function useBulkActions({ selectedIds, deselectAll }: Selection): BulkActions {
+export function useBulkActions(
+  { birthday }: Artist,
+  { selectedIds, clearSelection }: Selection,
+): BulkActions {
   const services = useServices();
-  const birthday = useActiveArtist()?.birthday ?? null;
-  const deleteDrawings = useDeleteDrawings();
+  const { mutate, isPending } = useBulkEdit();
+  const returnToOpenPage = useReturnToOpenPage();
+  const deleteDrawings = useDeleteDrawings(returnToOpenPage);
 
-  function finishAction(message: string): void {
-    services.system.playHaptic('success');
-    showToast(message);
-    deselectAll();
-  }
-
-  const dateMutation = useMutation({
-    mutationKey: BULK_WRITE_KEY,
-    async mutationFn(drawnDate: DrawnDate) {
-      await editDrawings(services, selectedIds, drawnDate);
-      finishAction(
-        galleryStrings.formatDated(selectedIds.length, formatDrawnDate(drawnDate, birthday)),
-      );
-    },
-  });
-
-  const favoriteMutation = useMutation({
-    mutationKey: BULK_WRITE_KEY,
-    mutationFn: (favorite: boolean) => editDrawings(services, selectedIds, { favorite }),
-  });
-
-  const moveMutation = useMutation({
-    mutationKey: BULK_WRITE_KEY,
-    async mutationFn(artist: Artist) {
-      await moveDrawingsToArtist(services, selectedIds, artist.id);
-      finishAction(galleryStrings.formatMoved(selectedIds.length, artist.name));
-    },
-  });
-
-  const rotateMutation = useMutation({
-    mutationFn: () =>
-      runWithProgress(galleryStrings.rotating, (control) =>
-        rotateDrawings(services, selectedIds, control),
-      ),
-  });
-
-  async function deleteSelection(): Promise<void> {
-    if (await deleteDrawings(selectedIds)) deselectAll();
+  function editAndDeselect(edit: BulkEdit): void {
+    mutate(edit, { onSuccess: clearSelection });
   }
 
   return {
-    isPending: [dateMutation, favoriteMutation, moveMutation, rotateMutation].some(
-      (mutation) => mutation.isPending,
-    ),
-    setDrawnDate: dateMutation.mutate,
-    setFavorite: favoriteMutation.mutate,
-    moveToArtist: moveMutation.mutate,
-    rotateSelection: rotateMutation.mutate,
-    deleteSelection,
+    isPending,
+    setDrawnDate: (drawnDate) =>
+      editAndDeselect({
+        applyEdit: () => setDrawingFields(services, selectedIds, drawnDate),
+        formatMessage: (count) =>
+          galleryStrings.formatDated(count, formatDrawnDate(drawnDate, birthday)),
+      }),
+    setFavorite: (favorite) =>
+      editAndDeselect({
+        applyEdit: () => setDrawingFields(services, selectedIds, { favorite }),
+        formatMessage: favorite ? galleryStrings.formatStarred : galleryStrings.formatUnstarred,
+      }),
+    setLightMode: (lightMode) =>
+      editAndDeselect({
+        applyEdit: () =>
+          runWithProgress(lightStrings.applying, (control) =>
+            setLightMode(services, selectedIds, lightMode, control),
+          ),
+        formatMessage: lightStrings.formatApplied,
+      }),
+    moveToArtist: ({ id, name }) =>
+      editAndDeselect({
+        applyEdit: () => moveDrawingsToArtist(services, selectedIds, id),
+        formatMessage: (count) => galleryStrings.formatMoved(count, name),
+        onUndone: returnToOpenPage,
+      }),
+    rotateSelection: () =>
+      mutate({
+        applyEdit: () =>
+          runWithProgress(galleryStrings.rotating, (control) =>
+            rotateDrawings(services, selectedIds, control),
+          ),
+        formatMessage: galleryStrings.formatRotated,
+      }),
+    async deleteSelection() {
+      if (await deleteDrawings(selectedIds)) clearSelection();
+    },
   };
 }

@@ -1,12 +1,14 @@
-import { useMutation } from '@tanstack/react-query';
+import { isEqual } from 'es-toolkit/predicate';
 import { useState } from 'react';
 
 import { useServices } from '@/lib/services/context';
+import { dismissToast } from '@/shared/feedback/toast';
+import { galleryStrings } from '@/shared/strings/gallery';
 
 import type { GridDragHandler } from '../grid/types';
 import { saveMoves } from '../services/pageOrder';
 import { applyMoves, type Move } from '../utils/moves';
-import { BULK_WRITE_KEY } from './mutationKeys';
+import { useBulkEdit } from './useBulkEdit';
 
 interface Submission {
   moves: Move[];
@@ -33,23 +35,25 @@ export function useReorder(artistId: string, storedIds: string[]): Reorder {
   const [isActive, setIsActive] = useState(false);
   const [moves, setMoves] = useState<Move[]>([]);
   const [draggedId, setDraggedId] = useState<string | null>(null);
-
-  const { mutate, variables, isPending, isError } = useMutation({
-    mutationKey: BULK_WRITE_KEY,
-    mutationFn: (submission: Submission) => saveMoves(services, artistId, submission.moves),
-    onSuccess: () => setIsActive(false),
-  });
+  const [submission, setSubmission] = useState<Submission | null>(null);
+  const { mutate, isPending } = useBulkEdit();
   // Submitted moves stay applied until the list reloads, so the old order never reappears.
-  const submittedMoves = !isError && variables?.storedIds === storedIds ? variables.moves : [];
+  const submittedMoves = submission?.storedIds === storedIds ? submission.moves : [];
   const orderedIds = applyMoves(storedIds, [...submittedMoves, ...moves]);
 
   function addMove(move: Move): void {
     setMoves((previousMoves) => [...previousMoves, move]);
   }
 
+  function enterMode(): void {
+    // An earlier edit's Undo would change the order underneath the unsaved moves.
+    dismissToast();
+    setIsActive(true);
+  }
+
   function startDrag(index: number): void {
     services.system.playHaptic('mediumImpact');
-    setIsActive(true);
+    enterMode();
     setDraggedId(orderedIds[index]);
   }
 
@@ -60,8 +64,22 @@ export function useReorder(artistId: string, storedIds: string[]): Reorder {
   }
 
   function saveOrder(): void {
+    if (isEqual(orderedIds, storedIds)) return discardMoves();
     setMoves([]);
-    mutate({ moves, storedIds }, { onError: () => setMoves(moves) });
+    setSubmission({ moves, storedIds });
+    mutate(
+      {
+        applyEdit: () => saveMoves(services, artistId, moves),
+        formatMessage: () => galleryStrings.reordered,
+      },
+      {
+        onSuccess: () => setIsActive(false),
+        onError() {
+          setSubmission(null);
+          setMoves(moves);
+        },
+      },
+    );
   }
 
   function discardMoves(): void {
@@ -80,7 +98,7 @@ export function useReorder(artistId: string, storedIds: string[]): Reorder {
       onMove: () => services.system.playHaptic('selection'),
       onEnd: dropDrawing,
     },
-    enterMode: () => setIsActive(true),
+    enterMode,
     addMove,
     saveOrder,
     discardMoves,

@@ -1,3 +1,4 @@
+import { difference } from 'es-toolkit/array';
 import { useState } from 'react';
 
 import { useServices } from '@/lib/services/context';
@@ -21,26 +22,32 @@ const EMPTY_STATE: SelectionState = {
 
 export interface Selection {
   isActive: boolean;
-  /** In list order. An item that leaves the list leaves the selection. */
+  /** The selected items that are in the list, in its order. */
   selectedIds: string[];
   isAllSelected: boolean;
   dragHandler: GridDragHandler;
+  /** Also true for a selected item that has left the list. */
   isSelected: (id: string) => boolean;
   enterMode: () => void;
   exitMode: () => void;
   toggleItem: (index: number) => void;
   /** Gives every item from the last toggled one to `index` the state of that one. */
   extendRange: (index: number) => void;
-  selectAll: () => void;
-  deselectAll: () => void;
+  /** Selects every item of the list, or deselects them if all are selected. */
+  toggleAll: () => void;
+  clearSelection: () => void;
 }
 
 /** The state of Select mode for the list `ids`. */
-export function useSelection(ids: string[]): Selection {
+export function useSelection(ids: string[], initialIds: string[] = []): Selection {
   const { system } = useServices();
   const [isActive, setIsActive] = useState(false);
-  const [state, setState] = useState(EMPTY_STATE);
-  const selectedIds = isActive ? ids.filter((id) => state.selectedIds.has(id)) : [];
+  const [state, setState] = useState<SelectionState>({
+    ...EMPTY_STATE,
+    selectedIds: new Set(initialIds),
+  });
+  const selectedIds = ids.filter((id) => state.selectedIds.has(id));
+  const isAllSelected = ids.length > 0 && selectedIds.length === ids.length;
 
   function toggleItem(index: number): void {
     system.playHaptic('selection');
@@ -60,6 +67,12 @@ export function useSelection(ids: string[]): Selection {
     }));
   }
 
+  function toggleAll(): void {
+    const currentIds = [...state.selectedIds];
+    const nextIds = isAllSelected ? difference(currentIds, ids) : [...currentIds, ...ids];
+    setState({ ...EMPTY_STATE, selectedIds: new Set(nextIds) });
+  }
+
   function exitMode(): void {
     setIsActive(false);
     setState(EMPTY_STATE);
@@ -70,14 +83,14 @@ export function useSelection(ids: string[]): Selection {
   return {
     isActive,
     selectedIds,
-    isAllSelected: selectedIds.length === ids.length,
+    isAllSelected,
     dragHandler: { kind: 'selection', onStart: toggleItem, onMove: extendRange },
     isSelected: (id) => state.selectedIds.has(id),
     enterMode: () => setIsActive(true),
     exitMode,
     toggleItem,
     extendRange,
-    selectAll: () => setState({ ...EMPTY_STATE, selectedIds: new Set(ids) }),
-    deselectAll: () => setState(EMPTY_STATE),
+    toggleAll,
+    clearSelection: () => setState(EMPTY_STATE),
   };
 }

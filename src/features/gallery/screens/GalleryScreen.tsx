@@ -1,59 +1,63 @@
-import { Stack, useLocalSearchParams } from 'expo-router';
+import { isEqual } from 'es-toolkit/predicate';
+import { Stack } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useActiveArtist } from '@/features/artists';
-import { useDrawingIds } from '@/features/drawings';
 import { AccessNotice, useIsArtistReadOnly } from '@/features/premium';
+import type { Artist } from '@/lib/database/schema/records';
+import { NavigationHeader } from '@/shared/components/NavigationHeader';
 import { Screen } from '@/shared/components/Screen';
-import { useKeyboardHeight } from '@/shared/hooks/useKeyboardHeight';
+import { TextButton } from '@/shared/components/TextButton';
+import { galleryStrings } from '@/shared/strings/gallery';
 import { sizes, spacing } from '@/shared/theme/tokens';
 
-import { BrowseHeader } from '../components/BrowseHeader';
-import { GalleryEmptyState } from '../components/GalleryEmptyState';
 import { GalleryGrid } from '../components/GalleryGrid';
+import { GalleryMenu } from '../components/GalleryMenu';
 import { ReorderHeader } from '../components/ReorderHeader';
 import { SavingIndicator } from '../components/SavingIndicator';
 import { SelectionHeader } from '../components/SelectionHeader';
 import { SelectionToolbar } from '../components/SelectionToolbar';
-import { useMatches } from '../hooks/useGalleryQueries';
+import { useGalleryResults } from '../hooks/useGalleryQueries';
+import { useGalleryRoute } from '../hooks/useGalleryRoute';
 import { useReorder } from '../hooks/useReorder';
 import { useSelection } from '../hooks/useSelection';
-import { ALL_DRAWINGS_QUERY, isFiltered } from '../utils/galleryQuery';
+import { FilterBar } from '../results/FilterBar';
+import type { GalleryQuery } from '../types';
+import { ALL_DRAWINGS_QUERY } from '../utils/galleryQuery';
 
 export function GalleryScreen(): ReactElement {
-  const artistId = useActiveArtist()?.id ?? '';
-  const storedIds = useDrawingIds(artistId);
-
-  if (!storedIds) return <Screen />;
-  return <ArtistGallery key={artistId} artistId={artistId} storedIds={storedIds} />;
+  const artist = useActiveArtist();
+  return artist ? <ArtistGallery key={artist.id} artist={artist} /> : <Screen />;
 }
 
 interface ArtistGalleryProps {
-  artistId: string;
-  storedIds: string[];
+  artist: Artist;
 }
 
-function ArtistGallery({ artistId, storedIds }: ArtistGalleryProps): ReactElement {
-  const { drawingId } = useLocalSearchParams<{ drawingId?: string }>();
-  // Read here because the empty state mounts after the keyboard's event.
-  const keyboardHeight = useKeyboardHeight();
-  const isReadOnly = useIsArtistReadOnly(artistId);
-
-  const [query, setQuery] = useState(ALL_DRAWINGS_QUERY);
-  const matches = useMatches(artistId, query);
-  const reorder = useReorder(artistId, storedIds);
-  // `matches` holds the previous query's result while `query` loads.
-  const showsMatches = matches && isFiltered(matches.query) && isFiltered(query);
-  const ids = showsMatches ? matches.ids : reorder.orderedIds;
-  const displayedQuery = showsMatches ? matches.query : ALL_DRAWINGS_QUERY;
+function ArtistGallery({ artist }: ArtistGalleryProps): ReactElement {
+  const isReadOnly = useIsArtistReadOnly(artist.id);
+  const { query, initialId, setQuery, openResult } = useGalleryRoute(artist.id);
+  const results = useGalleryResults(artist, query);
+  const ids = results?.ids ?? [];
+  const reorder = useReorder(artist.id, ids);
   const selection = useSelection(ids);
+  const [gridKey, setGridKey] = useState(0);
   const isBrowsing = !selection.isActive && !reorder.isActive;
+
+  function changeQuery(nextQuery: GalleryQuery): void {
+    // A tap on the active tab remounts the grid at its top, where the ages are.
+    if (isEqual(nextQuery, query)) setGridKey(gridKey + 1);
+    selection.clearSelection();
+    setQuery(nextQuery);
+  }
 
   function enterReorderMode(): void {
     setQuery(ALL_DRAWINGS_QUERY);
     reorder.enterMode();
   }
+
+  if (!results) return <Screen />;
 
   return (
     <Screen hasBottomInset={selection.isActive}>
@@ -62,34 +66,39 @@ function ArtistGallery({ artistId, storedIds }: ArtistGalleryProps): ReactElemen
       {selection.isActive && <SelectionHeader selection={selection} />}
       {reorder.isActive && <ReorderHeader reorder={reorder} />}
       {isBrowsing && (
-        <BrowseHeader
-          artistId={artistId}
-          drawingCount={storedIds.length}
-          query={query}
-          canSelect={ids.length > 0}
-          onQueryChange={setQuery}
-          onSelect={selection.enterMode}
-          onReorder={enterReorderMode}
-        />
+        <>
+          <NavigationHeader
+            title={galleryStrings.formatTitle(artist.name)}
+            trailing={
+              <TextButton
+                label={galleryStrings.select}
+                disabled={ids.length === 0}
+                onPress={selection.enterMode}
+              />
+            }
+          />
+          <FilterBar query={query} counts={results.filterCounts} onQueryChange={changeQuery}>
+            <GalleryMenu
+              artistId={artist.id}
+              drawingCount={results.filterCounts.all}
+              onReorder={enterReorderMode}
+            />
+          </FilterBar>
+        </>
       )}
-      {isReadOnly && <AccessNotice artistId={artistId} style={styles.notice} />}
-      {ids.length === 0 ? (
-        <GalleryEmptyState
-          query={displayedQuery}
-          keyboardHeight={keyboardHeight}
-          onShowAll={() => setQuery(ALL_DRAWINGS_QUERY)}
-        />
-      ) : (
-        <GalleryGrid
-          ids={ids}
-          query={displayedQuery}
-          initialId={drawingId}
-          isReadOnly={isReadOnly}
-          selection={selection}
-          reorder={reorder}
-        />
-      )}
-      {selection.isActive && <SelectionToolbar artistId={artistId} selection={selection} />}
+      {isReadOnly && <AccessNotice artistId={artist.id} style={styles.notice} />}
+      <GalleryGrid
+        key={gridKey}
+        results={results}
+        birthday={artist.birthday}
+        initialId={initialId}
+        isReadOnly={isReadOnly}
+        selection={selection}
+        reorder={reorder}
+        onQueryChange={changeQuery}
+        onOpenResult={openResult}
+      />
+      {selection.isActive && <SelectionToolbar artist={artist} selection={selection} />}
       <SavingIndicator />
     </Screen>
   );

@@ -1,44 +1,97 @@
+import { isEqual } from 'es-toolkit/predicate';
+
 import {
   appendToSketchbook,
   assertHasOriginal,
-  getDrawings,
+  describeChange,
+  type DrawingChange,
+  type DrawnDate,
+  editPage,
   getEditableDrawings,
-  rotateDrawing,
+  renderOutdatedPages,
+  revertChanges,
+  updateDrawings,
 } from '@/features/drawings';
 import { assertCanEditArtist, readAccess } from '@/features/premium';
+import type { LightMode } from '@/features/scanner';
 import { findRecord } from '@/lib/database/records';
+import type { Drawing } from '@/lib/database/schema/records';
 import type { Services } from '@/lib/services/types';
 import type { TaskControl } from '@/shared/feedback/progress';
+import type { Rotation } from '@/shared/types/geometry';
+
+/** Writes `fields` to every drawing in `ids`, or to none if one is read-only. */
+export function setDrawingFields(
+  { database }: Services,
+  ids: string[],
+  fields: DrawnDate | Pick<Drawing, 'favorite'> | Pick<Drawing, 'needsReview'>,
+): Promise<DrawingChange[]> {
+  return database.write(async (transaction) =>
+    updateDrawings(transaction, await getEditableDrawings(transaction, ids), () => fields),
+  );
+}
 
 /** Adds the drawings, in the order of `ids`, after the last page of `artistId`. */
 export function moveDrawingsToArtist(
   { database }: Services,
   ids: string[],
   artistId: string,
-): Promise<void> {
+): Promise<DrawingChange[]> {
   return database.write(async (transaction) => {
     const artist = await findRecord(transaction, 'artists', artistId);
     if (!artist || artist.deleted) throw new Error(`no non-deleted artist has id ${artistId}`);
     assertCanEditArtist(await readAccess(transaction), artistId);
 
-    await appendToSketchbook(transaction, await getEditableDrawings(transaction, ids), artistId);
+    return appendToSketchbook(transaction, await getEditableDrawings(transaction, ids), artistId);
   });
 }
 
-/** Rotates one drawing at a time. Those that are finished stay rotated if `signal` aborts. */
-export async function rotateDrawings(
+/** Turns each page 90° clockwise. */
+export function rotateDrawings(
+  services: Services,
+  ids: string[],
+  control: TaskControl,
+): Promise<DrawingChange[]> {
+  return editPages(services, ids, control, ({ rotation }) => ({
+    rotation: ((rotation + 90) % 360) as Rotation,
+  }));
+}
+
+export function setLightMode(
+  services: Services,
+  ids: string[],
+  lightMode: LightMode,
+  control: TaskControl,
+): Promise<DrawingChange[]> {
+  return editPages(services, ids, control, () => ({ lightMode }));
+}
+
+/** Renders one page at a time. If `signal` aborts, it returns the changes that are finished. */
+async function editPages(
   services: Services,
   ids: string[],
   { signal, reportProgress }: TaskControl,
-): Promise<void> {
+  getEdit: (drawing: Drawing) => Pick<Drawing, 'rotation'> | Pick<Drawing, 'lightMode'>,
+): Promise<DrawingChange[]> {
+  const drawings = await services.database.read((context) => getEditableDrawings(context, ids));
   // After a failure midway, the user's retry would rotate the earlier drawings twice.
-  for (const drawing of await services.database.read((context) => getDrawings(context, ids))) {
-    await assertHasOriginal(services, drawing);
-  }
+  for (const drawing of drawings) await assertHasOriginal(services, drawing);
 
-  for (const [index, id] of ids.entries()) {
-    if (signal.aborted) return;
-    reportProgress(index, ids.length);
-    await rotateDrawing(services, id);
+  const pendingChanges = drawings
+    .map((drawing) => describeChange(drawing, getEdit(drawing)))
+    .filter(({ before, after }) => !isEqual(before, after));
+  const changes: DrawingChange[] = [];
+  for (const { id, before, after } of pendingChanges) {
+    if (signal.aborted) break;
+    reportProgress(changes.length, pendingChanges.length);
+    await editPage(services, id, after);
+    changes.push({ id, before: { ...before, needsRender: true }, after });
   }
+  return changes;
+}
+
+/** Reverts `changes` in one transaction, then renders the pages that this has outdated. */
+export async function undoChanges(services: Services, changes: DrawingChange[]): Promise<void> {
+  await services.database.write((transaction) => revertChanges(transaction, changes));
+  if (changes.some(({ before }) => before.needsRender)) await renderOutdatedPages(services);
 }

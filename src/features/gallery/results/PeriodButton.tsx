@@ -1,0 +1,113 @@
+import { Image } from 'expo-image';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useDrawing } from '@/features/drawings';
+import { useServices } from '@/lib/services/context';
+import { AppText } from '@/shared/components/AppText';
+import { Touchable, type TouchableProps } from '@/shared/components/Touchable';
+import { galleryStrings } from '@/shared/strings/gallery';
+import { createThemedStyles } from '@/shared/theme/createThemedStyles';
+import { maxFontScales, radii, sizes } from '@/shared/theme/tokens';
+
+const COVER_SIZE = 72;
+const RING_WIDTH = 2;
+
+/** Holds the selection ring and a gap of the same width. */
+export const PERIOD_BUTTON_PADDING = 2 * RING_WIDTH;
+export const PERIOD_BUTTON_WIDTH = COVER_SIZE + 2 * PERIOD_BUTTON_PADDING;
+
+interface PeriodButtonProps extends TouchableProps {
+  label: string;
+  drawingCount: number;
+  /** Null draws the button as a chip with no cover. */
+  coverId: string | null;
+  isSelected: boolean;
+  isDimmed: boolean;
+}
+
+export function PeriodButton({
+  label,
+  drawingCount,
+  coverId,
+  isSelected,
+  isDimmed,
+  ...touchableProps
+}: PeriodButtonProps): ReactElement {
+  const styles = useStyles();
+
+  return (
+    <Touchable
+      aria-label={galleryStrings.formatPeriodLabel(label, drawingCount)}
+      aria-selected={isSelected}
+      style={styles.button}
+      {...touchableProps}
+    >
+      {coverId !== null && (
+        <View style={[styles.ring, isSelected && styles.selected, isDimmed && styles.dimmed]}>
+          <Cover id={coverId} />
+        </View>
+      )}
+      <View style={[styles.text, coverId === null && [styles.chip, isSelected && styles.selected]]}>
+        <AppText
+          weight="semibold"
+          color={isDimmed ? 'textSecondary' : 'textPrimary'}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          maxFontSizeMultiplier={maxFontScales.bar}
+        >
+          {label}
+        </AppText>
+        <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={maxFontScales.bar}>
+          {drawingCount.toLocaleString()}
+        </AppText>
+      </View>
+    </Touchable>
+  );
+}
+
+function Cover({ id }: { id: string }): ReactElement {
+  const styles = useStyles();
+  const { files } = useServices();
+  const thumbPath = useDrawing(id)?.thumbPath;
+
+  return (
+    <Image
+      source={thumbPath ? { uri: files.getDocumentUri(thumbPath) } : null}
+      contentFit="cover"
+      cachePolicy="memory"
+      accessibilityIgnoresInvertColors
+      style={styles.cover}
+    />
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  button: { width: PERIOD_BUTTON_WIDTH, gap: RING_WIDTH },
+  ring: {
+    padding: RING_WIDTH,
+    borderWidth: RING_WIDTH,
+    borderColor: 'transparent',
+    borderRadius: radii.md,
+  },
+  selected: { borderColor: colors.textPrimary },
+  dimmed: { opacity: 0.55 },
+  cover: {
+    width: COVER_SIZE,
+    height: COVER_SIZE,
+    borderWidth: 0.5,
+    borderColor: colors.imageOutline,
+    borderRadius: radii.sm,
+    backgroundColor: colors.surfaceInset,
+  },
+  text: { marginHorizontal: PERIOD_BUTTON_PADDING },
+  chip: {
+    minHeight: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: RING_WIDTH,
+    borderColor: 'transparent',
+    borderRadius: radii.sm,
+    backgroundColor: colors.surfaceInset,
+  },
+}));
