@@ -16,7 +16,7 @@ export function createDeletedFields(dayCount: number) {
 
 export async function openGallery(app: App) {
   await app.getButton('All').tap();
-  await expect(app.getText('All drawings')).toBeVisible();
+  await expect(app.getButton('Select')).toBeVisible();
 }
 
 export async function chooseGalleryOption(app: App, label: string) {
@@ -43,6 +43,10 @@ export function getFilterTab(app: App, name: string) {
   return app.page.getByTestId('filter-tabs').getByRole('button', { name });
 }
 
+export function getPeriodButton(app: App, name: string) {
+  return app.page.getByTestId('periods').getByRole('button', { name });
+}
+
 export function expectThumbnailTitles(app: App, titles: string[]) {
   const readTitles = () =>
     getThumbnails(app).evaluateAll((elements) =>
@@ -59,6 +63,11 @@ export async function searchGallery(app: App, text: string) {
 export async function selectThumbnails(app: App, titles: string[]) {
   await app.getButton('Select').tap();
   for (const title of titles) await getThumbnail(app, title).first().tap();
+}
+
+export async function chooseSelectionOption(app: App, label: string) {
+  await app.getButton('More').tap();
+  await app.getButton(label).tap();
 }
 
 /** Presses the thumbnail at `index` until it lifts, and returns the touch. */

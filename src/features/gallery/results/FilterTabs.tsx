@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/shared/components/AppText';
+import { Icon } from '@/shared/components/Icon';
 import { Touchable } from '@/shared/components/Touchable';
 import { galleryStrings } from '@/shared/strings/gallery';
 import { createThemedStyles } from '@/shared/theme/createThemedStyles';

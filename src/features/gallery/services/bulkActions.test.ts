@@ -9,9 +9,58 @@ import { NOOP_TASK_CONTROL } from '@dev/testing/progress';
 import { listPageIds, readDrawing } from '@dev/testing/queries';
 import { createTestDevice } from '@dev/testing/syncFixtures';
 
-import { getDrawings } from '@/features/drawings';
+import { editDrawings, getDrawings } from '@/features/drawings';
 
-import { moveDrawingsToArtist, rotateDrawings } from './bulkActions';
+import {
+  moveDrawingsToArtist,
+  rotateDrawings,
+  setDrawingFields,
+  setLightMode,
+  undoChanges,
+} from './bulkActions';
+
+async function createTwoDrawings() {
+  const services = createTestDevice();
+  const ids = await addTestDrawings(services, (await addTestArtist(services)).id, 2);
+  const readDrawings = () => services.database.read((context) => getDrawings(context, ids));
+  return { services, ids, readDrawings };
+}
+
+describe('setDrawingFields', () => {
+  const YEAR = { drawnAt: '2021-07-02', drawnPrecision: 'year' } as const;
+  const MONTH = { drawnAt: '2023-03-16', drawnPrecision: 'month' } as const;
+  const SAVED_DAY = { drawnAt: '2025-06-15', drawnPrecision: 'day' } as const;
+
+  test('is undone to the previous date of each drawing', async () => {
+    const { services, ids, readDrawings } = await createTwoDrawings();
+    await editDrawings(services, [ids[0]], MONTH);
+
+    await undoChanges(services, await setDrawingFields(services, ids, YEAR));
+
+    expect(await readDrawings()).toMatchObject([MONTH, SAVED_DAY]);
+  });
+
+  test('is not undone for a drawing whose date has changed again', async () => {
+    const { services, ids, readDrawings } = await createTwoDrawings();
+    const changes = await setDrawingFields(services, ids, YEAR);
+    await editDrawings(services, [ids[1]], MONTH);
+
+    await undoChanges(services, changes);
+
+    expect(await readDrawings()).toMatchObject([SAVED_DAY, MONTH]);
+  });
+});
+
+describe('setLightMode', () => {
+  test('skips a drawing that already has the mode', async () => {
+    const { services, ids } = await createTwoDrawings();
+    await setLightMode(services, [ids[0]], 'clean', NOOP_TASK_CONTROL);
+
+    const changes = await setLightMode(services, ids, 'clean', NOOP_TASK_CONTROL);
+
+    expect(changes).toMatchObject([{ id: ids[1] }]);
+  });
+});
 
 describe('moveDrawingsToArtist', () => {
   async function createTwoSketchbooks() {
@@ -28,6 +77,14 @@ describe('moveDrawingsToArtist', () => {
 
     const ids = await listPageIds(services, leo.id);
     expect(ids).toEqual([...leoIds, ...miaIds]);
+  });
+
+  test('is undone to the previous page order', async () => {
+    const { services, mia, leo, miaIds } = await createTwoSketchbooks();
+
+    await undoChanges(services, await moveDrawingsToArtist(services, [miaIds[0]], leo.id));
+
+    expect(await listPageIds(services, mia.id)).toEqual(miaIds);
   });
 
   test('rejects a move to a read-only artist', async () => {
@@ -72,9 +129,20 @@ describe('rotateDrawings', () => {
     expect((await readDrawing(services, first.id)).rotation).toBe(0);
   });
 
+  test('is undone with a new render', async () => {
+    const { services, ids, readDrawings } = await createTwoDrawings();
+    const changes = await rotateDrawings(services, ids, NOOP_TASK_CONTROL);
+    const [rotated] = await readDrawings();
+
+    await undoChanges(services, changes);
+
+    const [reverted] = await readDrawings();
+    expect(reverted).toMatchObject({ rotation: 0, needsRender: false });
+    expect(reverted.imagePath).not.toBe(rotated.imagePath);
+  });
+
   test('finishes the current drawing and skips the rest when aborted', async () => {
-    const services = createTestDevice();
-    const ids = await addTestDrawings(services, (await addTestArtist(services)).id, 2);
+    const { services, ids, readDrawings } = await createTwoDrawings();
     const controller = new AbortController();
 
     await rotateDrawings(services, ids, {
@@ -82,7 +150,6 @@ describe('rotateDrawings', () => {
       reportProgress: () => controller.abort(),
     });
 
-    const drawings = await services.database.read((context) => getDrawings(context, ids));
-    expect(drawings.map(({ rotation }) => rotation)).toEqual([90, 0]);
+    expect(await readDrawings()).toMatchObject([{ rotation: 90 }, { rotation: 0 }]);
   });
 });

@@ -9,10 +9,11 @@ import {
 import { listPageIds } from '@dev/testing/queries';
 import fc from 'fast-check';
 
-import { deleteDrawings, editDrawings, getDrawings } from '@/features/drawings';
+import { deleteDrawings, editDrawings, getDrawings, undeleteDrawings } from '@/features/drawings';
 import { updateRecord } from '@/lib/database/records';
 
-import { restorePageOrder, saveMoves, sortByDrawnDate } from './pageOrder';
+import { undoChanges } from './bulkActions';
+import { saveMoves, sortByDrawnDate } from './pageOrder';
 
 /** Creates one drawing at each of the ascending `positions`. */
 async function createSketchbook(positions: number[]) {
@@ -72,7 +73,7 @@ describe('saveMoves', () => {
 
     await saveMoves(services, artistId, [{ id: ids[2], toIndex: 1 }]);
 
-    expect(await readPositions()).toEqual([1, 3, 2]);
+    expect(await readPositions()).toEqual([7, 9, 8]);
   });
 
   test('renumbers the pages when the neighbors have equal positions', async () => {
@@ -80,7 +81,7 @@ describe('saveMoves', () => {
 
     await saveMoves(services, artistId, [{ id: ids[2], toIndex: 1 }]);
 
-    expect(await readPositions()).toEqual([1, 3, 2]);
+    expect(await readPositions()).toEqual([7, 9, 8]);
   });
 
   test('ignores the move of a drawing that was deleted meanwhile', async () => {
@@ -151,22 +152,93 @@ describe('sortByDrawnDate', () => {
     expect(await readOrder()).toEqual([ids[2], ids[1], ids[0]]);
   });
 
-  test('returns null when the pages are already sorted', async () => {
+  test('changes nothing when the pages are already sorted', async () => {
     const { services, artistId } = await createSketchbook([1, 2, 3]);
 
-    expect(await sortByDrawnDate(services, artistId)).toBeNull();
+    expect(await sortByDrawnDate(services, artistId)).toEqual([]);
   });
 });
 
-describe('restorePageOrder', () => {
+describe('Undo', () => {
+  test('returns a page that was moved twice to its first position', async () => {
+    const { services, artistId, ids, readPositions } = await createSketchbook([1, 2, 3]);
+    const moves = [2, 1].map((toIndex) => ({ id: ids[0], toIndex }));
+
+    await undoChanges(services, await saveMoves(services, artistId, moves));
+
+    expect(await readPositions()).toEqual([1, 2, 3]);
+  });
+
   test('keeps a drawing that was added after the sort at the end', async () => {
     const { services, artistId, ids, readOrder } = await createSketchbook([10, 20]);
     await editDrawings(services, [ids[1]], { drawnAt: '2023-02-01' });
-    const previousIds = await sortByDrawnDate(services, artistId);
+    const changes = await sortByDrawnDate(services, artistId);
     const addedDrawing = await addTestDrawing(services, artistId);
 
-    await restorePageOrder(services, artistId, previousIds!);
+    await undoChanges(services, changes);
 
     expect(await readOrder()).toEqual([ids[0], ids[1], addedDrawing.id]);
   });
+});
+
+describe('undeleted pages', () => {
+  /** Creates the pages A to E and deletes `deletedLetters`. A later drawing is written as "+". */
+  async function createDeletedPages(deletedLetters: string) {
+    const { services, artistId, ids, readOrder } = await createSketchbook([1, 2, 3, 4, 5]);
+    const letters = 'ABCDE';
+    const deletedIds = ids.filter((_id, index) => deletedLetters.includes(letters[index]));
+    await deleteDrawings(services, deletedIds);
+
+    async function undeleteAndReadOrder() {
+      await undeleteDrawings(services, deletedIds);
+      return (await readOrder()).map((id) => letters[ids.indexOf(id)] ?? '+').join('');
+    }
+    return { services, artistId, ids, undeleteAndReadOrder };
+  }
+
+  test('precede the drawings that were added meanwhile', async () => {
+    const { services, artistId, undeleteAndReadOrder } = await createDeletedPages('CDE');
+
+    await addTestDrawings(services, artistId, 3);
+
+    expect(await undeleteAndReadOrder()).toBe('ABCDE+++');
+  });
+
+  test.each([
+    ['follow their previous page after a sort', 'CD', 'EABCD'],
+    ['precede their next page after a sort if they were first', 'AB', 'EABCD'],
+  ])('%s', async (_title, deletedLetters, expectedOrder) => {
+    const { services, artistId, ids, undeleteAndReadOrder } =
+      await createDeletedPages(deletedLetters);
+    await editDrawings(services, [ids[4]], { drawnAt: '2023-02-01' });
+
+    await sortByDrawnDate(services, artistId);
+
+    expect(await undeleteAndReadOrder()).toBe(expectedOrder);
+  });
+
+  test('return between their neighbors after an undone sort', async () => {
+    const { services, artistId, ids, undeleteAndReadOrder } = await createDeletedPages('BC');
+    await editDrawings(services, [ids[4]], { drawnAt: '2023-02-01' });
+
+    await undoChanges(services, await sortByDrawnDate(services, artistId));
+
+    expect(await undeleteAndReadOrder()).toBe('ABCDE');
+  });
+
+  test.each([
+    ['into their gap', 'BC', 4, 1, 'ABCED'],
+    ['to the start', 'AB', 4, 0, 'EABCD'],
+    ['to the end', 'DE', 0, 2, 'BCDEA'],
+  ])(
+    'stay together after a drag %s',
+    async (_title, deletedLetters, fromIndex, toIndex, expectedOrder) => {
+      const { services, artistId, ids, undeleteAndReadOrder } =
+        await createDeletedPages(deletedLetters);
+
+      await saveMoves(services, artistId, [{ id: ids[fromIndex], toIndex }]);
+
+      expect(await undeleteAndReadOrder()).toBe(expectedOrder);
+    },
+  );
 });
