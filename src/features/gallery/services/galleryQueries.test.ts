@@ -62,10 +62,10 @@ describe('readGalleryResults', () => {
 
   test('uses a favorite with a checked crop as the cover', async () => {
     const { ids, readResults } = await createSketchbook(null, [
-      {},
+      { favorite: false },
       { favorite: true, needsReview: true },
       { favorite: true },
-      {},
+      { favorite: false },
     ]);
 
     expect((await readResults()).periods).toMatchObject([{ coverId: ids[2] }]);
