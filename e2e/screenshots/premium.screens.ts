@@ -14,7 +14,7 @@ test('from the free limit to Premium', async ({ app, saveScreenshot }) => {
 
   await app.loadSketchbook({ drawings: 3 });
   await app.setControl('Pause store requests', true);
-  await app.getText('No free pages left').tap();
+  await app.getText(/^No free pages left/).tap();
   await saveStateScreenshot('paywall-loading', 'Getting prices…');
 
   await app.setControl('Store outcome', 'unreachable');
@@ -40,7 +40,7 @@ test('from the free limit to Premium', async ({ app, saveScreenshot }) => {
 });
 
 test('from a subscription to Lifetime', async ({ app, saveScreenshot }) => {
-  await app.loadSketchbook({ drawings: 0 });
+  await app.loadSketchbook({ drawings: 12 });
   await app.setPremium(true);
   await app.openLink('/settings');
   await expect(app.getText('Yearly')).toBeVisible();
@@ -60,10 +60,10 @@ test('from a subscription to Lifetime', async ({ app, saveScreenshot }) => {
 });
 
 test('a failed payment and a lapse', async ({ app, saveScreenshot }) => {
+  await app.setPremium(true);
   await app.loadSketchbook({ drawings: 25 });
   await app.loadSketchbook({ artistName: 'Leo', drawings: 5 });
   await app.loadSketchbook({ drawings: 0 });
-  await app.setPremium(true);
   await app.runControl('Start a grace period');
   await expect(app.getText('Your Premium payment failed')).toBeVisible();
   await saveScreenshot('premium-payment-failed');

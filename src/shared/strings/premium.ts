@@ -67,7 +67,7 @@ export const paywallStrings = {
   terms: 'Terms',
   successHeading: 'Welcome to Premium',
   formatSuccessMessage: (name: string | null) =>
-    `Thank you! There’s room now for ${formatAllDrawings(name)}.`,
+    `Thank you!\nThere’s room for ${formatAllDrawings(name)}.`,
   cancelSubscription:
     'Your subscription doesn’t end by itself. Cancel it now so you aren’t charged again.',
   manageSubscription: 'Manage subscription',
@@ -96,7 +96,7 @@ export const premiumStatusStrings = {
   },
   redundantSubscription: {
     title: 'Your subscription still renews',
-    subtitle: 'You have Lifetime. Cancel the subscription so you aren’t charged again.',
+    subtitle: 'Cancel it so you aren’t charged again.',
   },
   renewalUnconfirmed: {
     title: 'Premium is paused',

@@ -5,11 +5,11 @@ import Animated, { ZoomIn } from 'react-native-reanimated';
 
 import { avatarColors, radii } from '@/shared/theme/tokens';
 
-const PIECE_COUNT = 26;
+const PIECE_COUNT = 32;
 const COLORS = Object.values(avatarColors);
 
 /** Consecutive pieces alternate between these distances from the center. */
-const RADIUS_PERCENTAGES = [48, 41, 45];
+const RADIUS_PERCENTAGES = [49, 42, 46];
 
 /** Draws a ring of crayon marks that fills its parent. */
 export function Confetti(): ReactElement {

@@ -18,8 +18,6 @@ import { Confetti } from './Confetti';
 import { DrawingFan } from './DrawingFan';
 import { PaywallMessage } from './PaywallMessage';
 
-const DRAWING_COUNT = 3;
-
 interface PaywallSuccessProps {
   showcase: Showcase;
   hasSyncSwitch: boolean;
@@ -44,7 +42,9 @@ export function PaywallSuccess({
       <ScrollContent alwaysBounceVertical={false} contentContainerStyle={styles.content}>
         <View style={styles.artwork}>
           <Confetti />
-          <DrawingFan drawings={showcase.drawings.slice(0, DRAWING_COUNT)} />
+          <View style={styles.tiltedDrawing}>
+            <DrawingFan drawings={showcase.drawings.slice(0, 1)} />
+          </View>
         </View>
         <AppText role="heading" variant="display" isCentered style={styles.heading}>
           {paywallStrings.successHeading}
@@ -88,7 +88,19 @@ const styles = StyleSheet.create({
     paddingTop: spacing.md,
     paddingBottom: spacing.md,
   },
-  artwork: { flexGrow: 1, minHeight: 170, maxHeight: 460, padding: spacing.lg },
+  artwork: {
+    flexGrow: 1,
+    minHeight: 170,
+    maxHeight: 460,
+    justifyContent: 'center',
+    alignItems: 'center',
+  },
+  tiltedDrawing: {
+    position: 'absolute',
+    width: '72%',
+    height: '72%',
+    transform: [{ rotate: '-3deg' }],
+  },
   heading: { marginTop: spacing.md },
   footer: { gap: 10, paddingHorizontal: sizes.screenMargin, paddingVertical: spacing.md },
 });

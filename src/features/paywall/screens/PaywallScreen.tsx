@@ -6,8 +6,10 @@ import {
   PAYWALL_REASONS,
   type PremiumStatus,
   resolvePremiumRequests,
+  useAccess,
   usePremiumStatus,
 } from '@/features/premium';
+import { useSyncStatus } from '@/features/sync';
 import { useServices } from '@/lib/services/context';
 import { Screen } from '@/shared/components/Screen';
 
@@ -20,13 +22,19 @@ export function PaywallScreen(): ReactElement {
   const { database } = useServices();
   const status = usePremiumStatus();
   const showcase = useShowcase();
+  // The sync switch needs both. Loading them here keeps it from appearing late after a purchase.
+  const isSyncSwitchLoaded = ![useAccess(), useSyncStatus()].includes(undefined);
 
   useEffect(() => {
     return () => void resolvePremiumRequests(database);
   }, [database]);
 
   return (
-    <Screen>{status && showcase && <PaywallContent status={status} showcase={showcase} />}</Screen>
+    <Screen>
+      {status && showcase && isSyncSwitchLoaded && (
+        <PaywallContent status={status} showcase={showcase} />
+      )}
+    </Screen>
   );
 }
 
@@ -44,13 +52,13 @@ function PaywallContent({ status, showcase }: PaywallContentProps): ReactElement
   const isUpgrade = wasSubscriber && reason === undefined;
   const isComplete = status.isActive && (!isUpgrade || status.productId === 'lifetime');
 
-  // The sync switch in Settings and the first-run flow turn sync on themselves after Continue.
-  const isSyncRequested = reason === 'sync' || showcase.artistName === null;
+  // A caller with the reason `sync` turns sync on itself, and first run has nothing to sync yet.
+  const hasSyncSwitch = reason !== 'sync' && showcase.artistName !== null;
 
   return isComplete ? (
     <PaywallSuccess
       showcase={showcase}
-      hasSyncSwitch={!isSyncRequested}
+      hasSyncSwitch={hasSyncSwitch}
       hasSubscriptionToCancel={
         isUpgrade ? status.renewal !== 'cancelled' : hasRedundantSubscription(status)
       }

@@ -1,14 +1,10 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { compact } from 'es-toolkit/array';
 import type { ReactElement } from 'react';
-import { type StyleProp, View, type ViewStyle } from 'react-native';
+import type { StyleProp, ViewStyle } from 'react-native';
 
 import { useServices } from '@/lib/services/context';
-import { AppText } from '@/shared/components/AppText';
-import { Icon } from '@/shared/components/Icon';
-import { Touchable } from '@/shared/components/Touchable';
+import { Notice } from '@/shared/components/Notice';
 import { premiumStrings } from '@/shared/strings/premium';
-import { createThemedStyles } from '@/shared/theme/createThemedStyles';
-import { maxFontScales, radii, sizes, spacing } from '@/shared/theme/tokens';
 
 import { useAccess, usePremiumStatus } from '../hooks/useAccess';
 import { openStorePage } from '../services/links';
@@ -22,7 +18,6 @@ interface AccessNoticeProps {
 
 /** Shows the last free pages, a failed payment, or why the artist is read-only. */
 export function AccessNotice({ artistId, style }: AccessNoticeProps): ReactElement | null {
-  const styles = useStyles();
   const { system } = useServices();
   const access = useAccess();
   const status = usePremiumStatus();
@@ -32,46 +27,13 @@ export function AccessNotice({ artistId, style }: AccessNoticeProps): ReactEleme
   if (!notice) return null;
 
   return (
-    <View style={style}>
-      <Touchable
-        onPress={() =>
-          hasPaymentFailed ? openStorePage(system, 'paymentMethods') : requestPremium(notice.reason)
-        }
-        style={styles.notice}
-      >
-        <View style={styles.message}>
-          <AppText variant="caption" maxFontSizeMultiplier={maxFontScales.bar}>
-            {notice.message}
-          </AppText>
-          {notice.detail !== undefined && (
-            <AppText variant="caption" maxFontSizeMultiplier={maxFontScales.bar}>
-              {notice.detail}
-            </AppText>
-          )}
-        </View>
-        <AppText variant="caption" weight="semibold" maxFontSizeMultiplier={maxFontScales.bar}>
-          {hasPaymentFailed ? premiumStrings.updatePayment : premiumStrings.getPremium}
-        </AppText>
-        <Icon icon={ChevronRight} size={16} />
-      </Touchable>
-    </View>
+    <Notice
+      message={compact([notice.message, notice.detail]).join('\n')}
+      actionLabel={hasPaymentFailed ? premiumStrings.updatePayment : premiumStrings.getPremium}
+      style={style}
+      onPress={() =>
+        hasPaymentFailed ? openStorePage(system, 'paymentMethods') : requestPremium(notice.reason)
+      }
+    />
   );
 }
-
-const useStyles = createThemedStyles((colors) => ({
-  notice: {
-    width: '100%',
-    maxWidth: sizes.maxContentWidth,
-    alignSelf: 'center',
-    minHeight: sizes.touchTarget,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 2,
-    paddingLeft: spacing.md,
-    paddingRight: 12,
-    paddingVertical: spacing.sm,
-    borderRadius: radii.md,
-    backgroundColor: colors.surfaceInset,
-  },
-  message: { flex: 1, marginRight: spacing.sm },
-}));

@@ -1,5 +1,4 @@
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactElement } from 'react';
 
@@ -17,11 +16,7 @@ import { openStorePage } from '../services/links';
 import { requestPremium } from '../services/paywall';
 import { describePremiumStatus, type StatusRow } from '../utils/describePremiumStatus';
 
-const BADGES = {
-  owned: { icon: BadgeCheck, color: 'textPrimary' },
-  waiting: { icon: Hourglass, color: 'textSecondary' },
-  warning: { icon: CircleAlert, color: 'destructive' },
-} as const;
+const BADGE_ICONS = { owned: BadgeCheck, waiting: Hourglass };
 
 export function PremiumSettingsSection(): ReactElement {
   const access = useAccess();
@@ -50,7 +45,7 @@ interface StatusListItemProps {
 
 function StatusListItem({ row }: StatusListItemProps): ReactElement {
   const { system } = useServices();
-  const { title, subtitle, badge, destination, actionLabel } = row;
+  const { title, subtitle, badge, isWarning, destination, actionLabel } = row;
 
   function openDestination(): void {
     if (destination === 'paywall') void requestPremium();
@@ -61,8 +56,13 @@ function StatusListItem({ row }: StatusListItemProps): ReactElement {
     <ListItem
       title={title}
       subtitle={subtitle}
-      leading={badge && <Icon {...BADGES[badge]} />}
-      trailing={actionLabel && <AppText color="textSecondary">{actionLabel}</AppText>}
+      color={isWarning ? 'destructive' : 'textPrimary'}
+      trailing={
+        <>
+          {badge && <Icon icon={BADGE_ICONS[badge]} />}
+          {actionLabel !== undefined && <AppText color="textSecondary">{actionLabel}</AppText>}
+        </>
+      }
       hasChevron={destination !== undefined}
       onPress={destination && openDestination}
     />

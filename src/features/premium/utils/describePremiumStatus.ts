@@ -10,7 +10,8 @@ import { hasRedundantSubscription, type PremiumStatus } from './entitlementRules
 export interface StatusRow {
   title: string;
   subtitle?: string;
-  badge?: 'owned' | 'waiting' | 'warning';
+  badge?: 'owned' | 'waiting';
+  isWarning?: boolean;
   /** What a tap opens. */
   destination?: 'paywall' | StorePage;
   actionLabel?: string;
@@ -51,13 +52,13 @@ function describePlan(status: PremiumStatus, access: Access): StatusRow[] {
 
 function describeProblem(status: PremiumStatus): StatusRow | null {
   if (hasRedundantSubscription(status)) {
-    return { ...premiumStatusStrings.redundantSubscription, badge: 'warning', ...MANAGE_ACTION };
+    return { ...premiumStatusStrings.redundantSubscription, isWarning: true, ...MANAGE_ACTION };
   }
   if (status.renewal === 'paymentFailed') {
     return {
       title: premiumStrings.paymentFailed,
       subtitle: status.isActive ? premiumStatusStrings.payToKeep : premiumStatusStrings.payToResume,
-      badge: 'warning',
+      isWarning: true,
       destination: 'paymentMethods',
       actionLabel: premiumStrings.updatePayment,
     };
