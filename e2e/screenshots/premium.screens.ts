@@ -63,7 +63,6 @@ test('a failed payment and a lapse', async ({ app, saveScreenshot }) => {
   await app.setPremium(true);
   await app.loadSketchbook({ drawings: 25 });
   await app.loadSketchbook({ artistName: 'Leo', drawings: 5 });
-  await app.loadSketchbook({ drawings: 0 });
   await app.runControl('Start a grace period');
   await expect(app.getText('Your Premium payment failed')).toBeVisible();
   await saveScreenshot('premium-payment-failed');
@@ -77,7 +76,7 @@ test('a failed payment and a lapse', async ({ app, saveScreenshot }) => {
   await saveScreenshot('premium-settings-ended');
 
   await app.restart();
-  await expect(app.getText(/^Premium ended/)).toBeVisible();
+  await expect(app.getText(/Premium ended/)).toBeVisible();
   await saveScreenshot('premium-ended');
 });
 

@@ -39,7 +39,7 @@ export function BenefitList(): ReactElement {
 
 const styles = StyleSheet.create({
   regularList: { gap: spacing.sm, paddingTop: spacing.sm, paddingBottom: 12 },
-  compactList: { gap: 2, paddingVertical: spacing.xs },
+  compactList: { gap: 2, paddingTop: spacing.xs, paddingBottom: spacing.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   label: { flexShrink: 1 },
 });

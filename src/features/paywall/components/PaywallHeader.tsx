@@ -25,7 +25,12 @@ export function PaywallHeader({ drawings }: PaywallHeaderProps): ReactElement {
   const { top } = useSafeAreaInsets();
 
   return (
-    <View style={[styles.header, { marginTop: -top, paddingTop: top }]}>
+    <View
+      style={[
+        styles.header,
+        { marginTop: -top, paddingTop: top, flexBasis: top + MIN_CONTENT_HEIGHT },
+      ]}
+    >
       {drawings.length > 0 && <CornerSun size={76} />}
       <View style={styles.content}>
         <IconButton
@@ -43,8 +48,8 @@ export function PaywallHeader({ drawings }: PaywallHeaderProps): ReactElement {
 const useStyles = createThemedStyles((colors) => ({
   header: { flexGrow: 1, backgroundColor: colors.surfaceInset },
   content: {
-    flexGrow: 1,
-    minHeight: MIN_CONTENT_HEIGHT,
+    flex: 1,
+    isolation: 'isolate',
     paddingHorizontal: spacing.sm,
     paddingVertical: 12,
   },

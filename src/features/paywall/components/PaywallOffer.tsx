@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { FREE_DRAWING_LIMIT, type PaywallReason, useAccess } from '@/features/premium';
+import { FREE_DRAWING_LIMIT, type PaywallReason } from '@/features/premium';
 import type { ProductId } from '@/lib/services/billing';
 import { AppText } from '@/shared/components/AppText';
 import { Button } from '@/shared/components/Button';
@@ -22,14 +22,19 @@ import { StoreUnreachableCard } from './StoreUnreachableCard';
 
 interface PaywallOfferProps {
   showcase: Showcase;
+  artistCount: number;
   reason: PaywallReason | undefined;
   /** Offers Lifetime only. */
   isUpgrade: boolean;
 }
 
-export function PaywallOffer({ showcase, reason, isUpgrade }: PaywallOfferProps): ReactElement {
+export function PaywallOffer({
+  showcase,
+  artistCount,
+  reason,
+  isUpgrade,
+}: PaywallOfferProps): ReactElement {
   const checkout = useCheckout();
-  const artistCount = useAccess()?.artistCount ?? 0;
   // With large text, a fixed footer would hide the benefits and the plans behind it.
   const isFooterFixed = !useHasLargeText();
   const { data: allProducts = [], isFetching: isLoading, refetch } = useProducts();
@@ -104,7 +109,8 @@ function getIntroduction(reason: PaywallReason, artistCount: number): string {
 
 const styles = StyleSheet.create({
   scrollView: { flexGrow: 0 },
-  content: { gap: 2, paddingTop: 14, paddingBottom: spacing.sm },
+  // On iOS, content that can grow stretches the scroll view and leaves the header no spare height.
+  content: { flexGrow: 0, gap: 2, paddingTop: 14, paddingBottom: spacing.sm },
   fixedFooter: {
     width: '100%',
     maxWidth: sizes.maxContentWidth,

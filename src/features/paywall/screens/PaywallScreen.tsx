@@ -2,6 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useEffect, useState } from 'react';
 
 import {
+  type Access,
   hasRedundantSubscription,
   PAYWALL_REASONS,
   type PremiumStatus,
@@ -22,8 +23,9 @@ export function PaywallScreen(): ReactElement {
   const { database } = useServices();
   const status = usePremiumStatus();
   const showcase = useShowcase();
-  // The sync switch needs both. Loading them here keeps it from appearing late after a purchase.
-  const isSyncSwitchLoaded = ![useAccess(), useSyncStatus()].includes(undefined);
+  const access = useAccess();
+  // Loading it here keeps the sync switch from appearing late after a purchase.
+  const isSyncStatusLoaded = useSyncStatus() !== undefined;
 
   useEffect(() => {
     return () => void resolvePremiumRequests(database);
@@ -31,26 +33,27 @@ export function PaywallScreen(): ReactElement {
 
   return (
     <Screen>
-      {status && showcase && isSyncSwitchLoaded && (
-        <PaywallContent status={status} showcase={showcase} />
+      {status && showcase && access && isSyncStatusLoaded && (
+        <PaywallContent access={access} status={status} showcase={showcase} />
       )}
     </Screen>
   );
 }
 
 interface PaywallContentProps {
+  access: Access;
   status: PremiumStatus;
   showcase: Showcase;
 }
 
-function PaywallContent({ status, showcase }: PaywallContentProps): ReactElement {
+function PaywallContent({ access, status, showcase }: PaywallContentProps): ReactElement {
   const params = useLocalSearchParams<{ reason?: string }>();
   const reason = PAYWALL_REASONS.find((knownReason) => knownReason === params.reason);
   const [wasSubscriber] = useState(status.isActive && status.productId !== 'lifetime');
 
   // A subscriber who comes from Settings, and so has no `reason`, is offered Lifetime only.
   const isUpgrade = wasSubscriber && reason === undefined;
-  const isComplete = status.isActive && (!isUpgrade || status.productId === 'lifetime');
+  const isComplete = access.isPremium && (!isUpgrade || status.productId === 'lifetime');
 
   // A caller with the reason `sync` turns sync on itself, and first run has nothing to sync yet.
   const hasSyncSwitch = reason !== 'sync' && showcase.artistName !== null;
@@ -64,6 +67,11 @@ function PaywallContent({ status, showcase }: PaywallContentProps): ReactElement
       }
     />
   ) : (
-    <PaywallOffer showcase={showcase} reason={reason} isUpgrade={isUpgrade} />
+    <PaywallOffer
+      showcase={showcase}
+      artistCount={access.artistCount}
+      reason={reason}
+      isUpgrade={isUpgrade}
+    />
   );
 }

@@ -1,4 +1,4 @@
-import { and, desc, eq, isNotNull } from 'drizzle-orm';
+import { and, desc, isNotNull } from 'drizzle-orm';
 
 import { findActiveArtist } from '@/features/artists';
 import { matchSketchbook } from '@/features/drawings';
@@ -11,7 +11,7 @@ const MAX_DRAWING_COUNT = 5;
 export interface Showcase {
   /** Null at first run. */
   artistName: string | null;
-  /** Favorites first, then the most recently saved. */
+  /** Favorites first, then the most recently saved. "Check crop" photos come last. */
   drawings: Drawing[];
 }
 
@@ -22,14 +22,8 @@ export async function readShowcase(context: ReadContext): Promise<Showcase> {
   const rows = await context.db
     .select()
     .from(drawings)
-    .where(
-      and(
-        matchSketchbook(artist.id),
-        isNotNull(drawings.imagePath),
-        eq(drawings.needsReview, false),
-      ),
-    )
-    .orderBy(desc(drawings.favorite), desc(drawings.savedAt))
+    .where(and(matchSketchbook(artist.id), isNotNull(drawings.imagePath)))
+    .orderBy(drawings.needsReview, desc(drawings.favorite), desc(drawings.savedAt))
     .limit(MAX_DRAWING_COUNT);
   return { artistName: artist.name, drawings: rows };
 }
