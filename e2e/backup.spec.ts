@@ -9,6 +9,7 @@ test('a free user backs up, reinstalls and restores at first run', async ({ app 
   await app.getButton(/^Back up to Files/).tap();
   await pickDirectory(app);
   await expect(app.getToast()).toHaveText('Backed up 1 drawing.');
+  await app.runControl('Remove downloads in Files');
   await app.openLink('/reset.html');
 
   await selectExistingSketchbook(app, 'In a backup');

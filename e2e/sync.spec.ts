@@ -1,4 +1,5 @@
 import type { App } from './support/App';
+import { getNameField } from './support/artists';
 import { getTitleField } from './support/editor';
 import { buyPremium } from './support/paywall';
 import {
@@ -80,6 +81,19 @@ test.describe('on one device', () => {
     await selectExistingSketchbook(app, 'In iCloud');
 
     await expect(app.getText('No sketchbook in iCloud yet')).toBeVisible();
+  });
+
+  test('backing out of the search at first run leaves sync off', async ({ app }) => {
+    await app.setPremium(true);
+    await selectExistingSketchbook(app, 'In iCloud');
+    await app.getButton('Back').tap();
+    await app.page.touchscreen.tap(195, 100);
+
+    await getNameField(app).fill('Mia');
+    await app.getButton('Start Mia’s sketchbook').tap();
+    await openMenuItem(app, 'Settings');
+
+    await expect(getSyncToggle(app)).not.toBeChecked();
   });
 
   test('the toggle opens the Paywall, and a purchase turns sync on', async ({ app }) => {

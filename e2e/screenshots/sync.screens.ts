@@ -100,8 +100,10 @@ test('backup', async ({ app, saveScreenshot }) => {
   await expect(app.getToast()).toBeVisible();
   await saveScreenshot('backup-saved');
 
+  await app.runControl('Remove downloads in Files');
+  await app.setControl('Airplane mode', true);
   await app.getButton('Restore from a backup').tap();
   await pickDirectory(app);
   await expect(app.getAlert()).toBeVisible();
-  await saveScreenshot('backup-not-a-backup');
+  await saveScreenshot('backup-not-downloaded');
 });

@@ -2,6 +2,9 @@ import { z } from 'zod';
 
 import { SYNCED_SHAPES } from '@/lib/database/syncedFields';
 
+/** The preset that the form selects for a first artist. */
+export const DEFAULT_AVATAR_REF = 'cat';
+
 export const artistProfileSchema = z
   .object(SYNCED_SHAPES.artists)
   .pick({ birthday: true, avatarKind: true, avatarRef: true })

@@ -40,6 +40,19 @@ export const artistStrings = {
   discardMessage: 'What you entered hasn’t been saved.',
   keepEditing: 'Keep editing',
 
+  mergeSketchbooks: 'Merge sketchbooks',
+  mergeHint: 'If the same child has two',
+  mergePickerTitle: 'Merge into whose sketchbook?',
+  formatMergeTitle: (sourceName: string, targetName: string) =>
+    `Merge ${sourceName} into ${targetName}?`,
+  formatMergeMessage(drawingCount: number, targetName: string): string {
+    const result = `You’ll have one sketchbook, named ${targetName}.`;
+    if (drawingCount === 0) return result;
+    return `${result} The ${formatCount(drawingCount, 'drawing')} from this one will be at the end.`;
+  },
+  merge: 'Merge',
+  merged: 'Sketchbooks merged',
+
   deleteArtist: 'Delete artist',
   formatDeleteTitle: (name: string) => `Delete ${name}?`,
   deleteMessage:

@@ -17,12 +17,19 @@ import { AvatarPreview } from './AvatarPreview';
 interface ArtistFormLayoutProps {
   title: string;
   form: ArtistForm;
+  /** Shown above the avatar. */
+  notice?: ReactNode;
   /** Shown below the fields. */
   children?: ReactNode;
 }
 
 /** The screen that Add artist and Edit artist share. It closes after a save. */
-export function ArtistFormLayout({ title, form, children }: ArtistFormLayoutProps): ReactElement {
+export function ArtistFormLayout({
+  title,
+  form,
+  notice,
+  children,
+}: ArtistFormLayoutProps): ReactElement {
   useDiscardConfirmation(form.hasUnsavedChanges);
 
   useEffect(() => {
@@ -43,6 +50,7 @@ export function ArtistFormLayout({ title, form, children }: ArtistFormLayoutProp
         }
       />
       <ScrollContent>
+        {notice}
         <View style={styles.preview}>
           <AvatarPreview form={form} size={104} />
         </View>

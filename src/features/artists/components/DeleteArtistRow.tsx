@@ -1,15 +1,12 @@
 import { useMutation } from '@tanstack/react-query';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import type { Artist } from '@/lib/database/schema/records';
 import { useServices } from '@/lib/services/context';
 import { ListItem } from '@/shared/components/ListItem';
 import { artistStrings } from '@/shared/strings/artists';
 import { commonStrings } from '@/shared/strings/common';
-import { createThemedStyles } from '@/shared/theme/createThemedStyles';
-import { spacing } from '@/shared/theme/tokens';
 
 import { useDeletionBlocker } from '../hooks/useArtists';
 import { deleteArtist } from '../services/artistMutations';
@@ -19,7 +16,6 @@ interface DeleteArtistRowProps {
 }
 
 export function DeleteArtistRow({ artist }: DeleteArtistRowProps): ReactElement | null {
-  const styles = useStyles();
   const services = useServices();
   const blocker = useDeletionBlocker(artist.id);
   const deleteMutation = useMutation({
@@ -38,24 +34,13 @@ export function DeleteArtistRow({ artist }: DeleteArtistRowProps): ReactElement 
   if (blocker === undefined || blocker === 'lastArtist') return null;
 
   return (
-    <View style={styles.section}>
-      <ListItem
-        icon={Trash}
-        title={artistStrings.deleteArtist}
-        subtitle={blocker ? artistStrings.deletionBlockers[blocker] : undefined}
-        color={blocker ? 'textSecondary' : 'destructive'}
-        hasSeparator={false}
-        onPress={blocker ? undefined : deleteMutation.mutate}
-      />
-    </View>
+    <ListItem
+      icon={Trash}
+      title={artistStrings.deleteArtist}
+      subtitle={blocker ? artistStrings.deletionBlockers[blocker] : undefined}
+      color={blocker ? 'textSecondary' : 'destructive'}
+      hasSeparator={false}
+      onPress={blocker ? undefined : deleteMutation.mutate}
+    />
   );
 }
-
-const useStyles = createThemedStyles((colors) => ({
-  section: {
-    marginTop: spacing.lg,
-    paddingTop: spacing.xs,
-    borderTopWidth: 1,
-    borderTopColor: colors.separator,
-  },
-}));

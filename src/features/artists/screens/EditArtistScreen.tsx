@@ -1,9 +1,12 @@
 import { useLocalSearchParams } from 'expo-router';
-import { type ReactElement, useEffect } from 'react';
+import { type ComponentType, type ReactElement, useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { AccessNotice, canEditArtist, useAccess } from '@/features/premium';
 import type { Artist } from '@/lib/database/schema/records';
 import { Screen } from '@/shared/components/Screen';
 import { artistStrings } from '@/shared/strings/artists';
+import { spacing } from '@/shared/theme/tokens';
 import { navigateBack } from '@/shared/utils/navigation';
 
 import { ArtistFormLayout } from '../components/ArtistFormLayout';
@@ -11,8 +14,13 @@ import { DeleteArtistRow } from '../components/DeleteArtistRow';
 import { useArtistForm } from '../hooks/useArtistForm';
 import { useArtist } from '../hooks/useArtists';
 
-/** Closes when the artist is deleted, on this device or by a sync. */
-export function EditArtistScreen(): ReactElement {
+interface EditArtistScreenProps {
+  /** The route supplies this row, because merging depends on features above this one. */
+  MergeRow: ComponentType<{ artist: Artist }>;
+}
+
+/** Closes when the artist is deleted or merged, on this device or by a sync. */
+export function EditArtistScreen({ MergeRow }: EditArtistScreenProps): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const artist = useArtist(id);
   const isMissing = artist === null || artist?.deleted === true;
@@ -21,19 +29,32 @@ export function EditArtistScreen(): ReactElement {
     if (isMissing) navigateBack();
   }, [isMissing]);
 
-  return artist && !isMissing ? <EditArtistForm artist={artist} /> : <Screen />;
+  return artist && !isMissing ? <EditArtistForm artist={artist} MergeRow={MergeRow} /> : <Screen />;
 }
 
-interface EditArtistFormProps {
+interface EditArtistFormProps extends EditArtistScreenProps {
   artist: Artist;
 }
 
-function EditArtistForm({ artist }: EditArtistFormProps): ReactElement {
+function EditArtistForm({ artist, MergeRow }: EditArtistFormProps): ReactElement {
   const form = useArtistForm({ artist });
+  const access = useAccess();
+  const isReadOnly = access !== undefined && !canEditArtist(access, artist.id);
 
   return (
-    <ArtistFormLayout title={artistStrings.editArtist} form={form}>
-      <DeleteArtistRow artist={artist} />
+    <ArtistFormLayout
+      title={artistStrings.editArtist}
+      form={form}
+      notice={isReadOnly && <AccessNotice artistId={artist.id} />}
+    >
+      <View style={styles.actions}>
+        <MergeRow artist={artist} />
+        <DeleteArtistRow artist={artist} />
+      </View>
     </ArtistFormLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: { marginTop: spacing.lg },
+});

@@ -1,6 +1,7 @@
 import { setTestPremium } from '@dev/stand-ins/billing/nodeBilling';
 import { createTestServices } from '@dev/testing/createTestServices';
 import { addTestArtist, addTestDrawing, createTwoArtists } from '@dev/testing/fixtures';
+import { createSyncedPair, syncDevices } from '@dev/testing/syncFixtures';
 
 import { deleteDrawings, undeleteDrawings } from '@/features/drawings';
 
@@ -51,6 +52,19 @@ describe('updateArtist', () => {
 });
 
 describe('deleteArtist', () => {
+  test('removes the name from iCloud', async () => {
+    const { phone } = await createSyncedPair();
+    const leo = await addTestArtist(phone, 'Leo');
+    await syncDevices(phone);
+
+    await deleteArtist(phone, leo.id);
+    await syncDevices(phone);
+
+    expect(phone.syncStore.zones.primary.findRecord(`artists/${leo.id}`).payload).not.toContain(
+      'Leo',
+    );
+  });
+
   test('makes the first artist active after deleting the active artist', async () => {
     const { services, leo } = await createTwoArtists();
 

@@ -1,5 +1,5 @@
 import { assertCanAddArtist, assertCanEditArtist, readAccess } from '@/features/premium';
-import { findRecord, insertRecord, updateRecord } from '@/lib/database/records';
+import { insertRecord, updateRecord, writeArtistTombstone } from '@/lib/database/records';
 import type { Artist } from '@/lib/database/schema/records';
 import { updateSettings } from '@/lib/database/settings';
 import type { ReadContext } from '@/lib/database/types';
@@ -10,7 +10,7 @@ import { UserFacingError } from '@/shared/errors';
 import { artistStrings } from '@/shared/strings/artists';
 
 import { type ArtistProfile, artistProfileSchema } from '../schema';
-import { findDeletionBlocker } from './artistQueries';
+import { findDeletionBlocker, getArtist } from './artistQueries';
 import { type PendingPhoto, stagePhoto } from './avatarPhotos';
 import { preserveDrawnAges } from './preserveDrawnAges';
 
@@ -65,12 +65,7 @@ export async function deleteArtist(services: Services, id: string): Promise<void
         artistStrings.deletionBlockers[blocker],
       );
     }
-    // Clearing `avatarRef` makes sync delete the photo from iCloud and from the other devices.
-    await updateRecord(transaction, 'artists', artist, {
-      deleted: true,
-      avatarKind: 'preset',
-      avatarRef: '',
-    });
+    await writeArtistTombstone(transaction, artist);
     return artist;
   });
 
@@ -84,8 +79,7 @@ export function setActiveArtist({ database }: Services, activeArtistId: string):
 }
 
 async function getEditableArtist(context: ReadContext, id: string): Promise<Artist> {
-  const artist = await findRecord(context, 'artists', id);
-  if (!artist) throw new Error(`no artist has id ${id}`);
+  const artist = await getArtist(context, id);
   assertCanEditArtist(await readAccess(context), id);
   return artist;
 }

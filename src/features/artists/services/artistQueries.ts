@@ -1,5 +1,6 @@
 import { and, eq } from 'drizzle-orm';
 
+import { findRecord } from '@/lib/database/records';
 import { type Artist, artists, drawings } from '@/lib/database/schema/records';
 import { readSettings } from '@/lib/database/settings';
 import type { ReadContext } from '@/lib/database/types';
@@ -13,6 +14,13 @@ export function listArtists({ db }: ReadContext): Promise<Artist[]> {
     .from(artists)
     .where(eq(artists.deleted, false))
     .orderBy(artists.createdAt, artists.id);
+}
+
+/** Returns the artist with `id`, deleted or not. */
+export async function getArtist(context: ReadContext, id: string): Promise<Artist> {
+  const artist = await findRecord(context, 'artists', id);
+  if (!artist) throw new Error(`no artist has id ${id}`);
+  return artist;
 }
 
 /** Returns the selected artist, the first artist if that one is deleted, or null before setup. */

@@ -23,6 +23,7 @@ export async function pickAvatarPhoto(services: Services): Promise<PendingPhoto 
     assertDecodableSize(pickedPhoto);
     const { uri } = await imageNormalizer.createJpeg(pickedPhoto.uri, {
       maxDimension: MAX_PHOTO_DIMENSION,
+      sourceSize: pickedPhoto,
     });
     return { uri, avatarRef: `avatars/${createId()}.jpg` };
   } finally {

@@ -12,6 +12,8 @@ import Turtle from 'lucide-react-native/icons/turtle';
 import type { artistStrings } from '@/shared/strings/artists';
 import { avatarColors } from '@/shared/theme/tokens';
 
+import { DEFAULT_AVATAR_REF } from '../schema';
+
 interface AvatarPreset {
   /** Stored as `avatarRef`, so it must never change. */
   name: keyof typeof artistStrings.presetLabels;
@@ -20,7 +22,7 @@ interface AvatarPreset {
 }
 
 export const AVATAR_PRESETS: AvatarPreset[] = [
-  { name: 'cat', icon: Cat, color: avatarColors.orange },
+  { name: DEFAULT_AVATAR_REF, icon: Cat, color: avatarColors.orange },
   { name: 'rabbit', icon: Rabbit, color: avatarColors.pink },
   { name: 'turtle', icon: Turtle, color: avatarColors.green },
   { name: 'fish', icon: Fish, color: avatarColors.blue },

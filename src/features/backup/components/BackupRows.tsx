@@ -20,7 +20,7 @@ export function BackupRows(): ReactElement {
         onPress={backupMutation.mutate}
       />
       <ListItem
-        title={backupStrings.restore}
+        title={backupStrings.restoreBackup}
         hasChevron
         disabled={isBusy}
         onPress={restoreBackupMutation.mutate}

@@ -1,7 +1,9 @@
 import { createBackupSource, PICKED_URI } from '@dev/testing/backupFixtures';
+import { addTestDrawings, createTwoArtists } from '@dev/testing/fixtures';
 import { NOOP_TASK_CONTROL } from '@dev/testing/progress';
 
-import { deleteDrawings, purgeDrawings } from '@/features/drawings';
+import { deleteArtist } from '@/features/artists/services/artistMutations';
+import { deleteDrawings, editDrawings, purgeDrawings } from '@/features/drawings';
 import { StorageFullError } from '@/shared/errors';
 
 import { runBackupFlow } from './backupFlows';
@@ -12,6 +14,10 @@ const BACKUP_URI = 'file:///picked/Cornersun%20Backup%202025-06-15%2012.00';
 
 function listPickedFiles({ files }) {
   return files.listAllFiles().filter((uri) => uri.startsWith(PICKED_URI));
+}
+
+async function readEntries(source) {
+  return (await readManifest(source, BACKUP_URI)).manifest.entries;
 }
 
 test('writes originals, pages, audio, avatars and the manifest to a dated directory', async () => {
@@ -34,7 +40,7 @@ test('lists each title, note and date in the manifest', async () => {
 
   await createBackup(source, PICKED_URI, NOOP_TASK_CONTROL);
 
-  const { entries } = await readManifest(source.files, BACKUP_URI);
+  const entries = await readEntries(source);
   expect(entries[1].record.fields).toMatchObject({
     title: 'Our house 🏠',
     note: 'The door is blue',
@@ -49,8 +55,52 @@ test('omits a purged drawing and its voice note', async () => {
 
   await createBackup(source, PICKED_URI, NOOP_TASK_CONTROL);
 
-  const { entries } = await readManifest(source.files, BACKUP_URI);
+  const entries = await readEntries(source);
   expect(entries.map(({ record }) => record.table)).toEqual(['artists']);
+});
+
+test('omits a drawing that is purged while the backup runs', async () => {
+  const { source, drawing } = await createBackupSource();
+  await deleteDrawings(source, [drawing.id]);
+  const { read } = source.database;
+  // The first read lists the records.
+  jest.spyOn(source.database, 'read').mockImplementationOnce(async (callback) => {
+    const keys = await read(callback);
+    await purgeDrawings(source, [drawing.id]);
+    return keys;
+  });
+
+  await createBackup(source, PICKED_URI, NOOP_TASK_CONTROL);
+
+  expect((await readEntries(source)).map(({ record }) => record.table)).toEqual(['artists']);
+});
+
+test('omits a deleted artist', async () => {
+  const { services, leo } = await createTwoArtists();
+  await deleteArtist(services, leo.id);
+
+  await createBackup(services, PICKED_URI, NOOP_TASK_CONTROL);
+
+  expect((await readEntries(services)).map(({ record }) => record.fields.name)).toEqual(['Mia']);
+});
+
+test('splits long stories into manifest files that are within the size limit', async () => {
+  const { services, mia } = await createTwoArtists();
+  const ids = await addTestDrawings(services, mia.id, 170);
+  await editDrawings(services, ids, { note: '👨‍👩‍👧‍👦'.repeat(2000) });
+
+  await createBackup(services, PICKED_URI, NOOP_TASK_CONTROL);
+
+  expect((await readManifest(services, BACKUP_URI)).manifest.continuations).toHaveLength(1);
+});
+
+test('writes every file with coordination', async () => {
+  const { source } = await createBackupSource();
+  jest.spyOn(source.directoryPicker, 'exportFile').mockResolvedValue();
+
+  await createBackup(source, PICKED_URI, NOOP_TASK_CONTROL);
+
+  expect(listPickedFiles(source)).toEqual([]);
 });
 
 test('gives a second backup in the same minute its own directory', async () => {
@@ -97,13 +147,13 @@ test('leaves no file when the destination is full', async () => {
 
 test('marks a backup as incomplete if its cleanup also fails', async () => {
   const { source } = await createBackupSource();
-  jest.spyOn(source.files, 'getFileChecksum').mockRejectedValue(new Error('drive removed'));
-  jest.spyOn(source.files, 'deleteDirectory').mockRejectedValue(new Error('drive removed'));
+  jest.spyOn(source.files, 'getFileChecksum').mockRejectedValueOnce(new Error('drive removed'));
+  jest.spyOn(source.directoryPicker, 'deleteEntry').mockRejectedValue(new Error('drive removed'));
 
   await expect(createBackup(source, PICKED_URI, NOOP_TASK_CONTROL)).rejects.toThrow(
     'drive removed',
   );
 
   expect(listPickedFiles(source)).toContain(`${BACKUP_URI}/INCOMPLETE.txt`);
-  await expect(readManifest(source.files, BACKUP_URI)).rejects.toThrow('problem: incomplete');
+  await expect(readManifest(source, BACKUP_URI)).rejects.toThrow('problem: incomplete');
 });

@@ -1,11 +1,9 @@
 import { lightFormat } from 'date-fns/lightFormat';
-import { chunk } from 'es-toolkit/array';
 
 import { findRequiredPath, toSyncRecord } from '@/features/records';
 import { findRecord } from '@/lib/database/records';
 import { hasDocumentFile } from '@/lib/files/documentFiles';
 import { joinUri } from '@/lib/files/joinUri';
-import type { FileStore } from '@/lib/services/fileStore';
 import type { Services } from '@/lib/services/types';
 import type { TaskControl } from '@/shared/feedback/progress';
 import { backupStrings } from '@/shared/strings/backup';
@@ -19,18 +17,26 @@ import {
   INCOMPLETE_MARKER_PATH,
   type Manifest,
   MANIFEST_PATH,
+  MAX_ENTRY_COUNT,
+  MAX_MANIFEST_BYTE_COUNT,
 } from '../schema';
+import { writeBackupFile, writeTextFile } from './backupFiles';
 import { listRecordKeys, type RecordKey } from './listRecordKeys';
 
-/** Limits the records that a backup or restore holds in memory at once. */
-const ENTRIES_PER_MANIFEST = 500;
+/** A UTF-16 code unit takes at most 3 bytes in the file. The rest allows for indentation. */
+const MAX_BATCH_LENGTH = MAX_MANIFEST_BYTE_COUNT / 4;
 
 export interface BackupSummary {
   backupUri: string;
   /** Excludes the drawings in Recently deleted, which the backup also has. */
   drawingCount: number;
-  /** The files that a record needs and that have not arrived on this device. */
+  /** The files that a record needs and that this device lacks. */
   missingFileCount: number;
+}
+
+interface CopiedEntry {
+  entry: BackupEntry;
+  isFileMissing: boolean;
 }
 
 /**
@@ -42,118 +48,138 @@ export async function createBackup(
   parentUri: string,
   control: TaskControl,
 ): Promise<BackupSummary | null> {
-  const { files } = services;
+  const { directoryPicker } = services;
   const backupUri = await findUnusedDirectory(services, parentUri);
-  const markerUri = joinUri(backupUri, INCOMPLETE_MARKER_PATH);
 
   try {
-    await writeText(files, markerUri, backupStrings.incompleteMarker);
+    await writeTextFile(
+      services,
+      backupUri,
+      INCOMPLETE_MARKER_PATH,
+      backupStrings.incompleteMarker,
+    );
     const summary = await writeContents(services, backupUri, control);
-    await files.deleteFile(markerUri);
+    await directoryPicker.deleteEntry(joinUri(backupUri, INCOMPLETE_MARKER_PATH));
     return summary;
   } catch (error) {
-    await Promise.allSettled([files.deleteDirectory(backupUri)]);
+    await Promise.allSettled([directoryPicker.deleteEntry(backupUri)]);
     if (control.signal.aborted) return null;
     throw error;
   }
 }
 
 async function findUnusedDirectory(services: Services, parentUri: string): Promise<string> {
+  const usedNames = await services.directoryPicker.listDirectoryNames(parentUri);
   const time = lightFormat(services.getCurrentTime(), 'yyyy-MM-dd HH.mm');
-  const name = `${backupStrings.directoryName} ${time}`;
-  let uri = joinUri(parentUri, name);
-  for (let suffix = 2; (await services.files.listFiles(uri)).length > 0; suffix++) {
-    uri = joinUri(parentUri, `${name} (${suffix})`);
-  }
-  return uri;
+  const baseName = `${backupStrings.directoryName} ${time}`;
+  let name = baseName;
+  for (let suffix = 2; usedNames.includes(name); suffix++) name = `${baseName} (${suffix})`;
+  return joinUri(parentUri, name);
 }
 
 async function writeContents(
   services: Services,
   backupUri: string,
-  { signal, reportProgress }: TaskControl,
+  control: TaskControl,
 ): Promise<BackupSummary> {
-  const { database, files } = services;
-  const keys = await database.read(listRecordKeys);
   const summary = { backupUri, drawingCount: 0, missingFileCount: 0 };
-  const drawingCount = keys.filter(({ table }) => table === 'drawings').length;
-  let completedCount = 0;
-
-  async function copyEntries(batch: RecordKey[]): Promise<BackupEntry[]> {
-    const entries: BackupEntry[] = [];
-    for (const key of batch) {
-      if (signal.aborted) throw new Error('backup was cancelled');
-      const { entry, isFileMissing } = await copyEntry(services, backupUri, key);
-      entries.push(entry);
-      if (isFileMissing) summary.missingFileCount++;
-      if (key.table !== 'drawings') continue;
-      if (!entry.record.fields.deleted) summary.drawingCount++;
-      reportProgress(++completedCount, drawingCount);
-    }
-    return entries;
-  }
-
-  const [firstBatch = [], ...laterBatches] = chunk(keys, ENTRIES_PER_MANIFEST);
   const manifest: Manifest = {
     format: FORMAT_NAME,
     version: FORMAT_VERSION,
-    createdAt: new Date(services.getCurrentTime()).toISOString(),
-    drawingCount,
+    createdAt: new Date(services.getCurrentTime()),
+    drawingCount: 0,
     continuations: [],
-    entries: await copyEntries(firstBatch),
+    entries: [],
   };
-  for (const [index, batch] of laterBatches.entries()) {
-    const path = `manifests/manifest-${index + 2}.json`;
-    await writeJson(files, joinUri(backupUri, path), { entries: await copyEntries(batch) });
-    manifest.continuations.push(await describeFile(files, path, joinUri(backupUri, path)));
+
+  for await (const batch of copyEntries(services, backupUri, control)) {
+    const entries = batch.map(({ entry }) => entry);
+    const drawingEntries = entries.filter(({ record }) => record.table === 'drawings');
+    manifest.drawingCount += drawingEntries.length;
+    summary.drawingCount += drawingEntries.filter(({ record }) => !record.fields.deleted).length;
+    summary.missingFileCount += batch.filter(({ isFileMissing }) => isFileMissing).length;
+
+    if (manifest.entries.length === 0) {
+      manifest.entries = entries;
+    } else {
+      const path = `manifests/manifest-${manifest.continuations.length + 2}.json`;
+      manifest.continuations.push(await writeJson(services, backupUri, path, { entries }));
+    }
   }
 
-  const manifestUri = joinUri(backupUri, MANIFEST_PATH);
-  await writeJson(files, manifestUri, manifest);
-  const checksum = await files.getFileChecksum(manifestUri);
-  await writeText(files, joinUri(backupUri, CHECKSUM_PATH), checksum);
+  const { sha256 } = await writeJson(services, backupUri, MANIFEST_PATH, manifest);
+  await writeTextFile(services, backupUri, CHECKSUM_PATH, sha256);
   return summary;
 }
 
-async function copyEntry(
-  { database, files }: Services,
+/** Copies the files of every record, and yields the entries in batches that fit one manifest file. */
+async function* copyEntries(
+  services: Services,
+  backupUri: string,
+  { signal, reportProgress }: TaskControl,
+): AsyncGenerator<CopiedEntry[]> {
+  const keys = await services.database.read(listRecordKeys);
+  const drawingCount = keys.filter(({ table }) => table === 'drawings').length;
+  let completedCount = 0;
+  let batch: CopiedEntry[] = [];
+  let batchLength = 0;
+
+  for (const key of keys) {
+    if (signal.aborted) throw new Error('backup was cancelled');
+    const copiedEntry = await copyEntry(services, backupUri, key);
+    if (key.table === 'drawings') reportProgress(++completedCount, drawingCount);
+    if (!copiedEntry) continue;
+
+    batch.push(copiedEntry);
+    batchLength += JSON.stringify(copiedEntry.entry).length;
+    if (batch.length === MAX_ENTRY_COUNT || batchLength > MAX_BATCH_LENGTH) {
+      yield batch;
+      batch = [];
+      batchLength = 0;
+    }
+  }
+  if (batch.length > 0) yield batch;
+}
+
+/** Resolves to null for a deleted artist and for purged content, which must stay gone. */
+function copyEntry(
+  services: Services,
   backupUri: string,
   { table, id }: RecordKey,
-): Promise<{ entry: BackupEntry; isFileMissing: boolean }> {
-  // While the read is open, sync cannot commit a change that deletes the record's files.
-  return database.read(async (context) => {
+): Promise<CopiedEntry | null> {
+  // While the read is open, no purge can commit and delete the record's files.
+  return services.database.read(async (context) => {
     const row = await findRecord(context, table, id);
     if (!row) throw new Error(`${table} has no row with id ${id}`);
 
     const record = toSyncRecord(table, row);
     const requiredPath = await findRequiredPath(context, record);
-    const file = await copyFile(files, backupUri, requiredPath);
-    const page = await copyFile(files, backupUri, 'imagePath' in row ? row.imagePath : null);
-    return { entry: { record, file, page }, isFileMissing: requiredPath !== null && !file };
+    const isTombstone = table === 'artists' ? row.deleted : requiredPath === null;
+    if (isTombstone) return null;
+
+    const file = await copyDocumentFile(services, backupUri, requiredPath);
+    const pagePath = 'imagePath' in row ? row.imagePath : null;
+    const page = await copyDocumentFile(services, backupUri, pagePath);
+    // Content that was deleted on another device may never have had its file here.
+    const isFileMissing = requiredPath !== null && !file && !row.deleted;
+    return { entry: { record, file, page }, isFileMissing };
   });
 }
 
-/** Describes the source and not the copy, so that a restore detects a faulty copy. */
-async function copyFile(
-  files: FileStore,
+async function copyDocumentFile(
+  services: Services,
   backupUri: string,
   path: string | null,
 ): Promise<BackupFile | null> {
-  if (path === null || !(await hasDocumentFile(files, path))) return null;
-  const sourceUri = files.getDocumentUri(path);
-  await files.copyFile(sourceUri, joinUri(backupUri, path));
-  return describeFile(files, path, sourceUri);
+  if (path === null || !(await hasDocumentFile(services.files, path))) return null;
+  return writeBackupFile(services, backupUri, path, services.files.getDocumentUri(path));
 }
 
-async function describeFile(files: FileStore, path: string, uri: string): Promise<BackupFile> {
-  const sha256 = await files.getFileChecksum(uri);
-  return { path, byteCount: (await files.getFileSize(uri)) ?? 0, sha256 };
-}
-
-function writeJson(files: FileStore, uri: string, value: object): Promise<void> {
-  return writeText(files, uri, JSON.stringify(value, null, '\t'));
-}
-
-function writeText(files: FileStore, uri: string, text: string): Promise<void> {
-  return files.writeBytes(uri, new TextEncoder().encode(text));
+function writeJson(
+  services: Services,
+  backupUri: string,
+  path: string,
+  value: object,
+): Promise<BackupFile> {
+  return writeTextFile(services, backupUri, path, JSON.stringify(value, null, '\t'));
 }

@@ -12,7 +12,7 @@ export interface RecordKey {
 
 /**
  * Lists the artists, then each drawing followed by its voice notes, so that a stopped restore
- * leaves whole pages. Purged drawings are omitted, because their tombstones would erase originals.
+ * leaves whole pages. Purged drawings are omitted.
  */
 export async function listRecordKeys({ db }: ReadContext): Promise<RecordKey[]> {
   const artistRows = await db.select({ id: artists.id }).from(artists);

@@ -1,9 +1,8 @@
 import type { z } from 'zod';
 
-import { hasInvalidPath } from '@/lib/database/syncedFields';
-import { hasFile } from '@/lib/files/hasFile';
-import { joinUri } from '@/lib/files/joinUri';
-import type { FileStore } from '@/lib/services/fileStore';
+import { isPurged } from '@/features/records';
+import { FileDownloadError } from '@/lib/services/directoryPicker';
+import type { Services } from '@/lib/services/types';
 import { UserFacingError } from '@/shared/errors';
 import { backupStrings } from '@/shared/strings/backup';
 
@@ -15,97 +14,105 @@ import {
   FORMAT_VERSION,
   headerSchema,
   INCOMPLETE_MARKER_PATH,
-  type Manifest,
   MANIFEST_PATH,
   manifestSchema,
+  MAX_MANIFEST_BYTE_COUNT,
 } from '../schema';
+import type { Backup } from '../types';
+import { readBackupFile } from './backupFiles';
 
-type BackupProblem = keyof typeof backupStrings.problems;
+type BackupProblem = keyof typeof backupStrings.refusals;
 
-class InvalidBackupError extends UserFacingError {
+export class InvalidBackupError extends UserFacingError {
+  readonly problem: BackupProblem;
+
   constructor(problem: BackupProblem, cause?: unknown) {
-    super(`backup is invalid, problem: ${problem}`, backupStrings.problems[problem], cause);
+    super(`backup is invalid, problem: ${problem}`, backupStrings.refusals[problem], cause);
+    this.problem = problem;
   }
 }
 
-/** Returns the validated manifest. Rejects with an error whose `userMessage` names the cause. */
-export async function readManifest(files: FileStore, backupUri: string): Promise<Manifest> {
-  const manifestUri = joinUri(backupUri, MANIFEST_PATH);
-  const hasChecksum = await hasFile(files, joinUri(backupUri, CHECKSUM_PATH));
-  const hasMarker = await hasFile(files, joinUri(backupUri, INCOMPLETE_MARKER_PATH));
+/** Reads the backup at `backupUri`. Rejects with an error whose `userMessage` names the cause. */
+export async function readManifest(services: Services, backupUri: string): Promise<Backup> {
+  const checksumFile = await readTextFile(services, backupUri, CHECKSUM_PATH);
   // The checksum is written last. A marker beside it only missed its deletion.
-  if (hasMarker && !hasChecksum) throw new InvalidBackupError('incomplete');
-  if (!(await hasFile(files, manifestUri))) {
-    throw new InvalidBackupError(hasChecksum ? 'incomplete' : 'notABackup');
+  if (!checksumFile && (await readTextFile(services, backupUri, INCOMPLETE_MARKER_PATH))) {
+    throw new InvalidBackupError('incomplete');
   }
+  const manifestFile = await readTextFile(services, backupUri, MANIFEST_PATH);
+  if (!manifestFile) throw new InvalidBackupError(checksumFile ? 'incomplete' : 'notABackup');
 
   // The version comes first, because a newer format can differ in everything else.
-  const json = await readJson(files, manifestUri);
+  const json = parseJson(manifestFile.text);
   const header = headerSchema.safeParse(json);
-  if (!header.success) throw new InvalidBackupError(hasChecksum ? 'damaged' : 'notABackup');
+  if (!header.success) throw new InvalidBackupError(checksumFile ? 'damaged' : 'notABackup');
   if (header.data.version > FORMAT_VERSION) throw new InvalidBackupError('newerVersion');
-  return validateJson(manifestSchema, json);
+
+  return {
+    backupUri,
+    manifest: validateJson(manifestSchema, json),
+    isManifestChanged: checksumFile?.text.trim() !== manifestFile.sha256,
+  };
 }
 
-/** Yields every entry in order, and holds one continuation in memory at a time. */
+/** Yields every valid entry in order, and holds one continuation in memory at a time. */
 export async function* iterateEntries(
-  files: FileStore,
-  backupUri: string,
-  manifest: Manifest,
+  services: Services,
+  { backupUri, manifest }: Pick<Backup, 'backupUri' | 'manifest'>,
 ): AsyncGenerator<BackupEntry> {
   yield* manifest.entries;
   for (const continuation of manifest.continuations) {
-    yield* await readContinuation(files, backupUri, continuation);
+    yield* await readContinuation(services, backupUri, continuation);
   }
 }
 
 export async function readContinuation(
-  files: FileStore,
+  services: Services,
   backupUri: string,
   { path }: BackupFile,
 ): Promise<BackupEntry[]> {
-  return validateJson(continuationSchema, await readJson(files, joinUri(backupUri, path))).entries;
+  const file = await readTextFile(services, backupUri, path);
+  if (!file) throw new InvalidBackupError('incomplete');
+  return validateJson(continuationSchema, parseJson(file.text)).entries;
 }
 
-/** Returns the path at fault if the manifest has no checksum or differs from it, or else null. */
-export async function findDamagedManifestPath(
-  files: FileStore,
-  backupUri: string,
-): Promise<string | null> {
-  const checksumUri = joinUri(backupUri, CHECKSUM_PATH);
-  if (!(await hasFile(files, checksumUri))) return CHECKSUM_PATH;
-
-  const expectedChecksum = (await readText(files, checksumUri)).trim();
-  const checksum = await files.getFileChecksum(joinUri(backupUri, MANIFEST_PATH));
-  return checksum === expectedChecksum ? null : MANIFEST_PATH;
+/** Backups by the first release also list deleted artists and purged content. */
+export function isTombstone({ record, file }: BackupEntry): boolean {
+  return record.table === 'drawings' ? isPurged(record) : record.fields.deleted && file === null;
 }
 
-export async function isFileIntact(
-  files: FileStore,
+async function readTextFile(
+  services: Services,
   backupUri: string,
-  { path, byteCount, sha256 }: BackupFile,
-): Promise<boolean> {
-  const uri = joinUri(backupUri, path);
-  if ((await files.getFileSize(uri)) !== byteCount) return false;
-  // A file that cannot be read, as on a failing drive, counts as damaged.
-  return (await files.getFileChecksum(uri).catch(() => null)) === sha256;
+  path: string,
+): Promise<{ text: string; sha256: string } | null> {
+  const { files } = services;
+  try {
+    return await readBackupFile(services, backupUri, path, async (uri) => {
+      const byteCount = (await files.getFileSize(uri)) ?? 0;
+      if (byteCount > MAX_MANIFEST_BYTE_COUNT) throw new InvalidBackupError('tooLarge');
+      const text = new TextDecoder().decode(await files.readBytes(uri));
+      return { text, sha256: await files.getFileChecksum(uri) };
+    });
+  } catch (error) {
+    if (error instanceof FileDownloadError) throw new InvalidBackupError('notDownloaded', error);
+    throw error;
+  }
 }
 
 function validateJson<Value>(schema: z.ZodType<Value>, json: unknown): Value {
   const { success, data, error } = schema.safeParse(json);
   if (success) return data;
-  throw new InvalidBackupError(hasInvalidPath(error) ? 'invalidPath' : 'damaged', error);
+  const isTooLarge = error.issues.some(
+    (issue) => issue.code === 'too_big' && issue.origin === 'array',
+  );
+  throw new InvalidBackupError(isTooLarge ? 'tooLarge' : 'damaged', error);
 }
 
-async function readJson(files: FileStore, uri: string): Promise<unknown> {
-  const text = await readText(files, uri);
+function parseJson(text: string): unknown {
   try {
     return JSON.parse(text);
   } catch (error) {
     throw new InvalidBackupError('damaged', error);
   }
-}
-
-async function readText(files: FileStore, uri: string): Promise<string> {
-  return new TextDecoder().decode(await files.readBytes(uri));
 }

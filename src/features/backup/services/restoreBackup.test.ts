@@ -12,6 +12,7 @@ import {
 } from '@dev/testing/fixtures';
 import { listArtistNames, listPageIds, readDocumentText, readDrawing } from '@dev/testing/queries';
 import {
+  advanceDays,
   createSyncDevice,
   createSyncedPair,
   createTestDevice,
@@ -21,16 +22,17 @@ import { addTestVoiceNote } from '@dev/testing/voiceNoteFixtures';
 import { millisecondsInDay } from 'date-fns/constants';
 
 import { findActiveArtist, listArtists } from '@/features/artists';
-import {
-  deleteDrawings,
-  editDrawings,
-  purgeDrawings,
-  purgeExpiredDrawings,
-  undeleteDrawings,
-} from '@/features/drawings';
+import { deleteArtist } from '@/features/artists/services/artistMutations';
+import { deleteDrawings, editDrawings, purgeDrawings, undeleteDrawings } from '@/features/drawings';
+import { storyVersions } from '@/lib/database/schema/local';
 import { StorageFullError } from '@/shared/errors';
+import { toastStore } from '@/shared/feedback/toast';
 
 import { runRestoreBackupFlow } from './backupFlows';
+
+function getToastMessage() {
+  return toastStore.getState().toast.message;
+}
 
 describe('an intact backup', () => {
   test('restores the text, the page, the audio and the avatar', async () => {
@@ -132,6 +134,103 @@ describe('an intact backup', () => {
   });
 });
 
+describe('content that only the backup has', () => {
+  test('a truncated original is replaced and reported', async () => {
+    const { source, drawing } = await createBackupSource();
+    await transferBackup(source, source);
+    const originalUri = source.files.getDocumentUri(drawing.originalPath);
+    await source.files.writeBytes(originalUri, Buffer.from('ph'));
+
+    await runRestoreBackupFlow(source);
+
+    expect(await readDocumentText(source, drawing.originalPath)).toBe('photo');
+    expect(getToastMessage()).toBe('Backup restored. 1 drawing repaired.');
+  });
+
+  test('a replaced story becomes an earlier version', async () => {
+    const { source, drawing } = await createBackupSource();
+    await transferBackup(source, source);
+    await editDrawings(source, [drawing.id], { note: 'A castle' });
+    await advanceDays(source, 31);
+
+    await runRestoreBackupFlow(source);
+
+    const versions = await source.database.read(({ db }) => db.select().from(storyVersions));
+    expect(versions).toMatchObject([{ text: 'The door is blue' }]);
+  });
+
+  test('a replaced recording gets its audio back', async () => {
+    const { source, drawing, voiceNote } = await createBackupSource();
+    await transferBackup(source, source);
+    await setRecordFields(source, 'voiceNotes', voiceNote.id, { deleted: true });
+    await addTestVoiceNote(source, drawing.id, Buffer.from('newer audio'));
+    await advanceDays(source, 31);
+
+    await runRestoreBackupFlow(source);
+
+    expect(await readDocumentText(source, voiceNote.path)).toBe('audio');
+  });
+
+  test('a drawing deleted before a year-old backup gets 30 days', async () => {
+    const { source, drawing } = await createBackupSource();
+    await deleteDrawings(source, [drawing.id]);
+    const target = createTestDevice();
+    target.clock.now += 365 * millisecondsInDay;
+    await transferBackup(source, target);
+
+    await runRestoreBackupFlow(target);
+    await advanceDays(target, 29);
+
+    expect(await readDocumentText(target, drawing.originalPath)).toBe('photo');
+  });
+
+  test('a deleted artist returns with their drawings', async () => {
+    const { source, drawing } = await createBackupSource();
+    await transferBackup(source, source);
+    await setTestPremium(source, true);
+    await addTestArtist(source, 'Leo');
+    await deleteDrawings(source, [drawing.id]);
+    await purgeDrawings(source, [drawing.id]);
+    await deleteArtist(source, drawing.artistId);
+
+    await runRestoreBackupFlow(source);
+    await undeleteDrawings(source, [drawing.id]);
+
+    expect(await listArtistNames(source)).toEqual(['Mia', 'Leo']);
+    expect(await listPageIds(source, drawing.artistId)).toEqual([drawing.id]);
+    expect(await readDocumentText(source, 'avatars/mia.jpg')).toBe('avatar');
+  });
+});
+
+test('a tombstone in a backup does not affect a drawing in the sketchbook', async () => {
+  const { source, drawing } = await createBackupSource();
+  const manifestUri = `${await transferBackup(source, source)}/manifest.json`;
+  const manifest = JSON.parse(Buffer.from(await source.files.readBytes(manifestUri)).toString());
+  const { fields, fieldUpdatedAt } = manifest.entries[1].record;
+  const { now } = source.clock;
+  Object.assign(fields, { deleted: true, deletedAt: now, purgedAt: now, note: '' });
+  Object.assign(fieldUpdatedAt, { deleted: now, deletedAt: now, purgedAt: now, note: now });
+  await source.files.writeBytes(manifestUri, Buffer.from(JSON.stringify(manifest)));
+
+  await runRestoreBackupFlow(source);
+
+  expect(await readDrawing(source, drawing.id)).toMatchObject({
+    deleted: false,
+    purgedAt: null,
+    note: 'The door is blue',
+  });
+});
+
+test('a sketchbook that the backup makes read-only is named, with the remedy', async () => {
+  const { target } = await prepareBackupRestore();
+  target.clock.now += millisecondsInDay;
+  await addTestArtist(target, 'Mia Rose');
+
+  await runRestoreBackupFlow(target);
+
+  expect(target.system.alerts[0].message).toMatch(/Mia Rose’s sketchbook is read-only.*merge them/);
+});
+
 describe('a device with its own drawings by an artist of the same name', () => {
   test('ends with one sketchbook, in which those drawings come last', async () => {
     const { target, drawing } = await prepareBackupRestore();
@@ -154,6 +253,27 @@ describe('a device with its own drawings by an artist of the same name', () => {
     expect(await target.database.read(listArtists)).toMatchObject([{ birthday: '2020-01-10' }]);
   });
 
+  test('keeps an avatar that is newer than the backup’s', async () => {
+    const { target } = await prepareBackupRestore();
+    target.clock.now += millisecondsInDay;
+    const { id } = await addTestArtist(target, 'Mia');
+    await setRecordFields(target, 'artists', id, { avatarKind: 'preset', avatarRef: 'rocket' });
+
+    await runRestoreBackupFlow(target);
+
+    expect(await target.database.read(listArtists)).toMatchObject([{ avatarRef: 'rocket' }]);
+  });
+
+  test('prefers the backup’s avatar to the preselected one', async () => {
+    const { target } = await prepareBackupRestore();
+    target.clock.now += millisecondsInDay;
+    await addTestArtist(target, 'Mia');
+
+    await runRestoreBackupFlow(target);
+
+    expect(await target.database.read(listArtists)).toMatchObject([{ avatarKind: 'photo' }]);
+  });
+
   test('keeps both artists if their birthdays differ', async () => {
     const { source, drawing } = await createBackupSource();
     await setRecordFields(source, 'artists', drawing.artistId, { birthday: '2018-05-02' });
@@ -174,8 +294,7 @@ describe('a drawing that was purged after the backup', () => {
     const { source, drawing, voiceNote } = await createBackupSource();
     await transferBackup(source, source);
     await deleteDrawings(source, [drawing.id]);
-    source.clock.now += 45 * millisecondsInDay;
-    await purgeExpiredDrawings(source);
+    await purgeDrawings(source, [drawing.id]);
     return { source, drawing, voiceNote };
   }
 
@@ -204,8 +323,7 @@ describe('a drawing that was purged after the backup', () => {
     const { source, drawing } = await purgeAfterBackup();
     await runRestoreBackupFlow(source);
 
-    source.clock.now += 29 * millisecondsInDay;
-    await purgeExpiredDrawings(source);
+    await advanceDays(source, 29);
 
     expect((await readDrawing(source, drawing.id)).purgedAt).toBeNull();
   });

@@ -6,9 +6,11 @@ import {
   transferBackup,
 } from '@dev/testing/backupFixtures';
 import { addTestDrawings } from '@dev/testing/fixtures';
-import { listArtistNames, readDocumentText, readDrawing } from '@dev/testing/queries';
+import { cancelRunningTask } from '@dev/testing/progress';
+import { listArtistNames, listPageIds, readDocumentText, readDrawing } from '@dev/testing/queries';
 import { createTestDevice } from '@dev/testing/syncFixtures';
 
+import { editDrawings } from '@/features/drawings';
 import { drawings } from '@/lib/database/schema/records';
 import { joinUri } from '@/lib/files/joinUri';
 
@@ -48,12 +50,111 @@ describe('a copied backup', () => {
   });
 });
 
+describe('the directory above a backup', () => {
+  test('restores its only backup without a question', async () => {
+    const { target } = await prepareBackupRestore();
+    await target.files.writeBytes(joinUri(PICKED_URI, 'Taxes/2024.pdf'), Uint8Array.of(0));
+    target.directoryPicker.pickedUri = PICKED_URI;
+
+    await runRestoreBackupFlow(target);
+
+    expect(target.system.alerts).toEqual([]);
+    expect(await listArtistNames(target)).toEqual(['Mia']);
+  });
+
+  test('offers the newest of several backups', async () => {
+    const { source, target, drawing } = await prepareBackupRestore();
+    source.clock.now = new Date(2025, 6, 4, 12).getTime();
+    await editDrawings(source, [drawing.id], { title: 'Newer' });
+    await transferBackup(source, target);
+    target.directoryPicker.pickedUri = PICKED_URI;
+
+    await runRestoreBackupFlow(target);
+
+    expect(target.system.alerts).toMatchObject([{ title: 'Restore the backup from Jul 4, 2025?' }]);
+    expect((await readDrawing(target, drawing.id)).title).toBe('Newer');
+  });
+});
+
+describe('a backup that is not downloaded', () => {
+  test('restores like any other', async () => {
+    const { target, drawing, backupUri } = await prepareBackupRestore();
+    await target.directoryPicker.evictFiles(backupUri);
+
+    await runRestoreBackupFlow(target);
+
+    expect(target.system.alerts).toEqual([]);
+    expect(await readDocumentText(target, drawing.originalPath)).toBe('photo');
+  });
+
+  test.each([
+    ['the manifest', '', 'It couldn’t be downloaded'],
+    ['an original', 'originals', 'Some of it couldn’t be downloaded'],
+  ])('names the connection when %s cannot be downloaded', async (_name, path, expected) => {
+    const { target, backupUri } = await prepareBackupRestore();
+    await target.directoryPicker.evictFiles(joinUri(backupUri, path));
+    target.directoryPicker.isOnline = false;
+
+    await runRestoreBackupFlow(target);
+
+    expect(target.system.alerts[0].message).toContain(expected);
+  });
+
+  test('can be cancelled while a download hangs', async () => {
+    const { target } = await prepareBackupRestore();
+    jest
+      .spyOn(target.directoryPicker, 'importFile')
+      .mockImplementation(() => new Promise(() => setImmediate(cancelRunningTask)));
+
+    await expect(runRestoreBackupFlow(target)).resolves.toBeUndefined();
+  });
+});
+
+describe('an invalid manifest entry', () => {
+  test.each([
+    ['an invalid value', '"rotation": 0', '"rotation": 45'],
+    ['a path outside the backup', '"originalPath": "', '"originalPath": "../'],
+  ])('with %s costs only its drawing', async (_name, pattern, replacement) => {
+    const { source, drawing } = await createBackupSource();
+    await addTestDrawings(source, drawing.artistId, 2);
+    const target = createTestDevice();
+    const backupUri = await transferBackup(source, target);
+    await replaceText(target, `${backupUri}/manifest.json`, pattern, replacement);
+
+    await runRestoreBackupFlow(target);
+
+    expect(target.system.alerts[1].message).toBe(
+      '2 drawings added.\n\nLeft out: 1 drawing that can’t be read from the backup’s list.',
+    );
+  });
+
+  test('with a file path outside the backup does not read that path', async () => {
+    const { target, backupUri } = await prepareBackupRestore();
+    await replaceText(target, `${backupUri}/manifest.json`, '"path": "pages', '"path": "../pages');
+    const importFile = jest.spyOn(target.directoryPicker, 'importFile');
+
+    await runRestoreBackupFlow(target);
+
+    expect(importFile).not.toHaveBeenCalledWith(expect.stringContaining('..'), expect.anything());
+  });
+
+  test('of an artist leaves their drawings in an unnamed sketchbook', async () => {
+    const { target, drawing, backupUri } = await prepareBackupRestore();
+    await replaceText(target, `${backupUri}/manifest.json`, '"name": "Mia"', '"name": 7');
+
+    await runRestoreBackupFlow(target);
+
+    expect(await listArtistNames(target)).toEqual(['Young artist']);
+    expect(await listPageIds(target, drawing.artistId)).toEqual([drawing.id]);
+  });
+});
+
 describe('an unusable backup', () => {
   test.each([
     ['a newer format version', '"version": 1', '"version": 2', 'newer version of Cornersun'],
     ['a truncated manifest', /.{40}$/s, '', 'manifest.json, can’t be read'],
-    ['a record path outside it', '"originalPath": "', '"originalPath": "../', 'outside its own'],
-    ['a file path outside it', '"path": "pages', '"path": "../pages', 'outside its own'],
+    ['a million entries', '"entries": [', `"entries": [${'{},'.repeat(1e6)}`, 'over 500 entries'],
+    ['a manifest over 8 MB', /$/, ' '.repeat(8e6), '8 MB'],
   ])('with %s changes nothing and names the cause', async (_name, pattern, replacement, cause) => {
     const { target, backupUri } = await prepareBackupRestore();
     await replaceText(target, `${backupUri}/manifest.json`, pattern, replacement);
@@ -92,13 +193,14 @@ describe('a readable manifest that differs from its checksum', () => {
 
     await runRestoreBackupFlow(target);
 
-    expect(target.system.alerts[0].message).toContain('manifest.json');
+    expect(target.system.alerts[0].message).toContain('Its list of drawings has changed');
     expect(await listArtistNames(target)).toEqual([]);
   });
 
   test.each([
     ['Windows line endings', /\n/g, '\r\n'],
     ['a byte order mark', /^/, '\ufeff'],
+    ['a time zone offset', 'Z"', '+00:00"'],
     ['a final newline', /$/, '\n'],
   ])('by %s is restored if the parent agrees', async (_name, pattern, replacement) => {
     const { target, drawing, backupUri } = await prepareBackupRestore();
@@ -111,14 +213,16 @@ describe('a readable manifest that differs from its checksum', () => {
 });
 
 describe('a backup with a damaged or missing file', () => {
-  test('names the file before anything changes', async () => {
+  test('names the drawing before anything changes', async () => {
     const { target, voiceNote, backupUri } = await prepareBackupRestore();
     await replaceText(target, `${backupUri}/${voiceNote.path}`, 'audio', 'audix');
     target.system.confirmationResult = false;
 
     await runRestoreBackupFlow(target);
 
-    expect(target.system.alerts[0].message).toContain(voiceNote.path);
+    expect(target.system.alerts[0].message).toContain(
+      'The voice note is missing for “Our house 🏠”.',
+    );
     expect(await listArtistNames(target)).toEqual([]);
   });
 
@@ -139,6 +243,18 @@ describe('a backup with a damaged or missing file', () => {
     await runRestoreBackupFlow(target);
 
     expect(await readDocumentText(target, drawing.originalPath)).toBe('photo');
+  });
+
+  test('does not count a drawing without a picture as added', async () => {
+    const { target, backupUri } = await prepareBackupRestore();
+    await target.files.deleteDirectory(`${backupUri}/originals`);
+    await target.files.deleteDirectory(`${backupUri}/pages`);
+
+    await runRestoreBackupFlow(target);
+
+    expect(target.system.alerts[1].message).toBe(
+      'No drawings were added.\n\nThere’s no picture for “Our house 🏠”.',
+    );
   });
 
   test('restores the page image of a drawing whose original is damaged', async () => {

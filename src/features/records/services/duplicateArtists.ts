@@ -1,84 +1,94 @@
-import { and, eq, isNull } from 'drizzle-orm';
-import { partition } from 'es-toolkit/array';
+import { eq, sql } from 'drizzle-orm';
+import { pick } from 'es-toolkit/object';
 
-import { listArtists } from '@/features/artists';
-import { appendToSketchbook, getDrawings, listDrawingIds } from '@/features/drawings';
-import { updateRecord } from '@/lib/database/records';
-import { type Artist, drawings } from '@/lib/database/schema/records';
+import { DEFAULT_AVATAR_REF, getArtist, preserveDrawnAges } from '@/features/artists';
+import { appendToSketchbook, type DrawingChange, listUnpurgedDrawings } from '@/features/drawings';
+import { updateRecord, writeArtistTombstone } from '@/lib/database/records';
+import { type Artist, artists } from '@/lib/database/schema/records';
 import { readSettings, updateSettings } from '@/lib/database/settings';
+import { getFieldTimestamp } from '@/lib/database/syncedFields';
 import type { ReadContext, Transaction } from '@/lib/database/types';
-import { normalizeSearchText } from '@/shared/utils/normalizeSearchText';
 
-interface ImportedArtists {
-  /** The artists that this device had before the import and that the source lacks. */
-  localOnlyIds: string[];
-  /** The artists that the import added. */
-  addedIds: string[];
-}
-
-/** Deletes each local-only artist that has no drawings and the name of an added artist. */
-export async function deleteEmptyDuplicateArtists(
-  transaction: Transaction,
-  { localOnlyIds, addedIds }: ImportedArtists,
-): Promise<void> {
-  const allArtists = await listArtists(transaction);
-  const addedArtists = allArtists.filter(({ id }) => addedIds.includes(id));
-
-  for (const artist of allArtists.filter(({ id }) => localOnlyIds.includes(id))) {
-    const replacement = addedArtists.find((addedArtist) => hasSameName(addedArtist, artist));
-    if (!replacement || (await hasDrawings(transaction, artist.id))) continue;
-
-    await replaceArtist(transaction, artist, replacement);
-  }
+export interface ArtistMerge {
+  /** The two artists as they were before the merge. */
+  source: Artist;
+  target: Artist;
+  /** The fields that `target` received from `source`. */
+  inheritedFields: Partial<Pick<Artist, 'birthday' | 'avatarKind' | 'avatarRef'>>;
+  drawingChanges: DrawingChange[];
 }
 
 /**
- * Merges each artist outside `importedIds` into an imported artist who is the same child. Without
- * Premium, one of the two sketchbooks would be read-only.
+ * Merges each artist that iCloud or a backup lacks into the same child among its `importedIds`.
+ * That child must have reached this device later: an artist who was added beside an existing one of
+ * the same name is another child.
  */
 export async function mergeDuplicateArtists(
   transaction: Transaction,
   importedIds: string[],
 ): Promise<void> {
-  const [importedArtists, localArtists] = partition(await listArtists(transaction), ({ id }) =>
-    importedIds.includes(id),
-  );
+  const artistsByArrival = await transaction.db
+    .select()
+    .from(artists)
+    .where(eq(artists.deleted, false))
+    .orderBy(sql`rowid`);
 
-  for (const artist of localArtists) {
-    const replacement = importedArtists.find((imported) => isSameChild(imported, artist));
-    if (!replacement) continue;
-    const ids = await listDrawingIds(transaction, artist.id);
-    await appendToSketchbook(transaction, await getDrawings(transaction, ids), replacement.id);
-    await replaceArtist(transaction, artist, replacement);
+  for (const [index, artist] of artistsByArrival.entries()) {
+    if (importedIds.includes(artist.id)) continue;
+    const target = artistsByArrival
+      .slice(index + 1)
+      .find((later) => importedIds.includes(later.id) && isSameChild(artist, later));
+    if (target) await mergeArtists(transaction, artist.id, target.id);
   }
 }
 
-async function replaceArtist(
+/**
+ * Appends the drawings of `sourceId` to the sketchbook of `targetId`, and deletes the source. The
+ * target gets the newer avatar, and the source's birthday if it has none. Checks no access rule.
+ */
+export async function mergeArtists(
   transaction: Transaction,
-  artist: Artist,
-  replacement: Artist,
-): Promise<void> {
-  // A tombstone, unlike a removed row, is restored if Capture is still adding to this artist.
-  await updateRecord(transaction, 'artists', artist, { deleted: true });
-  if (artist.birthday !== null && replacement.birthday === null) {
-    await updateRecord(transaction, 'artists', replacement, { birthday: artist.birthday });
+  sourceId: string,
+  targetId: string,
+): Promise<ArtistMerge> {
+  const source = await getUndeletedArtist(transaction, sourceId);
+  const target = await getUndeletedArtist(transaction, targetId);
+  const inheritedFields = {
+    ...(target.birthday === null && source.birthday !== null && pick(source, ['birthday'])),
+    ...(hasNewerAvatar(source, target) && pick(source, ['avatarKind', 'avatarRef'])),
+  };
+  if (Object.keys(inheritedFields).length > 0) {
+    await updateRecord(transaction, 'artists', target, inheritedFields);
   }
-  if (artist.id === (await readSettings(transaction)).activeArtistId) {
-    await updateSettings(transaction, { activeArtistId: replacement.id });
+
+  if (target.birthday !== null) await preserveDrawnAges(transaction, source, target.birthday);
+  const movedDrawings = await listUnpurgedDrawings(transaction, sourceId);
+  const drawingChanges = await appendToSketchbook(transaction, movedDrawings, targetId);
+  await writeArtistTombstone(transaction, source);
+  if ((await readSettings(transaction)).activeArtistId === sourceId) {
+    await updateSettings(transaction, { activeArtistId: targetId });
   }
+  return { source, target, inheritedFields, drawingChanges };
 }
 
+async function getUndeletedArtist(context: ReadContext, id: string): Promise<Artist> {
+  const artist = await getArtist(context, id);
+  if (artist.deleted) throw new Error(`artist ${id} is deleted`);
+  return artist;
+}
+
+/** Ignores only case. In some languages an accent alone distinguishes two siblings' names. */
 function isSameChild(first: Artist, second: Artist): boolean {
+  const hasSameName = first.name.localeCompare(second.name, 'en', { sensitivity: 'accent' }) === 0;
   const hasBothBirthdays = first.birthday !== null && second.birthday !== null;
-  return hasSameName(first, second) && (!hasBothBirthdays || first.birthday === second.birthday);
+  return hasSameName && (!hasBothBirthdays || first.birthday === second.birthday);
 }
 
-function hasSameName(first: Artist, second: Artist): boolean {
-  return normalizeSearchText(first.name) === normalizeSearchText(second.name);
+function hasNewerAvatar(first: Artist, second: Artist): boolean {
+  return getAvatarSelectionTime(first) > getAvatarSelectionTime(second);
 }
 
-/** Includes the drawings in Recently deleted. */
-async function hasDrawings({ db }: ReadContext, artistId: string): Promise<boolean> {
-  const condition = and(eq(drawings.artistId, artistId), isNull(drawings.purgedAt));
-  return (await db.$count(drawings, condition)) > 0;
+/** The form preselects the default preset, so it is older than any avatar that was chosen. */
+function getAvatarSelectionTime(artist: Artist): number {
+  return artist.avatarRef === DEFAULT_AVATAR_REF ? 0 : getFieldTimestamp(artist, 'avatarRef');
 }

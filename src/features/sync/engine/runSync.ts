@@ -1,4 +1,3 @@
-import { deletePurgedFiles } from '@/features/drawings';
 import { readAccess } from '@/features/premium';
 import type { SyncOutcome } from '@/lib/database/schema/sync';
 import { readSettings, updateSettings } from '@/lib/database/settings';
@@ -31,7 +30,6 @@ export async function runSync(services: Services, signal?: AbortSignal): Promise
   try {
     await exchangeChanges(await openSession(services, signal));
     await saveOutcome(services, 'success');
-    await deletePurgedFiles(services);
     return { outcome: 'success' };
   } catch (error) {
     if (signal?.aborted) return { outcome: 'skipped', error };

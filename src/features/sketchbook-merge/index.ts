@@ -1,0 +1,1 @@
+export { MergeSketchbookRow } from './components/MergeSketchbookRow';
