@@ -6,7 +6,7 @@ export {
   syncRecordSchema,
   toSyncRecord,
 } from './schema';
-export { deleteEmptyDuplicateArtists, mergeDuplicateArtists } from './services/duplicateArtists';
+export { type ArtistMerge, mergeArtists, mergeDuplicateArtists } from './services/duplicateArtists';
 export { importRecord, revertPurge } from './services/importRecord';
 export { relinkVoiceNotes } from './services/repairs';
 export { findRequiredPath, isFileRequired } from './services/requiredFiles';

@@ -8,7 +8,6 @@ import { View } from 'react-native';
 import { setActiveArtist, useArtists } from '@/features/artists';
 import {
   assertCanAddArtist,
-  assertCanEditArtist,
   canAddArtist,
   canEditArtist,
   useAccess,
@@ -51,10 +50,9 @@ export function ArtistSwitcherSheet({
     activateMutation.mutate(artistId);
   }
 
-  async function openEditArtist(artistId: string): Promise<void> {
+  function openEditArtist(artistId: string): void {
     onClose();
-    const isAllowed = await checkAccess((current) => assertCanEditArtist(current, artistId));
-    if (isAllowed) router.navigate(`/artists/${artistId}`);
+    router.navigate(`/artists/${artistId}`);
   }
 
   async function openAddArtist(): Promise<void> {
