@@ -35,7 +35,13 @@ export function DeletedDrawingCell({
   ];
 
   return (
-    <Thumbnail drawing={drawing} tileSize={tileSize} labelParts={labelParts} {...behavior}>
+    <Thumbnail
+      drawing={drawing}
+      tileSize={tileSize}
+      labelParts={labelParts}
+      badges={artist && artistCount > 1 && <Avatar artist={artist} size={20} />}
+      {...behavior}
+    >
       <AppText
         variant="caption"
         weight="medium"
@@ -45,7 +51,6 @@ export function DeletedDrawingCell({
       >
         {remainingDays}
       </AppText>
-      {artist && artistCount > 1 && <Avatar artist={artist} size={20} />}
     </Thumbnail>
   );
 }
