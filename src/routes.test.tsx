@@ -67,7 +67,7 @@ test('renders Artist setup on a fresh install', async () => {
 
 test.each([
   ['/', 'Listen'],
-  ['/all', 'Spotty'],
+  ['/all', 'Mia’s drawings'],
   ['/capture', 'Drawn today'],
   ['/drawings/:drawingId', 'Voice note'],
   ['/drawings/:drawingId/crop', 'Reset to auto'],

@@ -28,6 +28,7 @@ const FIVE_YEARS = {
 test('browsing and reordering', async ({ app, saveScreenshot }) => {
   await app.loadSketchbook(FIVE_YEARS);
   await openGallery(app);
+  await expect(getThumbnails(app).nth(14)).toBeVisible();
   await saveScreenshot('gallery-all');
 
   await getFilterTab(app, 'Check crop').tap();

@@ -11,8 +11,6 @@ interface DatabaseQueryOptions<Result> {
   read: (context: ReadContext) => Promise<Result>;
   /** Returns the previous key's result while a new key loads. */
   keepsPreviousResult?: boolean;
-  /** The milliseconds for which an unobserved result stays cached. */
-  gcTime?: number;
 }
 
 /** Returns the live result of `read`, or undefined while loading. Throws to the error boundary. */
@@ -21,7 +19,6 @@ export function useDatabaseQuery<Result>({
   dependencies,
   read,
   keepsPreviousResult = false,
-  gcTime,
 }: DatabaseQueryOptions<Result>): Result | undefined {
   const { database } = useServices();
   const { data } = useQuery({
@@ -29,7 +26,6 @@ export function useDatabaseQuery<Result>({
     queryFn: () => database.read(read),
     meta: { dependencies },
     placeholderData: keepsPreviousResult ? keepPreviousData : undefined,
-    gcTime,
     throwOnError: true,
   });
   return data;

@@ -57,17 +57,24 @@ export async function getDrawing(context: ReadContext, id: string): Promise<Draw
 }
 
 /** Returns the drawings with `ids`, deleted or not, in the order of `ids`. */
-export async function getDrawings({ db }: ReadContext, ids: string[]): Promise<Drawing[]> {
+export async function getDrawings(context: ReadContext, ids: string[]): Promise<Drawing[]> {
+  return (await findDrawings(context, ids)).map((drawing, index) => {
+    if (!drawing) throw new Error(`no drawing has id ${ids[index]}`);
+    return drawing;
+  });
+}
+
+/** Like `getDrawings`, with null for an id that no drawing has. */
+export async function findDrawings(
+  { db }: ReadContext,
+  ids: readonly string[],
+): Promise<(Drawing | null)[]> {
   const drawingsById = new Map<string, Drawing>();
   for (const batchIds of chunk(ids, MAX_IDS_PER_QUERY)) {
     const rows = await db.select().from(drawings).where(inArray(drawings.id, batchIds));
     for (const drawing of rows) drawingsById.set(drawing.id, drawing);
   }
-  return ids.map((id) => {
-    const drawing = drawingsById.get(id);
-    if (!drawing) throw new Error(`no drawing has id ${id}`);
-    return drawing;
-  });
+  return ids.map((id) => drawingsById.get(id) ?? null);
 }
 
 /** Returns the position after the last drawing of `artistId`. A deleted one keeps its position. */

@@ -14,7 +14,7 @@ import type { GalleryResults } from '../types';
 import { formatResultsCount, formatResultsTitle, isFiltered } from '../utils/galleryQuery';
 
 /** Fits two lines of text at `maxFontScales.bar`. */
-export const HEADING_HEIGHT = 58;
+export const HEADING_HEIGHT = 68;
 
 const SINGLE_LINE_PROPS = {
   numberOfLines: 1,
@@ -79,6 +79,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: spacing.sm,
+    paddingTop: spacing.sm,
     paddingHorizontal: sizes.screenMargin,
   },
   text: { flexShrink: 1, minHeight: sizes.touchTarget, justifyContent: 'center', gap: 2 },
