@@ -1,9 +1,8 @@
 import { ExpoRoot } from 'expo-router';
-import { type ReactElement, useEffect } from 'react';
+import type { ReactElement } from 'react';
 
 import { AppProviders } from '@/AppProviders';
 import type { Services } from '@/lib/services/types';
-import { runStartupTasks } from '@/runStartupTasks';
 
 const routeContext = require.context('./app');
 
@@ -12,8 +11,6 @@ interface AppRootProps {
 }
 
 export function AppRoot({ services }: AppRootProps): ReactElement {
-  useEffect(() => void runStartupTasks(services), [services]);
-
   return (
     <AppProviders services={services}>
       <ExpoRoot context={routeContext} />

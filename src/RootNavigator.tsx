@@ -1,12 +1,17 @@
 import { PortalProvider } from '@gorhom/portal';
+import { once } from 'es-toolkit/function';
 import { SplashScreen, Stack } from 'expo-router';
 import { type ReactElement, useEffect } from 'react';
 
 import { useActiveArtist } from '@/features/artists';
 import { useStorageCleanup } from '@/features/drawings';
+import { ImportDateSheet, ImportedPages } from '@/features/photo-import';
 import { useEntitlementRefresh } from '@/features/premium';
+import { useSnapshots } from '@/features/recovery';
 import { useAutomaticSync } from '@/features/sync';
 import { useWidgetUpdates } from '@/features/widget';
+import { useServices } from '@/lib/services/context';
+import { runStartupTasks } from '@/runStartupTasks';
 import { ProgressSheet } from '@/shared/feedback/ProgressSheet';
 import { ToastHost } from '@/shared/feedback/ToastHost';
 import { useColors } from '@/shared/theme/useColors';
@@ -15,11 +20,17 @@ import { useColors } from '@/shared/theme/useColors';
 // are never presented from a controller that is closing.
 const SLIDE_UP = { animation: 'slide_from_bottom', gestureEnabled: false } as const;
 
+// The navigator mounts again after an error, while saves of this process can be running.
+const runStartupTasksOnce = once(runStartupTasks);
+
 export function RootNavigator(): ReactElement | null {
+  const services = useServices();
   const colors = useColors();
   const activeArtist = useActiveArtist();
   const isLoaded = activeArtist !== undefined;
 
+  useEffect(() => void runStartupTasksOnce(services), [services]);
+  useSnapshots();
   useEntitlementRefresh();
   useStorageCleanup();
   useAutomaticSync();
@@ -58,7 +69,8 @@ export function RootNavigator(): ReactElement | null {
           <Stack.Screen name="paywall" options={SLIDE_UP} />
           <Stack.Screen name="privacy" />
         </Stack>
-        <ProgressSheet />
+        <ProgressSheet Results={ImportedPages} />
+        <ImportDateSheet />
       </PortalProvider>
       <ToastHost />
     </>

@@ -3,6 +3,7 @@ import './controlPanel.css';
 import { AudioControls } from '@dev/stand-ins/audio/AudioControls';
 import { BillingControls } from '@dev/stand-ins/billing/BillingControls';
 import { CameraControls } from '@dev/stand-ins/camera/CameraControls';
+import { DatabaseControls } from '@dev/stand-ins/database/DatabaseControls';
 import { PhotoPickerControls } from '@dev/stand-ins/photo-picker/PhotoPickerControls';
 import { SyncStoreControls } from '@dev/stand-ins/sync-store/SyncStoreControls';
 import { presentDialog } from '@dev/stand-ins/system/presentDialog';
@@ -17,6 +18,7 @@ const CONTROL_GROUPS: ComponentType<ControlsProps>[] = [
   SampleControls,
   BillingControls,
   DeviceControls,
+  DatabaseControls,
   CameraControls,
   PhotoPickerControls,
   AudioControls,

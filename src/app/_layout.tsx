@@ -1,6 +1,7 @@
 import { SplashScreen } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { RecoveryGate } from '@/features/recovery';
 import { RootNavigator } from '@/RootNavigator';
 
 export { ErrorScreen as ErrorBoundary } from '@/shared/components/ErrorScreen';
@@ -8,5 +9,9 @@ export { ErrorScreen as ErrorBoundary } from '@/shared/components/ErrorScreen';
 void SplashScreen.preventAutoHideAsync();
 
 export default function RootLayout(): ReactElement {
-  return <RootNavigator />;
+  return (
+    <RecoveryGate>
+      <RootNavigator />
+    </RecoveryGate>
+  );
 }

@@ -6,7 +6,7 @@ import { PhotoLoadError, type PhotoPicker, type PickedPhoto } from '@/lib/servic
 import type { Size } from '@/shared/types/geometry';
 
 import { PhotoGrid, type PickerItem } from './PhotoGrid';
-import { readDateTimeOriginal } from './readDateTimeOriginal';
+import { readExif } from './readExif';
 import { type LibraryPhoto, loadSampleLibrary } from './sampleLibrary';
 
 export const LARGE_LIBRARY_PHOTO_COUNT = 200;
@@ -47,7 +47,7 @@ async function listLibraryPhotos(): Promise<LibraryPhoto[]> {
 
 async function copyLibraryPhoto(files: FileStore, photo: LibraryPhoto): Promise<PickedPhoto> {
   const file = new File([(await photo.loadJpeg()) as BlobPart], `${photo.label}.jpg`);
-  return { ...(await copyFile(files, file)), dateTimeOriginal: photo.dateTimeOriginal };
+  return { ...(await copyFile(files, file)), exif: { dateTimeOriginal: photo.dateTimeOriginal } };
 }
 
 async function copyFile(files: FileStore, file: File): Promise<PickedPhoto> {
@@ -59,7 +59,7 @@ async function copyFile(files: FileStore, file: File): Promise<PickedPhoto> {
     ...(await readSize(file)),
     uri,
     fileName: file.name,
-    dateTimeOriginal: await readDateTimeOriginal(bytes),
+    exif: await readExif(bytes),
   };
 }
 

@@ -6,7 +6,7 @@ import sharp from 'sharp';
 import type { FileStore } from '@/lib/services/fileStore';
 import type { PhotoPicker, PickedPhoto } from '@/lib/services/photoPicker';
 
-import { readDateTimeOriginal } from './readDateTimeOriginal';
+import { readExif } from './readExif';
 
 export interface PhotoFile {
   fileName: string;
@@ -23,7 +23,7 @@ export function createNodePhotoPicker(files: FileStore): NodePhotoPicker {
     const uri = files.getCacheUri(`ImagePicker/${randomUUID()}${extname(fileName)}`);
     await files.writeBytes(uri, bytes);
     const { width, height } = await readSize(bytes);
-    return { uri, width, height, fileName, dateTimeOriginal: await readDateTimeOriginal(bytes) };
+    return { uri, width, height, fileName, exif: await readExif(bytes) };
   }
 
   const picker: NodePhotoPicker = {

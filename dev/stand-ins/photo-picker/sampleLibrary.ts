@@ -13,7 +13,7 @@ const THUMBNAIL_WIDTH = 360;
 export interface LibraryPhoto {
   label: string;
   /** Only an older photo has one. */
-  dateTimeOriginal: string | null;
+  dateTimeOriginal?: string;
   /** The month in which an older photo was taken. */
   caption: string | null;
   thumbnailUrl: string;
@@ -43,7 +43,7 @@ async function createLibraryPhoto(
   const month = takenAt.toLocaleDateString(undefined, { month: 'short', year: 'numeric' });
   return {
     label,
-    dateTimeOriginal: ageInMonths > 0 ? lightFormat(takenAt, 'yyyy:MM:dd HH:mm:ss') : null,
+    dateTimeOriginal: ageInMonths > 0 ? lightFormat(takenAt, 'yyyy:MM:dd HH:mm:ss') : undefined,
     caption: ageInMonths > 0 ? month : null,
     thumbnailUrl: createThumbnailUrl(await renderPhoto()),
     loadJpeg: once(async () => encodeJpeg(await renderPhoto())),

@@ -1,10 +1,13 @@
+import type { PendingSave } from '@/features/drawings';
+import type { PaywallReason } from '@/features/premium';
 import type { Drawing } from '@/lib/database/schema/records';
-import type { CalendarDate } from '@/shared/utils/calendarDate';
+
+/** The queued save of a photo from the picker. */
+export type PhotoSave = PendingSave & Required<Pick<PendingSave, 'libraryPhoto'>>;
 
 export interface ImportedPhoto {
+  save: PhotoSave;
   drawing: Drawing;
-  /** The day of the photo's EXIF date, or null if it has none. */
-  takenAt: CalendarDate | null;
 }
 
 export interface ImportFailure {
@@ -12,9 +15,13 @@ export interface ImportFailure {
   error: unknown;
 }
 
-/** The photos after a Cancel or the free limit are neither in `imported` nor in `failures`. */
+/** The photos after a Cancel count only in `pickedCount`. */
 export interface ImportResult {
   pickedCount: number;
   imported: ImportedPhoto[];
   failures: ImportFailure[];
+  /** The photos that the sketchbook already has. */
+  duplicates: PhotoSave[];
+  /** The photos that an access rule stopped. */
+  blocked: { reason: PaywallReason; saves: PhotoSave[] } | null;
 }

@@ -115,6 +115,8 @@ function createQueryBuilder(connection: SqliteConnection): SqliteRemoteDatabase 
 
 async function saveSnapshot(connection: SqliteConnection): Promise<void> {
   await assertIntegrity(connection);
+  // A database that loses its WAL must not be older than the snapshot that it then replaces.
+  await connection.executeScript('PRAGMA wal_checkpoint(TRUNCATE)');
   try {
     await connection.writeSnapshot();
   } catch (error) {

@@ -31,6 +31,12 @@ function convertAsset({ uri, width, height, fileName, exif }: ImagePickerAsset):
     width,
     height,
     fileName: fileName ?? null,
-    dateTimeOriginal: exif?.DateTimeOriginal ?? null,
+    exif: {
+      dateTimeOriginal: exif?.DateTimeOriginal,
+      dateTimeDigitized: exif?.DateTimeDigitized,
+      dateTime: exif?.DateTime,
+      // Image I/O's spelling of FocalLengthIn35mmFilm.
+      focalLength: exif?.FocalLenIn35mmFilm,
+    },
   };
 }

@@ -3,11 +3,19 @@ import { photoStrings } from '@/shared/strings/photos';
 
 import type { ImageFile } from './imageNormalizer';
 
+/** The dates are unparsed local times, usually in the form `YYYY:MM:DD HH:MM:SS`. */
+export interface PhotoExif {
+  dateTimeOriginal?: string;
+  dateTimeDigitized?: string;
+  dateTime?: string;
+  /** The 35 mm equivalent, in millimeters. */
+  focalLength?: number;
+}
+
 /** An unconverted copy in the cache directory. Its size is 0 × 0 if the header is unreadable. */
 export interface PickedPhoto extends ImageFile {
   fileName: string | null;
-  /** The EXIF value: local time in the form `YYYY:MM:DD HH:MM:SS`. */
-  dateTimeOriginal: string | null;
+  exif: PhotoExif;
 }
 
 export interface PhotoPicker {

@@ -4,6 +4,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { type ReactElement, useEffect } from 'react';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
+import { DatabaseCorruptError } from '@/lib/database/sqliteErrors';
 import { getUserMessage } from '@/shared/errors';
 import { commonStrings } from '@/shared/strings/common';
 import { createThemedStyles } from '@/shared/theme/createThemedStyles';
@@ -11,12 +12,17 @@ import { createThemedStyles } from '@/shared/theme/createThemedStyles';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 
-/** Shown for a rendering error or a failed database read. Retry runs the failed queries again. */
+/** Shown for a failed render or read. Retry checks the database and runs the failed queries again. */
 export function ErrorScreen({ error, retry }: ErrorBoundaryProps): ReactElement {
   const styles = useStyles();
   const queryErrors = useQueryErrorResetBoundary();
 
   useEffect(() => SplashScreen.hide(), []);
+
+  // The layout's next mount offers the recovery of a corrupt database.
+  useEffect(() => {
+    if (error instanceof DatabaseCorruptError) void retry();
+  }, [error, retry]);
 
   function handleRetry(): void {
     queryErrors.reset();

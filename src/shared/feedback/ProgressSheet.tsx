@@ -1,5 +1,5 @@
 import { throttle } from 'es-toolkit/function';
-import { type ReactElement, useState, useSyncExternalStore } from 'react';
+import { type ComponentType, type ReactElement, useState, useSyncExternalStore } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/shared/components/AppText';
@@ -19,8 +19,17 @@ function subscribeToProgress(listener: () => void): () => void {
   return progressStore.subscribe(throttle(listener, MIN_RENDER_INTERVAL_MS));
 }
 
+export interface TaskProgressProps {
+  task: RunningTask;
+}
+
+interface ProgressSheetProps {
+  /** Shows the `resultIds` of a task that reports them. */
+  Results: ComponentType<TaskProgressProps>;
+}
+
 /** Shows the task that `runWithProgress` is running, and keeps the screen on until it ends. */
-export function ProgressSheet(): ReactElement {
+export function ProgressSheet({ Results }: ProgressSheetProps): ReactElement {
   const task = useSyncExternalStore(subscribeToProgress, () =>
     progressStore.getState().tasks.at(-1),
   );
@@ -32,13 +41,10 @@ export function ProgressSheet(): ReactElement {
 
   return (
     <BottomSheet isOpen={task !== undefined} title={visibleTask?.title}>
+      {visibleTask?.resultIds && <Results task={visibleTask} />}
       {visibleTask && <TaskProgress task={visibleTask} />}
     </BottomSheet>
   );
-}
-
-interface TaskProgressProps {
-  task: RunningTask;
 }
 
 function TaskProgress({ task }: TaskProgressProps): ReactElement {

@@ -3,7 +3,7 @@ import { createStore } from 'zustand/vanilla';
 /** What a long operation needs to report progress and to stop early. */
 export interface TaskControl {
   signal: AbortSignal;
-  reportProgress: (completedCount: number, totalCount: number) => void;
+  reportProgress: (completedCount: number, totalCount: number, resultIds?: string[]) => void;
 }
 
 export interface RunningTask {
@@ -11,6 +11,8 @@ export interface RunningTask {
   completedCount: number;
   /** Zero until the task first reports progress. */
   totalCount: number;
+  /** The records that the task has created so far, for a task that shows them. */
+  resultIds?: string[];
   abortController: AbortController;
 }
 
@@ -29,8 +31,8 @@ export async function runWithProgress<Result>(
       .tasks.filter((task) => task.abortController !== abortController);
   }
 
-  function reportProgress(completedCount: number, totalCount: number): void {
-    const task = { title, completedCount, totalCount, abortController };
+  function reportProgress(completedCount: number, totalCount: number, resultIds?: string[]): void {
+    const task = { title, completedCount, totalCount, resultIds, abortController };
     progressStore.setState({ tasks: [...getOtherTasks(), task] });
   }
 

@@ -7,11 +7,13 @@ export const photoStrings = {
   formatTooLarge: (maxMegapixels: number) =>
     `This photo is too large. Cornersun opens photos of up to ${maxMegapixels} megapixels.`,
   loadFailed:
-    'A photo may still be in iCloud. Check your connection, or open it in Photos first, then try again.',
+    'A photo couldn’t be loaded, and may still be in iCloud. Check your connection, or open it in Photos first, then try again.',
   repeatedlyInterrupted: 'Cornersun closed several times while saving this photo.',
 
   importing: 'Importing photos',
-  importFailed: 'Your photos couldn’t be imported',
+  resumingImport: 'Finishing your import',
+  formatHiddenCount: (drawingCount: number) => `+${drawingCount}`,
+  importFailed: 'None of your photos were imported',
   formatFailureTitle: (photoCount: number) =>
     `${formatCount(photoCount, 'photo')} couldn’t be imported`,
   formatPhotoName: (photoNumber: number) => `Photo ${photoNumber}`,
@@ -24,7 +26,27 @@ export const photoStrings = {
     savedCount === pickedCount
       ? `Added ${formatCount(savedCount, 'drawing')}.`
       : `Added ${savedCount} of ${formatCount(pickedCount, 'photo')}.`,
-  formatUncropped: (photoCount: number) => `${photoCount} couldn’t be cropped.`,
+  formatBlocked: (photoCount: number, cause: string) => `${photoCount} didn’t fit. ${cause}`,
+  formatDrawingLimit: (drawingLimit: number) => `The free version holds ${drawingLimit} drawings.`,
+  readOnlySketchbook: 'Adding to this sketchbook needs Premium.',
+  formatSkipped: (photoCount: number) =>
+    `${photoCount} ${photoCount === 1 ? 'was' : 'were'} already here.`,
+  formatUncropped: (pageCount: number) =>
+    `${formatCount(pageCount, 'new page')} ${pageCount === 1 ? 'needs' : 'need'} a crop check.`,
+
+  formatDuplicatesTitle: (photoCount: number) =>
+    `${formatCount(photoCount, 'photo')} ${photoCount === 1 ? 'is' : 'are'} already in this sketchbook`,
+  formatDuplicatesMessage: (photoCount: number) =>
+    `Cornersun skipped ${photoCount === 1 ? 'it' : 'them'}, so that no drawing appears twice.`,
+  addAnyway: 'Add anyway',
+  skip: 'Skip',
+
+  formatResumedShots: (drawingCount: number) =>
+    `Added ${formatCount(drawingCount, 'drawing')} that hadn’t finished saving.`,
+  formatUnsavedShotsTitle: (drawingCount: number) =>
+    `${formatCount(drawingCount, 'drawing')} you photographed ${drawingCount === 1 ? 'isn’t' : 'aren’t'} saved yet`,
+  retriesAtLaunch: 'Cornersun can try again the next time it starts.',
+  keepForLater: 'Keep for later',
 
   formatOlderDatesTitle: (photoCount: number) =>
     photoCount === 1 ? 'Use the photo’s date?' : 'Use the photos’ dates?',
@@ -34,4 +56,5 @@ export const photoStrings = {
       : `${photoCount} photos were taken earlier, as far back as ${oldestDate}. Each drawing can be dated the day of its photo.`,
   formatUseDates: (photoCount: number) => (photoCount === 1 ? 'Use date' : 'Use dates'),
   declineDates: 'No thanks',
+  datesNotSaved: 'The dates couldn’t be saved',
 };

@@ -1,13 +1,12 @@
 import { formatCount } from './common';
 
 export const recoveryStrings = {
-  needsRepair: 'Your sketchbook needs a repair. Close Cornersun and open it again to start.',
+  needsRepair: 'Your sketchbook needs a repair. Close Cornersun and open it again to start it.',
 
   offerTitle: 'Your sketchbook needs a repair',
   causes: {
     corrupt: 'The file that lists your drawings is damaged.',
     missing: 'The file that lists your drawings is missing.',
-    interrupted: 'The last repair stopped before it was finished.',
   },
   formatOffer: (photoCount: number) =>
     photoCount === 0
@@ -22,7 +21,7 @@ export const recoveryStrings = {
   failedTitle: 'The repair didn’t finish',
   tryAgain: 'Try again',
 
-  doneTitle: 'Your sketchbook is back',
+  doneTitle: 'The repair is finished',
   formatFromSnapshot: (drawingCount: number) =>
     `${formatCount(drawingCount, 'drawing')} from the safety copy`,
   fromSnapshotDetail: 'With titles, stories and dates. Your very last changes may be missing.',
@@ -33,6 +32,7 @@ export const recoveryStrings = {
   formatUnreadable: (photoCount: number) =>
     `${formatCount(photoCount, 'photo')} couldn’t be opened`,
   unreadableDetail: 'iCloud or a backup may have a good copy.',
-  openSketchbook: 'Open sketchbook',
+  formatFound: (drawingCount: number) =>
+    `Added ${formatCount(drawingCount, 'drawing')} that had gone missing to the end of this sketchbook.`,
   artistName: 'Recovered',
 };

@@ -5,8 +5,14 @@ import type { Size } from '@/shared/types/geometry';
 /** The phone decodes at full size, which takes up to 8 MB of memory per megapixel. */
 const MAX_MEGAPIXELS = 50;
 
-/** Throws a `UserFacingError` for an image that is too large to decode. */
+/** Throws a `UserFacingError` for an image that is empty or too large to decode. */
 export function assertDecodableSize({ width, height }: Size): void {
+  if (width * height === 0) {
+    throw new UserFacingError(
+      `image must not be empty, received ${width} × ${height}`,
+      photoStrings.unreadable,
+    );
+  }
   // Rounding accepts the 8192 × 6144 photos of "50 MP" cameras.
   const megapixels = Math.round((width * height) / 1e6);
   if (megapixels > MAX_MEGAPIXELS) {

@@ -2,6 +2,7 @@
 // database, so a photo in it survives a terminated process, an emptied cache and a recovery.
 import { sortBy, uniq } from 'es-toolkit/array';
 
+import { findActiveArtist } from '@/features/artists';
 import { findRecord } from '@/lib/database/records';
 import type { Drawing } from '@/lib/database/schema/records';
 import { deleteUnusedFiles } from '@/lib/files/deleteUnusedFiles';
@@ -53,19 +54,14 @@ export async function enqueueSave(services: Services, save: PendingSave): Promis
   await files.moveFile(save.sourceUri, photoUri);
 }
 
-/** Saves an enqueued photo as a drawing. After a failure, the photo is still in the queue. */
+/**
+ * Saves an enqueued photo as a drawing. After a failure, the photo is still in the queue. If the
+ * process was terminated during each of the last three calls, this one rejects without a decode.
+ */
 export async function completeSave(services: Services, save: PendingSave): Promise<Drawing> {
-  const { photoUri } = getQueueUris(services.files, save.id);
-  const drawing = await saveDrawing(services, { ...save, sourceUri: photoUri });
-  await discardSave(services, save);
-  return drawing;
-}
-
-/** Like `completeSave`, but rejects once after several launches were terminated during it. */
-export async function resumeSave(services: Services, save: PendingSave): Promise<Drawing> {
   const { files } = services;
-  const { counterUri } = getQueueUris(files, save.id);
-  const [interruptionCount = 1] = (await hasFile(files, counterUri))
+  const { photoUri, counterUri } = getQueueUris(files, save.id);
+  const [interruptionCount = 0] = (await hasFile(files, counterUri))
     ? await files.readBytes(counterUri)
     : [];
   try {
@@ -74,12 +70,17 @@ export async function resumeSave(services: Services, save: PendingSave): Promise
       throw new UserFacingError(message, photoStrings.repeatedlyInterrupted);
     }
     await files.writeBytes(counterUri, Uint8Array.of(interruptionCount + 1));
-    // The interrupted save can have stored this original. The queued photo is its source.
-    await files.deleteFile(files.getDocumentUri(getOriginalPath(save.id)));
-    return await completeSave(services, save);
-  } finally {
+    const drawing = await saveDrawing(services, { ...save, sourceUri: photoUri });
+    await deleteQueueFiles(files, save.id);
+    return drawing;
+  } catch (error) {
     await deleteUnusedFiles(files, [counterUri]);
+    throw error;
   }
+}
+
+export function getQueuedPhotoUri(files: FileStore, id: string): string {
+  return getQueueUris(files, id).photoUri;
 }
 
 /** Deletes the photo, whether or not it has been enqueued. Never rejects. */
@@ -97,22 +98,34 @@ export async function collectInterruptedSaves(services: Services): Promise<Pendi
   const ids = uniq((await listDocumentPaths(files, DIRECTORY_NAME)).map(getFileStem));
   const entries: QueueEntry[] = [];
   for (const id of ids) {
-    const entry = await findUnsavedEntry(services, id);
-    if (entry) entries.push(entry);
+    if (await isUnsaved(services, id)) entries.push(await reopenEntry(services, id));
     else await deleteQueueFiles(files, id);
   }
   return sortBy(entries, ['sequence']).map(({ save }) => save);
 }
 
-async function findUnsavedEntry(
-  { database, files }: Services,
-  id: string,
-): Promise<QueueEntry | null> {
+async function isUnsaved({ database, files }: Services, id: string): Promise<boolean> {
   const { photoUri, entryUri } = getQueueUris(files, id);
   const drawing = await database.read((context) => findRecord(context, 'drawings', id));
-  const isQueued = (await hasFile(files, photoUri)) && (await hasFile(files, entryUri));
-  if (drawing || !isQueued) return null;
-  return JSON.parse(new TextDecoder().decode(await files.readBytes(entryUri)));
+  return !drawing && (await hasFile(files, photoUri)) && hasFile(files, entryUri);
+}
+
+async function reopenEntry({ database, files }: Services, id: string): Promise<QueueEntry> {
+  const { photoUri, entryUri } = getQueueUris(files, id);
+  const entryText = new TextDecoder().decode(await files.readBytes(entryUri));
+  const { sequence, save }: QueueEntry = JSON.parse(entryText);
+  // The interrupted save can have stored this original. The queued photo is its source.
+  await files.deleteFile(files.getDocumentUri(getOriginalPath(id)));
+
+  // The sketchbook can have been merged into another one since the photo was enqueued.
+  const artist = await database.read(async (context) => {
+    const requestedArtist = await findRecord(context, 'artists', save.artistId);
+    return requestedArtist?.deleted === false ? requestedArtist : findActiveArtist(context);
+  });
+  return {
+    sequence,
+    save: { ...save, sourceUri: photoUri, artistId: artist?.id ?? save.artistId },
+  };
 }
 
 function deleteQueueFiles(files: FileStore, id: string): Promise<void> {

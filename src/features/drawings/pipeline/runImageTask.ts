@@ -59,6 +59,6 @@ export function waitForImageTasks(): Promise<void> {
 }
 
 /** Runs `callback` while no task has files without a row. It needs no free space. */
-export function runBetweenImageTasks(callback: () => Promise<void>): Promise<void> {
+export function runBetweenImageTasks<Result>(callback: () => Promise<Result>): Promise<Result> {
   return mutex.runExclusive(callback);
 }

@@ -51,7 +51,12 @@ export function saveDrawing(
       maxDimension: MAX_IMAGE_DIMENSION,
       rotation,
     });
-    const { stagedFiles, pageFields } = await renderFirstPage(services, staging, original, null);
+    const { stagedFiles, pageFields } = await renderFirstPage(
+      services,
+      staging,
+      original,
+      focalLength,
+    );
 
     const originalFile = { stagedUri: original.uri, path: getOriginalPath(id) };
     return commitWithFiles(services, [originalFile, ...stagedFiles], (transaction) =>

@@ -1,7 +1,7 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 
 import { findActiveArtist } from '@/features/artists';
-import { type DrawnDate, openCropReview, openPage } from '@/features/drawings';
+import { type DrawnDate, openPage } from '@/features/drawings';
 import { assertCanAddDrawing, requestPremium, useAccessGuard } from '@/features/premium';
 import { useServices } from '@/lib/services/context';
 import { getUserMessage } from '@/shared/errors';
@@ -30,7 +30,7 @@ export function useImportPhotos(): (options?: ImportOptions) => void {
 
     const result = await importPhotos(services, { artistId: artist.id, drawnDate, requestPremium });
     if (result.imported.length > 0) openPage(result.imported[0].drawing.id);
-    await reportImport(services, result, openCropReview);
+    await reportImport(services, result);
   }
 
   const { mutate } = useMutation({

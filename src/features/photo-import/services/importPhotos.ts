@@ -1,17 +1,18 @@
 import { noop } from 'es-toolkit/function';
 
-import { type DrawnDate, saveDrawing } from '@/features/drawings';
-import { type PaywallReason, PremiumRequiredError } from '@/features/premium';
+import { discardSave, type DrawnDate, enqueueSave } from '@/features/drawings';
+import type { PaywallReason } from '@/features/premium';
 import { deleteUnusedFiles } from '@/lib/files/deleteUnusedFiles';
 import type { PickedPhoto } from '@/lib/services/photoPicker';
 import type { Services } from '@/lib/services/types';
-import { runWithProgress, type TaskControl } from '@/shared/feedback/progress';
+import { runWithProgress } from '@/shared/feedback/progress';
 import { photoStrings } from '@/shared/strings/photos';
-import { assertDecodableSize } from '@/shared/utils/imageSize';
+import { toCalendarDate } from '@/shared/utils/calendarDate';
 import { waitForAbort } from '@/shared/utils/waitForAbort';
 
-import type { ImportedPhoto, ImportFailure, ImportResult } from '../types';
-import { parseExifDate } from '../utils/parseExifDate';
+import type { ImportResult, PhotoSave } from '../types';
+import { findPhotoDate } from '../utils/findPhotoDate';
+import { type SavePass, savePhotos } from './savePhotos';
 
 interface ImportRequest {
   artistId: string;
@@ -20,47 +21,60 @@ interface ImportRequest {
   requestPremium: (reason: PaywallReason) => Promise<boolean>;
 }
 
-/** Opens the photo picker and saves the selection in order, behind the progress sheet. */
-export async function importPhotos(
-  services: Services,
-  { artistId, drawnDate, requestPremium }: ImportRequest,
-): Promise<ImportResult> {
-  const imported: ImportedPhoto[] = [];
-  const failures: ImportFailure[] = [];
-  let photos: PickedPhoto[] = [];
+interface ImportTask extends Pick<ImportRequest, 'requestPremium'> {
+  title: string;
+  loadSaves: (signal: AbortSignal) => Promise<PhotoSave[]>;
+}
 
-  /** Returns the access rule that stopped it, or null after the last photo or a Cancel. */
-  async function saveRemainingPhotos(control: TaskControl): Promise<PaywallReason | null> {
-    const startIndex = imported.length + failures.length;
-    for (let index = startIndex; index < photos.length && !control.signal.aborted; index++) {
-      const photo = photos[index];
-      control.reportProgress(index + 1, photos.length);
-      try {
-        assertDecodableSize(photo);
-        const drawing = await saveDrawing(services, { sourceUri: photo.uri, artistId, drawnDate });
-        imported.push({ drawing, takenAt: parseExifDate(photo.dateTimeOriginal) });
-      } catch (error) {
-        if (error instanceof PremiumRequiredError) return error.reason;
-        const photoName = photo.fileName ?? photoStrings.formatPhotoName(index + 1);
-        failures.push({ photoName, error });
-      }
-      // Frees the copy's disk space for the rest of the batch.
-      await deletePhotos(services, [photo]);
+/** Opens the photo picker and saves the selection in order, behind the progress sheet. */
+export function importPhotos(services: Services, request: ImportRequest): Promise<ImportResult> {
+  return runImport(services, {
+    title: photoStrings.importing,
+    requestPremium: request.requestPremium,
+    loadSaves: async (signal) => createSaves(services, await pickPhotos(services, signal), request),
+  });
+}
+
+/** Enqueues and saves the photos of `loadSaves`. None is left in the queue when it has ended. */
+export async function runImport(
+  services: Services,
+  { title, loadSaves, requestPremium }: ImportTask,
+): Promise<ImportResult> {
+  const result: ImportResult = {
+    pickedCount: 0,
+    imported: [],
+    failures: [],
+    duplicates: [],
+    blocked: null,
+  };
+  let saves: PhotoSave[] = [];
+
+  function runPass(pass: SavePass): Promise<void> {
+    return runWithProgress(title, (control) => savePhotos(services, pass, result, control));
+  }
+
+  async function continueAfterPurchase(allowsDuplicates: boolean): Promise<void> {
+    while (result.blocked && (await requestPremium(result.blocked.reason))) {
+      await runPass({ saves: result.blocked.saves, allowsDuplicates });
     }
-    return null;
   }
 
   try {
-    let paywallReason = await runWithProgress(photoStrings.importing, async (control) => {
-      photos = await pickPhotos(services, control.signal);
-      return saveRemainingPhotos(control);
+    await runWithProgress(title, async (control) => {
+      saves = await loadSaves(control.signal);
+      result.pickedCount = saves.length;
+      for (const save of saves) await enqueueSave(services, save);
+      await savePhotos(services, { saves, allowsDuplicates: false }, result, control);
     });
-    while (paywallReason && (await requestPremium(paywallReason))) {
-      paywallReason = await runWithProgress(photoStrings.importing, saveRemainingPhotos);
+    await continueAfterPurchase(false);
+
+    if (!result.blocked && (await confirmDuplicates(services, result.duplicates.length))) {
+      await runPass({ saves: result.duplicates.splice(0), allowsDuplicates: true });
+      await continueAfterPurchase(true);
     }
-    return { pickedCount: photos.length, imported, failures };
+    return result;
   } finally {
-    await deletePhotos(services, photos);
+    for (const save of saves) await discardSave(services, save);
   }
 }
 
@@ -68,16 +82,50 @@ export async function importPhotos(
  * The picker downloads iCloud photos after it has closed, and cannot be stopped. If `signal` aborts
  * first, this resolves to no photos at once and deletes the copies when they arrive.
  */
-async function pickPhotos(services: Services, signal: AbortSignal): Promise<PickedPhoto[]> {
-  const pendingPhotos = services.photoPicker.pickPhotos({ allowsMultiple: true });
+async function pickPhotos(
+  { files, photoPicker }: Services,
+  signal: AbortSignal,
+): Promise<PickedPhoto[]> {
+  const pendingPhotos = photoPicker.pickPhotos({ allowsMultiple: true });
   const photos = await Promise.race([waitForAbort(signal), pendingPhotos]);
   if (photos !== null) return photos;
 
-  void pendingPhotos.then((unusedPhotos) => deletePhotos(services, unusedPhotos), noop);
+  void pendingPhotos.then((unusedPhotos) => {
+    const uris = unusedPhotos.map(({ uri }) => uri);
+    return deleteUnusedFiles(files, uris);
+  }, noop);
   return [];
 }
 
-function deletePhotos({ files }: Services, photos: PickedPhoto[]): Promise<void> {
-  const uris = photos.map(({ uri }) => uri);
-  return deleteUnusedFiles(files, uris);
+function createSaves(
+  { createId, getCurrentTime }: Services,
+  photos: PickedPhoto[],
+  { artistId, drawnDate }: ImportRequest,
+): PhotoSave[] {
+  const today = toCalendarDate(getCurrentTime());
+  return photos.map((photo, index) => ({
+    id: createId(),
+    artistId,
+    drawnDate,
+    sourceUri: photo.uri,
+    sourceSize: { width: photo.width, height: photo.height },
+    // EXIF uses 0 for an unknown focal length.
+    focalLength: photo.exif.focalLength || null,
+    libraryPhoto: {
+      name: photo.fileName ?? photoStrings.formatPhotoName(index + 1),
+      takenOn: findPhotoDate(photo, today),
+    },
+  }));
+}
+
+/** Resolves to true if the user adds the skipped photos anyway. */
+async function confirmDuplicates({ system }: Services, photoCount: number): Promise<boolean> {
+  if (photoCount === 0) return false;
+  return system.requestConfirmation({
+    title: photoStrings.formatDuplicatesTitle(photoCount),
+    message: photoStrings.formatDuplicatesMessage(photoCount),
+    confirmLabel: photoStrings.addAnyway,
+    cancelLabel: photoStrings.skip,
+    isDestructive: false,
+  });
 }

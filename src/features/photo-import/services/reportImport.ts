@@ -1,5 +1,7 @@
-import { groupBy } from 'es-toolkit/array';
+import { compact, groupBy } from 'es-toolkit/array';
 
+import { openCropReview } from '@/features/drawings';
+import { FREE_DRAWING_LIMIT, type PaywallReason } from '@/features/premium';
 import type { Services } from '@/lib/services/types';
 import { getUserMessage } from '@/shared/errors';
 import { showToast } from '@/shared/feedback/toast';
@@ -7,27 +9,29 @@ import { drawingStrings } from '@/shared/strings/drawings';
 import { photoStrings } from '@/shared/strings/photos';
 
 import type { ImportFailure, ImportResult } from '../types';
-import { offerPhotoDates } from './offerPhotoDates';
+import { askForDates } from './dateQuestions';
 
 /**
- * Shows the failures, the offer of older dates and the summary. Each waits for the answer to the
+ * Shows the failures, the questions about dates and the summary. Each waits for the answer to the
  * one before, and the toast is last because it alone disappears unanswered.
  */
-export async function reportImport(
-  services: Services,
-  result: ImportResult,
-  openCropReview: (drawingId: string) => void,
-): Promise<void> {
-  const { imported, failures } = result;
+export async function reportImport(services: Services, result: ImportResult): Promise<void> {
+  const { imported, failures, blocked } = result;
   if (failures.length > 0) {
     const title = photoStrings.formatFailureTitle(failures.length);
     await services.system.showAlert(title, formatFailures(failures));
   }
   if (imported.length > 0) {
-    await offerPhotoDates(services, imported);
     services.system.playHaptic('success');
-    showSummary(result, openCropReview);
+    await askForDates(services, imported);
   }
+  if (imported.length > 0 || blocked) showSummary(result);
+}
+
+export function describeAccessRule(reason: PaywallReason): string {
+  return reason === 'drawingLimit'
+    ? photoStrings.formatDrawingLimit(FREE_DRAWING_LIMIT)
+    : photoStrings.readOnlySketchbook;
 }
 
 /** Returns one paragraph per cause, with the names of its photos. */
@@ -41,18 +45,17 @@ function formatFailures(failures: ImportFailure[]): string {
     .join('\n\n');
 }
 
-function showSummary(
-  { pickedCount, imported }: ImportResult,
-  openCropReview: (drawingId: string) => void,
-): void {
-  const addedMessage = photoStrings.formatAdded(imported.length, pickedCount);
+function showSummary({ pickedCount, imported, duplicates, blocked }: ImportResult): void {
   const uncropped = imported.filter(({ drawing }) => drawing.needsReview);
-  if (uncropped.length === 0) {
-    showToast(addedMessage);
-    return;
-  }
-  showToast(`${addedMessage}\n${photoStrings.formatUncropped(uncropped.length)}`, {
+  const message = compact([
+    photoStrings.formatAdded(imported.length, pickedCount),
+    blocked && photoStrings.formatBlocked(blocked.saves.length, describeAccessRule(blocked.reason)),
+    duplicates.length > 0 && photoStrings.formatSkipped(duplicates.length),
+    uncropped.length > 0 && photoStrings.formatUncropped(uncropped.length),
+  ]).join('\n');
+  const reviewAction = {
     label: drawingStrings.checkCrop,
     onPress: () => openCropReview(uncropped[0].drawing.id),
-  });
+  };
+  showToast(message, uncropped.length > 0 ? reviewAction : undefined);
 }

@@ -1,0 +1,3 @@
+export { RecoveryGate } from './components/RecoveryGate';
+export { useSnapshots } from './hooks/useSnapshots';
+export { deleteOrphanPages, recoverOrphanOriginals } from './services/orphanFiles';

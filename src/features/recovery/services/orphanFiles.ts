@@ -1,0 +1,133 @@
+// An orphan is a file that no row refers to. A page can be rendered again, so an orphan page is
+// deleted. An original cannot be replaced, so an orphan original becomes a drawing.
+import { compact, difference, sortBy } from 'es-toolkit/array';
+
+import { createArtist, findActiveArtist } from '@/features/artists';
+import {
+  createDrawingFields,
+  renderFirstPage,
+  runBetweenImageTasks,
+  runImageTask,
+} from '@/features/drawings';
+import { insertRecord } from '@/lib/database/records';
+import { drawings } from '@/lib/database/schema/records';
+import { commitWithFiles } from '@/lib/files/commitWithFiles';
+import { deleteUnusedFiles } from '@/lib/files/deleteUnusedFiles';
+import { getFileStem, listDocumentPaths } from '@/lib/files/documentFiles';
+import { UnreadableImageError } from '@/lib/services/imageNormalizer';
+import type { Services } from '@/lib/services/types';
+import type { TaskControl } from '@/shared/feedback/progress';
+import { recoveryStrings } from '@/shared/strings/recovery';
+
+const PATH_COLUMNS = {
+  originals: drawings.originalPath,
+  pages: drawings.imagePath,
+  thumbnails: drawings.thumbPath,
+};
+
+export interface RecoveredOriginals {
+  recoveredCount: number;
+  unreadableCount: number;
+}
+
+interface Original {
+  path: string;
+  savedAt: number;
+}
+
+export async function deleteOrphanPages(services: Services): Promise<void> {
+  const { files } = services;
+  for (const directoryName of ['pages', 'thumbnails'] as const) {
+    const uris = (await listOrphans(services, directoryName)).map((path) =>
+      files.getDocumentUri(path),
+    );
+    await deleteUnusedFiles(files, uris);
+  }
+}
+
+/** Appends the orphan originals to the active sketchbook, oldest first. No access rule applies. */
+export async function recoverOrphanOriginals(
+  services: Services,
+  reportProgress?: TaskControl['reportProgress'],
+): Promise<RecoveredOriginals> {
+  const { files } = services;
+  const result = { recoveredCount: 0, unreadableCount: 0 };
+  const originals: Original[] = [];
+  for (const path of await listOrphans(services, 'originals')) {
+    const savedAt = Math.floor(await files.getModificationTime(files.getDocumentUri(path)));
+    originals.push({ path, savedAt });
+  }
+  if (originals.length === 0) return result;
+
+  const artistId = await findOrCreateArtist(services);
+  for (const [index, original] of sortBy(originals, ['savedAt']).entries()) {
+    reportProgress?.(index + 1, originals.length);
+    try {
+      await recoverOriginal(services, original, artistId);
+      result.recoveredCount++;
+    } catch (error) {
+      if (!(error instanceof UnreadableImageError)) throw error;
+      result.unreadableCount++;
+    }
+  }
+  return result;
+}
+
+function listOrphans(
+  { database, files }: Services,
+  directoryName: keyof typeof PATH_COLUMNS,
+): Promise<string[]> {
+  return runBetweenImageTasks(async () => {
+    const paths = await listDocumentPaths(files, directoryName);
+    const rows = await database.read(({ db }) =>
+      db.select({ path: PATH_COLUMNS[directoryName] }).from(drawings),
+    );
+    return difference(paths, compact(rows.map(({ path }) => path)));
+  });
+}
+
+async function findOrCreateArtist(services: Services): Promise<string> {
+  const artist =
+    (await services.database.read(findActiveArtist)) ??
+    (await createArtist(services, {
+      name: recoveryStrings.artistName,
+      birthday: null,
+      avatarKind: 'preset',
+      avatarRef: 'cat',
+    }));
+  return artist.id;
+}
+
+function recoverOriginal(
+  services: Services,
+  { path, savedAt }: Original,
+  artistId: string,
+): Promise<void> {
+  return runImageTask(services, async (staging) => {
+    const uri = services.files.getDocumentUri(path);
+    // Only the lost row had the size. The decode also shows that the file is intact.
+    const { width, height } = await staging.createJpeg(uri, { maxDimension: Infinity });
+    const { stagedFiles, pageFields } = await renderFirstPage(
+      services,
+      staging,
+      { uri, width, height },
+      null,
+    );
+
+    await commitWithFiles(services, stagedFiles, async (transaction) => {
+      const fields = await createDrawingFields(
+        { ...transaction, now: savedAt },
+        {
+          ...pageFields,
+          id: getFileStem(path),
+          artistId,
+          originalPath: path,
+          originalWidth: width,
+          originalHeight: height,
+        },
+      );
+      // With its former id and timestamps of 0, it loses every field to iCloud's or a backup's record.
+      await insertRecord({ ...transaction, now: 0 }, 'drawings', fields);
+    });
+  });
+}
