@@ -2,7 +2,7 @@ import { subDays } from 'date-fns/subDays';
 import { subYears } from 'date-fns/subYears';
 
 import { createArtist, listArtists } from '@/features/artists';
-import { createSearchText, getNextPosition } from '@/features/drawings';
+import { createSearchText, getNextPosition, runImageTask } from '@/features/drawings';
 import { insertRecord } from '@/lib/database/records';
 import type { Services } from '@/lib/services/types';
 import { toCalendarDate } from '@/shared/utils/calendarDate';
@@ -15,7 +15,15 @@ import type { SampleSketchbook, SampleSketchbookOptions } from './types';
 const DATE_RANGE_DAYS = 400;
 
 /** Adds sample drawings without applying the free limit. A second artist requires Premium. */
-export async function loadSampleSketchbook(
+export function loadSampleSketchbook(
+  services: Services,
+  options: SampleSketchbookOptions,
+): Promise<SampleSketchbook> {
+  // Outside an image task, the launch cleanup would treat the files as orphans until their commit.
+  return runImageTask(services, () => insertSampleDrawings(services, options));
+}
+
+async function insertSampleDrawings(
   services: Services,
   options: SampleSketchbookOptions,
 ): Promise<SampleSketchbook> {

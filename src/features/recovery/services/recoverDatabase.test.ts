@@ -1,0 +1,205 @@
+import {
+  createDatabaseFiles,
+  openNodeSqliteConnection,
+} from '@dev/stand-ins/database/nodeSqliteConnection';
+import { createTestServices } from '@dev/testing/createTestServices';
+import { addTestArtist, addTestDrawing } from '@dev/testing/fixtures';
+import { listArtistNames, listPageIds, readDrawing } from '@dev/testing/queries';
+import { renderBlankImage } from '@dev/testing/testPhotos';
+
+import { editDrawings } from '@/features/drawings';
+import { createDatabase } from '@/lib/database/createDatabase';
+import { hasDocumentFile } from '@/lib/files/documentFiles';
+import { DatabaseOpenError, StorageFullError } from '@/shared/errors';
+
+import { deleteOrphanPages } from './orphanFiles';
+import { findDatabaseFault, recoverDatabase } from './recoverDatabase';
+
+const PAGE_BYTE_COUNT = 4096;
+
+const overwriteHeader = (bytes) => bytes.slice().fill(7, 0, 100);
+const overwritePage = (bytes) => bytes.slice().fill(7, -PAGE_BYTE_COUNT);
+const truncateFile = (bytes) => bytes.slice(0, 3 * PAGE_BYTE_COUNT);
+const deleteFile = () => null;
+
+/** Creates a sketchbook whose snapshot has the `older` drawing and lacks the `newer` one. */
+async function createDevice() {
+  const databaseFiles = createDatabaseFiles();
+  const services = createTestServices();
+  const connection = await openNodeSqliteConnection(databaseFiles);
+  services.database = createDatabase(async () => connection, services.getCurrentTime);
+
+  const artist = await addTestArtist(services);
+  const jpeg = await renderBlankImage(40, 30).jpeg().toBuffer();
+  const older = await addTestDrawing(services, artist.id, jpeg);
+  await editDrawings(services, [older.id], { title: 'Spotty' });
+  await services.database.saveSnapshot();
+  const newer = await addTestDrawing(services, artist.id, jpeg);
+
+  function restartWithFault(changeDatabaseFile) {
+    connection.close();
+    databaseFiles.database = changeDatabaseFile(databaseFiles.database);
+    services.database = createDatabase(
+      () => openNodeSqliteConnection(databaseFiles),
+      services.getCurrentTime,
+    );
+  }
+
+  return { services, databaseFiles, artist, jpeg, older, newer, restartWithFault };
+}
+
+describe.each([
+  ['an overwritten header', overwriteHeader, 'corrupt'],
+  ['an overwritten page', overwritePage, 'corrupt'],
+  ['a truncated file', truncateFile, 'corrupt'],
+  ['a missing file', deleteFile, 'missing'],
+])('%s', (_name, changeDatabaseFile, kind) => {
+  test(`is reported as ${kind}`, async () => {
+    const { services, restartWithFault } = await createDevice();
+    restartWithFault(changeDatabaseFile);
+
+    expect(await findDatabaseFault(services)).toMatchObject({ kind, originalCount: 2 });
+  });
+
+  test('is recovered with every drawing', async () => {
+    const { services, artist, older, newer, restartWithFault } = await createDevice();
+    restartWithFault(changeDatabaseFile);
+
+    await recoverDatabase(services);
+
+    expect(await listPageIds(services, artist.id)).toEqual([older.id, newer.id]);
+  });
+});
+
+test('a new installation has no fault', async () => {
+  expect(await findDatabaseFault(createTestServices())).toBeNull();
+});
+
+test('a locked database is an error and not a fault', async () => {
+  const database = createDatabase(() => Promise.reject(new Error('database is locked')), Date.now);
+
+  await expect(findDatabaseFault({ ...createTestServices(), database })).rejects.toThrow(
+    DatabaseOpenError,
+  );
+});
+
+test('a corrupt database never replaces the snapshot', async () => {
+  const { services, databaseFiles, restartWithFault } = await createDevice();
+  const { snapshot } = databaseFiles;
+  restartWithFault(overwritePage);
+
+  await Promise.allSettled([
+    services.database.saveSnapshot(),
+    services.database.eraseDeletedContent(),
+  ]);
+
+  expect(databaseFiles.snapshot).toBe(snapshot);
+});
+
+test('the cleanup keeps the original of a lost row', async () => {
+  const { services, newer, restartWithFault } = await createDevice();
+  restartWithFault(deleteFile);
+
+  await deleteOrphanPages(services);
+
+  expect(await hasDocumentFile(services.files, newer.originalPath)).toBe(true);
+});
+
+describe('a recovery', () => {
+  test('archives the corrupt file unchanged', async () => {
+    const { services, databaseFiles, restartWithFault } = await createDevice();
+    restartWithFault(overwritePage);
+    const corruptBytes = Buffer.from(databaseFiles.database);
+
+    await recoverDatabase(services);
+
+    expect(databaseFiles.archives.map((bytes) => corruptBytes.equals(bytes))).toEqual([true]);
+  });
+
+  test('takes the text from the snapshot', async () => {
+    const { services, older, restartWithFault } = await createDevice();
+    restartWithFault(overwriteHeader);
+
+    await recoverDatabase(services);
+
+    expect((await readDrawing(services, older.id)).title).toBe('Spotty');
+  });
+
+  test('renders a page whose file was replaced after the snapshot', async () => {
+    const { services, older, restartWithFault } = await createDevice();
+    await services.files.deleteFile(services.files.getDocumentUri(older.imagePath));
+    restartWithFault(overwriteHeader);
+
+    await recoverDatabase(services);
+
+    const { imagePath } = await readDrawing(services, older.id);
+    expect(await hasDocumentFile(services.files, imagePath)).toBe(true);
+  });
+
+  test.each([
+    ['missing', deleteFile],
+    ['corrupt', overwritePage],
+  ])('creates a sketchbook if the snapshot is %s', async (_name, changeSnapshot) => {
+    const { services, databaseFiles, restartWithFault } = await createDevice();
+    databaseFiles.snapshot = changeSnapshot(databaseFiles.snapshot);
+    restartWithFault(overwriteHeader);
+
+    await recoverDatabase(services);
+
+    expect(await listArtistNames(services)).toEqual(['Recovered']);
+  });
+
+  test('dates a drawing by the modification time of its original', async () => {
+    const { services, newer, restartWithFault } = await createDevice();
+    services.files.getModificationTime = async () => new Date(2024, 2, 4, 12).getTime();
+    restartWithFault(deleteFile);
+
+    await recoverDatabase(services);
+
+    expect((await readDrawing(services, newer.id)).savedOn).toBe('2024-03-04');
+  });
+
+  test('gives a drawing without a row timestamps that lose every merge', async () => {
+    const { services, newer, restartWithFault } = await createDevice();
+    restartWithFault(deleteFile);
+
+    await recoverDatabase(services);
+
+    const { fieldUpdatedAt } = await readDrawing(services, newer.id);
+    expect(Math.max(...Object.values(fieldUpdatedAt))).toBe(0);
+  });
+
+  test('is not subject to the free limit', async () => {
+    const { services, jpeg, restartWithFault } = await createDevice();
+    for (let index = 0; index < 30; index++) {
+      await services.files.writeBytes(
+        services.files.getDocumentUri(`originals/${index}.jpg`),
+        jpeg,
+      );
+    }
+    restartWithFault(deleteFile);
+
+    expect(await recoverDatabase(services)).toMatchObject({ snapshotCount: 1, recoveredCount: 31 });
+  });
+
+  test('counts an original that cannot be decoded', async () => {
+    const { services, artist, restartWithFault } = await createDevice();
+    await addTestDrawing(services, artist.id, Uint8Array.of(1, 2, 3));
+    restartWithFault(deleteFile);
+
+    expect(await recoverDatabase(services)).toMatchObject({
+      recoveredCount: 1,
+      unreadableCount: 1,
+    });
+  });
+
+  test('continues after a full disk without a second archive', async () => {
+    const { services, databaseFiles, restartWithFault } = await createDevice();
+    restartWithFault(overwriteHeader);
+    jest.spyOn(services.files, 'getFreeByteCount').mockResolvedValueOnce(0);
+    await expect(recoverDatabase(services)).rejects.toThrow(StorageFullError);
+
+    expect(await recoverDatabase(services)).toMatchObject({ snapshotCount: 1, recoveredCount: 1 });
+    expect(databaseFiles.archives).toHaveLength(1);
+  });
+});

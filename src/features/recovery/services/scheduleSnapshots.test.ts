@@ -1,0 +1,52 @@
+import { createTestServices } from '@dev/testing/createTestServices';
+import { addTestArtist, addTestDrawing } from '@dev/testing/fixtures';
+
+import { setActiveArtist } from '@/features/artists';
+
+import { scheduleSnapshots } from './scheduleSnapshots';
+
+/** Starts the scheduler, and lets it save the snapshot of the launch. */
+async function startScheduler() {
+  const services = createTestServices();
+  const artist = await addTestArtist(services);
+  jest.useFakeTimers();
+  const scheduler = scheduleSnapshots(services.database);
+  jest.runAllTimers();
+  return {
+    services,
+    artist,
+    scheduler,
+    saveSnapshot: jest.spyOn(services.database, 'saveSnapshot'),
+  };
+}
+
+afterEach(() => jest.useRealTimers());
+
+test('saves one snapshot 10 s after the first of several commits', async () => {
+  const { services, artist, saveSnapshot } = await startScheduler();
+
+  await addTestDrawing(services, artist.id);
+  jest.advanceTimersByTime(9000);
+  await addTestDrawing(services, artist.id);
+  jest.advanceTimersByTime(1000);
+
+  expect(saveSnapshot).toHaveBeenCalledTimes(1);
+});
+
+test('flushSnapshot saves a scheduled snapshot at once', async () => {
+  const { services, artist, scheduler, saveSnapshot } = await startScheduler();
+  await addTestDrawing(services, artist.id);
+
+  scheduler.flushSnapshot();
+
+  expect(saveSnapshot).toHaveBeenCalledTimes(1);
+});
+
+test('ignores a commit that changes no record', async () => {
+  const { services, artist, saveSnapshot } = await startScheduler();
+
+  await setActiveArtist(services, artist.id);
+  jest.runAllTimers();
+
+  expect(saveSnapshot).not.toHaveBeenCalled();
+});
