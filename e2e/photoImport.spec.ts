@@ -15,6 +15,7 @@ import {
   pickFiles,
   pickSamplePhotos,
   RECENT_PHOTOS,
+  skipDateQuestion,
 } from './support/photoImport';
 import {
   getCurrentPage,
@@ -76,6 +77,25 @@ test('Use date sets the drawn date to the photo’s EXIF date', async ({ app }) 
   await expect(getCurrentPage(app)).toContainText('Drawn Mar 4, 2023');
 });
 
+test('one answer dates several undated photos', async ({ app }) => {
+  await startImport(app);
+  await pickSamplePhotos(app, RECENT_PHOTOS.slice(0, 2));
+
+  await app.getButton('Use “About age 5”').tap();
+
+  await expect(getCurrentPage(app)).toContainText('About age 5');
+});
+
+test('an import continues after a restart', async ({ app }) => {
+  await startImport(app);
+  await pickSamplePhotos(app, RECENT_PHOTOS);
+  await expect(app.page.getByRole('dialog', { name: 'Importing photos' })).toContainText('of 3');
+
+  await app.restart();
+
+  await expect(getPageCounter(app)).toHaveText('1 of 3', { timeout: 30_000 });
+});
+
 test('an import on a full disk reports the lack of space', async ({ app }) => {
   await app.loadSketchbook({ drawings: 0 });
   await app.setControl('Disk is full', true);
@@ -99,6 +119,7 @@ test.describe('the browser normalizer', () => {
     await startImport(app);
 
     await pickFiles(app, files);
+    await skipDateQuestion(app);
 
     await expect(app.getToast()).toHaveText('Added 3 drawings.');
     for (const [index, { fileName }] of files.entries()) {

@@ -1,3 +1,4 @@
+import { restartWithDatabaseFault } from './support/recovery';
 import { getPageCounter } from './support/sketchbook';
 import { expect, test } from './support/test';
 
@@ -14,6 +15,27 @@ test('Retry opens the stored sketchbook after the database failed to open', asyn
 
   await app.setControl('Database fails to open', false);
   await app.getButton('Retry').tap();
+
+  await expect(getPageCounter(app)).toHaveText('1 of 2');
+});
+
+test('the repair of a corrupt database restores the titles from the snapshot', async ({ app }) => {
+  await app.loadSketchbook({ drawings: 2 });
+  await app.runControl('Save a snapshot now');
+  await restartWithDatabaseFault(app, 'Corrupt the database');
+
+  await app.getButton('Repair sketchbook').tap();
+  await app.getButton('Continue').tap();
+
+  await expect(app.getText('Our house')).toBeVisible();
+});
+
+test('the repair of a missing database restores the pages from the originals', async ({ app }) => {
+  await app.loadSketchbook({ drawings: 2 });
+  await restartWithDatabaseFault(app, 'Delete the database and its snapshot');
+
+  await app.getButton('Repair sketchbook').tap();
+  await app.getButton('Continue').tap();
 
   await expect(getPageCounter(app)).toHaveText('1 of 2');
 });

@@ -1,4 +1,8 @@
-import { collectInterruptedSaves, renderOutdatedPages } from '@/features/drawings';
+import {
+  collectInterruptedSaves,
+  rebuildSearchText,
+  renderOutdatedPages,
+} from '@/features/drawings';
 import { resumeInterruptedSaves } from '@/features/photo-import';
 import { deleteOrphanPages, recoverOrphanOriginals } from '@/features/recovery';
 import { deleteTemporaryFiles } from '@/lib/files/staging';
@@ -18,6 +22,7 @@ export async function runStartupTasks(services: Services): Promise<void> {
 }
 
 async function repairStorage(services: Services): Promise<void> {
+  await rebuildSearchText(services).catch(logFailure);
   await renderOutdatedPages(services).catch(logFailure);
   await deleteOrphanPages(services).catch(logFailure);
   const result = await recoverOrphanOriginals(services).catch(logFailure);

@@ -1,7 +1,7 @@
 import type { PhotoFile } from '../../dev/stand-ins/photo-picker/nodePhotoPicker';
 import type { App } from './App';
 
-/** Sample photos with no EXIF date, which import without a question. */
+/** Sample photos with no EXIF date. */
 export const RECENT_PHOTOS = ['Our house', 'To the moon', 'All of us'];
 export const OLDER_PHOTOS = ['After the rain', 'Mr. Cold'];
 export const PHOTO_WITHOUT_PAPER = 'Clay caterpillar';
@@ -32,4 +32,12 @@ export function pickFiles(app: App, files: PhotoFile[]) {
         buffer: Buffer.from(bytes),
       })),
     );
+}
+
+/** Answers the question that follows an import of several undated photos. */
+export function skipDateQuestion(app: App) {
+  return app.page
+    .getByRole('dialog', { name: /^When did/ })
+    .locator(app.getButton('Skip'))
+    .tap();
 }

@@ -20,7 +20,8 @@ export async function openNodeSqliteConnection(
 ): Promise<SqliteConnection & { close(): void }> {
   const { Database } = await initSqlJs();
   const openCopy = (bytes: Uint8Array | null) => new Database(bytes && Uint8Array.from(bytes));
-  let database = openCopy(files.database);
+  let openedBytes = files.database;
+  let database = openCopy(openedBytes);
 
   /** `export` reopens the database, which resets its pragmas. */
   function exportDatabase(): Uint8Array {
@@ -65,13 +66,19 @@ export async function openNodeSqliteConnection(
     },
     async loadSnapshot() {
       database.close();
-      database = openCopy(files.snapshot);
+      openedBytes = files.snapshot;
+      database = openCopy(openedBytes);
     },
     async deleteSnapshot() {
       files.snapshot = null;
     },
     async archiveDatabase() {
-      files.archives.push(database.export());
+      try {
+        files.archives.push(database.export());
+      } catch {
+        // `export` fails for a file with an unreadable schema, which no statement can have changed.
+        files.archives.push(openedBytes!);
+      }
       files.database = null;
       database.close();
     },
