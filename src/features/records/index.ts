@@ -8,10 +8,8 @@ export {
 } from './schema';
 export { type ArtistMerge, mergeArtists, mergeDuplicateArtists } from './services/duplicateArtists';
 export { importRecord, revertPurge } from './services/importRecord';
-export { relinkVoiceNotes } from './services/repairs';
 export { findRequiredPath, isFileRequired } from './services/requiredFiles';
 export { saveMergedRecord } from './services/saveMergedRecord';
 export { includesStory, keepLosingStory, saveStoryVersion } from './services/storyVersions';
 export { undeleteArtist, undeleteArtistsWithDrawings } from './services/undeleteArtists';
-export { DELETION_FIELDS } from '@/lib/database/syncedFields';
 export { mergeIntoLocal, mergeRecords } from './utils/mergeRecords';

@@ -14,7 +14,7 @@ export const deletionStrings = {
     `You can bring ${count === 1 ? 'it' : 'them'} back from Recently deleted for 30 days.` +
     (isPremium
       ? ''
-      : ' Once you add another drawing, that takes room in the free plan, or Premium.'),
+      : ' If you add other drawings first, you’ll need room in the free plan, or Premium.'),
   formatDeleted: (count: number) => `${formatSubject(count)} deleted.`,
 
   title: 'Recently deleted',

@@ -1,5 +1,5 @@
 export { deleteDrawings } from './deleteDrawings';
-export { deletePurgedFiles, purgeDrawings } from './purgeDrawings';
+export { purgeDrawings } from './purgeDrawings';
 export { purgeExpiredContent } from './purgeExpiredContent';
 export { IS_RECENTLY_DELETED, isRecentlyDeleted } from './recentlyDeleted';
 export { undeleteDrawings } from './undeleteDrawings';
