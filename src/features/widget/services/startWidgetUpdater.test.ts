@@ -1,6 +1,5 @@
 import { createTestServices, type TestServices } from '@dev/testing/createTestServices';
 import { addTestArtist, addTestDrawing, setRecordFields } from '@dev/testing/fixtures';
-import { millisecondsInDay } from 'date-fns/constants';
 
 import { setActiveArtist } from '@/features/artists';
 import { deleteDrawings, editDrawings } from '@/features/drawings';
