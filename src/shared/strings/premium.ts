@@ -1,7 +1,5 @@
 import { formatCount } from './common';
 
-/** After a lapse, a parent can have many more drawings than the free limit. */
-const DRAWINGS_KEPT = 'Every drawing stays yours.';
 const NO_FREE_PAGES = 'No free pages left';
 
 function formatAllDrawings(artistName: string | null): string {
@@ -19,7 +17,7 @@ export const premiumStrings = {
   purchaseUnconfirmed: 'The App Store hasn’t confirmed Premium yet. Try Restore purchases.',
   paymentFailed: 'Your Premium payment failed',
   updatePayment: 'Update',
-  drawingsKept: DRAWINGS_KEPT,
+  drawingsKept: 'Every drawing stays yours.',
   formatSharedUsage: (usage: string) => `${usage}, across all sketchbooks`,
   productTitles: { yearly: 'Yearly', monthly: 'Monthly', lifetime: 'Lifetime' },
 };
@@ -107,6 +105,6 @@ export const premiumStatusStrings = {
 export const accessNoticeStrings = {
   formatRemainingPages: (count: number) =>
     count > 0 ? `${formatCount(count, 'free page')} left` : NO_FREE_PAGES,
-  premiumEnded: `Premium ended. ${DRAWINGS_KEPT}`,
+  premiumEnded: 'Premium ended. Nothing is lost.',
   readOnly: 'Read-only. The free plan includes one sketchbook.',
 };

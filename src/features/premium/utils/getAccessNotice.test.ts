@@ -27,9 +27,7 @@ test('explains a read-only artist instead of counting pages', () => {
 });
 
 test('says that Premium ended', () => {
-  expect(getNotice({}, { hasEnded: true })?.detail).toBe(
-    'Premium ended. Every drawing stays yours.',
-  );
+  expect(getNotice({}, { hasEnded: true })?.detail).toBe('Premium ended. Nothing is lost.');
 });
 
 test('warns of a failed payment while Premium is still active', () => {
