@@ -21,6 +21,8 @@ export interface Fingerprint {
   handMask: Uint8Array;
   /** How much darker each pixel is than its surroundings. */
   strokes: Uint8Array;
+  /** True if a side is on the frame's border. The content then moves with the camera. */
+  isPartial: boolean;
 }
 
 /** A reason to wait before a shot, or to retake it. `covered` means that a hand is on the paper. */

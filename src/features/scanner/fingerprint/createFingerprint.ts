@@ -19,6 +19,17 @@ const COLOR_IMAGE_LENGTH = 120;
 const ANTIALIAS_KERNEL_WIDTH = 3;
 /** Wider than a stroke, and narrower than the edge of a shadow. */
 const BACKGROUND_KERNEL_WIDTH = 9;
+/** A side closer to the frame's border than this fraction has no table beside it. */
+const MIN_FRAME_MARGIN = 0.02;
+
+function hasTableBesideSide(corners: Quadrilateral, sideIndex: number): boolean {
+  'worklet';
+  const start = corners[sideIndex];
+  const end = corners[(sideIndex + 1) % 4];
+  const x = (start.x + end.x) / 2;
+  const y = (start.y + end.y) / 2;
+  return Math.min(x, y, 1 - x, 1 - y) > MIN_FRAME_MARGIN;
+}
 
 function getSquareSize(length: number): Size {
   'worklet';
@@ -69,9 +80,11 @@ export function createFingerprint(
 ): Fingerprint {
   'worklet';
   const paddedColors = readPaddedColors(openCv, image, corners);
+  const sideIndexes = [0, 1, 2, 3].filter((index) => hasTableBesideSide(corners, index));
   return {
     colors: removeMargin(paddedColors),
-    handMask: findHandCells(paddedColors, corners),
+    handMask: findHandCells(paddedColors, sideIndexes),
     strokes: readStrokes(openCv, image, corners),
+    isPartial: sideIndexes.length < 4,
   };
 }

@@ -1,4 +1,4 @@
-import type { Point, Quadrilateral } from '@/shared/types/geometry';
+import type { Point } from '@/shared/types/geometry';
 
 import { getMedian } from '../geometry/statistics';
 import { COLOR_GRID_LENGTH, getCellPosition, listNeighborIndexes } from './grid';
@@ -16,8 +16,6 @@ const MAX_HAND_TINT_DIFFERENCE = 0.08;
 const HAND_CELL_COUNT_RANGE = { min: 6, max: COLOR_GRID_LENGTH ** 2 / 2 };
 /** The mask extends this many cells beyond the hand, to its outline and its shadow. */
 const OUTLINE_CELL_COUNT = 3;
-/** A side closer to the frame's border than this fraction has no table beside it. */
-const MIN_FRAME_MARGIN = 0.02;
 
 type Color = [blue: number, green: number, red: number];
 
@@ -49,15 +47,6 @@ function getSideCell(sideIndex: number, position: number, depth: number): Point 
   'worklet';
   const coordinate = sideIndex === 0 || sideIndex === 3 ? depth : COLOR_GRID_LENGTH - 1 - depth;
   return sideIndex % 2 === 0 ? { x: position, y: coordinate } : { x: coordinate, y: position };
-}
-
-function hasTableBesideSide(corners: Quadrilateral, sideIndex: number): boolean {
-  'worklet';
-  const start = corners[sideIndex];
-  const end = corners[(sideIndex + 1) % 4];
-  const x = (start.x + end.x) / 2;
-  const y = (start.y + end.y) / 2;
-  return Math.min(x, y, 1 - x, 1 - y) > MIN_FRAME_MARGIN;
 }
 
 /** Returns the cells where a skin color continues across a side. Paint ends at the side. */
@@ -103,12 +92,13 @@ function fillSkinRegion(paddedColors: Uint8Array, startCells: Point[]): number[]
   return Array.from(region);
 }
 
-/** Returns a grid with 1 for each cell of the paper that a hand covers, and 0 for the others. */
-export function findHandCells(paddedColors: Uint8Array, corners: Quadrilateral): Uint8Array {
+/**
+ * Returns a grid with 1 for each cell of the paper that a hand covers, and 0 for the others.
+ * `sideIndexes` are the sides that have table beside them.
+ */
+export function findHandCells(paddedColors: Uint8Array, sideIndexes: number[]): Uint8Array {
   'worklet';
-  const crossingCells = [0, 1, 2, 3]
-    .filter((sideIndex) => hasTableBesideSide(corners, sideIndex))
-    .flatMap((sideIndex) => findCrossingCells(paddedColors, sideIndex));
+  const crossingCells = sideIndexes.flatMap((index) => findCrossingCells(paddedColors, index));
   const region = fillSkinRegion(paddedColors, crossingCells);
 
   const mask = new Uint8Array(COLOR_GRID_LENGTH ** 2);

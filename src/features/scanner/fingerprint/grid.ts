@@ -4,6 +4,8 @@ import type { Point } from '@/shared/types/geometry';
 
 export const COLOR_GRID_LENGTH = 32;
 export const STROKE_GRID_LENGTH = 160;
+/** The side of a color cell, in pixels of the stroke grid. */
+export const PIXELS_PER_CELL = STROKE_GRID_LENGTH / COLOR_GRID_LENGTH;
 
 /** Returns the indexes of the cells at most `radius` rows and columns from the cell at `index`. */
 export function listNeighborIndexes(index: number, length: number, radius: number): number[] {

@@ -69,6 +69,25 @@ describe.each([
   });
 });
 
+describe('for paper that leaves the frame', () => {
+  function getPartialFingerprint(paper, offsetY) {
+    return getFingerprint(`<g transform="translate(0 ${offsetY})">${paper}</g>`, { distance: 250 });
+  }
+
+  test('returns true after the camera drifts by 12 mm', async () => {
+    const first = await getPartialFingerprint(CAT_PAPER, 35);
+
+    expect(isSameContent(first, await getPartialFingerprint(CAT_PAPER, 47))).toBe(true);
+  });
+
+  test('returns false for two pencil drawings on lined paper', async () => {
+    const [flower, person] = drawTwoDrawings(LINED_PAPER, '#999', 0.5);
+    const first = await getPartialFingerprint(flower, 35);
+
+    expect(isSameContent(first, await getPartialFingerprint(person, 35))).toBe(false);
+  });
+});
+
 function drawColoringPage(color) {
   return (
     WHITE_SHEET +

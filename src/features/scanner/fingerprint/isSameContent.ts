@@ -1,20 +1,14 @@
-import { groupBy, range, sortBy } from 'es-toolkit';
-
 import { getMedian } from '../geometry/statistics';
 import type { Fingerprint } from '../types';
+import { type Alignment, CELL_PIXEL_OFFSETS, getAlignment } from './alignment';
 import {
   COLOR_GRID_LENGTH,
-  getBorderDistance,
   getCellPosition,
   listNeighborIndexes,
+  PIXELS_PER_CELL,
   rotateGrid,
   STROKE_GRID_LENGTH,
 } from './grid';
-
-/** The outermost cells can contain table, so they are not compared. */
-const INNER_CELL_INDEXES = range(COLOR_GRID_LENGTH ** 2).filter(
-  (index) => getBorderDistance(index, COLOR_GRID_LENGTH) > 0,
-);
 
 /** Added to each channel, so that noise does not change the color fractions of a black cell. */
 const COLOR_OFFSET = 20;
@@ -30,21 +24,8 @@ const COLOR_FEATURES: ColorFeature[] = [
 const STROKE_NOISE_LEVEL = 5;
 /** Exposure, distance and hand shake change a stroke's contrast by less than this factor. */
 const MAX_CONTRAST_RATIO = 2;
-/** Strokes are aligned and compared in square blocks of this many cells a side. */
-const BLOCK_LENGTH = 5;
+/** In one block. A pixel is about 1.5 mm of A4 paper. */
 const MAX_UNMATCHED_PIXEL_COUNT = 5;
-/** Curled paper and corner errors move a block by at most this many pixels. */
-const MAX_BLOCK_SHIFT = 3;
-
-const PIXELS_PER_CELL = STROKE_GRID_LENGTH / COLOR_GRID_LENGTH;
-const BLOCK_SHIFTS = listPixelOffsets(-MAX_BLOCK_SHIFT, MAX_BLOCK_SHIFT);
-const CELL_PIXEL_OFFSETS = listPixelOffsets(0, PIXELS_PER_CELL - 1);
-const BLOCKS = Object.values(
-  groupBy(INNER_CELL_INDEXES, (index) => {
-    const { x, y } = getCellPosition(index, COLOR_GRID_LENGTH);
-    return `${Math.ceil(x / BLOCK_LENGTH)},${Math.ceil(y / BLOCK_LENGTH)}`;
-  }),
-);
 
 interface ColorFeature {
   tolerance: number;
@@ -63,7 +44,8 @@ export function isSameContent(first: Fingerprint, second: Fingerprint): boolean 
 
 /** Returns whether no area has changed color. Blur does not affect it, and neither do thin lines. */
 export function hasSameColors(first: Fingerprint, second: Fingerprint): boolean {
-  const cellIndexes = removeCoveredCells(INNER_CELL_INDEXES, first, second);
+  const alignment = getAlignment(first, second);
+  const cellIndexes = alignment.blocks.flat();
 
   return COLOR_FEATURES.every((feature) => {
     const firstValues = readFeature(first.colors, feature);
@@ -72,8 +54,14 @@ export function hasSameColors(first: Fingerprint, second: Fingerprint): boolean 
     const drift = getMedian(cellIndexes.map((index) => secondValues[index] - firstValues[index]));
     const recoloredIndexes = cellIndexes.filter(
       (index) =>
-        isOutsideNeighborRange(firstValues[index] + drift, secondValues, index, feature) ||
-        isOutsideNeighborRange(secondValues[index] - drift, firstValues, index, feature),
+        isOutsideNeighborRange(
+          firstValues[index] + drift,
+          secondValues,
+          index,
+          feature,
+          alignment,
+        ) ||
+        isOutsideNeighborRange(secondValues[index] - drift, firstValues, index, feature, alignment),
     );
     return recoloredIndexes.length <= MAX_RECOLORED_CELL_COUNT;
   });
@@ -94,21 +82,23 @@ function isOutsideNeighborRange(
   values: number[],
   index: number,
   { tolerance }: ColorFeature,
+  { cellRadius }: Alignment,
 ): boolean {
   if (Math.abs(value - values[index]) <= tolerance) return false;
-  const neighbors = listNeighborIndexes(index, COLOR_GRID_LENGTH, 1).map((cell) => values[cell]);
+  const neighbors = listNeighborIndexes(index, COLOR_GRID_LENGTH, cellRadius).map(
+    (cell) => values[cell],
+  );
   return value < Math.min(...neighbors) - tolerance || value > Math.max(...neighbors) + tolerance;
 }
 
 /** Every block must match on its own, so print that two pages share cannot hide a difference. */
 function hasSameStrokes(first: Fingerprint, second: Fingerprint): boolean {
-  return BLOCKS.every((block) => {
-    const cellIndexes = removeCoveredCells(block, first, second);
-    return (
-      containsStrokes(first.strokes, second.strokes, cellIndexes) &&
-      containsStrokes(second.strokes, first.strokes, cellIndexes)
-    );
-  });
+  const { blocks, shifts } = getAlignment(first, second);
+  return blocks.every(
+    (block) =>
+      containsStrokes(first.strokes, second.strokes, block, shifts) &&
+      containsStrokes(second.strokes, first.strokes, block, shifts),
+  );
 }
 
 /** Returns whether one shift of `strokes` has a stroke wherever `expected` has one in the cells. */
@@ -116,9 +106,10 @@ function containsStrokes(
   strokes: Uint8Array,
   expected: Uint8Array,
   cellIndexes: number[],
+  shifts: number[],
 ): boolean {
   const pixelIndexes = listStrokePixels(expected, cellIndexes);
-  return BLOCK_SHIFTS.some((shift) => {
+  return shifts.some((shift) => {
     let unmatchedCount = 0;
     for (const index of pixelIndexes) {
       const maxContrast = MAX_CONTRAST_RATIO * getPeakContrast(strokes, index + shift);
@@ -145,19 +136,6 @@ function listStrokePixels(strokes: Uint8Array, cellIndexes: number[]): number[] 
 function getPeakContrast(strokes: Uint8Array, index: number): number {
   const below = index + STROKE_GRID_LENGTH;
   return Math.max(strokes[index], strokes[index + 1], strokes[below], strokes[below + 1]);
-}
-
-/** Returns the index offsets of the pixels from `min` to `max` on both axes, the nearest first. */
-function listPixelOffsets(min: number, max: number): number[] {
-  const coordinates = range(min, max + 1);
-  const points = coordinates.flatMap((y) => coordinates.map((x) => ({ x, y })));
-  return sortBy(points, [({ x, y }) => Math.hypot(x, y)]).map(
-    ({ x, y }) => y * STROKE_GRID_LENGTH + x,
-  );
-}
-
-function removeCoveredCells(indexes: number[], first: Fingerprint, second: Fingerprint): number[] {
-  return indexes.filter((index) => first.handMask[index] === 0 && second.handMask[index] === 0);
 }
 
 function rotateFingerprint({ colors, handMask, strokes }: Fingerprint): Fingerprint {
