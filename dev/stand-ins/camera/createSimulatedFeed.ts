@@ -68,7 +68,8 @@ export function createSimulatedFeed(
     const { fault, swapsSheets } = cameraSwitches.getState();
     if (fault === 'photo fills the disk') diskSwitches.setState({ isFull: true });
     if (swapsSheets) setTimeout(advanceStack, SHEET_SWAP_DELAY_MS);
-    return { uri, exifRotation: FLAT_EXIF_ROTATION };
+    const { width, height } = context.canvas;
+    return { uri, width, height, exifRotation: FLAT_EXIF_ROTATION, focalLength: null };
   }
 
   async function takePhoto(): Promise<CameraPhoto> {

@@ -23,9 +23,12 @@ export function createNodeCamera(files: FileStore): NodeCamera {
       readLatestFrame: async () => null,
       async takePhoto() {
         const uri = files.getCacheUri(`Camera/${randomUUID()}.jpg`);
-        const jpeg = camera.photo?.jpeg ?? (await renderBlankImage(120, 160).jpeg().toBuffer());
+        const { jpeg, size } = camera.photo ?? {
+          jpeg: await renderBlankImage(120, 160).jpeg().toBuffer(),
+          size: { width: 120, height: 160 },
+        };
         await files.writeBytes(uri, jpeg);
-        return { uri, exifRotation: 90 };
+        return { ...size, uri, exifRotation: 90, focalLength: 26 };
       },
     },
     Preview: () => null,

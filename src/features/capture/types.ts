@@ -1,7 +1,6 @@
-import type { DrawnDate } from '@/features/drawings';
+import type { DrawnDate, PendingSave } from '@/features/drawings';
 import type { FrameAnalysis, ImageDefect } from '@/features/scanner';
 import type { Drawing } from '@/lib/database/schema/records';
-import type { Rotation } from '@/shared/types/geometry';
 
 export type CaptureMode = 'auto' | 'manual';
 
@@ -17,18 +16,12 @@ export interface ShotDestination {
   drawnDate?: DrawnDate;
 }
 
-export interface ShotPhoto extends ShotDestination {
-  sourceUri: string;
-  /** Turns the photo to match the preview. */
-  rotation: Rotation;
-}
-
 export type ShotState =
   | { status: 'exposing' }
   | { status: 'saving' }
   | { status: 'saved'; drawing: Drawing; defect: ImageDefect | null }
   /** `photo` is null if the camera produced none. */
-  | { status: 'failed'; error: unknown; photo: ShotPhoto | null; isRetry: boolean };
+  | { status: 'failed'; error: unknown; photo: PendingSave | null; isRetry: boolean };
 
 export type Shot = ShotState & {
   id: string;

@@ -136,6 +136,12 @@ test.each([
   expect(await feed.takePhoto()).toMatchObject({ uri: PICTURE.uri, exifRotation });
 });
 
+test('returns the size and the focal length of a photo', async () => {
+  const { feed } = await mountPreview();
+
+  expect(await feed.takePhoto()).toMatchObject({ width: 3024, height: 4032, focalLength: 26 });
+});
+
 test('rejects with StorageFullError for a photo that a full disk left without a uri', async () => {
   const { feed } = await mountPreview();
   jest.spyOn(Paths, 'availableDiskSpace', 'get').mockReturnValue(0);

@@ -80,8 +80,14 @@ async function takePhoto(view: CameraView, getState: CameraFeed['getState']): Pr
   const state = await getState();
   if (state !== 'running') throw new Error(`camera state must be running, received ${state}`);
 
-  const { uri, exif } = await view.takePictureAsync({ exif: true });
+  const { uri, width, height, exif } = await view.takePictureAsync({ exif: true });
   // A failed file write still resolves.
   if (!uri) throw convertWriteError(new Error('takePictureAsync returned no uri'));
-  return { uri, exifRotation: EXIF_ROTATIONS[exif.Orientation] };
+  return {
+    uri,
+    width,
+    height,
+    exifRotation: EXIF_ROTATIONS[exif.Orientation],
+    focalLength: exif.FocalLenIn35mmFilm || null,
+  };
 }

@@ -13,11 +13,14 @@ export interface CameraFrame extends Size {
   timestampMs: number;
 }
 
-export interface CameraPhoto {
+/** The size is that of the photo as displayed, after `exifRotation`. */
+export interface CameraPhoto extends Size {
   /** A JPEG in the cache directory, cropped to the preview's aspect ratio. The caller deletes it. */
   uri: string;
   /** The rotation from the sensor to the photo as displayed. A device held flat always gives 90. */
   exifRotation: Rotation;
+  /** The 35 mm equivalent in millimeters, if the camera reports one. */
+  focalLength: number | null;
 }
 
 /** Why a mounted `Preview` has no image. iOS resumes it when the cause ends. */

@@ -22,7 +22,7 @@ export const captureStrings = {
     covered: { title: 'Move your hand off the drawing' },
     manual: { title: 'Tap the shutter when you’re ready' },
     similar: { title: 'Looks like the last one', detail: 'If it’s new, tap the shutter' },
-    awaitingRetake: { title: 'Ready to retake', detail: 'Show that drawing and tap the shutter' },
+    awaitingRetake: { title: 'Ready to retake', detail: 'Show it, then tap the shutter' },
     exposing: { title: 'Hold still…' },
     saving: { title: 'Saving…' },
     saved: { title: 'Saved' },
@@ -61,8 +61,8 @@ export const captureStrings = {
   shotsTitle: 'Just captured',
   formatShotLabel: (shotNumber: number) => `Shot ${shotNumber}`,
   warnings: {
-    blurred: 'This shot looks blurry. Check it before the paper goes.',
-    covered: 'A hand may be in this shot. Check it before the paper goes.',
+    blurred: 'This shot looks blurry. Keep the paper for now.',
+    covered: 'A hand may be in this shot. Keep the paper for now.',
     uncropped:
       'The paper’s edges weren’t found, so the whole photo was kept. You can crop it later.',
   },

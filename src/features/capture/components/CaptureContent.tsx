@@ -101,7 +101,7 @@ export function CaptureContent({ artist }: CaptureContentProps): ReactElement {
         <HeaderChip
           label={artist.name}
           accessibilityLabel={captureStrings.formatArtistLabel(artist.name)}
-          leading={<Avatar artist={artist} size={28} />}
+          avatar={<Avatar artist={artist} size={28} />}
           onPress={artists.length > 1 ? () => setIsArtistSheetOpen(true) : undefined}
         />
         {isAvailable && (

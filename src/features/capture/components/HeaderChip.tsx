@@ -1,5 +1,5 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/shared/components/AppText';
@@ -11,7 +11,8 @@ import { maxFontScales, radii, sizes, spacing } from '@/shared/theme/tokens';
 interface HeaderChipProps {
   label: string;
   accessibilityLabel: string;
-  leading?: ReactNode;
+  /** Replaces the chevron. A chip with an avatar is the one that shrinks in a narrow header. */
+  avatar?: ReactElement;
   /** Without it, the chip only shows its value. */
   onPress?: () => void;
 }
@@ -20,31 +21,33 @@ interface HeaderChipProps {
 export function HeaderChip({
   label,
   accessibilityLabel,
-  leading,
+  avatar,
   onPress,
 }: HeaderChipProps): ReactElement {
   const styles = useStyles();
+  const targetStyle = [styles.target, avatar && styles.shrinkable];
   const chip = (
-    <View style={[styles.chip, leading !== undefined && styles.chipWithLeading]}>
-      {leading}
+    <View style={[styles.chip, avatar && styles.chipWithAvatar]}>
+      {avatar}
       <AppText
         weight="semibold"
         numberOfLines={1}
+        adjustsFontSizeToFit={!avatar}
         maxFontSizeMultiplier={maxFontScales.bar}
         style={styles.label}
       >
         {label}
       </AppText>
-      {onPress && <Icon icon={ChevronDown} size={16} />}
+      {!avatar && <Icon icon={ChevronDown} size={16} />}
     </View>
   );
 
   return onPress ? (
-    <Touchable aria-label={accessibilityLabel} onPress={onPress} style={styles.target}>
+    <Touchable aria-label={accessibilityLabel} onPress={onPress} style={targetStyle}>
       {chip}
     </Touchable>
   ) : (
-    <View accessible aria-label={accessibilityLabel} style={styles.target}>
+    <View accessible aria-label={accessibilityLabel} style={targetStyle}>
       {chip}
     </View>
   );
@@ -53,10 +56,10 @@ export function HeaderChip({
 const useStyles = createThemedStyles((colors) => ({
   target: {
     minHeight: sizes.touchTarget,
-    flexShrink: 1,
     justifyContent: 'center',
     paddingHorizontal: 3,
   },
+  shrinkable: { flexShrink: 1 },
   chip: {
     minHeight: sizes.chipHeight,
     flexDirection: 'row',
@@ -66,6 +69,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radii.full,
     backgroundColor: colors.surfaceInset,
   },
-  chipWithLeading: { paddingLeft: spacing.xs },
-  label: { flexShrink: 1, maxWidth: 140 },
+  chipWithAvatar: { gap: 6, paddingLeft: spacing.xs },
+  label: { flexShrink: 1, maxWidth: 124 },
 }));

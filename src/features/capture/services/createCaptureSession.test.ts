@@ -5,7 +5,7 @@ import { listCacheFiles, listPageIds, readDrawing } from '@dev/testing/queries';
 import { renderPaperPhoto, WORKSHEET } from '@dev/testing/scenes/captureScenes';
 import { addTestVoiceNote } from '@dev/testing/voiceNoteFixtures';
 
-import { deleteDrawings, editDrawings } from '@/features/drawings';
+import { collectInterruptedSaves, deleteDrawings, editDrawings } from '@/features/drawings';
 import { StorageFullError } from '@/shared/errors';
 
 import { createCaptureSession, getReferenceShot } from './createCaptureSession';
@@ -264,6 +264,15 @@ describe('failures', () => {
     expect(services.system.alerts).toEqual([
       { title: '1 drawing wasn’t saved', message: 'Don’t throw the paper away yet.' },
     ]);
+  });
+
+  test('leaves the photo of a failed shot for the next launch', async () => {
+    await addTestDrawings(services, artist.id, 30);
+    await takeShot();
+
+    await session.closeSession();
+
+    expect(await collectInterruptedSaves(services)).toHaveLength(1);
   });
 
   test('shows no alert when every shot was saved', async () => {

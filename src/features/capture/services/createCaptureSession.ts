@@ -1,9 +1,15 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { getDrawings, saveDrawing } from '@/features/drawings';
+import {
+  completeSave,
+  discardSave,
+  enqueueSave,
+  getDrawings,
+  getQueuedPhotoUri,
+  type PendingSave,
+} from '@/features/drawings';
 import { type ImageDefect, isPhotoBlurred } from '@/features/scanner';
 import type { Drawing } from '@/lib/database/schema/records';
-import { deleteUnusedFiles } from '@/lib/files/deleteUnusedFiles';
 import type { CameraFeed } from '@/lib/services/camera';
 import type { Services } from '@/lib/services/types';
 import { presentError } from '@/shared/feedback/presentError';
@@ -16,7 +22,6 @@ import type {
   SavedShot,
   Shot,
   ShotDestination,
-  ShotPhoto,
   ShotState,
 } from '../types';
 import { getPhotoRotation } from '../utils/previewGeometry';
@@ -74,7 +79,7 @@ export function createCaptureSession(services: Services): CaptureSession {
     return updatedShot;
   }
 
-  function failShot(shot: Shot, error: unknown, photo: ShotPhoto | null): void {
+  function failShot(shot: Shot, error: unknown, photo: PendingSave | null): void {
     system.playHaptic('error');
     updateShot(shot, { status: 'failed', error, photo, isRetry: shot.status === 'failed' });
   }
@@ -88,24 +93,26 @@ export function createCaptureSession(services: Services): CaptureSession {
     store.setState({ shots: [...shots, shot], retakeShot: null });
     try {
       const previewRotation = await camera.getPreviewRotation();
-      const { uri, exifRotation } = await feed.takePhoto();
-      // The user moves the paper after this haptic, so it must follow the exposure.
-      system.playHaptic('mediumImpact');
+      const { uri, exifRotation, focalLength, ...sourceSize } = await feed.takePhoto();
       const rotation = getPhotoRotation(previewRotation, exifRotation);
-      await saveShot(shot, { ...destination, sourceUri: uri, rotation });
+      const photo = { id: shot.id, sourceUri: uri, sourceSize, focalLength, rotation };
+      await saveShot(shot, { ...photo, ...destination });
     } catch (error) {
       failShot(shot, error, null);
     }
   }
 
-  async function saveShot(shot: Shot, photo: ShotPhoto): Promise<void> {
-    updateShot(shot, { status: 'saving' });
+  async function saveShot(shot: Shot, photo: PendingSave): Promise<void> {
+    let photoUri = photo.sourceUri;
     try {
-      const drawing = await saveDrawing(services, photo);
-      await deleteUnusedFiles(files, [photo.sourceUri]);
-      await completeShot(shot, drawing);
+      await enqueueSave(services, photo);
+      photoUri = getQueuedPhotoUri(files, photo.id);
+      // The user moves the paper after this haptic, so the photo must already survive a crash.
+      system.playHaptic('mediumImpact');
+      updateShot(shot, { status: 'saving' });
+      await completeShot(shot, await completeSave(services, photo));
     } catch (error) {
-      failShot(shot, error, photo);
+      failShot(shot, error, { ...photo, sourceUri: photoUri });
     }
   }
 
@@ -122,12 +129,18 @@ export function createCaptureSession(services: Services): CaptureSession {
 
   async function retryFailedShots(): Promise<void> {
     const failedShots = store.getState().shots.filter((shot) => shot.status === 'failed');
-    await Promise.all(failedShots.map((shot) => shot.photo && saveShot(shot, shot.photo)));
+    await Promise.all(
+      failedShots.map(async (shot) => {
+        if (!shot.photo) return;
+        updateShot(shot, { status: 'saving' });
+        await saveShot(shot, shot.photo);
+      }),
+    );
   }
 
   async function removeFailedShot({ id, photo }: FailedShot): Promise<void> {
     store.setState(({ shots }) => ({ shots: shots.filter((shot) => shot.id !== id) }));
-    if (photo) await deleteUnusedFiles(files, [photo.sourceUri]);
+    if (photo) await discardSave(services, photo);
   }
 
   async function refreshDrawings(): Promise<void> {
@@ -166,7 +179,7 @@ export function createCaptureSession(services: Services): CaptureSession {
     const failedShots = (await waitForShots()).filter((shot) => shot.status === 'failed');
     if (failedShots.length === 0) return;
 
-    await Promise.all(failedShots.map(removeFailedShot));
+    // Their photos stay in the queue, and the next launch tries to save them.
     const title = captureStrings.formatUnsavedCount(failedShots.length);
     await system.showAlert(title, captureStrings.keepPaper);
   }

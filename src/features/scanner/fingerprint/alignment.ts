@@ -22,8 +22,6 @@ export interface Alignment {
   shifts: number[];
 }
 
-export const CELL_PIXEL_OFFSETS = listPixelOffsets(0, PIXELS_PER_CELL - 1);
-
 /** Allows for curled paper and for errors in the corners. */
 const WHOLE_PAPER_ALIGNMENT = createAlignment(1);
 /** Also allows for a camera that drifts. */
@@ -49,14 +47,12 @@ function createAlignment(cellRadius: number): Alignment {
     return `${Math.ceil(x / BLOCK_LENGTH)},${Math.ceil(y / BLOCK_LENGTH)}`;
   });
   // The outermost two pixels can contain the paper's edge.
-  const maxShift = cellRadius * PIXELS_PER_CELL - 2;
-  const shifts = listPixelOffsets(-maxShift, maxShift);
+  const shifts = listShifts(cellRadius * PIXELS_PER_CELL - 2);
   return { blocks: Object.values(cellsByBlock), cellRadius, shifts };
 }
 
-/** Returns the index offsets of the pixels from `min` to `max` on both axes, the nearest first. */
-function listPixelOffsets(min: number, max: number): number[] {
-  const coordinates = range(min, max + 1);
+function listShifts(maxShift: number): number[] {
+  const coordinates = range(-maxShift, maxShift + 1);
   const points = coordinates.flatMap((y) => coordinates.map((x) => ({ x, y })));
   return sortBy(points, [({ x, y }) => Math.hypot(x, y)]).map(
     ({ x, y }) => y * STROKE_GRID_LENGTH + x,

@@ -1,3 +1,5 @@
+import { range } from 'es-toolkit';
+
 import type { Point } from '@/shared/types/geometry';
 
 // A grid is a square array in row-major order, and `length` is the length of its side.
@@ -25,6 +27,15 @@ export function getCellPosition(index: number, length: number): Point {
   'worklet';
   return { x: index % length, y: Math.floor(index / length) };
 }
+
+/** The stroke pixels to compare in each color cell. Every second one is enough for a line. */
+export const SAMPLE_INDEXES_BY_CELL: number[][] = range(COLOR_GRID_LENGTH ** 2).map((cellIndex) => {
+  const cell = getCellPosition(cellIndex, COLOR_GRID_LENGTH);
+  return range(0, PIXELS_PER_CELL ** 2, 2).map((pixelIndex) => {
+    const { x, y } = getCellPosition(pixelIndex, PIXELS_PER_CELL);
+    return (cell.y * PIXELS_PER_CELL + y) * STROKE_GRID_LENGTH + cell.x * PIXELS_PER_CELL + x;
+  });
+});
 
 /** Returns the number of cells between the cell at `index` and the nearest side of the grid. */
 export function getBorderDistance(index: number, length: number): number {

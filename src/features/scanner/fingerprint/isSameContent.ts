@@ -1,12 +1,11 @@
 import { getMedian } from '../geometry/statistics';
 import type { Fingerprint } from '../types';
-import { type Alignment, CELL_PIXEL_OFFSETS, getAlignment } from './alignment';
+import { type Alignment, getAlignment } from './alignment';
 import {
   COLOR_GRID_LENGTH,
-  getCellPosition,
   listNeighborIndexes,
-  PIXELS_PER_CELL,
   rotateGrid,
+  SAMPLE_INDEXES_BY_CELL,
   STROKE_GRID_LENGTH,
 } from './grid';
 
@@ -24,22 +23,22 @@ const COLOR_FEATURES: ColorFeature[] = [
 const STROKE_NOISE_LEVEL = 5;
 /** Exposure, distance and hand shake change a stroke's contrast by less than this factor. */
 const MAX_CONTRAST_RATIO = 2;
-/** In one block. A pixel is about 1.5 mm of A4 paper. */
-const MAX_UNMATCHED_PIXEL_COUNT = 5;
+/** The sampled pixels of one block that may differ: about 8 mm of a thin line on A4 paper. */
+const MAX_UNMATCHED_PIXEL_COUNT = 2;
 
 interface ColorFeature {
   tolerance: number;
   getValue: (blue: number, green: number, red: number) => number;
 }
 
+/** Every frame is compared with the same reference, so its rotations are computed once. */
+const rotationCache = new WeakMap<Fingerprint, Fingerprint[]>();
+
 /** Returns whether two fingerprints have the same colors and strokes, in any orientation. */
-export function isSameContent(first: Fingerprint, second: Fingerprint): boolean {
-  let rotated = second;
-  for (let turnCount = 0; turnCount < 4; turnCount++) {
-    if (turnCount > 0) rotated = rotateFingerprint(rotated);
-    if (hasSameColors(first, rotated) && hasSameStrokes(first, rotated)) return true;
-  }
-  return false;
+export function isSameContent(fingerprint: Fingerprint, reference: Fingerprint): boolean {
+  return getRotations(reference).some(
+    (rotated) => hasSameColors(fingerprint, rotated) && hasSameStrokes(fingerprint, rotated),
+  );
 }
 
 /** Returns whether no area has changed color. Blur does not affect it, and neither do thin lines. */
@@ -111,9 +110,10 @@ function containsStrokes(
   const pixelIndexes = listStrokePixels(expected, cellIndexes);
   return shifts.some((shift) => {
     let unmatchedCount = 0;
-    for (const index of pixelIndexes) {
-      const maxContrast = MAX_CONTRAST_RATIO * getPeakContrast(strokes, index + shift);
-      if (expected[index] > maxContrast + STROKE_NOISE_LEVEL) unmatchedCount++;
+    for (let position = 0; position < pixelIndexes.length; position++) {
+      const index = pixelIndexes[position];
+      const minContrast = (expected[index] - STROKE_NOISE_LEVEL) / MAX_CONTRAST_RATIO;
+      if (!hasContrast(strokes, index + shift, minContrast)) unmatchedCount++;
       if (unmatchedCount > MAX_UNMATCHED_PIXEL_COUNT) return false;
     }
     return true;
@@ -123,25 +123,37 @@ function containsStrokes(
 function listStrokePixels(strokes: Uint8Array, cellIndexes: number[]): number[] {
   const pixelIndexes: number[] = [];
   for (const cellIndex of cellIndexes) {
-    const { x, y } = getCellPosition(cellIndex, COLOR_GRID_LENGTH);
-    const origin = (y * STROKE_GRID_LENGTH + x) * PIXELS_PER_CELL;
-    for (const offset of CELL_PIXEL_OFFSETS) {
-      if (strokes[origin + offset] > STROKE_NOISE_LEVEL) pixelIndexes.push(origin + offset);
+    const sampleIndexes = SAMPLE_INDEXES_BY_CELL[cellIndex];
+    for (let position = 0; position < sampleIndexes.length; position++) {
+      const index = sampleIndexes[position];
+      if (strokes[index] > STROKE_NOISE_LEVEL) pixelIndexes.push(index);
     }
   }
   return pixelIndexes;
 }
 
-/** Returns the maximum of 2 × 2 pixels, because a shift aligns only to the nearest pixel. */
-function getPeakContrast(strokes: Uint8Array, index: number): number {
-  const below = index + STROKE_GRID_LENGTH;
-  return Math.max(strokes[index], strokes[index + 1], strokes[below], strokes[below + 1]);
+/** Reads 2 × 2 pixels, because a shift aligns only to the nearest pixel. */
+function hasContrast(strokes: Uint8Array, index: number, minContrast: number): boolean {
+  return (
+    strokes[index] >= minContrast ||
+    strokes[index + 1] >= minContrast ||
+    strokes[index + STROKE_GRID_LENGTH] >= minContrast ||
+    strokes[index + STROKE_GRID_LENGTH + 1] >= minContrast
+  );
 }
 
-function rotateFingerprint({ colors, handMask, strokes }: Fingerprint): Fingerprint {
+function getRotations(fingerprint: Fingerprint): Fingerprint[] {
+  const rotations = rotationCache.get(fingerprint) ?? [fingerprint];
+  while (rotations.length < 4) rotations.push(rotateFingerprint(rotations[rotations.length - 1]));
+  rotationCache.set(fingerprint, rotations);
+  return rotations;
+}
+
+function rotateFingerprint({ colors, handMask, strokes, isPartial }: Fingerprint): Fingerprint {
   return {
     colors: rotateGrid(colors, COLOR_GRID_LENGTH),
     handMask: rotateGrid(handMask, COLOR_GRID_LENGTH),
     strokes: rotateGrid(strokes, STROKE_GRID_LENGTH),
+    isPartial,
   };
 }

@@ -5,13 +5,13 @@ import { getQuantile } from '../geometry/statistics';
 import type { MatImage } from '../types';
 
 /** The number of rows, and of columns, along which edges are measured. */
-const SCAN_LINE_COUNT = 12;
+const SCAN_LINE_COUNT = 8;
 /** An edge's contrast is measured up to this many pixels from its steepest step. */
 const EDGE_RADIUS = 6;
 /** Smaller steps and contrasts can be noise. */
 const MIN_STEP = 5;
 const MIN_CONTRAST = 30;
-const MIN_EDGE_COUNT = 8;
+const MIN_EDGE_COUNT = 6;
 /** Only the sharpest edges count: soft paint has wide edges, but the paper's own edge does not. */
 const SHARPEST_EDGE_FRACTION = 0.15;
 /** In pixels. A focused edge is 1 to 2 pixels wide. */
@@ -34,6 +34,14 @@ function getPixelRange(coordinates: number[], length: number, stride: number): P
   };
 }
 
+function isSteepestStep(steps: number[], index: number): boolean {
+  'worklet';
+  for (let offset = 1; offset <= EDGE_RADIUS; offset++) {
+    if (steps[index - offset] >= steps[index] || steps[index + offset] > steps[index]) return false;
+  }
+  return true;
+}
+
 /** An edge's width is its contrast divided by its steepest step, so a faint edge can be sharp. */
 function measureEdgeWidths(values: number[]): number[] {
   'worklet';
@@ -41,8 +49,7 @@ function measureEdgeWidths(values: number[]): number[] {
   const widths: number[] = [];
   for (let index = EDGE_RADIUS; index < steps.length - EDGE_RADIUS; index++) {
     const step = steps[index];
-    if (step < MIN_STEP || step <= steps[index - 1] || step < steps[index + 1]) continue;
-    if (step < Math.max(...steps.slice(index - EDGE_RADIUS, index + EDGE_RADIUS + 1))) continue;
+    if (step < MIN_STEP || !isSteepestStep(steps, index)) continue;
 
     const nearValues = values.slice(index - EDGE_RADIUS, index + EDGE_RADIUS + 2);
     const contrast = Math.max(...nearValues) - Math.min(...nearValues);
