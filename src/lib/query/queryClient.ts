@@ -9,6 +9,7 @@ declare module '@tanstack/react-query' {
 }
 
 // Queries that resolve together then render in one commit. The default timer gives each its own.
+// docs/performance.md has the measurement.
 notifyManager.setScheduler((notifyObservers) => queueMicrotask(notifyObservers));
 
 interface QueryClientOptions {

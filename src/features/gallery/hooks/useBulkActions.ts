@@ -13,7 +13,6 @@ import {
   setLightMode,
 } from '../services/bulkActions';
 import { type BulkEdit, useBulkEdit } from './useBulkEdit';
-import { useReturnToOpenPage } from './useGalleryRoute';
 import type { Selection } from './useSelection';
 
 interface BulkActions {
@@ -34,8 +33,7 @@ export function useBulkActions(
 ): BulkActions {
   const services = useServices();
   const { mutate, isPending } = useBulkEdit();
-  const returnToOpenPage = useReturnToOpenPage();
-  const deleteDrawings = useDeleteDrawings(returnToOpenPage);
+  const deleteDrawings = useDeleteDrawings();
 
   function editAndDeselect(edit: BulkEdit): void {
     mutate(edit, { onSuccess: clearSelection });
@@ -66,7 +64,6 @@ export function useBulkActions(
       editAndDeselect({
         applyEdit: () => moveDrawingsToArtist(services, selectedIds, id),
         formatMessage: (count) => galleryStrings.formatMoved(count, name),
-        onUndone: returnToOpenPage,
       }),
     rotateSelection: () =>
       mutate({

@@ -13,7 +13,6 @@ export interface BulkEdit {
   formatMessage: (changeCount: number) => string;
   /** Shown, without Undo, if `applyEdit` changed no drawing. */
   unchangedMessage?: string;
-  onUndone?: (ids: string[]) => void;
 }
 
 /** Every change to several drawings runs through this mutation, which offers Undo for it. */
@@ -23,13 +22,10 @@ export function useBulkEdit(): UseMutationResult<DrawingChange[], Error, BulkEdi
   return useMutation({
     mutationKey: galleryQueryKeys.bulkWrite,
     mutationFn: ({ applyEdit }) => applyEdit(),
-    onSuccess(changes, { formatMessage, unchangedMessage = galleryStrings.unchanged, onUndone }) {
+    onSuccess(changes, { formatMessage, unchangedMessage = galleryStrings.unchanged }) {
       if (changes.length === 0) return showToast(unchangedMessage);
       services.system.playHaptic('success');
-      offerUndo(services, formatMessage(changes.length), async () => {
-        await undoChanges(services, changes);
-        onUndone?.(changes.map(({ id }) => id));
-      });
+      offerUndo(services, formatMessage(changes.length), () => undoChanges(services, changes));
     },
   });
 }

@@ -1,5 +1,4 @@
-import { useLocalSearchParams, useNavigation } from 'expo-router';
-import { CommonActions } from 'expo-router/react-navigation';
+import { useLocalSearchParams } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { createStore } from 'zustand/vanilla';
 
@@ -51,19 +50,4 @@ export function useGalleryRoute(artistId: string): GalleryRoute {
 function getInitialQuery(artistId: string, month = ''): GalleryQuery {
   if (MONTH_PATTERN.test(month)) return { ...ALL_DRAWINGS_QUERY, dates: { kind: 'month', month } };
   return suspendedQueryStore.getState()[artistId] ?? ALL_DRAWINGS_QUERY;
-}
-
-/**
- * The Sketchbook leaves a page that is deleted or moved. The returned function turns it back,
- * without navigating, if that page is among `returnedIds`.
- */
-export function useReturnToOpenPage(): (returnedIds: string[]) => void {
-  const navigation = useNavigation();
-  const { drawingId } = useLocalSearchParams<GalleryParams>();
-
-  return (returnedIds) => {
-    const sketchbookRoute = navigation.getState()?.routes.find(({ name }) => name === 'index');
-    if (!sketchbookRoute || !drawingId || !returnedIds.includes(drawingId)) return;
-    navigation.dispatch({ ...CommonActions.setParams({ drawingId }), source: sketchbookRoute.key });
-  };
 }
