@@ -11,5 +11,5 @@ export const lightStrings = {
   applying: 'Changing the light',
   formatUseMode: (label: string) => `Use “${label}”`,
   formatApplyTo: (count: number) => `Apply to ${formatCount(count, 'drawing')}`,
-  formatApplied: (count: number) => `Changed the light on ${formatCount(count, 'drawing')}`,
+  formatApplied: (count: number) => `Changed the light on ${formatCount(count, 'drawing')}.`,
 };

@@ -2,6 +2,7 @@ import { CV_8U, INTER_LINEAR, type Mat, type OpenCv } from '@/lib/services/openC
 
 import { createEmptyMat, resizeMat } from '../imaging/matOperations';
 import type { MatImage } from '../types';
+import { assessPaper } from './assessPaper';
 import { calculateGain, type LightOptions } from './calculateGain';
 import { createGrid } from './createGrid';
 import { findPaper } from './findPaper';
@@ -32,6 +33,8 @@ export function correctLight(openCv: OpenCv, page: MatImage, options: LightOptio
   'worklet';
   const grid = createGrid(openCv, page);
   const paper = findPaper(openCv, grid);
-  const gain = calculateGain(openCv, grid, paper, options);
+  const assessment = assessPaper(openCv, grid, paper, options.isKnownPaper);
+  if (assessment.isCleanScan) return;
+  const gain = calculateGain(openCv, grid, paper, assessment, options);
   if (gain) applyGain(openCv, page, gain);
 }

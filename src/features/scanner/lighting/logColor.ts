@@ -25,12 +25,17 @@ export const TO_OPPONENT: Color[] = [
 // The casts that white paper has in phone photos. Whiteness fades to 0 over the margin beyond them.
 const CAST_WARMTH = { min: -0.56, max: 0.76, margin: 0.06 };
 const CAST_TINT = { min: -0.23, max: 0.09, margin: 0.025 };
-const HIGHLIGHT_QUANTILE = 0.98;
+export const HIGHLIGHT_QUANTILE = 0.98;
 
-/** Returns 0 at `start`, 1 at `end`, and the nearer of those outside that range. */
-export function getRampValue(value: number, start: number, end: number): number {
+/** A soft threshold, whose value changes linearly from 0 to 1. */
+export interface Ramp {
+  zeroAt: number;
+  oneAt: number;
+}
+
+export function getRampValue(value: number, { zeroAt, oneAt }: Ramp): number {
   'worklet';
-  return Math.min(Math.max((value - start) / (end - start), 0), 1);
+  return Math.min(Math.max((value - zeroAt) / (oneAt - zeroAt), 0), 1);
 }
 
 export function getLightness(color: Color): number {
@@ -43,7 +48,7 @@ export function getWhiteness(color: Color): number {
   'worklet';
   const [, warmth, tint] = TO_OPPONENT.map((weights) => getDotProduct(weights, color));
   const scoreRange = (value: number, { min, max, margin }: typeof CAST_TINT): number =>
-    getRampValue(Math.max(min - value, value - max), margin, 0);
+    getRampValue(Math.max(min - value, value - max), { zeroAt: margin, oneAt: 0 });
   return Math.min(scoreRange(warmth, CAST_WARMTH), scoreRange(tint, CAST_TINT));
 }
 

@@ -1,0 +1,65 @@
+import type { OpenCv } from '@/lib/services/openCv';
+
+import { getQuantile } from '../geometry/statistics';
+import { type Grid, readColors } from './createGrid';
+import type { Paper } from './findPaper';
+import {
+  getLightness,
+  getRampValue,
+  getWhiteness,
+  HIGHLIGHT_QUANTILE,
+  type Ramp,
+} from './logColor';
+
+/** A little white is enough to measure the light. A colored area must be large to be the paper. */
+const SMALL_COVERAGE: Ramp = { zeroAt: 0.005, oneAt: 0.04 };
+const LARGE_COVERAGE: Ramp = { zeroAt: 0.15, oneAt: 0.35 };
+/** Black paper reflects too little to measure the light. */
+const MEASURABLE_LIGHTNESS: Ramp = { zeroAt: -3, oneAt: -2.5 };
+/** Neutral paper that is much darker than what is drawn on it is gray. */
+const WHITE_LIGHTNESS_DEFICIT: Ramp = { zeroAt: 0.8, oneAt: 0.5 };
+/** The lightness of paper varies less than this in a scan, and more in a photo. */
+const MAX_SCAN_UNEVENNESS = 0.04;
+/** A scanner renders white and cream paper with a channel at least this bright. */
+const MIN_SCANNED_WHITE = Math.log(0.88);
+
+/** How far the correction can rely on a `Paper`. Each confidence is from 0 to 1. */
+export interface Assessment {
+  /** That it is bare paper and not paint, so that its unevenness is light. */
+  paperConfidence: number;
+  /** That it is white paper, so that all of its color is a cast. */
+  whiteConfidence: number;
+  isCleanScan: boolean;
+}
+
+function isEvenlyLit(openCv: OpenCv, paper: Paper): boolean {
+  'worklet';
+  const lightnesses = readColors(openCv, paper.blankPage, paper.sampleIndices).map(getLightness);
+  return getQuantile(lightnesses, 0.95) - getQuantile(lightnesses, 0.05) < MAX_SCAN_UNEVENNESS;
+}
+
+export function assessPaper(
+  openCv: OpenCv,
+  grid: Grid,
+  paper: Paper,
+  isKnownPaper: boolean,
+): Assessment {
+  'worklet';
+  const lightness = getLightness(paper.color);
+  const pageLightnesses = readColors(openCv, grid.colors, grid.sampleIndices).map(getLightness);
+  const deficit = getQuantile(pageLightnesses, HIGHLIGHT_QUANTILE) - lightness;
+  const whiteScore = getWhiteness(paper.color) * getRampValue(deficit, WHITE_LIGHTNESS_DEFICIT);
+  const lightnessScore = getRampValue(lightness, MEASURABLE_LIGHTNESS);
+  const smallAreaScore = lightnessScore * getRampValue(paper.coverage, SMALL_COVERAGE);
+  const largeAreaScore = lightnessScore * getRampValue(paper.coverage, LARGE_COVERAGE);
+
+  // Without known paper, a small white area is any object and a large colored one is the table.
+  const whiteConfidence = whiteScore * (isKnownPaper ? smallAreaScore : largeAreaScore);
+  const isDullWhite = whiteConfidence > 0 && Math.max(...paper.color) < MIN_SCANNED_WHITE;
+  return {
+    paperConfidence: Math.max(whiteConfidence, isKnownPaper ? largeAreaScore : 0),
+    whiteConfidence,
+    isCleanScan:
+      paper.coverage > LARGE_COVERAGE.oneAt && !isDullWhite && isEvenlyLit(openCv, paper),
+  };
+}
