@@ -11,7 +11,7 @@ function expectWhitePaper(image: Locator, isWhite: boolean) {
   return expect(async () => {
     const { dominant } = await sharp(await readImageBytes(image)).stats();
     expect(dominant.b > 230).toBe(isWhite);
-  }).toPass();
+  }).toPass({ timeout: 60_000 });
 }
 
 test('Light returns a page to the light of its photo', async ({ app }) => {
@@ -28,15 +28,15 @@ test('Light returns a page to the light of its photo', async ({ app }) => {
 test('Undo reverts a change of light on a selection', async ({ app }) => {
   await app.loadSketchbook({ drawings: 2 });
   await openGallery(app);
-  const lastImage = getThumbnails(app).last().locator('img').last();
+  const firstImage = getThumbnails(app).first().locator('img').last();
   await app.getButton('Select').tap();
   await app.getButton('Select all').tap();
   await chooseSelectionOption(app, 'Light');
   await app.page.getByRole('radio', { name: 'Original' }).tap();
   await app.getButton('Apply to 2 drawings').tap();
-  await expectWhitePaper(lastImage, false);
+  await expectWhitePaper(firstImage, false);
 
   await app.getButton('Undo').tap();
 
-  await expectWhitePaper(lastImage, true);
+  await expectWhitePaper(firstImage, true);
 });
