@@ -28,6 +28,7 @@ test('sync statuses', async ({ app, saveScreenshot }) => {
   await getSyncToggle(app).tap();
   await saveStatusScreenshot('quota-exceeded', /^Your iCloud storage is full/);
   await app.setControl('iCloud condition', 'slow');
+  await app.getButton('Retry').tap();
   await saveStatusScreenshot('syncing', 'Syncing…');
   await app.setControl('iCloud condition', 'normal');
   await saveStatusScreenshot('up-to-date', 'Up to date');
@@ -38,6 +39,10 @@ test('sync statuses', async ({ app, saveScreenshot }) => {
   await saveStatusScreenshot('zone-deleted', /^Your sketchbook was removed/);
   await app.setControl('iCloud account', 'signedOut');
   await saveStatusScreenshot('signed-out', 'Signed out of iCloud');
+  await app.getButton('Back').tap();
+  await expect(getCurrentPage(app)).toBeVisible();
+  await saveScreenshot('sync-notice');
+  await openMenuItem(app, 'Settings');
   await app.setControl('iCloud account', 'secondary');
   await saveStatusScreenshot('account-changed', /^This device now uses/);
   await app.getButton('Sync with this account').tap();

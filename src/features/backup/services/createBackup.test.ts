@@ -137,7 +137,11 @@ test('leaves no file when cancelled', async () => {
 
 test('leaves no file when the destination is full', async () => {
   const { source } = await createBackupSource();
-  jest.spyOn(source.files, 'copyFile').mockRejectedValue(new StorageFullError());
+  const { exportFile } = source.directoryPicker;
+  jest
+    .spyOn(source.directoryPicker, 'exportFile')
+    .mockImplementationOnce(exportFile)
+    .mockRejectedValue(new StorageFullError());
 
   await expect(createBackup(source, PICKED_URI, NOOP_TASK_CONTROL)).rejects.toThrow(
     StorageFullError,

@@ -112,10 +112,15 @@ describe('an intact backup', () => {
 
   test('continues when sync downloads the file that it is copying', async () => {
     const { target, backupUri } = await prepareBackupRestore();
-    const { copyFile, getDocumentUri } = target.files;
-    jest.spyOn(target.files, 'copyFile').mockImplementationOnce(async (sourceUri, stagedUri) => {
-      await copyFile(`${backupUri}/avatars/mia.jpg`, getDocumentUri('avatars/mia.jpg'));
-      await copyFile(sourceUri, stagedUri);
+    const avatarUri = `${backupUri}/avatars/mia.jpg`;
+    const { importFile } = target.directoryPicker;
+    let readCount = 0;
+    jest.spyOn(target.directoryPicker, 'importFile').mockImplementation(async (uri, stagedUri) => {
+      // The first read verifies the file, and the second copies it.
+      if (uri === avatarUri && ++readCount === 2) {
+        await importFile(uri, target.files.getDocumentUri('avatars/mia.jpg'));
+      }
+      return importFile(uri, stagedUri);
     });
 
     await runRestoreBackupFlow(target);
@@ -126,7 +131,7 @@ describe('an intact backup', () => {
 
   test('saves no record whose file could not be copied', async () => {
     const { target } = await prepareBackupRestore();
-    jest.spyOn(target.files, 'copyFile').mockRejectedValue(new StorageFullError());
+    jest.spyOn(target.files, 'moveFile').mockRejectedValue(new StorageFullError());
 
     await runRestoreBackupFlow(target);
 
