@@ -1,15 +1,25 @@
 import { Portal } from '@gorhom/portal';
-import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
-import { Keyboard } from 'react-native';
+import {
+  type ReactElement,
+  type ReactNode,
+  type RefObject,
+  useEffect,
+  useEffectEvent,
+  useState,
+} from 'react';
+import { Keyboard, type View } from 'react-native';
 
-import { registerOpenSheet } from '@/shared/feedback/toast';
+import { registerOpenSheet } from '@/shared/feedback/openSheets';
 import { ColorsContext, useColors } from '@/shared/theme/useColors';
 
+import { PopoverPanel } from './PopoverPanel';
 import { SheetPanel } from './SheetPanel';
 
 interface BottomSheetProps {
   isOpen: boolean;
   title?: string;
+  /** Presents the sheet as a popover at this view. */
+  anchorRef?: RefObject<View | null>;
   /** Leaves vertical drags on the content to the content, such as the wheels of a date picker. */
   hasDraggableContent?: boolean;
   /** Called for a drag down or a tap outside. Without it, the user cannot dismiss the sheet. */
@@ -22,6 +32,7 @@ interface BottomSheetProps {
 
 export function BottomSheet({
   isOpen,
+  anchorRef,
   onClosed,
   ...panelProps
 }: BottomSheetProps): ReactElement | null {
@@ -29,10 +40,12 @@ export function BottomSheet({
   const [isMounted, setIsMounted] = useState(isOpen);
   if (isOpen && !isMounted) setIsMounted(true);
 
+  const handleDismiss = useEffectEvent(() => panelProps.onDismiss?.());
+
   useEffect(() => {
     if (!isOpen) return;
     Keyboard.dismiss();
-    return registerOpenSheet();
+    return registerOpenSheet(() => handleDismiss());
   }, [isOpen]);
 
   function handleClosed(): void {
@@ -45,7 +58,16 @@ export function BottomSheet({
   return (
     <Portal>
       <ColorsContext value={colors}>
-        <SheetPanel isOpen={isOpen} onClosed={handleClosed} {...panelProps} />
+        {anchorRef ? (
+          <PopoverPanel
+            anchorRef={anchorRef}
+            isOpen={isOpen}
+            onClosed={handleClosed}
+            {...panelProps}
+          />
+        ) : (
+          <SheetPanel isOpen={isOpen} onClosed={handleClosed} {...panelProps} />
+        )}
       </ColorsContext>
     </Portal>
   );

@@ -2,6 +2,8 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ToastSlot } from '@/shared/feedback/ToastSlot';
+import { useKeyboardHeight } from '@/shared/hooks/useKeyboardHeight';
 import { commonStrings } from '@/shared/strings/common';
 import { maxFontScales, sizes, spacing } from '@/shared/theme/tokens';
 import { navigateBack } from '@/shared/utils/navigation';
@@ -24,25 +26,30 @@ export function NavigationHeader({
   trailing,
   children,
 }: NavigationHeaderProps): ReactElement {
+  const isKeyboardVisible = useKeyboardHeight() > 0;
   const sideStyle = [styles.side, title !== undefined && styles.titleSide];
 
   return (
-    <View style={styles.header}>
-      <View style={sideStyle}>{leading === undefined ? <BackButton /> : leading}</View>
-      {title !== undefined && (
-        <AppText
-          role="heading"
-          variant="heading"
-          numberOfLines={1}
-          maxFontSizeMultiplier={maxFontScales.bar}
-          style={styles.title}
-        >
-          {title}
-        </AppText>
-      )}
-      {children}
-      <View style={[sideStyle, styles.trailing]}>{trailing}</View>
-    </View>
+    <>
+      <View style={styles.header}>
+        <View style={sideStyle}>{leading === undefined ? <BackButton /> : leading}</View>
+        {title !== undefined && (
+          <AppText
+            role="heading"
+            variant="heading"
+            numberOfLines={1}
+            maxFontSizeMultiplier={maxFontScales.bar}
+            style={styles.title}
+          >
+            {title}
+          </AppText>
+        )}
+        {children}
+        <View style={[sideStyle, styles.trailing]}>{trailing}</View>
+      </View>
+      {/* The keyboard hides the slots at the bottom of the screen. */}
+      {isKeyboardVisible && <ToastSlot />}
+    </>
   );
 }
 

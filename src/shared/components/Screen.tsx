@@ -4,6 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { ToastSlot } from '@/shared/feedback/ToastSlot';
 import { viewerColors } from '@/shared/theme/tokens';
 import { ColorsContext, useColors } from '@/shared/theme/useColors';
 
@@ -39,7 +40,10 @@ export function Screen({
       ]}
     >
       {isFocused && <StatusBar style={appearance === 'viewer' ? 'light' : 'auto'} />}
-      <ColorsContext value={colors}>{children}</ColorsContext>
+      <ColorsContext value={colors}>
+        {children}
+        <ToastSlot priority="fallback" style={!hasBottomInset && { marginBottom: insets.bottom }} />
+      </ColorsContext>
     </View>
   );
 }

@@ -1,29 +1,23 @@
-import { type ReactElement, type ReactNode, useEffect, useEffectEvent, useRef } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, {
-  clamp,
-  Easing,
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated, { clamp, useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { useServices } from '@/lib/services/context';
+import { ToastSlot } from '@/shared/feedback/ToastSlot';
 import { useLayoutSize } from '@/shared/hooks/useLayoutSize';
+import { PANEL_TIMING, usePanelTransition } from '@/shared/hooks/usePanelTransition';
 import { commonStrings } from '@/shared/strings/common';
 import { createThemedStyles } from '@/shared/theme/createThemedStyles';
 import { radii, sizes, spacing } from '@/shared/theme/tokens';
 
 import { AppText } from './AppText';
 
-const SLIDE_TIMING = { duration: 240, easing: Easing.out(Easing.cubic) };
 const DISMISS_DISTANCE = 80;
 const DISMISS_VELOCITY = 800;
 
-interface SheetPanelProps {
+export interface PanelProps {
   isOpen: boolean;
   title?: string;
   hasDraggableContent?: boolean;
@@ -40,30 +34,16 @@ export function SheetPanel({
   onDismiss,
   onClosed,
   children,
-}: SheetPanelProps): ReactElement {
+}: PanelProps): ReactElement {
   const styles = useStyles();
-  const { system } = useServices();
-  const panelRef = useRef<View>(null);
   const insets = useSafeAreaInsets();
-  const maxHeight = useWindowDimensions().height - insets.top - spacing.lg;
-  const [panelSize, handleLayout] = useLayoutSize();
-  const panelHeight = panelSize?.height ?? maxHeight;
-  const isScrollable = Math.ceil(panelHeight) >= Math.floor(maxHeight);
-  const openFraction = useSharedValue(0);
-
-  const handleSlideEnd = useEffectEvent((hasOpened: boolean) => {
-    if (!hasOpened) onClosed();
-    else if (panelRef.current) system.moveAccessibilityFocus(panelRef.current);
-  });
-
-  useEffect(() => {
-    const notifySlideEnd = (): void => handleSlideEnd(isOpen);
-    openFraction.set(
-      withTiming(isOpen ? 1 : 0, SLIDE_TIMING, (isFinished) => {
-        if (isFinished) scheduleOnRN(notifySlideEnd);
-      }),
-    );
-  }, [isOpen, openFraction]);
+  const { panelRef, openFraction } = usePanelTransition(isOpen, onClosed);
+  const windowHeight = useWindowDimensions().height;
+  const [panelSize, handlePanelLayout] = useLayoutSize();
+  const [viewportSize, handleViewportLayout] = useLayoutSize();
+  const [contentHeight, setContentHeight] = useState(0);
+  const panelHeight = panelSize?.height ?? windowHeight;
+  const isScrollable = viewportSize !== null && contentHeight > Math.ceil(viewportSize.height);
 
   const dragGesture = Gesture.Pan()
     .enabled(isOpen && onDismiss !== undefined)
@@ -77,7 +57,7 @@ export function SheetPanel({
       const isDismissal =
         event.translationY > DISMISS_DISTANCE || event.velocityY > DISMISS_VELOCITY;
       if (isDismissal && onDismiss) scheduleOnRN(onDismiss);
-      else openFraction.set(withTiming(1, SLIDE_TIMING));
+      else openFraction.set(withTiming(1, PANEL_TIMING));
     });
 
   const backdropStyle = useAnimatedStyle(() => ({ opacity: openFraction.get() }));
@@ -86,7 +66,11 @@ export function SheetPanel({
   }));
 
   return (
-    <View accessibilityViewIsModal onAccessibilityEscape={onDismiss} style={styles.container}>
+    <View
+      accessibilityViewIsModal
+      onAccessibilityEscape={onDismiss}
+      style={[styles.container, { paddingTop: insets.top + spacing.lg }]}
+    >
       <Animated.View style={[styles.backdrop, backdropStyle]}>
         {onDismiss && (
           <Pressable
@@ -97,21 +81,27 @@ export function SheetPanel({
           />
         )}
       </Animated.View>
+      {isOpen && <ToastSlot priority="sheet" />}
       <GestureDetector gesture={dragGesture}>
         <Animated.View
           ref={panelRef}
           role="dialog"
           aria-label={title}
-          onLayout={handleLayout}
+          onLayout={handlePanelLayout}
           style={[
             styles.panel,
             !isOpen && styles.closing,
-            { maxHeight, paddingBottom: Math.max(insets.bottom, spacing.md) },
+            { paddingBottom: Math.max(insets.bottom, spacing.md) },
             slideStyle,
           ]}
         >
           <View style={[styles.handle, !onDismiss && styles.hidden]} />
-          <ScrollView scrollEnabled={isScrollable} contentContainerStyle={styles.content}>
+          <ScrollView
+            scrollEnabled={isScrollable}
+            onLayout={handleViewportLayout}
+            onContentSizeChange={(_width, height) => setContentHeight(height)}
+            contentContainerStyle={styles.content}
+          >
             {title !== undefined && (
               <AppText role="heading" variant="heading" style={styles.title}>
                 {title}
@@ -135,6 +125,7 @@ const useStyles = createThemedStyles((colors) => ({
   },
   backdrop: { position: 'absolute', inset: 0, backgroundColor: colors.backdrop },
   panel: {
+    flexShrink: 1,
     width: '100%',
     maxWidth: sizes.maxContentWidth,
     borderTopLeftRadius: radii.lg,

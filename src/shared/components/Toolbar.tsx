@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { ToastSlot } from '@/shared/feedback/ToastSlot';
 import { createThemedStyles } from '@/shared/theme/createThemedStyles';
 import { type ColorName, maxFontScales, sizes, spacing } from '@/shared/theme/tokens';
 
@@ -13,14 +14,17 @@ interface ToolbarProps {
   children: ReactNode;
 }
 
-/** A row of `ToolbarButton`s at the bottom of a screen. */
+/** A row of `ToolbarButton`s at the bottom of a screen. A toast appears above it. */
 export function Toolbar({ children }: ToolbarProps): ReactElement {
   const styles = useStyles();
 
   return (
-    <View style={styles.toolbar}>
-      <View style={styles.row}>{children}</View>
-    </View>
+    <>
+      <ToastSlot />
+      <View style={styles.toolbar}>
+        <View style={styles.row}>{children}</View>
+      </View>
+    </>
   );
 }
 

@@ -5,17 +5,12 @@ interface ToastAction {
   onPress: () => void;
 }
 
-interface Toast {
+export interface Toast {
   message: string;
   action?: ToastAction;
 }
 
-interface ToastState {
-  toast: Toast | null;
-  openSheetCount: number;
-}
-
-export const toastStore = createStore<ToastState>(() => ({ toast: null, openSheetCount: 0 }));
+export const toastStore = createStore<{ toast: Toast | null }>(() => ({ toast: null }));
 
 /** Shows `message` in place of any current toast. */
 export function showToast(message: string, action?: ToastAction): void {
@@ -24,13 +19,4 @@ export function showToast(message: string, action?: ToastAction): void {
 
 export function dismissToast(): void {
   toastStore.setState({ toast: null });
-}
-
-/**
- * Keeps toasts off a bottom sheet's controls: dismisses the current toast, and moves later ones to
- * the top of the screen until the returned function is called.
- */
-export function registerOpenSheet(): () => void {
-  toastStore.setState((state) => ({ toast: null, openSheetCount: state.openSheetCount + 1 }));
-  return () => toastStore.setState((state) => ({ openSheetCount: state.openSheetCount - 1 }));
 }

@@ -39,6 +39,15 @@ export const darkColors: Colors = {
   backdrop: 'rgba(0, 0, 0, 0.6)',
 };
 
+/** A sketchbook page in the dark appearance. It is warm, so that it reads as paper. */
+export const darkPageColors: Colors = {
+  ...darkColors,
+  surface: '#3B3834',
+  surfaceInset: '#4C4842',
+  textSecondary: '#CBC4B9',
+  separator: '#55504A',
+};
+
 /** Capture, Re-crop and zoom, in both system appearances. */
 export const viewerColors: Colors = { ...darkColors, background: '#171E27' };
 
@@ -55,6 +64,9 @@ export const avatarColors = {
   gold: '#B07D12',
 };
 
+/** The sketchbooks' covers, in the order of their artists. */
+export const coverColors = ['#E2926B', '#7FA6C6', '#9BB58B', '#D9A0B8', '#E3BC62', '#A79BCB'];
+
 export const spacing = { xs: 4, sm: 8, md: 16, lg: 24, xl: 40 };
 
 export const radii = { sm: 10, md: 14, lg: 20, full: 999 };
@@ -69,12 +81,16 @@ export const sizes = {
   smallIcon: 18,
   /** The widest column of text and controls on an iPad. */
   maxContentWidth: 560,
+  /** From this window width, a menu opens at its button. */
+  minPopoverWindowWidth: 600,
 };
 
 export const typography = {
   display: { fontSize: 28, lineHeight: 34, fontWeight: '700', letterSpacing: -0.6 },
   title: { fontSize: 24, lineHeight: 30, fontWeight: '700', letterSpacing: -0.5 },
   heading: { fontSize: 20, lineHeight: 26, fontWeight: '700', letterSpacing: -0.4 },
+  largeStory: { fontSize: 22, lineHeight: 32, fontWeight: '400', letterSpacing: 0 },
+  story: { fontSize: 17, lineHeight: 26, fontWeight: '400', letterSpacing: 0 },
   body: { fontSize: 17, lineHeight: 24, fontWeight: '400', letterSpacing: -0.2 },
   label: { fontSize: 15, lineHeight: 21, fontWeight: '400', letterSpacing: -0.1 },
   caption: { fontSize: 13, lineHeight: 18, fontWeight: '400', letterSpacing: 0 },

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import Lock from 'lucide-react-native/icons/lock';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { setActiveArtist, useArtists } from '@/features/artists';
 import {
@@ -14,15 +14,16 @@ import {
   useAccessGuard,
 } from '@/features/premium';
 import { useServices } from '@/lib/services/context';
+import { AppText } from '@/shared/components/AppText';
 import { BottomSheet } from '@/shared/components/BottomSheet';
 import { Icon } from '@/shared/components/Icon';
-import { ListItem } from '@/shared/components/ListItem';
 import { artistStrings } from '@/shared/strings/artists';
 import { sketchbookStrings } from '@/shared/strings/sketchbook';
 import { createThemedStyles } from '@/shared/theme/createThemedStyles';
-import { radii, sizes } from '@/shared/theme/tokens';
+import { coverColors, maxFontScales, sizes, spacing } from '@/shared/theme/tokens';
 
-import { ArtistRow, AVATAR_SIZE } from './ArtistRow';
+import { COVER_SHAPE } from './BookCover';
+import { ShelfItem } from './ShelfItem';
 
 interface ArtistSwitcherSheetProps {
   isOpen: boolean;
@@ -36,6 +37,8 @@ export function ArtistSwitcherSheet({
   onClose,
 }: ArtistSwitcherSheetProps): ReactElement | null {
   const styles = useStyles();
+  const hasThreeColumns = useWindowDimensions().width >= sizes.maxContentWidth;
+  const cellStyle = [styles.cell, hasThreeColumns && styles.narrowCell];
   const services = useServices();
   const artists = useArtists();
   const access = useAccess();
@@ -62,44 +65,56 @@ export function ArtistSwitcherSheet({
 
   if (!artists || !access) return null;
 
+  const isAddLocked = !canAddArtist(access);
+
   return (
-    <BottomSheet isOpen={isOpen} title={sketchbookStrings.artists} onDismiss={onClose}>
-      {artists.map((artist) => (
-        <ArtistRow
-          key={artist.id}
-          artist={artist}
-          isActive={artist.id === activeArtistId}
-          isReadOnly={!canEditArtist(access, artist.id)}
-          onSelect={() => selectArtist(artist.id)}
-          onEdit={() => openEditArtist(artist.id)}
-        />
-      ))}
-      <ListItem
-        title={artistStrings.addArtist}
-        subtitle={canAddArtist(access) ? undefined : sketchbookStrings.addArtistLocked}
-        leading={
-          <View style={styles.addIcon}>
-            <Icon icon={Plus} />
+    <BottomSheet isOpen={isOpen} title={sketchbookStrings.switcherTitle} onDismiss={onClose}>
+      <View style={styles.shelf}>
+        {artists.map((artist, index) => (
+          <View key={artist.id} style={cellStyle}>
+            <ShelfItem
+              artist={artist}
+              coverColor={coverColors[index % coverColors.length]}
+              isActive={artist.id === activeArtistId}
+              isReadOnly={!canEditArtist(access, artist.id)}
+              onSelect={() => selectArtist(artist.id)}
+              onEdit={() => openEditArtist(artist.id)}
+            />
           </View>
-        }
-        trailing={
-          !canAddArtist(access) && <Icon icon={Lock} size={sizes.smallIcon} color="textSecondary" />
-        }
-        hasSeparator={false}
-        onPress={openAddArtist}
-      />
+        ))}
+        <View style={cellStyle}>
+          <Touchable onPress={openAddArtist} style={styles.addButton}>
+            <Icon icon={isAddLocked ? Lock : Plus} />
+            <AppText weight="semibold" isCentered maxFontSizeMultiplier={maxFontScales.bar}>
+              {artistStrings.addArtist}
+            </AppText>
+            {isAddLocked && (
+              <AppText
+                variant="caption"
+                color="textSecondary"
+                isCentered
+                maxFontSizeMultiplier={maxFontScales.bar}
+              >
+                {sketchbookStrings.addArtistLocked}
+              </AppText>
+            )}
+          </Touchable>
+        </View>
+      </View>
     </BottomSheet>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  addIcon: {
-    width: AVATAR_SIZE,
-    height: AVATAR_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    marginVertical: 10,
-    borderRadius: radii.full,
-    backgroundColor: colors.surfaceInset,
+  shelf: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -spacing.sm },
+  cell: { width: '50%', paddingHorizontal: 14, paddingTop: 12 },
+  narrowCell: { width: '33.3%' },
+  addButton: {
+    ...COVER_SHAPE,
+    gap: spacing.sm,
+    padding: spacing.sm,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colors.controlBorder,
   },
 }));

@@ -1,51 +1,75 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useColorScheme, useWindowDimensions, View } from 'react-native';
 
 import { useLayoutSize } from '@/shared/hooks/useLayoutSize';
-import { shadows, sizes, spacing } from '@/shared/theme/tokens';
-import type { Size } from '@/shared/types/geometry';
+import { darkPageColors, lightColors, shadows, sizes, spacing } from '@/shared/theme/tokens';
+import { ColorsContext } from '@/shared/theme/useColors';
 
+import type { BookLayout, PageSide } from '../types';
+import { calculateBookLayout } from '../utils/bookLayout';
 import { PageSurface } from './PageSurface';
 import { SpiralBinding } from './SpiralBinding';
 
-/** The range of a page's width divided by its height. */
-const MIN_ASPECT_RATIO = 0.5;
-const MAX_ASPECT_RATIO = 0.8;
-const FOOTER_HEIGHT = 52;
+const FOOTER_HEIGHT = 58;
 
 interface BookFrameProps {
-  renderPages: (pageSize: Size) => ReactNode;
-  footer?: ReactNode;
+  renderPages: (layout: BookLayout) => ReactNode;
+  renderFooter?: (layout: BookLayout) => ReactNode;
 }
 
-/** Centers a spiral-bound book in the available space. */
-export function BookFrame({ renderPages, footer }: BookFrameProps): ReactElement {
-  const [availableSize, handleLayout] = useLayoutSize();
-  const pageSize = availableSize && calculatePageSize(availableSize);
+/** Fills the available space with an open spiral-bound book. */
+export function BookFrame({ renderPages, renderFooter }: BookFrameProps): ReactElement {
+  const pageColors = useColorScheme() === 'dark' ? darkPageColors : lightColors;
+  const windowSize = useWindowDimensions();
+  const [size, handleLayout] = useLayoutSize();
+  const layout =
+    size && calculateBookLayout(windowSize, { ...size, height: size.height - FOOTER_HEIGHT });
 
   return (
     <View onLayout={handleLayout} style={styles.container}>
-      {pageSize && (
-        <View style={styles.book}>
-          <View style={[styles.pages, pageSize]}>
-            <PageSurface style={styles.bottomPage} />
-            <PageSurface style={styles.middlePage} />
-            {renderPages(pageSize)}
-            <SpiralBinding height={pageSize.height} />
-          </View>
-          <View style={styles.footer}>{footer}</View>
+      {layout && (
+        <View style={[styles.book, { width: layout.pageSize.width * layout.sides.length }]}>
+          <ColorsContext value={pageColors}>
+            <View style={styles.pages}>
+              {layout.sides.map((side) => (
+                <View key={side} style={layout.pageSize}>
+                  <PageEdges side={side} />
+                </View>
+              ))}
+              <View style={styles.openPages}>{renderPages(layout)}</View>
+              <SpiralBinding layout={layout} />
+            </View>
+          </ColorsContext>
+          <View style={styles.footer}>{renderFooter?.(layout)}</View>
         </View>
       )}
     </View>
   );
 }
 
-function calculatePageSize(availableSize: Size): Size {
-  const maxHeight = availableSize.height - FOOTER_HEIGHT;
-  return {
-    width: Math.floor(Math.min(availableSize.width, maxHeight * MAX_ASPECT_RATIO)),
-    height: Math.floor(Math.min(maxHeight, availableSize.width / MIN_ASPECT_RATIO)),
-  };
+interface PageEdgesProps {
+  side: PageSide;
+}
+
+/** The pages under the open one, which give the book its thickness. */
+function PageEdges({ side }: PageEdgesProps): ReactElement {
+  const direction = side === 'right' ? 1 : -1;
+
+  return (
+    <>
+      <PageSurface
+        side={side}
+        style={{
+          transform: [{ translateX: 7 * direction }, { translateY: 5 }],
+          boxShadow: shadows.raised,
+        }}
+      />
+      <PageSurface
+        side={side}
+        style={{ transform: [{ translateX: 3.5 * direction }, { translateY: 2.5 }] }}
+      />
+    </>
+  );
 }
 
 const styles = StyleSheet.create({
@@ -58,8 +82,13 @@ const styles = StyleSheet.create({
   },
   book: { position: 'absolute', isolation: 'isolate' },
   // A turning page passes over the footer.
-  pages: { zIndex: 1 },
-  bottomPage: { transform: [{ translateX: 7 }, { translateY: 5 }], boxShadow: shadows.raised },
-  middlePage: { transform: [{ translateX: 3.5 }, { translateY: 2.5 }] },
-  footer: { height: FOOTER_HEIGHT, justifyContent: 'flex-end' },
+  pages: { flexDirection: 'row', zIndex: 1 },
+  openPages: { position: 'absolute', inset: 0, flexDirection: 'row', isolation: 'isolate' },
+  footer: {
+    height: FOOTER_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingTop: 10,
+  },
 });

@@ -1,31 +1,58 @@
-import { router } from 'expo-router';
+import Share from 'lucide-react-native/icons/share';
 import { type ReactElement, useRef, useState } from 'react';
 import { type GestureResponderEvent, Pressable, StyleSheet, View } from 'react-native';
 
-import { DrawingImage, getDisplayTitle, useDrawing } from '@/features/drawings';
+import {
+  DrawingImage,
+  FavoriteButton,
+  getDisplayTitle,
+  getImageSize,
+  useDrawing,
+} from '@/features/drawings';
+import { ListenButton } from '@/features/voice-notes';
+import type { Drawing } from '@/lib/database/schema/records';
+import { IconButton } from '@/shared/components/IconButton';
 import { useLayoutSize } from '@/shared/hooks/useLayoutSize';
+import { MIN_SWIPE_DISTANCE } from '@/shared/pager/Pager';
+import { commonStrings } from '@/shared/strings/common';
 import { sketchbookStrings } from '@/shared/strings/sketchbook';
-import { spacing } from '@/shared/theme/tokens';
+import { sizes, spacing } from '@/shared/theme/tokens';
+import type { Size } from '@/shared/types/geometry';
 import type { CalendarDate } from '@/shared/utils/calendarDate';
+import { fitSize } from '@/shared/utils/fitSize';
 
+import type { PageSide } from '../types';
 import { PageCaption } from './PageCaption';
-import { MIN_SWIPE_DISTANCE } from './Pager';
 
 /** Keeps the start of a swipe from showing the pressed appearance. */
 const PRESS_DELAY_MS = 90;
+const MARGIN_TO_WIDTH_RATIO = 0.045;
+const BINDING_MARGIN = 12;
+const FOOTER_HEIGHT = sizes.touchTarget + spacing.lg;
+/** A long story shrinks a tall drawing to this fraction of the height that they share. */
+const MIN_IMAGE_HEIGHT_FRACTION = 0.62;
 
 interface DrawingPageProps {
   drawingId: string;
   birthday: CalendarDate | null;
+  size: Size;
+  side: PageSide;
   resolution: 'full' | 'thumbnail';
-  isCurrent: boolean;
+  isOpen: boolean;
+  onPress: () => void;
+  onShare: (drawing: Drawing) => void;
 }
 
+/** Centers the drawing and its caption as one group, above the page's buttons. */
 export function DrawingPage({
   drawingId,
   birthday,
+  size,
+  side,
   resolution,
-  isCurrent,
+  isOpen,
+  onPress,
+  onShare,
 }: DrawingPageProps): ReactElement | null {
   const [imageBounds, handleImageLayout] = useLayoutSize();
   const pressStartX = useRef(0);
@@ -41,44 +68,64 @@ export function DrawingPage({
 
   function handlePress({ nativeEvent }: GestureResponderEvent): void {
     const isSwipe = Math.abs(nativeEvent.pageX - pressStartX.current) > MIN_SWIPE_DISTANCE;
-    if (!isSwipe) router.navigate(`/drawings/${drawingId}`);
+    if (!isSwipe) onPress();
   }
 
   if (!drawing) return null;
 
+  const margin = Math.round(size.width * MARGIN_TO_WIDTH_RATIO);
+  const bodySize = {
+    width: size.width - 2 * margin - BINDING_MARGIN,
+    height: size.height - margin - FOOTER_HEIGHT,
+  };
+  const maxImageHeight = fitSize(getImageSize(drawing), bodySize).height;
+  const minImageHeight = Math.min(maxImageHeight, bodySize.height * MIN_IMAGE_HEIGHT_FRACTION);
+
   return (
     <Pressable
-      testID={isCurrent && drawing.id === drawingId ? 'current-page' : undefined}
+      testID={isOpen && drawing.id === drawingId ? 'current-page' : undefined}
       accessible={false}
       unstable_pressDelay={PRESS_DELAY_MS}
       onPressIn={handlePressIn}
       onPress={handlePress}
-      style={styles.page}
+      style={[styles[side], { paddingTop: margin, paddingHorizontal: margin }]}
     >
       {({ pressed }) => (
         <>
-          <View
-            accessible
-            role="button"
-            aria-label={sketchbookStrings.formatOpenLabel(getDisplayTitle(drawing))}
-            onLayout={handleImageLayout}
-            style={styles.imageArea}
-          >
-            {imageBounds && (
-              <DrawingImage
-                drawing={drawing}
-                resolution={resolution}
-                bounds={imageBounds}
-                style={[styles.image, pressed && styles.pressedImage]}
-              />
-            )}
+          <View style={[styles.body, bodySize]}>
+            <View
+              accessible
+              role="button"
+              aria-label={sketchbookStrings.formatOpenLabel(getDisplayTitle(drawing))}
+              onLayout={handleImageLayout}
+              style={[styles.imageArea, { height: maxImageHeight }]}
+            >
+              {imageBounds && (
+                <DrawingImage
+                  drawing={drawing}
+                  resolution={resolution}
+                  bounds={imageBounds}
+                  style={[styles.image, pressed && styles.pressedImage]}
+                />
+              )}
+            </View>
+            <PageCaption
+              drawing={drawing}
+              birthday={birthday}
+              maxHeight={bodySize.height - minImageHeight - spacing.md}
+            />
           </View>
-          <PageCaption
-            key={drawing.id}
-            drawing={drawing}
-            birthday={birthday}
-            isCurrent={isCurrent}
-          />
+          <View key={drawing.id} style={styles.footer}>
+            <ListenButton drawing={drawing} isActive={isOpen} />
+            <IconButton
+              icon={Share}
+              label={commonStrings.share}
+              disabled={drawing.imagePath === null}
+              onPress={() => onShare(drawing)}
+              style={styles.shareButton}
+            />
+            <FavoriteButton drawing={drawing} />
+          </View>
         </>
       )}
     </Pressable>
@@ -86,8 +133,12 @@ export function DrawingPage({
 }
 
 const styles = StyleSheet.create({
-  page: { flex: 1, gap: spacing.md, marginLeft: 14, padding: '5%' },
-  imageArea: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  left: { marginRight: BINDING_MARGIN },
+  right: { marginLeft: BINDING_MARGIN },
+  body: { justifyContent: 'center', gap: spacing.md },
+  imageArea: { flexShrink: 1, alignItems: 'center', justifyContent: 'center' },
   image: { position: 'absolute' },
   pressedImage: { transform: [{ scale: 0.985 }] },
+  footer: { height: FOOTER_HEIGHT, flexDirection: 'row', alignItems: 'center', marginRight: -10 },
+  shareButton: { marginLeft: 'auto' },
 });

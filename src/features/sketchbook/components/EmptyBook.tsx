@@ -1,48 +1,59 @@
-import Camera from 'lucide-react-native/icons/camera';
-import Images from 'lucide-react-native/icons/images';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/shared/components/Button';
-import { CornerSun } from '@/shared/components/CornerSun';
-import { EmptyState } from '@/shared/components/EmptyState';
-import { useHasLargeText } from '@/shared/hooks/useHasLargeText';
-import { commonStrings } from '@/shared/strings/common';
+import { Avatar } from '@/features/artists';
+import type { Artist } from '@/lib/database/schema/records';
+import { AppText } from '@/shared/components/AppText';
 import { sketchbookStrings } from '@/shared/strings/sketchbook';
+import { spacing } from '@/shared/theme/tokens';
 
+import { BlankPage } from './BlankPage';
 import { BookFrame } from './BookFrame';
 import { PageSurface } from './PageSurface';
 
-const SUN_TO_PAGE_HEIGHT_RATIO = 0.22;
-
 interface EmptyBookProps {
-  artistName: string;
+  artist: Artist;
   onCapture: () => void;
   onImport: () => void;
 }
 
-export function EmptyBook({ artistName, onCapture, onImport }: EmptyBookProps): ReactElement {
-  // Large text fills the page, and would be unreadable over the sun.
-  const hasLargeText = useHasLargeText();
-
+export function EmptyBook({ artist, onCapture, onImport }: EmptyBookProps): ReactElement {
   return (
     <BookFrame
-      renderPages={({ height }) => (
-        <PageSurface>
-          {!hasLargeText && <CornerSun size={height * SUN_TO_PAGE_HEIGHT_RATIO} />}
-          <EmptyState
-            title={sketchbookStrings.emptyTitle}
-            message={sketchbookStrings.formatEmptyMessage(artistName)}
-          >
-            <Button icon={Camera} label={sketchbookStrings.capture} onPress={onCapture} />
-            <Button
-              variant="outlined"
-              icon={Images}
-              label={commonStrings.import}
-              onPress={onImport}
-            />
-          </EmptyState>
-        </PageSurface>
-      )}
+      renderPages={({ pageSize, sides }) =>
+        sides.map((side) => (
+          <View key={side} style={pageSize}>
+            <PageSurface side={side}>
+              {side === 'left' ? (
+                <View style={styles.titlePage}>
+                  <Avatar artist={artist} size={140} />
+                  <AppText variant="display" typeface="title" isCentered>
+                    {sketchbookStrings.formatTitle(artist.name)}
+                  </AppText>
+                </View>
+              ) : (
+                <BlankPage
+                  title={sketchbookStrings.emptyTitle}
+                  artistName={artist.name}
+                  height={pageSize.height}
+                  onCapture={onCapture}
+                  onImport={onImport}
+                />
+              )}
+            </PageSurface>
+          </View>
+        ))
+      }
     />
   );
 }
+
+const styles = StyleSheet.create({
+  titlePage: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.lg,
+    padding: spacing.xl,
+  },
+});

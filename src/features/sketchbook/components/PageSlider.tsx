@@ -12,10 +12,11 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { useServices } from '@/lib/services/context';
 import { AppText } from '@/shared/components/AppText';
 import { useLayoutSize } from '@/shared/hooks/useLayoutSize';
-import { commonStrings } from '@/shared/strings/common';
 import { sketchbookStrings } from '@/shared/strings/sketchbook';
 import { createThemedStyles } from '@/shared/theme/createThemedStyles';
 import { maxFontScales, radii, sizes, spacing } from '@/shared/theme/tokens';
+
+import { formatSpreadCounter } from '../utils/bookLayout';
 
 const THUMB_SIZE = 16;
 const COUNTER_CHARACTER_WIDTH = 7;
@@ -24,6 +25,7 @@ const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 interface PageSliderProps {
   pageIndex: number;
   pageCount: number;
+  pagesPerSpread: number;
   onPageChange: (pageIndex: number) => void;
   onScrubbingChange: (isScrubbing: boolean) => void;
 }
@@ -31,6 +33,7 @@ interface PageSliderProps {
 export function PageSlider({
   pageIndex,
   pageCount,
+  pagesPerSpread,
   onPageChange,
   onScrubbingChange,
 }: PageSliderProps): ReactElement {
@@ -39,28 +42,30 @@ export function PageSlider({
   const [sliderSize, handleLayout] = useLayoutSize();
   const dragFraction = useSharedValue<number | null>(null);
 
-  const lastIndex = pageCount - 1;
+  const spreadIndex = Math.floor(pageIndex / pagesPerSpread);
+  const lastIndex = Math.ceil(pageCount / pagesPerSpread) - 1;
+  const lastFullIndex = Math.max(0, Math.floor(pageCount / pagesPerSpread) - 1);
   const thumbRange = sliderSize ? sliderSize.width - THUMB_SIZE : 0;
-  const counterText = commonStrings.formatProgress(pageIndex + 1, pageCount);
+  const counterText = formatSpreadCounter(spreadIndex, pagesPerSpread, pageCount);
   // Reserving the longest text's width keeps the track's length constant during a drag.
   const counterWidth =
-    commonStrings.formatProgress(pageCount, pageCount).length * COUNTER_CHARACTER_WIDTH;
+    formatSpreadCounter(lastFullIndex, pagesPerSpread, pageCount).length * COUNTER_CHARACTER_WIDTH;
 
-  function selectPage(index: number): void {
-    if (index !== pageIndex) system.playHaptic('selection');
-    onPageChange(index);
+  function selectSpread(index: number): void {
+    if (index !== spreadIndex) system.playHaptic('selection');
+    onPageChange(index * pagesPerSpread);
   }
 
   function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
     const step = nativeEvent.actionName === 'increment' ? 1 : -1;
-    selectPage(clamp(pageIndex + step, 0, lastIndex));
+    selectSpread(clamp(spreadIndex + step, 0, lastIndex));
   }
 
   function moveThumb({ x }: { x: number }): void {
     'worklet';
     const fraction = clamp((x - THUMB_SIZE / 2) / thumbRange, 0, 1);
     dragFraction.set(fraction);
-    scheduleOnRN(selectPage, Math.round(fraction * lastIndex));
+    scheduleOnRN(selectSpread, Math.round(fraction * lastIndex));
   }
 
   const dragGesture = Gesture.Pan()
@@ -75,10 +80,10 @@ export function PageSlider({
 
   const thumbStyle = useAnimatedStyle(() => {
     const fraction = dragFraction.get();
-    const pageOffset = (pageIndex / Math.max(1, lastIndex)) * thumbRange;
+    const spreadOffset = (spreadIndex / Math.max(1, lastIndex)) * thumbRange;
     return {
       transform: [
-        { translateX: fraction === null ? withTiming(pageOffset) : fraction * thumbRange },
+        { translateX: fraction === null ? withTiming(spreadOffset) : fraction * thumbRange },
         { scale: fraction === null ? 1 : 1.4 },
       ],
     };
@@ -86,7 +91,7 @@ export function PageSlider({
 
   return (
     <View style={styles.row}>
-      {pageCount > 1 && (
+      {lastIndex > 0 && (
         <GestureDetector gesture={dragGesture}>
           <View
             accessible
@@ -118,10 +123,11 @@ export function PageSlider({
 
 const useStyles = createThemedStyles((colors) => ({
   row: {
+    flex: 1,
     height: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'center',
+    justifyContent: 'flex-end',
     gap: spacing.sm,
   },
   slider: { flex: 1, height: sizes.touchTarget, justifyContent: 'center' },

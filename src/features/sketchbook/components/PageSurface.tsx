@@ -4,37 +4,37 @@ import { type StyleProp, View, type ViewStyle } from 'react-native';
 import { createThemedStyles } from '@/shared/theme/createThemedStyles';
 import { radii } from '@/shared/theme/tokens';
 
-export const PAGE_CORNERS = {
-  borderTopLeftRadius: 3,
-  borderBottomLeftRadius: 3,
-  borderTopRightRadius: radii.lg,
-  borderBottomRightRadius: radii.lg,
+import type { PageSide } from '../types';
+
+export const PAGE_CORNERS: Record<PageSide, ViewStyle> = {
+  left: { borderRadius: 3, borderTopLeftRadius: radii.lg, borderBottomLeftRadius: radii.lg },
+  right: { borderRadius: 3, borderTopRightRadius: radii.lg, borderBottomRightRadius: radii.lg },
 };
 
 interface PageSurfaceProps {
+  side: PageSide;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
 
 /** A blank page that fills its parent and clips `children` to its corners. */
-export function PageSurface({ style, children }: PageSurfaceProps): ReactElement {
+export function PageSurface({ side, style, children }: PageSurfaceProps): ReactElement {
   const styles = useStyles();
 
   return (
-    <View style={[styles.page, style]}>
-      <View style={styles.content}>{children}</View>
+    <View style={[styles.page, PAGE_CORNERS[side], style]}>
+      <View style={[styles.content, PAGE_CORNERS[side]]}>{children}</View>
     </View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
   page: {
-    ...PAGE_CORNERS,
     position: 'absolute',
     inset: 0,
     borderWidth: 1,
     borderColor: colors.separator,
     backgroundColor: colors.surface,
   },
-  content: { ...PAGE_CORNERS, position: 'absolute', inset: -1, overflow: 'hidden' },
+  content: { position: 'absolute', inset: -1, overflow: 'hidden' },
 }));

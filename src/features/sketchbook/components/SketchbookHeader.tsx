@@ -1,6 +1,5 @@
 import Camera from 'lucide-react-native/icons/camera';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -15,12 +14,15 @@ import { sketchbookStrings } from '@/shared/strings/sketchbook';
 import { createThemedStyles } from '@/shared/theme/createThemedStyles';
 import { maxFontScales, radii, sizes, spacing } from '@/shared/theme/tokens';
 
+import { SketchbookMenu } from './SketchbookMenu';
+
 interface SketchbookHeaderProps {
   artist: Artist;
   onOpenSwitcher: () => void;
   onOpenGallery: () => void;
   onCapture: () => void;
-  onOpenMenu: () => void;
+  onImport: () => void;
+  onExport: () => void;
 }
 
 export function SketchbookHeader({
@@ -28,7 +30,8 @@ export function SketchbookHeader({
   onOpenSwitcher,
   onOpenGallery,
   onCapture,
-  onOpenMenu,
+  onImport,
+  onExport,
 }: SketchbookHeaderProps): ReactElement {
   const styles = useStyles();
 
@@ -63,12 +66,7 @@ export function SketchbookHeader({
         label={sketchbookStrings.capture}
         onPress={onCapture}
       />
-      <IconButton
-        variant="surface"
-        icon={Ellipsis}
-        label={sketchbookStrings.menu}
-        onPress={onOpenMenu}
-      />
+      <SketchbookMenu artistName={artist.name} onImport={onImport} onExport={onExport} />
     </View>
   );
 }

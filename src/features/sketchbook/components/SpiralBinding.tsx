@@ -5,20 +5,30 @@ import { View } from 'react-native';
 import { createThemedStyles } from '@/shared/theme/createThemedStyles';
 import { radii, shadows } from '@/shared/theme/tokens';
 
+import type { BookLayout } from '../types';
+
 const RING_SPACING = 36;
+/** How far a ring extends over a page, and beyond the edge of a single page. */
+const RING_OVERLAP = 18;
+const RING_OVERHANG = 14;
 
 interface SpiralBindingProps {
-  height: number;
+  layout: BookLayout;
 }
 
-export function SpiralBinding({ height }: SpiralBindingProps): ReactElement {
+export function SpiralBinding({ layout: { pageSize, sides } }: SpiralBindingProps): ReactElement {
   const styles = useStyles();
+  const position = sides.includes('left')
+    ? { left: pageSize.width - RING_OVERLAP, width: 2 * RING_OVERLAP }
+    : { left: -RING_OVERHANG, width: RING_OVERHANG + RING_OVERLAP };
 
   return (
-    <View aria-hidden style={styles.binding}>
-      {range(Math.floor(height / RING_SPACING)).map((ringIndex) => (
+    <View aria-hidden style={[styles.binding, position]}>
+      {range(Math.floor(pageSize.height / RING_SPACING)).map((ringIndex) => (
         <View key={ringIndex} style={styles.ring}>
-          <View style={styles.hole} />
+          {sides.map((side) => (
+            <View key={side} style={[styles.hole, { [side]: 0 }]} />
+          ))}
           <View style={styles.wire} />
         </View>
       ))}
@@ -31,12 +41,12 @@ const useStyles = createThemedStyles((colors) => ({
     position: 'absolute',
     top: 22,
     bottom: 22,
-    left: -11,
     justifyContent: 'space-between',
     pointerEvents: 'none',
   },
-  ring: { width: 29, alignItems: 'flex-end', justifyContent: 'center' },
+  ring: { height: 10, justifyContent: 'center' },
   hole: {
+    position: 'absolute',
     width: 10,
     height: 10,
     borderRadius: radii.full,
@@ -44,10 +54,8 @@ const useStyles = createThemedStyles((colors) => ({
     opacity: 0.45,
   },
   wire: {
-    position: 'absolute',
-    left: 0,
-    right: 3,
     height: 4,
+    marginHorizontal: 3,
     borderRadius: radii.full,
     backgroundColor: colors.controlBorder,
     boxShadow: shadows.image,

@@ -1,44 +1,71 @@
 import type { ReactElement, ReactNode } from 'react';
-import Animated, { interpolate, type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
+import Animated, {
+  clamp,
+  interpolate,
+  type SharedValue,
+  useAnimatedStyle,
+} from 'react-native-reanimated';
 
 import { createThemedStyles } from '@/shared/theme/createThemedStyles';
 import { useColors } from '@/shared/theme/useColors';
 
+import type { BookLayout, PageSide } from '../types';
 import { PageSurface } from './PageSurface';
 
 /** The viewer's distance from the book, in page widths. */
 const PERSPECTIVE_RATIO = 8;
 
 interface TurningPageProps {
-  /** 1 under the previous page, 0 when open, and -1 when turned. */
+  layout: BookLayout;
+  side: PageSide;
+  /** 1 while the page's spread is the next, 0 when it is open, and -1 when it is the previous. */
   relativeProgress: SharedValue<number>;
-  width: number;
   children: ReactNode;
 }
 
-/** A page that rotates around the binding and receives the shadow of the page above it. */
-export function TurningPage({ relativeProgress, width, children }: TurningPageProps): ReactElement {
+/** A page that rotates up to 90° around the binding and receives the shadow of the page above it. */
+export function TurningPage({
+  layout,
+  side,
+  relativeProgress,
+  children,
+}: TurningPageProps): ReactElement {
   const colors = useColors();
   const styles = useStyles();
+  const { width } = layout.pageSize;
+  const pagesPerSpread = layout.sides.length;
+  const liftDirection = side === 'right' ? -1 : 1;
   const boxShadow = `0 0 ${Math.round(width * 0.3)}px ${Math.round(width * 0.16)}px ${colors.backdrop}`;
 
+  /** Returns 0 for a page on this side that lies flat, and 1 for one that is upright. */
+  function calculateLift(progress: number): number {
+    'worklet';
+    return clamp(progress * liftDirection * pagesPerSpread, 0, 1);
+  }
+
   const rotationStyle = useAnimatedStyle(() => {
-    const coveredFraction = interpolate(relativeProgress.get(), [-1, 0], [0, 1], 'clamp');
+    const lift = calculateLift(relativeProgress.get());
     // At this angle, the free edge has moved as far as the finger.
-    const angle = -Math.acos(coveredFraction);
-    return { transform: [{ perspective: width * PERSPECTIVE_RATIO }, { rotateY: `${angle}rad` }] };
+    const angle = liftDirection * Math.acos(1 - lift);
+    return {
+      opacity: lift < 1 ? 1 : 0,
+      transform: [{ perspective: width * PERSPECTIVE_RATIO }, { rotateY: `${angle}rad` }],
+    };
   });
   const tintStyle = useAnimatedStyle(() => ({
-    opacity: interpolate(relativeProgress.get(), [-1, -0.5, 0], [0.35, 0.08, 0], 'clamp'),
+    opacity: interpolate(calculateLift(relativeProgress.get()), [0, 0.5, 1], [0, 0.08, 0.35]),
   }));
-  const shadowStyle = useAnimatedStyle(() => ({
-    opacity: interpolate(relativeProgress.get(), [0, 0.4], [0, 1], 'clamp'),
-    transform: [{ translateX: (relativeProgress.get() - 1) * width }, { scaleY: 1.5 }],
-  }));
+  const shadowStyle = useAnimatedStyle(() => {
+    const upperPageLift = calculateLift(relativeProgress.get() + liftDirection);
+    return {
+      opacity: interpolate(upperPageLift, [0.6, 1], [1, 0], 'clamp'),
+      transform: [{ translateX: liftDirection * upperPageLift * width }, { scaleY: 1.5 }],
+    };
+  });
 
   return (
-    <Animated.View style={[styles.page, rotationStyle]}>
-      <PageSurface>
+    <Animated.View style={[styles[side], rotationStyle]}>
+      <PageSurface side={side}>
         {children}
         <Animated.View style={[styles.overlay, tintStyle]} />
         <Animated.View style={[styles.overlay, { boxShadow }, shadowStyle]} />
@@ -48,7 +75,8 @@ export function TurningPage({ relativeProgress, width, children }: TurningPagePr
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  page: { flex: 1, transformOrigin: 'left' },
+  left: { flex: 1, transformOrigin: 'right' },
+  right: { flex: 1, transformOrigin: 'left' },
   overlay: {
     position: 'absolute',
     inset: 0,

@@ -3,11 +3,12 @@ import { useEffect } from 'react';
 import { useDatabaseQuery } from '@/lib/query/useDatabaseQuery';
 import { useServices } from '@/lib/services/context';
 
+import { sketchbookQueryKeys } from '../queryKeys';
 import { findLastViewedDrawingId, saveLastViewedPage } from '../services/lastViewedPage';
 
 export function useLastViewedDrawingId(artistId: string): string | null | undefined {
   return useDatabaseQuery({
-    queryKey: ['sketchbook', 'lastViewedPage', artistId],
+    queryKey: sketchbookQueryKeys.lastViewedPage(artistId),
     dependencies: [{ table: 'lastViewedPages', id: artistId }],
     read: (context) => findLastViewedDrawingId(context, artistId),
   });

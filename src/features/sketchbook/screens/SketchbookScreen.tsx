@@ -7,14 +7,15 @@ import { useDrawingIds } from '@/features/drawings';
 import { ExportSheet } from '@/features/export';
 import { useImportPhotos } from '@/features/photo-import';
 import { AccessNotice, assertCanAddDrawing, useAccessGuard } from '@/features/premium';
+import { SyncNotice } from '@/features/sync';
 import type { Artist } from '@/lib/database/schema/records';
 import { Screen } from '@/shared/components/Screen';
+import { ToastSlot } from '@/shared/feedback/ToastSlot';
 import { spacing } from '@/shared/theme/tokens';
 
 import { ArtistSwitcherSheet } from '../components/ArtistSwitcherSheet';
 import { Book } from '../components/Book';
 import { EmptyBook } from '../components/EmptyBook';
-import { MenuSheet } from '../components/MenuSheet';
 import { SketchbookHeader } from '../components/SketchbookHeader';
 import { useLastViewedDrawingId } from '../hooks/useLastViewedPage';
 import { usePageRequest } from '../hooks/usePageRequest';
@@ -35,9 +36,7 @@ function Sketchbook({ artist }: SketchbookProps): ReactElement {
   const requestedDrawingId = usePageRequest(isLoaded ? drawingIds : []);
   const checkAccess = useAccessGuard();
   const importPhotos = useImportPhotos();
-  const [openSheet, setOpenSheet] = useState<'switcher' | 'menu' | 'export' | null>(null);
-  // A sheet left open in the background would cover the page that the widget links to.
-  if (requestedDrawingId !== null && openSheet !== null) setOpenSheet(null);
+  const [openSheet, setOpenSheet] = useState<'switcher' | 'export' | null>(null);
 
   async function openCapture(): Promise<void> {
     const isAllowed = await checkAccess((access) => assertCanAddDrawing(access, artist.id));
@@ -59,15 +58,14 @@ function Sketchbook({ artist }: SketchbookProps): ReactElement {
         onOpenSwitcher={() => setOpenSheet('switcher')}
         onOpenGallery={openGallery}
         onCapture={openCapture}
-        onOpenMenu={() => setOpenSheet('menu')}
+        onImport={() => importPhotos()}
+        onExport={() => setOpenSheet('export')}
       />
       <AccessNotice artistId={artist.id} style={styles.notice} />
+      <SyncNotice style={styles.notice} />
+      <ToastSlot />
       {isLoaded && drawingIds.length === 0 && (
-        <EmptyBook
-          artistName={artist.name}
-          onCapture={openCapture}
-          onImport={() => importPhotos()}
-        />
+        <EmptyBook artist={artist} onCapture={openCapture} onImport={() => importPhotos()} />
       )}
       {isLoaded && drawingIds.length > 0 && (
         <Book
@@ -76,18 +74,13 @@ function Sketchbook({ artist }: SketchbookProps): ReactElement {
           drawingIds={drawingIds}
           initialDrawingId={lastViewedDrawingId}
           requestedDrawingId={requestedDrawingId}
+          onCapture={openCapture}
+          onImport={() => importPhotos()}
         />
       )}
       <ArtistSwitcherSheet
         isOpen={openSheet === 'switcher'}
         activeArtistId={artist.id}
-        onClose={closeSheet}
-      />
-      <MenuSheet
-        isOpen={openSheet === 'menu'}
-        artistName={artist.name}
-        onImport={() => importPhotos()}
-        onExport={() => setOpenSheet('export')}
         onClose={closeSheet}
       />
       <ExportSheet isOpen={openSheet === 'export'} onClose={closeSheet} />

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { findRetainedPageIndex } from '../utils/pageIndex';
+import { findRetainedPageIndex } from './pagePositions';
 
 /** Holds the current page's index, which follows its drawing when `drawingIds` changes. */
 export function usePageIndex(

@@ -1,11 +1,11 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { type ReactElement, type ReactNode, type Ref, useImperativeHandle, useState } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import {
   clamp,
   Easing,
   ReduceMotion,
+  type SharedValue,
   useAnimatedReaction,
-  useReducedMotion,
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
@@ -19,48 +19,64 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { useServices } from '@/lib/services/context';
 import type { Size } from '@/shared/types/geometry';
 
-import { CAROUSEL_SLOTS, getSlotPageOffset } from '../utils/carouselSlots';
-import { findSnapOffset } from '../utils/snapOffset';
-import { PAGE_CORNERS, PageSurface } from './PageSurface';
-import { TurningPage } from './TurningPage';
+import { CAROUSEL_SLOTS, findSnapOffset, getSlotPageOffset } from './pagePositions';
 
 /** The horizontal distance at which a touch becomes a page turn instead of a tap. */
 export const MIN_SWIPE_DISTANCE = 10;
 
 const SNAP_TIMING = {
-  duration: 380,
+  duration: 420,
   easing: Easing.out(Easing.cubic),
   // With Reduce Motion, the slide replaces the rotation and must still run to its end.
   reduceMotion: ReduceMotion.Never,
 };
 
+export interface PagerHandle {
+  /** Animates to the next or previous page. Does nothing if there is none. */
+  turnPage: (step: 1 | -1) => void;
+}
+
 interface PagerProps {
+  ref?: Ref<PagerHandle>;
   /** The width must not change while the pager is mounted. */
-  pageSize: Size;
+  size: Size;
   pageIndex: number;
   pageCount: number;
-  renderPage: (pageIndex: number) => ReactNode;
+  /** `relativeProgress` is 1 for the next page, 0 for the current and -1 for the previous. */
+  renderPage: (pageIndex: number, relativeProgress: SharedValue<number>) => ReactNode;
+  /** A worklet that replaces the default slide. */
+  getPageStyle?: (relativeProgress: number) => ViewStyle;
+  style?: StyleProp<ViewStyle>;
   onPageChange: (pageIndex: number) => void;
 }
 
 /** Turns through `pageCount` pages with a looping carousel of three reused items. */
 export function Pager({
-  pageSize,
+  ref,
+  size,
   pageIndex,
   pageCount,
   renderPage,
+  getPageStyle,
+  style,
   onPageChange,
 }: PagerProps): ReactElement {
   const { system } = useServices();
-  const isMotionReduced = useReducedMotion();
   const scrollOffset = useSharedValue(0);
   const [turnCount, setTurnCount] = useState(0);
 
-  const { width } = pageSize;
+  const { width } = size;
   // A jump changes which page lies at scroll offset 0. It never moves the carousel.
   const originPageIndex = pageIndex - turnCount;
   const maxScrollOffset = originPageIndex * width;
   const minScrollOffset = maxScrollOffset - (pageCount - 1) * width;
+
+  useImperativeHandle(ref, () => ({
+    turnPage(step) {
+      const offset = clamp(-(turnCount + step) * width, minScrollOffset, maxScrollOffset);
+      scrollOffset.set(withTiming(offset, SNAP_TIMING));
+    },
+  }));
 
   function handleTurn(nextTurnCount: number): void {
     setTurnCount(nextTurnCount);
@@ -81,6 +97,7 @@ export function Pager({
   /** These callbacks run after the carousel's own, and stop its loop at the first and last page. */
   function configurePanGesture(gesture: CarouselPanGesture): void {
     gesture
+      .maxPointers(1)
       .activeOffsetX([-MIN_SWIPE_DISTANCE, MIN_SWIPE_DISTANCE])
       .onUpdate(() => {
         'worklet';
@@ -97,29 +114,12 @@ export function Pager({
       });
   }
 
-  function getSlotStyle(relativeProgress: number): ViewStyle {
-    'worklet';
-    if (isMotionReduced) return { transform: [{ translateX: relativeProgress * width }] };
-
-    const isVisible = Math.abs(relativeProgress) < 0.999;
-    return { opacity: isVisible ? 1 : 0, zIndex: isVisible ? 2 - Math.round(relativeProgress) : 0 };
-  }
-
   function renderSlot({ item, relativeProgress }: CarouselRenderItemInfo<number>): ReactElement {
     const index = pageIndex + getSlotPageOffset(item, turnCount);
-    const content = index >= 0 && index < pageCount && renderPage(index);
 
-    // iOS sorts sibling layers by depth. As the only child of a native view, the rotated layer is
-    // flattened into that view and cannot intersect the other pages or the binding.
     return (
-      <View collapsable={false} style={[styles.slot, index !== pageIndex && styles.inactive]}>
-        {isMotionReduced ? (
-          <PageSurface>{content}</PageSurface>
-        ) : (
-          <TurningPage relativeProgress={relativeProgress} width={width}>
-            {content}
-          </TurningPage>
-        )}
+      <View style={[styles.slot, index !== pageIndex && styles.inactive]}>
+        {index >= 0 && index < pageCount && renderPage(index, relativeProgress)}
       </View>
     );
   }
@@ -130,11 +130,11 @@ export function Pager({
       data={CAROUSEL_SLOTS}
       itemSize={width}
       scrollOffsetValue={scrollOffset}
-      itemAnimation={getSlotStyle}
+      itemAnimation={getPageStyle}
       renderItem={renderSlot}
       onConfigurePanGesture={configurePanGesture}
-      style={[pageSize, isMotionReduced ? PAGE_CORNERS : styles.unclipped]}
-      contentContainerStyle={styles.unclipped}
+      style={[size, style]}
+      contentContainerStyle={styles.content}
     />
   );
 }
@@ -142,5 +142,5 @@ export function Pager({
 const styles = StyleSheet.create({
   slot: { flex: 1 },
   inactive: { pointerEvents: 'none' },
-  unclipped: { overflow: 'visible' },
+  content: { overflow: 'visible' },
 });

@@ -1,0 +1,26 @@
+import { useEffect, useEffectEvent } from 'react';
+
+import { useServices } from '@/lib/services/context';
+import { presentError } from '@/shared/feedback/presentError';
+import { useIsScreenActive } from '@/shared/hooks/useIsScreenActive';
+import { useWakeLock } from '@/shared/hooks/useWakeLock';
+
+import { playSlide } from '../services/playSlide';
+
+/** Plays the slide of each `drawingId` and keeps the screen on. Pauses in the background. */
+export function useSlideshow(isEnabled: boolean, drawingId: string, onSlideEnd: () => void): void {
+  const services = useServices();
+  const isRunning = useIsScreenActive() && isEnabled;
+  const handleSlideEnd = useEffectEvent(onSlideEnd);
+
+  useWakeLock(isRunning);
+
+  useEffect(() => {
+    if (!isRunning) return;
+    const controller = new AbortController();
+    playSlide(services, drawingId, controller.signal).then(() => {
+      if (!controller.signal.aborted) handleSlideEnd();
+    }, presentError);
+    return () => controller.abort();
+  }, [services, isRunning, drawingId]);
+}

@@ -1,0 +1,2 @@
+export { LookTogetherChip } from './components/LookTogetherChip';
+export { LookTogetherScreen } from './screens/LookTogetherScreen';
