@@ -65,7 +65,7 @@ export async function openMenuItem(app: App, label: string) {
 /** Opens the Artist switcher and returns it. */
 export async function openArtistSwitcher(app: App) {
   await app.getButton(/, switch artist$/).tap();
-  return app.page.getByRole('dialog', { name: 'Artists' });
+  return app.page.getByRole('dialog', { name: 'Sketchbooks' });
 }
 
 export async function switchArtist(app: App, name: string) {

@@ -24,6 +24,8 @@ export function usePageIndex(
   }
 
   const index = resolveIndex();
-  if (index !== page.index || drawingIds !== page.drawingIds) setIndex(index);
+  // A change of `drawingIds` is not stored, so a deleted page is open again after Undo.
+  const isStored = index === page.index && drawingIds === page.drawingIds;
+  if (requestedDrawingId !== null && !isStored) setIndex(index);
   return [index, setIndex];
 }

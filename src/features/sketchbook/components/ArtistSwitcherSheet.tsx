@@ -17,6 +17,7 @@ import { useServices } from '@/lib/services/context';
 import { AppText } from '@/shared/components/AppText';
 import { BottomSheet } from '@/shared/components/BottomSheet';
 import { Icon } from '@/shared/components/Icon';
+import { Touchable } from '@/shared/components/Touchable';
 import { artistStrings } from '@/shared/strings/artists';
 import { sketchbookStrings } from '@/shared/strings/sketchbook';
 import { createThemedStyles } from '@/shared/theme/createThemedStyles';
