@@ -14,14 +14,14 @@ test('empty sketchbook and its sheets', async ({ app, saveScreenshot }) => {
 
   await app.getButton('Menu').tap();
   await saveScreenshot('sketchbook-menu');
-  await app.getButton('Close').tap();
+  await app.getButton('Close').tap({ position: { x: 10, y: 10 } });
 
   await openArtistSwitcher(app);
   await saveScreenshot('sketchbook-switcher-free');
 });
 
 test('pages', async ({ app, page, saveScreenshot }) => {
-  await app.loadSketchbook({
+  const { drawingIds } = await app.loadSketchbook({
     drawings: [
       {},
       {},
@@ -34,26 +34,38 @@ test('pages', async ({ app, page, saveScreenshot }) => {
       { imagePath: null, thumbPath: null, voiceNoteId: 'not-synced', needsReview: true },
     ],
   });
-  await expect(getCurrentPage(app).getByRole('img').first()).toBeVisible();
-  await saveScreenshot('sketchbook-page-landscape');
-  await turnPage(app);
-  await saveScreenshot('sketchbook-page-portrait');
+  const names = ['landscape', 'portrait', 'check-crop', 'longest-text', 'downloading'];
+  for (const [index, name] of names.entries()) {
+    await app.openLink(`/?drawingId=${drawingIds[index]}`);
+    await expect(getPageCounter(app)).toHaveText(new RegExp(`${index + 1}.* of`));
+    await getCurrentPage(app).first().tap({ trial: true });
+    await saveScreenshot(`sketchbook-page-${name}`);
+  }
 
-  const { x, y, width } = (await getCurrentPage(app).boundingBox())!;
-  const touch = await startTouch(page, { x: x + width * 0.9, y: y + 100 });
-  await touch.moveTo({ x: x + width * 0.4, y: y + 100 });
-  await saveScreenshot('sketchbook-turning');
-  await touch.moveTo({ x, y: y + 100 });
-  await touch.release();
-  await expect(getPageCounter(app)).toHaveText('3 of 5');
+  await turnPage(app, 'backward');
+  const { width, height } = page.viewportSize()!;
+  const touch = await startTouch(page, { x: width * 0.2, y: height / 2 });
+  await touch.moveTo({ x: width * 0.45, y: height / 2 });
+  await saveScreenshot('sketchbook-turning-early');
+  await touch.moveTo({ x: width * 0.9, y: height / 2 });
+  await saveScreenshot('sketchbook-turning-late');
+});
 
-  await turnPage(app);
-  await saveScreenshot('sketchbook-page-longest-text');
-  await turnPage(app);
-  await saveScreenshot('sketchbook-page-downloading');
-  await turnPage(app, 'backward');
-  await turnPage(app, 'backward');
-  await saveScreenshot('sketchbook-page-check-crop');
+test('shelf and toast', async ({ app, saveScreenshot }) => {
+  await app.setPremium(true);
+  await app.loadSketchbook({ drawings: 8 });
+  await app.loadSketchbook({ artistName: 'Leo', drawings: 1 });
+  await app.loadSketchbook({ artistName: 'Ava', drawings: 5 });
+  await openArtistSwitcher(app);
+  await saveScreenshot('sketchbook-switcher');
+  await app.getButton('Close').tap({ position: { x: 10, y: 10 } });
+
+  await getCurrentPage(app).first().tap();
+  await app.getButton('Delete').tap();
+  await app.answerAlert('Delete');
+  await expect(getPageCounter(app)).toContainText('of 4');
+  await expect(app.getButton('Undo')).toBeEnabled();
+  await saveScreenshot('sketchbook-toast');
 });
 
 test('read-only artist', async ({ app, saveScreenshot }) => {

@@ -21,10 +21,10 @@ export function getPageCounter(app: App) {
 }
 
 export async function swipePage(app: App, direction: Direction) {
-  await getCurrentPage(app).tap({ trial: true });
-  const { x, y, width, height } = (await getCurrentPage(app).boundingBox())!;
-  const left = { x: x + width * 0.15, y: y + height * 0.3 };
-  const right = { x: x + width * 0.9, y: left.y };
+  await getCurrentPage(app).first().tap({ trial: true });
+  const { width, height } = app.page.viewportSize()!;
+  const left = { x: width * 0.2, y: height * 0.4 };
+  const right = { x: width * 0.85, y: left.y };
   if (direction === 'forward') await dragTouch(app.page, right, left);
   else await dragTouch(app.page, left, right);
 }
@@ -34,7 +34,7 @@ export async function turnPage(app: App, direction: Direction = 'forward') {
   const previousCounterText = await getPageCounter(app).innerText();
   await swipePage(app, direction);
   await expect(getPageCounter(app)).not.toHaveText(previousCounterText);
-  await getCurrentPage(app).tap({ trial: true });
+  await getCurrentPage(app).first().tap({ trial: true });
 }
 
 export async function dragSliderToEnd(app: App) {

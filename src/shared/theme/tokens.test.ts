@@ -1,4 +1,4 @@
-import { avatarColors, darkColors, lightColors, viewerColors } from './tokens';
+import { avatarColors, darkColors, darkPageColors, lightColors, viewerColors } from './tokens';
 
 function calculateLuminance(hexColor) {
   const [red, green, blue] = [1, 3, 5].map((offset) => {
@@ -33,3 +33,12 @@ describe.each(Object.entries({ lightColors, darkColors, viewerColors }))('%s', (
     expect(lowContrastColors).toEqual([]);
   });
 });
+
+test.each(['surface', 'surfaceInset'])(
+  'textSecondary has a contrast of 4.5 on the dark page’s %s',
+  (name) => {
+    expect(
+      calculateContrast(darkPageColors.textSecondary, darkPageColors[name]),
+    ).toBeGreaterThanOrEqual(4.5);
+  },
+);
