@@ -7,7 +7,7 @@ const FEATURE_ROWS = [
   ['artists'],
   ['drawings'],
   ['records', 'voice-notes', 'lighting'],
-  ['photo-import', 'versions', 'export', 'widget', 'sync', 'sketchbook-merge'],
+  ['photo-import', 'look-together', 'versions', 'export', 'widget', 'sync', 'sketchbook-merge'],
   ['capture', 'sketchbook', 'editor', 'gallery', 'backup', 'recovery'],
   ['album', 'year-in-review', 'paywall', 'settings', 'onboarding'],
 ];

@@ -1,3 +1,4 @@
+import { ignoreRepeatedAlerts } from '@/shared/feedback/ignoreRepeatedAlerts';
 import { createBrowserAudio } from '@dev/stand-ins/audio/browserAudio';
 import { createBrowserBilling } from '@dev/stand-ins/billing/browserBilling';
 import { createBrowserCamera } from '@dev/stand-ins/camera/browserCamera';
@@ -40,7 +41,7 @@ export function createPreviewServices(): Services {
     printer: createBrowserPrinter(files),
     shareSheet: createBrowserShareSheet(),
     syncStore: createBrowserSyncStore(files),
-    system: createBrowserSystem(),
+    system: ignoreRepeatedAlerts(createBrowserSystem()),
     viewCapture: createBrowserViewCapture(files),
     widgetStorage: createBrowserWidgetStorage(),
   };

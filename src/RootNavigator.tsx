@@ -54,6 +54,10 @@ export function RootNavigator(): ReactElement | null {
           <Stack.Protected guard={activeArtist !== null}>
             <Stack.Screen name="index" />
             <Stack.Screen name="all" />
+            <Stack.Screen
+              name="look-together"
+              options={{ animation: 'fade', gestureEnabled: false }}
+            />
             <Stack.Screen name="capture" options={SLIDE_UP} />
             <Stack.Screen name="drawings/[id]/index" />
             <Stack.Screen name="drawings/[id]/crop" options={SLIDE_UP} />

@@ -2,6 +2,7 @@ import { randomUUID } from 'expo-crypto';
 
 import { createDatabase } from '@/lib/database/createDatabase';
 import type { Services } from '@/lib/services/types';
+import { ignoreRepeatedAlerts } from '@/shared/feedback/ignoreRepeatedAlerts';
 
 import { createAudio } from './audio';
 import { createBilling } from './billing';
@@ -39,7 +40,7 @@ export function createDeviceServices(): Services {
     printer: createPrinter(),
     shareSheet: createShareSheet(),
     syncStore: createSyncStore(),
-    system: createSystem(),
+    system: ignoreRepeatedAlerts(createSystem()),
     viewCapture: createViewCapture(),
     widgetStorage: createWidgetStorage(),
   };
