@@ -1,3 +1,4 @@
+import { artists, drawings, voiceNotes } from '@/lib/database/schema/records';
 import type { Services } from '@/lib/services/types';
 
 import { loadSampleSketchbook } from './samples/loadSampleSketchbook';
@@ -8,6 +9,7 @@ import { setPreviewPremium } from './stand-ins/billing/browserBilling';
 interface PreviewAutomation {
   loadSampleSketchbook(options: SampleSketchbookOptions): Promise<SampleSketchbook>;
   setPremium(isPremium: boolean): Promise<void>;
+  readRecords(): Promise<unknown[]>;
 }
 
 declare global {
@@ -20,5 +22,9 @@ export function exposeAutomation(services: Services): void {
   window.preview = {
     loadSampleSketchbook: (options) => loadSampleSketchbook(services, options),
     setPremium: (isPremium) => setPreviewPremium(services, isPremium),
+    readRecords: () =>
+      services.database.read(({ db }) =>
+        Promise.all([artists, drawings, voiceNotes].map((table) => db.select().from(table))),
+      ),
   };
 }

@@ -7,6 +7,7 @@ import { AppText } from '@/shared/components/AppText';
 import { Button } from '@/shared/components/Button';
 import { ScrollContent } from '@/shared/components/ScrollContent';
 import { useHasLargeText } from '@/shared/hooks/useHasLargeText';
+import { ToastSlot } from '@/shared/feedback/ToastSlot';
 import { commonStrings } from '@/shared/strings/common';
 import { paywallStrings } from '@/shared/strings/premium';
 import { sizes, spacing } from '@/shared/theme/tokens';
@@ -95,6 +96,7 @@ export function PaywallOffer({
         {renderProducts()}
         {!isFooterFixed && footer}
       </ScrollContent>
+      <ToastSlot />
       {isFooterFixed && <View style={styles.fixedFooter}>{footer}</View>}
     </>
   );

@@ -1,5 +1,4 @@
 import Check from 'lucide-react-native/icons/check';
-import Lock from 'lucide-react-native/icons/lock';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -57,7 +56,7 @@ export function ShelfItem({
         </View>
       </Touchable>
       <IconButton
-        icon={isReadOnly ? Lock : Pencil}
+        icon={Pencil}
         label={sketchbookStrings.formatEditLabel(artist.name)}
         onPress={onEdit}
         style={styles.editButton}

@@ -14,7 +14,7 @@ test.each([
   const artist = await addTestArtist(services);
   const ids = await addTestDrawings(services, artist.id, pages.length);
   for (const [index, fields] of pages.entries()) {
-    await setRecordFields(services, 'drawings', ids[index], fields);
+    await setRecordFields(services, 'drawings', ids[index], { favorite: false, ...fields });
   }
 
   const drawing = await services.database.read((context) => findCoverDrawing(context, artist.id));

@@ -1,4 +1,5 @@
 import { openPage } from '@/features/drawings';
+import { dismissOpenSheets } from '@/shared/feedback/openSheets';
 
 const LINK_PREFIX = 'cornersun:///?drawingId=';
 
@@ -18,6 +19,7 @@ export function redirectWidgetLink({
   initial: boolean;
 }): string | null {
   if (initial || !path.startsWith(LINK_PREFIX)) return path;
+  dismissOpenSheets();
   openPage(path.slice(LINK_PREFIX.length));
   return null;
 }
