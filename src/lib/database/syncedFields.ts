@@ -21,10 +21,6 @@ export function createPathSchema(directory: string): z.ZodString {
   return z.string().regex(new RegExp(`^${directory}/[\\w-]+\\.\\w+$`), INVALID_PATH_MESSAGE);
 }
 
-export function hasInvalidPath(error: z.ZodError): boolean {
-  return error.issues.some(({ message }) => message === INVALID_PATH_MESSAGE);
-}
-
 export const idSchema = z.string().regex(/^[\w-]+$/);
 export const timestampSchema = z.int();
 const pointSchema = z.looseObject({ x: z.number(), y: z.number() });

@@ -18,7 +18,7 @@ export const deletionStrings = {
   formatDeleted: (count: number) => `${formatSubject(count)} deleted.`,
 
   title: 'Recently deleted',
-  retention: 'Drawings wait here for at least 30 days, then go for good.',
+  retention: 'Kept for at least 30 days, then deleted for good.',
   emptyTitle: 'Nothing here',
   emptyMessage: 'Drawings you delete wait here for 30 days, in case you change your mind.',
   formatRemainingDays: (dayCount: number) => `${formatCount(dayCount, 'day')} left`,

@@ -19,7 +19,7 @@ import { endFreeUndeletion, isRecentlyDeleted } from './recentlyDeleted';
 /**
  * Undeletes those of `ids` that are in Recently deleted, and returns the id of the artist that
  * received each one. That is free, unless a drawing has been added since one of them was deleted:
- * it then follows the rules of an addition, and undeletes all of them or none.
+ * it then needs quota for all of them, and counts as an addition itself.
  */
 export function undeleteDrawings({ database }: Services, ids: string[]): Promise<string[]> {
   return database.write(async (transaction) => {

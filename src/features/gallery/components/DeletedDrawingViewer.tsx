@@ -62,14 +62,14 @@ export function DeletedDrawingViewer({
           )}
         </View>
         <View style={styles.text}>
-          <AppText variant="body" weight="semibold" isCentered numberOfLines={2}>
+          <AppText variant="heading" typeface="title" isCentered numberOfLines={2}>
             {title}
           </AppText>
           <AppText variant="caption" color="textSecondary" isCentered numberOfLines={2}>
             {compact(details).join(' · ')}
           </AppText>
           {drawing.note !== '' && (
-            <AppText color="textSecondary" isCentered numberOfLines={2}>
+            <AppText typeface="story" isCentered numberOfLines={2}>
               {drawing.note}
             </AppText>
           )}
