@@ -93,7 +93,7 @@ test('an import continues after a restart', async ({ app }) => {
 
   await app.restart();
 
-  await expect(getPageCounter(app)).toHaveText('1 of 3', { timeout: 30_000 });
+  await expect(getPageCounter(app)).toHaveText('1 of 3');
 });
 
 test('an import on a full disk reports the lack of space', async ({ app }) => {

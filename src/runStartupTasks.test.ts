@@ -117,6 +117,18 @@ describe('a shot in the queue', () => {
     );
   });
 
+  test('is saved although its entry is truncated', async () => {
+    const { services, artistId } = await createShotFixture();
+    await services.files.writeBytes(
+      services.files.getDocumentUri('pending/shot.json'),
+      Buffer.from('{"seq'),
+    );
+
+    await runStartupTasks(services);
+
+    expect(await listPageIds(services, artistId)).toEqual(['shot']);
+  });
+
   test('goes to the active sketchbook if its own was deleted', async () => {
     const { services, artistId } = await createShotFixture();
     await setTestPremium(services, true);

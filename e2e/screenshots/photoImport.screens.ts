@@ -21,7 +21,6 @@ test('import', async ({ app, saveScreenshot }) => {
   await app.getButton('Add').tap();
   await expect(app.page.getByRole('dialog', { name: 'Importing photos' })).toContainText(
     /[4-6] of 6/,
-    { timeout: 60_000 },
   );
   await saveScreenshot('import-progress');
 

@@ -3,7 +3,7 @@ import type { PaywallReason } from '@/features/premium';
 import type { Drawing } from '@/lib/database/schema/records';
 
 /** The queued save of a photo from the picker. */
-export type PhotoSave = PendingSave & Required<Pick<PendingSave, 'libraryPhoto'>>;
+export type PhotoSave = PendingSave & Required<Pick<PendingSave, 'libraryPhoto' | 'sourceSize'>>;
 
 export interface ImportedPhoto {
   save: PhotoSave;

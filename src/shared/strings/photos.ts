@@ -31,8 +31,7 @@ export const photoStrings = {
   readOnlySketchbook: 'Adding to this sketchbook needs Premium.',
   formatSkipped: (photoCount: number) =>
     `${photoCount} ${photoCount === 1 ? 'was' : 'were'} already here.`,
-  formatUncropped: (pageCount: number) =>
-    `${formatCount(pageCount, 'new page')} ${pageCount === 1 ? 'needs' : 'need'} a crop check.`,
+  formatUncropped: (pageCount: number) => `${formatCount(pageCount, 'new page')} to check.`,
 
   formatDuplicatesTitle: (photoCount: number) =>
     `${formatCount(photoCount, 'photo')} ${photoCount === 1 ? 'is' : 'are'} already in this sketchbook`,

@@ -1,9 +1,9 @@
 import { formatCount } from './common';
 
 export const recoveryStrings = {
-  needsRepair: 'Your sketchbook needs a repair. Close Cornersun and open it again to start it.',
+  needsRepair: 'Your sketchbook needs repair. Close Cornersun and open it again to start.',
 
-  offerTitle: 'Your sketchbook needs a repair',
+  offerTitle: 'Your sketchbook needs repair',
   causes: {
     corrupt: 'The file that lists your drawings is damaged.',
     missing: 'The file that lists your drawings is missing.',
@@ -28,7 +28,7 @@ export const recoveryStrings = {
   formatFromPhotos: (drawingCount: number) =>
     `${formatCount(drawingCount, 'drawing')} from ${drawingCount === 1 ? 'its photo' : 'their photos'}`,
   fromPhotosDetail:
-    'Without titles or stories. If you use iCloud or have a backup, it brings those back.',
+    'Without titles or stories. If you have a copy in iCloud or a backup, you can get those back in Settings.',
   formatUnreadable: (photoCount: number) =>
     `${formatCount(photoCount, 'photo')} couldn’t be opened`,
   unreadableDetail: 'iCloud or a backup may have a good copy.',

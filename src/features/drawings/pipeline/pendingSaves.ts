@@ -1,6 +1,7 @@
 // The queue of photos that are not drawings yet. It is in the documents directory and needs no
 // database, so a photo in it survives a terminated process, an emptied cache and a recovery.
 import { sortBy, uniq } from 'es-toolkit/array';
+import { attempt } from 'es-toolkit/util';
 
 import { findActiveArtist } from '@/features/artists';
 import { findRecord } from '@/lib/database/records';
@@ -12,7 +13,6 @@ import type { FileStore } from '@/lib/services/fileStore';
 import type { Services } from '@/lib/services/types';
 import { UserFacingError } from '@/shared/errors';
 import { photoStrings } from '@/shared/strings/photos';
-import type { Size } from '@/shared/types/geometry';
 import type { CalendarDate } from '@/shared/utils/calendarDate';
 
 import { getOriginalPath, saveDrawing, type SaveRequest } from './saveDrawing';
@@ -26,7 +26,6 @@ const MAX_INTERRUPTION_COUNT = 3;
 export interface PendingSave extends SaveRequest {
   /** Becomes the id of the drawing, which shows whether an interrupted save had committed. */
   id: string;
-  sourceSize: Size;
   /** Absent for a shot. */
   libraryPhoto?: { name: string; takenOn: CalendarDate | null };
 }
@@ -49,7 +48,7 @@ export async function enqueueSave(services: Services, save: PendingSave): Promis
 
   lastSequence = Math.max(lastSequence + 1, services.getCurrentTime());
   const entry: QueueEntry = { sequence: lastSequence, save };
-  // A write is not atomic and a move is, so the entry of every queued photo is complete.
+  // A write is not atomic and a move is, so the move comes last.
   await files.writeBytes(entryUri, new TextEncoder().encode(JSON.stringify(entry)));
   await files.moveFile(save.sourceUri, photoUri);
 }
@@ -113,7 +112,9 @@ async function isUnsaved({ database, files }: Services, id: string): Promise<boo
 async function reopenEntry({ database, files }: Services, id: string): Promise<QueueEntry> {
   const { photoUri, entryUri } = getQueueUris(files, id);
   const entryText = new TextDecoder().decode(await files.readBytes(entryUri));
-  const { sequence, save }: QueueEntry = JSON.parse(entryText);
+  // A power failure can truncate the entry. The photo is then saved without its details.
+  const [, entry] = attempt((): QueueEntry => JSON.parse(entryText));
+  const { sequence, save } = entry ?? { sequence: 0, save: { id, artistId: '' } };
   // The interrupted save can have stored this original. The queued photo is its source.
   await files.deleteFile(files.getDocumentUri(getOriginalPath(id)));
 

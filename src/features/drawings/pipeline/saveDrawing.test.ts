@@ -38,6 +38,15 @@ test('uses the detected corners without a review', async () => {
   expect(drawing).toMatchObject({ corners: drawing.autoCorners, needsReview: false });
 });
 
+test('gives the focal length to the scanner', async () => {
+  const { services, request } = await createSaveFixture();
+  const runJob = jest.spyOn(services.imageJobs, 'runJob');
+
+  await saveDrawing(services, { ...request, focalLength: 52 });
+
+  expect(runJob.mock.calls[0][1]).toMatchObject({ focalLength: 52 });
+});
+
 test('limits the thumbnail to 512 px', async () => {
   const { services, request } = await createSaveFixture(renderSheetPhoto().resize(1280));
 
