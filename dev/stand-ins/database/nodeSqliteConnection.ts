@@ -19,7 +19,8 @@ export async function openNodeSqliteConnection(
   files: DatabaseFiles = createDatabaseFiles(),
 ): Promise<SqliteConnection & { close(): void }> {
   const { Database } = await initSqlJs();
-  const openCopy = (bytes: Uint8Array | null) => new Database(bytes && Uint8Array.from(bytes));
+  const openCopy = (bytes: Uint8Array | null): initSqlJs.Database =>
+    new Database(bytes && Uint8Array.from(bytes));
   let openedBytes = files.database;
   let database = openCopy(openedBytes);
 
