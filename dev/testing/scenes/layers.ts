@@ -30,7 +30,8 @@ export function drawTable(color: string): string {
 
 export const WOOD_COLOR = '#8a5a33';
 export const WOOD_TABLE = drawTable(WOOD_COLOR);
-export const WHITE_SHEET = drawRectangle(A4_SIZE, '#f4f2ec');
+export const PAPER_COLOR = '#f4f2ec';
+export const WHITE_SHEET = drawRectangle(A4_SIZE, PAPER_COLOR);
 
 /** Draws the grout lines of a tiled floor. */
 export function drawTileGrid(tileLength: number, rotationDegrees: number): string {
@@ -48,6 +49,10 @@ export function drawSampleSheet(fileName: string, size: Size): string {
 
 export function drawStroke(pathData: string, color: string, width: number): string {
   return `<path d="${pathData}" fill="none" stroke="${color}" stroke-width="${width}"/>`;
+}
+
+export function drawShape(pathData: string, color: string): string {
+  return `<path d="${pathData}" fill="${color}"/>`;
 }
 
 /** Draws a soft shadow in the shape of `pathData`. */

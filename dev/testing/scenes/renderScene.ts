@@ -15,7 +15,9 @@ export interface SceneOptions {
   /** In millimeters. */
   sheetSize: Size;
   photoSize?: Size;
-  /** The distance from the camera to the center of the sheet, in millimeters. */
+  /** The point on the table at the center of the photo. It defaults to the paper's center. */
+  target?: Point;
+  /** The distance from the camera to `target`, in millimeters. */
   distance?: number;
   /** The camera's angle from vertical. */
   tiltDegrees?: number;
@@ -32,10 +34,11 @@ export interface Scene {
 
 /** Projects a point on the table to photo pixels with a pinhole camera. */
 function projectPoint(point: Point, photoSize: Size, options: SceneOptions): Point {
-  const { distance = 330, tiltDegrees = 0, rotationDegrees = 4 } = options;
+  const { target = { x: 0, y: 0 }, distance = 330, tiltDegrees = 0, rotationDegrees = 4 } = options;
   const [tilt, rotation] = [tiltDegrees, rotationDegrees].map((angle) => (angle * Math.PI) / 180);
-  const x = point.x * Math.cos(rotation) - point.y * Math.sin(rotation);
-  const y = point.x * Math.sin(rotation) + point.y * Math.cos(rotation);
+  const [offsetX, offsetY] = [point.x - target.x, point.y - target.y];
+  const x = offsetX * Math.cos(rotation) - offsetY * Math.sin(rotation);
+  const y = offsetX * Math.sin(rotation) + offsetY * Math.cos(rotation);
   const depth = distance - y * Math.sin(tilt);
   const scale = (FOCAL_LENGTH * Math.hypot(photoSize.width, photoSize.height)) / depth;
   return {

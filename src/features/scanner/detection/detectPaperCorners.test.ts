@@ -1,159 +1,173 @@
+import { clamp } from 'es-toolkit';
 import sharp from 'sharp';
 
 import { createNodeImageJobs } from '@dev/stand-ins/opencv/nodeImageJobs';
 import { createMemoryFileStore } from '@dev/testing/memoryFileStore';
 import { createFrame } from '@dev/testing/scenes/createFrame';
 import {
+  FULL_FRAME_SCENES,
+  NO_PAPER_SCENES,
+  TIGHT_SCENES,
+  WHOLE_PAPER_SCENES,
+} from '@dev/testing/scenes/detectionScenes';
+import {
   A4_SIZE,
   DRAWING_FILE_NAMES,
   drawRectangle,
-  drawSampleSheet,
-  drawShadow,
+  drawShape,
   drawStroke,
   drawTable,
-  drawTileGrid,
+  PAPER_COLOR,
   readDrawing,
   WHITE_SHEET,
-  WOOD_COLOR,
   WOOD_TABLE,
 } from '@dev/testing/scenes/layers';
 import { renderScene } from '@dev/testing/scenes/renderScene';
 
 import { getDistance } from '../geometry/line';
+import { FULL_FRAME_CORNERS } from '../geometry/quadrilateral';
 import { decodeFrame } from '../imaging/decodeImage';
-import { detectPaperCorners, PHOTO_SETTINGS } from './detectPaperCorners';
+import { detectPaperCorners, FRAME_SETTINGS, PHOTO_SETTINGS } from './detectPaperCorners';
 
 const imageJobs = createNodeImageJobs(createMemoryFileStore());
 
-const HOUSE_SHEET = drawSampleSheet('house.jpg', A4_SIZE);
-const DRAWN_BORDER = drawStroke('M-80 -120H80V120H-80Z', '#235', 10);
-
-async function detectCorners(jpeg) {
+async function detectCorners(jpeg, settings = PHOTO_SETTINGS) {
   return imageJobs.runJob(
-    (openCv, pixels) => detectPaperCorners(openCv, decodeFrame(openCv, pixels), PHOTO_SETTINGS),
-    await createFrame(jpeg, 1280),
+    (openCv, pixels) => detectPaperCorners(openCv, decodeFrame(openCv, pixels), settings),
+    await createFrame(jpeg, settings.isLive ? 480 : 1280),
   );
 }
 
-/** Returns the largest normalized distance between a detected corner and the true one. */
-async function measureCornerError(layers, options) {
-  const scene = await renderScene({ layers, sheetSize: A4_SIZE, ...options });
-  const corners = await detectCorners(scene.jpeg);
+/** Returns the largest normalized distance between a detected corner and the expected one. */
+function measureCornerError(corners, expectedCorners) {
   if (!corners) return Infinity;
-  return Math.max(...corners.map((corner, index) => getDistance(corner, scene.corners[index])));
+  return Math.max(...corners.map((corner, index) => getDistance(corner, expectedCorners[index])));
 }
 
-describe('locates every corner within 1% of the photo', () => {
-  test.each([
-    ['on a wooden table', [WOOD_TABLE, HOUSE_SHEET]],
-    ['for white paper on a light table', [drawTable('#e6e3dc'), WHITE_SHEET]],
-    [
-      'on tiles that are parallel to the sheet',
-      [drawTable('#b8bcc0'), drawTileGrid(65, 0), HOUSE_SHEET],
-    ],
-    [
-      'on a placemat',
-      [WOOD_TABLE, drawRectangle({ width: 270, height: 370 }, '#2c6e49'), HOUSE_SHEET],
-    ],
-    ['under a shadow', [WOOD_TABLE, HOUSE_SHEET, drawShadow('M-20 20H200V300H-20Z')]],
-    ['under a thumb', [WOOD_TABLE, HOUSE_SHEET, drawStroke('M-200 40L-80 10', '#d9a07e', 25)]],
-    ['around a drawn border', [WOOD_TABLE, WHITE_SHEET, DRAWN_BORDER]],
-    [
-      'for a sky that is painted to the edge',
-      [WOOD_TABLE, WHITE_SHEET, drawStroke('M-105 -123.5H105', '#36b', 50)],
-    ],
-    [
-      'for a torn corner',
-      [
-        WOOD_TABLE,
-        HOUSE_SHEET,
-        `<path d="M110 -155H55l22 24l4 14L110 -95Z" fill="${WOOD_COLOR}"/>`,
-      ],
-    ],
-    [
-      'for a folded corner',
-      [
-        WOOD_TABLE,
-        HOUSE_SHEET,
-        `<path d="M106 150H65L106 109Z" fill="${WOOD_COLOR}"/>`,
-        '<path d="M66 110V149L105 110Z" fill="#d8d5cc"/>',
-      ],
-    ],
-    [
-      'for black paper on a dark table',
-      [
-        drawTable('#2b2420'),
-        drawRectangle(A4_SIZE, '#161618'),
-        drawStroke('M-75 -105H75V105H-75Z', '#eee', 3),
-      ],
-    ],
-  ])('%s', async (_, layers) => {
-    expect(await measureCornerError(layers)).toBeLessThan(0.01);
+function clampToPhoto(corners) {
+  return corners.map(({ x, y }) => ({ x: clamp(x, 0, 1), y: clamp(y, 0, 1) }));
+}
+
+function renderA4Scene(layers, options) {
+  return renderScene({ layers, sheetSize: A4_SIZE, ...options });
+}
+
+describe('in a photo', () => {
+  test.each(Object.entries(WHOLE_PAPER_SCENES))(
+    'locates every corner within 0.01 %s',
+    async (_, options) => {
+      const { jpeg, corners } = await renderScene(options);
+
+      expect(measureCornerError(await detectCorners(jpeg), corners)).toBeLessThan(0.01);
+    },
+  );
+
+  test('locates the top paper of a stack within 0.02', async () => {
+    const { jpeg, corners } = await renderA4Scene([
+      WOOD_TABLE,
+      drawRectangle(A4_SIZE, '#e8c8cc', -7),
+      drawRectangle(A4_SIZE, '#c8d8e8', 5),
+      WHITE_SHEET,
+    ]);
+
+    expect(measureCornerError(await detectCorners(jpeg), corners)).toBeLessThan(0.02);
   });
 
-  test.each([
-    ['at a 30° tilt', { tiltDegrees: 30 }],
-    ['at a 35° rotation', { rotationDegrees: 35, distance: 380 }],
-    ['in a landscape photo', { photoSize: { width: 1280, height: 960 } }],
-    ['when two corners are outside the photo', { rotationDegrees: 20, distance: 280 }],
-  ])('%s', async (_, cameraOptions) => {
-    expect(await measureCornerError([WOOD_TABLE, HOUSE_SHEET], cameraOptions)).toBeLessThan(0.01);
+  test('includes a part of a collage that extends past the paper', async () => {
+    // The strip ends 132 mm right of the center, at x = 0.9.
+    const { jpeg } = await renderA4Scene(
+      [WOOD_TABLE, WHITE_SHEET, drawStroke('M40 0H132', '#e0409a', 40)],
+      { rotationDegrees: 0 },
+    );
+
+    const [, topRight] = await detectCorners(jpeg);
+
+    expect(topRight.x).toBeGreaterThan(0.9);
+    expect(topRight.x).toBeLessThan(0.95);
   });
 
-  test.each([
-    ['for a square sheet', { width: 220, height: 220 }],
-    ['for a narrow sheet', { width: 130, height: 340 }],
-  ])('%s', async (_, sheetSize) => {
-    const layers = [WOOD_TABLE, drawSampleSheet('cat.jpg', sheetSize)];
+  test('does not take a painted band for a side that is out of view', async () => {
+    const { jpeg } = await renderA4Scene([
+      WOOD_TABLE,
+      drawShape('M-105 -148H105V400H-105Z', PAPER_COLOR),
+      drawStroke('M-105 148H105', '#36b', 12),
+    ]);
 
-    expect(await measureCornerError(layers, { sheetSize })).toBeLessThan(0.01);
+    const [, , bottomRight, bottomLeft] = await detectCorners(jpeg);
+
+    expect([bottomRight.y, bottomLeft.y]).toEqual([expect.closeTo(1), expect.closeTo(1)]);
   });
-});
 
-test('locates the top sheet of a stack within 2% of the photo', async () => {
-  const lowerSheets = [drawRectangle(A4_SIZE, '#e8c8cc', -7), drawRectangle(A4_SIZE, '#c8d8e8', 5)];
+  test.each(DRAWING_FILE_NAMES)('returns the full frame for the scan %s', async (fileName) => {
+    expect(await detectCorners(readDrawing(fileName))).toEqual(FULL_FRAME_CORNERS);
+  });
 
-  expect(await measureCornerError([WOOD_TABLE, ...lowerSheets, WHITE_SHEET])).toBeLessThan(0.02);
-});
+  test.each(Object.entries(FULL_FRAME_SCENES))(
+    'returns the full frame for a scan with %s',
+    async (_, options) => {
+      const { jpeg } = await renderScene(options);
 
-describe('returns null', () => {
-  test.each([
-    ['for an empty table', { layers: [WOOD_TABLE] }],
-    ['for an empty tiled floor', { layers: [drawTable('#b8bcc0'), drawTileGrid(100, 0)] }],
-    [
-      'for a sheet that covers 17% of the photo',
-      { layers: [WOOD_TABLE, HOUSE_SHEET], distance: 525 },
-    ],
-    [
-      'for a band across a sheet whose end is outside the photo',
-      {
-        layers: [
-          WOOD_TABLE,
-          '<path d="M-105 -148H105V400H-105Z" fill="#f4f2ec"/>',
-          drawStroke('M-105 148H105', '#36b', 12),
-        ],
-      },
-    ],
-    [
-      'for a drawn border on paper that fills the photo',
-      { layers: [drawTable('#f4f2ec'), DRAWN_BORDER] },
-    ],
-  ])('%s', async (_, options) => {
-    const { jpeg } = await renderScene({ sheetSize: A4_SIZE, ...options });
+      expect(await detectCorners(jpeg)).toEqual(FULL_FRAME_CORNERS);
+    },
+  );
+
+  test('returns null for half-painted paper on a table of the same white', async () => {
+    const { jpeg } = await renderA4Scene([
+      drawTable(PAPER_COLOR),
+      drawShape('M-105 -10H105V148H-105Z', '#4e8fd9'),
+      drawStroke('M-25 -15L0 -50L25 -15M0 -50V-100M-35 -80H35M0 -100a18 18 0 1 1 1 0', '#c22', 3),
+    ]);
 
     expect(await detectCorners(jpeg)).toBeNull();
   });
 
-  test.each(DRAWING_FILE_NAMES)('for the already cropped %s', async (fileName) => {
-    expect(await detectCorners(readDrawing(fileName))).toBeNull();
+  test('returns null for paper that covers 17% of the photo', async () => {
+    const { jpeg } = await renderA4Scene([WOOD_TABLE, WHITE_SHEET], { distance: 525 });
+
+    expect(await detectCorners(jpeg)).toBeNull();
   });
 
   test.each([
     [1, 1],
     [1200, 2],
-  ])('for an image of %d × %d pixels', async (width, height) => {
+  ])('returns null for an image of %d × %d pixels', async (width, height) => {
     const jpeg = await sharp(readDrawing('cat.jpg')).resize(width, height).toBuffer();
 
     expect(await detectCorners(jpeg)).toBeNull();
   });
+});
+
+describe.each([
+  ['a photo', PHOTO_SETTINGS],
+  ['a live frame', FRAME_SETTINGS],
+])('in %s', (_, settings) => {
+  test.each(Object.entries(TIGHT_SCENES))(
+    'uses the border for %s out of view',
+    async (_, options) => {
+      const { jpeg, corners } = await renderScene(options);
+
+      const detectedCorners = await detectCorners(jpeg, settings);
+
+      expect(measureCornerError(detectedCorners, clampToPhoto(corners))).toBeLessThan(0.015);
+    },
+  );
+
+  test.each(Object.entries(NO_PAPER_SCENES))(
+    'returns null for %s with no paper',
+    async (_, options) => {
+      const { jpeg } = await renderScene(options);
+
+      expect(await detectCorners(jpeg, settings)).toBeNull();
+    },
+  );
+});
+
+test('does not return the full frame for a live frame that the paper fills', async () => {
+  expect(await detectCorners(readDrawing('cat.jpg'), FRAME_SETTINGS)).toBeNull();
+});
+
+test('returns null for a live frame in which half of the paper is out of view', async () => {
+  const { jpeg } = await renderA4Scene([WOOD_TABLE, WHITE_SHEET], { target: { x: 0, y: -190 } });
+
+  expect(await detectCorners(jpeg, FRAME_SETTINGS)).toBeNull();
 });

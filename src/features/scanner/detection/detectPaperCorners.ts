@@ -1,8 +1,10 @@
-import type { OpenCv } from '@/lib/services/openCv';
-import type { Quadrilateral } from '@/shared/types/geometry';
+import type { Mat, OpenCv } from '@/lib/services/openCv';
+import type { Quadrilateral, Size } from '@/shared/types/geometry';
 
 import {
   denormalizeCorners,
+  FULL_FRAME_CORNERS,
+  getBorders,
   getSides,
   isValidCrop,
   normalizeCorners,
@@ -10,15 +12,17 @@ import {
 } from '../geometry/quadrilateral';
 import { removeStrokes, resizeImage } from '../imaging/matOperations';
 import type { MatImage } from '../types';
+import { type Cell, classifyCells } from './cells';
 import { enhanceImage } from './enhanceImage';
 import { findCandidates } from './findCandidates';
-import { findSegments } from './findSegments';
-import { getHysteresisBonus } from './getHysteresisBonus';
+import { type EdgeSegment, findSegments } from './findSegments';
 import { groupIntoLines } from './groupIntoLines';
-import { attachSupport } from './lineSupport';
+import { includeProtrusions } from './includeProtrusions';
+import type { Content } from './inspectContent';
+import { attachSupport, createBorderLine, type SupportedLine } from './lineSupport';
 import { refineCorners } from './refineCorners';
-import { scoreCandidate } from './scoreCandidate';
-import { selectSheet } from './selectSheet';
+import { getHysteresisBonus, scoreCandidate, type ScoredCandidate } from './scoreCandidate';
+import { isFilledByPaper, selectOutline } from './selectOutline';
 import { traceEdges } from './traceEdges';
 
 /** The long side of the working image. Lengths in every stage before refinement are its pixels. */
@@ -28,6 +32,8 @@ const STROKE_KERNEL_WIDTH = 5;
 const REFINEMENT_RADIUS = 2.5;
 
 interface DetectionSettings {
+  /** Whether the result triggers the shutter instead of cropping a photo. */
+  isLive: boolean;
   /** The long side of a second image that keeps thin edges, or null to skip it. */
   detailLength: number | null;
   lineCount: number;
@@ -38,6 +44,7 @@ interface DetectionSettings {
 }
 
 export const PHOTO_SETTINGS: DetectionSettings = {
+  isLive: false,
   detailLength: 360,
   lineCount: 40,
   refinementLength: 960,
@@ -45,54 +52,81 @@ export const PHOTO_SETTINGS: DetectionSettings = {
 };
 
 export const FRAME_SETTINGS: DetectionSettings = {
+  isLive: true,
   detailLength: null,
   lineCount: 16,
   refinementLength: 480,
   probeCount: 10,
 };
 
-/** Returns the approximate normalized corners of the sheet. docs/detection.md has the stages. */
-function locateSheet(
+function findEdgeSegments(
   openCv: OpenCv,
   image: MatImage,
-  settings: DetectionSettings,
+  strokeFreeMat: Mat,
+  detailLength: number | null,
+): EdgeSegment[] {
+  'worklet';
+  const surfaceMat = enhanceImage(openCv, strokeFreeMat);
+  let chains = traceEdges(openCv, surfaceMat, 1);
+  if (detailLength) {
+    // Removing strokes also removes the thin shadow that outlines white paper on a white surface.
+    const detailMat = enhanceImage(openCv, resizeImage(openCv, image, detailLength).mat);
+    chains = chains.concat(traceEdges(openCv, detailMat, WORKING_LENGTH / detailLength));
+  }
+  return findSegments(chains, openCv.matToBuffer(surfaceMat, 'uint8'));
+}
+
+/** Returns the outlines that each of `lineSets` forms with the image's borders, best first. */
+function rankCandidates(
+  lineSets: SupportedLine[][],
+  size: Size,
+  previousOutline?: Quadrilateral,
+): ScoredCandidate[] {
+  'worklet';
+  const borderLines = getBorders(size).map(createBorderLine);
+  return lineSets
+    .flatMap((lines) => findCandidates([...lines, ...borderLines], size))
+    .flatMap((candidate) => {
+      const bonus = previousOutline ? getHysteresisBonus(candidate.corners, previousOutline) : 0;
+      return scoreCandidate(candidate, size, bonus) ?? [];
+    })
+    .sort((first, second) => second.score - first.score);
+}
+
+/** Returns the approximate normalized corners of the paper. ../ARCHITECTURE.md has the stages. */
+function locatePaper(
+  openCv: OpenCv,
+  image: MatImage,
+  { isLive, detailLength, lineCount }: DetectionSettings,
   previousCorners?: Quadrilateral,
 ): Quadrilateral | null {
   'worklet';
   const workingImage = resizeImage(openCv, image, WORKING_LENGTH);
-  const surfaceMat = enhanceImage(
-    openCv,
-    removeStrokes(openCv, workingImage.mat, STROKE_KERNEL_WIDTH),
-  );
-  const surfaces = openCv.matToBuffer(surfaceMat, 'uint8');
-
-  let chains = traceEdges(openCv, surfaceMat, 1);
-  if (settings.detailLength) {
-    // Removing strokes also removes the thin shadow that outlines white paper on a white surface.
-    const detailMat = enhanceImage(openCv, resizeImage(openCv, image, settings.detailLength).mat);
-    chains = chains.concat(traceEdges(openCv, detailMat, WORKING_LENGTH / settings.detailLength));
-  }
-
-  const segments = findSegments(chains, surfaces);
-  const lines = groupIntoLines(segments, settings.lineCount);
+  const strokeFreeMat = removeStrokes(openCv, workingImage.mat, STROKE_KERNEL_WIDTH);
+  const segments = findEdgeSegments(openCv, image, strokeFreeMat, detailLength);
   const previousOutline = previousCorners && denormalizeCorners(previousCorners, workingImage);
-  const lineSets = previousOutline ? [lines, getSides(previousOutline)] : [lines];
-  const candidates = lineSets
-    .map((lineSet) => lineSet.map((line) => attachSupport(line, segments)))
-    .flatMap((supportedLines) => findCandidates(supportedLines, workingImage))
-    .flatMap((candidate) => {
-      const bonus = previousOutline ? getHysteresisBonus(candidate.corners, previousOutline) : 0;
-      return scoreCandidate(candidate, workingImage, bonus) ?? [];
-    });
+  const [lines, previousLines] = [
+    groupIntoLines(segments, lineCount),
+    previousOutline ? getSides(previousOutline) : [],
+  ].map((lineSet) => lineSet.map((line) => attachSupport(line, segments)));
+  const ranking = rankCandidates([lines, previousLines], workingImage, previousOutline);
 
-  const corners = selectSheet(candidates, openCv.matToBuffer(workingImage.mat, 'uint8'));
-  return corners && normalizeCorners(corners, workingImage);
+  let cells: Cell[] | undefined;
+  const content: Content = {
+    pixels: openCv.matToBuffer(workingImage.mat, 'uint8'),
+    getCells: () => (cells ??= classifyCells(openCv, workingImage, strokeFreeMat, lines)),
+  };
+  const outline = selectOutline(ranking, content, isLive);
+  if (isLive) return outline && normalizeCorners(outline.corners, workingImage);
+  if (!outline) return isFilledByPaper(ranking, content) ? FULL_FRAME_CORNERS : null;
+  return normalizeCorners(includeProtrusions(outline.corners, content.getCells()), workingImage);
 }
 
 /**
- * Returns the normalized corners of the sheet in the BGR `image`, or null if there is no convincing
- * sheet. A corner that the image cuts off is outside 0–1. `previousCorners` is the result for the
- * preceding live frame.
+ * Returns the normalized corners of the paper in the BGR `image`, or null if the evidence is weak.
+ * A corner that the image cuts off is outside 0–1, and a side that is out of view lies on the
+ * image's border. A photo that the paper fills gives `FULL_FRAME_CORNERS`; a live frame never does.
+ * `previousCorners` is the result for the preceding live frame.
  */
 export function detectPaperCorners(
   openCv: OpenCv,
@@ -102,7 +136,7 @@ export function detectPaperCorners(
 ): Quadrilateral | null {
   'worklet';
   const reducedImage = resizeImage(openCv, image, settings.refinementLength);
-  const approximateCorners = locateSheet(openCv, reducedImage, settings, previousCorners);
+  const approximateCorners = locatePaper(openCv, reducedImage, settings, previousCorners);
   if (!approximateCorners) return null;
 
   const pixelCorners = refineCorners(

@@ -10,9 +10,11 @@ const MAX_OPPOSITE_SINE = 0.6;
 /** The distance that a corner can lie outside the image, as a fraction of the image's size. */
 const MAX_CORNER_OVERFLOW = 0.15;
 const MIN_SIDE_LENGTH = 45;
-const MIN_SIDE_SUPPORT = 0.15;
-const MIN_MEAN_SUPPORT = 1 / 3;
-/** Lower than the minimum for a sheet, so that a small sheet outranks a larger false outline. */
+const MIN_SIDE_SUPPORT = 0.2;
+// The mean support of the visible sides.
+const MIN_CLOSED_SUPPORT = 0.4;
+const MIN_OPEN_SUPPORT = 0.7;
+/** Lower than the minimum for a crop, so that small paper outranks a larger false outline. */
 const MIN_CANDIDATE_AREA_RATIO = 0.15;
 
 /** The part of `line` between two positions. */
@@ -20,6 +22,7 @@ export interface Side {
   line: SupportedLine;
   start: number;
   end: number;
+  /** From 0 to 1. A side on the border of the image counts as 1. */
   support: number;
 }
 
@@ -27,8 +30,12 @@ export interface Side {
 export interface Candidate {
   corners: Quadrilateral;
   sides: Side[];
-  /** The mean support of the sides, from 0 to 1. */
+  /** The number of sides on the border of the image. An outline with none is closed. */
+  borderCount: number;
+  /** The mean support of the other sides, from 0 to 1. */
   support: number;
+  /** The area as a fraction of the image's area. */
+  areaRatio: number;
 }
 
 interface LineNode {
@@ -64,13 +71,21 @@ function getCornerArea(side: Side, next: Side): number {
   return ((side.end - side.start) * (next.end - next.start) * getSine(side.line, next.line)) / 2;
 }
 
-/** Returns null unless `sides` have enough support and enclose a convex region of `minArea`. */
-function createCandidate(sides: Side[], minArea: number): Candidate | null {
+/** Returns null unless `sides` have enough support and enclose a large convex region. */
+function createCandidate(sides: Side[], imageArea: number): Candidate | null {
   'worklet';
-  const support = (sides[0].support + sides[1].support + sides[2].support + sides[3].support) / 4;
-  if (support < MIN_MEAN_SUPPORT) return null;
+  let borderCount = 0;
+  let supportSum = 0;
+  for (let index = 0; index < 4; index++) {
+    if (sides[index].line.isBorder) borderCount++;
+    else supportSum += sides[index].support;
+  }
+  const support = supportSum / (4 - borderCount);
+  const minSupport = borderCount === 0 ? MIN_CLOSED_SUPPORT : MIN_OPEN_SUPPORT;
+  if (borderCount === 4 || support < minSupport) return null;
   const area = getCornerArea(sides[0], sides[1]) + getCornerArea(sides[2], sides[3]);
-  if (Math.abs(area) < minArea) return null;
+  const areaRatio = Math.abs(area) / imageArea;
+  if (areaRatio < MIN_CANDIDATE_AREA_RATIO) return null;
   const isConvex = sides.every(
     (side, index) => getCornerArea(side, sides[(index + 1) % 4]) * area > 0,
   );
@@ -78,7 +93,13 @@ function createCandidate(sides: Side[], minArea: number): Candidate | null {
 
   const clockwiseSides = area > 0 ? sides : sides.map(reverseSide).reverse();
   const corners = clockwiseSides.map(({ line, start }) => getPoint(line, start, 0));
-  return { corners: corners as Quadrilateral, sides: clockwiseSides, support };
+  return {
+    corners: corners as Quadrilateral,
+    sides: clockwiseSides,
+    borderCount,
+    support,
+    areaRatio,
+  };
 }
 
 /** Returns null without both corners, or below `MIN_SIDE_LENGTH` or `MIN_SIDE_SUPPORT`. */
@@ -91,7 +112,7 @@ function createSide(
   const start = cornerPositions[previousIndex];
   const end = cornerPositions[nextIndex];
   if (start === null || end === null || Math.abs(end - start) < MIN_SIDE_LENGTH) return null;
-  const support = getSupport(line, start, end);
+  const support = line.isBorder ? 1 : getSupport(line, start, end);
   return support < MIN_SIDE_SUPPORT ? null : { line, start, end, support };
 }
 
@@ -134,6 +155,5 @@ export function findCandidates(lines: SupportedLine[], size: Size): Candidate[] 
       .filter((left) => canBeOpposite(left.line, right.line))
       .flatMap((left) => connectOppositeLines(nodes, left, right)),
   );
-  const minArea = MIN_CANDIDATE_AREA_RATIO * size.width * size.height;
-  return quadrilaterals.flatMap((sides) => createCandidate(sides, minArea) ?? []);
+  return quadrilaterals.flatMap((sides) => createCandidate(sides, size.width * size.height) ?? []);
 }

@@ -14,7 +14,7 @@ const SAMPLE_COUNT = 4;
 const NOISE_CONTRAST = 4;
 const FULL_WEIGHT_CONTRAST = 15;
 const FULL_WEIGHT_LENGTH = 14;
-/** The weight with the same color on both sides: a stroke, or the shadow of a sheet on another. */
+/** The weight with the same color on both sides: a stroke, or the shadow of paper on paper. */
 const MIN_CONTRAST_WEIGHT = 0.15;
 
 export interface EdgeSegment extends Segment {

@@ -17,7 +17,11 @@ interface EdgeInterval {
 
 /** A line with the edges that lie on it. */
 export interface SupportedLine extends Line {
+  /** Whether the line is a border of the image, which stands in for a side that is out of view. */
+  isBorder: boolean;
   intervals: EdgeInterval[];
+  /** The total length that has an edge of any weight. */
+  edgeLength: number;
   /** The position of the first entry of `cumulativeWeights`, in bins. */
   firstBin: number;
   /** For each bin from `firstBin`, the sum of the weights in all earlier bins. */
@@ -67,10 +71,18 @@ export function attachSupport(line: Line, segments: EdgeSegment[]): SupportedLin
     }
   }
   const cumulativeWeights = [0];
+  let edgeLength = 0;
   for (let index = 0; index < weights.length; index++) {
     cumulativeWeights.push(cumulativeWeights[index] + weights[index]);
+    if (weights[index] > 0) edgeLength += BIN_LENGTH;
   }
-  return { x: line.x, y: line.y, dx: line.dx, dy: line.dy, intervals, firstBin, cumulativeWeights };
+  const { x, y, dx, dy } = line;
+  return { x, y, dx, dy, isBorder: false, intervals, edgeLength, firstBin, cumulativeWeights };
+}
+
+export function createBorderLine(border: Line): SupportedLine {
+  'worklet';
+  return { ...attachSupport(border, []), isBorder: true };
 }
 
 function getCumulativeWeight(line: SupportedLine, position: number): number {

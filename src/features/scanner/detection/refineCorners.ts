@@ -1,15 +1,8 @@
 import type { MatBuffer } from '@/lib/services/openCv';
 import type { Quadrilateral } from '@/shared/types/geometry';
 
-import {
-  createSegment,
-  getPoint,
-  getPosition,
-  intersectLines,
-  splitSegment,
-  type Segment,
-} from '../geometry/line';
-import { getSides } from '../geometry/quadrilateral';
+import { createSegment, getPoint, getPosition, splitSegment, type Segment } from '../geometry/line';
+import { getBorders, getInset, getSides, intersectSides } from '../geometry/quadrilateral';
 import { getMedian, getQuantile } from '../geometry/statistics';
 import { type Color, getColorDistance, sampleColor } from '../imaging/color';
 
@@ -18,8 +11,8 @@ const PROBE_SAMPLE_COUNT = 2;
 /** As a fraction of the search radius. A larger median residual means that no edge was found. */
 const MAX_RESIDUAL_RATIO = 0.3;
 /** A curved edge is cut on the inner side of this fraction of its probes. */
-const INSET_QUANTILE = 0.85;
-/** Removes the pixels in which blur mixes the sheet and the table. */
+const INSET_QUANTILE = 0.6;
+/** Removes the pixels in which blur mixes the paper and the table. */
 const BLUR_INSET = 1.5;
 
 /** Returns the offset from `probe` of the largest color change within `searchRadius`. */
@@ -69,6 +62,11 @@ export function refineCorners(
   probeCount: number,
 ): Quadrilateral {
   'worklet';
-  const sides = getSides(corners).map((side) => refineSide(pixels, side, searchRadius, probeCount));
-  return sides.map((side, index) => intersectLines(sides[(index + 3) % 4], side)) as Quadrilateral;
+  const borders = getBorders({ width: pixels.cols, height: pixels.rows });
+  return intersectSides(
+    getSides(corners).map((side) => {
+      const isVisible = getInset(borders, side) >= 1;
+      return isVisible ? refineSide(pixels, side, searchRadius, probeCount) : side;
+    }),
+  );
 }

@@ -1,6 +1,13 @@
 import type { Point, Quadrilateral, Size } from '@/shared/types/geometry';
 
-import { createSegment, getDistance, type Segment } from './line';
+import {
+  createSegment,
+  getDistance,
+  getOffset,
+  intersectLines,
+  type Line,
+  type Segment,
+} from './line';
 
 export const FULL_FRAME_CORNERS: Quadrilateral = [
   { x: 0, y: 0 },
@@ -34,6 +41,23 @@ export function getSides(corners: Quadrilateral): Segment[] {
   return corners.map((corner, index) => createSegment(corner, corners[(index + 1) % 4]));
 }
 
+/** The inverse of `getSides`. */
+export function intersectSides(sides: Line[]): Quadrilateral {
+  'worklet';
+  return sides.map((side, index) => intersectLines(sides[(index + 3) % 4], side)) as Quadrilateral;
+}
+
+/** Returns the smallest offset of `point` from four clockwise `sides`: negative outside them. */
+export function getInset(sides: Segment[], point: Point): number {
+  'worklet';
+  return Math.min(
+    getOffset(sides[0], point),
+    getOffset(sides[1], point),
+    getOffset(sides[2], point),
+    getOffset(sides[3], point),
+  );
+}
+
 /** Rotates the clockwise `corners` so that the first side is the one that points most rightward. */
 export function orderFromTopLeft(corners: Quadrilateral): Quadrilateral {
   'worklet';
@@ -50,6 +74,12 @@ export function denormalizeCorners(corners: Quadrilateral, size: Size): Quadrila
 export function normalizeCorners(corners: Quadrilateral, size: Size): Quadrilateral {
   'worklet';
   return denormalizeCorners(corners, { width: 1 / size.width, height: 1 / size.height });
+}
+
+/** Returns the clockwise borders of an image of `size`. */
+export function getBorders(size: Size): Segment[] {
+  'worklet';
+  return getSides(denormalizeCorners(FULL_FRAME_CORNERS, size));
 }
 
 /** Returns whether the normalized `corners` are clockwise, convex and not degenerate. */

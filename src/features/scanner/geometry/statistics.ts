@@ -15,3 +15,9 @@ export function getMedian(values: number[]): number {
   'worklet';
   return getQuantile(values, 0.5);
 }
+
+/** Returns the fraction of `items` that satisfy `predicate`, or 0 if there are none. */
+export function getFraction<Item>(items: Item[], predicate: (item: Item) => boolean): number {
+  'worklet';
+  return items.filter(predicate).length / Math.max(items.length, 1);
+}

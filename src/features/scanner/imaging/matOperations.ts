@@ -5,6 +5,7 @@ import {
   DECOMP_LU,
   INTER_LINEAR,
   MORPH_CLOSE,
+  MORPH_GRADIENT,
   MORPH_RECT,
   type Mat,
   type OpenCv,
@@ -77,14 +78,30 @@ export function blurMat(openCv: OpenCv, source: Mat, kernelWidth: number): Mat {
   return blurred;
 }
 
-/** Fills dark strokes narrower than `kernelWidth` pixels with the color around them. */
-export function removeStrokes(openCv: OpenCv, source: Mat, kernelWidth: number): Mat {
+export function applyMorphology(
+  openCv: OpenCv,
+  source: Mat,
+  operation: number,
+  kernelWidth: number,
+): Mat {
   'worklet';
   const kernelSize = openCv.createObject('size', kernelWidth, kernelWidth);
   const kernel = openCv.invoke('getStructuringElement', MORPH_RECT, kernelSize);
-  const closed = createEmptyMat(openCv);
-  openCv.invoke('morphologyEx', source, closed, MORPH_CLOSE, kernel);
-  return closed;
+  const filtered = createEmptyMat(openCv);
+  openCv.invoke('morphologyEx', source, filtered, operation, kernel);
+  return filtered;
+}
+
+/** Fills dark strokes narrower than `kernelWidth` pixels with the color around them. */
+export function removeStrokes(openCv: OpenCv, source: Mat, kernelWidth: number): Mat {
+  'worklet';
+  return applyMorphology(openCv, source, MORPH_CLOSE, kernelWidth);
+}
+
+/** Returns the range of each channel in the square of `kernelWidth` pixels around each pixel. */
+export function measureLocalContrast(openCv: OpenCv, source: Mat, kernelWidth: number): Mat {
+  'worklet';
+  return applyMorphology(openCv, source, MORPH_GRADIENT, kernelWidth);
 }
 
 /** Maps the normalized `corners` of `image` onto a rectangle of `outputSize`. */

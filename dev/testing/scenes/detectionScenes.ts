@@ -1,0 +1,189 @@
+import type { Point } from '@/shared/types/geometry';
+
+import {
+  A4_SIZE,
+  drawRectangle,
+  drawSampleSheet,
+  drawShadow,
+  drawShape,
+  drawStroke,
+  drawTable,
+  drawTileGrid,
+  PAPER_COLOR,
+  WHITE_SHEET,
+  WOOD_COLOR,
+  WOOD_TABLE,
+} from './layers';
+import type { SceneOptions } from './renderScene';
+
+/** Scenes by title. The detector's tests and its benchmark share them. */
+export type SceneSet = Record<string, SceneOptions>;
+
+const HOUSE_PAPER = drawSampleSheet('house.jpg', A4_SIZE);
+const WHITE_TABLE = drawTable('#f0efea');
+const DRAWN_BORDER = drawStroke('M-80 -120H80V120H-80Z', '#235', 10);
+/** The part of the table that the default camera sees. */
+const VISIBLE_SIZE = { width: 330, height: 440 };
+const SQUARE_SIZE = { width: 220, height: 220 };
+const NARROW_SIZE = { width: 130, height: 340 };
+
+/** Draws one line of handwriting at `y`. */
+function drawWriting(y: number, color: string): string {
+  return drawStroke(`M-60 ${y}${'q4 -16 8 0t8 0'.repeat(7)}`, color, 1.5);
+}
+
+function createScene(layers: string[], options: Partial<SceneOptions> = {}): SceneOptions {
+  return { layers, sheetSize: A4_SIZE, ...options };
+}
+
+/** All four sides of the paper are in view. */
+export const WHOLE_PAPER_SCENES: SceneSet = {
+  'on a wooden table': createScene([WOOD_TABLE, HOUSE_PAPER]),
+  'for white paper on a light table': createScene([drawTable('#e6e3dc'), WHITE_SHEET]),
+  'for colored paper on a white table': createScene([
+    WHITE_TABLE,
+    drawRectangle(A4_SIZE, '#4a86c8'),
+    drawWriting(0, '#fff'),
+  ]),
+  'for colored paper that a hand holds over a white table': createScene([
+    WHITE_TABLE,
+    drawRectangle(A4_SIZE, '#4a86c8'),
+    drawStroke('M-200 40L-80 10', '#d9a07e', 25),
+  ]),
+  'on tiles that are parallel to the paper': createScene([
+    drawTable('#b8bcc0'),
+    drawTileGrid(65, 0),
+    HOUSE_PAPER,
+  ]),
+  'on a placemat': createScene([
+    WOOD_TABLE,
+    drawRectangle({ width: 270, height: 370 }, '#2c6e49'),
+    HOUSE_PAPER,
+  ]),
+  'under a shadow': createScene([WOOD_TABLE, HOUSE_PAPER, drawShadow('M-20 20H200V300H-20Z')]),
+  'under a hard shadow across the paper': createScene([
+    WOOD_TABLE,
+    HOUSE_PAPER,
+    drawShape('M-400 70H400V400H-400Z', '#0008'),
+  ]),
+  'under a thumb': createScene([
+    WOOD_TABLE,
+    HOUSE_PAPER,
+    drawStroke('M-200 40L-80 10', '#d9a07e', 25),
+  ]),
+  'around a drawn border': createScene([WOOD_TABLE, WHITE_SHEET, DRAWN_BORDER]),
+  'around the margin of a painted area': createScene([
+    drawTable('#d8d2c6'),
+    WHITE_SHEET,
+    drawRectangle({ width: 180, height: 260 }, '#27508f'),
+  ]),
+  'around a backing with a message': createScene([
+    WOOD_TABLE,
+    drawRectangle(A4_SIZE, '#274b8f'),
+    drawSampleSheet('cat.jpg', { width: 150, height: 205 }),
+    drawWriting(128, '#fff'),
+  ]),
+  'for a sky that is painted to the edge': createScene([
+    WOOD_TABLE,
+    WHITE_SHEET,
+    drawStroke('M-105 -123.5H105', '#36b', 50),
+  ]),
+  'for a torn corner': createScene([
+    WOOD_TABLE,
+    HOUSE_PAPER,
+    drawShape('M110 -155H55l22 24l4 14L110 -95Z', WOOD_COLOR),
+  ]),
+  'for a folded corner': createScene([
+    WOOD_TABLE,
+    HOUSE_PAPER,
+    drawShape('M106 150H65L106 109Z', WOOD_COLOR),
+    drawShape('M66 110V149L105 110Z', '#d8d5cc'),
+  ]),
+  'for black paper on a dark table': createScene([
+    drawTable('#2b2420'),
+    drawRectangle(A4_SIZE, '#161618'),
+    drawStroke('M-75 -105H75V105H-75Z', '#eee', 3),
+  ]),
+  'at a 30° tilt': createScene([WOOD_TABLE, HOUSE_PAPER], { tiltDegrees: 30 }),
+  'at a 35° rotation': createScene([WOOD_TABLE, HOUSE_PAPER], {
+    rotationDegrees: 35,
+    distance: 380,
+  }),
+  'in a landscape photo': createScene([WOOD_TABLE, HOUSE_PAPER], {
+    photoSize: { width: 1280, height: 960 },
+  }),
+  'when two corners are outside the photo': createScene([WOOD_TABLE, HOUSE_PAPER], {
+    rotationDegrees: 20,
+    distance: 280,
+  }),
+  'for square paper': createScene([WOOD_TABLE, drawSampleSheet('cat.jpg', SQUARE_SIZE)], {
+    sheetSize: SQUARE_SIZE,
+  }),
+  'for narrow paper': createScene([WOOD_TABLE, drawSampleSheet('cat.jpg', NARROW_SIZE)], {
+    sheetSize: NARROW_SIZE,
+  }),
+};
+
+function createTightScene(target: Point, distance: number): SceneOptions {
+  return createScene([WOOD_TABLE, HOUSE_PAPER], { target, distance, rotationDegrees: 2 });
+}
+
+/** The title names the sides of the paper that are out of view. */
+export const TIGHT_SCENES: SceneSet = {
+  'one side': createTightScene({ x: 0, y: -35 }, 240),
+  'two adjacent sides': createTightScene({ x: -35, y: -35 }, 240),
+  'two opposite sides': {
+    ...createTightScene({ x: 0, y: 0 }, 220),
+    photoSize: { width: 1100, height: 1100 },
+  },
+  'three sides': createTightScene({ x: 0, y: -60 }, 190),
+};
+
+function createFullFrameScene(layers: string[]): SceneOptions {
+  return {
+    layers: [drawTable(PAPER_COLOR), ...layers],
+    sheetSize: VISIBLE_SIZE,
+    rotationDegrees: 0,
+  };
+}
+
+/** The paper fills the photo. */
+export const FULL_FRAME_SCENES: SceneSet = {
+  'a painted house': createFullFrameScene([
+    drawShape('M-90 -30H90V130H-90Z', '#d8443a'),
+    drawStroke('M-100 -30L0 -140L100 -30Z', '#521', 3),
+    drawStroke('M-140 180q35 -30 70 0t70 0t70 0t70 0', '#3a4', 5),
+    '<circle cx="110" cy="-170" r="28" fill="#f5c518"/>',
+  ]),
+  'a drawn border with a name below it': createFullFrameScene([
+    drawStroke('M-130 -190H130V150H-130Z', '#235', 6),
+    drawStroke('M-100 100L-40 -150L20 60L60 -60L110 100', '#c33', 4),
+    drawWriting(190, '#222'),
+  ]),
+  'a painted area inside a blank margin': createFullFrameScene([
+    drawRectangle({ width: 290, height: 400 }, '#3c78c8'),
+    drawStroke('M-130 180L-60 -180L0 120L60 -160L130 180', '#fd3', 8),
+  ]),
+  'a band of painted sky': createFullFrameScene([
+    drawSampleSheet('cat.jpg', VISIBLE_SIZE),
+    drawShape('M-400 -400H400V-150H-400Z', '#36b'),
+  ]),
+  'a hard shadow on the drawing': createFullFrameScene([
+    drawSampleSheet('cat.jpg', VISIBLE_SIZE),
+    drawShape('M-400 120H400V400H-400Z', '#0007'),
+  ]),
+  'a soft shadow on a blank margin': createFullFrameScene([
+    drawStroke('M-140 110L-70 -200L0 90L70 -190L140 110', '#c33', 4),
+    drawShadow('M-400 150H400V400H-400Z'),
+  ]),
+};
+
+export const NO_PAPER_SCENES: SceneSet = {
+  'a wooden table': createScene([WOOD_TABLE]),
+  'a white table': createScene([WHITE_TABLE]),
+  'the corner of a white table': createScene([
+    WOOD_TABLE,
+    drawShape('M-130 -180H400V400H-130Z', '#f0efea'),
+  ]),
+  'a tiled floor': createScene([drawTable('#b8bcc0'), drawTileGrid(100, 0)]),
+};
