@@ -105,6 +105,22 @@ describe('after a termination at any call', () => {
   });
 });
 
+test('deletes only the avatar that no artist uses', async () => {
+  const services = createTestServices();
+  const { files } = services;
+  const { id } = await addTestArtist(services);
+  await setRecordFields(services, 'artists', id, {
+    avatarKind: 'photo',
+    avatarRef: 'avatars/used.jpg',
+  });
+  await files.writeBytes(files.getDocumentUri('avatars/used.jpg'), Uint8Array.of(1));
+  await files.writeBytes(files.getDocumentUri('avatars/unused.jpg'), Uint8Array.of(1));
+
+  await runStartupTasks(services);
+
+  expect(files.listAllFiles()).toEqual(['file:///documents/avatars/used.jpg']);
+});
+
 describe('a shot in the queue', () => {
   test('is announced once it is saved', async () => {
     const { services } = await createShotFixture();

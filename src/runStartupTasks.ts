@@ -4,7 +4,7 @@ import {
   renderOutdatedPages,
 } from '@/features/drawings';
 import { resumeInterruptedSaves } from '@/features/photo-import';
-import { deleteOrphanPages, recoverOrphanOriginals } from '@/features/recovery';
+import { deleteOrphanImages, recoverOrphanOriginals } from '@/features/recovery';
 import { deleteTemporaryFiles } from '@/lib/files/staging';
 import type { Services } from '@/lib/services/types';
 import { showToast } from '@/shared/feedback/toast';
@@ -22,9 +22,9 @@ export async function runStartupTasks(services: Services): Promise<void> {
 }
 
 async function repairStorage(services: Services): Promise<void> {
+  await deleteOrphanImages(services).catch(logFailure);
   await rebuildSearchText(services).catch(logFailure);
   await renderOutdatedPages(services).catch(logFailure);
-  await deleteOrphanPages(services).catch(logFailure);
   const result = await recoverOrphanOriginals(services).catch(logFailure);
   if (result?.recoveredCount) showToast(recoveryStrings.formatFound(result.recoveredCount));
 }

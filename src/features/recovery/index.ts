@@ -1,3 +1,3 @@
 export { RecoveryGate } from './components/RecoveryGate';
 export { useSnapshots } from './hooks/useSnapshots';
-export { deleteOrphanPages, recoverOrphanOriginals } from './services/orphanFiles';
+export { deleteOrphanImages, recoverOrphanOriginals } from './services/orphanFiles';

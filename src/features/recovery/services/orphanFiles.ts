@@ -1,5 +1,5 @@
-// An orphan is a file that no row refers to. A page can be rendered again, so an orphan page is
-// deleted. An original cannot be replaced, so an orphan original becomes a drawing.
+// An orphan is a file that no row refers to. Pages and avatars are derived from other images, so
+// their orphans are deleted. An original cannot be replaced, so its orphan becomes a drawing.
 import { compact, difference, sortBy } from 'es-toolkit/array';
 
 import { createArtist, findActiveArtist } from '@/features/artists';
@@ -10,7 +10,7 @@ import {
   runImageTask,
 } from '@/features/drawings';
 import { insertRecord } from '@/lib/database/records';
-import { drawings } from '@/lib/database/schema/records';
+import { artists, drawings } from '@/lib/database/schema/records';
 import { commitWithFiles } from '@/lib/files/commitWithFiles';
 import { deleteUnusedFiles } from '@/lib/files/deleteUnusedFiles';
 import { getFileStem, listDocumentPaths } from '@/lib/files/documentFiles';
@@ -20,6 +20,7 @@ import type { TaskControl } from '@/shared/feedback/progress';
 import { recoveryStrings } from '@/shared/strings/recovery';
 
 const PATH_COLUMNS = {
+  avatars: artists.avatarRef,
   originals: drawings.originalPath,
   pages: drawings.imagePath,
   thumbnails: drawings.thumbPath,
@@ -35,9 +36,9 @@ interface Original {
   savedAt: number;
 }
 
-export async function deleteOrphanPages(services: Services): Promise<void> {
+export async function deleteOrphanImages(services: Services): Promise<void> {
   const { files } = services;
-  for (const directoryName of ['pages', 'thumbnails'] as const) {
+  for (const directoryName of ['avatars', 'pages', 'thumbnails'] as const) {
     const uris = (await listOrphans(services, directoryName)).map((path) =>
       files.getDocumentUri(path),
     );
@@ -77,11 +78,10 @@ function listOrphans(
   { database, files }: Services,
   directoryName: keyof typeof PATH_COLUMNS,
 ): Promise<string[]> {
+  const column = PATH_COLUMNS[directoryName];
   return runBetweenImageTasks(async () => {
     const paths = await listDocumentPaths(files, directoryName);
-    const rows = await database.read(({ db }) =>
-      db.select({ path: PATH_COLUMNS[directoryName] }).from(drawings),
-    );
+    const rows = await database.read(({ db }) => db.select({ path: column }).from(column.table));
     return difference(paths, compact(rows.map(({ path }) => path)));
   });
 }

@@ -12,7 +12,7 @@ import { createDatabase } from '@/lib/database/createDatabase';
 import { hasDocumentFile } from '@/lib/files/documentFiles';
 import { DatabaseOpenError, StorageFullError } from '@/shared/errors';
 
-import { deleteOrphanPages } from './orphanFiles';
+import { deleteOrphanImages } from './orphanFiles';
 import { findDatabaseFault, recoverDatabase } from './recoverDatabase';
 
 const PAGE_BYTE_COUNT = 4096;
@@ -100,7 +100,7 @@ test('the cleanup keeps the original of a lost row', async () => {
   const { services, newer, restartWithFault } = await createDevice();
   restartWithFault(deleteFile);
 
-  await deleteOrphanPages(services);
+  await deleteOrphanImages(services);
 
   expect(await hasDocumentFile(services.files, newer.originalPath)).toBe(true);
 });
