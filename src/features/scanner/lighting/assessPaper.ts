@@ -32,8 +32,11 @@ export interface Assessment {
   isCleanScan: boolean;
 }
 
-function isEvenlyLit(openCv: OpenCv, paper: Paper): boolean {
+function isCleanScan(openCv: OpenCv, paper: Paper, whiteConfidence: number): boolean {
   'worklet';
+  // Sparse paper is too smudged to show whether its light is even.
+  if (paper.coverage < LARGE_COVERAGE.oneAt) return Math.min(...paper.color) >= MIN_SCANNED_WHITE;
+  if (whiteConfidence > 0 && Math.max(...paper.color) < MIN_SCANNED_WHITE) return false;
   const lightnesses = readColors(openCv, paper.blankPage, paper.sampleIndices).map(getLightness);
   return getQuantile(lightnesses, 0.95) - getQuantile(lightnesses, 0.05) < MAX_SCAN_UNEVENNESS;
 }
@@ -55,11 +58,9 @@ export function assessPaper(
 
   // Without known paper, a small white area is any object and a large colored one is the table.
   const whiteConfidence = whiteScore * (isKnownPaper ? smallAreaScore : largeAreaScore);
-  const isDullWhite = whiteConfidence > 0 && Math.max(...paper.color) < MIN_SCANNED_WHITE;
   return {
     paperConfidence: Math.max(whiteConfidence, isKnownPaper ? largeAreaScore : 0),
     whiteConfidence,
-    isCleanScan:
-      paper.coverage > LARGE_COVERAGE.oneAt && !isDullWhite && isEvenlyLit(openCv, paper),
+    isCleanScan: isCleanScan(openCv, paper, whiteConfidence),
   };
 }
