@@ -4,6 +4,7 @@ import { getQuantile } from '../geometry/statistics';
 import { type Grid, readColors } from './createGrid';
 import type { Paper } from './findPaper';
 import {
+  convertToPixelValue,
   getLightness,
   getRampValue,
   getWhiteness,
@@ -18,8 +19,8 @@ const LARGE_COVERAGE: Ramp = { zeroAt: 0.15, oneAt: 0.35 };
 const MEASURABLE_LIGHTNESS: Ramp = { zeroAt: -3, oneAt: -2.5 };
 /** Neutral paper that is much darker than what is drawn on it is gray. */
 const WHITE_LIGHTNESS_DEFICIT: Ramp = { zeroAt: 0.8, oneAt: 0.5 };
-/** The lightness of paper varies less than this in a scan, and more in a photo. */
-const MAX_SCAN_UNEVENNESS = 0.04;
+/** Paper varies by fewer pixel values than this in a scan, and by more in a photo. */
+const MAX_SCAN_UNEVENNESS = 4;
 /** A scanner renders white and cream paper with a channel at least this bright. */
 const MIN_SCANNED_WHITE = Math.log(0.88);
 
@@ -34,11 +35,15 @@ export interface Assessment {
 
 function isCleanScan(openCv: OpenCv, paper: Paper, whiteConfidence: number): boolean {
   'worklet';
+  const lightness = getLightness(paper.color);
   // Sparse paper is too smudged to show whether its light is even.
-  if (paper.coverage < LARGE_COVERAGE.oneAt) return Math.min(...paper.color) >= MIN_SCANNED_WHITE;
+  if (paper.coverage < LARGE_COVERAGE.oneAt) return lightness >= MIN_SCANNED_WHITE;
   if (whiteConfidence > 0 && Math.max(...paper.color) < MIN_SCANNED_WHITE) return false;
   const lightnesses = readColors(openCv, paper.blankPage, paper.sampleIndices).map(getLightness);
-  return getQuantile(lightnesses, 0.95) - getQuantile(lightnesses, 0.05) < MAX_SCAN_UNEVENNESS;
+  const [darkest, brightest] = [0.05, 0.95].map((fraction) =>
+    convertToPixelValue(getQuantile(lightnesses, fraction)),
+  );
+  return brightest - darkest < MAX_SCAN_UNEVENNESS;
 }
 
 export function assessPaper(

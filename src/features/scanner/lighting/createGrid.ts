@@ -9,11 +9,16 @@ import {
 import type { Size } from '@/shared/types/geometry';
 
 import type { Color } from '../imaging/color';
-import { mixChannels, removeStrokes, resizeImage, resizeMat } from '../imaging/matOperations';
+import {
+  applyMorphology,
+  mixChannels,
+  removeStrokes,
+  resizeImage,
+  resizeMat,
+} from '../imaging/matOperations';
 import type { MatImage } from '../types';
 import { GAMMA, PIXEL_OFFSET, PIXEL_RANGE, TO_OPPONENT, UNBOUNDED } from './logColor';
 import {
-  applyMorphology,
   combineMats,
   createRangeMask,
   intersectMasks,

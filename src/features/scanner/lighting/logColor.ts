@@ -38,6 +38,11 @@ export function getRampValue(value: number, { zeroAt, oneAt }: Ramp): number {
   return Math.min(Math.max((value - zeroAt) / (oneAt - zeroAt), 0), 1);
 }
 
+export function convertToPixelValue(logValue: number): number {
+  'worklet';
+  return PIXEL_RANGE * Math.exp(logValue / GAMMA) - PIXEL_OFFSET;
+}
+
 export function getLightness(color: Color): number {
   'worklet';
   return (color[0] + color[1] + color[2]) / 3;

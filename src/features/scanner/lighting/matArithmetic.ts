@@ -1,11 +1,4 @@
-import {
-  CV_32F,
-  MORPH_RECT,
-  THRESH_TOZERO,
-  THRESH_TRUNC,
-  type Mat,
-  type OpenCv,
-} from '@/lib/services/openCv';
+import { CV_32F, THRESH_TOZERO, THRESH_TRUNC, type Mat, type OpenCv } from '@/lib/services/openCv';
 
 import type { Color } from '../imaging/color';
 import { createEmptyMat, mixChannels } from '../imaging/matOperations';
@@ -75,20 +68,6 @@ export function getMaxChannel(openCv: OpenCv, source: Mat): Mat {
     [0, 0, 1],
   ].map((weights) => mixChannels(openCv, source, [weights, weights, weights]));
   return combineMats(openCv, 'max', first, combineMats(openCv, 'max', second, third));
-}
-
-export function applyMorphology(
-  openCv: OpenCv,
-  source: Mat,
-  operation: number,
-  kernelWidth: number,
-): Mat {
-  'worklet';
-  const kernelSize = openCv.createObject('size', kernelWidth, kernelWidth);
-  const kernel = openCv.invoke('getStructuringElement', MORPH_RECT, kernelSize);
-  const result = createEmptyMat(openCv);
-  openCv.invoke('morphologyEx', source, result, operation, kernel);
-  return result;
 }
 
 /** Returns the mask of the pixels that have every channel from `lower` to `upper`. */

@@ -1,9 +1,9 @@
 import { MORPH_GRADIENT, type Mat, type OpenCv } from '@/lib/services/openCv';
 
-import { createEmptyMat, mixChannels } from '../imaging/matOperations';
+import { applyMorphology, createEmptyMat, mixChannels } from '../imaging/matOperations';
 import type { Grid } from './createGrid';
 import { TO_OPPONENT, UNBOUNDED } from './logColor';
-import { applyMorphology, combineMats, createRangeMask, intersectMasks } from './matArithmetic';
+import { combineMats, createRangeMask, intersectMasks } from './matArithmetic';
 
 // The most that evenly lit paper changes: in lightness within a cell, and in hue across three cells.
 const MAX_LIGHTNESS_STEP = 0.07;
