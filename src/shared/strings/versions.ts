@@ -2,7 +2,6 @@ export const versionStrings = {
   title: 'Earlier versions',
   hint: 'These were replaced or deleted, here or on another device. If you bring one back, the one on the page takes its place here.',
   story: 'Story',
-  formatQuotation: (story: string) => `“${story}”`,
   formatVoiceNote: (date: string) => `Voice note from ${date}`,
   playLabel: 'Play this voice note',
   stopLabel: 'Stop this voice note',

@@ -12,6 +12,7 @@ import { useLayoutSize } from '@/shared/hooks/useLayoutSize';
 import { commonStrings } from '@/shared/strings/common';
 import { deletionStrings } from '@/shared/strings/deletion';
 import { sizes, spacing } from '@/shared/theme/tokens';
+import { formatStory } from '@/shared/utils/formatStory';
 
 import { useDeletedDrawing } from '../hooks/useDeletedDrawing';
 import { DeletedDrawingToolbar } from './DeletedDrawingToolbar';
@@ -70,7 +71,7 @@ export function DeletedDrawingViewer({
           </AppText>
           {drawing.note !== '' && (
             <AppText typeface="story" isCentered numberOfLines={2}>
-              {drawing.note}
+              {formatStory(drawing.note)}
             </AppText>
           )}
         </View>

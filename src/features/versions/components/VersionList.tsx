@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/shared/components/AppText';
 import { versionStrings } from '@/shared/strings/versions';
 import { spacing } from '@/shared/theme/tokens';
+import { formatStory } from '@/shared/utils/formatStory';
 
 import { usePreviewPlayback } from '../hooks/usePreviewPlayback';
 import type { EarlierVersion } from '../types';
@@ -27,7 +28,7 @@ export function VersionList({ versions, onReverted }: VersionListProps): ReactEl
         <VersionItem key={version.id} version={version} onReverted={onReverted}>
           {version.kind === 'story' ? (
             <AppText selectable variant="body" typeface="story">
-              {versionStrings.formatQuotation(version.text)}
+              {formatStory(version.text)}
             </AppText>
           ) : (
             <RecordingPreview voiceNote={version} playback={playback} />
