@@ -10,3 +10,4 @@ export { NewArtistScreen } from './screens/NewArtistScreen';
 export { createArtist, setActiveArtist, updateArtist } from './services/artistMutations';
 export { findActiveArtist, getArtist, listArtists } from './services/artistQueries';
 export { preserveDrawnAges } from './services/preserveDrawnAges';
+export { useDiscardConfirmation } from './hooks/useDiscardConfirmation';
