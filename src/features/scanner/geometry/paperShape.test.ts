@@ -1,4 +1,4 @@
-import { estimateAspectRatio } from './sheetShape';
+import { estimateAspectRatio } from './paperShape';
 
 const PHOTO_SIZE = { width: 3000, height: 4000 };
 

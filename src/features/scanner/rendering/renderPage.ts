@@ -2,8 +2,8 @@ import type { Drawing } from '@/lib/database/schema/records';
 import type { OpenCv } from '@/lib/services/openCv';
 import type { Quadrilateral, Size } from '@/shared/types/geometry';
 
+import { estimateAspectRatio } from '../geometry/paperShape';
 import { denormalizeCorners, getSides } from '../geometry/quadrilateral';
-import { estimateAspectRatio } from '../geometry/sheetShape';
 import { warpToRectangle } from '../imaging/matOperations';
 import { correctLight } from '../lighting/correctLight';
 import type { MatImage } from '../types';

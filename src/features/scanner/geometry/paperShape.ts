@@ -10,14 +10,14 @@ const EXPECTED_FOCAL_LENGTH_WEIGHT = 0.002;
 /** The diagonal of a 35 mm film frame, in millimeters. */
 const FILM_DIAGONAL = 43.27;
 
-interface SheetShape {
+interface PaperShape {
   /** Width divided by height. */
   aspectRatio: number;
-  /** The deviation of the sheet's corners from a right angle, in radians. */
+  /** The deviation of the paper's corners from a right angle, in radians. */
   skewAngle: number;
 }
 
-/** A side of the sheet in camera space. `z` is in focal lengths. */
+/** A side of the paper in camera space. `z` is in focal lengths. */
 interface SideVector {
   x: number;
   y: number;
@@ -61,7 +61,7 @@ function solveFocalLength([top, left]: SideVector[], expectedLength: number): nu
   return Math.min(Math.sqrt(Math.max(squaredLength, minLength ** 2)), maxLength);
 }
 
-function measureShape([top, left]: SideVector[], focalLength: number): SheetShape {
+function measureShape([top, left]: SideVector[], focalLength: number): PaperShape {
   'worklet';
   const width = Math.hypot(top.x, top.y, top.z * focalLength);
   const height = Math.hypot(left.x, left.y, left.z * focalLength);
@@ -73,7 +73,7 @@ function measureShape([top, left]: SideVector[], focalLength: number): SheetShap
 }
 
 /** Recovers the physical shape of paper from its `corners` in pixels, with a pinhole camera. */
-export function estimateSheetShape(corners: Quadrilateral, imageSize: Size): SheetShape {
+export function estimatePaperShape(corners: Quadrilateral, imageSize: Size): PaperShape {
   'worklet';
   const sides = unprojectSides(corners, imageSize);
   return measureShape(sides, solveFocalLength(sides, TYPICAL_FOCAL_LENGTH));
