@@ -1,7 +1,7 @@
 import type { Quadrilateral, Size } from '@/shared/types/geometry';
 
 import { getDistance, getSine } from '../geometry/line';
-import { estimateSheetShape } from '../geometry/sheetShape';
+import { estimatePaperShape } from '../geometry/paperShape';
 import { getMean } from '../geometry/statistics';
 import { addScaledColor, type Color, getDotProduct } from '../imaging/color';
 import type { Candidate, Side } from './findCandidates';
@@ -84,7 +84,7 @@ function scoreCorners(sides: Side[]): number {
 /** Returns 0 for standard paper seen from above, and more for a less probable shape. */
 function getShapePenalty({ corners, sides }: Candidate, size: Size): number {
   'worklet';
-  const { aspectRatio, skewAngle } = estimateSheetShape(corners, size);
+  const { aspectRatio, skewAngle } = estimatePaperShape(corners, size);
   const elongation = Math.max(aspectRatio, 1 / aspectRatio);
   const aspectRatioError = Math.log(
     Math.max(MIN_TYPICAL_ASPECT_RATIO / elongation, elongation / MAX_TYPICAL_ASPECT_RATIO, 1),
