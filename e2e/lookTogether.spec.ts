@@ -4,7 +4,7 @@ import type { App } from './support/App';
 import { openGallery } from './support/gallery';
 import { getPageCounter } from './support/sketchbook';
 import { expect, test } from './support/test';
-import { dragTouch, getCenter, playTouchFrames, startTouch } from './support/touch';
+import { dragTouch, getCenter, startMultiTouch, startTouch } from './support/touch';
 
 test.beforeEach(async ({ app }) => {
   await app.restartAtTime('2026-06-15T12:00:00Z');
@@ -58,6 +58,21 @@ test('a tap turns the page', async ({ app, page }) => {
   await expect(getTitle(app)).toHaveText('House');
 });
 
+test('a pinch zooms the drawing', async ({ app, page }) => {
+  await openLookTogether(app);
+  const image = page.getByTestId('look-together').getByRole('img', { name: 'Cat' }).last();
+
+  await startMultiTouch(
+    page,
+    [20, 40, 60, 100, 150].map((offset) => [
+      { x: 195 - offset, y: 380 },
+      { x: 195 + offset, y: 380 },
+    ]),
+  );
+
+  await expect.poll(async () => (await image.boundingBox())?.width).toBeGreaterThan(600);
+});
+
 test('a long press leaves at the page that a swipe opened', async ({ app, page }) => {
   await openLookTogether(app);
   await dragTouch(page, { x: 340, y: 350 }, { x: 60, y: 350 });
@@ -99,7 +114,10 @@ test('200 random gestures change no record and open no other screen', async ({ a
   const visitedUrls: string[] = [];
   page.on('framenavigated', (frame) => visitedUrls.push(frame.url()));
 
-  for (const frames of createRandomGestures(17, 200)) await playTouchFrames(page, frames);
+  for (const frames of createRandomGestures(17, 200)) {
+    const touch = await startMultiTouch(page, frames);
+    await touch.release();
+  }
 
   expect(await page.evaluate(() => window.preview.readRecords())).toEqual(records);
   expect(visitedUrls).toEqual([]);

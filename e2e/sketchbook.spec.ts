@@ -7,6 +7,7 @@ import {
   switchArtist,
   turnPage,
 } from './support/sketchbook';
+import { assignCloudAccount, deleteCloudAccounts, enableSync } from './support/sync';
 import { expect, test } from './support/test';
 import { getCenter, startTouch } from './support/touch';
 
@@ -63,6 +64,20 @@ test('deleting the current page shows the page that followed it', async ({ app }
 
   await expect(getPageCounter(app)).toHaveText('2 of 3');
   await expect(getCurrentPage(app)).toContainText('All of us');
+});
+
+test('a double tap on Delete opens one alert', async ({ app, page }) => {
+  await app.loadSketchbook({ drawings: 2 });
+  await openPageDetail(app);
+
+  await app.getButton('Delete').evaluate((button: HTMLElement) => {
+    button.click();
+    button.click();
+  });
+  await app.answerAlert('Delete');
+
+  await expect(getPageCounter(app)).toHaveText('1 of 1');
+  await expect(page.locator('dialog.system-alert')).toHaveCount(0);
 });
 
 test('a widget link opens its page at a cold start, in any artist’s book', async ({ app }) => {
@@ -125,6 +140,21 @@ test('the Share button on a page offers a card', async ({ app, page }) => {
   await app.getButton('Share').tap();
 
   await expect(page.getByRole('dialog')).toContainText(/card/i);
+});
+
+test.describe('with sync on', () => {
+  test.afterEach(deleteCloudAccounts);
+
+  test('a notice says that the device is signed out of iCloud', async ({ app }) => {
+    await assignCloudAccount(app);
+    await app.loadSketchbook({ drawings: 0 });
+    await enableSync(app);
+    await app.getButton('Back').tap();
+
+    await app.setControl('iCloud account', 'signedOut');
+
+    await expect(app.getButton(/^Not syncing/)).toBeVisible();
+  });
 });
 
 test.describe('on an iPad in landscape', () => {

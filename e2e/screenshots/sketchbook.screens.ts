@@ -56,7 +56,8 @@ test('shelf and toast', async ({ app, saveScreenshot }) => {
   await app.loadSketchbook({ drawings: 8 });
   await app.loadSketchbook({ artistName: 'Leo', drawings: 1 });
   await app.loadSketchbook({ artistName: 'Ava', drawings: 5 });
-  await openArtistSwitcher(app);
+  const switcher = await openArtistSwitcher(app);
+  await expect(switcher.locator('img')).toHaveCount(3);
   await saveScreenshot('sketchbook-switcher');
   await app.getButton('Close').tap({ position: { x: 10, y: 10 } });
 

@@ -41,12 +41,14 @@ export async function dragTouch(page: Page, start: Point, end: Point) {
   await touch.release();
 }
 
-/** Puts fingers down at `frames[0]`, moves them through the later frames and lifts them. */
-export async function playTouchFrames(page: Page, frames: Point[][]) {
+/** Puts fingers down at `frames[0]` and moves them through the later frames. */
+export async function startMultiTouch(page: Page, frames: Point[][]) {
   const session = await page.context().newCDPSession(page);
   for (const [index, touchPoints] of frames.entries()) {
     const type = index === 0 ? 'touchStart' : 'touchMove';
     await session.send('Input.dispatchTouchEvent', { type, touchPoints });
   }
-  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  return {
+    release: () => session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] }),
+  };
 }

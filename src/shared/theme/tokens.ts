@@ -48,6 +48,13 @@ export const darkPageColors: Colors = {
   separator: '#55504A',
 };
 
+/** A control that needs attention, in both system appearances. */
+export const highlightColors: Colors = {
+  ...lightColors,
+  surfaceInset: lightColors.highlight,
+  textPrimary: lightColors.textOnHighlight,
+};
+
 /** Capture, Re-crop and zoom, in both system appearances. */
 export const viewerColors: Colors = { ...darkColors, background: '#171E27' };
 

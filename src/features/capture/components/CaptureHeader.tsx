@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { NavigationHeader } from '@/shared/components/NavigationHeader';
 import { Spinner } from '@/shared/components/Spinner';
 import { TextButton } from '@/shared/components/TextButton';
+import { ToastSlot } from '@/shared/feedback/ToastSlot';
 import { commonStrings } from '@/shared/strings/common';
 import { sizes } from '@/shared/theme/tokens';
 
@@ -27,9 +28,12 @@ export function CaptureHeader({
   );
 
   return (
-    <NavigationHeader leading={leading} trailing={trailing}>
-      {children}
-    </NavigationHeader>
+    <>
+      <NavigationHeader leading={leading} trailing={trailing}>
+        {children}
+      </NavigationHeader>
+      <ToastSlot />
+    </>
   );
 }
 

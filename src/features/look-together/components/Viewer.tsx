@@ -16,9 +16,10 @@ import { lookTogetherStrings } from '@/shared/strings/sketchbook';
 import { sizes, spacing } from '@/shared/theme/tokens';
 
 import { useSlideshow } from '../hooks/useSlideshow';
+import { LARGE_BUTTON_SIZE, LargeButton } from './LargeButton';
 import { LeaveButton } from './LeaveButton';
 import { Slide } from './Slide';
-import { LARGE_BUTTON_SIZE, VoiceNoteButton } from './VoiceNoteButton';
+import { VoiceNoteButton } from './VoiceNoteButton';
 
 interface ViewerProps {
   /** Must not be empty. */
@@ -94,14 +95,13 @@ export function Viewer({ drawingIds, initialDrawingId, onLeave }: ViewerProps): 
         )}
       </View>
       <View style={styles.footer}>
-        <IconButton
+        <LargeButton
           icon={ChevronLeft}
           label={lookTogetherStrings.previousPage}
           disabled={pageIndex === 0}
           onPress={() => turnPage(-1)}
-          style={styles.footerItem}
         />
-        <View style={styles.footerItem}>
+        <View style={styles.voiceNote}>
           {drawing?.voiceNoteId && (
             <VoiceNoteButton
               key={drawing.voiceNoteId}
@@ -111,12 +111,11 @@ export function Viewer({ drawingIds, initialDrawingId, onLeave }: ViewerProps): 
             />
           )}
         </View>
-        <IconButton
+        <LargeButton
           icon={ChevronRight}
           label={lookTogetherStrings.nextPage}
           disabled={isLastPage}
           onPress={() => turnPage(1)}
-          style={styles.footerItem}
         />
       </View>
     </View>
@@ -139,5 +138,5 @@ const styles = StyleSheet.create({
     gap: spacing.xl,
     paddingVertical: spacing.sm,
   },
-  footerItem: { width: LARGE_BUTTON_SIZE, height: LARGE_BUTTON_SIZE },
+  voiceNote: { width: LARGE_BUTTON_SIZE },
 });

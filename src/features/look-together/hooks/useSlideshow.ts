@@ -18,9 +18,17 @@ export function useSlideshow(isEnabled: boolean, drawingId: string, onSlideEnd: 
   useEffect(() => {
     if (!isRunning) return;
     const controller = new AbortController();
-    playSlide(services, drawingId, controller.signal).then(() => {
-      if (!controller.signal.aborted) handleSlideEnd();
-    }, presentError);
+    const { signal } = controller;
+
+    // A touch can cancel the turn that `onSlideEnd` starts, and the slide then plays again.
+    async function repeatSlide(): Promise<void> {
+      while (!signal.aborted) {
+        await playSlide(services, drawingId, signal);
+        if (!signal.aborted) handleSlideEnd();
+      }
+    }
+
+    repeatSlide().catch(presentError);
     return () => controller.abort();
   }, [services, isRunning, drawingId]);
 }

@@ -139,6 +139,11 @@ const styles = StyleSheet.create({
   imageArea: { flexShrink: 1, alignItems: 'center', justifyContent: 'center' },
   image: { position: 'absolute' },
   pressedImage: { transform: [{ scale: 0.985 }] },
-  footer: { height: FOOTER_HEIGHT, flexDirection: 'row', alignItems: 'center', marginRight: -10 },
+  footer: {
+    height: FOOTER_HEIGHT,
+    flexDirection: 'row',
+    paddingVertical: spacing.lg / 2,
+    marginRight: -10,
+  },
   shareButton: { marginLeft: 'auto' },
 });

@@ -1,40 +1,46 @@
+import { router } from 'expo-router';
 import Crop from 'lucide-react-native/icons/crop';
+import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { DrawingDates, openCropEditor } from '@/features/drawings';
 import { useIsArtistReadOnly } from '@/features/premium';
 import type { Drawing } from '@/lib/database/schema/records';
 import { AppText } from '@/shared/components/AppText';
-import { Icon } from '@/shared/components/Icon';
-import { Touchable } from '@/shared/components/Touchable';
+import { Chip } from '@/shared/components/Chip';
 import { useHasLargeText } from '@/shared/hooks/useHasLargeText';
 import { useLayoutSize } from '@/shared/hooks/useLayoutSize';
 import { drawingStrings } from '@/shared/strings/drawings';
-import { createThemedStyles } from '@/shared/theme/createThemedStyles';
-import { maxFontScales, radii, sizes, spacing, typography } from '@/shared/theme/tokens';
+import { highlightColors, maxFontScales, sizes, spacing, typography } from '@/shared/theme/tokens';
+import { ColorsContext } from '@/shared/theme/useColors';
 import type { CalendarDate } from '@/shared/utils/calendarDate';
 import { formatStoryParagraph } from '@/shared/utils/formatStory';
 
 interface PageCaptionProps {
   drawing: Drawing;
   birthday: CalendarDate | null;
-  /** The story gets every line that fits in this height under the title and dates, or else one. */
+  /** The story gets as many lines as keep the caption within this height, and at least one. */
   maxHeight: number;
 }
 
 export function PageCaption({ drawing, birthday, maxHeight }: PageCaptionProps): ReactElement {
-  const styles = useStyles();
   const { fontScale } = useWindowDimensions();
   const [headerSize, handleHeaderLayout] = useLayoutSize();
   const titleLineCount = useHasLargeText() ? 1 : 2;
-  const isEditable = !useIsArtistReadOnly(drawing.artistId);
+  const isReadOnly = useIsArtistReadOnly(drawing.artistId);
   const title = drawing.title.trim();
   const story = formatStoryParagraph(drawing.note);
+  const hasPrompts = !isReadOnly && (title === '' || drawing.needsReview);
 
-  const storyHeight = headerSize ? maxHeight - headerSize.height - spacing.sm : 0;
+  const promptsHeight = hasPrompts ? sizes.touchTarget + spacing.sm : 0;
+  const storyHeight = headerSize ? maxHeight - headerSize.height - spacing.sm - promptsHeight : 0;
   const lineHeight = typography.story.lineHeight * Math.min(fontScale, maxFontScales.content);
   const storyLineCount = Math.max(1, Math.floor(storyHeight / lineHeight));
+
+  function openTitleField(): void {
+    router.navigate({ pathname: '/drawings/[id]', params: { id: drawing.id, action: 'title' } });
+  }
 
   return (
     <View style={styles.caption}>
@@ -45,46 +51,41 @@ export function PageCaption({ drawing, birthday, maxHeight }: PageCaptionProps):
           </AppText>
         )}
         <DrawingDates drawing={drawing} birthday={birthday} />
-        {isEditable && title === '' && (
-          <AppText variant="caption" weight="medium" color="textSecondary" style={styles.prompt}>
-            {drawingStrings.addTitle}
-          </AppText>
-        )}
-        {isEditable && drawing.needsReview && (
-          <Touchable onPress={() => openCropEditor(drawing.id)} style={styles.chip}>
-            <Icon icon={Crop} size={sizes.smallIcon} color="textOnHighlight" />
-            <AppText
-              weight="semibold"
-              color="textOnHighlight"
-              maxFontSizeMultiplier={maxFontScales.bar}
-            >
-              {drawingStrings.checkCrop}
-            </AppText>
-          </Touchable>
-        )}
       </View>
       {story !== null && (
         <AppText variant="story" typeface="story" numberOfLines={storyLineCount}>
           {story}
         </AppText>
       )}
+      {hasPrompts && (
+        <View style={styles.prompts}>
+          {title === '' && (
+            <Chip
+              icon={Pencil}
+              label={drawingStrings.addTitle}
+              onPress={openTitleField}
+              style={styles.prompt}
+            />
+          )}
+          {drawing.needsReview && (
+            <ColorsContext value={highlightColors}>
+              <Chip
+                icon={Crop}
+                label={drawingStrings.checkCrop}
+                onPress={() => openCropEditor(drawing.id)}
+                style={styles.prompt}
+              />
+            </ColorsContext>
+          )}
+        </View>
+      )}
     </View>
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   caption: { gap: spacing.sm },
   header: { gap: spacing.xs },
-  prompt: { textDecorationLine: 'underline' },
-  chip: {
-    minHeight: sizes.touchTarget,
-    alignSelf: 'flex-start',
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    marginTop: spacing.sm,
-    paddingHorizontal: spacing.md,
-    borderRadius: radii.full,
-    backgroundColor: colors.highlight,
-  },
-}));
+  prompts: { flexDirection: 'row', gap: spacing.sm },
+  prompt: { flexShrink: 1 },
+});
