@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { openCropReview } from '@/features/drawings';
+import { LookTogetherChip } from '@/features/look-together';
 import { requestPremium } from '@/features/premium';
 import { showToast } from '@/shared/feedback/toast';
 import { galleryStrings } from '@/shared/strings/gallery';
@@ -62,7 +63,7 @@ export function GalleryGrid({
 
   function renderHeadingAction(): ReactNode {
     if (selection.isActive || reorder.isActive) return null;
-    return canReviewCrops && <AcceptCropsChip ids={ids} />;
+    return canReviewCrops ? <AcceptCropsChip ids={ids} /> : <LookTogetherChip drawingIds={ids} />;
   }
 
   return (

@@ -3,13 +3,12 @@ import CalendarArrowDown from 'lucide-react-native/icons/calendar-arrow-down';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Move from 'lucide-react-native/icons/move';
 import Trash from 'lucide-react-native/icons/trash';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 
 import { assertCanEditArtist, useAccessGuard } from '@/features/premium';
 import { useServices } from '@/lib/services/context';
-import { BottomSheet } from '@/shared/components/BottomSheet';
 import { IconButton } from '@/shared/components/IconButton';
-import { ListItem } from '@/shared/components/ListItem';
+import { Menu } from '@/shared/components/Menu';
 import { deletionStrings } from '@/shared/strings/deletion';
 import { galleryStrings } from '@/shared/strings/gallery';
 
@@ -22,15 +21,13 @@ interface GalleryMenuProps {
   onReorder: () => void;
 }
 
-/** The "More options" button and its sheet. */
+/** The "More options" button and its menu. */
 export function GalleryMenu({ artistId, drawingCount, onReorder }: GalleryMenuProps): ReactElement {
-  const [isOpen, setIsOpen] = useState(false);
   const services = useServices();
   const { mutate } = useBulkEdit();
   const checkAccess = useAccessGuard();
 
   async function startEdit(editPages: () => void): Promise<void> {
-    setIsOpen(false);
     if (await checkAccess((access) => assertCanEditArtist(access, artistId))) editPages();
   }
 
@@ -42,38 +39,32 @@ export function GalleryMenu({ artistId, drawingCount, onReorder }: GalleryMenuPr
     });
   }
 
-  function openRecentlyDeleted(): void {
-    setIsOpen(false);
-    router.navigate('/recently-deleted');
-  }
+  const disabled = drawingCount < 2;
 
   return (
-    <>
-      <IconButton
-        icon={Ellipsis}
-        label={galleryStrings.moreOptions}
-        onPress={() => setIsOpen(true)}
-      />
-      <BottomSheet isOpen={isOpen} onDismiss={() => setIsOpen(false)}>
-        <ListItem
-          icon={CalendarArrowDown}
-          title={galleryStrings.sort}
-          disabled={drawingCount < 2}
-          onPress={() => startEdit(sortPages)}
-        />
-        <ListItem
-          icon={Move}
-          title={galleryStrings.reorder}
-          disabled={drawingCount < 2}
-          onPress={() => startEdit(onReorder)}
-        />
-        <ListItem
-          icon={Trash}
-          title={deletionStrings.title}
-          hasSeparator={false}
-          onPress={openRecentlyDeleted}
-        />
-      </BottomSheet>
-    </>
+    <Menu
+      items={[
+        {
+          icon: CalendarArrowDown,
+          title: galleryStrings.sort,
+          disabled,
+          onPress: () => startEdit(sortPages),
+        },
+        {
+          icon: Move,
+          title: galleryStrings.reorder,
+          disabled,
+          onPress: () => startEdit(onReorder),
+        },
+        {
+          icon: Trash,
+          title: deletionStrings.title,
+          onPress: () => router.navigate('/recently-deleted'),
+        },
+      ]}
+      renderButton={(openMenu) => (
+        <IconButton icon={Ellipsis} label={galleryStrings.moreOptions} onPress={openMenu} />
+      )}
+    />
   );
 }

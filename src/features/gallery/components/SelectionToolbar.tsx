@@ -5,17 +5,21 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Share from 'lucide-react-native/icons/share';
 import Star from 'lucide-react-native/icons/star';
 import StarOff from 'lucide-react-native/icons/star-off';
+import Sun from 'lucide-react-native/icons/sun';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { Avatar, useArtists } from '@/features/artists';
 import { useShareDrawings } from '@/features/export';
 import { BulkLightSheet } from '@/features/lighting';
 import { assertCanEditArtist, useAccessGuard } from '@/features/premium';
 import type { Artist } from '@/lib/database/schema/records';
+import { Menu, type MenuItem } from '@/shared/components/Menu';
 import { Toolbar, ToolbarButton } from '@/shared/components/Toolbar';
 import { commonStrings } from '@/shared/strings/common';
 import { galleryStrings } from '@/shared/strings/gallery';
+import { lightStrings } from '@/shared/strings/lighting';
 import { sizes } from '@/shared/theme/tokens';
 
 import { useBulkActions } from '../hooks/useBulkActions';
@@ -23,7 +27,6 @@ import { useGalleryResults } from '../hooks/useGalleryQueries';
 import type { Selection } from '../hooks/useSelection';
 import { ALL_DRAWINGS_QUERY } from '../utils/galleryQuery';
 import { SelectionDateSheet } from './SelectionDateSheet';
-import { SelectionMenu } from './SelectionMenu';
 
 interface SelectionToolbarProps {
   artist: Artist;
@@ -32,10 +35,11 @@ interface SelectionToolbarProps {
 
 export function SelectionToolbar({ artist, selection }: SelectionToolbarProps): ReactElement {
   const { selectedIds } = selection;
-  const [openSheet, setOpenSheet] = useState<'date' | 'menu' | 'light' | null>(null);
+  const [openSheet, setOpenSheet] = useState<'date' | 'light' | null>(null);
   const actions = useBulkActions(artist, selection);
   const shareDrawings = useShareDrawings();
   const checkAccess = useAccessGuard();
+  const otherArtists = useArtists()?.filter(({ id }) => id !== artist.id) ?? [];
   const favoriteIds =
     useGalleryResults(artist, { ...ALL_DRAWINGS_QUERY, filter: 'favorites' })?.ids ?? [];
   const areAllFavorites = selectedIds.length > 0 && isSubset(favoriteIds, selectedIds);
@@ -47,6 +51,15 @@ export function SelectionToolbar({ artist, selection }: SelectionToolbarProps): 
   async function startEdit(editSelection: () => void): Promise<void> {
     if (await checkAccess((access) => assertCanEditArtist(access, artist.id))) editSelection();
   }
+
+  const menuItems: MenuItem[] = [
+    { icon: Sun, title: lightStrings.title, onPress: () => startEdit(() => setOpenSheet('light')) },
+    ...otherArtists.map((otherArtist) => ({
+      leading: <Avatar artist={otherArtist} size={sizes.icon} />,
+      title: galleryStrings.formatMoveTo(otherArtist.name),
+      onPress: () => startEdit(() => actions.moveToArtist(otherArtist)),
+    })),
+  ];
 
   return (
     <Toolbar>
@@ -81,25 +94,22 @@ export function SelectionToolbar({ artist, selection }: SelectionToolbarProps): 
         onPress={actions.deleteSelection}
         {...buttonProps}
       />
-      <ToolbarButton
-        icon={Ellipsis}
-        label={galleryStrings.moreActions}
-        onPress={() => setOpenSheet('menu')}
-        {...buttonProps}
+      <Menu
+        items={menuItems}
+        renderButton={(openMenu) => (
+          <ToolbarButton
+            icon={Ellipsis}
+            label={galleryStrings.moreActions}
+            onPress={openMenu}
+            {...buttonProps}
+          />
+        )}
       />
       <SelectionDateSheet
         artistId={artist.id}
         isOpen={openSheet === 'date'}
         selectedIds={selectedIds}
         onSelect={actions.setDrawnDate}
-        onClose={() => setOpenSheet(null)}
-      />
-      <SelectionMenu
-        isOpen={openSheet === 'menu'}
-        artistId={artist.id}
-        selectedIds={selectedIds}
-        onOpenLight={() => startEdit(() => setOpenSheet('light'))}
-        onMove={(otherArtist) => startEdit(() => actions.moveToArtist(otherArtist))}
         onClose={() => setOpenSheet(null)}
       />
       <BulkLightSheet
@@ -113,6 +123,6 @@ export function SelectionToolbar({ artist, selection }: SelectionToolbarProps): 
 }
 
 const styles = StyleSheet.create({
-  // Equal widths keep the buttons in place when a label changes.
-  button: { flex: 1, minWidth: sizes.touchTarget },
+  // Six buttons must fit in a window of 320 points.
+  button: { minWidth: 52 },
 });
