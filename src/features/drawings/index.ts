@@ -23,6 +23,7 @@ export {
   editDrawings,
   getEditableDrawings,
   insertDrawing,
+  moveDrawingsToArtist,
 } from './services/drawingMutations';
 export {
   countDrawings,

@@ -6,9 +6,10 @@ import {
   addTestDrawings,
   createTwoArtists,
 } from '@dev/testing/fixtures';
-import { readDrawing } from '@dev/testing/queries';
+import { listPageIds, readDrawing } from '@dev/testing/queries';
 
-import { editDrawings } from './drawingMutations';
+import { editDrawings, moveDrawingsToArtist } from './drawingMutations';
+import { revertChanges } from './undo';
 
 describe('insertDrawing', () => {
   test('gives a new drawing the maximum position plus 1', async () => {
@@ -64,5 +65,58 @@ describe('editDrawings', () => {
     await expect(editDrawings(services, [id], { favorite: true })).rejects.toMatchObject({
       reason: 'readOnlyArtist',
     });
+  });
+});
+
+describe('moveDrawingsToArtist', () => {
+  async function createTwoSketchbooks() {
+    const { services, mia, leo } = await createTwoArtists();
+    const miaIds = await addTestDrawings(services, mia.id, 2);
+    const leoIds = await addTestDrawings(services, leo.id, 2);
+    return { services, mia, leo, miaIds, leoIds };
+  }
+
+  test('appends the drawings to the other sketchbook in order', async () => {
+    const { services, leo, miaIds, leoIds } = await createTwoSketchbooks();
+
+    await moveDrawingsToArtist(services, miaIds, leo.id);
+
+    const ids = await listPageIds(services, leo.id);
+    expect(ids).toEqual([...leoIds, ...miaIds]);
+  });
+
+  test('is undone to the previous page order', async () => {
+    const { services, mia, leo, miaIds } = await createTwoSketchbooks();
+    const changes = await moveDrawingsToArtist(services, [miaIds[0]], leo.id);
+
+    await services.database.write((transaction) => revertChanges(transaction, changes));
+
+    expect(await listPageIds(services, mia.id)).toEqual(miaIds);
+  });
+
+  test('rejects a move to a read-only artist', async () => {
+    const { services, leo, miaIds } = await createTwoSketchbooks();
+    await setTestPremium(services, false);
+
+    await expect(moveDrawingsToArtist(services, miaIds, leo.id)).rejects.toMatchObject({
+      reason: 'readOnlyArtist',
+    });
+  });
+
+  test('rejects a move from a read-only artist', async () => {
+    const { services, mia, leoIds } = await createTwoSketchbooks();
+    await setTestPremium(services, false);
+
+    await expect(moveDrawingsToArtist(services, leoIds, mia.id)).rejects.toMatchObject({
+      reason: 'readOnlyArtist',
+    });
+  });
+
+  test('rejects an artist id that does not exist', async () => {
+    const { services, miaIds } = await createTwoSketchbooks();
+
+    await expect(moveDrawingsToArtist(services, miaIds, 'unknown')).rejects.toThrow(
+      'no non-deleted artist has id unknown',
+    );
   });
 });

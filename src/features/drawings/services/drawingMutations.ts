@@ -1,5 +1,5 @@
 import { assertCanAddDrawing, assertCanEditArtist, readAccess } from '@/features/premium';
-import { insertRecord, updateRecords } from '@/lib/database/records';
+import { findRecord, insertRecord, updateRecords } from '@/lib/database/records';
 import type { Drawing, drawings } from '@/lib/database/schema/records';
 import type { ReadContext, Transaction } from '@/lib/database/types';
 import type { Services } from '@/lib/services/types';
@@ -68,6 +68,21 @@ export async function createDrawingFields(
     deletedAt: null,
     purgedAt: null,
   };
+}
+
+/** Adds the drawings, in the order of `ids`, after the last page of `artistId`. */
+export function moveDrawingsToArtist(
+  { database }: Services,
+  ids: string[],
+  artistId: string,
+): Promise<DrawingChange[]> {
+  return database.write(async (transaction) => {
+    const artist = await findRecord(transaction, 'artists', artistId);
+    if (!artist || artist.deleted) throw new Error(`no non-deleted artist has id ${artistId}`);
+    assertCanEditArtist(await readAccess(transaction), artistId);
+
+    return appendToSketchbook(transaction, await getEditableDrawings(transaction, ids), artistId);
+  });
 }
 
 /** Moves `movedDrawings`, in order, after the last page of `artistId`. Checks no access rule. */

@@ -1,4 +1,9 @@
-import { type DrawnDate, formatDrawnDate, useDeleteDrawings } from '@/features/drawings';
+import {
+  type DrawnDate,
+  formatDrawnDate,
+  moveDrawingsToArtist,
+  useDeleteDrawings,
+} from '@/features/drawings';
 import type { LightMode } from '@/features/scanner';
 import type { Artist } from '@/lib/database/schema/records';
 import { useServices } from '@/lib/services/context';
@@ -6,12 +11,7 @@ import { runWithProgress } from '@/shared/feedback/progress';
 import { galleryStrings } from '@/shared/strings/gallery';
 import { lightStrings } from '@/shared/strings/lighting';
 
-import {
-  moveDrawingsToArtist,
-  rotateDrawings,
-  setDrawingFields,
-  setLightMode,
-} from '../services/bulkActions';
+import { rotateDrawings, setDrawingFields, setLightMode } from '../services/bulkActions';
 import { type BulkEdit, useBulkEdit } from './useBulkEdit';
 import type { Selection } from './useSelection';
 

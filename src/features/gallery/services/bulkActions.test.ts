@@ -1,23 +1,11 @@
-import { setTestPremium } from '@dev/stand-ins/billing/nodeBilling';
-import {
-  addTestArtist,
-  addTestDrawing,
-  addTestDrawings,
-  createTwoArtists,
-} from '@dev/testing/fixtures';
+import { addTestArtist, addTestDrawing, addTestDrawings } from '@dev/testing/fixtures';
 import { NOOP_TASK_CONTROL } from '@dev/testing/progress';
-import { listPageIds, readDrawing } from '@dev/testing/queries';
+import { readDrawing } from '@dev/testing/queries';
 import { createTestDevice } from '@dev/testing/syncFixtures';
 
 import { editDrawings, getDrawings } from '@/features/drawings';
 
-import {
-  moveDrawingsToArtist,
-  rotateDrawings,
-  setDrawingFields,
-  setLightMode,
-  undoChanges,
-} from './bulkActions';
+import { rotateDrawings, setDrawingFields, setLightMode, undoChanges } from './bulkActions';
 
 async function createTwoDrawings() {
   const services = createTestDevice();
@@ -59,58 +47,6 @@ describe('setLightMode', () => {
     const changes = await setLightMode(services, ids, 'clean', NOOP_TASK_CONTROL);
 
     expect(changes).toMatchObject([{ id: ids[1] }]);
-  });
-});
-
-describe('moveDrawingsToArtist', () => {
-  async function createTwoSketchbooks() {
-    const { services, mia, leo } = await createTwoArtists();
-    const miaIds = await addTestDrawings(services, mia.id, 2);
-    const leoIds = await addTestDrawings(services, leo.id, 2);
-    return { services, mia, leo, miaIds, leoIds };
-  }
-
-  test('appends the drawings to the other sketchbook in order', async () => {
-    const { services, leo, miaIds, leoIds } = await createTwoSketchbooks();
-
-    await moveDrawingsToArtist(services, miaIds, leo.id);
-
-    const ids = await listPageIds(services, leo.id);
-    expect(ids).toEqual([...leoIds, ...miaIds]);
-  });
-
-  test('is undone to the previous page order', async () => {
-    const { services, mia, leo, miaIds } = await createTwoSketchbooks();
-
-    await undoChanges(services, await moveDrawingsToArtist(services, [miaIds[0]], leo.id));
-
-    expect(await listPageIds(services, mia.id)).toEqual(miaIds);
-  });
-
-  test('rejects a move to a read-only artist', async () => {
-    const { services, leo, miaIds } = await createTwoSketchbooks();
-    await setTestPremium(services, false);
-
-    await expect(moveDrawingsToArtist(services, miaIds, leo.id)).rejects.toMatchObject({
-      reason: 'readOnlyArtist',
-    });
-  });
-
-  test('rejects a move from a read-only artist', async () => {
-    const { services, mia, leoIds } = await createTwoSketchbooks();
-    await setTestPremium(services, false);
-
-    await expect(moveDrawingsToArtist(services, leoIds, mia.id)).rejects.toMatchObject({
-      reason: 'readOnlyArtist',
-    });
-  });
-
-  test('rejects an artist id that does not exist', async () => {
-    const { services, miaIds } = await createTwoSketchbooks();
-
-    await expect(moveDrawingsToArtist(services, miaIds, 'unknown')).rejects.toThrow(
-      'no non-deleted artist has id unknown',
-    );
   });
 });
 

@@ -1,7 +1,6 @@
 import { isEqual } from 'es-toolkit/predicate';
 
 import {
-  appendToSketchbook,
   assertHasOriginal,
   describeChange,
   type DrawingChange,
@@ -12,9 +11,7 @@ import {
   revertChanges,
   updateDrawings,
 } from '@/features/drawings';
-import { assertCanEditArtist, readAccess } from '@/features/premium';
 import type { LightMode } from '@/features/scanner';
-import { findRecord } from '@/lib/database/records';
 import type { Drawing } from '@/lib/database/schema/records';
 import type { Services } from '@/lib/services/types';
 import type { TaskControl } from '@/shared/feedback/progress';
@@ -29,21 +26,6 @@ export function setDrawingFields(
   return database.write(async (transaction) =>
     updateDrawings(transaction, await getEditableDrawings(transaction, ids), () => fields),
   );
-}
-
-/** Adds the drawings, in the order of `ids`, after the last page of `artistId`. */
-export function moveDrawingsToArtist(
-  { database }: Services,
-  ids: string[],
-  artistId: string,
-): Promise<DrawingChange[]> {
-  return database.write(async (transaction) => {
-    const artist = await findRecord(transaction, 'artists', artistId);
-    if (!artist || artist.deleted) throw new Error(`no non-deleted artist has id ${artistId}`);
-    assertCanEditArtist(await readAccess(transaction), artistId);
-
-    return appendToSketchbook(transaction, await getEditableDrawings(transaction, ids), artistId);
-  });
 }
 
 /** Turns each page 90° clockwise. */
