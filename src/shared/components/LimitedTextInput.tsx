@@ -1,7 +1,7 @@
 import type { ReactElement, Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 
-import { maxFontScales, typography } from '@/shared/theme/tokens';
+import { maxFontScales, typefaces, typography } from '@/shared/theme/tokens';
 import { useColors } from '@/shared/theme/useColors';
 import { limitTextEdit } from '@/shared/utils/limitTextEdit';
 
@@ -11,6 +11,8 @@ interface LimitedTextInputProps extends TextInputProps {
   /** In graphemes. The native limit counts UTF-16 code units, so it is not used. */
   maxLength: number;
   variant?: keyof typeof typography;
+  /** Defaults to the system font. */
+  typeface?: keyof typeof typefaces;
   onChangeText: (text: string) => void;
 }
 
@@ -18,6 +20,7 @@ export function LimitedTextInput({
   value,
   maxLength,
   variant = 'body',
+  typeface,
   onChangeText,
   style,
   ...inputProps
@@ -33,7 +36,11 @@ export function LimitedTextInput({
       placeholderTextColor={colors.textSecondary}
       selectionColor={colors.controlBorder}
       maxFontSizeMultiplier={maxFontScales.content}
-      style={[{ ...typography[variant], lineHeight, color: colors.textPrimary }, style]}
+      style={[
+        { ...typography[variant], lineHeight, color: colors.textPrimary },
+        typeface && typefaces[typeface],
+        style,
+      ]}
       {...inputProps}
     />
   );

@@ -17,6 +17,8 @@ interface ListItemProps {
   color?: ColorName;
   leading?: ReactNode;
   trailing?: ReactNode;
+  /** The current value of the property that `title` names, after `trailing`. */
+  value?: string;
   hasChevron?: boolean;
   hasSeparator?: boolean;
   disabled?: boolean;
@@ -30,6 +32,7 @@ export function ListItem({
   color,
   leading,
   trailing,
+  value,
   hasChevron = false,
   hasSeparator = true,
   disabled,
@@ -52,6 +55,11 @@ export function ListItem({
         )}
       </View>
       {trailing}
+      {value !== undefined && (
+        <AppText color="textSecondary" style={styles.value}>
+          {value}
+        </AppText>
+      )}
       {hasChevron && <Icon icon={ChevronRight} size={sizes.smallIcon} color="controlBorder" />}
     </>
   );
@@ -74,4 +82,10 @@ const useStyles = createThemedStyles((colors) => ({
   },
   separator: { borderBottomWidth: 1, borderBottomColor: colors.separator },
   text: { flex: 1, paddingVertical: spacing.sm },
+  value: {
+    maxWidth: '55%',
+    marginHorizontal: -spacing.sm,
+    paddingVertical: spacing.sm,
+    textAlign: 'right',
+  },
 }));

@@ -1,13 +1,17 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { ScrollView, type ScrollViewProps, StyleSheet } from 'react-native';
 
 import { sizes, spacing } from '@/shared/theme/tokens';
+
+interface ScrollContentProps extends ScrollViewProps {
+  ref?: Ref<ScrollView>;
+}
 
 /** A scrolling column with the screen margins, centered on an iPad and clear of the keyboard. */
 export function ScrollContent({
   contentContainerStyle,
   ...scrollViewProps
-}: ScrollViewProps): ReactElement {
+}: ScrollContentProps): ReactElement {
   return (
     <ScrollView
       automaticallyAdjustKeyboardInsets

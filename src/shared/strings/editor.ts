@@ -1,9 +1,15 @@
 export const pageDetailStrings = {
-  formatTitle: (pageNumber: number) => `Page ${pageNumber.toLocaleString()}`,
+  previousPage: 'Previous page',
+  nextPage: 'Next page',
   titleLabel: 'Title',
   formatNoteLabel: (artistName: string) => `What ${artistName} said`,
-  notePlaceholder: 'Add the story behind this drawing',
-  drawnOn: 'Drawn on',
+  formatNotePlaceholder: (artistName: string) => `What did ${artistName} say about it?`,
+  drawn: 'Drawn',
+  formatAgeAndDate: (age: string | null, date: string | null) =>
+    [age, date].filter((part) => part !== null).join(' · '),
+  artist: 'Artist',
+  moveTitle: 'Move to another sketchbook',
+  formatMoved: (artistName: string) => `Moved to ${artistName}’s sketchbook.`,
   viewFullScreen: 'View full screen',
   recrop: 'Re-crop',
   unsavedTitles: { title: 'The title couldn’t be saved', note: 'The story couldn’t be saved' },

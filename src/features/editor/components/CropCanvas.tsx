@@ -1,16 +1,16 @@
-import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Drawing } from '@/lib/database/schema/records';
-import { useServices } from '@/lib/services/context';
 import { useLayoutSize } from '@/shared/hooks/useLayoutSize';
+import { rotateSize } from '@/shared/utils/imageSize';
 
 import type { CropState } from '../hooks/useCropState';
 import { getPhotoFrame } from '../utils/cropGeometry';
 import { CornerHandle, HANDLE_TOUCH_SIZE } from './CornerHandle';
 import { CropOutline } from './CropOutline';
 import { Magnifier } from './Magnifier';
+import { OriginalPhoto } from './OriginalPhoto';
 
 interface CropCanvasProps {
   drawing: Drawing;
@@ -18,26 +18,21 @@ interface CropCanvasProps {
 }
 
 export function CropCanvas({ drawing, crop }: CropCanvasProps): ReactElement {
-  const { files } = useServices();
   const [viewport, handleLayout] = useLayoutSize();
-  const photoUri = files.getDocumentUri(drawing.originalPath);
-  const photoSize = { width: drawing.originalWidth, height: drawing.originalHeight };
+  const photoSize = rotateSize(
+    { width: drawing.originalWidth, height: drawing.originalHeight },
+    crop.rotation,
+  );
   const frame = viewport && getPhotoFrame(photoSize, crop.bounds, viewport, HANDLE_TOUCH_SIZE / 2);
 
   return (
     <View onLayout={handleLayout} style={styles.canvas}>
       {frame && (
         <>
-          <Image
-            source={{ uri: photoUri }}
-            contentFit="fill"
-            enforceEarlyResizing
-            cachePolicy="none"
-            accessibilityIgnoresInvertColors
-            style={[
-              styles.photo,
-              { left: frame.x, top: frame.y, width: frame.width, height: frame.height },
-            ]}
+          <OriginalPhoto
+            originalPath={drawing.originalPath}
+            rotation={crop.rotation}
+            frame={frame}
           />
           <CropOutline corners={crop.liveCorners} photoFrame={frame} viewport={viewport} />
           {crop.corners.map((_corner, index) => (
@@ -45,7 +40,7 @@ export function CropCanvas({ drawing, crop }: CropCanvasProps): ReactElement {
           ))}
           <Magnifier
             crop={crop}
-            photoUri={photoUri}
+            originalPath={drawing.originalPath}
             photoFrame={frame}
             viewportWidth={viewport.width}
           />
@@ -57,5 +52,4 @@ export function CropCanvas({ drawing, crop }: CropCanvasProps): ReactElement {
 
 const styles = StyleSheet.create({
   canvas: { flex: 1 },
-  photo: { position: 'absolute' },
 });

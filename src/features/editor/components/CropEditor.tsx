@@ -24,6 +24,7 @@ import { sizes, spacing } from '@/shared/theme/tokens';
 import { navigateBack } from '@/shared/utils/navigation';
 
 import { useCropState } from '../hooks/useCropState';
+import { rotateCorners } from '../utils/cropGeometry';
 import { CropCanvas } from './CropCanvas';
 
 interface CropEditorProps {
@@ -44,7 +45,8 @@ export function CropEditor({
   const services = useServices();
   const crop = useCropState(drawing);
   const recropMutation = useMutation({
-    mutationFn: () => recropDrawing(services, drawing.id, crop.corners),
+    mutationFn: () =>
+      recropDrawing(services, drawing.id, rotateCorners(crop.corners, 360 - crop.rotation)),
   });
   const isSaving = recropMutation.isPending || recropMutation.isSuccess;
   const hasPhoto = useHasFile(drawing.originalPath) ?? drawing.imagePath !== null;
@@ -102,7 +104,7 @@ export function CropEditor({
           icon={WandSparkles}
           label={cropStrings.resetToAuto}
           disabled={!hasPhoto || isSaving}
-          onPress={() => crop.setCorners(drawing.autoCorners ?? FULL_FRAME_CORNERS)}
+          onPress={() => crop.setCorners(crop.autoCorners)}
           style={styles.action}
         />
         <ToolbarButton

@@ -1,4 +1,3 @@
-import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { clamp, useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
@@ -8,6 +7,7 @@ import { radii, shadows, viewerColors } from '@/shared/theme/tokens';
 
 import type { CropState } from '../hooks/useCropState';
 import { type Rectangle, toViewPoint } from '../utils/cropGeometry';
+import { OriginalPhoto } from './OriginalPhoto';
 
 const RADIUS = 54;
 const DIAMETER = 2 * RADIUS;
@@ -18,15 +18,15 @@ const CROSSHAIR_PATH = `M${RADIUS - 8} ${RADIUS}h16M${RADIUS} ${RADIUS - 8}v16`;
 
 interface MagnifierProps {
   crop: CropState;
-  photoUri: string;
+  originalPath: string;
   photoFrame: Rectangle;
   viewportWidth: number;
 }
 
 /** Shows the photo under the dragged corner. It stays mounted, so that its image is decoded. */
 export function Magnifier({
-  crop: { liveCorners, draggedIndex },
-  photoUri,
+  crop: { rotation, liveCorners, draggedIndex },
+  originalPath,
   photoFrame,
   viewportWidth,
 }: MagnifierProps): ReactElement {
@@ -60,13 +60,10 @@ export function Magnifier({
     <Animated.View aria-hidden testID="magnifier" style={[styles.magnifier, positionStyle]}>
       <View style={styles.clip}>
         <Animated.View style={[{ width, height }, photoStyle]}>
-          <Image
-            source={{ uri: photoUri }}
-            contentFit="fill"
-            enforceEarlyResizing
-            cachePolicy="none"
-            accessibilityIgnoresInvertColors
-            style={{ width, height }}
+          <OriginalPhoto
+            originalPath={originalPath}
+            rotation={rotation}
+            frame={{ x: 0, y: 0, width, height }}
           />
         </Animated.View>
       </View>

@@ -2,34 +2,34 @@ import { Stack } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { useArtist } from '@/features/artists';
-import { FavoriteButton, getImageSize, useDrawingIds } from '@/features/drawings';
+import { useArtists } from '@/features/artists';
+import { getImageSize } from '@/features/drawings';
 import { useIsArtistReadOnly } from '@/features/premium';
 import type { Drawing } from '@/lib/database/schema/records';
-import { NavigationHeader } from '@/shared/components/NavigationHeader';
 import { Screen } from '@/shared/components/Screen';
-import { TextButton } from '@/shared/components/TextButton';
-import { useKeyboardHeight } from '@/shared/hooks/useKeyboardHeight';
-import { commonStrings } from '@/shared/strings/common';
-import { pageDetailStrings } from '@/shared/strings/editor';
 import { rotateSize } from '@/shared/utils/imageSize';
 
+import { usePageNavigation } from '../hooks/usePageNavigation';
 import { usePageRotation } from '../hooks/usePageRotation';
+import type { PageAction } from '../types';
 import { FullScreenViewer } from './FullScreenViewer';
 import { PageDetailLayout } from './PageDetailLayout';
 import { PageFields } from './PageFields';
+import { PageHeader } from './PageHeader';
 import { PagePreview } from './PagePreview';
 import { PageToolbar } from './PageToolbar';
 
 interface PageDetailProps {
+  /** Changes to another drawing while the component stays mounted. */
   drawing: Drawing;
+  action?: PageAction;
   onDelete: () => void;
 }
 
-export function PageDetail({ drawing, onDelete }: PageDetailProps): ReactElement {
-  const artist = useArtist(drawing.artistId);
-  const pageIndex = useDrawingIds(drawing.artistId)?.indexOf(drawing.id) ?? -1;
-  const isKeyboardVisible = useKeyboardHeight() > 0;
+export function PageDetail({ drawing, action, onDelete }: PageDetailProps): ReactElement {
+  // Unlike `useArtist`, the list has no loading state after a move, which would unmount the fields.
+  const artist = useArtists()?.find(({ id }) => id === drawing.artistId);
+  const pageNavigation = usePageNavigation(drawing);
   const [isViewerOpen, setIsViewerOpen] = useState(false);
   const { pendingRotation, rotatePage } = usePageRotation(drawing);
   const isEditable = !useIsArtistReadOnly(drawing.artistId);
@@ -44,29 +44,26 @@ export function PageDetail({ drawing, onDelete }: PageDetailProps): ReactElement
       {/* The back swipe, which iOS 26 starts anywhere, would take over a pan of the drawing. */}
       <Stack.Screen options={{ gestureEnabled: !isViewerOpen, fullScreenGestureEnabled: false }} />
       <Screen>
-        <NavigationHeader
-          title={pageIndex >= 0 ? pageDetailStrings.formatTitle(pageIndex + 1) : undefined}
-          trailing={
-            isKeyboardVisible ? (
-              <TextButton label={commonStrings.done} onPress={() => Keyboard.dismiss()} />
-            ) : (
-              <FavoriteButton drawing={drawing} />
-            )
-          }
-        />
+        <PageHeader drawing={drawing} pageNavigation={pageNavigation} />
         <PageDetailLayout
+          drawingId={drawing.id}
           imageSize={rotateSize(getImageSize(drawing), pendingRotation)}
           preview={
             <PagePreview
+              key={drawing.id}
               drawing={drawing}
               pendingRotation={pendingRotation}
+              pageNavigation={pageNavigation}
               onOpenViewer={openViewer}
             />
           }
         >
-          {artist && <PageFields drawing={drawing} artist={artist} isEditable={isEditable} />}
+          {artist && (
+            <PageFields drawing={drawing} artist={artist} isEditable={isEditable} action={action} />
+          )}
         </PageDetailLayout>
         <PageToolbar
+          key={drawing.id}
           drawing={drawing}
           isEditable={isEditable}
           onRotate={rotatePage}

@@ -1,7 +1,8 @@
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import { type ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { ScrollContent } from '@/shared/components/ScrollContent';
+import { useKeyboardHeight } from '@/shared/hooks/useKeyboardHeight';
 import { sizes, spacing } from '@/shared/theme/tokens';
 import type { Size } from '@/shared/types/geometry';
 import { fitSize } from '@/shared/utils/fitSize';
@@ -12,10 +13,21 @@ const MIN_TWO_COLUMN_WIDTH = 800;
 const FIELD_COLUMN_WIDTH = 400;
 const MAX_SINGLE_COLUMN_WIDTH = 760;
 /** The header, the toolbar and typical fields. The preview gets the rest of the window's height. */
-const RESERVED_HEIGHT = 524;
+const RESERVED_HEIGHT = 540;
 const MIN_PREVIEW_HEIGHT = 260;
+/** The header, the voice note, the title and two lines of the story, which stay above the keyboard. */
+const EDITING_RESERVED_HEIGHT = 300;
+const MIN_EDITING_PREVIEW_HEIGHT = 120;
+
+/**
+ * iOS scrolls the caret above the keyboard before the preview shrinks. When it does, this scrolls
+ * back to the top, or keeps the fields in position if the caret is far down in a long story.
+ */
+const SCROLL_ANCHOR = { minIndexForVisible: 1, autoscrollToTopThreshold: 160 };
 
 interface PageDetailLayoutProps {
+  /** A change scrolls to the top. */
+  drawingId: string;
   imageSize: Size;
   preview: ReactNode;
   /** The fields. They stay mounted, with their drafts and focus, when the device rotates. */
@@ -24,26 +36,40 @@ interface PageDetailLayoutProps {
 
 /** Puts the preview above the fields, or beside them in a wide landscape window. */
 export function PageDetailLayout({
+  drawingId,
   imageSize,
   preview,
   children,
 }: PageDetailLayoutProps): ReactElement {
   const { width, height } = useWindowDimensions();
+  const keyboardHeight = useKeyboardHeight();
+  const scrollViewRef = useRef<ScrollView>(null);
   const hasTwoColumns = width > height && width >= MIN_TWO_COLUMN_WIDTH;
   const previewSize = fitSize(imageSize, {
     width: Math.min(width, MAX_SINGLE_COLUMN_WIDTH) - 2 * sizes.screenMargin,
     height: Math.max(height - RESERVED_HEIGHT, MIN_PREVIEW_HEIGHT),
   });
+  // Above the keyboard, every page has the same height, so the focused field does not move.
+  const previewHeight =
+    keyboardHeight > 0
+      ? Math.max(height - keyboardHeight - EDITING_RESERVED_HEIGHT, MIN_EDITING_PREVIEW_HEIGHT)
+      : previewSize.height;
+
+  useEffect(() => {
+    scrollViewRef.current?.scrollTo({ y: 0, animated: false });
+  }, [drawingId]);
 
   return (
     <View style={styles.row}>
       {hasTwoColumns && <View style={styles.previewColumn}>{preview}</View>}
       <View style={hasTwoColumns ? styles.fieldColumn : styles.singleColumn}>
         <ScrollContent
+          ref={scrollViewRef}
+          maintainVisibleContentPosition={hasTwoColumns ? undefined : SCROLL_ANCHOR}
           contentContainerStyle={hasTwoColumns ? styles.centeredFields : styles.wideContent}
         >
           {!hasTwoColumns && (
-            <View style={[styles.previewRow, { height: previewSize.height + 2 * PREVIEW_INSET }]}>
+            <View style={[styles.previewRow, { height: previewHeight + 2 * PREVIEW_INSET }]}>
               {preview}
             </View>
           )}

@@ -1,76 +1,69 @@
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { type ReactElement, useRef } from 'react';
+import { StyleSheet, type TextInput, View } from 'react-native';
 
-import { DrawingDates } from '@/features/drawings';
 import { AccessNotice } from '@/features/premium';
-import { EarlierVersionsRow } from '@/features/versions';
 import { VoiceNoteRow } from '@/features/voice-notes';
 import type { Artist, Drawing } from '@/lib/database/schema/records';
 import { MAX_NOTE_LENGTH, MAX_TITLE_LENGTH } from '@/lib/database/syncedFields';
-import { AppText } from '@/shared/components/AppText';
 import { drawingStrings } from '@/shared/strings/drawings';
 import { pageDetailStrings } from '@/shared/strings/editor';
-import { createThemedStyles } from '@/shared/theme/createThemedStyles';
 import { spacing } from '@/shared/theme/tokens';
+import { formatStory } from '@/shared/utils/formatStory';
 
+import type { PageAction } from '../types';
 import { AutosavedField } from './AutosavedField';
-import { DrawnDateRow } from './DrawnDateRow';
+import { PageProperties } from './PageProperties';
 
 interface PageFieldsProps {
   drawing: Drawing;
   artist: Artist;
   isEditable: boolean;
+  action?: PageAction;
 }
 
-export function PageFields({ drawing, artist, isEditable }: PageFieldsProps): ReactElement {
-  const styles = useStyles();
-  const noteLabel = pageDetailStrings.formatNoteLabel(artist.name);
+/** The text fields have no `key`, because unmounting the focused one would hide the keyboard. */
+export function PageFields({ drawing, artist, isEditable, action }: PageFieldsProps): ReactElement {
+  const storyRef = useRef<TextInput>(null);
 
   return (
-    <>
+    <View>
       {!isEditable && <AccessNotice artistId={artist.id} style={styles.notice} />}
+      <View style={styles.voiceNote}>
+        <VoiceNoteRow key={drawing.id} drawing={drawing} autoRecord={action === 'record'} />
+      </View>
       <AutosavedField
         drawing={drawing}
         field="title"
         variant="title"
+        typeface="title"
         maxLength={MAX_TITLE_LENGTH}
-        allowsLineBreaks={false}
+        autoFocus={action === 'title'}
         readOnly={!isEditable}
         aria-label={pageDetailStrings.titleLabel}
         placeholder={isEditable ? drawingStrings.addTitle : drawingStrings.untitled}
+        onReturn={() => storyRef.current?.focus()}
       />
-      <DrawingDates drawing={drawing} birthday={artist.birthday} />
-      <View style={styles.note}>
-        {(isEditable || drawing.note !== '') && (
-          <>
-            <AppText aria-hidden variant="caption" weight="semibold" color="textSecondary">
-              {noteLabel}
-            </AppText>
-            <AutosavedField
-              drawing={drawing}
-              field="note"
-              maxLength={MAX_NOTE_LENGTH}
-              allowsLineBreaks
-              readOnly={!isEditable}
-              aria-label={noteLabel}
-              placeholder={pageDetailStrings.notePlaceholder}
-            />
-          </>
-        )}
-      </View>
-      <DrawnDateRow drawing={drawing} isEditable={isEditable} />
-      <VoiceNoteRow drawing={drawing} />
-      <EarlierVersionsRow drawing={drawing} />
-    </>
+      {(isEditable || drawing.note !== '') && (
+        <AutosavedField
+          ref={storyRef}
+          drawing={drawing}
+          field="note"
+          variant="story"
+          typeface="story"
+          maxLength={MAX_NOTE_LENGTH}
+          autoFocus={action === 'story'}
+          readOnly={!isEditable}
+          aria-label={pageDetailStrings.formatNoteLabel(artist.name)}
+          placeholder={pageDetailStrings.formatNotePlaceholder(artist.name)}
+          formatBlurredText={formatStory}
+        />
+      )}
+      <PageProperties key={drawing.id} drawing={drawing} artist={artist} isEditable={isEditable} />
+    </View>
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   notice: { marginBottom: spacing.sm },
-  note: {
-    paddingTop: 20,
-    paddingBottom: spacing.sm,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.separator,
-  },
-}));
+  voiceNote: { marginBottom: spacing.sm },
+});

@@ -13,21 +13,22 @@ interface PageRotation {
 /** Calls during a render are queued, so three quick taps turn the page 270°. */
 export function usePageRotation(drawing: Drawing): PageRotation {
   const services = useServices();
-  const mutation = useMutation<Drawing, Error, { targetRotation: number }>({
-    async mutationFn() {
-      await rotateDrawing(services, drawing.id);
-      return services.database.read((context) => getDrawing(context, drawing.id));
+  const mutation = useMutation<Drawing, Error, { id: string; targetRotation: number }>({
+    async mutationFn({ id }) {
+      await rotateDrawing(services, id);
+      return services.database.read((context) => getDrawing(context, id));
     },
   });
 
   // The query for `drawing` reloads slightly after the mutation succeeds.
   const isDrawingOutdated =
-    mutation.isPending || (mutation.isSuccess && drawing.updatedAt < mutation.data.updatedAt);
+    mutation.variables?.id === drawing.id &&
+    (mutation.isPending || (mutation.isSuccess && drawing.updatedAt < mutation.data.updatedAt));
   const targetRotation = isDrawingOutdated ? mutation.variables.targetRotation : drawing.rotation;
 
   function rotatePage(): void {
     services.system.playHaptic('lightImpact');
-    mutation.mutate({ targetRotation: targetRotation + 90 });
+    mutation.mutate({ id: drawing.id, targetRotation: targetRotation + 90 });
   }
 
   return { pendingRotation: (targetRotation - drawing.rotation + 360) % 360, rotatePage };

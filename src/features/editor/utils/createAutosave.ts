@@ -11,7 +11,7 @@ interface TextVersion {
   updatedAt: number;
 }
 
-export interface SaveFailure {
+interface SaveFailure {
   error: unknown;
   /** True after `closeAutosave`, when no field shows the unsaved text. */
   isClosed: boolean;
@@ -24,13 +24,13 @@ interface AutosaveOptions {
   onError: (failure: SaveFailure) => void;
 }
 
-interface Autosave {
+export interface Autosave {
   /** The last typed text, or null before the first keystroke. */
   draftStore: StoreApi<{ draft: TextVersion | null }>;
   setText: (text: string) => void;
   /** Saves without waiting for a pause in typing. Writes nothing if there is no unsaved text. */
   saveDraft: () => Promise<void>;
-  /** Saves the draft of a field that has unmounted. */
+  /** Saves the draft of a field that has unmounted or now shows another drawing. */
   closeAutosave: () => Promise<void>;
 }
 

@@ -2,7 +2,7 @@ import { array, assert, double, integer, property, record } from 'fast-check';
 
 import { FULL_FRAME_CORNERS, isValidCrop } from '@/features/scanner';
 
-import { getCropBounds, getPhotoFrame, moveCorner } from './cropGeometry';
+import { getCropBounds, getPhotoFrame, moveCorner, rotateCorners } from './cropGeometry';
 
 const PHOTO_BOUNDS = { x: 0, y: 0, width: 1, height: 1 };
 
@@ -42,6 +42,28 @@ describe('moveCorner', () => {
       }),
       { seed: 1 },
     );
+  });
+});
+
+describe('rotateCorners', () => {
+  const leftHalf = [
+    { x: 0, y: 0 },
+    { x: 0.5, y: 0 },
+    { x: 0.5, y: 1 },
+    { x: 0, y: 1 },
+  ];
+
+  test('turns the left half into the top half, starting at its top left corner', () => {
+    expect(rotateCorners(leftHalf, 90)).toEqual([
+      { x: 0, y: 0 },
+      { x: 1, y: 0 },
+      { x: 1, y: 0.5 },
+      { x: 0, y: 0.5 },
+    ]);
+  });
+
+  test.each([0, 90, 180, 270])('the rest of a full turn reverses %d degrees', (degrees) => {
+    expect(rotateCorners(rotateCorners(leftHalf, degrees), 360 - degrees)).toEqual(leftHalf);
   });
 });
 

@@ -6,6 +6,19 @@ const BISECTION_STEP_COUNT = 12;
 
 export interface Rectangle extends Point, Size {}
 
+/**
+ * Returns the normalized `corners` in the photo turned clockwise by `degrees`, a multiple of 90.
+ * They are reordered to start at the top left again.
+ */
+export function rotateCorners(corners: Quadrilateral, degrees: number): Quadrilateral {
+  if (degrees % 360 === 0) return corners;
+  const [topRight, bottomRight, bottomLeft, topLeft] = corners.map(({ x, y }) => ({
+    x: 1 - y,
+    y: x,
+  }));
+  return rotateCorners([topLeft, topRight, bottomRight, bottomLeft], degrees - 90);
+}
+
 /** Returns the normalized area in which corners move: the photo, extended to contain `corners`. */
 export function getCropBounds(corners: Point[]): Rectangle {
   const points = [...FULL_FRAME_CORNERS, ...corners];

@@ -5,9 +5,10 @@ import { View } from 'react-native';
 import { createThemedStyles } from '@/shared/theme/createThemedStyles';
 import { radii } from '@/shared/theme/tokens';
 
-const BAR_COUNT = 44;
+/** Enough for the widest row. A narrower row clips the oldest bars. */
+const BAR_COUNT = 100;
 const BAR_WIDTH = 3;
-const METER_HEIGHT = 22;
+const METER_HEIGHT = 28;
 
 interface LevelMeterProps {
   /** From 0 to 1, oldest first. The latest is drawn at the right edge. */
@@ -35,10 +36,13 @@ export function LevelMeter({ levels }: LevelMeterProps): ReactElement {
 
 const useStyles = createThemedStyles((colors) => ({
   meter: {
+    flex: 1,
     height: METER_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'space-between',
+    justifyContent: 'flex-end',
+    gap: BAR_WIDTH,
+    overflow: 'hidden',
   },
   bar: { width: BAR_WIDTH, borderRadius: radii.full, backgroundColor: colors.separator },
   recordedBar: { backgroundColor: colors.destructive },

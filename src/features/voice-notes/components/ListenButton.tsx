@@ -15,6 +15,7 @@ import { maxFontScales, radii, sizes, spacing } from '@/shared/theme/tokens';
 import { usePlayback } from '../hooks/usePlayback';
 import { useVoiceNote } from '../hooks/useVoiceNote';
 import { formatDuration } from '../utils/formatDuration';
+import { RowTime } from './RowFrame';
 
 interface ListenButtonProps {
   drawing: Drawing;
@@ -36,7 +37,10 @@ interface PlaybackButtonProps {
 function PlaybackButton({ voiceNoteId, isActive }: PlaybackButtonProps): ReactElement | null {
   const styles = useStyles();
   const { status, voiceNote } = useVoiceNote(voiceNoteId);
-  const { isPlaying, positionMs, togglePlayback } = usePlayback(voiceNote, isActive);
+  const { isPlaying, positionMs, togglePlayback } = usePlayback(
+    voiceNote,
+    isActive && status !== 'pending',
+  );
 
   if (status === 'absent') return null;
 
@@ -54,16 +58,7 @@ function PlaybackButton({ voiceNoteId, isActive }: PlaybackButtonProps): ReactEl
       <AppText weight="semibold" maxFontSizeMultiplier={maxFontScales.bar}>
         {isPlaying ? voiceNoteStrings.pause : voiceNoteStrings.listen}
       </AppText>
-      {voiceNote && (
-        <AppText
-          variant="caption"
-          color="textSecondary"
-          maxFontSizeMultiplier={maxFontScales.bar}
-          style={styles.time}
-        >
-          {formatDuration(voiceNote.durationMs - positionMs)}
-        </AppText>
-      )}
+      {voiceNote && <RowTime>{formatDuration(voiceNote.durationMs - positionMs)}</RowTime>}
     </Touchable>
   );
 }
@@ -79,5 +74,4 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radii.full,
     backgroundColor: colors.surfaceInset,
   },
-  time: { fontVariant: ['tabular-nums'] },
 }));

@@ -1,23 +1,27 @@
 import { useMutation } from '@tanstack/react-query';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Mic from 'lucide-react-native/icons/mic';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { requestPremium } from '@/features/premium';
 import type { VoiceNote } from '@/lib/database/schema/records';
 import { useServices } from '@/lib/services/context';
 import type { Confirmation } from '@/lib/services/system';
 import { IconButton } from '@/shared/components/IconButton';
+import { Menu, type MenuItem } from '@/shared/components/Menu';
 import { ProgressBar } from '@/shared/components/ProgressBar';
+import { Touchable } from '@/shared/components/Touchable';
 import { commonStrings } from '@/shared/strings/common';
 import { voiceNoteStrings } from '@/shared/strings/voiceNotes';
 
 import { useDeleteVoiceNote } from '../hooks/useDeleteVoiceNote';
 import { usePlayback } from '../hooks/usePlayback';
 import { formatDuration } from '../utils/formatDuration';
-import { TransportRow } from './TransportRow';
+import { RowFrame, RowIcon, RowTime } from './RowFrame';
 
 const REPLACE_CONFIRMATION: Confirmation = {
   title: voiceNoteStrings.replaceTitle,
@@ -53,32 +57,44 @@ export function PlayerRow({
   const isConfirming = replaceMutation.isPending || deleteMutation.isPending;
   const { isPlaying, positionMs, togglePlayback } = usePlayback(voiceNote, !isConfirming);
 
+  const menuItems: MenuItem[] = [
+    { icon: Mic, title: voiceNoteStrings.recordAgain, onPress: replaceMutation.mutate },
+    {
+      icon: Trash,
+      title: voiceNoteStrings.delete,
+      color: 'destructive',
+      onPress: deleteMutation.mutate,
+    },
+  ];
+
   return (
-    <TransportRow
-      button={{
-        icon: isPlaying ? Pause : Play,
-        label: isPlaying ? voiceNoteStrings.pauseLabel : voiceNoteStrings.playLabel,
-        color: 'textPrimary',
-        onPress: togglePlayback,
-      }}
-      title={voiceNoteStrings.title}
-      time={`${formatDuration(positionMs)} / ${formatDuration(durationMs)}`}
-      indicator={<ProgressBar fraction={positionMs / durationMs} />}
+    <RowFrame
+      action={
+        isEditable && (
+          <Menu
+            title={voiceNoteStrings.title}
+            items={menuItems}
+            renderButton={(openMenu) => (
+              <IconButton icon={Ellipsis} label={voiceNoteStrings.options} onPress={openMenu} />
+            )}
+          />
+        )
+      }
     >
-      {isEditable && (
-        <>
-          <IconButton
-            icon={Mic}
-            label={voiceNoteStrings.recordAgain}
-            onPress={() => replaceMutation.mutate()}
-          />
-          <IconButton
-            icon={Trash}
-            label={voiceNoteStrings.delete}
-            onPress={() => deleteMutation.mutate()}
-          />
-        </>
-      )}
-    </TransportRow>
+      <Touchable
+        aria-label={isPlaying ? voiceNoteStrings.pauseLabel : voiceNoteStrings.playLabel}
+        onPress={togglePlayback}
+      >
+        <RowIcon icon={isPlaying ? Pause : Play} fill="textPrimary" />
+      </Touchable>
+      <View style={styles.progress}>
+        <ProgressBar fraction={positionMs / durationMs} />
+      </View>
+      <RowTime>{formatDuration(durationMs - positionMs)}</RowTime>
+    </RowFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  progress: { flex: 1 },
+});

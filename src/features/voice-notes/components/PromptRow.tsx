@@ -7,8 +7,7 @@ import { Icon } from '@/shared/components/Icon';
 import { Touchable } from '@/shared/components/Touchable';
 import { sizes, spacing } from '@/shared/theme/tokens';
 
-import { useRowStyles } from '../hooks/useRowStyles';
-import { CircleIcon } from './CircleIcon';
+import { RowFrame, RowIcon } from './RowFrame';
 
 interface PromptRowProps {
   icon: LucideIcon;
@@ -28,10 +27,9 @@ export function PromptRow({
   trailingIcon,
   onPress,
 }: PromptRowProps): ReactElement {
-  const rowStyles = useRowStyles();
-  const content = (
-    <>
-      <CircleIcon icon={icon} />
+  const row = (
+    <RowFrame>
+      <RowIcon icon={icon} />
       <View style={styles.text}>
         <AppText weight="medium">{title}</AppText>
         <AppText variant="caption" color="textSecondary">
@@ -44,15 +42,10 @@ export function PromptRow({
         )}
       </View>
       {trailingIcon && <Icon icon={trailingIcon} size={sizes.smallIcon} color="textSecondary" />}
-    </>
+    </RowFrame>
   );
 
-  if (!onPress) return <View style={rowStyles.row}>{content}</View>;
-  return (
-    <Touchable onPress={() => onPress()} style={rowStyles.row}>
-      {content}
-    </Touchable>
-  );
+  return onPress ? <Touchable onPress={() => onPress()}>{row}</Touchable> : row;
 }
 
 const styles = StyleSheet.create({

@@ -3,12 +3,13 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 
 import { IconButton } from '@/shared/components/IconButton';
+import { Touchable } from '@/shared/components/Touchable';
 import { voiceNoteStrings } from '@/shared/strings/voiceNotes';
 
 import { MAX_DURATION_MS, type RecordingProgress } from '../services/recordAudio';
 import { formatDuration } from '../utils/formatDuration';
 import { LevelMeter } from './LevelMeter';
-import { TransportRow } from './TransportRow';
+import { RowFrame, RowIcon, RowTime } from './RowFrame';
 
 interface RecorderRowProps {
   progress: RecordingProgress;
@@ -20,20 +21,18 @@ export function RecorderRow({ progress, onStop, onCancel }: RecorderRowProps): R
   const remainingTime = formatDuration(MAX_DURATION_MS - progress.durationMs);
 
   return (
-    <TransportRow
-      button={{
-        icon: Square,
-        label: voiceNoteStrings.stopRecording,
-        color: 'destructive',
-        onPress: onStop,
-      }}
-      title={voiceNoteStrings.recording}
-      time={voiceNoteStrings.formatRemainingTime(remainingTime)}
-      indicator={<LevelMeter levels={progress.levels} />}
+    <RowFrame
+      action={
+        onCancel && (
+          <IconButton icon={X} label={voiceNoteStrings.cancelRecording} onPress={onCancel} />
+        )
+      }
     >
-      {onCancel && (
-        <IconButton icon={X} label={voiceNoteStrings.cancelRecording} onPress={onCancel} />
-      )}
-    </TransportRow>
+      <Touchable aria-label={voiceNoteStrings.stopRecording} onPress={onStop}>
+        <RowIcon icon={Square} fill="destructive" />
+      </Touchable>
+      <LevelMeter levels={progress.levels} />
+      <RowTime>{voiceNoteStrings.formatRemainingTime(remainingTime)}</RowTime>
+    </RowFrame>
   );
 }

@@ -2,48 +2,56 @@ import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import Lock from 'lucide-react-native/icons/lock';
 import Mic from 'lucide-react-native/icons/mic';
 import MicOff from 'lucide-react-native/icons/mic-off';
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { type ReactElement, useEffect, useEffectEvent } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { canEditArtist, requestPremium, useAccess } from '@/features/premium';
 import type { Drawing } from '@/lib/database/schema/records';
 import { useServices } from '@/lib/services/context';
 import { commonStrings } from '@/shared/strings/common';
 import { voiceNoteStrings } from '@/shared/strings/voiceNotes';
+import { spacing } from '@/shared/theme/tokens';
 
 import { useDeleteVoiceNote } from '../hooks/useDeleteVoiceNote';
 import { useRecording } from '../hooks/useRecording';
-import { useRowStyles } from '../hooks/useRowStyles';
 import { useVoiceNote } from '../hooks/useVoiceNote';
 import { PlayerRow } from './PlayerRow';
 import { PromptRow } from './PromptRow';
 import { RecorderRow } from './RecorderRow';
+import { RowFrame } from './RowFrame';
 
 interface VoiceNoteRowProps {
+  /** Use its id as the `key`, so that a recording ends and is saved when the drawing changes. */
   drawing: Drawing;
+  /** Starts recording on mount, with Premium and if the drawing has no voice note. */
+  autoRecord: boolean;
 }
 
-export function VoiceNoteRow({ drawing }: VoiceNoteRowProps): ReactElement {
-  const rowStyles = useRowStyles();
+export function VoiceNoteRow({ drawing, autoRecord }: VoiceNoteRowProps): ReactElement {
   const access = useAccess();
   const { status, voiceNote } = useVoiceNote(drawing.voiceNoteId);
   const recording = useRecording(drawing.id);
+
+  const handleMount = useEffectEvent(() => {
+    if (autoRecord && access?.isPremium && status === 'absent') recording.startRecording();
+  });
+  useEffect(() => handleMount(), []);
 
   if (recording.progress) {
     return (
       <RecorderRow
         progress={recording.progress}
-        onStop={recording.finishRecording}
-        onCancel={voiceNote && recording.discardRecording}
+        onStop={() => recording.endRecording('finished')}
+        onCancel={voiceNote && (() => recording.endRecording('discarded'))}
       />
     );
   }
-  if (!access || status === 'loading') return <View style={rowStyles.row} />;
+  if (!access || status === 'loading') return <RowFrame />;
 
   const isEditable = canEditArtist(access, drawing.artistId);
   if (voiceNote) {
     return (
-      <View>
+      <View style={styles.rows}>
         <PlayerRow
           key={voiceNote.id}
           voiceNote={voiceNote}
@@ -111,3 +119,7 @@ function MicrophoneDeniedRow(): ReactElement {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  rows: { gap: spacing.sm },
+});

@@ -13,10 +13,14 @@ interface Playback {
   togglePlayback: () => void;
 }
 
-/** Pauses when the screen becomes inactive. Stops and rewinds when `isEnabled` turns false. */
+/**
+ * Playback that is requested while `voiceNote` is undefined starts when it has loaded. It pauses
+ * when the screen becomes inactive, and stops and rewinds when `isEnabled` turns false.
+ */
 export function usePlayback(voiceNote: VoiceNote | undefined, isEnabled = true): Playback {
   const services = useServices();
-  const canPlay = useIsScreenActive() && isEnabled && voiceNote !== undefined;
+  const canPlay = useIsScreenActive() && isEnabled;
+  const isLoaded = voiceNote !== undefined;
   const [isPlaying, setIsPlaying] = useState(false);
   const [positionMs, setPositionMs] = useState(0);
   if (isPlaying && !canPlay) setIsPlaying(false);
@@ -32,7 +36,7 @@ export function usePlayback(voiceNote: VoiceNote | undefined, isEnabled = true):
   });
 
   useEffect(() => {
-    if (!isPlaying) return;
+    if (!isPlaying || !isLoaded) return;
     const controller = new AbortController();
     void playFromPosition(controller.signal).then(() => {
       if (controller.signal.aborted) return;
@@ -40,7 +44,7 @@ export function usePlayback(voiceNote: VoiceNote | undefined, isEnabled = true):
       setPositionMs(0);
     });
     return () => controller.abort();
-  }, [isPlaying]);
+  }, [isPlaying, isLoaded]);
 
   return { isPlaying, positionMs, togglePlayback: () => setIsPlaying(!isPlaying) };
 }

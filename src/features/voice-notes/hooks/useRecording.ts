@@ -7,12 +7,11 @@ import { useAppStateChange } from '@/shared/hooks/useAppStateChange';
 import { useWakeLock } from '@/shared/hooks/useWakeLock';
 
 import type { RecordingProgress } from '../services/recordAudio';
-import { recordVoiceNote } from '../services/recordVoiceNote';
+import { type EndReason, recordVoiceNote } from '../services/recordVoiceNote';
 
-interface RecordingControllers {
-  stop: AbortController;
-  discard: AbortController;
-  finish: AbortController;
+interface ActiveRecording {
+  controller: AbortController;
+  endReason: EndReason;
 }
 
 interface RecordingControls {
@@ -20,69 +19,58 @@ interface RecordingControls {
   progress: RecordingProgress | null;
   isMicrophoneDenied: boolean;
   startRecording: () => void;
-  finishRecording: () => void;
-  discardRecording: () => void;
+  /** Only the first call for a recording has an effect. */
+  endRecording: (reason: EndReason) => void;
 }
 
 /** Leaving the screen or the foreground stops the recording as an interruption. */
 export function useRecording(drawingId: string): RecordingControls {
   const services = useServices();
-  const controllersRef = useRef<RecordingControllers | null>(null);
+  const recordingRef = useRef<ActiveRecording | null>(null);
   const [progress, setProgress] = useState<RecordingProgress | null>(null);
   const [isMicrophoneDenied, setIsMicrophoneDenied] = useState(false);
 
   const recordMutation = useMutation({
-    async mutationFn({ stop, discard, finish }: RecordingControllers) {
+    async mutationFn(recording: ActiveRecording) {
+      const stopSignal = recording.controller.signal;
       const isGranted = (await services.audio.requestMicrophonePermission()) === 'granted';
       setIsMicrophoneDenied(!isGranted);
-      if (!isGranted || stop.signal.aborted) return;
+      if (!isGranted || stopSignal.aborted) return;
 
       services.system.playHaptic('lightImpact');
       await recordVoiceNote(services, drawingId, {
-        stopSignal: stop.signal,
-        discardSignal: discard.signal,
-        finishSignal: finish.signal,
+        stopSignal,
+        getEndReason: () => recording.endReason,
         onProgress: setProgress,
       });
     },
     onSettled() {
-      controllersRef.current = null;
+      recordingRef.current = null;
       setProgress(null);
     },
   });
 
   function startRecording(): void {
-    if (controllersRef.current) return;
-    controllersRef.current = {
-      stop: new AbortController(),
-      discard: new AbortController(),
-      finish: new AbortController(),
-    };
-    recordMutation.mutate(controllersRef.current);
+    if (recordingRef.current) return;
+    recordingRef.current = { controller: new AbortController(), endReason: 'interrupted' };
+    recordMutation.mutate(recordingRef.current);
   }
 
-  function stopRecording(): void {
-    controllersRef.current?.stop.abort();
-  }
-
-  function finishRecording(): void {
-    controllersRef.current?.finish.abort();
-    stopRecording();
-  }
-
-  function discardRecording(): void {
-    controllersRef.current?.discard.abort();
-    stopRecording();
+  function endRecording(reason: EndReason): void {
+    const recording = recordingRef.current;
+    if (!recording || recording.controller.signal.aborted) return;
+    recording.endReason = reason;
+    recording.controller.abort();
   }
 
   useWakeLock(progress !== null);
   // `useFocusEffect` runs its cleanup whenever the callback's identity changes.
-  useFocusEffect(useCallback(() => () => controllersRef.current?.stop.abort(), []));
+  useFocusEffect(useCallback(() => () => recordingRef.current?.controller.abort(), []));
   useAppStateChange((status) => {
     // The permission prompt makes the app inactive too, before there is any progress.
-    if (status !== 'active' && progress) stopRecording();
+    if (status !== 'active' && progress) endRecording('interrupted');
     if (status === 'background') setIsMicrophoneDenied(false);
   });
 
-  return { progress, isMicrophoneDenied, startRecording, finishRecording, discardRecording };
+  return { progress, isMicrophoneDenied, startRecording, endRecording };
 }

@@ -3,6 +3,8 @@ import type { VoiceNote } from '@/lib/database/schema/records';
 import { useHasFile } from '@/lib/files/useHasFile';
 import { useDatabaseQuery } from '@/lib/query/useDatabaseQuery';
 
+import { voiceNoteQueryKeys } from '../queryKeys';
+
 /** `pending` means that sync has delivered the drawing, but not yet its note's record or file. */
 type VoiceNoteState =
   | { status: 'loading' | 'absent' | 'pending'; voiceNote?: undefined }
@@ -10,7 +12,7 @@ type VoiceNoteState =
 
 export function useVoiceNote(voiceNoteId: string | null): VoiceNoteState {
   const voiceNote = useDatabaseQuery({
-    queryKey: ['voiceNotes', voiceNoteId],
+    queryKey: voiceNoteQueryKeys.record(voiceNoteId),
     dependencies: [{ table: 'voiceNotes' }],
     read: async (context) => (voiceNoteId ? findRecord(context, 'voiceNotes', voiceNoteId) : null),
   });

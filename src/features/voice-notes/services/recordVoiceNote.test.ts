@@ -21,30 +21,16 @@ beforeEach(async () => {
 
 afterEach(() => jest.useRealTimers());
 
-function startRecording() {
+function startRecording(endReason = 'interrupted') {
   const stop = new AbortController();
-  const discard = new AbortController();
-  const finish = new AbortController();
   const onProgress = jest.fn();
-  const options = {
-    stopSignal: stop.signal,
-    discardSignal: discard.signal,
-    finishSignal: finish.signal,
-    onProgress,
-  };
-  return {
-    stop,
-    discard,
-    finish,
-    onProgress,
-    result: recordVoiceNote(services, drawing.id, options),
-  };
+  const options = { stopSignal: stop.signal, getEndReason: () => endReason, onProgress };
+  return { stop, onProgress, result: recordVoiceNote(services, drawing.id, options) };
 }
 
-async function recordForDuration(durationMs) {
-  const { stop, finish, result } = startRecording();
+async function recordForDuration(durationMs, endReason = 'finished') {
+  const { stop, result } = startRecording(endReason);
   await jest.advanceTimersByTimeAsync(durationMs);
-  finish.abort();
   stop.abort();
   return result;
 }
@@ -147,11 +133,8 @@ test('leaves no file in the cache', async () => {
 
 test('keeps the earlier note when the new recording is discarded', async () => {
   await addTestVoiceNote(services, drawing.id);
-  const { stop, discard, result } = startRecording();
-  await jest.advanceTimersByTimeAsync(5000);
-  discard.abort();
-  stop.abort();
-  await result;
+
+  await recordForDuration(5000, 'discarded');
 
   expect(await listSavedDurations()).toEqual([24_000]);
 });

@@ -1,9 +1,8 @@
 import { getDrawing } from '@/features/drawings';
-import { PremiumRequiredError, requestPremium } from '@/features/premium';
 import { deleteUnusedFiles } from '@/lib/files/deleteUnusedFiles';
 import type { Services } from '@/lib/services/types';
-import { getUserMessage, StorageFullError, UserFacingError } from '@/shared/errors';
-import { commonStrings } from '@/shared/strings/common';
+import { StorageFullError, UserFacingError } from '@/shared/errors';
+import { confirmSaveRetry, type SaveFailureText } from '@/shared/feedback/saveFailure';
 import { voiceNoteStrings } from '@/shared/strings/voiceNotes';
 
 import { MAX_DURATION_MS, recordAudio, type Recording, type RecordingOptions } from './recordAudio';
@@ -15,11 +14,17 @@ const MIN_DURATION_MS = 500;
 const FULL_DURATION_MS = MAX_DURATION_MS - 1000;
 const REQUIRED_FREE_BYTE_COUNT = 5_000_000;
 
+const SAVE_FAILURE_TEXT: SaveFailureText = {
+  title: voiceNoteStrings.saveFailedTitle,
+  resolvableMessage: voiceNoteStrings.premiumEnded,
+};
+
+/** `finished` is Stop and `discarded` is Cancel. Every other ending is `interrupted`. */
+export type EndReason = 'finished' | 'discarded' | 'interrupted';
+
 interface VoiceNoteOptions extends RecordingOptions {
-  /** Abort it before `stopSignal` to discard the recording. */
-  discardSignal: AbortSignal;
-  /** Abort it before `stopSignal` if the user ended the recording with Stop. */
-  finishSignal: AbortSignal;
+  /** Called when the recorder has stopped. React Native's `AbortSignal` has no `reason`. */
+  getEndReason: () => EndReason;
 }
 
 /**
@@ -36,9 +41,10 @@ export async function recordVoiceNote(
 
   const recording = await recordAudio(services.audio, options);
   try {
-    if (options.discardSignal.aborted) return;
+    const endReason = options.getEndReason();
+    if (endReason === 'discarded') return;
     await assertHasAudio(services, recording);
-    const isComplete = options.finishSignal.aborted || recording.durationMs >= FULL_DURATION_MS;
+    const isComplete = endReason === 'finished' || recording.durationMs >= FULL_DURATION_MS;
     if (isComplete || (await confirmReplacement(services, drawingId))) {
       await saveWithRetry(services, drawingId, recording);
     }
@@ -84,19 +90,7 @@ async function saveWithRetry(
     await saveVoiceNote(services, drawingId, recording);
     services.system.playHaptic('success');
   } catch (error) {
-    if (await confirmRetry(services, error)) await saveWithRetry(services, drawingId, recording);
+    const shouldRetry = await confirmSaveRetry(services.system, error, SAVE_FAILURE_TEXT);
+    if (shouldRetry) await saveWithRetry(services, drawingId, recording);
   }
-}
-
-async function confirmRetry({ system }: Services, error: unknown): Promise<boolean> {
-  const hasLapsed = error instanceof PremiumRequiredError;
-  if (hasLapsed && (await requestPremium(error.reason))) return true;
-
-  return system.requestConfirmation({
-    title: voiceNoteStrings.saveFailedTitle,
-    message: hasLapsed ? voiceNoteStrings.premiumEnded : getUserMessage(error),
-    confirmLabel: commonStrings.retry,
-    cancelLabel: commonStrings.discard,
-    isDestructive: false,
-  });
 }

@@ -1,0 +1,3 @@
+export const editorQueryKeys = {
+  reviewQueue: (drawingId: string) => ['editor', 'reviewQueue', drawingId] as const,
+};

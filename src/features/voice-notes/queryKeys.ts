@@ -1,0 +1,3 @@
+export const voiceNoteQueryKeys = {
+  record: (id: string | null) => ['voiceNotes', 'record', id] as const,
+};
