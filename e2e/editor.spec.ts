@@ -18,7 +18,7 @@ import {
   openPageDetail,
 } from './support/sketchbook';
 import { expect, test } from './support/test';
-import { getCenter } from './support/touch';
+import { dragTouch, getCenter } from './support/touch';
 
 async function openFirstPage(app: App) {
   await app.loadSketchbook({ drawings: 1 });
@@ -34,6 +34,11 @@ async function recropPage(app: App, adjustCorners: () => Promise<void>) {
   await app.getButton('Save').tap();
   await expect(getPreviewImage(app)).not.toHaveAttribute('src', previousUri!);
   return readImageBytes(getPreviewImage(app));
+}
+
+async function swipePreviewLeft(app: App) {
+  const { x, y } = await getCenter(getPreviewImage(app));
+  await dragTouch(app.page, { x: x + 100, y }, { x: x - 100, y });
 }
 
 async function getPreviewWidth(app: App) {
@@ -52,7 +57,7 @@ test(
     await app.getButton('Save').tap();
     await openPageDetail(app);
 
-    await app.getButton(/^Drawn on/).tap();
+    await app.getButton(/^Drawn/).tap();
     await app.pickDate('April', 15, 2024);
     await app.getButton('Back').tap();
 
@@ -101,6 +106,75 @@ test('an emoji that is the 80th character of a title stays whole', async ({ app 
   await getTitleField(app).fill(`${'a'.repeat(79)}👨‍👩‍👧🦕`);
 
   await expect(getTitleField(app)).toHaveValue(`${'a'.repeat(79)}👨‍👩‍👧`);
+});
+
+test('Return in the title moves to the story', async ({ app }) => {
+  await openFirstPage(app);
+
+  await getTitleField(app).press('Enter');
+
+  await expect(getNoteField(app)).toBeFocused();
+});
+
+test.describe('changing the page', () => {
+  test.beforeEach(async ({ app }) => {
+    await app.loadSketchbook({ drawings: [{ title: 'First' }, { title: 'Second' }] });
+    await openPageDetail(app);
+  });
+
+  test('saves each title to the drawing that it was typed for', async ({ app }) => {
+    await getTitleField(app).fill('Cat');
+    await app.getButton('Next page').tap();
+    await expect(getTitleField(app)).toHaveValue('Second');
+    await getTitleField(app).fill('Whale');
+
+    await app.getButton('Previous page').tap();
+    await expect(getTitleField(app)).toHaveValue('Cat');
+    await app.getButton('Next page').tap();
+    await expect(getTitleField(app)).toHaveValue('Whale');
+  });
+
+  test('a swipe keeps the focus in the title', async ({ app }) => {
+    await getTitleField(app).tap();
+
+    await swipePreviewLeft(app);
+
+    await expect(getTitleField(app)).toHaveValue('Second');
+    await expect(getTitleField(app)).toBeFocused();
+  });
+
+  test('Back returns to the page that was shown last', async ({ app }) => {
+    await app.getButton('Next page').tap();
+    await expect(getTitleField(app)).toHaveValue('Second');
+
+    await app.getButton('Back').tap();
+
+    await expect(getCurrentPage(app)).toContainText('Second');
+    await expect(getCurrentPage(app)).toBeInViewport({ ratio: 0.9 });
+  });
+});
+
+test.describe('the Artist row', () => {
+  test.beforeEach(async ({ app }) => {
+    await app.setPremium(true);
+    await app.loadSketchbook({ artistName: 'Leo', drawings: 1 });
+    await openFirstPage(app);
+    await app.getButton(/^Artist/).tap();
+    await app.getButton('Leo').tap();
+  });
+
+  test('moves the drawing to the end of another sketchbook', async ({ app }) => {
+    await expect(app.getButton(/^Artist/)).toContainText('Leo');
+    await app.getButton('Back').tap();
+
+    await expect(getPageCounter(app)).toHaveText('2 of 2');
+  });
+
+  test('offers Undo after a move', async ({ app }) => {
+    await app.getButton('Undo').tap();
+
+    await expect(app.getButton(/^Artist/)).toContainText('Mia');
+  });
 });
 
 test('a double tap zooms the drawing', async ({ app }) => {
@@ -164,6 +238,25 @@ test('Whole photo moves the corners to those of the photo', async ({ app }) => {
   await expect(getCornerHandle(app, 'Top right')).toHaveAttribute(
     'aria-valuetext',
     '100% from the left, 0% from the top',
+  );
+});
+
+test('Re-crop shows the corners of a rotated page the right way up', async ({ app }) => {
+  const leftHalf = [
+    { x: 0, y: 0 },
+    { x: 0.5, y: 0 },
+    { x: 0.5, y: 1 },
+    { x: 0, y: 1 },
+  ];
+  const { drawingIds } = await app.loadSketchbook({
+    drawings: [{ corners: leftHalf, rotation: 90 }],
+  });
+
+  await app.openLink(`/drawings/${drawingIds[0]}/crop`);
+
+  await expect(getCornerHandle(app, 'Bottom right')).toHaveAttribute(
+    'aria-valuetext',
+    '100% from the left, 50% from the top',
   );
 });
 

@@ -22,7 +22,7 @@ test('page detail', async ({ app, saveScreenshot }) => {
   }
 });
 
-test('zoom, rotation, date, deletion and missing drawings', async ({ app, saveScreenshot }) => {
+test('zoom, rotation, deletion and missing drawings', async ({ app, saveScreenshot }) => {
   const { drawingIds } = await app.loadSketchbook({ drawings: 1 });
   await app.openLink(`/drawings/${drawingIds[0]}`);
 
@@ -35,10 +35,10 @@ test('zoom, rotation, date, deletion and missing drawings', async ({ app, saveSc
   await expect(getPreviewImage(app)).not.toHaveJSProperty('naturalWidth', 1400);
   await saveScreenshot('editor-rotated');
 
-  await app.getButton(/^Drawn on/).tap();
-  await expect(app.getButton('Done')).toBeVisible();
-  await saveScreenshot('editor-drawn-date');
-  await app.getButton('Done').tap();
+  await app.getButton('Re-crop').tap();
+  await expect(getCornerHandle(app, 'Top left')).toBeVisible();
+  await saveScreenshot('editor-crop-rotated');
+  await app.getButton('Cancel').tap();
 
   await app.getButton('Delete').tap();
   await app.answerAlert('Delete');
@@ -50,6 +50,22 @@ test('zoom, rotation, date, deletion and missing drawings', async ({ app, saveSc
   await app.openLink('/drawings/unknown');
   await expect(app.getText('This drawing isn’t here')).toBeVisible();
   await saveScreenshot('editor-not-found');
+});
+
+test('moving to another artist', async ({ app, saveScreenshot }) => {
+  const artistName = 'Maximiliana Alexandrina Rose';
+  await app.setPremium(true);
+  await app.loadSketchbook({ artistName, drawings: 0 });
+  const { drawingIds } = await app.loadSketchbook({ drawings: 1 });
+  await app.openLink(`/drawings/${drawingIds[0]}`);
+
+  await app.getButton(/^Artist/).tap();
+  await app.getButton(artistName).tap({ trial: true });
+  await saveScreenshot('editor-artist-picker');
+
+  await app.getButton(artistName).tap();
+  await expect(app.page.getByRole('dialog')).toBeHidden();
+  await saveScreenshot('editor-moved');
 });
 
 test('read-only page', async ({ app, saveScreenshot }) => {

@@ -1,10 +1,15 @@
 import { openPageDetail } from '../support/sketchbook';
-import { advanceRecording, getRecordButton, openRecordablePage } from '../support/voiceNotes';
+import {
+  advanceRecording,
+  getRecordButton,
+  openRecordablePage,
+  selectVoiceNoteOption,
+} from '../support/voiceNotes';
 import { expect, test } from './test';
 
 test('voice note states', async ({ app, saveScreenshot }) => {
   async function saveRowScreenshot(name: string, text: string | RegExp) {
-    await app.getText(text).evaluate((element) => element.scrollIntoView({ block: 'center' }));
+    await expect(app.getText(text)).toBeVisible();
     await saveScreenshot(`voice-notes-${name}`);
   }
 
@@ -15,23 +20,23 @@ test('voice note states', async ({ app, saveScreenshot }) => {
   await getRecordButton(app).tap();
   await advanceRecording(app, 20);
   await app.page.clock.runFor(3000);
-  await saveRowScreenshot('recording', 'Recording');
+  await saveRowScreenshot('recording', / left$/);
 
   await app.getButton('Stop recording').tap();
   await app.getButton('Play voice note').tap();
-  await expect(app.getText(/^0:(?!00)\d\d \/ /)).toBeVisible();
+  await expect(app.page.getByRole('progressbar')).not.toHaveAttribute('aria-valuenow', '0');
   await app.page.clock.fastForward(7000);
-  await saveRowScreenshot('playing', 'Voice note');
+  await saveRowScreenshot('playing', /^0:\d\d$/);
 
-  await app.getButton('Record again').tap();
+  await selectVoiceNoteOption(app, 'Record again');
   await app.answerAlert('Record');
   await advanceRecording(app, 1);
   await app.page.clock.runFor(5000);
-  await saveRowScreenshot('recording-again', 'Recording');
+  await saveRowScreenshot('recording-again', / left$/);
   await app.getButton('Cancel and keep the earlier voice note').tap();
 
   await app.setControl('Microphone permission', 'denied');
-  await app.getButton('Record again').tap();
+  await selectVoiceNoteOption(app, 'Record again');
   await app.answerAlert('Record');
   await saveRowScreenshot('denied', 'The microphone is off');
 
@@ -41,17 +46,17 @@ test('voice note states', async ({ app, saveScreenshot }) => {
 
   await app.setPremium(false);
   await openPageDetail(app);
-  await saveRowScreenshot('read-only', 'Voice note');
+  await saveRowScreenshot('read-only', /^0:\d\d$/);
 
   await app.runControl('Delete the audio files, as if not synced yet');
   await app.restart();
   await openPageDetail(app);
-  await saveRowScreenshot('pending', /hasn’t arrived/);
+  await saveRowScreenshot('pending', /isn’t on this device/);
 });
 
 test('locked voice note row', async ({ app, saveScreenshot }) => {
   await app.loadSketchbook({ drawings: 1 });
   await openPageDetail(app);
-  await app.getButton(/^Voice note/).scrollIntoViewIfNeeded();
+  await expect(app.getButton(/^Voice note/)).toBeVisible();
   await saveScreenshot('voice-notes-locked');
 });

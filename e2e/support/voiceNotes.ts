@@ -29,3 +29,8 @@ export async function recordVoiceNote(app: App, seconds: number) {
   await app.getButton('Stop recording').tap();
   await expect(app.getButton('Play voice note')).toBeVisible();
 }
+
+export async function selectVoiceNoteOption(app: App, option: string) {
+  await app.getButton('Voice note options').tap();
+  await app.getButton(option).tap();
+}

@@ -16,15 +16,17 @@ export async function confirmSaveRetry(
   error: unknown,
   text: SaveFailureText,
 ): Promise<boolean> {
-  const shouldRetry = await system.requestConfirmation({
+  const shouldDiscard = await system.requestConfirmation({
     title: text.title,
     message: getFailureMessage(error, text),
-    confirmLabel: commonStrings.retry,
-    cancelLabel: commonStrings.discard,
-    isDestructive: false,
+    confirmLabel: commonStrings.discard,
+    cancelLabel: commonStrings.retry,
+    isDestructive: true,
   });
-  if (shouldRetry) await prepareRetry(error);
-  return shouldRetry;
+  if (shouldDiscard) return false;
+
+  await prepareRetry(error);
+  return true;
 }
 
 /** For content that is still on screen. Shows a toast whose Retry button calls `retrySave`. */

@@ -54,6 +54,8 @@ export function AutosavedField({
         value={text}
         returnKeyType={onReturn ? 'next' : 'default'}
         submitBehavior={onReturn ? 'submit' : 'newline'}
+        // `submitBehavior` overrides this. react-native-web has only the older prop.
+        blurOnSubmit={onReturn !== undefined}
         onSubmitEditing={onReturn}
         onChangeText={(value) => setText(onReturn ? value.replace(/[\r\n]+/g, ' ') : value)}
         onFocus={() => setIsFocused(true)}

@@ -1,5 +1,6 @@
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import type { Drawing } from '@/lib/database/schema/records';
 import { useServices } from '@/lib/services/context';
@@ -16,21 +17,24 @@ export function OriginalPhoto({ originalPath, rotation, frame }: OriginalPhotoPr
   const { files } = useServices();
   const { width, height } = rotateSize(frame, rotation);
 
+  // expo-image measures its own frame, which a transform changes, so a wrapper rotates it.
   return (
-    <Image
-      source={{ uri: files.getDocumentUri(originalPath) }}
-      contentFit="fill"
-      enforceEarlyResizing
-      cachePolicy="none"
-      accessibilityIgnoresInvertColors
+    <View
       style={{
         position: 'absolute',
         left: frame.x + (frame.width - width) / 2,
         top: frame.y + (frame.height - height) / 2,
-        width,
-        height,
         transform: [{ rotate: `${rotation}deg` }],
       }}
-    />
+    >
+      <Image
+        source={{ uri: files.getDocumentUri(originalPath) }}
+        contentFit="fill"
+        enforceEarlyResizing
+        cachePolicy="none"
+        accessibilityIgnoresInvertColors
+        style={{ width, height }}
+      />
+    </View>
   );
 }

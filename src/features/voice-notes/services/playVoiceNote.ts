@@ -12,17 +12,20 @@ interface PlaybackOptions {
   onProgress: (positionMs: number) => void;
 }
 
-/** Plays `voiceNote` until its end, an interruption or `stopSignal`. */
+let latestPlaybackId = 0;
+
+/** Plays `voiceNote` until its end, an interruption, `stopSignal` or the next call. */
 export async function playVoiceNote(
   { audio, files }: Services,
   voiceNote: VoiceNote,
   options: PlaybackOptions,
 ): Promise<void> {
   const uri = files.getDocumentUri(voiceNote.path);
+  const playbackId = ++latestPlaybackId;
   try {
     await audioSessionMutex.runExclusive(async () => {
       const player = await audio.startPlayback(uri, options.startPositionMs);
-      await pollPlayer(player, options).finally(() => player.stop());
+      await pollPlayer(player, playbackId, options).finally(() => player.stop());
     });
   } catch (error) {
     throw new UserFacingError(`playback of ${uri} failed`, voiceNoteStrings.playbackFailed, error);
@@ -31,9 +34,10 @@ export async function playVoiceNote(
 
 async function pollPlayer(
   player: Player,
+  playbackId: number,
   { stopSignal, onProgress }: PlaybackOptions,
 ): Promise<void> {
-  while (!stopSignal.aborted) {
+  while (!stopSignal.aborted && playbackId === latestPlaybackId) {
     const { isPlaying, positionMs } = player.getStatus();
     if (!isPlaying) return;
     onProgress(positionMs);

@@ -149,6 +149,7 @@ test('keeps the earlier note when the new recording is too short', async () => {
 
 test('saves the same recording when the user retries a failed save', async () => {
   jest.spyOn(services.files, 'moveFile').mockRejectedValueOnce(new StorageFullError());
+  services.system.confirmationResult = false;
 
   await recordForDuration(2000);
 
