@@ -16,11 +16,6 @@ export const voiceNoteStrings = {
   replaceMessage:
     'The new recording will replace this one, which stays in Earlier versions for 30 days.',
   replaceConfirm: 'Record',
-  interruptedTitle: 'The recording was cut short',
-  interruptedMessage:
-    'Which voice note should this page have? If you keep the earlier one, the new one is discarded.',
-  keepNew: 'The new one',
-  keepEarlier: 'The earlier one',
   delete: 'Delete voice note',
   deleteTitle: 'Delete this voice note?',
   deleteMessage: 'You can bring it back from Earlier versions for 30 days. The drawing stays.',

@@ -41,8 +41,8 @@ export function VoiceNoteRow({ drawing, autoRecord }: VoiceNoteRowProps): ReactE
     return (
       <RecorderRow
         progress={recording.progress}
-        onStop={() => recording.endRecording('finished')}
-        onCancel={voiceNote && (() => recording.endRecording('discarded'))}
+        onStop={() => recording.endRecording('stopped')}
+        onCancel={voiceNote && (() => recording.endRecording('cancelled'))}
       />
     );
   }

@@ -23,7 +23,7 @@ interface RecordingControls {
   endRecording: (reason: EndReason) => void;
 }
 
-/** Leaving the screen or the foreground stops the recording as an interruption. */
+/** Leaving the screen or the foreground stops and saves the recording. */
 export function useRecording(drawingId: string): RecordingControls {
   const services = useServices();
   const recordingRef = useRef<ActiveRecording | null>(null);
@@ -52,7 +52,7 @@ export function useRecording(drawingId: string): RecordingControls {
 
   function startRecording(): void {
     if (recordingRef.current) return;
-    recordingRef.current = { controller: new AbortController(), endReason: 'interrupted' };
+    recordingRef.current = { controller: new AbortController(), endReason: 'stopped' };
     recordMutation.mutate(recordingRef.current);
   }
 
@@ -68,7 +68,7 @@ export function useRecording(drawingId: string): RecordingControls {
   useFocusEffect(useCallback(() => () => recordingRef.current?.controller.abort(), []));
   useAppStateChange((status) => {
     // The permission prompt makes the app inactive too, before there is any progress.
-    if (status !== 'active' && progress) endRecording('interrupted');
+    if (status !== 'active' && progress) endRecording('stopped');
     if (status === 'background') setIsMicrophoneDenied(false);
   });
 

@@ -46,6 +46,16 @@ test('ends at the stop signal', async () => {
   expect(positionsMs).toEqual([0, 100]);
 });
 
+test('ends when another playback starts', async () => {
+  const { positionsMs } = startPlayback();
+  await jest.advanceTimersByTimeAsync(150);
+
+  startPlayback();
+  await jest.advanceTimersByTimeAsync(1000);
+
+  expect(positionsMs).toEqual([0, 100]);
+});
+
 test('waits for a stopped player to release the audio session', async () => {
   const { stop } = startPlayback();
   await jest.advanceTimersByTimeAsync(150);

@@ -21,25 +21,17 @@ beforeEach(async () => {
 
 afterEach(() => jest.useRealTimers());
 
-function startRecording(endReason = 'interrupted') {
+function startRecording(endReason = 'stopped') {
   const stop = new AbortController();
   const onProgress = jest.fn();
   const options = { stopSignal: stop.signal, getEndReason: () => endReason, onProgress };
   return { stop, onProgress, result: recordVoiceNote(services, drawing.id, options) };
 }
 
-async function recordForDuration(durationMs, endReason = 'finished') {
+async function recordForDuration(durationMs, endReason = 'stopped') {
   const { stop, result } = startRecording(endReason);
   await jest.advanceTimersByTimeAsync(durationMs);
   stop.abort();
-  return result;
-}
-
-async function recordUntilInterruption() {
-  const { result } = startRecording();
-  await jest.advanceTimersByTimeAsync(2950);
-  services.audio.isInterrupted = true;
-  await jest.advanceTimersByTimeAsync(10_000);
   return result;
 }
 
@@ -82,35 +74,21 @@ test('limits a duration that the recorder overran to 60 s', async () => {
 });
 
 test('saves what was recorded before an interruption', async () => {
-  await recordUntilInterruption();
+  const { result } = startRecording();
+  await jest.advanceTimersByTimeAsync(2950);
+  services.audio.isInterrupted = true;
+  await jest.advanceTimersByTimeAsync(10_000);
+  await result;
 
   expect(await listSavedDurations()).toEqual([3000]);
 });
 
-describe('with an earlier note', () => {
-  beforeEach(() => addTestVoiceNote(services, drawing.id));
+test('replaces an earlier note', async () => {
+  await addTestVoiceNote(services, drawing.id);
 
-  test('Stop replaces it without a confirmation', async () => {
-    services.system.confirmationResult = false;
+  await recordForDuration(2000);
 
-    await recordForDuration(2000);
-
-    expect(await listSavedDurations()).toEqual([2000]);
-  });
-
-  test('an interruption keeps it if the user declines', async () => {
-    services.system.confirmationResult = false;
-
-    await recordUntilInterruption();
-
-    expect(await listSavedDurations()).toEqual([24_000]);
-  });
-
-  test('an interruption replaces it if the user agrees', async () => {
-    await recordUntilInterruption();
-
-    expect(await listSavedDurations()).toEqual([3000]);
-  });
+  expect(await listSavedDurations()).toEqual([2000]);
 });
 
 test('reports the duration and one level for each poll', async () => {
@@ -131,10 +109,10 @@ test('leaves no file in the cache', async () => {
   expect(listCacheFiles(services)).toEqual([]);
 });
 
-test('keeps the earlier note when the new recording is discarded', async () => {
+test('keeps the earlier note when the new recording is cancelled', async () => {
   await addTestVoiceNote(services, drawing.id);
 
-  await recordForDuration(5000, 'discarded');
+  await recordForDuration(5000, 'cancelled');
 
   expect(await listSavedDurations()).toEqual([24_000]);
 });

@@ -1,17 +1,14 @@
-import { getDrawing } from '@/features/drawings';
 import { deleteUnusedFiles } from '@/lib/files/deleteUnusedFiles';
 import type { Services } from '@/lib/services/types';
 import { StorageFullError, UserFacingError } from '@/shared/errors';
 import { confirmSaveRetry, type SaveFailureText } from '@/shared/feedback/saveFailure';
 import { voiceNoteStrings } from '@/shared/strings/voiceNotes';
 
-import { MAX_DURATION_MS, recordAudio, type Recording, type RecordingOptions } from './recordAudio';
+import { recordAudio, type Recording, type RecordingOptions } from './recordAudio';
 import { saveVoiceNote } from './voiceNoteMutations';
 
 /** A shorter recording is a double tap, and must not replace an existing note. */
 const MIN_DURATION_MS = 500;
-/** The last duration read before the recorder stops at its limit is at least this. */
-const FULL_DURATION_MS = MAX_DURATION_MS - 1000;
 const REQUIRED_FREE_BYTE_COUNT = 5_000_000;
 
 const SAVE_FAILURE_TEXT: SaveFailureText = {
@@ -19,18 +16,15 @@ const SAVE_FAILURE_TEXT: SaveFailureText = {
   resolvableMessage: voiceNoteStrings.premiumEnded,
 };
 
-/** `finished` is Stop and `discarded` is Cancel. Every other ending is `interrupted`. */
-export type EndReason = 'finished' | 'discarded' | 'interrupted';
+/** Only Cancel is `cancelled`. Stop, the duration limit and every interruption are `stopped`. */
+export type EndReason = 'stopped' | 'cancelled';
 
 interface VoiceNoteOptions extends RecordingOptions {
   /** Called when the recorder has stopped. React Native's `AbortSignal` has no `reason`. */
   getEndReason: () => EndReason;
 }
 
-/**
- * Records audio and saves it as the voice note of `drawingId`. An interrupted recording replaces an
- * earlier note only if the user agrees.
- */
+/** Records audio and, unless it is cancelled, saves it as the voice note of `drawingId`. */
 export async function recordVoiceNote(
   services: Services,
   drawingId: string,
@@ -41,13 +35,9 @@ export async function recordVoiceNote(
 
   const recording = await recordAudio(services.audio, options);
   try {
-    const endReason = options.getEndReason();
-    if (endReason === 'discarded') return;
+    if (options.getEndReason() === 'cancelled') return;
     await assertHasAudio(services, recording);
-    const isComplete = endReason === 'finished' || recording.durationMs >= FULL_DURATION_MS;
-    if (isComplete || (await confirmReplacement(services, drawingId))) {
-      await saveWithRetry(services, drawingId, recording);
-    }
+    await saveWithRetry(services, drawingId, recording);
   } finally {
     await deleteUnusedFiles(services.files, [recording.uri]);
   }
@@ -61,23 +51,6 @@ async function assertHasAudio({ files }: Services, { uri, durationMs }: Recordin
   if (!(await files.getFileSize(uri))) {
     throw new UserFacingError(`${uri} is missing or empty`, voiceNoteStrings.emptyRecording);
   }
-}
-
-/** Resolves to true without asking if the drawing has no voice note. */
-async function confirmReplacement(
-  { database, system }: Services,
-  drawingId: string,
-): Promise<boolean> {
-  const { voiceNoteId } = await database.read((context) => getDrawing(context, drawingId));
-  if (voiceNoteId === null) return true;
-
-  return system.requestConfirmation({
-    title: voiceNoteStrings.interruptedTitle,
-    message: voiceNoteStrings.interruptedMessage,
-    confirmLabel: voiceNoteStrings.keepNew,
-    cancelLabel: voiceNoteStrings.keepEarlier,
-    isDestructive: true,
-  });
 }
 
 /** Retries until the save succeeds or the user discards `recording`, which cannot be recreated. */
