@@ -1,11 +1,11 @@
 import { getVersionsRow, replaceBackedUpStory } from '../support/versions';
-import { openRecordablePage, recordVoiceNote } from '../support/voiceNotes';
+import { openRecordablePage, recordVoiceNote, selectVoiceNoteOption } from '../support/voiceNotes';
 import { expect, test } from './test';
 
 test('Earlier versions', async ({ app, saveScreenshot }) => {
   await openRecordablePage(app);
   await recordVoiceNote(app, 24);
-  await app.getButton('Delete voice note').tap();
+  await selectVoiceNoteOption(app, 'Delete voice note');
   await app.answerAlert('Delete');
   await getVersionsRow(app).scrollIntoViewIfNeeded();
   await saveScreenshot('versions-row');
