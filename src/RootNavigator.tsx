@@ -64,6 +64,7 @@ export function RootNavigator(): ReactElement | null {
             <Stack.Screen name="artists/new" options={SLIDE_UP} />
             <Stack.Screen name="artists/[id]" options={SLIDE_UP} />
             <Stack.Screen name="year-in-review" />
+            <Stack.Screen name="album" />
             <Stack.Screen name="recently-deleted" />
             <Stack.Screen name="settings" />
           </Stack.Protected>

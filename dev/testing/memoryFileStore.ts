@@ -39,6 +39,10 @@ export function createMemoryFileStore(): MemoryFileStore {
       contents.set(uri, new Uint8Array(bytes));
       modificationTimes.set(getBytes(uri), Date.now());
     },
+    async appendBytes(uri, bytes) {
+      contents.set(uri, new Uint8Array(Buffer.concat([getBytes(uri), bytes])));
+      modificationTimes.set(getBytes(uri), Date.now());
+    },
     copyFile: async (sourceUri, destinationUri) => copyBytes(sourceUri, destinationUri),
     async moveFile(sourceUri, destinationUri) {
       copyBytes(sourceUri, destinationUri);

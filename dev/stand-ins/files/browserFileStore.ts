@@ -39,6 +39,11 @@ export function createBrowserFileStore(): FileStore {
       const type = MEDIA_TYPES[uri.slice(uri.lastIndexOf('.') + 1)];
       await writeContent(uri, new Blob([bytes as BlobPart], { type }));
     },
+    async appendBytes(uri, bytes) {
+      assertFreeSpace();
+      const file = await readFile(uri);
+      await writeContent(uri, new Blob([file, bytes as BlobPart], { type: file.type }));
+    },
     async copyFile(sourceUri, destinationUri) {
       assertFreeSpace();
       await copyEntry(sourceUri, destinationUri);

@@ -12,15 +12,9 @@ export function createBrowserPrinter(files: FileStore): Printer {
       });
       if (!response.ok) throw new Error(`/print failed: ${await response.text()}`);
 
-      const pdfBytes = await response.bytes();
       const uri = files.getCacheUri(`Print/${crypto.randomUUID()}.pdf`);
-      await files.writeBytes(uri, pdfBytes);
-      return { uri, pageCount: countPages(pdfBytes) };
+      await files.writeBytes(uri, await response.bytes());
+      return uri;
     },
   };
-}
-
-/** Chromium writes its page dictionaries uncompressed. */
-function countPages(pdfBytes: Uint8Array): number {
-  return [...new TextDecoder('latin1').decode(pdfBytes).matchAll(/\/Type \/Page\b/g)].length;
 }

@@ -1,22 +1,19 @@
 import { randomUUID } from 'node:crypto';
 
+import { PDFDocument } from '@cantoo/pdf-lib';
+
 import type { FileStore } from '@/lib/services/fileStore';
-import type { Printer, PrintJob } from '@/lib/services/printer';
+import type { Printer } from '@/lib/services/printer';
 
-interface NodePrinter extends Printer {
-  jobs: PrintJob[];
-}
-
-/** Does no layout: the output file contains the HTML, and each section counts as one page. */
-export function createNodePrinter(files: FileStore): NodePrinter {
-  const jobs: PrintJob[] = [];
+/** Does no layout: the output has one blank page for each section of the HTML. */
+export function createNodePrinter(files: FileStore): Printer {
   return {
-    jobs,
-    async printToPdf(job) {
-      jobs.push(job);
+    async printToPdf({ html, pageWidth, pageHeight }) {
+      const pdf = await PDFDocument.create();
+      html.match(/<section/g)?.forEach(() => pdf.addPage([pageWidth, pageHeight]));
       const uri = files.getCacheUri(`Print/${randomUUID()}.pdf`);
-      await files.writeBytes(uri, Buffer.from(job.html));
-      return { uri, pageCount: [...job.html.matchAll(/<section/g)].length };
+      await files.writeBytes(uri, await pdf.save());
+      return uri;
     },
   };
 }

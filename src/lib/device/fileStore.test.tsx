@@ -30,6 +30,15 @@ function failWrites(freeByteCount) {
 
 afterEach(() => jest.restoreAllMocks());
 
+test('appends to the end of a file', async () => {
+  const uri = files.getCacheUri('album.pdf');
+  await files.writeBytes(uri, BYTES);
+
+  await files.appendBytes(uri, Uint8Array.of(100));
+
+  expect(await files.readBytes(uri)).toEqual(Uint8Array.of(97, 98, 99, 100));
+});
+
 test('creates the parent directories of a written file', async () => {
   const uri = files.getCacheUri('Mia [2025]/pages/1.jpg');
 

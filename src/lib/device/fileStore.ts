@@ -1,5 +1,5 @@
 import { CryptoDigestAlgorithm, digest } from 'expo-crypto';
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { getFreeDiskStorageAsync, readDirectoryAsync } from 'expo-file-system/legacy';
 
 import { joinUri } from '@/lib/files/joinUri';
@@ -14,6 +14,7 @@ export function createFileStore(): FileStore {
     readBytes: (uri) => new File(uri).bytes(),
     readBase64: (uri) => new File(uri).base64(),
     writeBytes: (uri, bytes) => createFile(uri, (file) => file.write(bytes)),
+    appendBytes: async (uri, bytes) => appendBytes(new File(uri), bytes),
     copyFile: (sourceUri, destinationUri) =>
       createFile(destinationUri, (file) => new File(sourceUri).copy(file)),
     moveFile: (sourceUri, destinationUri) =>
@@ -56,6 +57,18 @@ async function createFile(
     await writeFile(new File(uri));
   } catch (error) {
     throw convertWriteError(error);
+  }
+}
+
+/** With its `append` option, `File.write` raises an Objective-C exception on a full disk. */
+function appendBytes(file: File, bytes: Uint8Array): void {
+  const handle = file.open(FileMode.Append);
+  try {
+    handle.writeBytes(bytes);
+  } catch (error) {
+    throw convertWriteError(error);
+  } finally {
+    handle.close();
   }
 }
 

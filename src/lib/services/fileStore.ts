@@ -10,6 +10,8 @@ export interface FileStore {
   readBytes(uri: string): Promise<Uint8Array>;
   readBase64(uri: string): Promise<string>;
   writeBytes(uri: string, bytes: Uint8Array): Promise<void>;
+  /** Rejects if `uri` does not exist, and with `StorageFullError` when the disk is full. */
+  appendBytes(uri: string, bytes: Uint8Array): Promise<void>;
   /** Rejects if `destinationUri` exists. */
   copyFile(sourceUri: string, destinationUri: string): Promise<void>;
   /** Rejects if `destinationUri` exists. */

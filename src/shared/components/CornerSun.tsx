@@ -2,9 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
+import { cornerSun } from '@/shared/theme/cornerSun';
 import { useColors } from '@/shared/theme/useColors';
-
-const RAYS_PATH = 'M37 11 L13 14 M43 35 L21 46 M57 53 L43 72 M78 62 L74 87';
 
 interface CornerSunProps {
   size: number;
@@ -17,8 +16,13 @@ export function CornerSun({ size }: CornerSunProps): ReactElement {
   return (
     <View aria-hidden style={styles.corner}>
       <Svg width={size} height={size} viewBox="0 0 100 100">
-        <Circle cx={95} cy={5} r={45} fill={colors.highlight} />
-        <Path d={RAYS_PATH} stroke={colors.highlight} strokeWidth={4.5} strokeLinecap="round" />
+        <Circle cx={cornerSun.x} cy={cornerSun.y} r={cornerSun.radius} fill={colors.highlight} />
+        <Path
+          d={cornerSun.raysPath}
+          stroke={colors.highlight}
+          strokeWidth={cornerSun.rayWidth}
+          strokeLinecap="round"
+        />
       </Svg>
     </View>
   );

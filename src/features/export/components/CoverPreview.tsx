@@ -1,71 +1,52 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
-import { DrawingImage } from '@/features/drawings';
-import type { Drawing } from '@/lib/database/schema/records';
+import { DrawingImage, useDrawing } from '@/features/drawings';
 import { CornerSun } from '@/shared/components/CornerSun';
-import { albumStrings } from '@/shared/strings/export';
-import { fontWeights, lightColors, shadows } from '@/shared/theme/tokens';
-import type { Size } from '@/shared/types/geometry';
-import { fitSize } from '@/shared/utils/fitSize';
-
-import { layOutCoverImages } from '../album/coverLayout';
-import { PAPER_SIZES, type PaperFormat } from '../album/paper';
+import { albumStrings } from '@/shared/strings/album';
+import { lightColors, shadows, spacing, typefaces } from '@/shared/theme/tokens';
 
 interface CoverPreviewProps {
   artistName: string;
-  drawings: Drawing[];
-  paperFormat: PaperFormat;
-  bounds: Size;
+  drawingId: string;
+  width: number;
 }
 
-export function CoverPreview({
-  artistName,
-  drawings,
-  paperFormat,
-  bounds,
-}: CoverPreviewProps): ReactElement {
-  const { width, height } = fitSize(PAPER_SIZES[paperFormat], bounds);
-  const collageLength = width * 0.88;
+/** An illustration of a square album, for the option that opens the album builder. */
+export function CoverPreview({ artistName, drawingId, width }: CoverPreviewProps): ReactElement {
+  const drawing = useDrawing(drawingId);
+  const imageBounds = { width: width * 0.6, height: width * 0.58 };
 
   return (
-    <View aria-hidden style={[styles.cover, { width, height }]}>
-      <CornerSun size={width * 0.3} />
-      <View style={{ width: collageLength, height: collageLength }}>
-        {layOutCoverImages(drawings, collageLength).map(({ drawing, frame, angle }) => (
-          <DrawingImage
-            key={drawing.id}
-            drawing={drawing}
-            resolution="thumbnail"
-            bounds={frame}
-            style={[styles.image, frame, { transform: [{ rotate: `${angle}deg` }] }]}
-          />
-        ))}
+    <View style={[styles.cover, { width, height: width }]}>
+      <View style={styles.banner}>
+        <CornerSun size={width * 0.2} />
+        {drawing && <DrawingImage drawing={drawing} resolution="thumbnail" bounds={imageBounds} />}
       </View>
       <Text
         allowFontScaling={false}
         numberOfLines={1}
         style={[styles.title, { fontSize: width * 0.085 }]}
       >
-        {albumStrings.formatCoverTitle(artistName)}
+        {albumStrings.formatDefaultTitle(artistName)}
       </Text>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  cover: {
+  cover: { backgroundColor: lightColors.paper, boxShadow: shadows.image },
+  banner: {
+    flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
     backgroundColor: lightColors.background,
-    boxShadow: shadows.image,
   },
-  image: { position: 'absolute' },
   title: {
-    width: '88%',
+    ...typefaces.title,
+    margin: spacing.sm,
     color: lightColors.textPrimary,
-    fontFamily: 'Palatino',
-    fontWeight: fontWeights.bold,
     textAlign: 'center',
+    writingDirection: 'ltr',
   },
 });

@@ -5,14 +5,16 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useArtists } from '@/features/artists';
+import { useDrawingIds } from '@/features/drawings';
 import { useAccess } from '@/features/premium';
 import type { Artist } from '@/lib/database/schema/records';
 import { EmptyState } from '@/shared/components/EmptyState';
 import { ListItem } from '@/shared/components/ListItem';
-import { albumStrings, exportStrings } from '@/shared/strings/export';
+import { albumStrings } from '@/shared/strings/album';
+import { exportStrings } from '@/shared/strings/export';
 import { spacing } from '@/shared/theme/tokens';
 
-import { useAlbumPreview, useAllImagesPreview } from '../hooks/useExportPreviews';
+import { useAllImagesPreview } from '../hooks/useExportPreviews';
 import type { ExportDestination } from '../services/exportImages';
 import { CoverPreview } from './CoverPreview';
 import { PremiumBadge } from './PremiumBadge';
@@ -33,8 +35,9 @@ export function ExportOptions({
   const access = useAccess();
   const artistCount = useArtists()?.length ?? 1;
   const allImages = useAllImagesPreview();
-  const album = useAlbumPreview(artist.id, 'all');
-  const isSketchbookEmpty = album?.drawingCount === 0;
+  const drawingIds = useDrawingIds(artist.id);
+  const lastDrawingId = drawingIds?.at(-1);
+  const isSketchbookEmpty = drawingIds?.length === 0;
 
   if (allImages?.drawingCount === 0) {
     return (
@@ -64,14 +67,15 @@ export function ExportOptions({
           subtitle={isSketchbookEmpty ? albumStrings.emptySketchbook : albumStrings.hint}
           badge={access?.isPremium === false && <PremiumBadge />}
           disabled={isSketchbookEmpty}
-          renderPreview={(bounds) => (
-            <CoverPreview
-              artistName={artist.name}
-              drawings={album?.firstVolumeDrawings ?? []}
-              paperFormat="letter"
-              bounds={bounds}
-            />
-          )}
+          renderPreview={(bounds) =>
+            lastDrawingId && (
+              <CoverPreview
+                artistName={artist.name}
+                drawingId={lastDrawingId}
+                width={bounds.width}
+              />
+            )
+          }
           onPress={onSelectAlbum}
         />
       </View>

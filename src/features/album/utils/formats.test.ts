@@ -1,4 +1,4 @@
-import { getDefaultPaperFormat } from './paper';
+import { getDefaultPaperFormat } from './formats';
 
 test.each([
   ['US', 'letter'],

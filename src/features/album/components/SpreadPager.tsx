@@ -1,0 +1,125 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { type ReactElement, useRef, useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { AppText } from '@/shared/components/AppText';
+import { IconButton } from '@/shared/components/IconButton';
+import { Pager, type PagerHandle } from '@/shared/pager/Pager';
+import { albumStrings } from '@/shared/strings/album';
+import { createThemedStyles } from '@/shared/theme/createThemedStyles';
+import { lightColors, maxFontScales, shadows, sizes, spacing } from '@/shared/theme/tokens';
+import { fitSize } from '@/shared/utils/fitSize';
+
+import { BLANK_PAGE } from '../layout/layOutAlbum';
+import type { AlbumLayout, PageLayout } from '../types';
+import { PagePreview } from './PagePreview';
+
+interface SpreadPagerProps {
+  layout: AlbumLayout;
+  maxHeight: number;
+}
+
+/** Spread 0 is the cover. Spread 1 is the inside of the cover and page 1. */
+export function SpreadPager({ layout, maxHeight }: SpreadPagerProps): ReactElement {
+  const styles = useStyles();
+  const { width } = useWindowDimensions();
+  const pagerRef = useRef<PagerHandle>(null);
+  const [selectedIndex, setSelectedIndex] = useState(0);
+  const spreadCount = 2 + Math.floor(layout.pages.length / 2);
+  const spreadIndex = Math.min(selectedIndex, spreadCount - 1);
+  const pageBounds = { width: width / 2 - sizes.screenMargin, height: maxHeight };
+  const pageSize = fitSize(layout.trimSize, pageBounds);
+
+  function renderSpread(index: number): ReactElement {
+    const isCurrent = index === spreadIndex;
+    return (
+      <View
+        aria-hidden={!isCurrent}
+        testID={isCurrent ? 'current-spread' : undefined}
+        style={styles.slide}
+      >
+        <View style={styles.spread}>
+          {getSpreadPages(layout, index).map((page, side) => (
+            <PagePreview key={side} page={page} trimSize={layout.trimSize} width={pageSize.width} />
+          ))}
+          {index > 0 && <View style={styles.gutter} />}
+        </View>
+      </View>
+    );
+  }
+
+  return (
+    <View style={styles.container}>
+      <Pager
+        key={width}
+        ref={pagerRef}
+        size={{ width, height: pageSize.height + 2 * spacing.lg }}
+        pageIndex={spreadIndex}
+        pageCount={spreadCount}
+        renderPage={renderSpread}
+        onPageChange={setSelectedIndex}
+      />
+      <View style={styles.controls}>
+        <IconButton
+          icon={ChevronLeft}
+          label={albumStrings.previousPages}
+          disabled={spreadIndex === 0}
+          onPress={() => pagerRef.current?.turnPage(-1)}
+        />
+        <AppText
+          variant="caption"
+          color="textSecondary"
+          maxFontSizeMultiplier={maxFontScales.bar}
+          isCentered
+          style={styles.label}
+        >
+          {formatSpreadLabel(spreadIndex, layout.pages.length)}
+        </AppText>
+        <IconButton
+          icon={ChevronRight}
+          label={albumStrings.nextPages}
+          disabled={spreadIndex === spreadCount - 1}
+          onPress={() => pagerRef.current?.turnPage(1)}
+        />
+      </View>
+    </View>
+  );
+}
+
+function getPageNumbers(spreadIndex: number): [number, number] {
+  return [2 * spreadIndex - 2, 2 * spreadIndex - 1];
+}
+
+function getSpreadPages({ cover, pages }: AlbumLayout, spreadIndex: number): PageLayout[] {
+  if (spreadIndex === 0) return [cover];
+  return getPageNumbers(spreadIndex).map((pageNumber) => pages[pageNumber - 1] ?? BLANK_PAGE);
+}
+
+function formatSpreadLabel(spreadIndex: number, pageCount: number): string {
+  if (spreadIndex === 0) return albumStrings.cover;
+  const [left, right] = getPageNumbers(spreadIndex);
+  return albumStrings.formatPageRange(Math.max(left, 1), Math.min(right, pageCount), pageCount);
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  container: { backgroundColor: colors.surfaceInset },
+  slide: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  spread: { flexDirection: 'row', overflow: 'hidden', boxShadow: shadows.raised },
+  gutter: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: '50%',
+    width: 1,
+    backgroundColor: lightColors.imageOutline,
+    boxShadow: `0 0 10px 4px ${lightColors.imageOutline}`,
+  },
+  controls: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'center',
+    marginTop: -spacing.md,
+  },
+  label: { minWidth: 140 },
+}));

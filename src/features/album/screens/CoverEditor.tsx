@@ -1,0 +1,96 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { MAX_TITLE_LENGTH } from '@/lib/database/syncedFields';
+import { LimitedTextInput } from '@/shared/components/LimitedTextInput';
+import { NavigationHeader } from '@/shared/components/NavigationHeader';
+import { Screen } from '@/shared/components/Screen';
+import { ScrollContent } from '@/shared/components/ScrollContent';
+import { TextButton } from '@/shared/components/TextButton';
+import { albumStrings } from '@/shared/strings/album';
+import { commonStrings } from '@/shared/strings/common';
+import { createThemedStyles } from '@/shared/theme/createThemedStyles';
+import { radii, shadows, sizes, spacing, typefaces } from '@/shared/theme/tokens';
+import { fitSize } from '@/shared/utils/fitSize';
+
+import { CoverDrawingList } from '../components/CoverDrawingList';
+import { Field } from '../components/Field';
+import { PagePreview } from '../components/PagePreview';
+import { getCoverDrawing, layOutCover } from '../layout/cover';
+import type { Album, AlbumOptions } from '../types';
+import { getTrimSize, MAX_DEDICATION_LENGTH } from '../utils/formats';
+
+const PREVIEW_BOUNDS = { width: 270, height: 250 };
+
+interface CoverEditorProps {
+  album: Album;
+  onChange: (changes: Partial<AlbumOptions>) => void;
+  onDone: () => void;
+}
+
+export function CoverEditor({ album, onChange, onDone }: CoverEditorProps): ReactElement {
+  const styles = useStyles();
+  const trimSize = getTrimSize(album.shape, album.paperFormat);
+
+  return (
+    <Screen>
+      <NavigationHeader
+        title={albumStrings.cover}
+        leading={null}
+        trailing={<TextButton label={commonStrings.done} onPress={onDone} />}
+      />
+      <ScrollContent>
+        <View style={styles.preview}>
+          <PagePreview
+            page={layOutCover(album, trimSize)}
+            trimSize={trimSize}
+            width={fitSize(trimSize, PREVIEW_BOUNDS).width}
+          />
+        </View>
+        <Field label={albumStrings.coverDrawing}>
+          <CoverDrawingList
+            drawings={album.drawings}
+            selectedDrawing={getCoverDrawing(album)}
+            onSelect={(coverId) => onChange({ coverId })}
+          />
+        </Field>
+        <Field label={albumStrings.coverTitle}>
+          <LimitedTextInput
+            aria-label={albumStrings.coverTitle}
+            placeholder={albumStrings.formatDefaultTitle(album.artist.name)}
+            value={album.title}
+            maxLength={MAX_TITLE_LENGTH}
+            returnKeyType="done"
+            onChangeText={(title) => onChange({ title })}
+            style={[styles.input, typefaces.title]}
+          />
+        </Field>
+        <Field label={albumStrings.dedication}>
+          <LimitedTextInput
+            aria-label={albumStrings.dedication}
+            placeholder={albumStrings.dedicationPlaceholder}
+            value={album.dedication}
+            maxLength={MAX_DEDICATION_LENGTH}
+            multiline
+            onChangeText={(dedication) => onChange({ dedication })}
+            style={[styles.input, styles.dedication, typefaces.story]}
+          />
+        </Field>
+      </ScrollContent>
+    </Screen>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  preview: { alignSelf: 'center', marginVertical: spacing.md, boxShadow: shadows.raised },
+  input: {
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.sm,
+    borderWidth: 1,
+    borderColor: colors.separator,
+    backgroundColor: colors.surface,
+  },
+  dedication: { minHeight: 2 * sizes.touchTarget },
+}));
