@@ -38,7 +38,6 @@ export const albumStrings = {
   formatTooMany: (maxCount: number) => `An album holds up to ${formatCount(maxCount, 'drawing')}.`,
   chooseFewer: 'Choose fewer',
   create: 'Create album',
-  preparing: 'Checking the drawings',
   creating: 'Creating the album',
   failed: 'The album couldn’t be finished. Keep Cornersun open and try again.',
 

@@ -1,3 +1,4 @@
+import { memoize } from 'es-toolkit/function';
 import { sumBy } from 'es-toolkit/math';
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
 
@@ -96,10 +97,10 @@ function estimateEmWidth(text: string): number {
   return sumBy([...text.replace(EMOJI_CONTINUATIONS, '')], getCharacterWidth);
 }
 
-function getCharacterWidth(character: string): number {
+const getCharacterWidth = memoize((character: string): number => {
   const entry = CHARACTER_WIDTHS.find(([pattern]) => pattern.test(character));
   return entry?.[1] ?? DEFAULT_CHARACTER_WIDTH;
-}
+});
 
 /** Positions the nonempty `texts` one below another. */
 export function stackTexts(

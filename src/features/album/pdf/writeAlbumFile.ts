@@ -35,6 +35,7 @@ export async function writeAlbumFile(
 ): Promise<void> {
   const writer = await PdfFileWriter.create(services.files, uri);
   writer.pdf.setTitle(title);
+  writer.pdf.setCreator('Cornersun');
 
   for (const batch of chunk(pages, PAGES_PER_PRINT_JOB)) {
     if (signal.aborted) return;
