@@ -6,7 +6,7 @@ import { blurMat } from '../imaging/matOperations';
 import type { Assessment } from './assessPaper';
 import { type Grid, readColors } from './createGrid';
 import type { Paper } from './findPaper';
-import { getHighlight } from './logColor';
+import { getHighlight, getRampValue, type Ramp } from './logColor';
 import { addColor, clampToPositive, combineMats, getMaxChannel, scaleMat } from './matArithmetic';
 
 /** A pixel value of 246, which leaves room above white paper for its grain. */
@@ -17,7 +17,8 @@ const CLIPPING_LIMIT = Math.log(0.96);
 const HIGHLIGHT_TARGET = Math.log(0.88);
 const MAX_EXPOSURE_GAIN = Math.log(1.8);
 /** Artwork that is brighter than the paper by more than this limits the exposure of the page. */
-const MAX_HIGHLIGHT_EXCESS = 0.3;
+const BASE_HIGHLIGHT_EXCESS = 0.22;
+const TRUSTED_COVERAGE: Ramp = { zeroAt: 0.25, oneAt: 0.6 };
 // A page is corrected only if enough of its paper would change visibly.
 const MIN_VISIBLE_GAIN = 0.1;
 const MIN_VISIBLE_PAPER_FRACTION = 0.1;
@@ -32,8 +33,11 @@ export interface LightOptions {
 /** Returns the gain that makes evenly lit white paper `PAPER_WHITE`. */
 function getWhiteningGain(paper: Paper, highlight: Color, keepsPaperColor: boolean): Color {
   'worklet';
-  const highlightExcess = Math.max(...addScaledColor(highlight, paper.color, -1));
-  const target = PAPER_WHITE - Math.max(highlightExcess - MAX_HIGHLIGHT_EXCESS, 0);
+  // Artwork much brighter than a small neutral area shows that the area is gray, such as a wall.
+  // Beside a large one, it is fluorescent paint.
+  const allowedExcess = BASE_HIGHLIGHT_EXCESS + getRampValue(paper.coverage, TRUSTED_COVERAGE);
+  const excess = Math.max(...addScaledColor(highlight, paper.color, -1));
+  const target = PAPER_WHITE - Math.max(excess - allowedExcess, 0);
   const gains = paper.color.map((value) => target - value);
   return gains.map((gain) => (keepsPaperColor ? Math.min(...gains) : gain)) as Color;
 }
