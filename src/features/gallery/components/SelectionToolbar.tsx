@@ -1,4 +1,5 @@
 import { isSubset } from 'es-toolkit/array';
+import BookOpen from 'lucide-react-native/icons/book-open';
 import Calendar from 'lucide-react-native/icons/calendar';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
@@ -11,12 +12,13 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Avatar, useArtists } from '@/features/artists';
-import { useShareDrawings } from '@/features/export';
+import { openAlbumBuilder, useShareDrawings } from '@/features/export';
 import { BulkLightSheet } from '@/features/lighting';
 import { assertCanEditArtist, useAccessGuard } from '@/features/premium';
 import type { Artist } from '@/lib/database/schema/records';
 import { Menu, type MenuItem } from '@/shared/components/Menu';
 import { Toolbar, ToolbarButton } from '@/shared/components/Toolbar';
+import { albumStrings } from '@/shared/strings/album';
 import { commonStrings } from '@/shared/strings/common';
 import { galleryStrings } from '@/shared/strings/gallery';
 import { lightStrings } from '@/shared/strings/lighting';
@@ -54,6 +56,11 @@ export function SelectionToolbar({ artist, selection }: SelectionToolbarProps): 
 
   const menuItems: MenuItem[] = [
     { icon: Sun, title: lightStrings.title, onPress: () => startEdit(() => setOpenSheet('light')) },
+    {
+      icon: BookOpen,
+      title: albumStrings.make,
+      onPress: () => openAlbumBuilder({ ids: selectedIds }),
+    },
     ...otherArtists.map((otherArtist) => ({
       leading: <Avatar artist={otherArtist} size={sizes.icon} />,
       title: galleryStrings.formatMoveTo(otherArtist.name),
