@@ -2,7 +2,12 @@ import { extractText, getDocumentProxy } from 'unpdf';
 
 import { fillCoverFields, openAlbumBuilder, selectAlbumOption } from './support/album';
 import type { App } from './support/App';
-import { getThumbnail } from './support/gallery';
+import {
+  chooseSelectionOption,
+  getThumbnail,
+  openGallery,
+  selectThumbnails,
+} from './support/gallery';
 import { buyPremium } from './support/paywall';
 import { getSharedFiles, readSharedFile } from './support/shareSheet';
 import { expect, test } from './support/test';
@@ -49,6 +54,16 @@ test('a free user sees the preview, and gets the album after buying Premium', as
   await buyPremium(app);
 
   await expect(getSharedFiles(app)).toHaveText(['Mia’s drawings - Album.pdf']);
+});
+
+test('Select opens the builder with the selected drawings', async ({ app }) => {
+  await app.loadSketchbook(SKETCHBOOK);
+  await openGallery(app);
+  await selectThumbnails(app, ['Biscuit', 'Snowman']);
+
+  await chooseSelectionOption(app, 'Make an album');
+
+  await expect(app.getButton(/^Drawings/)).toContainText('2 of 3');
 });
 
 test('Back asks before it discards a dedication', async ({ app }) => {
@@ -119,7 +134,8 @@ test.describe('the PDF', () => {
     expect(await readPageTexts(await createAlbum(app))).toEqual([
       '<i>Jo’s drawings 2024',
       '<b>Tom</b> & Jerry Oct 15, 2024 “&amp; <section><!--”',
-      'הבית שלנו Oct 15, 2024',
+      // Words are extracted from left to right, so the title's first word is the last.
+      'שלנו הבית Oct 15, 2024',
     ]);
   });
 

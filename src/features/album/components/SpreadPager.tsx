@@ -1,14 +1,15 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { type ReactElement, useRef, useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AppText } from '@/shared/components/AppText';
 import { IconButton } from '@/shared/components/IconButton';
 import { Pager, type PagerHandle } from '@/shared/pager/Pager';
 import { albumStrings } from '@/shared/strings/album';
 import { createThemedStyles } from '@/shared/theme/createThemedStyles';
-import { lightColors, maxFontScales, shadows, sizes, spacing } from '@/shared/theme/tokens';
+import { lightColors, maxFontScales, shadows, spacing } from '@/shared/theme/tokens';
+import type { Size } from '@/shared/types/geometry';
 import { fitSize } from '@/shared/utils/fitSize';
 
 import { BLANK_PAGE } from '../layout/layOutAlbum';
@@ -17,18 +18,18 @@ import { PagePreview } from './PagePreview';
 
 interface SpreadPagerProps {
   layout: AlbumLayout;
-  maxHeight: number;
+  /** The area above the controls. It is the same for every shape, so the form does not move. */
+  size: Size;
 }
 
 /** Spread 0 is the cover. Spread 1 is the inside of the cover and page 1. */
-export function SpreadPager({ layout, maxHeight }: SpreadPagerProps): ReactElement {
+export function SpreadPager({ layout, size }: SpreadPagerProps): ReactElement {
   const styles = useStyles();
-  const { width } = useWindowDimensions();
   const pagerRef = useRef<PagerHandle>(null);
   const [selectedIndex, setSelectedIndex] = useState(0);
   const spreadCount = 2 + Math.floor(layout.pages.length / 2);
   const spreadIndex = Math.min(selectedIndex, spreadCount - 1);
-  const pageBounds = { width: width / 2 - sizes.screenMargin, height: maxHeight };
+  const pageBounds = { width: size.width / 2 - spacing.lg, height: size.height - 2 * spacing.lg };
   const pageSize = fitSize(layout.trimSize, pageBounds);
 
   function renderSpread(index: number): ReactElement {
@@ -52,9 +53,9 @@ export function SpreadPager({ layout, maxHeight }: SpreadPagerProps): ReactEleme
   return (
     <View style={styles.container}>
       <Pager
-        key={width}
+        key={size.width}
         ref={pagerRef}
-        size={{ width, height: pageSize.height + 2 * spacing.lg }}
+        size={size}
         pageIndex={spreadIndex}
         pageCount={spreadCount}
         renderPage={renderSpread}
@@ -103,7 +104,7 @@ function formatSpreadLabel(spreadIndex: number, pageCount: number): string {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  container: { backgroundColor: colors.surfaceInset },
+  container: { justifyContent: 'center', overflow: 'hidden', backgroundColor: colors.surfaceInset },
   slide: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   spread: { flexDirection: 'row', overflow: 'hidden', boxShadow: shadows.raised },
   gutter: {

@@ -1,87 +1,58 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { useAccess } from '@/features/premium';
-import { useServices } from '@/lib/services/context';
-import { AppText } from '@/shared/components/AppText';
-import { Button } from '@/shared/components/Button';
 import { NavigationHeader } from '@/shared/components/NavigationHeader';
-import { Notice } from '@/shared/components/Notice';
 import { Screen } from '@/shared/components/Screen';
-import { presentErrorWithRetry } from '@/shared/feedback/presentError';
 import { albumStrings } from '@/shared/strings/album';
-import { maxFontScales, sizes, spacing } from '@/shared/theme/tokens';
+import { sizes, spacing } from '@/shared/theme/tokens';
 
+import { AlbumFooter } from '../components/AlbumFooter';
 import { AlbumForm, type AlbumFormProps } from '../components/AlbumForm';
 import { SpreadPager } from '../components/SpreadPager';
 import { layOutAlbum } from '../layout/layOutAlbum';
-import { shareAlbum } from '../services/shareAlbum';
-import type { AlbumLayout, AlbumPurpose } from '../types';
-import { MAX_DRAWING_COUNT } from '../utils/formats';
-import { estimateMegabytes } from '../utils/resolution';
 
-/** The fraction of the window's height that a spread can take. */
-const MAX_SPREAD_HEIGHT_RATIO = 0.3;
+const SIDEBAR_WIDTH = 390;
 
+/** The preview is above the form, or beside it in a landscape window. */
 export function AlbumOverview(formProps: AlbumFormProps): ReactElement {
   const { album, selection, onEditDrawings } = formProps;
-  const services = useServices();
-  const isLocked = useAccess()?.isPremium === false;
-  const windowHeight = useWindowDimensions().height;
+  const { width, height } = useWindowDimensions();
   const layout = layOutAlbum(album);
-  const summary = formatSummary(layout, album.purpose);
-  const hasTooManyDrawings = selection.ids.length > MAX_DRAWING_COUNT;
-  const creation = useMutation({
-    mutationFn: () => shareAlbum(services, album),
-    onError: (error): void => presentErrorWithRetry(error, () => creation.mutate()),
-  });
+  const hasSidebar = width > Math.max(height, 2 * SIDEBAR_WIDTH);
+  const pagerSize = hasSidebar
+    ? { width: width - SIDEBAR_WIDTH, height: height * 0.7 }
+    : { width, height: Math.min(width * 0.58, height * 0.42) };
+  const pager = <SpreadPager layout={layout} size={pagerSize} />;
 
   return (
     <Screen>
       <NavigationHeader title={albumStrings.title} />
-      <ScrollView>
-        <SpreadPager layout={layout} maxHeight={windowHeight * MAX_SPREAD_HEIGHT_RATIO} />
-        <View style={styles.column}>
-          <AlbumForm {...formProps} />
+      <View style={styles.panes}>
+        {hasSidebar && pager}
+        <View style={styles.formPane}>
+          <ScrollView>
+            {!hasSidebar && pager}
+            <View style={styles.column}>
+              <AlbumForm {...formProps} />
+            </View>
+          </ScrollView>
+          <View style={styles.column}>
+            <AlbumFooter
+              album={album}
+              layout={layout}
+              selectedCount={selection.ids.length}
+              onEditDrawings={onEditDrawings}
+            />
+          </View>
         </View>
-      </ScrollView>
-      <View style={[styles.column, styles.footer]}>
-        {hasTooManyDrawings ? (
-          <Notice
-            message={albumStrings.formatTooMany(MAX_DRAWING_COUNT)}
-            actionLabel={albumStrings.chooseFewer}
-            onPress={onEditDrawings}
-          />
-        ) : (
-          <AppText
-            variant="caption"
-            color="textSecondary"
-            maxFontSizeMultiplier={maxFontScales.bar}
-            isCentered
-          >
-            {isLocked ? albumStrings.formatWithPremium(summary) : summary}
-          </AppText>
-        )}
-        <Button
-          label={albumStrings.create}
-          disabled={hasTooManyDrawings}
-          isBusy={creation.isPending}
-          onPress={() => creation.mutate()}
-        />
       </View>
     </Screen>
   );
 }
 
-function formatSummary(layout: AlbumLayout, purpose: AlbumPurpose): string {
-  const megabytes = estimateMegabytes(layout, purpose);
-  return purpose === 'printShop'
-    ? albumStrings.formatTwoFiles(megabytes)
-    : albumStrings.formatOneFile(megabytes);
-}
-
 const styles = StyleSheet.create({
+  panes: { flex: 1, flexDirection: 'row' },
+  formPane: { flex: 1 },
   column: {
     alignSelf: 'center',
     width: '100%',
@@ -89,5 +60,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: sizes.screenMargin,
     paddingBottom: spacing.sm,
   },
-  footer: { gap: spacing.sm, paddingTop: spacing.sm },
 });

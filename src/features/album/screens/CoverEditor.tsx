@@ -20,7 +20,7 @@ import { getCoverDrawing, layOutCover } from '../layout/cover';
 import type { Album, AlbumOptions } from '../types';
 import { getTrimSize, MAX_DEDICATION_LENGTH } from '../utils/formats';
 
-const PREVIEW_BOUNDS = { width: 270, height: 250 };
+const PREVIEW_BOUNDS = { width: 270, height: 230 };
 
 interface CoverEditorProps {
   album: Album;
@@ -41,11 +41,13 @@ export function CoverEditor({ album, onChange, onDone }: CoverEditorProps): Reac
       />
       <ScrollContent>
         <View style={styles.preview}>
-          <PagePreview
-            page={layOutCover(album, trimSize)}
-            trimSize={trimSize}
-            width={fitSize(trimSize, PREVIEW_BOUNDS).width}
-          />
+          <View style={styles.cover}>
+            <PagePreview
+              page={layOutCover(album, trimSize)}
+              trimSize={trimSize}
+              width={fitSize(trimSize, PREVIEW_BOUNDS).width}
+            />
+          </View>
         </View>
         <Field label={albumStrings.coverDrawing}>
           <CoverDrawingList
@@ -82,7 +84,13 @@ export function CoverEditor({ album, onChange, onDone }: CoverEditorProps): Reac
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  preview: { alignSelf: 'center', marginVertical: spacing.md, boxShadow: shadows.raised },
+  preview: {
+    alignItems: 'center',
+    paddingVertical: spacing.lg,
+    borderRadius: radii.md,
+    backgroundColor: colors.surfaceInset,
+  },
+  cover: { boxShadow: shadows.raised },
   input: {
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.md,
