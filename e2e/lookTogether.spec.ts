@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import type { App } from './support/App';
-import { openGallery } from './support/gallery';
+import { getFilterTab, openGallery } from './support/gallery';
 import { getPageCounter } from './support/sketchbook';
 import { expect, test } from './support/test';
 import { dragTouch, getCenter, startMultiTouch, startTouch } from './support/touch';
@@ -85,7 +85,7 @@ test('a long press leaves at the page that a swipe opened', async ({ app, page }
 
 test('All opens it with the current results', async ({ app }) => {
   await openGallery(app);
-  await app.getText(/^Favorites/).tap();
+  await getFilterTab(app, 'Favorites 1').tap();
   await expect(app.getButton(/^Cat/)).toHaveCount(0);
 
   await openLookTogether(app);

@@ -7,7 +7,12 @@ import {
   switchArtist,
   turnPage,
 } from './support/sketchbook';
-import { assignCloudAccount, deleteCloudAccounts, enableSync } from './support/sync';
+import {
+  assignCloudAccount,
+  deleteCloudAccounts,
+  enableSync,
+  returnToForeground,
+} from './support/sync';
 import { expect, test } from './support/test';
 import { getCenter, startTouch } from './support/touch';
 
@@ -152,6 +157,7 @@ test.describe('with sync on', () => {
     await app.getButton('Back').tap();
 
     await app.setControl('iCloud account', 'signedOut');
+    await returnToForeground(app);
 
     await expect(app.getButton(/^Not syncing/)).toBeVisible();
   });
