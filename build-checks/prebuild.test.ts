@@ -140,6 +140,7 @@ test.each([
   ['camera-frames', 'CameraFrames'],
   ['cloud-sync', 'CloudSync'],
   ['file-coordination', 'FileCoordination'],
+  ['gregorian-calendar', 'GregorianCalendar'],
   ['store-billing', 'StoreBilling'],
 ])('autolinking finds the pod and the module class of %s', (packageName, podName) => {
   const output = execFileSync('npx', [

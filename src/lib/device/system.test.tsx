@@ -81,7 +81,20 @@ test('the date picker reports the local day of the native timestamp', () => {
   );
 
   const timestamp = new Date(2024, 1, 29, 23, 30).getTime();
-  fireEvent(screen.root, 'change', { nativeEvent: { timestamp, utcOffset: 0 } });
+  fireEvent(screen.UNSAFE_getByType('RNDateTimePicker'), 'change', {
+    nativeEvent: { timestamp, utcOffset: 0 },
+  });
 
   expect(onChange.mock.calls).toEqual([['2024-02-29']]);
+});
+
+test('the date picker uses the Gregorian calendar', () => {
+  const { DatePicker } = createSystem();
+
+  render(<DatePicker value="2024-04-15" maximumDate="2025-06-15" textColor="#000" />);
+
+  expect(screen.toJSON()).toMatchObject({
+    type: 'ViewManagerAdapter_GregorianCalendar',
+    children: [{ type: 'RNDateTimePicker', props: { locale: 'en-US-u-ca-gregory-nu-latn' } }],
+  });
 });

@@ -1,3 +1,4 @@
+import { GregorianCalendarView } from '@modules/gregorian-calendar';
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { randomUUID } from 'expo-crypto';
 import * as Haptics from 'expo-haptics';
@@ -8,7 +9,7 @@ import { AccessibilityInfo, Alert } from 'react-native';
 
 import type { DatePickerProps, HapticKind, System } from '@/lib/services/system';
 import { commonStrings } from '@/shared/strings/common';
-import { parseCalendarDate, toCalendarDate } from '@/shared/utils/calendarDate';
+import { GREGORIAN_LOCALE, parseCalendarDate, toCalendarDate } from '@/shared/utils/calendarDate';
 
 const HAPTIC_PLAYERS: Record<HapticKind, () => Promise<void>> = {
   selection: () => Haptics.selectionAsync(),
@@ -52,13 +53,16 @@ export function createSystem(): System {
 
 function DatePicker({ value, maximumDate, textColor, onChange }: DatePickerProps): ReactElement {
   return (
-    <DateTimePicker
-      mode="date"
-      display="spinner"
-      textColor={textColor}
-      value={parseCalendarDate(value)}
-      maximumDate={parseCalendarDate(maximumDate)}
-      onValueChange={(_event, date) => onChange(toCalendarDate(date))}
-    />
+    <GregorianCalendarView>
+      <DateTimePicker
+        mode="date"
+        display="spinner"
+        locale={GREGORIAN_LOCALE}
+        textColor={textColor}
+        value={parseCalendarDate(value)}
+        maximumDate={parseCalendarDate(maximumDate)}
+        onValueChange={(_event, date) => onChange(toCalendarDate(date))}
+      />
+    </GregorianCalendarView>
   );
 }
