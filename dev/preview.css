@@ -38,6 +38,16 @@ body * {
   -webkit-user-drag: none;
 }
 
+/* iOS never slants or thickens a font that lacks the requested face. */
+#root {
+  font-synthesis: none;
+}
+
+/* expo-image's native view clips to its bounds, which hides its own shadow. */
+[data-expoimage] {
+  box-shadow: none !important;
+}
+
 /* As on the phone, a field has no focus ring and a multiline field grows with its text. */
 #root :is(input, textarea) {
   outline: none;
