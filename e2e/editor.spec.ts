@@ -143,6 +143,17 @@ test.describe('changing the page', () => {
     await expect(getTitleField(app)).toBeFocused();
   });
 
+  test('does not happen when a swipe pans the zoomed drawing', async ({ app }) => {
+    const { x, y } = await getCenter(getPreviewImage(app));
+    await app.page.mouse.dblclick(x, y);
+    await expect.poll(() => getPreviewWidth(app)).toBe(855);
+
+    await swipePreviewLeft(app);
+
+    await expect.poll(async () => (await getCenter(getPreviewImage(app))).x).toBeLessThan(x - 100);
+    await expect(getTitleField(app)).toHaveValue('First');
+  });
+
   test('Back returns to the page that was shown last', async ({ app }) => {
     await app.getButton('Next page').tap();
     await expect(getTitleField(app)).toHaveValue('Second');

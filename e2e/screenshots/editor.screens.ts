@@ -60,11 +60,12 @@ test('moving to another artist', async ({ app, saveScreenshot }) => {
   await app.openLink(`/drawings/${drawingIds[0]}`);
 
   await app.getButton(/^Artist/).tap();
-  await app.getButton(artistName).tap({ trial: true });
+  await expect(app.getButton(artistName)).toBeInViewport({ ratio: 1 });
   await saveScreenshot('editor-artist-picker');
 
   await app.getButton(artistName).tap();
   await expect(app.page.getByRole('dialog')).toBeHidden();
+  await expect(app.getToast()).toBeVisible();
   await saveScreenshot('editor-moved');
 });
 

@@ -39,7 +39,11 @@ export function ListItem({
   onPress,
 }: ListItemProps): ReactElement {
   const styles = useStyles();
-  const rowStyle = [styles.row, hasSeparator && styles.separator];
+  const rowStyle = [
+    styles.row,
+    value !== undefined && styles.valueRow,
+    hasSeparator && styles.separator,
+  ];
   const content = (
     <>
       {leading}
@@ -80,11 +84,11 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     gap: spacing.md,
   },
+  valueRow: { gap: spacing.sm },
   separator: { borderBottomWidth: 1, borderBottomColor: colors.separator },
   text: { flex: 1, paddingVertical: spacing.sm },
   value: {
-    maxWidth: '55%',
-    marginHorizontal: -spacing.sm,
+    maxWidth: '60%',
     paddingVertical: spacing.sm,
     textAlign: 'right',
   },

@@ -61,7 +61,13 @@ export function PageDetailLayout({
 
   return (
     <View style={styles.row}>
-      {hasTwoColumns && <View style={styles.previewColumn}>{preview}</View>}
+      {hasTwoColumns && (
+        <View
+          style={[styles.previewColumn, { paddingBottom: Math.max(keyboardHeight, spacing.lg) }]}
+        >
+          {preview}
+        </View>
+      )}
       <View style={hasTwoColumns ? styles.fieldColumn : styles.singleColumn}>
         <ScrollContent
           ref={scrollViewRef}
@@ -85,7 +91,7 @@ const styles = StyleSheet.create({
   singleColumn: { flex: 1 },
   wideContent: { maxWidth: MAX_SINGLE_COLUMN_WIDTH },
   previewRow: { marginHorizontal: -PREVIEW_INSET, marginBottom: spacing.xs },
-  previewColumn: { flex: 1, paddingLeft: spacing.lg, paddingBottom: spacing.lg },
+  previewColumn: { flex: 1, paddingLeft: spacing.lg },
   fieldColumn: { width: FIELD_COLUMN_WIDTH },
   centeredFields: { justifyContent: 'center' },
 });

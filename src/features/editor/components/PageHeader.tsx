@@ -9,6 +9,7 @@ import { AppText } from '@/shared/components/AppText';
 import { IconButton } from '@/shared/components/IconButton';
 import { NavigationHeader } from '@/shared/components/NavigationHeader';
 import { TextButton } from '@/shared/components/TextButton';
+import { useAnnouncement } from '@/shared/hooks/useAnnouncement';
 import { useKeyboardHeight } from '@/shared/hooks/useKeyboardHeight';
 import { commonStrings } from '@/shared/strings/common';
 import { pageDetailStrings } from '@/shared/strings/editor';
@@ -25,6 +26,7 @@ export function PageHeader({ drawing, pageNavigation }: PageHeaderProps): ReactE
   const { pageIndex, pageCount, showPreviousPage, showNextPage } = pageNavigation;
   const isKeyboardVisible = useKeyboardHeight() > 0;
   const counter = pageIndex >= 0 ? commonStrings.formatProgress(pageIndex + 1, pageCount) : null;
+  useAnnouncement(counter);
 
   return (
     <NavigationHeader
