@@ -3,7 +3,9 @@ import { readDocumentText, readDrawing } from '@dev/testing/queries';
 import {
   createSyncDevice,
   createSyncedPair,
+  createTestBackup,
   editServerRecord,
+  restoreTestBackup,
   syncDevices,
 } from '@dev/testing/syncFixtures';
 import { addTestVoiceNote } from '@dev/testing/voiceNoteFixtures';
@@ -16,6 +18,7 @@ import {
   renderOutdatedPages,
   rotateDrawing,
 } from '@/features/drawings';
+import { syncFiles } from '@/lib/database/schema/sync';
 
 import { readSyncStatus } from '../services/syncStatus';
 import { runSync } from './runSync';
@@ -328,5 +331,39 @@ describe('files', () => {
 
     expect((await runSync(tablet)).outcome).toBe('storageFull');
     expect(await readDocumentText(tablet, originalPath)).toBeNull();
+  });
+});
+
+describe('an original that is truncated before sync has stored its size', () => {
+  const JPEG = Uint8Array.of(0xff, 0xd8, 1, 2, 0xff, 0xd9);
+
+  async function createDeviceWithJpeg() {
+    const phone = await createSyncDevice();
+    const { originalPath } = await addTestDrawing(phone, (await addTestArtist(phone)).id, JPEG);
+    return { phone, uri: phone.files.getDocumentUri(originalPath) };
+  }
+
+  test('is replaced from iCloud after an upgrade from version 1', async () => {
+    const { phone, uri } = await createDeviceWithJpeg();
+    await syncDevices(phone);
+    await phone.database.write(({ db }) => db.update(syncFiles).set({ byteCount: null }));
+    await phone.files.writeBytes(uri, JPEG.slice(0, 3));
+
+    await syncDevices(phone);
+
+    expect(await phone.files.readBytes(uri)).toEqual(JPEG);
+  });
+
+  test('reaches another device whole once a backup has repaired it', async () => {
+    const { phone, uri } = await createDeviceWithJpeg();
+    const tablet = await createSyncDevice(phone);
+    const backup = await createTestBackup(phone);
+    await phone.files.writeBytes(uri, JPEG.slice(0, 3));
+    await syncDevices(phone, phone);
+
+    await restoreTestBackup(phone, backup);
+    await syncDevices(phone, tablet);
+
+    expect(await tablet.files.readBytes(uri)).toEqual(JPEG);
   });
 });

@@ -10,14 +10,35 @@ import { readSyncState, updateSyncState } from './syncState';
 /** Keeps a run short however many drawings there are. */
 const FILES_PER_RUN = 100;
 
-/** Files never change, so one that is empty or shorter than `byteCount` has been truncated. */
+const JPEG_START_MARKER = 0xd8;
+const JPEG_END_MARKER = 0xd9;
+/** An encoder may pad a file after its end marker. */
+const JPEG_TAIL_BYTE_COUNT = 4096;
+
+/**
+ * Files never change, so one that is shorter than `byteCount` has been truncated. Until `byteCount`
+ * is known, only the content can show that.
+ */
 export async function hasCompleteFile(
   files: FileStore,
   path: string,
   byteCount: number | null,
 ): Promise<boolean> {
-  const fileSize = await files.getFileSize(files.getDocumentUri(path));
-  return fileSize !== null && fileSize >= (byteCount ?? 1);
+  const uri = files.getDocumentUri(path);
+  const fileSize = await files.getFileSize(uri);
+  if (!fileSize) return false;
+  return byteCount === null ? !isTruncatedJpeg(await files.readBytes(uri)) : fileSize >= byteCount;
+}
+
+function isTruncatedJpeg(bytes: Uint8Array): boolean {
+  return (
+    hasMarker(bytes.subarray(0, 2), JPEG_START_MARKER) &&
+    !hasMarker(bytes.subarray(-JPEG_TAIL_BYTE_COUNT), JPEG_END_MARKER)
+  );
+}
+
+function hasMarker(bytes: Uint8Array, marker: number): boolean {
+  return bytes.some((byte, index) => byte === 0xff && bytes[index + 1] === marker);
 }
 
 /**
@@ -38,7 +59,7 @@ export async function markChangedFiles({
   );
 
   const changedPaths: string[] = [];
-  for (const { path, byteCount, isInCloud } of batch) {
+  for (const { path, byteCount, isInCloud } of batch.filter(({ isPending }) => !isPending)) {
     if (isInCloud !== (await hasCompleteFile(files, path, byteCount))) changedPaths.push(path);
   }
   await database.write(async (transaction) => {

@@ -125,7 +125,7 @@ async function processFile(
   const { path, recordId } = file;
   const uri = files.getDocumentUri(path);
   const isInCloud = await transferFile(session, file);
-  const byteCount = Math.max(file.byteCount ?? 0, (await files.getFileSize(uri)) ?? 0) || null;
+  const byteCount = file.byteCount ?? (isInCloud ? await files.getFileSize(uri) : null);
   if (recordId !== null) await renderIfOutdated(session.services, recordId);
 
   await database.write(async (transaction) => {
