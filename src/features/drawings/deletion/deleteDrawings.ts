@@ -9,7 +9,8 @@ export function deleteDrawings({ database }: Services, ids: string[]): Promise<v
     const activeDrawings = (await getEditableDrawings(transaction, ids)).filter(
       ({ deleted }) => !deleted,
     );
-    const fields = { deleted: true, deletedAt: transaction.now };
+    // Writing `purgedAt` tells `mergeIntoLocal` that this deletion reverts no purge.
+    const fields = { deleted: true, deletedAt: transaction.now, purgedAt: null };
     await updateRecords(transaction, 'drawings', activeDrawings, () => fields);
   });
 }

@@ -1,5 +1,3 @@
-import { pick } from 'es-toolkit/object';
-
 import { getDrawing } from '@/features/drawings';
 import { findRecord, updateRecord } from '@/lib/database/records';
 import { startRetention } from '@/lib/database/retention';
@@ -9,7 +7,7 @@ import { createFieldTimestamps, getNextTimestamp } from '@/lib/database/timestam
 import type { Transaction } from '@/lib/database/types';
 
 import { findSyncRecord, isPurged, type SyncRecord } from '../schema';
-import { mergeIntoLocal } from '../utils/mergeRecords';
+import { copyFields, mergeIntoLocal } from '../utils/mergeRecords';
 import { findRequiredPath } from './requiredFiles';
 import { saveMergedRecord } from './saveMergedRecord';
 import { keepLosingStory } from './storyVersions';
@@ -34,8 +32,8 @@ export async function importRecord(
 }
 
 /**
- * Returns a purged drawing to Recently deleted, with the text of `record`. A purge completes one
- * deletion, so a later deletion reverts it on every device.
+ * Returns a purged drawing to Recently deleted, with the text of `record`. A later deletion that
+ * leaves the timestamp of `purgedAt` unchanged reverts the purge on every device.
  */
 export async function revertPurge(transaction: Transaction, record: SyncRecord): Promise<void> {
   const drawing = await getDrawing(transaction, record.id);
@@ -53,11 +51,7 @@ export async function revertPurge(transaction: Transaction, record: SyncRecord):
 /** Gives a deleted `record` the deletion fields of `local`, if that is not deleted. */
 function omitDeletion(record: SyncRecord, local: SyncRecord): SyncRecord {
   if (!record.fields.deleted || local.fields.deleted) return record;
-  return {
-    ...record,
-    fields: { ...record.fields, ...pick(local.fields, DELETION_FIELDS) },
-    fieldUpdatedAt: { ...record.fieldUpdatedAt, ...pick(local.fieldUpdatedAt, DELETION_FIELDS) },
-  } as SyncRecord;
+  return copyFields(record, local, DELETION_FIELDS);
 }
 
 async function restartRetention(

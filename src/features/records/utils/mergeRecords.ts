@@ -1,7 +1,7 @@
 import { union } from 'es-toolkit/array';
 import { pick } from 'es-toolkit/object';
 
-import { getFieldGroup, getLatestTimestamp } from '@/lib/database/syncedFields';
+import { getFieldGroup, getFieldTimestamp, getLatestTimestamp } from '@/lib/database/syncedFields';
 
 import { isPurged, omitPurge, PURGE_FIELDS, type SyncRecord } from '../schema';
 
@@ -12,16 +12,37 @@ export function mergeRecords(first: SyncRecord, second: SyncRecord): SyncRecord 
     (fieldName) => selectSource(first, second, fieldName) === second,
   );
 
-  return {
-    ...first,
-    fields: { ...first.fields, ...pick(second.fields, secondFieldNames) },
-    fieldUpdatedAt: { ...first.fieldUpdatedAt, ...pick(second.fieldUpdatedAt, secondFieldNames) },
-  } as SyncRecord;
+  return copyFields(first, second, secondFieldNames);
 }
 
-/** Returns what this device stores. Only its own purge erases content that it holds. */
+/**
+ * Returns what this device stores. Only its own purge erases content that it holds, and a second
+ * deletion elsewhere does not bring that content back.
+ */
 export function mergeIntoLocal(local: SyncRecord, incoming: SyncRecord): SyncRecord {
-  return mergeRecords(local, isPurged(local) ? incoming : omitPurge(incoming));
+  if (!isPurged(local)) return mergeRecords(local, omitPurge(incoming));
+
+  const merged = mergeRecords(local, incoming);
+  return isDeletedByUser(merged) ? copyFields(merged, local, PURGE_FIELDS) : merged;
+}
+
+/** `deleteDrawings` writes `purgedAt` together with `deleted`, and `revertPurge` does not. */
+function isDeletedByUser(record: SyncRecord): boolean {
+  const isOneWrite = getFieldTimestamp(record, 'purgedAt') === getFieldTimestamp(record, 'deleted');
+  return record.fields.deleted && !isPurged(record) && isOneWrite;
+}
+
+/** Returns `target` with the values and timestamps that `source` has for `fieldNames`. */
+export function copyFields(
+  target: SyncRecord,
+  source: SyncRecord,
+  fieldNames: string[],
+): SyncRecord {
+  return {
+    ...target,
+    fields: { ...target.fields, ...pick(source.fields, fieldNames) },
+    fieldUpdatedAt: { ...target.fieldUpdatedAt, ...pick(source.fieldUpdatedAt, fieldNames) },
+  } as SyncRecord;
 }
 
 /**

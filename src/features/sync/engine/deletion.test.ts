@@ -119,6 +119,18 @@ describe('a purge', () => {
     expect(await readState(phone, drawing.id)).toEqual(PURGED);
   });
 
+  test('is not undone by a later deletion on a device that missed it', async () => {
+    const { phone, tablet, id } = await createPairWithContent();
+    await deleteAndPurge(phone, id);
+    await advanceDays(tablet, 1);
+    await deleteDrawings(tablet, [id]);
+
+    await syncDevices(phone, tablet, phone);
+
+    expect(await readState(phone, id)).toEqual(PURGED);
+    expect(phone.syncStore.zones.primary.listFilePaths()).toEqual([]);
+  });
+
   test('loses to an undeletion that preceded it', async () => {
     const { phone, tablet, id } = await createPairWithContent();
     await deleteDrawings(phone, [id]);
