@@ -103,10 +103,10 @@ export const typography = {
   caption: { fontSize: 13, lineHeight: 18, fontWeight: '400', letterSpacing: 0 },
 } as const;
 
-/** Lora, for the family's own words. iOS selects a bundled face by its PostScript name. */
+/** Lora, for the family's own words. iOS selects a face of the family by its style and weight. */
 export const typefaces = {
   title: { fontFamily: 'Lora-SemiBold', fontWeight: '600', letterSpacing: 0 },
-  story: { fontFamily: 'Lora-Italic', fontWeight: '400', letterSpacing: 0 },
+  story: { fontFamily: 'Lora-Italic', fontStyle: 'italic', fontWeight: '400', letterSpacing: 0 },
 } as const;
 
 export const fontWeights = {
