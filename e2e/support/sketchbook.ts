@@ -44,6 +44,7 @@ export async function dragSliderToEnd(app: App) {
 
 export function openPageDetail(app: App) {
   return getCurrentPage(app)
+    .first()
     .getByRole('button', { name: /^Open / })
     .tap();
 }
