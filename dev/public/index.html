@@ -12,13 +12,25 @@
         font-weight: 100 900;
         src: url('/vendor/inter.woff2') format('woff2');
       }
+      /* On iOS, the name of either face selects the whole family. Style and weight select the face. */
       @font-face {
         font-family: Lora-SemiBold;
         font-weight: 600;
         src: url('/vendor/Lora-SemiBold.ttf');
       }
       @font-face {
+        font-family: Lora-SemiBold;
+        font-style: italic;
+        src: url('/vendor/Lora-Italic.ttf');
+      }
+      @font-face {
         font-family: Lora-Italic;
+        font-weight: 600;
+        src: url('/vendor/Lora-SemiBold.ttf');
+      }
+      @font-face {
+        font-family: Lora-Italic;
+        font-style: italic;
         src: url('/vendor/Lora-Italic.ttf');
       }
     </style>
