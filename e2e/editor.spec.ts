@@ -108,6 +108,14 @@ test('an emoji that is the 80th character of a title stays whole', async ({ app 
   await expect(getTitleField(app)).toHaveValue(`${'a'.repeat(79)}👨‍👩‍👧`);
 });
 
+test('Add a title opens the page with the title focused', async ({ app }) => {
+  await app.loadSketchbook({ drawings: [{ title: '' }] });
+
+  await app.getButton('Add a title').tap();
+
+  await expect(getTitleField(app)).toBeFocused();
+});
+
 test('Return in the title moves to the story', async ({ app }) => {
   await openFirstPage(app);
 
@@ -176,6 +184,7 @@ test.describe('the Artist row', () => {
 
   test('moves the drawing to the end of another sketchbook', async ({ app }) => {
     await expect(app.getButton(/^Artist/)).toContainText('Leo');
+    await expect(app.page.getByRole('heading', { name: '2 of 2' })).toBeVisible();
     await app.getButton('Back').tap();
 
     await expect(getPageCounter(app)).toHaveText('2 of 2');

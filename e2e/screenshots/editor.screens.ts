@@ -66,6 +66,9 @@ test('moving to another artist', async ({ app, saveScreenshot }) => {
   await app.getButton(artistName).tap();
   await expect(app.page.getByRole('dialog')).toBeHidden();
   await expect(app.getToast()).toBeVisible();
+  await expect(app.getButton(/^Artist/)).toContainText(artistName);
+  await expect(app.page.getByRole('heading', { name: '1 of 1' })).toBeVisible();
+  await app.getButton(/^Artist/).scrollIntoViewIfNeeded();
   await saveScreenshot('editor-moved');
 });
 
