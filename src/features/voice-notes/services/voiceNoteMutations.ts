@@ -3,6 +3,7 @@ import { assertPremium, readAccess } from '@/features/premium';
 import { findRecord, insertRecord, updateRecord } from '@/lib/database/records';
 import type { Drawing } from '@/lib/database/schema/records';
 import type { Transaction } from '@/lib/database/types';
+import { createVoiceNoteId } from '@/lib/database/voiceNoteIds';
 import { commitWithFiles } from '@/lib/files/commitWithFiles';
 import { getStagingUri } from '@/lib/files/staging';
 import type { Services } from '@/lib/services/types';
@@ -15,7 +16,7 @@ export async function saveVoiceNote(
   drawingId: string,
   { uri, durationMs }: Recording,
 ): Promise<void> {
-  const id = services.createId();
+  const id = createVoiceNoteId({ drawingId, durationMs }, services.createId());
   const path = `voice-notes/${id}.m4a`;
   const stagedUri = getStagingUri(services.files, `${id}.m4a`);
   await services.files.copyFile(uri, stagedUri);
