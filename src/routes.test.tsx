@@ -68,7 +68,7 @@ test('renders Artist setup on a fresh install', async () => {
 test.each([
   ['/', 'Listen'],
   ['/all', 'Mia’s drawings'],
-  ['/capture', 'Drawn today'],
+  ['/capture', 'Today'],
   ['/drawings/:drawingId', '0:24'],
   ['/drawings/:drawingId/crop', 'Reset to auto'],
   ['/artists/new', 'Birthday'],

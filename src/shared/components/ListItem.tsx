@@ -48,7 +48,7 @@ export function ListItem({
     <>
       {leading}
       {icon && <Icon icon={icon} color={color} />}
-      <View style={styles.text}>
+      <View style={value === undefined ? styles.text : styles.valueLabel}>
         <AppText weight="medium" color={color}>
           {title}
         </AppText>
@@ -87,8 +87,9 @@ const useStyles = createThemedStyles((colors) => ({
   valueRow: { gap: spacing.sm },
   separator: { borderBottomWidth: 1, borderBottomColor: colors.separator },
   text: { flex: 1, paddingVertical: spacing.sm },
+  valueLabel: { flexGrow: 1, paddingVertical: spacing.sm },
   value: {
-    maxWidth: '60%',
+    flexShrink: 1,
     paddingVertical: spacing.sm,
     textAlign: 'right',
   },
