@@ -7,6 +7,7 @@ import { getPaywallHeading } from './support/paywall';
 import { getSharedFiles, getShareSheet, readSharedFile } from './support/shareSheet';
 import { dragSliderToEnd, getCurrentPage, getPageCounter, tapCapture } from './support/sketchbook';
 import { expect, test } from './support/test';
+import { openRecordablePage, recordVoiceNote } from './support/voiceNotes';
 
 const HOUSE = { title: 'Our house', drawnAt: '2024-04-15' };
 
@@ -89,26 +90,46 @@ test('shares a page as its full-size image', async ({ app }) => {
   await app.loadSketchbook({ drawings: [HOUSE] });
   const sheet = await openSharePageSheet(app);
 
-  await sheet.getByRole('button', { name: 'Image' }).tap();
+  await sheet.getByRole('radio', { name: 'Drawing only' }).tap();
+  await sheet.getByRole('button', { name: 'Share' }).tap();
 
   const metadata = await sharp(await readSharedFile(app)).metadata();
   expect(metadata).toMatchObject({ format: 'jpeg', width: 1400, height: 1050 });
 });
 
-test('previews the card with the title, name and age', async ({ app }) => {
-  await app.loadSketchbook({ birthday: '2020-01-10', drawings: [HOUSE] });
+test('previews the card with the title, story, name, age and date', async ({ app }) => {
+  await app.loadSketchbook({
+    birthday: '2020-01-10',
+    drawings: [{ ...HOUSE, note: 'It is blue.' }],
+  });
 
   const sheet = await openSharePageSheet(app);
 
-  await expect(sheet.getByText('Our house')).toBeVisible();
-  await expect(sheet.getByText('by Mia, 4 yrs 3 mo')).toBeVisible();
+  await expect(sheet).toContainText(/Our house“It is blue.”.*Mia.* · 4 yrs 3 mo · Apr 15, 2024/);
 });
+
+for (const [isChecked, expectedNames] of [
+  [true, [/\.jpg$/, /\.m4a$/]],
+  [false, [/\.jpg$/]],
+]) {
+  test(`shares a card ${isChecked ? 'with' : 'without'} its voice note`, async ({ app }) => {
+    await openRecordablePage(app);
+    await recordVoiceNote(app, 3);
+    await app.getButton('Share').tap();
+    const sheet = app.page.getByRole('dialog', { name: 'Share this drawing' });
+
+    await sheet.getByRole('switch').setChecked(isChecked);
+    await sheet.getByRole('button', { name: 'Share' }).tap();
+
+    await expect(getSharedFiles(app)).toHaveText(expectedNames);
+  });
+}
 
 test('shares a card that contains the drawing', async ({ app }) => {
   await app.loadSketchbook({ drawings: [HOUSE] });
   const sheet = await openSharePageSheet(app);
 
-  await sheet.getByRole('button', { name: 'Card' }).tap();
+  await sheet.getByRole('button', { name: 'Share' }).tap();
 
   const card = sharp(await readSharedFile(app));
   const center = await card.extract({ left: 340, top: 360, width: 400, height: 400 }).toBuffer();

@@ -1,4 +1,9 @@
+export { CardText } from './card/CardFrame';
+export { CardImage } from './card/CardImage';
+export { CardPreview } from './card/CardPreview';
+export { useCardCapture } from './card/useCardCapture';
 export { ExportSheet } from './components/ExportSheet';
+export { PreviewArea } from './components/PreviewArea';
 export { SharePageSheet } from './components/SharePageSheet';
 export { useShareDrawings } from './hooks/useShareDrawings';
 export { confirmMissingImages } from './services/confirmMissingImages';

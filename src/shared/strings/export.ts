@@ -1,8 +1,22 @@
 import { formatCount } from './common';
 
+const MAX_LISTED_TITLE_COUNT = 5;
+
+/** Keeps a right-to-left `text` from reordering the English line that contains or starts with it. */
+export function isolateText(text: string): string {
+  return `\u200e\u2068${text}\u2069`;
+}
+
+function formatTitleList(titles: string[]): string {
+  const items = titles.slice(0, MAX_LISTED_TITLE_COUNT).map((title) => `“${isolateText(title)}”`);
+  const remainingCount = titles.length - items.length;
+  return (
+    items.join(', ') + (remainingCount > 0 ? ` and ${remainingCount.toLocaleString()} more` : '')
+  );
+}
+
 export const exportStrings = {
   title: 'Export',
-  appName: 'Cornersun',
   emptyTitle: 'Nothing to export yet',
   emptyMessage: 'Capture or import a drawing, then come back to save copies or make an album.',
 
@@ -32,43 +46,15 @@ export const exportStrings = {
   photosDeniedMessage:
     'Allow it to add photos in Settings, or save your drawings to Files instead.',
 
-  formatMissingCount: (count: number) =>
-    `${formatCount(count, 'drawing')} ${count === 1 ? 'hasn’t' : 'haven’t'} arrived from iCloud yet`,
-  formatContinueMessage: (count: number) =>
-    `You can go on with the ${formatCount(count, 'drawing')} on this device, or try again after syncing.`,
-  allMissingMessage: 'Try again after syncing.',
+  formatMissingTitle: (count: number) =>
+    `${formatCount(count, 'drawing')} ${count === 1 ? 'has' : 'have'} no picture on this device`,
+  formatMissingMessage: (titles: string[], availableCount: number) =>
+    availableCount > 0
+      ? `${formatTitleList(titles)} will be left out. You can go on with ${formatCount(availableCount, 'other drawing')}.`
+      : `${formatTitleList(titles)} can’t be sent from here. If you use iCloud sync or have a backup, that may bring the missing ${titles.length === 1 ? 'picture' : 'pictures'} back.`,
 
   sharePageTitle: 'Share this drawing',
-  plainImage: 'Image',
-  plainImageHint: 'Just the drawing',
-  card: 'Card',
-  formatCardHint: (hasAge: boolean) => (hasAge ? 'With name and age' : 'With name and date'),
-  formatByline: (name: string, age: string | null) =>
-    age === null ? `by ${name}` : `by ${name}, ${age}`,
-};
-
-export const albumStrings = {
-  title: 'PDF album',
-  hint: 'To print or send',
-  emptySketchbook: 'This sketchbook is empty',
-  scopeLabel: 'Drawings',
-  formatScope: (scope: 'all' | 'favorites' | number) =>
-    typeof scope === 'number' ? String(scope) : { all: 'All', favorites: 'Favorites' }[scope],
-  paperLabel: 'Paper',
-  paperNames: { a4: 'A4', letter: 'Letter' },
-  layoutHint: 'A cover, then one drawing on each page with its title, date and story.',
-  noFavorites: 'No favorites yet',
-  noFavoritesHint: 'Tap the star on a page to put it in this album.',
-  formatDrawingCount: (count: number) => formatCount(count, 'drawing'),
-  formatVolumeCount: (count: number) => `Comes as ${formatCount(count, 'volume')}.`,
-  create: 'Create album',
-  creating: 'Creating the album',
-  failed: 'The album couldn’t be finished. Keep Cornersun open and try again.',
-
-  formatCoverTitle: (name: string) => `${name}’s drawings`,
-  formatAgeRange: (firstAge: string, lastAge: string) =>
-    firstAge === lastAge ? `Age ${firstAge}` : `From ${firstAge} to ${lastAge}`,
-  formatVolume: (volumeNumber: string, volumeCount: number) =>
-    `Volume ${volumeNumber} of ${volumeCount}`,
-  formatNoteHeading: (drawingNumber: number) => `The story of drawing ${drawingNumber}`,
+  shareFormats: { card: 'Card', image: 'Drawing only' },
+  includeVoiceNote: 'Send the voice note too',
+  formatByline: (parts: string[]) => parts.join(' · '),
 };

@@ -14,7 +14,7 @@ import { albumStrings } from '@/shared/strings/album';
 import { exportStrings } from '@/shared/strings/export';
 import { spacing } from '@/shared/theme/tokens';
 
-import { useAllImagesPreview } from '../hooks/useExportPreviews';
+import { useAllImagesPreview } from '../hooks/useAllImagesPreview';
 import type { ExportDestination } from '../services/exportImages';
 import { CoverPreview } from './CoverPreview';
 import { PremiumBadge } from './PremiumBadge';

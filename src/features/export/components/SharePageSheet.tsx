@@ -1,41 +1,69 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useMutation } from '@tanstack/react-query';
+import AudioLines from 'lucide-react-native/icons/audio-lines';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, Switch, View } from 'react-native';
 
 import { useArtist } from '@/features/artists';
-import { DrawingImage, formatDrawnAge } from '@/features/drawings';
+import { DrawingImage } from '@/features/drawings';
+import { useVoiceNote } from '@/features/voice-notes';
 import type { Drawing } from '@/lib/database/schema/records';
+import { useServices } from '@/lib/services/context';
 import { BottomSheet } from '@/shared/components/BottomSheet';
+import { Button } from '@/shared/components/Button';
+import { ListItem } from '@/shared/components/ListItem';
+import { SegmentedControl } from '@/shared/components/SegmentedControl';
 import { useActionAfterClose } from '@/shared/hooks/useActionAfterClose';
+import { commonStrings } from '@/shared/strings/common';
 import { exportStrings } from '@/shared/strings/export';
-import { shadows, spacing } from '@/shared/theme/tokens';
-import { fitSize } from '@/shared/utils/fitSize';
+import { spacing } from '@/shared/theme/tokens';
+import { useColors } from '@/shared/theme/useColors';
+import type { Size } from '@/shared/types/geometry';
 
-import { useShareCard } from '../hooks/useShareCard';
-import { useShareDrawings } from '../hooks/useShareDrawings';
-import { PreviewOption } from './PreviewOption';
-import { CARD_SIZE, ShareCard } from './ShareCard';
+import { CardPreview } from '../card/CardPreview';
+import { DrawingCard } from '../card/DrawingCard';
+import { useCardCapture } from '../card/useCardCapture';
+import { sharePage } from '../services/sharePage';
+import type { ExportImage } from '../types';
+import { PreviewArea } from './PreviewArea';
 
 interface SharePageSheetProps {
-  /** The sheet does not open while `drawing.imagePath` is null. */
   drawing: Drawing;
   isOpen: boolean;
   onClose: () => void;
 }
 
 /** Must stay mounted while closed, because sharing starts when the sheet has closed. */
-export function SharePageSheet({
-  drawing,
-  isOpen,
-  onClose,
-}: SharePageSheetProps): ReactElement | null {
+export function SharePageSheet({ drawing, isOpen, onClose }: SharePageSheetProps): ReactElement {
+  const services = useServices();
+  const colors = useColors();
   const artist = useArtist(drawing.artistId);
-  const shareDrawings = useShareDrawings();
-  const { shareAsCard, captureHandlers } = useShareCard(drawing.id);
+  const { voiceNote } = useVoiceNote(drawing.voiceNoteId);
+  const [format, setFormat] = useState<'card' | 'image'>('card');
+  const [includesVoiceNote, setIncludesVoiceNote] = useState(true);
+  const { captureCard, offscreenCard } = useCardCapture();
   const { closeAndRun, handleClosed } = useActionAfterClose(onClose);
 
-  const { imagePath, thumbPath } = drawing;
-  if (!artist || imagePath === null || thumbPath === null) return null;
-  const hasAge = formatDrawnAge(drawing, artist.birthday) !== null;
+  function captureDrawingCard(image: ExportImage): Promise<string> {
+    return captureCard(<DrawingCard drawing={image.drawing} artist={image.artist} />, [drawing.id]);
+  }
+
+  const { mutate, isPending } = useMutation({
+    mutationFn: () =>
+      sharePage(services, drawing.id, {
+        captureCard: format === 'card' ? captureDrawingCard : undefined,
+        voiceNote: includesVoiceNote ? voiceNote : undefined,
+      }),
+  });
+
+  function renderPreview(bounds: Size): ReactElement {
+    return format === 'card' ? (
+      <CardPreview bounds={bounds}>
+        <DrawingCard drawing={drawing} artist={artist} />
+      </CardPreview>
+    ) : (
+      <DrawingImage drawing={drawing} resolution="full" bounds={bounds} />
+    );
+  }
 
   return (
     <>
@@ -45,49 +73,38 @@ export function SharePageSheet({
         onDismiss={onClose}
         onClosed={handleClosed}
       >
-        <View style={styles.options}>
-          <PreviewOption
-            title={exportStrings.plainImage}
-            subtitle={exportStrings.plainImageHint}
-            renderPreview={(bounds) => (
-              <DrawingImage drawing={drawing} resolution="thumbnail" bounds={bounds} />
-            )}
-            onPress={() => closeAndRun(() => shareDrawings([drawing.id]))}
-          />
-          <PreviewOption
-            title={exportStrings.card}
-            subtitle={exportStrings.formatCardHint(hasAge)}
-            renderPreview={(bounds) => (
-              <View style={styles.cardPreview}>
-                <ShareCard
-                  drawing={drawing}
-                  artist={artist}
-                  width={fitSize(CARD_SIZE, bounds).width}
-                  imagePath={thumbPath}
+        <SegmentedControl labels={exportStrings.shareFormats} value={format} onChange={setFormat} />
+        <PreviewArea renderPreview={renderPreview} />
+        {voiceNote && (
+          <View style={styles.voiceNote}>
+            <ListItem
+              icon={AudioLines}
+              title={exportStrings.includeVoiceNote}
+              hasSeparator={false}
+              trailing={
+                <Switch
+                  accessibilityLabel={exportStrings.includeVoiceNote}
+                  value={includesVoiceNote}
+                  trackColor={{ true: colors.controlActive, false: colors.separator }}
+                  onValueChange={setIncludesVoiceNote}
+                  style={styles.switch}
                 />
-              </View>
-            )}
-            onPress={() => closeAndRun(shareAsCard)}
-          />
-        </View>
+              }
+            />
+          </View>
+        )}
+        <Button
+          label={commonStrings.share}
+          isBusy={isPending}
+          onPress={() => closeAndRun(mutate)}
+        />
       </BottomSheet>
-      {captureHandlers && (
-        <View aria-hidden style={styles.offscreen}>
-          <ShareCard
-            drawing={drawing}
-            artist={artist}
-            width={CARD_SIZE.width}
-            imagePath={imagePath}
-            {...captureHandlers}
-          />
-        </View>
-      )}
+      {offscreenCard}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  options: { flexDirection: 'row', gap: spacing.md },
-  cardPreview: { boxShadow: shadows.image },
-  offscreen: { position: 'absolute', top: 0, left: -2 * CARD_SIZE.width },
+  voiceNote: { marginTop: -spacing.sm, marginBottom: spacing.sm },
+  switch: { alignSelf: 'center' },
 });

@@ -1,28 +1,28 @@
+import { getDisplayTitle } from '@/features/drawings';
+import type { Drawing } from '@/lib/database/schema/records';
 import type { System } from '@/lib/services/system';
 import { commonStrings } from '@/shared/strings/common';
 import { exportStrings } from '@/shared/strings/export';
 
-export interface ImageCounts {
-  availableCount: number;
-  /** The drawings whose `imagePath` is null. */
-  missingCount: number;
-}
-
-/** Reports any missing images to the user. Resolves to true if the export should continue. */
+/** Names the `unavailable` drawings to the user. Resolves to true if the export should continue. */
 export async function confirmMissingImages(
   system: System,
-  { availableCount, missingCount }: ImageCounts,
+  { available, unavailable }: { available: Drawing[]; unavailable: Drawing[] },
 ): Promise<boolean> {
-  if (missingCount === 0) return availableCount > 0;
+  if (unavailable.length === 0) return true;
 
-  const title = exportStrings.formatMissingCount(missingCount);
-  if (availableCount === 0) {
-    await system.showAlert(title, exportStrings.allMissingMessage);
+  const title = exportStrings.formatMissingTitle(unavailable.length);
+  const message = exportStrings.formatMissingMessage(
+    unavailable.map(getDisplayTitle),
+    available.length,
+  );
+  if (available.length === 0) {
+    await system.showAlert(title, message);
     return false;
   }
   return system.requestConfirmation({
     title,
-    message: exportStrings.formatContinueMessage(availableCount),
+    message,
     confirmLabel: commonStrings.continue,
     cancelLabel: commonStrings.cancel,
     isDestructive: false,

@@ -9,99 +9,90 @@ import { showToast } from '@/shared/feedback/toast';
 import { commonStrings } from '@/shared/strings/common';
 import { exportStrings } from '@/shared/strings/export';
 
-import { confirmMissingImages } from './confirmMissingImages';
-import { type ExportImage, type ImageSelection, listImages } from './imageQueries';
-import { resetStagingDirectory } from './stagingDirectory';
+import type { ExportImage, ImageSelection } from '../types';
+import { createFileName } from '../utils/fileNames';
+import { prepareImages, runPreparation } from './prepareImages';
+import { resetStagingDirectory, stageImage } from './stagingDirectory';
 
 /** Receiving apps have their own count and memory limits, so a larger set goes to a directory. */
 const MAX_SHARED_IMAGE_COUNT = 100;
-
-/** Fewer images are staged before the progress sheet would have finished opening. */
-const MIN_PROGRESS_IMAGE_COUNT = 20;
 
 const EXPORTERS = { shareSheet: shareImages, photos: saveToPhotos, directory: saveToDirectory };
 
 export type ExportDestination = keyof typeof EXPORTERS;
 
-/** Exports one full-size file per drawing. Files are copied natively and never read into memory. */
+/** Exports one full-size file per drawing. Only one file is in memory at a time. */
 export async function exportImages(
   services: Services,
   selection: ImageSelection,
   destination: ExportDestination,
 ): Promise<void> {
-  const { database, system } = services;
-  const { images, ...counts } = await database.read((context) => listImages(context, selection));
-  if (await confirmMissingImages(system, counts)) await EXPORTERS[destination](services, images);
+  const images = await prepareImages(services, selection);
+  if (images.length > 0) await EXPORTERS[destination](services, images);
 }
 
 async function shareImages(services: Services, images: ExportImage[]): Promise<void> {
   if (images.length > MAX_SHARED_IMAGE_COUNT) return offerDirectoryExport(services, images);
 
   const { files, shareSheet } = services;
-  const uris =
-    images.length < MIN_PROGRESS_IMAGE_COUNT
-      ? await stageImages(files, images)
-      : await runWithProgress(exportStrings.preparingImages, (control) =>
-          stageImages(files, images, control),
-        );
+  const uris = await runPreparation(images.length, (control) =>
+    stageImages(files, images, control),
+  );
   if (uris !== null) await shareSheet.shareFiles(uris);
 }
 
 async function saveToPhotos(services: Services, images: ExportImage[]): Promise<void> {
-  const { files, photoLibrary } = services;
+  const { photoLibrary } = services;
   if (!(await photoLibrary.requestPermission())) return offerAppSettings(services);
 
-  // Photos records the name of the file that it receives.
-  const stagingUri = await resetStagingDirectory(files);
-  await saveImages(services, exportStrings.savingToPhotos, images, async (image) => {
-    const stagedUri = await copyImage(files, image, stagingUri);
-    await photoLibrary.saveImage(stagedUri);
-    await files.deleteFile(stagedUri);
-  });
+  await saveImages(services, exportStrings.savingToPhotos, images, (stagedUri) =>
+    photoLibrary.saveImage(stagedUri),
+  );
 }
 
-/** Resolves to the staged URIs, or to null if the user cancels. */
 async function stageImages(
   files: FileStore,
   images: ExportImage[],
   control?: TaskControl,
-): Promise<string[] | null> {
+): Promise<string[]> {
   const stagingUri = await resetStagingDirectory(files);
   const uris: string[] = [];
   for (const image of images) {
-    uris.push(await copyImage(files, image, stagingUri));
-    if (control?.signal.aborted) return null;
+    if (control?.signal.aborted) break;
+    uris.push(await stageImage(files, stagingUri, image));
     control?.reportProgress(uris.length, images.length);
   }
   return uris;
 }
 
 async function saveToDirectory(services: Services, images: ExportImage[]): Promise<void> {
-  const { directoryPicker, files, getCurrentTime } = services;
+  const { directoryPicker, getCurrentTime } = services;
   const pickedUri = await directoryPicker.pickDirectory();
   if (pickedUri === null) return;
 
-  await resetStagingDirectory(files);
   const timestamp = format(getCurrentTime(), 'yyyy-MM-dd HH.mm.ss');
   const outputUri = joinUri(pickedUri, exportStrings.formatDirectoryName(timestamp));
-  await saveImages(services, exportStrings.savingToFiles, images, (image) =>
-    copyImage(files, image, outputUri),
+  await saveImages(services, exportStrings.savingToFiles, images, (stagedUri, { baseName }) =>
+    directoryPicker.exportFile(stagedUri, joinUri(outputUri, createFileName(baseName, '.jpg'))),
   );
 }
 
 /** Saves one image at a time. Reports the saved count after success, cancellation or failure. */
 async function saveImages(
-  { system }: Services,
+  { files, system }: Services,
   progressTitle: string,
   images: ExportImage[],
-  saveImage: (image: ExportImage) => Promise<unknown>,
+  saveImage: (stagedUri: string, image: ExportImage) => Promise<void>,
 ): Promise<void> {
+  const stagingUri = await resetStagingDirectory(files);
   let savedCount = 0;
   try {
     await runWithProgress(progressTitle, async ({ signal, reportProgress }) => {
       for (const image of images) {
         if (signal.aborted) return;
-        await saveImage(image);
+        const stagedUri = await stageImage(files, stagingUri, image);
+        await saveImage(stagedUri, image);
+        await files.deleteFile(stagedUri);
         savedCount += 1;
         reportProgress(savedCount, images.length);
       }
@@ -115,16 +106,6 @@ async function saveImages(
   }
   if (savedCount === images.length) system.playHaptic('success');
   showToast(exportStrings.formatSavedCount(savedCount, images.length));
-}
-
-async function copyImage(
-  files: FileStore,
-  { imagePath, fileName }: ExportImage,
-  directoryUri: string,
-): Promise<string> {
-  const destinationUri = joinUri(directoryUri, fileName);
-  await files.copyFile(files.getDocumentUri(imagePath), destinationUri);
-  return destinationUri;
 }
 
 async function offerDirectoryExport(services: Services, images: ExportImage[]): Promise<void> {

@@ -1,60 +1,30 @@
-import { desc, eq, inArray, type SQL } from 'drizzle-orm';
+import { desc, eq, inArray } from 'drizzle-orm';
 
 import { PAGE_ORDER } from '@/features/drawings';
 import { artists, type Drawing, drawings } from '@/lib/database/schema/records';
 import type { ReadContext } from '@/lib/database/types';
 
-import { createFileName, padNumber } from '../utils/fileNames';
-import type { ImageCounts } from './confirmMissingImages';
+import type { ImageSelection } from '../types';
 
-/** Every artist's non-deleted drawings, or the drawings with these ids, deleted or not. */
-export type ImageSelection = 'all' | string[];
-
-export interface ExportImage {
-  imagePath: string;
-  fileName: string;
-}
-
-interface ImageList extends ImageCounts {
-  images: ExportImage[];
-}
-
-/** Lists by artist, then in page order. A missing image leaves a gap in the numbering. */
-export async function listImages(
+/** Lists by artist, then in page order. */
+export async function listSelectedIds(
   { db }: ReadContext,
   selection: ImageSelection,
-): Promise<ImageList> {
+): Promise<string[]> {
   const rows = await db
-    .select({
-      imagePath: drawings.imagePath,
-      title: drawings.title,
-      drawnAt: drawings.drawnAt,
-      artistName: artists.name,
-    })
+    .select({ id: drawings.id })
     .from(drawings)
-    // Sync can deliver a drawing before its artist.
     .leftJoin(artists, eq(artists.id, drawings.artistId))
-    .where(matchSelection(selection))
+    .where(selection === 'all' ? eq(drawings.deleted, false) : inArray(drawings.id, selection))
     .orderBy(artists.createdAt, drawings.artistId, ...PAGE_ORDER);
-
-  const images = rows.flatMap(({ imagePath, title, drawnAt, artistName }, index) => {
-    if (imagePath === null) return [];
-    const numberPrefix = rows.length > 1 ? padNumber(index + 1, rows.length) : '';
-    const fileName = createFileName([numberPrefix, artistName, drawnAt, title].join(' '), '.jpg');
-    return [{ imagePath, fileName }];
-  });
-  return { images, availableCount: images.length, missingCount: rows.length - images.length };
+  return rows.map(({ id }) => id);
 }
 
 export function listLatestDrawings({ db }: ReadContext, limit: number): Promise<Drawing[]> {
   return db
     .select()
     .from(drawings)
-    .where(matchSelection('all'))
+    .where(eq(drawings.deleted, false))
     .orderBy(desc(drawings.savedAt))
     .limit(limit);
-}
-
-function matchSelection(selection: ImageSelection): SQL {
-  return selection === 'all' ? eq(drawings.deleted, false) : inArray(drawings.id, selection);
 }

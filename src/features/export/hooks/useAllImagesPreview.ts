@@ -1,12 +1,11 @@
 import { countDrawings } from '@/features/drawings';
-import type { Dependency } from '@/lib/database/changes';
 import type { Drawing } from '@/lib/database/schema/records';
 import { useDatabaseQuery } from '@/lib/query/useDatabaseQuery';
 
+import { exportQueryKeys } from '../queryKeys';
 import { listLatestDrawings } from '../services/imageQueries';
 
 const PREVIEW_DRAWING_COUNT = 4;
-const DEPENDENCIES: Dependency[] = [{ table: 'drawings' }];
 
 interface AllImagesPreview {
   drawingCount: number;
@@ -15,8 +14,8 @@ interface AllImagesPreview {
 
 export function useAllImagesPreview(): AllImagesPreview | undefined {
   return useDatabaseQuery({
-    queryKey: ['export', 'allImages'],
-    dependencies: DEPENDENCIES,
+    queryKey: exportQueryKeys.allImages,
+    dependencies: [{ table: 'drawings' }],
     read: async (context) => ({
       drawingCount: await countDrawings(context),
       latestDrawings: await listLatestDrawings(context, PREVIEW_DRAWING_COUNT),

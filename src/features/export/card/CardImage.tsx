@@ -1,0 +1,53 @@
+import { Image } from 'expo-image';
+import { createContext, type ReactElement, use } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Drawing } from '@/lib/database/schema/records';
+import { useServices } from '@/lib/services/context';
+import { lightColors, shadows } from '@/shared/theme/tokens';
+import type { Size } from '@/shared/types/geometry';
+
+/** In points. A thumbnail has too few pixels for a longer side. */
+const MAX_THUMBNAIL_LENGTH = 120;
+
+interface ImageObserver {
+  onDisplay: (drawingId: string) => void;
+  onError: (error: Error) => void;
+}
+
+/** Null in a preview, which no capture waits for. */
+export const ImageObserverContext = createContext<ImageObserver | null>(null);
+
+interface CardImageProps {
+  drawing: Drawing;
+  /** The drawing fills this size, and is cropped if its aspect ratio differs. */
+  size: Size;
+}
+
+export function CardImage({ drawing, size }: CardImageProps): ReactElement {
+  const { files } = useServices();
+  const observer = use(ImageObserverContext);
+  const isLarge = Math.max(size.width, size.height) > MAX_THUMBNAIL_LENGTH;
+  const path = isLarge ? drawing.imagePath : drawing.thumbPath;
+
+  return (
+    <View style={[styles.paper, size]}>
+      <Image
+        source={path === null ? null : { uri: files.getDocumentUri(path) }}
+        contentFit="cover"
+        cachePolicy="none"
+        accessibilityIgnoresInvertColors
+        onDisplay={() => observer?.onDisplay(drawing.id)}
+        onError={({ error }) => observer?.onError(new Error(`failed to load ${path}: ${error}`))}
+        style={StyleSheet.absoluteFill}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  paper: {
+    backgroundColor: lightColors.paper,
+    boxShadow: `0 0 0 1px ${lightColors.imageOutline}, ${shadows.image}`,
+  },
+});

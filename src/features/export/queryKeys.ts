@@ -1,0 +1,3 @@
+export const exportQueryKeys = {
+  allImages: ['export', 'allImages'],
+} as const;
