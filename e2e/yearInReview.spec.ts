@@ -1,3 +1,7 @@
+import sharp from 'sharp';
+
+import { getThumbnails } from './support/gallery';
+import { getSharedFiles, readSharedFile } from './support/shareSheet';
 import { openMenuItem } from './support/sketchbook';
 import { expect, test } from './support/test';
 import { TIME_ZONE_IDS } from './support/timeZones';
@@ -22,7 +26,7 @@ test(
       '2025-06-01',
     ]);
 
-    await expect(app.page.getByLabel('7 drawings by Mia')).toBeVisible();
+    await expect(app.page.getByLabel('7 drawings', { exact: true })).toBeVisible();
     await expect(app.page.getByLabel('March busiest, 3 drawings')).toBeVisible();
   },
 );
@@ -34,6 +38,35 @@ test('an empty year offers the latest year with drawings', async ({ app }) => {
   await app.getButton('See 2021').tap();
 
   await expect(app.page.getByLabel('July, 1 drawing')).toBeVisible();
+});
+
+test('skips the years that have no drawing', async ({ app }) => {
+  await openYearInReview(app, ['2021-07-04', '2025-03-01']);
+
+  await app.getButton('Previous year').tap();
+
+  await expect(app.getButton('Make the 2021 album')).toBeVisible();
+});
+
+test('the cover of a month opens its drawings', async ({ app }) => {
+  await openYearInReview(app, ['2025-03-01', '2025-03-31', '2025-04-01']);
+
+  await app.getButton('March, 2 drawings').tap();
+
+  await expect(getThumbnails(app)).toHaveCount(2);
+});
+
+test('shares a poster that contains the cover', async ({ app }) => {
+  await openYearInReview(app, ['2025-03-01']);
+
+  await app.getButton('Share this year').tap();
+  await app.getButton('Share').tap();
+
+  await expect(getSharedFiles(app)).toHaveText(['Mia 2025 in drawings.jpg']);
+  const poster = sharp(await readSharedFile(app));
+  const center = await poster.extract({ left: 340, top: 500, width: 400, height: 400 }).toBuffer();
+  // The poster's plain background has an entropy of 0.
+  expect((await sharp(center).stats()).entropy).toBeGreaterThan(4);
 });
 
 for (const [offsetName, timezoneId] of Object.entries(TIME_ZONE_IDS)) {

@@ -1,50 +1,42 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AppText } from '@/shared/components/AppText';
 import { commonStrings } from '@/shared/strings/common';
-import { yearInReviewStrings } from '@/shared/strings/yearInReview';
 import { createThemedStyles } from '@/shared/theme/createThemedStyles';
-import { maxFontScales, spacing } from '@/shared/theme/tokens';
+import { maxFontScales, radii, spacing } from '@/shared/theme/tokens';
 
-import { findBusiestMonth } from '../utils/findBusiestMonth';
+import type { MonthSummary } from '../types';
 
-const BAR_TO_WINDOW_HEIGHT_RATIO = 0.18;
-const MIN_BAR_HEIGHT = 2;
+const MIN_CHART_HEIGHT = 104;
+const EMPTY_BAR_HEIGHT = 2;
 
 interface MonthlyChartProps {
-  monthlyCounts: number[];
+  months: MonthSummary[];
+  busiestIndex: number;
 }
 
-export function MonthlyChart({ monthlyCounts }: MonthlyChartProps): ReactElement {
+/** Hidden from VoiceOver, because the month grid has the same counts. */
+export function MonthlyChart({ months, busiestIndex }: MonthlyChartProps): ReactElement {
   const styles = useStyles();
-  const maxBarHeight = useWindowDimensions().height * BAR_TO_WINDOW_HEIGHT_RATIO;
-  const busiestMonth = findBusiestMonth(monthlyCounts);
+  const maxCount = months[busiestIndex].drawingCount;
 
   return (
-    <View style={styles.chart}>
-      <AppText role="heading" variant="body" weight="semibold">
-        {yearInReviewStrings.chartTitle}
-      </AppText>
-      <View style={styles.columns}>
-        {commonStrings.monthNames.map((monthName, monthIndex) => {
-          const drawingCount = monthlyCounts[monthIndex];
-          const height = (maxBarHeight * drawingCount) / busiestMonth.drawingCount;
-          const isBusiest = monthIndex === busiestMonth.monthIndex;
-          return (
-            <View
-              key={monthName}
-              accessible
-              aria-label={yearInReviewStrings.formatMonthLabel(monthName, drawingCount)}
-              style={styles.column}
-            >
-              {drawingCount > 0 && <ChartLabel text={String(drawingCount)} />}
-              <View style={[styles.bar, isBusiest && styles.busiestBar, { height }]} />
-              <ChartLabel text={monthName[0]} />
-            </View>
-          );
-        })}
-      </View>
+    <View aria-hidden style={styles.chart}>
+      {months.map(({ drawingCount }, monthIndex) => (
+        <View key={monthIndex} style={styles.column}>
+          <View style={{ flexGrow: maxCount - drawingCount }} />
+          {drawingCount > 0 && <ChartLabel text={String(drawingCount)} />}
+          <View
+            style={[
+              styles.bar,
+              monthIndex === busiestIndex && styles.busiestBar,
+              { flexGrow: drawingCount },
+            ]}
+          />
+          <ChartLabel text={commonStrings.monthNames[monthIndex][0]} />
+        </View>
+      ))}
     </View>
   );
 }
@@ -68,13 +60,18 @@ function ChartLabel({ text }: ChartLabelProps): ReactElement {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  chart: { gap: spacing.sm, marginTop: spacing.sm },
-  columns: { flexDirection: 'row', alignItems: 'flex-end', marginHorizontal: -spacing.xs },
-  column: { flex: 1, alignItems: 'center', gap: spacing.xs },
+  chart: {
+    flexGrow: 1,
+    minHeight: MIN_CHART_HEIGHT,
+    flexDirection: 'row',
+    marginHorizontal: -spacing.xs,
+  },
+  column: { flex: 1, alignItems: 'center' },
   bar: {
     width: '72%',
-    minHeight: MIN_BAR_HEIGHT,
-    borderRadius: 5,
+    height: EMPTY_BAR_HEIGHT,
+    marginBottom: spacing.xs,
+    borderRadius: radii.sm / 2,
     backgroundColor: colors.controlBorder,
   },
   busiestBar: { backgroundColor: colors.highlight },

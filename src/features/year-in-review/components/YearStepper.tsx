@@ -6,44 +6,46 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/shared/components/AppText';
 import { IconButton } from '@/shared/components/IconButton';
 import { commonStrings } from '@/shared/strings/common';
-import { spacing } from '@/shared/theme/tokens';
+import { maxFontScales, spacing } from '@/shared/theme/tokens';
 
 interface YearStepperProps {
   year: number;
-  minYear: number;
-  maxYear: number;
+  /** The selectable years, in any order. */
+  years: number[];
   onChange: (year: number) => void;
 }
 
-export function YearStepper({ year, minYear, maxYear, onChange }: YearStepperProps): ReactElement {
+export function YearStepper({ year, years, onChange }: YearStepperProps): ReactElement {
+  const earlierYears = years.filter((candidate) => candidate < year);
+  const laterYears = years.filter((candidate) => candidate > year);
+
   return (
     <View style={styles.stepper}>
       <IconButton
         icon={ChevronLeft}
         label={commonStrings.previousYear}
-        disabled={year <= minYear}
-        onPress={() => onChange(year - 1)}
+        disabled={earlierYears.length === 0}
+        onPress={() => onChange(Math.max(...earlierYears))}
       />
-      <AppText role="heading" variant="display" style={styles.year}>
+      <AppText
+        role="heading"
+        variant="heading"
+        maxFontSizeMultiplier={maxFontScales.bar}
+        style={styles.year}
+      >
         {year}
       </AppText>
       <IconButton
         icon={ChevronRight}
         label={commonStrings.nextYear}
-        disabled={year >= maxYear}
-        onPress={() => onChange(year + 1)}
+        disabled={laterYears.length === 0}
+        onPress={() => onChange(Math.min(...laterYears))}
       />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  stepper: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.lg,
-    marginBottom: 12,
-  },
+  stepper: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   year: { fontVariant: ['tabular-nums'] },
 });

@@ -1,68 +1,71 @@
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import { type ReactElement, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import BookHeart from 'lucide-react-native/icons/book-heart';
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import type { Artist } from '@/lib/database/schema/records';
+import { openAlbumBuilder } from '@/features/export';
+import { AppText } from '@/shared/components/AppText';
 import { Button } from '@/shared/components/Button';
-import { EmptyState } from '@/shared/components/EmptyState';
-import { ScrollContent } from '@/shared/components/ScrollContent';
-import { useToday } from '@/shared/hooks/useToday';
-import { commonStrings } from '@/shared/strings/common';
+import { ToastSlot } from '@/shared/feedback/ToastSlot';
 import { yearInReviewStrings } from '@/shared/strings/yearInReview';
-import { parseCalendarDate } from '@/shared/utils/calendarDate';
-import { navigateBack } from '@/shared/utils/navigation';
+import { sizes, spacing } from '@/shared/theme/tokens';
 
-import { useYearSummary } from '../hooks/useYearSummary';
-import { FeaturedDrawings } from './FeaturedDrawings';
-import { MonthlyChart } from './MonthlyChart';
-import { YearStepper } from './YearStepper';
+import type { YearReview } from '../types';
+import { MonthGrid } from './MonthGrid';
+import { YearCover } from './YearCover';
 import { YearTotals } from './YearTotals';
 
-interface YearSummaryViewProps {
-  artist: Artist;
-}
+/** The covers and the chart grow to fill the window, and scroll when they do not fit. */
+export function YearSummaryView({ artistName, ages, summary }: YearReview): ReactElement {
+  const { width, height } = useWindowDimensions();
+  const { year, drawingCount, unknownMonth } = summary;
+  const yearCoverId = unknownMonth.drawingCount === drawingCount ? unknownMonth.coverId : null;
+  const hasColumns = width > height && yearCoverId === null;
 
-export function YearSummaryView({ artist }: YearSummaryViewProps): ReactElement | null {
-  const currentYear = parseCalendarDate(useToday()).getFullYear();
-  const [selectedYear, setSelectedYear] = useState(currentYear);
-  const summary = useYearSummary(artist.id, selectedYear);
-  if (!summary) return null;
-
-  const { year, monthlyCounts, featuredDrawings, firstDrawnYear, lastDrawnYear } = summary;
   return (
     <>
-      <YearStepper
-        year={selectedYear}
-        minYear={firstDrawnYear ?? currentYear}
-        maxYear={Math.max(currentYear, lastDrawnYear ?? currentYear)}
-        onChange={setSelectedYear}
-      />
-      {featuredDrawings.length > 0 ? (
-        <ScrollContent contentContainerStyle={styles.content}>
-          <FeaturedDrawings drawings={featuredDrawings} />
-          <YearTotals artistName={artist.name} monthlyCounts={monthlyCounts} />
-          <MonthlyChart monthlyCounts={monthlyCounts} />
-        </ScrollContent>
-      ) : (
-        <EmptyState
-          icon={CalendarDays}
-          title={yearInReviewStrings.formatEmptyTitle(year)}
-          message={yearInReviewStrings.formatEmptyMessage(artist.name)}
-        >
-          {lastDrawnYear === null ? (
-            <Button label={commonStrings.backToSketchbook} onPress={navigateBack} />
-          ) : (
-            <Button
-              label={yearInReviewStrings.formatShowYear(lastDrawnYear)}
-              onPress={() => setSelectedYear(lastDrawnYear)}
-            />
-          )}
-        </EmptyState>
-      )}
+      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+        <AppText role="heading" variant="display" typeface="title">
+          {yearInReviewStrings.formatHeading(artistName)}
+        </AppText>
+        {ages !== null && <AppText color="textSecondary">{ages}</AppText>}
+        <View style={[styles.sections, hasColumns && styles.row]}>
+          <View style={[styles.covers, hasColumns && styles.coversColumn]}>
+            {yearCoverId === null ? (
+              <MonthGrid summary={summary} />
+            ) : (
+              <YearCover id={yearCoverId} />
+            )}
+          </View>
+          <View style={[styles.totals, hasColumns && styles.totalsColumn]}>
+            <YearTotals summary={summary} />
+          </View>
+        </View>
+      </ScrollView>
+      <ToastSlot />
+      <View style={styles.footer}>
+        <Button
+          icon={BookHeart}
+          label={yearInReviewStrings.formatMakeAlbum(year)}
+          onPress={() => openAlbumBuilder({ year })}
+        />
+      </View>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { gap: 14 },
+  content: { flexGrow: 1, paddingHorizontal: sizes.screenMargin, paddingBottom: spacing.sm },
+  sections: { flexGrow: 1, gap: spacing.md, marginTop: spacing.md },
+  row: { flexDirection: 'row', gap: spacing.lg },
+  covers: { flexGrow: 4 },
+  totals: { flexGrow: 1 },
+  coversColumn: { flexBasis: 0, flexGrow: 2 },
+  totalsColumn: { flexBasis: 0 },
+  footer: {
+    width: '100%',
+    maxWidth: sizes.maxContentWidth,
+    alignSelf: 'center',
+    paddingHorizontal: sizes.screenMargin,
+    paddingVertical: spacing.sm,
+  },
 });

@@ -1,36 +1,48 @@
-import { sum } from 'es-toolkit/math';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 
 import { AppText } from '@/shared/components/AppText';
+import { useHasLargeText } from '@/shared/hooks/useHasLargeText';
 import { commonStrings } from '@/shared/strings/common';
 import { yearInReviewStrings } from '@/shared/strings/yearInReview';
 import { createThemedStyles } from '@/shared/theme/createThemedStyles';
 import { radii, spacing } from '@/shared/theme/tokens';
 
-import { findBusiestMonth } from '../utils/findBusiestMonth';
+import type { YearSummary } from '../types';
+import { findBusiestMonthIndex } from '../utils/yearSummary';
+import { MonthlyChart } from './MonthlyChart';
 
 interface YearTotalsProps {
-  artistName: string;
-  monthlyCounts: number[];
+  summary: YearSummary;
 }
 
-export function YearTotals({ artistName, monthlyCounts }: YearTotalsProps): ReactElement {
+export function YearTotals({ summary }: YearTotalsProps): ReactElement {
   const styles = useStyles();
-  const totalCount = sum(monthlyCounts);
-  const busiestMonth = findBusiestMonth(monthlyCounts);
+  const hasLargeText = useHasLargeText();
+  const { drawingCount, months, unknownMonth } = summary;
+  const busiestIndex = findBusiestMonthIndex(summary);
 
   return (
-    <View style={styles.row}>
-      <Statistic
-        value={totalCount.toLocaleString()}
-        caption={yearInReviewStrings.formatTotalCaption(totalCount, artistName)}
-      />
-      <View style={styles.separator} />
-      <Statistic
-        value={commonStrings.monthNames[busiestMonth.monthIndex]}
-        caption={yearInReviewStrings.formatBusiestCaption(busiestMonth.drawingCount)}
-      />
+    <View style={styles.panel}>
+      <View style={[styles.statistics, !hasLargeText && styles.row]}>
+        <Statistic
+          value={drawingCount.toLocaleString()}
+          caption={yearInReviewStrings.formatTotalCaption(drawingCount)}
+        />
+        {busiestIndex !== null && (
+          <Statistic
+            value={commonStrings.monthNames[busiestIndex]}
+            caption={yearInReviewStrings.formatBusiestCaption(months[busiestIndex].drawingCount)}
+            style={hasLargeText ? undefined : styles.trailing}
+          />
+        )}
+      </View>
+      {busiestIndex !== null && <MonthlyChart months={months} busiestIndex={busiestIndex} />}
+      {unknownMonth.drawingCount > 0 && (
+        <AppText variant="caption" color="textSecondary">
+          {yearInReviewStrings.formatUnknownMonthCount(unknownMonth.drawingCount)}
+        </AppText>
+      )}
     </View>
   );
 }
@@ -38,17 +50,14 @@ export function YearTotals({ artistName, monthlyCounts }: YearTotalsProps): Reac
 interface StatisticProps {
   value: string;
   caption: string;
+  style?: ViewStyle;
 }
 
-function Statistic({ value, caption }: StatisticProps): ReactElement {
-  const styles = useStyles();
-
+function Statistic({ value, caption, style }: StatisticProps): ReactElement {
   return (
-    <View accessible aria-label={`${value} ${caption}`} style={styles.cell}>
-      <AppText variant="title" numberOfLines={1} adjustsFontSizeToFit isCentered>
-        {value}
-      </AppText>
-      <AppText variant="caption" color="textSecondary" isCentered>
+    <View accessible aria-label={`${value} ${caption}`} style={style}>
+      <AppText variant="title">{value}</AppText>
+      <AppText variant="caption" color="textSecondary">
         {caption}
       </AppText>
     </View>
@@ -56,12 +65,14 @@ function Statistic({ value, caption }: StatisticProps): ReactElement {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  row: {
-    flexDirection: 'row',
-    paddingVertical: spacing.md,
+  panel: {
+    flexGrow: 1,
+    gap: spacing.sm,
+    padding: spacing.md,
     borderRadius: radii.md,
     backgroundColor: colors.surface,
   },
-  cell: { flex: 1, paddingHorizontal: spacing.xs },
-  separator: { width: 1, backgroundColor: colors.separator },
+  statistics: { gap: spacing.sm },
+  row: { flexDirection: 'row', justifyContent: 'space-between' },
+  trailing: { alignItems: 'flex-end' },
 }));
