@@ -40,14 +40,7 @@ async function createAlbum(
   const { system } = services;
   const ids = album.drawings.map(({ id }) => id);
   const pages = await preparePages(services, ids, { ...control, reportProgress: noop });
-  if (
-    control.signal.aborted ||
-    !(await confirmMissingImages(system, {
-      availableCount: pages.available.length,
-      missingCount: pages.unavailable.length,
-    }))
-  )
-    return null;
+  if (control.signal.aborted || !(await confirmMissingImages(system, pages))) return null;
 
   const layout = layOutAlbum({ ...album, drawings: pages.available });
   if (album.purpose === 'printShop' && !(await confirmLowResolution(system, layout))) return null;
