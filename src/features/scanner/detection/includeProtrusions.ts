@@ -3,9 +3,8 @@ import type { Quadrilateral } from '@/shared/types/geometry';
 import { getOffset, getPoint } from '../geometry/line';
 import { getInset, getSides, intersectSides } from '../geometry/quadrilateral';
 import { type Cell, CELL_LENGTH, findInteriorRegions, getMaterialFraction } from './cells';
+import { MAX_TABLE_PAINT_FRACTION } from './inspectContent';
 
-/** With more paint than this around the paper, the paint is a colorful table. */
-const MAX_OUTSIDE_PAINT_FRACTION = 0.2;
 /** A narrower object across the paper's edge is more likely a crayon. */
 const MIN_CROSSING_CELL_COUNT = 3;
 
@@ -16,7 +15,8 @@ export function includeProtrusions(corners: Quadrilateral, cells: Cell[]): Quadr
   const isOnEdge = (cell: Cell): boolean => Math.abs(getInset(sides, cell)) <= CELL_LENGTH / 2;
   const isOutside = (cell: Cell): boolean => getInset(sides, cell) < -CELL_LENGTH / 2;
   const paintFraction = getMaterialFraction(cells.filter(isOutside), 'paint');
-  if (paintFraction === 0 || paintFraction > MAX_OUTSIDE_PAINT_FRACTION) return corners;
+  // A protrusion cannot be distinguished from a colorful placemat or tablecloth.
+  if (paintFraction === 0 || paintFraction > MAX_TABLE_PAINT_FRACTION) return corners;
 
   const protrudingCells = findInteriorRegions(cells.filter(({ material }) => material === 'paint'))
     .filter((region) => region.filter(isOnEdge).length >= MIN_CROSSING_CELL_COUNT)

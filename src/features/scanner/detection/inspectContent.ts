@@ -15,8 +15,9 @@ import {
 } from './cells';
 import type { ScoredCandidate } from './scoreCandidate';
 
-const MAX_BACKGROUND_FRACTION = 0.45;
+export const MAX_TABLE_PAINT_FRACTION = 0.25;
 // Fractions of the cells of a drawing.
+const MAX_BACKGROUND_FRACTION = 0.45;
 const MIN_CLEAN_FRACTION = 0.05;
 const MIN_MARK_FRACTION = 0.04;
 const MIN_BOUNDING_BOX_FRACTION = 0.5;
@@ -24,6 +25,7 @@ const MIN_BOUNDING_BOX_FRACTION = 0.5;
 const STRAY_MARK_FRACTION = 0.02;
 // Fractions of the cells that a crop removes.
 const MAX_MARGIN_BACKGROUND_FRACTION = 0.2;
+const MIN_COLORED_PAGE_FRACTION = 0.5;
 const DENSE_MARK_FRACTION = 0.4;
 
 /** A crop that keeps this much of the image gains little, so less evidence rejects it. */
@@ -53,6 +55,14 @@ function getRange(values: number[]): number {
 export function isMostlyBackground(cells: Cell[]): boolean {
   'worklet';
   return getMaterialFraction(cells, 'background') > MAX_BACKGROUND_FRACTION;
+}
+
+/** Returns whether `cells` are safe to cut off. A dark part of a painting also has paint. */
+export function isTable(cells: Cell[]): boolean {
+  'worklet';
+  return (
+    isMostlyBackground(cells) && getMaterialFraction(cells, 'paint') <= MAX_TABLE_PAINT_FRACTION
+  );
 }
 
 /** Rejects wood (background), a carpet (no clean cells) and a blank table (no marks). */
@@ -121,8 +131,9 @@ function isShapeOnPage({ corners, areaRatio, tone }: ScoredCandidate, content: C
   if (isPaintedArea && isTight && hasMargin) return true;
 
   const marks = getMarks(cutCells).filter((cell) => getInset(sides, cell) < -MARK_RADIUS);
+  // Dense marks on a colorful surface are the pattern of a tablecloth.
   const isOnColoredPage =
-    getMaterialFraction(cutCells, 'paint') > 0.5 &&
+    getMaterialFraction(cutCells, 'paint') >= MIN_COLORED_PAGE_FRACTION &&
     marks.length < DENSE_MARK_FRACTION * cutCells.length;
   return (
     (isPaintedArea || isOnColoredPage) &&
@@ -137,7 +148,7 @@ function hasArtworkBeyond(side: Segment, candidate: ScoredCandidate, content: Co
   const marks = getMarks(cutCells).filter((cell) => getOffset(side, cell) < -MARK_RADIUS);
   // A single edge can be a horizon or a hard shadow, whatever the color beyond it.
   if (candidate.borderCount === 3 && marks.length >= MIN_MARK_COUNT) return true;
-  if (cutCells.length === 0 || isMostlyBackground(cutCells)) return false;
+  if (cutCells.length === 0 || isTable(cutCells)) return false;
   if (candidate.borderCount > 0) return true;
 
   const isStrict = candidate.areaRatio >= TIGHT_AREA_RATIO || candidate.tone === 'dark';

@@ -54,7 +54,7 @@ function refineSide(
   return createSegment(getPoint(side, 0, inset), getPoint(side, 1, inset + slope));
 }
 
-/** Moves each side of `corners` to just inside the strongest edge within `searchRadius` pixels. */
+/** Moves each visible side to just inside the strongest edge within `searchRadius` pixels. */
 export function refineCorners(
   pixels: MatBuffer,
   corners: Quadrilateral,

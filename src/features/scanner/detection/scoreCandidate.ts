@@ -150,6 +150,7 @@ export function scoreCandidate(
   const sideLength = getMean(sides.map(({ start, end }) => Math.abs(end - start)));
   let score =
     bonus -
+    // The first border costs the most, so that a closed outline outranks its open extensions.
     BORDER_WEIGHT * Math.sqrt(borderCount) +
     (SIZE_WEIGHT * sideLength) / Math.max(size.width, size.height) +
     MEAN_SUPPORT_WEIGHT * support +

@@ -7,6 +7,7 @@ import {
   isDrawnBorder,
   isFilledByDrawing,
   isMostlyBackground,
+  isTable,
 } from './inspectContent';
 import type { ScoredCandidate } from './scoreCandidate';
 
@@ -28,6 +29,7 @@ const SIDE_TOLERANCE = 3;
 const MIN_ENCLOSURE_RATIO = 1.05;
 const MIN_PLACEMAT_RATIO = 1.5;
 
+/** An outline up to this fraction of the image is evidence against a scan. */
 const MAX_SMALL_OUTLINE_AREA_RATIO = 0.65;
 
 function isLightPaper({ isComplete, tone }: ScoredCandidate): boolean {
@@ -35,6 +37,7 @@ function isLightPaper({ isComplete, tone }: ScoredCandidate): boolean {
   return isComplete && tone === 'light';
 }
 
+/** A negative `minGap` lets the two outlines share sides. */
 function enclosesOutline(outer: ScoredCandidate, inner: ScoredCandidate, minGap: number): boolean {
   'worklet';
   if (outer.areaRatio < MIN_ENCLOSURE_RATIO * inner.areaRatio) return false;
@@ -70,6 +73,7 @@ function isPlacemat(outer: ScoredCandidate, inner: ScoredCandidate, content: Con
   );
 }
 
+/** Returns whether the edges of `outer` are strong enough to prefer it to `inner`. */
 function canReplaceOutline(outer: ScoredCandidate, inner: ScoredCandidate): boolean {
   'worklet';
   // A white margin is brighter than the table, and the paint inside it is darker than the margin.
@@ -91,7 +95,7 @@ function extendsArtwork(outer: ScoredCandidate, inner: ScoredCandidate, content:
   return (
     !isLightPaper(inner) &&
     enclosesOutline(outer, inner, -SIDE_TOLERANCE) &&
-    !isMostlyBackground(getCellsBetween(outer, inner, 0, content))
+    !isTable(getCellsBetween(outer, inner, 0, content))
   );
 }
 
