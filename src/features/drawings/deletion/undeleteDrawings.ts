@@ -1,19 +1,13 @@
 import { groupBy } from 'es-toolkit/array';
 
-import { findActiveArtist } from '@/features/artists';
-import {
-  type Access,
-  canEditArtist,
-  getRemainingDrawingCount,
-  PremiumRequiredError,
-  readAccess,
-} from '@/features/premium';
+import { getRemainingDrawingCount, PremiumRequiredError, readAccess } from '@/features/premium';
 import { findRecord, updateRecords } from '@/lib/database/records';
 import type { Drawing } from '@/lib/database/schema/records';
-import type { ReadContext, Transaction } from '@/lib/database/types';
+import type { Transaction } from '@/lib/database/types';
 import type { Services } from '@/lib/services/types';
 
 import { getDrawings, getNextPosition } from '../services/drawingQueries';
+import { getReceivingArtistId } from './getReceivingArtistId';
 import { endFreeUndeletion, isRecentlyDeleted } from './recentlyDeleted';
 
 /**
@@ -33,7 +27,7 @@ export function undeleteDrawings({ database }: Services, ids: string[]): Promise
     const receivingArtistIds: string[] = [];
     const drawingsByOwnerId = groupBy(deletedDrawings, (drawing) => drawing.artistId);
     for (const [ownerId, group] of Object.entries(drawingsByOwnerId)) {
-      const artistId = await findReceivingArtistId(transaction, access, ownerId);
+      const artistId = await getReceivingArtistId(transaction, ownerId);
       await returnToSketchbook(transaction, group, artistId);
       receivingArtistIds.push(...group.map(() => artistId));
     }
@@ -54,21 +48,4 @@ async function returnToSketchbook(
       ? fields
       : { ...fields, artistId, position: nextPosition + index },
   );
-}
-
-/** Returns `ownerId`, or an editable artist's id if that artist is deleted. */
-async function findReceivingArtistId(
-  context: ReadContext,
-  access: Access,
-  ownerId: string,
-): Promise<string> {
-  const owner = await findRecord(context, 'artists', ownerId);
-  if (owner && !owner.deleted) return ownerId;
-
-  const activeArtist = await findActiveArtist(context);
-  const artistId =
-    activeArtist && canEditArtist(access, activeArtist.id) ? activeArtist.id : access.firstArtistId;
-  if (artistId === null)
-    throw new Error(`no artist exists to receive the drawings of ownerId ${ownerId}`);
-  return artistId;
 }

@@ -3,7 +3,6 @@
 import { sortBy, uniq } from 'es-toolkit/array';
 import { attempt } from 'es-toolkit/util';
 
-import { findActiveArtist } from '@/features/artists';
 import { findRecord } from '@/lib/database/records';
 import type { Drawing } from '@/lib/database/schema/records';
 import { deleteUnusedFiles } from '@/lib/files/deleteUnusedFiles';
@@ -109,7 +108,7 @@ async function isUnsaved({ database, files }: Services, id: string): Promise<boo
   return !drawing && (await hasFile(files, photoUri)) && hasFile(files, entryUri);
 }
 
-async function reopenEntry({ database, files }: Services, id: string): Promise<QueueEntry> {
+async function reopenEntry({ files }: Services, id: string): Promise<QueueEntry> {
   const { photoUri, entryUri } = getQueueUris(files, id);
   const entryText = new TextDecoder().decode(await files.readBytes(entryUri));
   // A power failure can truncate the entry. The photo is then saved without its details.
@@ -118,15 +117,7 @@ async function reopenEntry({ database, files }: Services, id: string): Promise<Q
   // The interrupted save can have stored this original. The queued photo is its source.
   await files.deleteFile(files.getDocumentUri(getOriginalPath(id)));
 
-  // The sketchbook can have been merged into another one since the photo was enqueued.
-  const artist = await database.read(async (context) => {
-    const requestedArtist = await findRecord(context, 'artists', save.artistId);
-    return requestedArtist?.deleted === false ? requestedArtist : findActiveArtist(context);
-  });
-  return {
-    sequence,
-    save: { ...save, sourceUri: photoUri, artistId: artist?.id ?? save.artistId },
-  };
+  return { sequence, save: { ...save, sourceUri: photoUri } };
 }
 
 function deleteQueueFiles(files: FileStore, id: string): Promise<void> {

@@ -1,10 +1,12 @@
-import { addTestDrawings } from '@dev/testing/fixtures';
+import { setTestPremium } from '@dev/stand-ins/billing/nodeBilling';
+import { addTestArtist, addTestDrawings } from '@dev/testing/fixtures';
 import { collectStatesAfterFailures } from '@dev/testing/injectFailure';
 import { createSaveFixture } from '@dev/testing/photoFixtures';
 import { listPageIds, readDocumentBytes } from '@dev/testing/queries';
 import { readSampleColors, renderSheetPhoto, renderTablePhoto } from '@dev/testing/testPhotos';
 import sharp from 'sharp';
 
+import { mergeArtists } from '@/features/records';
 import { FULL_FRAME_CORNERS } from '@/features/scanner';
 import { StorageFullError } from '@/shared/errors';
 
@@ -143,4 +145,17 @@ test.each([
 
   expect(states.length).toBeGreaterThanOrEqual(10);
   expect(states).toEqual(states.map(() => ({ ids: [], uris: ['file:///cache/source.jpg'] })));
+});
+
+test('saves to the remaining sketchbook when sync has merged the requested one', async () => {
+  const { services, request } = await createSaveFixture();
+  await setTestPremium(services, true);
+  const target = await addTestArtist(services);
+  await services.database.write((transaction) =>
+    mergeArtists(transaction, request.artistId, target.id),
+  );
+
+  const { id } = await saveDrawing(services, request);
+
+  expect(await listPageIds(services, target.id)).toEqual([id]);
 });

@@ -5,6 +5,7 @@ import type { Services } from '@/lib/services/types';
 import type { Rotation, Size } from '@/shared/types/geometry';
 
 import type { DrawnDate } from '../dates/drawnDate';
+import { getReceivingArtistId } from '../deletion/getReceivingArtistId';
 import { insertDrawing } from '../services/drawingMutations';
 import { MAX_IMAGE_DIMENSION } from './pageFiles';
 import { renderFirstPage } from './renderFirstPage';
@@ -44,7 +45,9 @@ export function saveDrawing(
 ): Promise<Drawing> {
   return runImageTask(services, async (staging) => {
     // Fails before the image work. `insertDrawing` repeats the check in the transaction.
-    assertCanAddDrawing(await services.database.read(readAccess), artistId);
+    await services.database.read(async (context) =>
+      assertCanAddDrawing(await readAccess(context), await getReceivingArtistId(context, artistId)),
+    );
 
     const original = await staging.createJpeg(sourceUri, {
       sourceSize,
@@ -59,11 +62,11 @@ export function saveDrawing(
     );
 
     const originalFile = { stagedUri: original.uri, path: getOriginalPath(id) };
-    return commitWithFiles(services, [originalFile, ...stagedFiles], (transaction) =>
+    return commitWithFiles(services, [originalFile, ...stagedFiles], async (transaction) =>
       insertDrawing(transaction, {
         ...pageFields,
         id,
-        artistId,
+        artistId: await getReceivingArtistId(transaction, artistId),
         drawnDate,
         focalLength,
         sourceChecksum,
