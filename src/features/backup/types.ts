@@ -34,12 +34,12 @@ export interface VerifiedBackup {
   purgedIds: Set<string>;
 }
 
-/** A drawing counts at most once, and only if it has a picture. */
+/** A drawing counts only if it has a picture. */
 export interface RestoredBackupSummary {
   addedCount: number;
   /** The drawings that this device had, but with a missing or truncated file. */
   repairedCount: number;
-  /** The drawings that were added to Recently deleted. */
+  /** The drawings that were added to Recently deleted, or were deleted since the backup. */
   deletedCount: number;
   undeletedArtistNames: string[];
   /** The artists who are read-only now and were not before. */

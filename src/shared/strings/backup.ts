@@ -69,7 +69,8 @@ export const backupStrings = {
   nothingAdded: 'No drawings were added.',
   formatAdded: (count: number) => `${formatCount(count, 'drawing')} added.`,
   formatRepaired: (count: number) => `${formatCount(count, 'drawing')} repaired.`,
-  formatDeleted: (count: number) => `${formatCount(count, 'drawing')} back in Recently deleted.`,
+  formatDeleted: (count: number) =>
+    `You’ll find ${formatCount(count, 'drawing')} in Recently deleted.`,
   formatReturned: (name: string) => `${name}’s sketchbook is back.`,
   formatReadOnly: (name: string) =>
     `Without Premium, ${name}’s sketchbook is read-only. If two sketchbooks belong to one child, you can merge them for free in Edit artist.`,

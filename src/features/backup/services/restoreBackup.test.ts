@@ -189,6 +189,16 @@ describe('content that only the backup has', () => {
     expect(await readDocumentText(target, drawing.originalPath)).toBe('photo');
   });
 
+  test('a drawing that stays in Recently deleted is reported', async () => {
+    const { source, drawing } = await createBackupSource();
+    await transferBackup(source, source);
+    await deleteDrawings(source, [drawing.id]);
+
+    await runRestoreBackupFlow(source);
+
+    expect(getToastMessage()).toBe('Backup restored. You’ll find 1 drawing in Recently deleted.');
+  });
+
   test('a deleted artist returns with their drawings', async () => {
     const { source, drawing } = await createBackupSource();
     await transferBackup(source, source);

@@ -48,7 +48,8 @@ export async function restoreBackup(
 
     if (isNew) insertedIds.push(drawingId);
     const hasPicture = await importPage(services, backup, entry);
-    if (!wasPresent && hasPicture) {
+    const isDeletedSinceBackup = merged.fields.deleted && !entry.record.fields.deleted;
+    if (hasPicture && (!wasPresent || isDeletedSinceBackup)) {
       if (merged.fields.deleted) deletedCount++;
       else addedCount++;
     }
