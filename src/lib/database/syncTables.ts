@@ -35,3 +35,9 @@ export async function purgeStoredPayloads(
     .set({ payload: sql`json_remove(${serverRecords.payload}, ${sql.join(jsonPaths, sql`, `)})` })
     .where(and(inArray(serverRecords.key, keys), sql`json_valid(${serverRecords.payload})`));
 }
+
+/** Discards the stored copies of the artists' iCloud records. A push fetches them as conflicts. */
+export async function deleteStoredArtists({ db }: Transaction, artistIds: string[]): Promise<void> {
+  const keys = artistIds.map((id) => getRecordKey('artists', id));
+  await db.delete(serverRecords).where(inArray(serverRecords.key, keys));
+}

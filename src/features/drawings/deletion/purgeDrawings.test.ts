@@ -9,9 +9,11 @@ import { advanceDays, createTestDevice, syncDevices } from '@dev/testing/syncFix
 import { addTestVoiceNote } from '@dev/testing/voiceNoteFixtures';
 import { millisecondsInDay } from 'date-fns/constants';
 
+import { deleteArtist } from '@/features/artists/services/artistMutations';
 import { enableSync } from '@/features/sync';
 import { createDatabase } from '@/lib/database/createDatabase';
 import { drawings } from '@/lib/database/schema/records';
+import { serverRecords } from '@/lib/database/schema/sync';
 
 import { editDrawings } from '../services/drawingMutations';
 import { deleteDrawings } from './deleteDrawings';
@@ -117,6 +119,20 @@ describe('purgeExpiredContent', () => {
     await advanceDays(services, 30);
 
     expect(services.files.listAllFiles()).toEqual([]);
+  });
+
+  test('erases a deleted artist’s name from server_records while sync is paused', async () => {
+    const services = createTestDevice();
+    await setTestPremium(services, true);
+    const mia = await addTestArtist(services, 'Mia');
+    await addTestArtist(services, 'Leo');
+    await syncAndEndPremium(services);
+    await deleteArtist(services, mia.id);
+
+    await advanceDays(services, 30);
+
+    const rows = await services.database.read(({ db }) => db.select().from(serverRecords));
+    expect(JSON.stringify(rows)).not.toContain('Mia');
   });
 
   test('keeps the files after one jump of the date, however often it runs', async () => {

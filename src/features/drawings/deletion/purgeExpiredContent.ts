@@ -9,6 +9,7 @@ import {
 import { advanceRetention, isExpired } from '@/lib/database/retention';
 import { storyVersions } from '@/lib/database/schema/local';
 import { ERASED_PROFILE } from '@/lib/database/syncedFields';
+import { deleteStoredArtists } from '@/lib/database/syncTables';
 import type { Transaction } from '@/lib/database/types';
 import type { FileStore } from '@/lib/services/fileStore';
 import type { Services } from '@/lib/services/types';
@@ -53,6 +54,10 @@ async function purgeExpiredArtists(transaction: Transaction, files: FileStore): 
     formerProfile: null,
   }));
   await updateRecords(transaction, 'artists', namedArtists, () => ERASED_PROFILE);
+  await deleteStoredArtists(
+    transaction,
+    expiredArtists.map(({ id }) => id),
+  );
   return expiredArtists.length;
 }
 

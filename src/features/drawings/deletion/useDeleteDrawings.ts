@@ -26,7 +26,7 @@ export function useDeleteDrawings(
     });
 }
 
-async function deleteWithConfirmation(
+export async function deleteWithConfirmation(
   services: Services,
   ids: string[],
   onUndone?: (ids: string[]) => void,
