@@ -10,9 +10,15 @@ import { isEqual } from 'es-toolkit/predicate';
 
 import { completeSave, createExactDate, enqueueSave, rotateDrawing } from '@/features/drawings';
 import { importPhotos } from '@/features/photo-import';
+import { checkStorage } from '@/features/recovery/services/checkStorage';
 import { dismissToast, toastStore } from '@/shared/feedback/toast';
 
 import { runStartupTasks } from './runStartupTasks';
+
+async function launchApp(services) {
+  await runStartupTasks(services);
+  await checkStorage(services);
+}
 
 /** Creates a sketchbook, and an enqueued shot that is 40 px wide. */
 async function createShotFixture() {
@@ -46,7 +52,7 @@ async function collectStatesAfterLaunch(createFixture, operation) {
       operation(services, fixture),
     );
     if (!isTerminated) return states;
-    await runStartupTasks(fixture.services);
+    await launchApp(fixture.services);
     states.push(await readStorageState(fixture));
   }
 }
@@ -116,7 +122,7 @@ test('deletes only the avatar that no artist uses', async () => {
   await files.writeBytes(files.getDocumentUri('avatars/used.jpg'), Uint8Array.of(1));
   await files.writeBytes(files.getDocumentUri('avatars/unused.jpg'), Uint8Array.of(1));
 
-  await runStartupTasks(services);
+  await launchApp(services);
 
   expect(files.listAllFiles()).toEqual(['file:///documents/avatars/used.jpg']);
 });
@@ -126,11 +132,24 @@ describe('a shot in the queue', () => {
     const { services } = await createShotFixture();
     dismissToast();
 
-    await runStartupTasks(services);
+    await launchApp(services);
 
     expect(toastStore.getState().toast.message).toBe(
       'Added 1 drawing that hadn’t finished saving.',
     );
+  });
+
+  test('keeps its half-saved original from being recovered as an orphan', async () => {
+    const { services, artistId } = await createShotFixture();
+    const { files } = services;
+    await files.copyFile(
+      files.getDocumentUri('pending/shot.photo'),
+      files.getDocumentUri('originals/shot.jpg'),
+    );
+
+    await checkStorage(services);
+
+    expect(await listPageIds(services, artistId)).toEqual([]);
   });
 
   test('is saved although its entry is truncated', async () => {
@@ -140,7 +159,7 @@ describe('a shot in the queue', () => {
       Buffer.from('{"seq'),
     );
 
-    await runStartupTasks(services);
+    await launchApp(services);
 
     expect(await listPageIds(services, artistId)).toEqual(['shot']);
   });
@@ -151,7 +170,7 @@ describe('a shot in the queue', () => {
     const leo = await addTestArtist(services, 'Leo');
     await setRecordFields(services, 'artists', artistId, { deleted: true });
 
-    await runStartupTasks(services);
+    await launchApp(services);
 
     expect(await listPageIds(services, leo.id)).toEqual(['shot']);
   });
@@ -163,10 +182,10 @@ describe('a shot in the queue', () => {
     const { services, artistId } = await createShotFixture();
     await addTestDrawings(services, artistId, 30);
     services.system.confirmationResult = isDiscarded;
-    await runStartupTasks(services);
+    await launchApp(services);
     await setTestPremium(services, true);
 
-    await runStartupTasks(services);
+    await launchApp(services);
 
     expect(await listPageIds(services, artistId)).toHaveLength(expectedCount);
   });
@@ -179,7 +198,7 @@ describe('a shot in the queue', () => {
       );
     }
 
-    await runStartupTasks(services);
+    await launchApp(services);
 
     expect(services.system.alerts[0].message).toContain('closed several times');
   });

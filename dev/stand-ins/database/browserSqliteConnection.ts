@@ -29,5 +29,6 @@ export async function openBrowserSqliteConnection(): Promise<SqliteConnection> {
       await database.closeAsync();
       await deleteDatabaseAsync(DATABASE_NAME);
     },
+    deleteArchives: () => Promise.resolve(),
   };
 }

@@ -83,6 +83,9 @@ export async function openNodeSqliteConnection(
       files.database = null;
       database.close();
     },
+    async deleteArchives() {
+      files.archives = [];
+    },
     close() {
       files.database = database.export();
       database.close();

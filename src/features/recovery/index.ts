@@ -1,3 +1,3 @@
 export { RecoveryGate } from './components/RecoveryGate';
 export { useSnapshots } from './hooks/useSnapshots';
-export { deleteOrphanImages, recoverOrphanOriginals } from './services/orphanFiles';
+export { useStorageCheck } from './hooks/useStorageCheck';

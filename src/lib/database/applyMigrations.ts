@@ -1,5 +1,6 @@
 import generated from './migrations/migrations';
 import { runTransaction } from './runTransaction';
+import { assertIntegrity } from './sqliteErrors';
 import type { SqliteConnection } from './types';
 
 const MIGRATION_SCRIPTS: string[] = Object.values(generated.migrations);
@@ -14,6 +15,10 @@ export async function applyMigrations(connection: SqliteConnection): Promise<voi
     );
   }
 
+  const isUpgrade = appliedCount > 0 && appliedCount < MIGRATION_SCRIPTS.length;
+  // An upgrade rewrites the whole file, which must not happen to a corrupt one.
+  if (isUpgrade) await assertIntegrity(connection);
+
   for (let index = appliedCount; index < MIGRATION_SCRIPTS.length; index++) {
     await runTransaction(connection, async () => {
       await connection.executeScript(MIGRATION_SCRIPTS[index]);
@@ -21,7 +26,6 @@ export async function applyMigrations(connection: SqliteConnection): Promise<voi
     });
   }
 
-  const isUpgrade = appliedCount > 0 && appliedCount < MIGRATION_SCRIPTS.length;
   if (isUpgrade) {
     // Free pages can hold text that was deleted without `secure_delete`. A full disk fails this
     // step, which must not keep the database from opening.

@@ -37,6 +37,16 @@ describe('opening', () => {
     expect(await readArtistId(openDatabase(connection))).toBe('stored');
   });
 
+  test('does not read every page of an already migrated database', async () => {
+    const connection = await openNodeSqliteConnection();
+    await readArtistId(openDatabase(connection));
+    const executeStatement = jest.spyOn(connection, 'executeStatement');
+
+    await readArtistId(openDatabase(connection));
+
+    expect(executeStatement).not.toHaveBeenCalledWith(expect.stringContaining('quick_check'), []);
+  });
+
   test('tries again on the next use after a failure', async () => {
     const openConnection = jest
       .fn(openNodeSqliteConnection)

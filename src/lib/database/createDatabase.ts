@@ -98,7 +98,6 @@ async function prepareDatabase(
   try {
     const connection = await getConnection();
     await connection.executeScript(CONNECTION_PRAGMAS);
-    await assertIntegrity(connection);
     await applyMigrations(connection);
     return createQueryBuilder(connection);
   } catch (error) {
@@ -130,6 +129,7 @@ async function saveSnapshot(connection: SqliteConnection): Promise<void> {
 async function eraseDeletedContent(connection: SqliteConnection): Promise<void> {
   await assertIntegrity(connection);
   await connection.executeScript('PRAGMA wal_checkpoint(TRUNCATE)');
+  await connection.deleteArchives();
   // Deleting first erases the content even if the disk has no room for a new snapshot.
   await connection.deleteSnapshot();
   await connection.writeSnapshot().catch((error) => console.warn('writeSnapshot failed', error));

@@ -17,6 +17,7 @@ export interface SqliteConnection {
   deleteSnapshot(): Promise<void>;
   /** Closes the connection and moves the database aside, so that the next one opens empty. */
   archiveDatabase(): Promise<void>;
+  deleteArchives(): Promise<void>;
 }
 
 /** `sync` marks a commit that stores iCloud's state, and so needs no further sync. */
@@ -49,9 +50,9 @@ export interface Database {
   ): Promise<Result>;
   /** Returns the function that unsubscribes `listener`. */
   subscribeToChanges(listener: CommitListener): () => void;
-  /** Replaces the snapshot with a copy of the database, unless the database is corrupt. */
+  /** Checks every page of the database, and replaces the snapshot with a copy if all are valid. */
   saveSnapshot(): Promise<void>;
-  /** Removes deleted content from the WAL and the snapshot. */
+  /** Removes deleted content from the WAL and the snapshot, and deletes archived databases. */
   eraseDeletedContent(): Promise<void>;
   /** Archives the database, and continues from the snapshot, or empty if none is intact. */
   replaceWithSnapshot(): Promise<void>;

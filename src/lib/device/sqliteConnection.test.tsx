@@ -143,3 +143,13 @@ test('archives the database and its WAL as they were before the close', async ()
   const [archive] = new Directory(Paths.document, 'archived-databases').list();
   expect(readFiles(archive)).toEqual(['cornersun.db', 'cornersun.db-wal']);
 });
+
+test('deleteArchives deletes what archiveDatabase has copied', async () => {
+  createFiles(['cornersun.db']);
+  const connection = await openSqliteConnection();
+  await connection.archiveDatabase();
+
+  await connection.deleteArchives();
+
+  expect(new Directory(Paths.document, 'archived-databases').exists).toBe(false);
+});

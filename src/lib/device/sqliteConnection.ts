@@ -5,6 +5,7 @@ import type { SqliteConnection } from '@/lib/database/types';
 
 export const DATABASE_NAME = 'cornersun.db';
 export const SNAPSHOT_NAME = 'snapshot.db';
+const ARCHIVE_DIRECTORY_NAME = 'archived-databases';
 
 /** SQLite's journals, which belong to the database file of the same name. */
 const FILE_SUFFIXES = ['', '-wal', '-shm', '-journal'];
@@ -36,12 +37,16 @@ export function createSqliteConnection(database: SQLiteDatabase): SqliteConnecti
       ),
     deleteSnapshot: async () => deleteDatabaseFiles(SNAPSHOT_NAME),
     async archiveDatabase() {
-      const archive = new Directory(Paths.document, 'archived-databases', String(Date.now()));
+      const archive = new Directory(Paths.document, ARCHIVE_DIRECTORY_NAME, String(Date.now()));
       archive.create({ intermediates: true });
       // The copy comes first, because closing writes the WAL into the database file.
       for (const file of listDatabaseFiles(DATABASE_NAME)) await file.copy(archive);
       await database.closeAsync();
       deleteDatabaseFiles(DATABASE_NAME);
+    },
+    async deleteArchives() {
+      const directory = new Directory(Paths.document, ARCHIVE_DIRECTORY_NAME);
+      if (directory.exists) directory.delete();
     },
   };
 }

@@ -29,6 +29,9 @@ export const recoveryStrings = {
     `${formatCount(drawingCount, 'drawing')} from ${drawingCount === 1 ? 'its photo' : 'their photos'}`,
   fromPhotosDetail:
     'Without titles or stories. If you have a copy in iCloud or a backup, you can get those back in Settings.',
+  formatRecordings: (recordingCount: number) =>
+    `${formatCount(recordingCount, 'voice note')} found again`,
+  recordingsDetail: 'Each is on its page, or in that page’s Earlier versions.',
   formatUnreadable: (photoCount: number) =>
     `${formatCount(photoCount, 'photo')} couldn’t be opened`,
   unreadableDetail: 'iCloud or a backup may have a good copy.',

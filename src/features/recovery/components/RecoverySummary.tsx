@@ -1,6 +1,7 @@
 import BookCheck from 'lucide-react-native/icons/book-check';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import Images from 'lucide-react-native/icons/images';
+import Mic from 'lucide-react-native/icons/mic';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -14,7 +15,7 @@ interface RecoverySummaryProps {
 }
 
 export function RecoverySummary({ result }: RecoverySummaryProps): ReactElement {
-  const { snapshotCount, recoveredCount, unreadableCount } = result;
+  const { snapshotCount, recoveredCount, recordingCount, unreadableCount } = result;
 
   return (
     <View>
@@ -31,6 +32,14 @@ export function RecoverySummary({ result }: RecoverySummaryProps): ReactElement 
           icon={Images}
           title={recoveryStrings.formatFromPhotos(recoveredCount)}
           subtitle={recoveryStrings.fromPhotosDetail}
+          hasSeparator={false}
+        />
+      )}
+      {recordingCount > 0 && (
+        <ListItem
+          icon={Mic}
+          title={recoveryStrings.formatRecordings(recordingCount)}
+          subtitle={recoveryStrings.recordingsDetail}
           hasSeparator={false}
         />
       )}

@@ -1,19 +1,23 @@
 // An orphan is a file that no row refers to. Pages and avatars are derived from other images, so
-// their orphans are deleted. An original cannot be replaced, so its orphan becomes a drawing.
+// their orphans are deleted. Originals and recordings cannot be replaced, so they get new rows.
 import { compact, difference, sortBy } from 'es-toolkit/array';
 
 import { createArtist, findActiveArtist } from '@/features/artists';
 import {
   createDrawingFields,
+  getQueuedPhotoUri,
   renderFirstPage,
   runBetweenImageTasks,
   runImageTask,
 } from '@/features/drawings';
-import { insertRecord } from '@/lib/database/records';
-import { artists, drawings } from '@/lib/database/schema/records';
+import { findRecord, insertRecord, updateRecord } from '@/lib/database/records';
+import { artists, drawings, voiceNotes } from '@/lib/database/schema/records';
+import { getFieldTimestamp } from '@/lib/database/syncedFields';
+import { parseVoiceNoteId } from '@/lib/database/voiceNoteIds';
 import { commitWithFiles } from '@/lib/files/commitWithFiles';
 import { deleteUnusedFiles } from '@/lib/files/deleteUnusedFiles';
 import { getFileStem, listDocumentPaths } from '@/lib/files/documentFiles';
+import { hasFile } from '@/lib/files/hasFile';
 import { UnreadableImageError } from '@/lib/services/imageNormalizer';
 import type { Services } from '@/lib/services/types';
 import type { TaskControl } from '@/shared/feedback/progress';
@@ -24,6 +28,7 @@ const PATH_COLUMNS = {
   originals: drawings.originalPath,
   pages: drawings.imagePath,
   thumbnails: drawings.thumbPath,
+  'voice-notes': voiceNotes.path,
 };
 
 export interface RecoveredOriginals {
@@ -55,6 +60,8 @@ export async function recoverOrphanOriginals(
   const result = { recoveredCount: 0, unreadableCount: 0 };
   const originals: Original[] = [];
   for (const path of await listOrphans(services, 'originals')) {
+    // The save queue finishes an interrupted save itself, with its artist and its date.
+    if (await hasFile(files, getQueuedPhotoUri(files, getFileStem(path)))) continue;
     const savedAt = Math.floor(await files.getModificationTime(files.getDocumentUri(path)));
     originals.push({ path, savedAt });
   }
@@ -72,6 +79,15 @@ export async function recoverOrphanOriginals(
     }
   }
   return result;
+}
+
+/** Attaches each orphan recording to its drawing, and returns their count. */
+export async function recoverOrphanRecordings(services: Services): Promise<number> {
+  let recordingCount = 0;
+  for (const path of await listOrphans(services, 'voice-notes')) {
+    if (await recoverRecording(services, path)) recordingCount++;
+  }
+  return recordingCount;
 }
 
 function listOrphans(
@@ -129,5 +145,27 @@ function recoverOriginal(
       // With its former id and timestamps of 0, it loses every field to iCloud's or a backup's record.
       await insertRecord({ ...transaction, now: 0 }, 'drawings', fields);
     });
+  });
+}
+
+/** Resolves to false if `path` names no drawing, or if sync has delivered its row meanwhile. */
+async function recoverRecording({ database, files }: Services, path: string): Promise<boolean> {
+  const id = getFileStem(path);
+  const idFields = parseVoiceNoteId(id);
+  if (!idFields) return false;
+  const createdAt = Math.floor(await files.getModificationTime(files.getDocumentUri(path)));
+
+  return database.write(async (transaction) => {
+    const drawing = await findRecord(transaction, 'drawings', idFields.drawingId);
+    if (!drawing || (await findRecord(transaction, 'voiceNotes', id))) return false;
+
+    // Both writes get the earliest possible timestamps, so that iCloud and backups override them.
+    const fields = { ...idFields, id, path, createdAt, deleted: false };
+    await insertRecord({ ...transaction, now: 0 }, 'voiceNotes', fields);
+    if (drawing.voiceNoteId === null) {
+      const now = getFieldTimestamp(drawing, 'voiceNoteId');
+      await updateRecord({ ...transaction, now }, 'drawings', drawing, { voiceNoteId: id });
+    }
+    return true;
   });
 }

@@ -1,3 +1,4 @@
+import { setTestPremium } from '@dev/stand-ins/billing/nodeBilling';
 import {
   createDatabaseFiles,
   openNodeSqliteConnection,
@@ -5,13 +6,17 @@ import {
 import { createTestServices } from '@dev/testing/createTestServices';
 import { addTestArtist, addTestDrawing } from '@dev/testing/fixtures';
 import { listArtistNames, listPageIds, readDrawing } from '@dev/testing/queries';
+import { listAllVoiceNotes, listVersionTexts } from '@dev/testing/syncFixtures';
 import { renderBlankImage } from '@dev/testing/testPhotos';
 
-import { editDrawings } from '@/features/drawings';
+import { deleteDrawings, editDrawings, purgeDrawings } from '@/features/drawings';
+import { saveVoiceNote } from '@/features/voice-notes/services/voiceNoteMutations';
 import { createDatabase } from '@/lib/database/createDatabase';
+import { DatabaseCorruptError } from '@/lib/database/sqliteErrors';
 import { hasDocumentFile } from '@/lib/files/documentFiles';
 import { DatabaseOpenError, StorageFullError } from '@/shared/errors';
 
+import { checkStorage } from './checkStorage';
 import { deleteOrphanImages } from './orphanFiles';
 import { findDatabaseFault, recoverDatabase } from './recoverDatabase';
 
@@ -50,7 +55,6 @@ async function createDevice() {
 
 describe.each([
   ['an overwritten header', overwriteHeader, 'corrupt'],
-  ['an overwritten page', overwritePage, 'corrupt'],
   ['a truncated file', truncateFile, 'corrupt'],
   ['a missing file', deleteFile, 'missing'],
 ])('%s', (_name, changeDatabaseFile, kind) => {
@@ -69,6 +73,15 @@ describe.each([
 
     expect(await listPageIds(services, artist.id)).toEqual([older.id, newer.id]);
   });
+});
+
+test('an overwritten page that the launch does not read is found by checkStorage', async () => {
+  const { services, restartWithFault } = await createDevice();
+  restartWithFault(overwritePage);
+
+  await expect(checkStorage(services)).rejects.toThrow(DatabaseCorruptError);
+
+  expect(await findDatabaseFault(services)).toMatchObject({ kind: 'corrupt' });
 });
 
 test('a new installation has no fault', async () => {
@@ -110,10 +123,22 @@ describe('a recovery', () => {
     const { services, databaseFiles, restartWithFault } = await createDevice();
     restartWithFault(overwritePage);
     const corruptBytes = Buffer.from(databaseFiles.database);
+    await Promise.allSettled([checkStorage(services)]);
 
     await recoverDatabase(services);
 
     expect(databaseFiles.archives.map((bytes) => corruptBytes.equals(bytes))).toEqual([true]);
+  });
+
+  test('leaves no archive once a drawing has been deleted for good', async () => {
+    const { services, databaseFiles, older, restartWithFault } = await createDevice();
+    restartWithFault(overwriteHeader);
+    await recoverDatabase(services);
+
+    await deleteDrawings(services, [older.id]);
+    await purgeDrawings(services, [older.id]);
+
+    expect(databaseFiles.archives).toHaveLength(0);
   });
 
   test('takes the text from the snapshot', async () => {
@@ -201,5 +226,39 @@ describe('a recovery', () => {
 
     expect(await recoverDatabase(services)).toMatchObject({ snapshotCount: 1, recoveredCount: 1 });
     expect(databaseFiles.archives).toHaveLength(1);
+  });
+});
+
+describe('a recording that the snapshot lacks', () => {
+  async function saveRecording(services, drawingId, audio) {
+    const uri = services.files.getCacheUri('recording.m4a');
+    await services.files.writeBytes(uri, Buffer.from(audio));
+    await setTestPremium(services, true);
+    await saveVoiceNote(services, drawingId, { uri, durationMs: 24_000 });
+  }
+
+  test('returns to its page with its duration', async () => {
+    const { services, newer, restartWithFault } = await createDevice();
+    await saveRecording(services, newer.id, 'audio');
+    restartWithFault(overwriteHeader);
+
+    await recoverDatabase(services);
+
+    const { voiceNoteId } = await readDrawing(services, newer.id);
+    expect(await listAllVoiceNotes(services)).toMatchObject([
+      { id: voiceNoteId, durationMs: 24_000 },
+    ]);
+  });
+
+  test('becomes an earlier version if the page has another one', async () => {
+    const { services, older, restartWithFault } = await createDevice();
+    await saveRecording(services, older.id, 'first');
+    await services.database.saveSnapshot();
+    await saveRecording(services, older.id, 'second');
+    restartWithFault(overwriteHeader);
+
+    await recoverDatabase(services);
+
+    expect(await listVersionTexts(services, older.id)).toEqual(['second']);
   });
 });

@@ -8,7 +8,11 @@ import { listDocumentPaths } from '@/lib/files/documentFiles';
 import type { Services } from '@/lib/services/types';
 import type { TaskControl } from '@/shared/feedback/progress';
 
-import { type RecoveredOriginals, recoverOrphanOriginals } from './orphanFiles';
+import {
+  type RecoveredOriginals,
+  recoverOrphanOriginals,
+  recoverOrphanRecordings,
+} from './orphanFiles';
 
 export interface DatabaseFault {
   kind: 'corrupt' | 'missing';
@@ -18,6 +22,7 @@ export interface DatabaseFault {
 
 export interface RecoveryResult extends RecoveredOriginals {
   snapshotCount: number;
+  recordingCount: number;
 }
 
 /** Returns null for an intact database and for a new installation. */
@@ -70,6 +75,7 @@ export async function recoverDatabase(
     snapshotCount: rows.length - earlierRecoveredCount,
     recoveredCount: recoveredCount + earlierRecoveredCount,
     unreadableCount,
+    recordingCount: await recoverOrphanRecordings(services),
   };
 }
 

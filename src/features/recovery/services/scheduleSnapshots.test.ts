@@ -5,13 +5,11 @@ import { setActiveArtist } from '@/features/artists';
 
 import { scheduleSnapshots } from './scheduleSnapshots';
 
-/** Starts the scheduler, and lets it save the snapshot of the launch. */
 async function startScheduler() {
   const services = createTestServices();
   const artist = await addTestArtist(services);
   jest.useFakeTimers();
   const scheduler = scheduleSnapshots(services.database);
-  jest.runAllTimers();
   return {
     services,
     artist,

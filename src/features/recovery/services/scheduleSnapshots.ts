@@ -11,13 +11,9 @@ interface SnapshotScheduler {
   stopScheduler(): void;
 }
 
-/** Saves a snapshot shortly after this call and after each commit to a record or the sync switch. */
+/** Saves a snapshot shortly after each commit to a record or the sync switch. */
 export function scheduleSnapshots(database: Database): SnapshotScheduler {
   let timer: ReturnType<typeof setTimeout> | undefined;
-
-  function scheduleSnapshot(): void {
-    timer ??= setTimeout(flushSnapshot, SNAPSHOT_DELAY_MS);
-  }
 
   function flushSnapshot(): void {
     if (timer === undefined) return;
@@ -26,14 +22,13 @@ export function scheduleSnapshots(database: Database): SnapshotScheduler {
     database.saveSnapshot().catch((error) => console.warn('saveSnapshot failed', error));
   }
 
-  scheduleSnapshot();
   const unsubscribe = database.subscribeToChanges((changes) => {
     const changesRecord = changes.some(({ table }) => table in RECORD_TABLES);
     const changesSwitch = isAffectedByChanges(
       [{ table: 'settings', fields: ['syncEnabled'] }],
       changes,
     );
-    if (changesRecord || changesSwitch) scheduleSnapshot();
+    if (changesRecord || changesSwitch) timer ??= setTimeout(flushSnapshot, SNAPSHOT_DELAY_MS);
   });
 
   return {
