@@ -7,6 +7,7 @@ import type { Drawing } from '@/lib/database/schema/records';
 import { AppText } from '@/shared/components/AppText';
 import { Icon } from '@/shared/components/Icon';
 import { ListItem } from '@/shared/components/ListItem';
+import { ListSection } from '@/shared/components/ListSection';
 import { Menu } from '@/shared/components/Menu';
 import { SegmentedControl } from '@/shared/components/SegmentedControl';
 import { useHasLargeText } from '@/shared/hooks/useHasLargeText';
@@ -17,7 +18,6 @@ import { spacing } from '@/shared/theme/tokens';
 import { getAlbumTitle } from '../layout/cover';
 import type { AlbumSelection } from '../services/albumQueries';
 import type { Album, AlbumOptions, AlbumOrder } from '../types';
-import { Field } from './Field';
 
 const ORDERS: AlbumOrder[] = ['oldestFirst', 'newestFirst', 'sketchbook'];
 const THUMBNAIL_COUNT = 3;
@@ -66,27 +66,30 @@ export function AlbumForm({
           />
         )}
       />
-      <Field label={albumStrings.shape}>
+      <ListSection title={albumStrings.shape}>
         <SegmentedControl
           labels={albumStrings.shapes}
           value={album.shape}
           onChange={(shape) => onChange({ shape })}
+          style={styles.control}
         />
         {album.shape !== 'square' && (
           <SegmentedControl
             labels={albumStrings.paperFormats}
             value={album.paperFormat}
             onChange={(paperFormat) => onChange({ paperFormat })}
+            style={styles.control}
           />
         )}
-      </Field>
-      <Field label={albumStrings.purpose}>
+      </ListSection>
+      <ListSection title={albumStrings.purpose}>
         <SegmentedControl
           labels={albumStrings.purposes}
           value={album.purpose}
           onChange={(purpose) => onChange({ purpose })}
+          style={styles.control}
         />
-      </Field>
+      </ListSection>
     </>
   );
 }
@@ -123,6 +126,7 @@ function ValueRow({ title, value, thumbnails = [], onPress }: ValueRowProps): Re
 }
 
 const styles = StyleSheet.create({
+  control: { marginTop: spacing.xs },
   thumbnails: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   value: { maxWidth: '45%' },
 });

@@ -6,7 +6,7 @@ import { DrawingImage, getDisplayTitle } from '@/features/drawings';
 import type { Drawing } from '@/lib/database/schema/records';
 import { Touchable } from '@/shared/components/Touchable';
 import { createThemedStyles } from '@/shared/theme/createThemedStyles';
-import { radii } from '@/shared/theme/tokens';
+import { radii, spacing } from '@/shared/theme/tokens';
 
 const ITEM_LENGTH = 76;
 const IMAGE_BOUNDS = { width: 62, height: 62 };
@@ -34,6 +34,7 @@ export function CoverDrawingList({
       data={[...first, ...others.reverse()]}
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
+      style={styles.list}
       renderItem={({ item }) => (
         <Touchable
           role="radio"
@@ -50,6 +51,7 @@ export function CoverDrawingList({
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  list: { marginTop: spacing.xs },
   item: { width: ITEM_LENGTH, height: ITEM_LENGTH, alignItems: 'center', justifyContent: 'center' },
   selected: { borderRadius: radii.sm, borderWidth: 2, borderColor: colors.textPrimary },
 }));

@@ -1,3 +1,4 @@
+import { createDefaultOptions } from '../utils/formats';
 import { layOutAlbum } from './layOutAlbum';
 
 const PORTRAIT = { imageWidth: 3000, imageHeight: 4000 };
@@ -19,13 +20,7 @@ function layOut(drawingFields, options = {}) {
   return layOutAlbum({
     artist: { name: 'Mia', birthday: '2020-06-10' },
     drawings,
-    order: 'oldestFirst',
-    coverId: null,
-    title: '',
-    dedication: '',
-    shape: 'square',
-    paperFormat: 'a4',
-    purpose: 'sending',
+    ...createDefaultOptions('GB'),
     ...options,
   });
 }

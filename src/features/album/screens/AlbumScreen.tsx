@@ -16,7 +16,7 @@ import { albumStrings } from '@/shared/strings/album';
 import { albumQueryKeys } from '../queryKeys';
 import { readAlbumSelection } from '../services/albumQueries';
 import type { AlbumOptions } from '../types';
-import { getDefaultPaperFormat } from '../utils/formats';
+import { createDefaultOptions } from '../utils/formats';
 import { AlbumOverview } from './AlbumOverview';
 import { CoverEditor } from './CoverEditor';
 
@@ -38,15 +38,7 @@ function AlbumBuilder({ artist, initialSource }: AlbumBuilderProps): ReactElemen
   const [{ regionCode }] = useLocales();
   const [step, setStep] = useState<'overview' | 'drawings' | 'cover'>('overview');
   const [source, setSource] = useState(initialSource);
-  const [options, setOptions] = useState<AlbumOptions>({
-    order: 'oldestFirst',
-    coverId: null,
-    title: '',
-    dedication: '',
-    shape: 'square',
-    paperFormat: getDefaultPaperFormat(regionCode),
-    purpose: 'sending',
-  });
+  const [options, setOptions] = useState(createDefaultOptions(regionCode));
   const selection = useDatabaseQuery({
     queryKey: albumQueryKeys.selection(artist.id, source),
     dependencies: [{ table: 'drawings' }],

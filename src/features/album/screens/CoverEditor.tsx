@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { MAX_TITLE_LENGTH } from '@/lib/database/syncedFields';
 import { LimitedTextInput } from '@/shared/components/LimitedTextInput';
+import { ListSection } from '@/shared/components/ListSection';
 import { NavigationHeader } from '@/shared/components/NavigationHeader';
 import { Screen } from '@/shared/components/Screen';
 import { ScrollContent } from '@/shared/components/ScrollContent';
@@ -14,7 +15,6 @@ import { radii, shadows, sizes, spacing, typefaces } from '@/shared/theme/tokens
 import { fitSize } from '@/shared/utils/fitSize';
 
 import { CoverDrawingList } from '../components/CoverDrawingList';
-import { Field } from '../components/Field';
 import { PagePreview } from '../components/PagePreview';
 import { getCoverDrawing, layOutCover } from '../layout/cover';
 import type { Album, AlbumOptions } from '../types';
@@ -49,14 +49,14 @@ export function CoverEditor({ album, onChange, onDone }: CoverEditorProps): Reac
             />
           </View>
         </View>
-        <Field label={albumStrings.coverDrawing}>
+        <ListSection title={albumStrings.coverDrawing}>
           <CoverDrawingList
             drawings={album.drawings}
             selectedDrawing={getCoverDrawing(album)}
             onSelect={(coverId) => onChange({ coverId })}
           />
-        </Field>
-        <Field label={albumStrings.coverTitle}>
+        </ListSection>
+        <ListSection title={albumStrings.coverTitle}>
           <LimitedTextInput
             aria-label={albumStrings.coverTitle}
             placeholder={albumStrings.formatDefaultTitle(album.artist.name)}
@@ -66,8 +66,8 @@ export function CoverEditor({ album, onChange, onDone }: CoverEditorProps): Reac
             onChangeText={(title) => onChange({ title })}
             style={[styles.input, typefaces.title]}
           />
-        </Field>
-        <Field label={albumStrings.dedication}>
+        </ListSection>
+        <ListSection title={albumStrings.dedication}>
           <LimitedTextInput
             aria-label={albumStrings.dedication}
             placeholder={albumStrings.dedicationPlaceholder}
@@ -77,7 +77,7 @@ export function CoverEditor({ album, onChange, onDone }: CoverEditorProps): Reac
             onChangeText={(dedication) => onChange({ dedication })}
             style={[styles.input, styles.dedication, typefaces.story]}
           />
-        </Field>
+        </ListSection>
       </ScrollContent>
     </Screen>
   );
@@ -92,6 +92,7 @@ const useStyles = createThemedStyles((colors) => ({
   },
   cover: { boxShadow: shadows.raised },
   input: {
+    marginTop: spacing.xs,
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,

@@ -8,6 +8,7 @@ import sharp from 'sharp';
 import { PremiumRequiredError } from '@/features/premium';
 import { StorageFullError } from '@/shared/errors';
 
+import { createDefaultOptions } from '../utils/formats';
 import { shareAlbum } from './shareAlbum';
 
 function renderImage(width, height, noise = undefined) {
@@ -38,13 +39,7 @@ async function createAlbum(drawingCount, image = renderImage(40, 30)) {
   const album = {
     artist,
     drawings,
-    order: 'oldestFirst',
-    coverId: null,
-    title: '',
-    dedication: '',
-    shape: 'square',
-    paperFormat: 'a4',
-    purpose: 'sending',
+    ...createDefaultOptions('GB'),
   };
 
   async function share(options = {}) {

@@ -1,4 +1,4 @@
-import { getDefaultPaperFormat } from './formats';
+import { createDefaultOptions } from './formats';
 
 test.each([
   ['US', 'letter'],
@@ -6,5 +6,5 @@ test.each([
   ['GB', 'a4'],
   [null, 'a4'],
 ])('region %s defaults to %s paper', (regionCode, expected) => {
-  expect(getDefaultPaperFormat(regionCode)).toBe(expected);
+  expect(createDefaultOptions(regionCode).paperFormat).toBe(expected);
 });

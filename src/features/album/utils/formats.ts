@@ -1,7 +1,7 @@
 import type { Size } from '@/shared/types/geometry';
 import { rotateSize } from '@/shared/utils/imageSize';
 
-import type { AlbumPurpose, AlbumShape, PaperFormat } from '../types';
+import type { AlbumOptions, AlbumPurpose, AlbumShape, PaperFormat } from '../types';
 
 export const MAX_DRAWING_COUNT = 300;
 export const MAX_DEDICATION_LENGTH = 300;
@@ -70,7 +70,19 @@ const LETTER_REGION_CODES = [
   'VE',
 ];
 
-export function getDefaultPaperFormat(regionCode: string | null): PaperFormat {
+export function createDefaultOptions(regionCode: string | null): AlbumOptions {
+  return {
+    order: 'oldestFirst',
+    coverId: null,
+    title: '',
+    dedication: '',
+    shape: 'square',
+    paperFormat: getDefaultPaperFormat(regionCode),
+    purpose: 'sending',
+  };
+}
+
+function getDefaultPaperFormat(regionCode: string | null): PaperFormat {
   return regionCode !== null && LETTER_REGION_CODES.includes(regionCode) ? 'letter' : 'a4';
 }
 
