@@ -4,6 +4,7 @@ import { readDrawing } from '@dev/testing/queries';
 import { createTestDevice } from '@dev/testing/syncFixtures';
 
 import { editDrawings, getDrawings } from '@/features/drawings';
+import { StorageFullError } from '@/shared/errors';
 
 import { rotateDrawings, setDrawingFields, setLightMode, undoChanges } from './bulkActions';
 
@@ -63,6 +64,20 @@ describe('rotateDrawings', () => {
     ).rejects.toThrow(second.originalPath);
 
     expect((await readDrawing(services, first.id)).rotation).toBe(0);
+  });
+
+  test('rotates nothing if the second render fails', async () => {
+    const { services, ids, readDrawings } = await createTwoDrawings();
+    jest
+      .spyOn(services.files, 'getFreeByteCount')
+      .mockResolvedValueOnce(1e9)
+      .mockResolvedValueOnce(0);
+
+    await expect(rotateDrawings(services, ids, NOOP_TASK_CONTROL)).rejects.toThrow(
+      StorageFullError,
+    );
+
+    expect(await readDrawings()).toMatchObject([{ rotation: 0 }, { rotation: 0 }]);
   });
 
   test('is undone with a new render', async () => {

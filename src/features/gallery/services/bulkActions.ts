@@ -48,7 +48,10 @@ export function setLightMode(
   return editPages(services, ids, control, () => ({ lightMode }));
 }
 
-/** Renders one page at a time. If `signal` aborts, it returns the changes that are finished. */
+/**
+ * Renders one page at a time. If `signal` aborts, it returns the changes that are finished. A failure
+ * reverts them, because they would have no Undo and a retry would rotate them twice.
+ */
 async function editPages(
   services: Services,
   ids: string[],
@@ -56,20 +59,24 @@ async function editPages(
   getEdit: (drawing: Drawing) => Pick<Drawing, 'rotation'> | Pick<Drawing, 'lightMode'>,
 ): Promise<DrawingChange[]> {
   const drawings = await services.database.read((context) => getEditableDrawings(context, ids));
-  // After a failure midway, the user's retry would rotate the earlier drawings twice.
   for (const drawing of drawings) await assertHasOriginal(services, drawing);
 
   const pendingChanges = drawings
     .map((drawing) => describeChange(drawing, getEdit(drawing)))
     .filter(({ before, after }) => !isEqual(before, after));
   const changes: DrawingChange[] = [];
-  for (const { id, before, after } of pendingChanges) {
-    if (signal.aborted) break;
-    reportProgress(changes.length, pendingChanges.length);
-    await editPage(services, id, after);
-    changes.push({ id, before: { ...before, needsRender: true }, after });
+  try {
+    for (const { id, before, after } of pendingChanges) {
+      if (signal.aborted) break;
+      reportProgress(changes.length, pendingChanges.length);
+      await editPage(services, id, after);
+      changes.push({ id, before: { ...before, needsRender: true }, after });
+    }
+    return changes;
+  } catch (error) {
+    await undoChanges(services, changes);
+    throw error;
   }
-  return changes;
 }
 
 /** Reverts `changes` in one transaction, then renders the pages that this has outdated. */
