@@ -20,6 +20,9 @@ import { useColors } from '@/shared/theme/useColors';
 // are never presented from a controller that is closing.
 const SLIDE_UP = { animation: 'slide_from_bottom', gestureEnabled: false } as const;
 
+// iOS 26 starts the back swipe anywhere by default, which competes with a screen's own swipes.
+const EDGE_BACK_SWIPE = { fullScreenGestureEnabled: false };
+
 // The navigator mounts again after an error, while saves of this process can be running.
 const runStartupTasksOnce = once(runStartupTasks);
 
@@ -59,12 +62,12 @@ export function RootNavigator(): ReactElement | null {
               options={{ animation: 'fade', gestureEnabled: false }}
             />
             <Stack.Screen name="capture" options={SLIDE_UP} />
-            <Stack.Screen name="drawings/[id]/index" />
+            <Stack.Screen name="drawings/[id]/index" options={EDGE_BACK_SWIPE} />
             <Stack.Screen name="drawings/[id]/crop" options={SLIDE_UP} />
             <Stack.Screen name="artists/new" options={SLIDE_UP} />
             <Stack.Screen name="artists/[id]" options={SLIDE_UP} />
             <Stack.Screen name="year-in-review" />
-            <Stack.Screen name="album" />
+            <Stack.Screen name="album" options={EDGE_BACK_SWIPE} />
             <Stack.Screen name="recently-deleted" />
             <Stack.Screen name="settings" />
           </Stack.Protected>

@@ -41,8 +41,7 @@ export function PageDetail({ drawing, action, onDelete }: PageDetailProps): Reac
 
   return (
     <View style={styles.container}>
-      {/* The back swipe, which iOS 26 starts anywhere, would take over a pan of the drawing. */}
-      <Stack.Screen options={{ gestureEnabled: !isViewerOpen, fullScreenGestureEnabled: false }} />
+      <Stack.Screen options={{ gestureEnabled: !isViewerOpen }} />
       <Screen>
         <PageHeader drawing={drawing} pageNavigation={pageNavigation} />
         <PageDetailLayout
