@@ -1,8 +1,11 @@
 import path from 'node:path';
 
-import { typefaces } from '@/shared/theme/tokens';
+import { typefaces, typography } from '@/shared/theme/tokens';
 
 import appConfig from '../app.config';
+
+/** The ascent plus the descent, in em. */
+const LORA_LINE_HEIGHT = 1.28;
 
 const [, { fonts: fontPaths }] = appConfig.plugins.find(([name]) => name === 'expo-font');
 
@@ -19,4 +22,9 @@ test.each([
     .filter((name) => name.includes('Italic') === (fontStyle === 'italic'));
 
   expect(fileNames).toEqual([expectedFileName]);
+});
+
+// iOS cuts off the top of a first line that is lower than its font, such as the ring of Å.
+test.each(Object.entries(typography))('the %s line height fits Lora', (_, style) => {
+  expect(style.lineHeight / style.fontSize).toBeGreaterThanOrEqual(LORA_LINE_HEIGHT);
 });

@@ -93,8 +93,8 @@ export const sizes = {
 };
 
 export const typography = {
-  display: { fontSize: 28, lineHeight: 34, fontWeight: '700', letterSpacing: -0.6 },
-  title: { fontSize: 24, lineHeight: 30, fontWeight: '700', letterSpacing: -0.5 },
+  display: { fontSize: 28, lineHeight: 36, fontWeight: '700', letterSpacing: -0.6 },
+  title: { fontSize: 24, lineHeight: 31, fontWeight: '700', letterSpacing: -0.5 },
   heading: { fontSize: 20, lineHeight: 26, fontWeight: '700', letterSpacing: -0.4 },
   largeStory: { fontSize: 22, lineHeight: 32, fontWeight: '400', letterSpacing: 0 },
   story: { fontSize: 17, lineHeight: 26, fontWeight: '400', letterSpacing: 0 },
