@@ -7,7 +7,7 @@ import { useActiveArtist } from '@/features/artists';
 import { useStorageCleanup } from '@/features/drawings';
 import { ImportDateSheet, ImportedPages } from '@/features/photo-import';
 import { useEntitlementRefresh } from '@/features/premium';
-import { useSnapshots } from '@/features/recovery';
+import { useSnapshots, useStorageCheck } from '@/features/recovery';
 import { useAutomaticSync } from '@/features/sync';
 import { useWidgetUpdates } from '@/features/widget';
 import { useServices } from '@/lib/services/context';
@@ -33,6 +33,7 @@ export function RootNavigator(): ReactElement | null {
   const isLoaded = activeArtist !== undefined;
 
   useEffect(() => void runStartupTasksOnce(services), [services]);
+  useStorageCheck();
   useSnapshots();
   useEntitlementRefresh();
   useStorageCleanup();
