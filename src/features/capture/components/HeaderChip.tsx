@@ -61,6 +61,7 @@ const useStyles = createThemedStyles((colors) => ({
   },
   shrinkable: { flexShrink: 1 },
   chip: {
+    maxWidth: 172,
     minHeight: sizes.chipHeight,
     flexDirection: 'row',
     alignItems: 'center',
@@ -70,5 +71,5 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surfaceInset,
   },
   chipWithAvatar: { gap: 6, paddingLeft: spacing.xs },
-  label: { flexShrink: 1, maxWidth: 124 },
+  label: { flexShrink: 1 },
 }));

@@ -38,7 +38,7 @@ export function StatusHint({ status, action }: StatusHintProps): ReactElement {
     <View style={[styles.bar, action && styles.barWithAction]}>
       {status === 'saved' && <Icon icon={CircleCheck} size={20} color="highlight" />}
       {isDefectiveShot(status) && <Icon icon={TriangleAlert} size={20} color="highlight" />}
-      <View style={styles.text}>
+      <View style={[styles.text, action && styles.textWithAction]}>
         <AppText weight="semibold" isCentered={!action} maxFontSizeMultiplier={maxFontScales.bar}>
           {title}
         </AppText>
@@ -76,7 +76,8 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.background,
   },
   barWithAction: { width: '100%', paddingRight: ACTION_INSET },
-  text: { flexGrow: 1, flexShrink: 1 },
+  text: { flexShrink: 1 },
+  textWithAction: { flexGrow: 1 },
   action: {
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
