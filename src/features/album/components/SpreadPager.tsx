@@ -44,7 +44,7 @@ export function SpreadPager({ layout, size }: SpreadPagerProps): ReactElement {
           {getSpreadPages(layout, index).map((page, side) => (
             <PagePreview key={side} page={page} trimSize={layout.trimSize} width={pageSize.width} />
           ))}
-          {index > 0 && <View style={styles.gutter} />}
+          {index > 0 && <View style={[styles.gutter, { left: pageSize.width }]} />}
         </View>
       </View>
     );
@@ -111,7 +111,6 @@ const useStyles = createThemedStyles((colors) => ({
     position: 'absolute',
     top: 0,
     bottom: 0,
-    left: '50%',
     width: 1,
     backgroundColor: lightColors.imageOutline,
     boxShadow: `0 0 10px 4px ${lightColors.imageOutline}`,
