@@ -37,7 +37,7 @@ export interface VerifiedBackup {
 /** A drawing counts only if it has a picture. */
 export interface RestoredBackupSummary {
   addedCount: number;
-  /** The drawings that this device had, but with a missing or truncated file. */
+  /** The drawings that this device had, but without their text, or with a missing or truncated file. */
   repairedCount: number;
   /** The drawings that were added to Recently deleted, or were deleted since the backup. */
   deletedCount: number;

@@ -9,7 +9,7 @@ import {
   undeleteArtistsWithDrawings,
 } from '@/features/records';
 import { findRecord } from '@/lib/database/records';
-import { ERASED_PROFILE } from '@/lib/database/syncedFields';
+import { ERASED_PROFILE, getFieldTimestamp } from '@/lib/database/syncedFields';
 import type { Transaction } from '@/lib/database/types';
 import { addDocumentFile } from '@/lib/files/documentFiles';
 import { joinUri } from '@/lib/files/joinUri';
@@ -29,7 +29,8 @@ export interface ConfirmedBackup extends VerifiedBackup {
 interface ImportedEntry {
   merged: SyncRecord;
   isNew: boolean;
-  isFileCopied: boolean;
+  /** Whether the entry supplied its file, or the fields that a recovered drawing had lost. */
+  isRepaired: boolean;
   undeletedArtistName: string | null;
 }
 
@@ -46,13 +47,21 @@ export function importEntry(
       await revertPurge(transaction, record);
     }
 
+    const wasRecovered = await isRecoveredDrawing(transaction, record.id);
     const { merged, isNew } = await importRecord(transaction, record);
     const isFileRequired = file?.path === (await findRequiredPath(transaction, merged));
     const isFileCopied = isFileRequired && (await copyFile(services, backup, file));
     const undeletedArtistName = await ensureArtist(services, transaction, backup, merged);
     await undeleteArtistsWithDrawings(transaction);
-    return { merged, isNew, isFileCopied, undeletedArtistName };
+    const isRepaired = isFileCopied || (wasRecovered && getFieldTimestamp(merged, 'savedAt') > 0);
+    return { merged, isNew, isRepaired, undeletedArtistName };
   });
+}
+
+/** A drawing that a recovery has rebuilt from its original alone has no timestamps. */
+async function isRecoveredDrawing(transaction: Transaction, id: string): Promise<boolean> {
+  const drawing = await findRecord(transaction, 'drawings', id);
+  return drawing !== null && getFieldTimestamp(drawing, 'savedAt') === 0;
 }
 
 /** Gives a drawing its sketchbook. Resolves to the artist's name if that undeleted them. */

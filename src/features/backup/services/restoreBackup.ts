@@ -37,13 +37,13 @@ export async function restoreBackup(
     const imported = await importEntry(services, backup, entry);
     if (!imported) continue;
 
-    const { merged, isNew, isFileCopied, undeletedArtistName } = imported;
+    const { merged, isNew, isRepaired, undeletedArtistName } = imported;
     if (undeletedArtistName) undeletedArtistNames.push(undeletedArtistName);
     if (merged.table === 'artists') continue;
 
     const drawingId = merged.table === 'drawings' ? merged.id : merged.fields.drawingId;
     const wasPresent = !isNew && !backup.purgedIds.has(drawingId);
-    if (wasPresent && isFileCopied) repairedIds.add(drawingId);
+    if (wasPresent && isRepaired) repairedIds.add(drawingId);
     if (merged.table !== 'drawings') continue;
 
     if (isNew) insertedIds.push(drawingId);

@@ -1,7 +1,7 @@
 import { groupBy } from 'es-toolkit/array';
 
 import { getRemainingDrawingCount, PremiumRequiredError, readAccess } from '@/features/premium';
-import { findRecord, updateRecords } from '@/lib/database/records';
+import { updateRecords } from '@/lib/database/records';
 import type { Drawing } from '@/lib/database/schema/records';
 import type { Transaction } from '@/lib/database/types';
 import type { Services } from '@/lib/services/types';

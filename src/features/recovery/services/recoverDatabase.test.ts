@@ -6,15 +6,23 @@ import {
 import { createTestServices } from '@dev/testing/createTestServices';
 import { addTestArtist, addTestDrawing } from '@dev/testing/fixtures';
 import { listArtistNames, listPageIds, readDrawing } from '@dev/testing/queries';
-import { listAllVoiceNotes, listVersionTexts } from '@dev/testing/syncFixtures';
+import {
+  createTestBackup,
+  listAllVoiceNotes,
+  listVersionTexts,
+  restoreTestBackup,
+  syncDevices,
+} from '@dev/testing/syncFixtures';
 import { renderBlankImage } from '@dev/testing/testPhotos';
 
 import { deleteDrawings, editDrawings, purgeDrawings } from '@/features/drawings';
+import { enableSync } from '@/features/sync';
 import { saveVoiceNote } from '@/features/voice-notes/services/voiceNoteMutations';
 import { createDatabase } from '@/lib/database/createDatabase';
 import { DatabaseCorruptError } from '@/lib/database/sqliteErrors';
 import { hasDocumentFile } from '@/lib/files/documentFiles';
 import { DatabaseOpenError, StorageFullError } from '@/shared/errors';
+import { toastStore } from '@/shared/feedback/toast';
 
 import { checkStorage } from './checkStorage';
 import { deleteOrphanImages } from './orphanFiles';
@@ -260,5 +268,35 @@ describe('a recording that the snapshot lacks', () => {
     await recoverDatabase(services);
 
     expect(await listVersionTexts(services, older.id)).toEqual(['second']);
+  });
+});
+
+describe('a drawing that was recovered from its original', () => {
+  test('gets its story back from iCloud', async () => {
+    const { services, newer, restartWithFault } = await createDevice();
+    async function syncWithPremium() {
+      await setTestPremium(services, true);
+      await enableSync(services);
+      await syncDevices(services);
+    }
+    await editDrawings(services, [newer.id], { note: 'He eats flowers' });
+    await syncWithPremium();
+    restartWithFault(deleteFile);
+    await recoverDatabase(services);
+
+    await syncWithPremium();
+
+    expect((await readDrawing(services, newer.id)).note).toBe('He eats flowers');
+  });
+
+  test('is reported as repaired by a backup', async () => {
+    const { services, restartWithFault } = await createDevice();
+    const backup = await createTestBackup(services);
+    restartWithFault(deleteFile);
+    await recoverDatabase(services);
+
+    await restoreTestBackup(services, backup);
+
+    expect(toastStore.getState().toast.message).toBe('Backup restored. 1 drawing repaired.');
   });
 });
