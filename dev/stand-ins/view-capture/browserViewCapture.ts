@@ -14,7 +14,11 @@ export function createBrowserViewCapture(files: FileStore): ViewCapture {
     async captureView(view) {
       const image = await renderAsImage(view as unknown as HTMLElement);
       const canvas = new OffscreenCanvas(image.width * PIXEL_RATIO, image.height * PIXEL_RATIO);
-      canvas.getContext('2d')!.drawImage(image, 0, 0, canvas.width, canvas.height);
+      const context = canvas.getContext('2d')!;
+      // Chromium starts to load an SVG image's fonts when it first draws the image.
+      context.drawImage(image, 0, 0);
+      await new Promise(requestAnimationFrame);
+      context.drawImage(image, 0, 0, canvas.width, canvas.height);
 
       const uri = getStagingUri(files, `${crypto.randomUUID()}.jpg`);
       await files.writeBytes(uri, await encodeJpeg(canvas));

@@ -10,9 +10,8 @@ export function isolateText(text: string): string {
 function formatTitleList(titles: string[]): string {
   const items = titles.slice(0, MAX_LISTED_TITLE_COUNT).map((title) => `“${isolateText(title)}”`);
   const remainingCount = titles.length - items.length;
-  return (
-    items.join(', ') + (remainingCount > 0 ? ` and ${remainingCount.toLocaleString()} more` : '')
-  );
+  if (remainingCount > 0) items.push(`${remainingCount.toLocaleString()} more`);
+  return items.length === 1 ? items[0] : `${items.slice(0, -1).join(', ')} and ${items.at(-1)}`;
 }
 
 export const exportStrings = {

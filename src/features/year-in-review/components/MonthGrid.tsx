@@ -20,7 +20,7 @@ import type { YearSummary } from '../types';
 import { formatIsoMonth } from '../utils/yearSummary';
 
 const MONTH_INDEX_ROWS = chunk(range(12), 4);
-const MIN_COVER_HEIGHT = 64;
+const MIN_COVER_HEIGHT = 52;
 
 interface MonthGridProps {
   summary: YearSummary;

@@ -8,7 +8,7 @@ import { maxFontScales, radii, spacing } from '@/shared/theme/tokens';
 
 import type { MonthSummary } from '../types';
 
-const MIN_CHART_HEIGHT = 104;
+const MIN_CHART_HEIGHT = 92;
 const EMPTY_BAR_HEIGHT = 2;
 
 interface MonthlyChartProps {

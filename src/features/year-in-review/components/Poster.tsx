@@ -95,7 +95,7 @@ function CoverRows({ summary, covers, bounds }: CoverRowsProps): ReactElement[] 
 const styles = StyleSheet.create({
   // The margins keep a long name clear of the sun.
   title: { marginHorizontal: spacing.xl },
-  largeTitle: { fontSize: 40, lineHeight: 48 },
+  largeTitle: { fontSize: 40, lineHeight: 52 },
   covers: { flex: 1, justifyContent: 'center', gap: COVER_GAP, marginVertical: spacing.sm },
   row: { flexDirection: 'row', justifyContent: 'center', gap: COVER_GAP },
   cover: { alignItems: 'center', gap: spacing.xs },

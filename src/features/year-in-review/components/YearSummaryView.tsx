@@ -36,7 +36,7 @@ export function YearSummaryView({ artistName, ages, summary }: YearReview): Reac
               <YearCover id={yearCoverId} />
             )}
           </View>
-          <View style={[styles.totals, hasColumns && styles.totalsColumn]}>
+          <View style={[yearCoverId === null && styles.totals, hasColumns && styles.totalsColumn]}>
             <YearTotals summary={summary} />
           </View>
         </View>
