@@ -15,11 +15,11 @@ export const settingsStrings = {
     },
     {
       title: 'Where drawings are kept',
-      text: 'Drawings, stories and voice notes are stored on your device and are part of its own backups. If you turn on sync, they are also copied to your private iCloud, which we can’t read.',
+      text: 'Drawings, stories and voice notes are stored on your device and are part of its own backups. If you turn on sync, they are also copied to your private iCloud, which we can’t read. Sync and backups hold the original, uncropped photos, which can show what was around the paper.',
     },
     {
       title: 'Camera, microphone and Photos',
-      text: 'The camera is on only in Capture, and the microphone only while you record. Cornersun sees only the photos you pick, and removes their location before saving them.',
+      text: 'The camera is on only in Capture, and the microphone only while you record. Cornersun sees only the photos you pick, and removes their location before saving them. An image that you share carries its title, story, date and your child’s name, and never a location.',
     },
     {
       title: 'Purchases',
@@ -27,7 +27,7 @@ export const settingsStrings = {
     },
     {
       title: 'Deleting',
-      text: 'A deleted drawing stays in Recently deleted for 30 days, unless you remove it sooner. Deleting the app removes everything it stored on your device. You can remove the iCloud copy in your device’s iCloud storage settings.',
+      text: 'A deleted drawing stays in Recently deleted for at least 30 days on each device. Delete now erases it from that device and from iCloud, but not from your other devices or earlier backups. Deleting the app removes everything it stored on your device. You can remove the iCloud copy in your device’s iCloud storage settings.',
     },
   ],
 };
