@@ -3,7 +3,7 @@ import {
   PHOTO_FORMATS,
   readSampleColors,
   readSamplePixels,
-  renderSheetPhoto,
+  renderPaperPhoto,
   renderTransparentDrawing,
 } from '../dev/testing/testPhotos';
 import type { App } from './support/App';
@@ -68,7 +68,7 @@ test('the toast for a photo without paper opens the crop review', async ({ app }
 });
 
 test('Use date sets the drawn date to the photo’s EXIF date', async ({ app }) => {
-  const image = renderSheetPhoto().withExif({ IFD2: { DateTimeOriginal: '2023:03:04 23:30:00' } });
+  const image = renderPaperPhoto().withExif({ IFD2: { DateTimeOriginal: '2023:03:04 23:30:00' } });
   await startImport(app);
   await pickFiles(app, [await createPhotoFile('old.jpg', image.jpeg())]);
 
@@ -139,7 +139,7 @@ test.describe('the browser normalizer', () => {
   });
 
   test('keeps Display P3 pixel values', async ({ app }) => {
-    const file = await createPhotoFile('p3.jpg', renderSheetPhoto().withIccProfile('p3').jpeg());
+    const file = await createPhotoFile('p3.jpg', renderPaperPhoto().withIccProfile('p3').jpeg());
     await startImport(app);
 
     await pickFiles(app, [file]);

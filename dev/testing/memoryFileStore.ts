@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 
-import { joinUri } from '@/lib/files/joinUri';
+import { joinUri } from '@/lib/files/fileUris';
 import type { FileStore } from '@/lib/services/fileStore';
 
 const FREE_BYTE_COUNT = 64e9;

@@ -4,7 +4,7 @@ import type { Size } from '@/shared/types/geometry';
 
 import { createTestServices, type TestServices } from './createTestServices';
 import { addTestArtist } from './fixtures';
-import { renderSheetPhoto } from './testPhotos';
+import { renderPaperPhoto } from './testPhotos';
 
 interface SaveFixture {
   services: TestServices;
@@ -13,7 +13,7 @@ interface SaveFixture {
 }
 
 /** Creates an empty sketchbook, and `photo` as the only file. */
-export async function createSaveFixture(photo: Sharp = renderSheetPhoto()): Promise<SaveFixture> {
+export async function createSaveFixture(photo: Sharp = renderPaperPhoto()): Promise<SaveFixture> {
   const services = createTestServices();
   const sourceUri = services.files.getCacheUri('source.jpg');
   const { data, info } = await photo.jpeg().toBuffer({ resolveWithObject: true });

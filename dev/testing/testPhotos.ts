@@ -40,7 +40,7 @@ function renderSvg(content: string): Sharp {
 }
 
 /** Returns a 640 × 480 photo of a tilted 440 × 330 sheet with four colored circles, on a table. */
-export function renderSheetPhoto(): Sharp {
+export function renderPaperPhoto(): Sharp {
   const circles = SAMPLE_POINTS.map(
     ([x, y], index) =>
       `<circle cx="${x * 440}" cy="${y * 330}" r="45" fill="rgb(${COLORS[CIRCLE_COLORS[index]]})"/>`,
@@ -75,21 +75,21 @@ export const PHOTO_FORMATS: { fileName: string; render: () => Sharp }[] = [
   ...STORED_TRANSFORMS.map(({ orientation, isMirrored, angle }) => ({
     fileName: `orientation-${orientation}.jpg`,
     render: () =>
-      renderSheetPhoto().flop(isMirrored).rotate(angle).withMetadata({ orientation }).jpeg(),
+      renderPaperPhoto().flop(isMirrored).rotate(angle).withMetadata({ orientation }).jpeg(),
   })),
-  { fileName: 'progressive.jpeg', render: () => renderSheetPhoto().jpeg({ progressive: true }) },
+  { fileName: 'progressive.jpeg', render: () => renderPaperPhoto().jpeg({ progressive: true }) },
   {
     fileName: 'cmyk.jpg',
-    render: () => renderSheetPhoto().toColorspace('cmyk').withIccProfile('cmyk').jpeg(),
+    render: () => renderPaperPhoto().toColorspace('cmyk').withIccProfile('cmyk').jpeg(),
   },
-  { fileName: 'display-p3.jpg', render: () => renderSheetPhoto().withIccProfile('p3').jpeg() },
-  { fileName: 'IMG_0001.JPG', render: () => renderSheetPhoto().jpeg() },
-  { fileName: 'PALETTE.PNG', render: () => renderSheetPhoto().png({ palette: true, effort: 1 }) },
-  { fileName: '16-bit.png', render: () => renderSheetPhoto().toColorspace('rgb16').png() },
-  { fileName: 'photo.webp', render: () => renderSheetPhoto().webp() },
+  { fileName: 'display-p3.jpg', render: () => renderPaperPhoto().withIccProfile('p3').jpeg() },
+  { fileName: 'IMG_0001.JPG', render: () => renderPaperPhoto().jpeg() },
+  { fileName: 'PALETTE.PNG', render: () => renderPaperPhoto().png({ palette: true, effort: 1 }) },
+  { fileName: '16-bit.png', render: () => renderPaperPhoto().toColorspace('rgb16').png() },
+  { fileName: 'photo.webp', render: () => renderPaperPhoto().webp() },
   // sharp has no HEVC encoder. AVIF has the same container as HEIC.
-  { fileName: 'photo.avif', render: () => renderSheetPhoto().avif({ effort: 0 }) },
-  { fileName: 'png-with-wrong-extension.jpg', render: () => renderSheetPhoto().png() },
+  { fileName: 'photo.avif', render: () => renderPaperPhoto().avif({ effort: 0 }) },
+  { fileName: 'png-with-wrong-extension.jpg', render: () => renderPaperPhoto().png() },
 ];
 
 /** Returns the RGB value at each sample point, converted to sRGB unless `ignoreIcc` is set. */

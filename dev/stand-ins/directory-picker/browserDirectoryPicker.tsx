@@ -3,7 +3,7 @@ import { createBrowserFileStore, FILE_ROOT_URI } from '@dev/stand-ins/files/brow
 import { listUris } from '@dev/stand-ins/files/fileDatabase';
 import { presentDialog } from '@dev/stand-ins/system/presentDialog';
 
-import { joinUri } from '@/lib/files/joinUri';
+import { joinUri } from '@/lib/files/fileUris';
 import type { DirectoryPicker } from '@/lib/services/directoryPicker';
 
 import { DirectoryBrowser } from './DirectoryBrowser';

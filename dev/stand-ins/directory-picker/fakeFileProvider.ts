@@ -1,6 +1,6 @@
 import { uniq } from 'es-toolkit/array';
 
-import { joinUri } from '@/lib/files/joinUri';
+import { joinUri } from '@/lib/files/fileUris';
 import { type DirectoryPicker, FileDownloadError } from '@/lib/services/directoryPicker';
 import type { FileStore } from '@/lib/services/fileStore';
 

@@ -1,6 +1,6 @@
 import { createSwitches } from '@dev/control-panel/createSwitches';
 
-import { joinUri } from '@/lib/files/joinUri';
+import { joinUri } from '@/lib/files/fileUris';
 import type { FileStore } from '@/lib/services/fileStore';
 import { StorageFullError } from '@/shared/errors';
 

@@ -7,7 +7,7 @@ import { type ReactElement, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { findScheduledEntry, getDayNumber, redirectWidgetLink } from '@/features/widget';
-import { joinUri } from '@/lib/files/joinUri';
+import { joinUri } from '@/lib/files/fileUris';
 import type { WidgetEntry } from '@/lib/services/widgetStorage';
 import { lightColors } from '@/shared/theme/tokens';
 import { formatCalendarDate, toCalendarDate } from '@/shared/utils/calendarDate';

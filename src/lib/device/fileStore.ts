@@ -2,7 +2,7 @@ import { CryptoDigestAlgorithm, digest } from 'expo-crypto';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { getFreeDiskStorageAsync, readDirectoryAsync } from 'expo-file-system/legacy';
 
-import { joinUri } from '@/lib/files/joinUri';
+import { joinUri } from '@/lib/files/fileUris';
 import type { FileStore } from '@/lib/services/fileStore';
 
 import { convertWriteError } from './convertWriteError';

@@ -1,7 +1,7 @@
 import { ExtensionStorage } from '@bacons/apple-targets';
 import { Paths } from 'expo-file-system';
 
-import { joinUri } from '@/lib/files/joinUri';
+import { joinUri } from '@/lib/files/fileUris';
 import type { WidgetStorage } from '@/lib/services/widgetStorage';
 
 // targets/widget/AppGroup.swift has the same three values.

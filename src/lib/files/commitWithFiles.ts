@@ -1,7 +1,7 @@
 import type { Transaction } from '@/lib/database/types';
 import type { Services } from '@/lib/services/types';
 
-import { deleteUnusedFiles } from './deleteUnusedFiles';
+import { deleteUnusedFiles } from './fileUris';
 
 export interface StagedFile {
   /** The complete file, in the cache directory. */

@@ -3,7 +3,7 @@ import { Mutex } from 'async-mutex';
 import type { FileStore } from '@/lib/services/fileStore';
 import type { Services } from '@/lib/services/types';
 
-import { hasFile } from './hasFile';
+import { hasFile } from './fileUris';
 import { getStagingUri } from './staging';
 
 /** A backup and a sync can deliver the same path at once. */

@@ -4,7 +4,7 @@ import { sumBy } from 'es-toolkit/math';
 import { preparePages } from '@/features/drawings';
 import { confirmMissingImages, createFileName, resetStagingDirectory } from '@/features/export';
 import { assertPremium, readAccess } from '@/features/premium';
-import { joinUri } from '@/lib/files/joinUri';
+import { joinUri } from '@/lib/files/fileUris';
 import type { System } from '@/lib/services/system';
 import type { Services } from '@/lib/services/types';
 import { runWithProgress, type TaskControl } from '@/shared/feedback/progress';

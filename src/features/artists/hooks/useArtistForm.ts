@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import type { Artist } from '@/lib/database/schema/records';
-import { deleteUnusedFiles } from '@/lib/files/deleteUnusedFiles';
+import { deleteUnusedFiles } from '@/lib/files/fileUris';
 import { useServices } from '@/lib/services/context';
 import { presentErrorWithRetry } from '@/shared/feedback/presentError';
 

@@ -4,7 +4,7 @@ import type { Artist } from '@/lib/database/schema/records';
 import { updateSettings } from '@/lib/database/settings';
 import type { ReadContext } from '@/lib/database/types';
 import { commitWithFiles } from '@/lib/files/commitWithFiles';
-import { deleteUnusedFiles } from '@/lib/files/deleteUnusedFiles';
+import { deleteUnusedFiles } from '@/lib/files/fileUris';
 import type { Services } from '@/lib/services/types';
 import { UserFacingError } from '@/shared/errors';
 import { artistStrings } from '@/shared/strings/artists';

@@ -3,7 +3,7 @@ import { lightFormat } from 'date-fns/lightFormat';
 import { findRequiredPath, toSyncRecord } from '@/features/records';
 import { findRecord } from '@/lib/database/records';
 import { hasDocumentFile } from '@/lib/files/documentFiles';
-import { joinUri } from '@/lib/files/joinUri';
+import { joinUri } from '@/lib/files/fileUris';
 import type { Services } from '@/lib/services/types';
 import type { TaskControl } from '@/shared/feedback/progress';
 import { backupStrings } from '@/shared/strings/backup';

@@ -1,4 +1,4 @@
-import { joinUri } from '@/lib/files/joinUri';
+import { joinUri } from '@/lib/files/fileUris';
 import type { Services } from '@/lib/services/types';
 
 import type { Backup } from '../types';

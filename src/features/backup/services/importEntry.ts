@@ -12,7 +12,7 @@ import { findRecord } from '@/lib/database/records';
 import { ERASED_PROFILE, getFieldTimestamp } from '@/lib/database/syncedFields';
 import type { Transaction } from '@/lib/database/types';
 import { addDocumentFile } from '@/lib/files/documentFiles';
-import { joinUri } from '@/lib/files/joinUri';
+import { joinUri } from '@/lib/files/fileUris';
 import type { Services } from '@/lib/services/types';
 import { StorageFullError } from '@/shared/errors';
 import { deletionStrings } from '@/shared/strings/deletion';

@@ -12,7 +12,7 @@ import { createTestDevice } from '@dev/testing/syncFixtures';
 
 import { editDrawings } from '@/features/drawings';
 import { drawings } from '@/lib/database/schema/records';
-import { joinUri } from '@/lib/files/joinUri';
+import { joinUri } from '@/lib/files/fileUris';
 
 import { runRestoreBackupFlow } from './backupFlows';
 

@@ -1,6 +1,6 @@
 import { createSaveFixture } from '@dev/testing/photoFixtures';
 import { listCacheFiles, readDocumentBytes, readDrawing } from '@dev/testing/queries';
-import { renderSheetPhoto } from '@dev/testing/testPhotos';
+import { renderPaperPhoto } from '@dev/testing/testPhotos';
 import sharp from 'sharp';
 
 import { renderLightPreviews } from './renderLightPreviews';
@@ -16,7 +16,7 @@ let id;
 
 beforeEach(async () => {
   const lampGains = Object.values(WHITE_UNDER_LAMP).map((value) => value / 255);
-  const photo = sharp(await renderSheetPhoto().png().toBuffer()).linear(lampGains, [0, 0, 0]);
+  const photo = sharp(await renderPaperPhoto().png().toBuffer()).linear(lampGains, [0, 0, 0]);
   const fixture = await createSaveFixture(photo);
   services = fixture.services;
   id = (await saveDrawing(services, fixture.request)).id;

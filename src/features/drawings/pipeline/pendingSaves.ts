@@ -5,9 +5,8 @@ import { attempt } from 'es-toolkit/util';
 
 import { findRecord } from '@/lib/database/records';
 import type { Drawing } from '@/lib/database/schema/records';
-import { deleteUnusedFiles } from '@/lib/files/deleteUnusedFiles';
+import { deleteUnusedFiles, hasFile } from '@/lib/files/fileUris';
 import { getFileStem, listDocumentPaths } from '@/lib/files/documentFiles';
-import { hasFile } from '@/lib/files/hasFile';
 import type { FileStore } from '@/lib/services/fileStore';
 import type { Services } from '@/lib/services/types';
 import { UserFacingError } from '@/shared/errors';

@@ -1,7 +1,7 @@
 import { Mutex } from 'async-mutex';
 import { noop } from 'es-toolkit/function';
 
-import { deleteUnusedFiles } from '@/lib/files/deleteUnusedFiles';
+import { deleteUnusedFiles } from '@/lib/files/fileUris';
 import { getStagingUri } from '@/lib/files/staging';
 import type { ImageNormalizer } from '@/lib/services/imageNormalizer';
 import type { Services } from '@/lib/services/types';

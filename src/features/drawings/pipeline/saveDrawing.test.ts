@@ -3,7 +3,7 @@ import { addTestArtist, addTestDrawings } from '@dev/testing/fixtures';
 import { collectStatesAfterFailures } from '@dev/testing/injectFailure';
 import { createSaveFixture } from '@dev/testing/photoFixtures';
 import { listPageIds, readDocumentBytes } from '@dev/testing/queries';
-import { readSampleColors, renderSheetPhoto, renderTablePhoto } from '@dev/testing/testPhotos';
+import { readSampleColors, renderPaperPhoto, renderTablePhoto } from '@dev/testing/testPhotos';
 import sharp from 'sharp';
 
 import { mergeArtists } from '@/features/records';
@@ -50,7 +50,7 @@ test('gives the focal length to the scanner', async () => {
 });
 
 test('limits the thumbnail to 512 px', async () => {
-  const { services, request } = await createSaveFixture(renderSheetPhoto().resize(1280));
+  const { services, request } = await createSaveFixture(renderPaperPhoto().resize(1280));
 
   const drawing = await saveDrawing(services, request);
 
@@ -102,7 +102,7 @@ test('keeps the whole photo with needsReview when OpenCV fails', async () => {
 });
 
 test('saves concurrent photos in call order', async () => {
-  const { services, request } = await createSaveFixture(renderSheetPhoto().resize(2000));
+  const { services, request } = await createSaveFixture(renderPaperPhoto().resize(2000));
   const smallUri = services.files.getCacheUri('small.jpg');
   await services.files.writeBytes(smallUri, await renderTablePhoto().jpeg().toBuffer());
 
@@ -129,7 +129,7 @@ test('rejects the 31st drawing on the free tier', async () => {
 });
 
 test.each([
-  ['with paper', renderSheetPhoto],
+  ['with paper', renderPaperPhoto],
   ['without paper', renderTablePhoto],
 ])('leaves no row or file after a failure at any step, for a photo %s', async (_name, render) => {
   const { services, request } = await createSaveFixture(render());

@@ -5,7 +5,7 @@ import { updateRecord } from '@/lib/database/records';
 import type { Drawing } from '@/lib/database/schema/records';
 import type { ReadContext } from '@/lib/database/types';
 import { commitWithFiles } from '@/lib/files/commitWithFiles';
-import { deleteUnusedFiles } from '@/lib/files/deleteUnusedFiles';
+import { deleteUnusedFiles } from '@/lib/files/fileUris';
 import type { Services } from '@/lib/services/types';
 import type { Quadrilateral, Rotation } from '@/shared/types/geometry';
 

@@ -1,6 +1,6 @@
 import { format } from 'date-fns/format';
 
-import { joinUri } from '@/lib/files/joinUri';
+import { joinUri } from '@/lib/files/fileUris';
 import type { FileStore } from '@/lib/services/fileStore';
 import type { Services } from '@/lib/services/types';
 import { getUserMessage, UserFacingError } from '@/shared/errors';

@@ -1,5 +1,5 @@
 import type { VoiceNote } from '@/lib/database/schema/records';
-import { joinUri } from '@/lib/files/joinUri';
+import { joinUri } from '@/lib/files/fileUris';
 import type { Services } from '@/lib/services/types';
 
 import type { ExportImage } from '../types';

@@ -1,4 +1,4 @@
-import { joinUri } from '@/lib/files/joinUri';
+import { joinUri } from '@/lib/files/fileUris';
 import { getStagingUri } from '@/lib/files/staging';
 import type { FileStore } from '@/lib/services/fileStore';
 

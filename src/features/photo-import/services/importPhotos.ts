@@ -2,7 +2,7 @@ import { noop } from 'es-toolkit/function';
 
 import { discardSave, type DrawnDate, enqueueSave } from '@/features/drawings';
 import type { PaywallReason } from '@/features/premium';
-import { deleteUnusedFiles } from '@/lib/files/deleteUnusedFiles';
+import { deleteUnusedFiles } from '@/lib/files/fileUris';
 import type { PickedPhoto } from '@/lib/services/photoPicker';
 import type { Services } from '@/lib/services/types';
 import { runWithProgress } from '@/shared/feedback/progress';

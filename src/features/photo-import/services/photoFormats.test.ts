@@ -6,7 +6,7 @@ import {
   PHOTO_FORMATS,
   readSampleColors,
   readSamplePixels,
-  renderSheetPhoto,
+  renderPaperPhoto,
   renderTablePhoto,
   renderTransparentDrawing,
 } from '@dev/testing/testPhotos';
@@ -46,14 +46,14 @@ test('transparency becomes white', async () => {
 });
 
 test('a grayscale JPEG keeps its gray levels', async () => {
-  const { page } = await importImage('gray.jpg', renderSheetPhoto().toColorspace('b-w').jpeg());
+  const { page } = await importImage('gray.jpg', renderPaperPhoto().toColorspace('b-w').jpeg());
 
   const grayLevels = (await readSamplePixels(page)).map(([red]) => red);
   expect(grayLevels).toEqual([112, 140, 90, 203].map((level) => expect.closeTo(level, -1)));
 });
 
 test('every stored file keeps a Display P3 profile', async () => {
-  const image = renderSheetPhoto().withIccProfile('p3').jpeg();
+  const image = renderPaperPhoto().withIccProfile('p3').jpeg();
 
   const { source, storedFiles } = await importImage('p3.jpg', image);
 
@@ -66,7 +66,7 @@ test('every stored file keeps a Display P3 profile', async () => {
 
 test('no stored file has GPS tags', async () => {
   const gpsTags = { GPSLatitude: '51/1 30/1 0/1', GPSLongitude: '7/1 15/1 0/1' };
-  const image = renderSheetPhoto().withExif({ IFD3: gpsTags }).jpeg();
+  const image = renderPaperPhoto().withExif({ IFD3: gpsTags }).jpeg();
 
   const { source, storedFiles } = await importImage('home.jpg', image);
 
@@ -79,7 +79,7 @@ test('no stored file has GPS tags', async () => {
 });
 
 test('a 48 MP photo is cropped from an original of 4032 px', async () => {
-  const { drawing } = await importImage('48mp.jpg', renderSheetPhoto().resize(8064, 6048).jpeg());
+  const { drawing } = await importImage('48mp.jpg', renderPaperPhoto().resize(8064, 6048).jpeg());
 
   expect(drawing).toMatchObject({ originalWidth: 4032, originalHeight: 3024, needsReview: false });
 });

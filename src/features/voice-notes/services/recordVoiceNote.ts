@@ -1,4 +1,4 @@
-import { deleteUnusedFiles } from '@/lib/files/deleteUnusedFiles';
+import { deleteUnusedFiles } from '@/lib/files/fileUris';
 import type { Services } from '@/lib/services/types';
 import { StorageFullError, UserFacingError } from '@/shared/errors';
 import { confirmSaveRetry, type SaveFailureText } from '@/shared/feedback/saveFailure';

@@ -1,7 +1,7 @@
 import { Mutex } from 'async-mutex';
 import { difference } from 'es-toolkit/array';
 
-import { joinUri } from '@/lib/files/joinUri';
+import { joinUri } from '@/lib/files/fileUris';
 import type { Services } from '@/lib/services/types';
 
 import { createSchedule, getFileName } from './createSchedule';

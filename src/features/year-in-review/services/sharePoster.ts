@@ -1,7 +1,7 @@
 import { preparePages } from '@/features/drawings';
 import { createFileName, resetStagingDirectory } from '@/features/export';
 import type { Drawing } from '@/lib/database/schema/records';
-import { joinUri } from '@/lib/files/joinUri';
+import { joinUri } from '@/lib/files/fileUris';
 import type { Services } from '@/lib/services/types';
 import { yearInReviewStrings } from '@/shared/strings/yearInReview';
 
