@@ -59,6 +59,8 @@ module.exports = defineConfig([
         'error',
         { object: 'Platform', message: 'Pass platform differences in through Services.' },
         { property: 'toSorted', message: 'Hermes does not implement Array.prototype.toSorted.' },
+        { object: 'Object', property: 'groupBy', message: 'Hermes does not implement it.' },
+        { object: 'Map', property: 'groupBy', message: 'Hermes does not implement it.' },
       ],
       'no-restricted-syntax': [
         'error',
