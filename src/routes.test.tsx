@@ -73,7 +73,7 @@ test.each([
   ['/drawings/:drawingId/crop', 'Reset to auto'],
   ['/artists/new', 'Birthday'],
   ['/artists/:artistId', 'Birthday'],
-  ['/year-in-review', 'drawing by Mia'],
+  ['/year-in-review', /year in drawings/],
   ['/album', 'Create album'],
   ['/recently-deleted', '30 days left'],
   ['/settings', 'Sync with iCloud'],
