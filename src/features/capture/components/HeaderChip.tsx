@@ -61,7 +61,6 @@ const useStyles = createThemedStyles((colors) => ({
   },
   shrinkable: { flexShrink: 1 },
   chip: {
-    maxWidth: 172,
     minHeight: sizes.chipHeight,
     flexDirection: 'row',
     alignItems: 'center',
@@ -71,5 +70,5 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surfaceInset,
   },
   chipWithAvatar: { gap: 6, paddingLeft: spacing.xs },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, maxWidth: 124 },
 }));
