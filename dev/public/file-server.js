@@ -25,7 +25,9 @@ async function serveFile(uri) {
   const transaction = (await databasePromise).transaction(['entries', 'contents']);
   const entry = await toPromise(transaction.objectStore('entries').get(uri));
   if (!entry) return new Response(null, { status: 404 });
-  return new Response(await toPromise(transaction.objectStore('contents').get(entry.contentId)));
+  const partKeys = IDBKeyRange.bound(entry.contentId, `${entry.contentId}\uffff`);
+  const parts = await toPromise(transaction.objectStore('contents').getAll(partKeys));
+  return new Response(new Blob(parts, { type: parts[0].type }));
 }
 
 self.addEventListener('install', () => self.skipWaiting());

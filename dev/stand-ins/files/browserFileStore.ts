@@ -5,6 +5,7 @@ import type { FileStore } from '@/lib/services/fileStore';
 import { StorageFullError } from '@/shared/errors';
 
 import {
+  appendContent,
   copyEntry,
   deleteEntries,
   fileDatabase,
@@ -41,8 +42,7 @@ export function createBrowserFileStore(): FileStore {
     },
     async appendBytes(uri, bytes) {
       assertFreeSpace();
-      const file = await readFile(uri);
-      await writeContent(uri, new Blob([file, bytes as BlobPart], { type: file.type }));
+      await appendContent(uri, bytes as BlobPart);
     },
     async copyFile(sourceUri, destinationUri) {
       assertFreeSpace();

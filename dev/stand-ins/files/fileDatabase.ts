@@ -3,6 +3,7 @@ import { type DBSchema, type IDBPTransaction, openDB } from 'idb';
 /** Entries share contents, so a copy takes no space, as on the phone's file system. */
 interface FileSchema extends DBSchema {
   entries: { key: string; value: { contentId: string }; indexes: { contentId: string } };
+  /** The first part of a content has its `contentId` as key. Each appended part adds a suffix. */
   contents: { key: string; value: File };
 }
 
@@ -18,11 +19,19 @@ export const fileDatabase = openDB<FileSchema>('cornersun-files', 1, {
 export async function readContent(uri: string): Promise<File | undefined> {
   const transaction = (await fileDatabase).transaction(['entries', 'contents']);
   const entry = await transaction.objectStore('entries').get(uri);
-  return entry && transaction.objectStore('contents').get(entry.contentId);
+  if (!entry) return undefined;
+
+  const parts = await transaction.objectStore('contents').getAll(getPrefixRange(entry.contentId));
+  const { lastModified } = parts[parts.length - 1];
+  return new File(parts, entry.contentId, { type: parts[0].type, lastModified });
 }
 
 export async function listUris(prefix: string): Promise<string[]> {
-  return (await fileDatabase).getAllKeys('entries', IDBKeyRange.bound(prefix, `${prefix}\uffff`));
+  return (await fileDatabase).getAllKeys('entries', getPrefixRange(prefix));
+}
+
+function getPrefixRange(prefix: string): IDBKeyRange {
+  return IDBKeyRange.bound(prefix, `${prefix}\uffff`);
 }
 
 export function writeContent(uri: string, content: Blob): Promise<void> {
@@ -32,6 +41,18 @@ export function writeContent(uri: string, content: Blob): Promise<void> {
     await unlinkEntry(transaction, uri);
     await transaction.objectStore('contents').add(file, contentId);
     await transaction.objectStore('entries').add({ contentId }, uri);
+  });
+}
+
+/** Takes the same time for any file size, as on the phone. `uri` must have no copy. */
+export function appendContent(uri: string, part: BlobPart): Promise<void> {
+  return runTransaction(async (transaction) => {
+    const entry = await transaction.objectStore('entries').get(uri);
+    if (!entry) throw new Error(`uri does not exist: ${uri}`);
+    const contents = transaction.objectStore('contents');
+    const partCount = await contents.count(getPrefixRange(entry.contentId));
+    const key = `${entry.contentId}/${String(partCount).padStart(6, '0')}`;
+    await contents.add(new File([part], key), key);
   });
 }
 
@@ -65,5 +86,5 @@ async function unlinkEntry(transaction: FileTransaction, uri: string): Promise<v
 
   await entries.delete(uri);
   const otherUri = await entries.index('contentId').getKey(entry.contentId);
-  if (!otherUri) await transaction.objectStore('contents').delete(entry.contentId);
+  if (!otherUri) await transaction.objectStore('contents').delete(getPrefixRange(entry.contentId));
 }
