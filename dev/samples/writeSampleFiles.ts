@@ -53,15 +53,15 @@ async function renderFiles(
   { files, createId }: Services,
   sample: SampleDrawing,
 ): Promise<FileFields> {
-  const sheet = await loadSampleBitmap(sample);
-  const photo = renderSamplePhoto(sheet);
+  const paper = await loadSampleBitmap(sample);
+  const photo = renderSamplePhoto(paper);
   const thumbnail = new OffscreenCanvas(
-    sheet.width * THUMBNAIL_SCALE,
-    sheet.height * THUMBNAIL_SCALE,
+    paper.width * THUMBNAIL_SCALE,
+    paper.height * THUMBNAIL_SCALE,
   );
   const context = thumbnail.getContext('2d')!;
   context.imageSmoothingQuality = 'high';
-  context.drawImage(sheet, 0, 0, thumbnail.width, thumbnail.height);
+  context.drawImage(paper, 0, 0, thumbnail.width, thumbnail.height);
 
   const paths = createPaths(createId());
   const contents = {
@@ -77,8 +77,8 @@ async function renderFiles(
     ...paths,
     originalWidth: photo.canvas.width,
     originalHeight: photo.canvas.height,
-    imageWidth: sheet.width,
-    imageHeight: sheet.height,
+    imageWidth: paper.width,
+    imageHeight: paper.height,
     corners: photo.corners,
   };
 }

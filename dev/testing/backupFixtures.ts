@@ -40,13 +40,15 @@ export async function transferBackup(source: TestServices, target: TestServices)
   return backupUri;
 }
 
-interface PreparedRestore extends BackupSource {
+interface PreparedBackupRestore extends BackupSource {
   target: TestServices;
   backupUri: string;
 }
 
 /** Gives `target` a backup of a new `createBackupSource` device. */
-export async function prepareBackupRestore(target = createTestDevice()): Promise<PreparedRestore> {
+export async function prepareBackupRestore(
+  target = createTestDevice(),
+): Promise<PreparedBackupRestore> {
   const backupSource = await createBackupSource();
   return { ...backupSource, target, backupUri: await transferBackup(backupSource.source, target) };
 }

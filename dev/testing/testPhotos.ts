@@ -14,7 +14,7 @@ const COLORS = {
 
 type ColorName = keyof typeof COLORS;
 
-/** The normalized centers of the sheet's four circles, clockwise from the top left. */
+/** The normalized centers of the paper's four circles, clockwise from the top left. */
 const SAMPLE_POINTS = [
   [0.25, 0.25],
   [0.75, 0.25],
@@ -39,7 +39,7 @@ function renderSvg(content: string): Sharp {
   return sharp(Buffer.from(`<svg width="640" height="480">${content}</svg>`));
 }
 
-/** Returns a 640 × 480 photo of a tilted 440 × 330 sheet with four colored circles, on a table. */
+/** Returns a 640 × 480 photo of tilted 440 × 330 paper with four colored circles, on a table. */
 export function renderPaperPhoto(): Sharp {
   const circles = SAMPLE_POINTS.map(
     ([x, y], index) =>
@@ -70,7 +70,7 @@ export async function createPhotoFile(fileName: string, image: Sharp): Promise<P
   return { fileName, bytes: await image.toBuffer() };
 }
 
-/** The sheet photo in each color format that must give the same upright page. */
+/** The paper photo in each color format that must give the same upright page. */
 export const PHOTO_FORMATS: { fileName: string; render: () => Sharp }[] = [
   ...STORED_TRANSFORMS.map(({ orientation, isMirrored, angle }) => ({
     fileName: `orientation-${orientation}.jpg`,

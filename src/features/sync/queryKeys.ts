@@ -1,3 +1,3 @@
-export const syncKeys = {
+export const syncQueryKeys = {
   status: ['sync', 'status'],
 };

@@ -24,7 +24,7 @@ export const deletionStrings = {
   formatRemainingDays: (dayCount: number) => `${formatCount(dayCount, 'day')} left`,
   formatArtist: (name: string) => `By ${name}`,
   restore: 'Restore',
-  formatRestored: (count: number, artistName?: string) =>
+  formatUndeleted: (count: number, artistName?: string) =>
     `${formatSubject(count)} restored${artistName ? ` to ${artistName}’s sketchbook` : ''}.`,
   purge: 'Delete now',
   formatPurgeTitle: (count: number) => `Delete ${formatObject(count)} for good?`,

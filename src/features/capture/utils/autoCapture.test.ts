@@ -64,7 +64,7 @@ function createReference(view, role) {
 }
 
 describe('automatic shots', () => {
-  test('a sheet held for 10 s gives one shot, after 800 ms', () => {
+  test('paper held for 10 s gives one shot, after 800 ms', () => {
     const samples = createSamples(repeatFrame(views.cat, 100));
 
     expect(runCapture(samples).shotTimesMs).toEqual([800]);
@@ -84,7 +84,7 @@ describe('automatic shots', () => {
     expect(runCapture(samples).shotTimesMs).toEqual([800, 2800]);
   });
 
-  test('a hand that hides the edges of a captured sheet gives no further shot', () => {
+  test('a hand that hides the edges of captured paper gives no further shot', () => {
     const samples = createSamples(
       repeatFrame(views.cat, 20),
       repeatFrame(null, 15),
@@ -94,7 +94,7 @@ describe('automatic shots', () => {
     expect(runCapture(samples).shotTimesMs).toEqual([800]);
   });
 
-  test('a hand that passes inside the edges of a captured sheet gives no further shot', () => {
+  test('a hand that passes inside the edges of captured paper gives no further shot', () => {
     const samples = createSamples(
       repeatFrame(views.cat, 20),
       repeatFrame(views.coveredCat, 6),
@@ -104,7 +104,7 @@ describe('automatic shots', () => {
     expect(runCapture(samples).shotTimesMs).toEqual([800]);
   });
 
-  test('a sheet that drifts slowly gives no shot', () => {
+  test('paper that drifts slowly gives no shot', () => {
     const samples = createSamples(range(40).map((index) => movePaper(views.cat, index * 0.005)));
 
     expect(runCapture(samples).shotTimesMs).toEqual([]);
@@ -131,7 +131,7 @@ describe('automatic shots', () => {
     expect(runCapture(samples).shotTimesMs).toEqual([900]);
   });
 
-  test('a sheet that is missing for 400 ms starts again from zero', () => {
+  test('paper that is missing for 400 ms starts again from zero', () => {
     const samples = createSamples(
       repeatFrame(views.cat, 6),
       repeatFrame(null, 4),
@@ -144,7 +144,7 @@ describe('automatic shots', () => {
   test.each([
     ['saving', { status: 'saving' }],
     ['discarded', { drawing: { deleted: true } }],
-  ])('a sheet whose shot is %s is not shot again', (status, shotState) => {
+  ])('paper whose shot is %s is not shot again', (status, shotState) => {
     const samples = createSamples(repeatFrame(views.cat, 30));
 
     expect(runCapture(samples, { shotState })).toMatchObject({ shotTimesMs: [800], status });
@@ -180,7 +180,7 @@ describe('automatic shots', () => {
     },
   );
 
-  test('the last sheet of the previous session gives no shot', () => {
+  test('the last paper of the previous session gives no shot', () => {
     const reference = createReference(views.cat, 'previous');
 
     expect(runCapture(createSamples(repeatFrame(views.cat, 20)), { reference })).toMatchObject({
@@ -249,11 +249,11 @@ describe('feedback', () => {
     expect(runCapture(samples).status).toBe('holding');
   });
 
-  test('the status is saved while the captured sheet stays in view', () => {
+  test('the status is saved while the captured paper stays in view', () => {
     expect(runCapture(createSamples(repeatFrame(views.cat, 20))).status).toBe('saved');
   });
 
-  test('an identical sheet after an empty table is similar, not saved', () => {
+  test('identical paper after an empty table is similar, not saved', () => {
     const samples = createSamples(repeatFrame(views.cat, 20), repeatFrame(null, 4), views.cat);
 
     expect(runCapture(samples).status).toBe('similar');
@@ -266,7 +266,7 @@ describe('feedback', () => {
     expect(runCapture(samples, { mode: 'manual', reference }).status).toBe('manual');
   });
 
-  test('the next sheet is never reported as saved', () => {
+  test('the next paper is never reported as saved', () => {
     expect(runCapture(createSamples(repeatFrame(views.cat, 20), views.rocket)).status).toBe(
       'holding',
     );

@@ -1,7 +1,7 @@
 export { deleteDrawings } from './deleteDrawings';
 export { purgeDrawings } from './purgeDrawings';
 export { purgeExpiredContent } from './purgeExpiredContent';
-export { IS_RECENTLY_DELETED, isRecentlyDeleted } from './recentlyDeleted';
+export { isRecentlyDeleted, matchRecentlyDeleted } from './recentlyDeleted';
 export { undeleteDrawings } from './undeleteDrawings';
 export { useDeleteDrawings } from './useDeleteDrawings';
 export { useStorageCleanup } from './useStorageCleanup';

@@ -1,4 +1,4 @@
-import { and, eq, isNull, sql } from 'drizzle-orm';
+import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
 
 import { type Drawing, drawings } from '@/lib/database/schema/records';
 import type { Transaction } from '@/lib/database/types';
@@ -9,12 +9,14 @@ export function isRecentlyDeleted(drawing: Drawing): boolean {
 }
 
 /** The SQL form of `isRecentlyDeleted`. */
-export const IS_RECENTLY_DELETED = and(eq(drawings.deleted, true), isNull(drawings.purgedAt));
+export function matchRecentlyDeleted(): SQL | undefined {
+  return and(eq(drawings.deleted, true), isNull(drawings.purgedAt));
+}
 
 /** Records that a drawing was added, after which undeleting an earlier one is an addition too. */
 export async function endFreeUndeletion({ db }: Transaction): Promise<void> {
   await db
     .update(drawings)
     .set({ retention: sql`json_set(${drawings.retention}, '$.needsQuota', json('true'))` })
-    .where(and(IS_RECENTLY_DELETED, isNull(sql`${drawings.retention} ->> 'needsQuota'`)));
+    .where(and(matchRecentlyDeleted(), isNull(sql`${drawings.retention} ->> 'needsQuota'`)));
 }

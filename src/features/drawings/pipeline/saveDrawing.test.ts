@@ -12,7 +12,7 @@ import { StorageFullError } from '@/shared/errors';
 
 import { saveDrawing } from './saveDrawing';
 
-test('crops the page to the sheet', async () => {
+test('crops the page to the paper', async () => {
   const { services, request } = await createSaveFixture();
 
   const drawing = await saveDrawing(services, request);

@@ -22,16 +22,16 @@ export function useDeletedDrawingActions(onSuccess: () => void): DeletedDrawingA
   const services = useServices();
   const artists = useArtists();
 
-  const restoreMutation = useMutation({
+  const undeleteMutation = useMutation({
     mutationKey: galleryQueryKeys.bulkWrite,
     mutationFn: (ids: string[]) => undeleteDrawings(services, ids),
     onSuccess(artistIds) {
       const soleArtist = artists?.find(({ id }) => artistIds.every((artistId) => artistId === id));
       services.system.playHaptic('success');
-      showToast(deletionStrings.formatRestored(artistIds.length, soleArtist?.name));
+      showToast(deletionStrings.formatUndeleted(artistIds.length, soleArtist?.name));
       onSuccess();
     },
-    onError: (error, ids): void => presentErrorWithRetry(error, () => restoreMutation.mutate(ids)),
+    onError: (error, ids): void => presentErrorWithRetry(error, () => undeleteMutation.mutate(ids)),
   });
 
   const purgeMutation = useMutation({
@@ -57,8 +57,8 @@ export function useDeletedDrawingActions(onSuccess: () => void): DeletedDrawingA
   }
 
   return {
-    isPending: restoreMutation.isPending || purgeMutation.isPending,
-    undeleteDrawings: restoreMutation.mutate,
+    isPending: undeleteMutation.isPending || purgeMutation.isPending,
+    undeleteDrawings: undeleteMutation.mutate,
     confirmPurge,
   };
 }

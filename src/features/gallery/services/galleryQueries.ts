@@ -2,8 +2,8 @@ import { and, count, desc, eq, inArray, type SQL, sql } from 'drizzle-orm';
 import { sumBy } from 'es-toolkit/math';
 
 import {
-  IS_RECENTLY_DELETED,
   listDrawingIds,
+  matchRecentlyDeleted,
   matchSearchWords,
   matchSketchbook,
   PAGE_ORDER,
@@ -82,7 +82,7 @@ export async function listRecentlyDeletedIds({ db }: ReadContext): Promise<strin
   const rows = await db
     .select({ id: drawings.id })
     .from(drawings)
-    .where(IS_RECENTLY_DELETED)
+    .where(matchRecentlyDeleted())
     .orderBy(desc(drawings.deletedAt), ...PAGE_ORDER);
   return rows.map(({ id }) => id);
 }

@@ -1,4 +1,4 @@
-import { and, eq, ne, sql } from 'drizzle-orm';
+import { and, eq, ne, sql, type SQL } from 'drizzle-orm';
 
 import { isPurged, type SyncRecord } from '@/features/records';
 import { voiceNotes } from '@/lib/database/schema/records';
@@ -8,6 +8,11 @@ import type { Transaction } from '@/lib/database/types';
 import { findServerRecord } from './serverRecords';
 
 type FileUsage = Pick<SyncFile, 'path' | 'recordId' | 'usage'>;
+
+/** Returns the condition that selects the required files that iCloud has, or those that it lacks. */
+export function matchRequiredFiles({ isInCloud }: Pick<SyncFile, 'isInCloud'>): SQL | undefined {
+  return and(eq(syncFiles.usage, 'required'), eq(syncFiles.isInCloud, isInCloud));
+}
 
 /**
  * Schedules the transfers that follow from `record`, which iCloud has or is about to get. A file

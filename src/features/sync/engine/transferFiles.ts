@@ -8,6 +8,7 @@ import { hasErrorCode, SyncStoreError } from '@/lib/services/syncStore';
 import { StorageFullError } from '@/shared/errors';
 
 import { hasCompleteFile, markChangedFiles } from './fileChecks';
+import { matchRequiredFiles } from './fileUsage';
 import { assertNotAborted, sendRequest, SyncBlockedError, type SyncSession } from './syncSession';
 
 const BATCH_SIZE = 100;
@@ -16,7 +17,6 @@ const BATCH_SIZE = 100;
 const RESERVED_BYTE_COUNT = 200_000_000;
 
 const ROW_ID = sql<number>`rowid`;
-const IS_REQUIRED = eq(syncFiles.usage, 'required');
 
 /** Resolves to whether iCloud has the file afterwards. */
 type FileTransfer = (session: SyncSession, file: SyncFile) => Promise<boolean>;
@@ -27,15 +27,11 @@ export function deleteObsoleteFiles(session: SyncSession): Promise<void> {
 
 export async function uploadFiles(session: SyncSession): Promise<void> {
   await markChangedFiles(session);
-  await processPendingFiles(session, and(IS_REQUIRED, eq(syncFiles.isInCloud, false)), uploadFile);
+  await processPendingFiles(session, matchRequiredFiles({ isInCloud: false }), uploadFile);
 }
 
 export function downloadFiles(session: SyncSession): Promise<void> {
-  return processPendingFiles(
-    session,
-    and(IS_REQUIRED, eq(syncFiles.isInCloud, true)),
-    downloadFile,
-  );
+  return processPendingFiles(session, matchRequiredFiles({ isInCloud: true }), downloadFile);
 }
 
 async function deleteFile(session: SyncSession, { path, isInCloud }: SyncFile): Promise<boolean> {

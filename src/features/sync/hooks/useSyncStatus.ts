@@ -2,7 +2,7 @@ import { useStore } from 'zustand';
 
 import { useDatabaseQuery } from '@/lib/query/useDatabaseQuery';
 
-import { syncKeys } from '../queryKeys';
+import { syncQueryKeys } from '../queryKeys';
 import {
   readSyncStatus,
   SYNC_STATUS_DEPENDENCIES,
@@ -14,7 +14,7 @@ import {
 export function useSyncStatus(): SyncStatus | null | undefined {
   const { failure } = useStore(unsavedFailureStore);
   const status = useDatabaseQuery({
-    queryKey: syncKeys.status,
+    queryKey: syncQueryKeys.status,
     dependencies: SYNC_STATUS_DEPENDENCIES,
     read: readSyncStatus,
   });

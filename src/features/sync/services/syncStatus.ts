@@ -1,4 +1,4 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, type SQL } from 'drizzle-orm';
 import { createStore } from 'zustand/vanilla';
 
 import { readAccess } from '@/features/premium';
@@ -7,6 +7,7 @@ import { serverRecords, syncFiles, type SyncOutcome, syncQueue } from '@/lib/dat
 import { readSettings } from '@/lib/database/settings';
 import type { ReadContext } from '@/lib/database/types';
 
+import { matchRequiredFiles } from '../engine/fileUsage';
 import { readSyncState } from '../engine/syncState';
 
 export type SyncStatusKind =
@@ -46,18 +47,14 @@ export const SYNC_STATUS_DEPENDENCIES: Dependency[] = [
   { table: 'voiceNotes' },
 ];
 
-const IS_PENDING = eq(syncFiles.isPending, true);
-const IS_PENDING_UPLOAD = and(
-  IS_PENDING,
-  eq(syncFiles.usage, 'required'),
-  eq(syncFiles.isInCloud, false),
-);
-/** A required file that is neither on this device nor in iCloud. */
-const IS_AWAITED = and(
-  eq(syncFiles.isPending, false),
-  eq(syncFiles.usage, 'required'),
-  eq(syncFiles.isInCloud, false),
-);
+function matchPendingUploads(): SQL | undefined {
+  return and(eq(syncFiles.isPending, true), matchRequiredFiles({ isInCloud: false }));
+}
+
+/** An awaited file is required, and is neither on this device nor in iCloud. */
+function matchAwaitedFiles(): SQL | undefined {
+  return and(eq(syncFiles.isPending, false), matchRequiredFiles({ isInCloud: false }));
+}
 
 /** Returns null while sync is off. Each count reads an index range that is empty when idle. */
 export async function readSyncStatus(context: ReadContext): Promise<SyncStatus | null> {
@@ -74,15 +71,15 @@ export async function readSyncStatus(context: ReadContext): Promise<SyncStatus |
   const { outcome } = await readSyncState(context);
   const queuedCount = await db.$count(syncQueue);
   if (outcome !== null && outcome !== 'success') {
-    return createStatus(outcome, queuedCount + (await db.$count(syncFiles, IS_PENDING_UPLOAD)));
+    return createStatus(outcome, queuedCount + (await db.$count(syncFiles, matchPendingUploads())));
   }
 
   const unreadableCount = await db.$count(serverRecords, eq(serverRecords.isReadable, false));
   if (outcome !== null && unreadableCount > 0) return createStatus('updateRequired');
 
-  const remainingCount = queuedCount + (await db.$count(syncFiles, IS_PENDING));
+  const remainingCount = queuedCount + (await db.$count(syncFiles, eq(syncFiles.isPending, true)));
   if (outcome === null || remainingCount > 0) return createStatus('syncing', remainingCount);
 
-  const awaitedCount = await db.$count(syncFiles, IS_AWAITED);
+  const awaitedCount = await db.$count(syncFiles, matchAwaitedFiles());
   return awaitedCount > 0 ? createStatus('awaitingFiles', awaitedCount) : createStatus('upToDate');
 }
