@@ -21,6 +21,7 @@ export {
   appendToSketchbook,
   createDrawingFields,
   editDrawings,
+  getEditableDrawing,
   getEditableDrawings,
   insertDrawing,
   moveDrawingsToArtist,

@@ -3,8 +3,8 @@ import { Mutex } from 'async-mutex';
 import type { FileStore } from '@/lib/services/fileStore';
 import type { Services } from '@/lib/services/types';
 
-import { hasFile } from './fileUris';
-import { getStagingUri } from './staging';
+import { deleteUnusedFiles, hasFile } from './fileUris';
+import { runWithStagedFile } from './staging';
 
 /** A backup and a sync can deliver the same path at once. */
 const moveMutex = new Mutex();
@@ -19,27 +19,35 @@ export async function listDocumentPaths(
   directoryPath: string,
 ): Promise<string[]> {
   const uris = await files.listFiles(files.getDocumentUri(directoryPath));
-  return uris.map((uri) => directoryPath + decodeURIComponent(uri.slice(uri.lastIndexOf('/'))));
+  return uris.map((uri) => `${directoryPath}/${decodeURIComponent(getFileName(uri))}`);
+}
+
+export function getFileName(path: string): string {
+  return path.slice(path.lastIndexOf('/') + 1);
 }
 
 /** Returns the file name in `path` without its extension. */
 export function getFileStem(path: string): string {
-  return path.slice(path.lastIndexOf('/') + 1).replace(/\.[^.]*$/, '');
+  return getFileName(path).replace(/\.[^.]*$/, '');
 }
 
 /** Lets `writeFile` write to the cache, then moves the result, so `path` is never half written. */
-export async function addDocumentFile(
-  { createId, files }: Services,
+export function addDocumentFile(
+  services: Services,
   path: string,
   writeFile: (stagedUri: string) => Promise<void>,
 ): Promise<void> {
-  const stagedUri = getStagingUri(files, createId());
-  try {
+  const { files } = services;
+  return runWithStagedFile(services, async (stagedUri) => {
     await writeFile(stagedUri);
     await moveMutex.runExclusive(() => moveIfLonger(files, stagedUri, files.getDocumentUri(path)));
-  } finally {
-    await files.deleteFile(stagedUri);
-  }
+  });
+}
+
+/** Like `deleteUnusedFiles`, for `paths` in the documents directory. */
+export function deleteUnusedDocuments(files: FileStore, paths: string[]): Promise<void> {
+  const uris = paths.map((path) => files.getDocumentUri(path));
+  return deleteUnusedFiles(files, uris);
 }
 
 /** A file never changes, so the shorter of two copies is truncated. */

@@ -1,5 +1,7 @@
 import type { FileStore } from '@/lib/services/fileStore';
 
+import type { Services } from '../services/types';
+
 /** The one cache directory that the app writes to. */
 const STAGING_DIRECTORY_NAME = 'staging';
 
@@ -18,4 +20,17 @@ export function getStagingUri(files: FileStore, path: string): string {
 export async function deleteTemporaryFiles(files: FileStore): Promise<void> {
   const names = [STAGING_DIRECTORY_NAME, ...LIBRARY_DIRECTORY_NAMES];
   await Promise.all(names.map((name) => files.deleteDirectory(files.getCacheUri(name))));
+}
+
+/** Calls `runTask` with an unused staging URI, and deletes any file there when it has ended. */
+export async function runWithStagedFile<Result>(
+  { createId, files }: Services,
+  runTask: (stagedUri: string) => Promise<Result>,
+): Promise<Result> {
+  const stagedUri = getStagingUri(files, createId());
+  try {
+    return await runTask(stagedUri);
+  } finally {
+    await files.deleteFile(stagedUri);
+  }
 }

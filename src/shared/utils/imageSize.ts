@@ -1,6 +1,6 @@
 import { UserFacingError } from '@/shared/errors';
 import { photoStrings } from '@/shared/strings/photos';
-import type { Size } from '@/shared/types/geometry';
+import type { Rotation, Size } from '@/shared/types/geometry';
 
 /** The phone decodes at full size, which takes up to 8 MB of memory per megapixel. */
 const MAX_MEGAPIXELS = 50;
@@ -35,4 +35,9 @@ export function limitImageSize({ width, height }: Size, maxDimension: number): S
 /** Returns a size after a rotation by `degrees`, a multiple of 90. */
 export function rotateSize({ width, height }: Size, degrees: number): Size {
   return degrees % 180 === 0 ? { width, height } : { width: height, height: width };
+}
+
+/** Returns `rotation` after a further clockwise turn by `degrees`, a multiple of 90 from -360 on. */
+export function addRotation(rotation: Rotation, degrees: number): Rotation {
+  return ((rotation + degrees + 360) % 360) as Rotation;
 }

@@ -4,7 +4,7 @@ import type { Artist } from '@/lib/database/schema/records';
 import { updateSettings } from '@/lib/database/settings';
 import type { ReadContext } from '@/lib/database/types';
 import { commitWithFiles } from '@/lib/files/commitWithFiles';
-import { deleteUnusedFiles } from '@/lib/files/fileUris';
+import { deleteUnusedDocuments } from '@/lib/files/documentFiles';
 import type { Services } from '@/lib/services/types';
 import { UserFacingError } from '@/shared/errors';
 import { artistStrings } from '@/shared/strings/artists';
@@ -50,11 +50,11 @@ export async function updateArtist(
 
   const isAvatarReplaced = 'avatarRef' in fields && fields.avatarRef !== previous.avatarRef;
   if (isAvatarReplaced && previous.avatarKind === 'photo') {
-    await deleteUnusedFiles(services.files, [services.files.getDocumentUri(previous.avatarRef)]);
+    await deleteUnusedDocuments(services.files, [previous.avatarRef]);
   }
 }
 
-/** Leaves the artist's drawings in Recently deleted, from where they restore to another artist. */
+/** Leaves the artist's drawings in Recently deleted. Undeleting gives them to another artist. */
 export async function deleteArtist(services: Services, id: string): Promise<void> {
   const { avatarKind, avatarRef } = await services.database.write(async (transaction) => {
     const artist = await getEditableArtist(transaction, id);
@@ -69,9 +69,7 @@ export async function deleteArtist(services: Services, id: string): Promise<void
     return artist;
   });
 
-  if (avatarKind === 'photo') {
-    await deleteUnusedFiles(services.files, [services.files.getDocumentUri(avatarRef)]);
-  }
+  if (avatarKind === 'photo') await deleteUnusedDocuments(services.files, [avatarRef]);
 }
 
 export function setActiveArtist({ database }: Services, activeArtistId: string): Promise<void> {

@@ -1,5 +1,5 @@
 import { joinUri } from '@/lib/files/fileUris';
-import { getStagingUri } from '@/lib/files/staging';
+import { runWithStagedFile } from '@/lib/files/staging';
 import { FileDownloadError } from '@/lib/services/directoryPicker';
 import type { FileStore } from '@/lib/services/fileStore';
 import type { Services } from '@/lib/services/types';
@@ -73,16 +73,4 @@ export function writeTextFile(
     await services.files.writeBytes(stagedUri, new TextEncoder().encode(text));
     return writeBackupFile(services, backupUri, path, stagedUri);
   });
-}
-
-async function runWithStagedFile<Result>(
-  { createId, files }: Services,
-  runTask: (stagedUri: string) => Promise<Result>,
-): Promise<Result> {
-  const stagedUri = getStagingUri(files, createId());
-  try {
-    return await runTask(stagedUri);
-  } finally {
-    await files.deleteFile(stagedUri);
-  }
 }

@@ -1,5 +1,6 @@
 import type { Point, Quadrilateral, Rotation, Size } from '@/shared/types/geometry';
 import { fitSize } from '@/shared/utils/fitSize';
+import { addRotation } from '@/shared/utils/imageSize';
 
 const PORTRAIT_ASPECT = { width: 3, height: 4 };
 const LANDSCAPE_ASPECT = { width: 4, height: 3 };
@@ -32,7 +33,7 @@ export function projectCorners(
 
 /** Returns the rotation that turns a photo, displayed with `exifRotation`, to match the preview. */
 export function getPhotoRotation(previewRotation: Rotation, exifRotation: Rotation): Rotation {
-  return ((previewRotation - exifRotation + 360) % 360) as Rotation;
+  return addRotation(previewRotation, -exifRotation);
 }
 
 function rotatePoint({ x, y }: Point, rotation: Rotation): Point {

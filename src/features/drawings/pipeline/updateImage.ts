@@ -5,11 +5,12 @@ import { updateRecord } from '@/lib/database/records';
 import type { Drawing } from '@/lib/database/schema/records';
 import type { ReadContext } from '@/lib/database/types';
 import { commitWithFiles } from '@/lib/files/commitWithFiles';
-import { deleteUnusedFiles } from '@/lib/files/fileUris';
+import { deleteUnusedDocuments } from '@/lib/files/documentFiles';
 import type { Services } from '@/lib/services/types';
-import type { Quadrilateral, Rotation } from '@/shared/types/geometry';
+import type { Quadrilateral } from '@/shared/types/geometry';
+import { addRotation } from '@/shared/utils/imageSize';
 
-import { getEditableDrawings } from '../services/drawingMutations';
+import { getEditableDrawing } from '../services/drawingMutations';
 import { getDrawing } from '../services/drawingQueries';
 import { MAX_IMAGE_DIMENSION, stagePageFiles } from './pageFiles';
 import { getOriginal, renderFromOriginal } from './renderFromOriginal';
@@ -48,7 +49,7 @@ export function editPage(services: Services, id: string, edit: PageEdit): Promis
 export function rotateDrawing(services: Services, id: string): Promise<void> {
   return updateImage(services, {
     readDrawing: (context) => getEditableDrawing(context, id),
-    createEdit: ({ rotation }) => ({ rotation: ((rotation + 90) % 360) as Rotation }),
+    createEdit: ({ rotation }) => ({ rotation: addRotation(rotation, 90) }),
   });
 }
 
@@ -83,15 +84,10 @@ export function importPageImage(services: Services, id: string, sourceUri: strin
   });
 }
 
-async function getEditableDrawing(context: ReadContext, id: string): Promise<Drawing> {
-  const [drawing] = await getEditableDrawings(context, [id]);
-  return drawing;
-}
-
 /** Sync or a purge can change the row during a render. The update then restarts from the new row. */
 function updateImage(services: Services, update: ImageUpdate): Promise<void> {
   return runImageTask(services, async (staging) => {
-    for (;;) {
+    while (true) {
       try {
         return await renderAndCommit(services, staging, update);
       } catch (error) {
@@ -124,6 +120,5 @@ async function renderAndCommit(
     await updateRecord(transaction, 'drawings', current, fields);
     return compact([current.imagePath, current.thumbPath]);
   });
-  const replacedUris = replacedPaths.map((path) => files.getDocumentUri(path));
-  await deleteUnusedFiles(files, replacedUris);
+  await deleteUnusedDocuments(files, replacedPaths);
 }

@@ -106,6 +106,11 @@ export async function getEditableDrawings(context: ReadContext, ids: string[]): 
   return editableDrawings;
 }
 
+export async function getEditableDrawing(context: ReadContext, id: string): Promise<Drawing> {
+  const [drawing] = await getEditableDrawings(context, [id]);
+  return drawing;
+}
+
 /** Applies `edit` to every drawing in `ids`, or to none if one fails. */
 export function editDrawings(
   { database }: Services,

@@ -15,7 +15,7 @@ import type { LightMode } from '@/features/scanner';
 import type { Drawing } from '@/lib/database/schema/records';
 import type { Services } from '@/lib/services/types';
 import type { TaskControl } from '@/shared/feedback/progress';
-import type { Rotation } from '@/shared/types/geometry';
+import { addRotation } from '@/shared/utils/imageSize';
 
 /** Writes `fields` to every drawing in `ids`, or to none if one is read-only. */
 export function setDrawingFields(
@@ -35,7 +35,7 @@ export function rotateDrawings(
   control: TaskControl,
 ): Promise<DrawingChange[]> {
   return editPages(services, ids, control, ({ rotation }) => ({
-    rotation: ((rotation + 90) % 360) as Rotation,
+    rotation: addRotation(rotation, 90),
   }));
 }
 

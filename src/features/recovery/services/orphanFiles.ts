@@ -2,7 +2,7 @@
 // their orphans are deleted. Originals and recordings cannot be replaced, so they get new rows.
 import { compact, difference, sortBy } from 'es-toolkit/array';
 
-import { createArtist, findActiveArtist } from '@/features/artists';
+import { createArtist, DEFAULT_AVATAR_REF, findActiveArtist } from '@/features/artists';
 import {
   createDrawingFields,
   getQueuedPhotoUri,
@@ -15,8 +15,8 @@ import { artists, drawings, voiceNotes } from '@/lib/database/schema/records';
 import { getFieldTimestamp } from '@/lib/database/syncedFields';
 import { parseVoiceNoteId } from '@/lib/database/voiceNoteIds';
 import { commitWithFiles } from '@/lib/files/commitWithFiles';
-import { deleteUnusedFiles, hasFile } from '@/lib/files/fileUris';
-import { getFileStem, listDocumentPaths } from '@/lib/files/documentFiles';
+import { hasFile } from '@/lib/files/fileUris';
+import { deleteUnusedDocuments, getFileStem, listDocumentPaths } from '@/lib/files/documentFiles';
 import { UnreadableImageError } from '@/lib/services/imageNormalizer';
 import type { Services } from '@/lib/services/types';
 import type { TaskControl } from '@/shared/feedback/progress';
@@ -41,12 +41,8 @@ interface Original {
 }
 
 export async function deleteOrphanImages(services: Services): Promise<void> {
-  const { files } = services;
   for (const directoryName of ['avatars', 'pages', 'thumbnails'] as const) {
-    const uris = (await listOrphans(services, directoryName)).map((path) =>
-      files.getDocumentUri(path),
-    );
-    await deleteUnusedFiles(files, uris);
+    await deleteUnusedDocuments(services.files, await listOrphans(services, directoryName));
   }
 }
 
@@ -108,7 +104,7 @@ async function findOrCreateArtist(services: Services): Promise<string> {
       name: recoveryStrings.artistName,
       birthday: null,
       avatarKind: 'preset',
-      avatarRef: 'cat',
+      avatarRef: DEFAULT_AVATAR_REF,
     }));
   return artist.id;
 }

@@ -1,9 +1,15 @@
-import { isAffectedByChanges } from '@/lib/database/changes';
-import { RECORD_TABLES } from '@/lib/database/records';
+import { type Dependency, isAffectedByChanges } from '@/lib/database/changes';
 import type { Database } from '@/lib/database/types';
 
 /** The longest time from a commit to the snapshot that contains it. */
 const SNAPSHOT_DELAY_MS = 10_000;
+
+const DEPENDENCIES: Dependency[] = [
+  { table: 'artists' },
+  { table: 'drawings' },
+  { table: 'voiceNotes' },
+  { table: 'settings', fields: ['syncEnabled'] },
+];
 
 interface SnapshotScheduler {
   /** Saves a scheduled snapshot now. */
@@ -23,12 +29,8 @@ export function scheduleSnapshots(database: Database): SnapshotScheduler {
   }
 
   const unsubscribe = database.subscribeToChanges((changes) => {
-    const changesRecord = changes.some(({ table }) => table in RECORD_TABLES);
-    const changesSwitch = isAffectedByChanges(
-      [{ table: 'settings', fields: ['syncEnabled'] }],
-      changes,
-    );
-    if (changesRecord || changesSwitch) timer ??= setTimeout(flushSnapshot, SNAPSHOT_DELAY_MS);
+    if (!isAffectedByChanges(DEPENDENCIES, changes)) return;
+    timer ??= setTimeout(flushSnapshot, SNAPSHOT_DELAY_MS);
   });
 
   return {

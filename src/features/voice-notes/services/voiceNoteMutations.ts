@@ -1,4 +1,4 @@
-import { getEditableDrawings } from '@/features/drawings';
+import { getEditableDrawing } from '@/features/drawings';
 import { assertPremium, readAccess } from '@/features/premium';
 import { findRecord, insertRecord, updateRecord } from '@/lib/database/records';
 import type { Drawing } from '@/lib/database/schema/records';
@@ -23,7 +23,7 @@ export async function saveVoiceNote(
 
   await commitWithFiles(services, [{ stagedUri, path }], async (transaction) => {
     assertPremium(await readAccess(transaction), 'voiceNote');
-    const [drawing] = await getEditableDrawings(transaction, [drawingId]);
+    const drawing = await getEditableDrawing(transaction, drawingId);
     const fields = { id, drawingId, path, durationMs, createdAt: transaction.now, deleted: false };
     await insertRecord(transaction, 'voiceNotes', fields);
     await replaceVoiceNote(transaction, drawing, id);
@@ -32,7 +32,7 @@ export async function saveVoiceNote(
 
 export function deleteVoiceNote({ database }: Services, drawingId: string): Promise<void> {
   return database.write(async (transaction) => {
-    const [drawing] = await getEditableDrawings(transaction, [drawingId]);
+    const drawing = await getEditableDrawing(transaction, drawingId);
     await replaceVoiceNote(transaction, drawing, null);
   });
 }
