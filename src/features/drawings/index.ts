@@ -3,7 +3,6 @@ export { DrawingImage } from './components/DrawingImage';
 export { FavoriteButton } from './components/FavoriteButton';
 export { calculateAgeInYears, getAgePeriod } from './dates/age';
 export {
-  createDrawnDate,
   createExactDate,
   type DrawnDate,
   formatDrawnAge,
@@ -12,11 +11,38 @@ export {
   getDrawnPeriod,
 } from './dates/drawnDate';
 export { DrawnDateSheet } from './dates/DrawnDateSheet';
-export * from './deletion';
+export { deleteDrawings } from './deletion/deleteDrawings';
+export { purgeDrawings } from './deletion/purgeDrawings';
+export { purgeExpiredContent } from './deletion/purgeExpiredContent';
+export { isRecentlyDeleted, matchRecentlyDeleted } from './deletion/recentlyDeleted';
+export { undeleteDrawings } from './deletion/undeleteDrawings';
+export { useDeleteDrawings } from './deletion/useDeleteDrawings';
+export { useStorageCleanup } from './deletion/useStorageCleanup';
 export { useDrawing, useDrawingIds, useEditDrawing } from './hooks/useDrawings';
 export { listUnpurgedDrawings, movePage, renumberPages } from './order/positions';
 export { separateConcurrentBatches } from './order/separateConcurrentBatches';
-export * from './pipeline';
+export {
+  collectInterruptedSaves,
+  completeSave,
+  discardSave,
+  enqueueSave,
+  getQueuedPhotoUri,
+  type PendingSave,
+} from './pipeline/pendingSaves';
+export { preparePages, type RenderedDrawing } from './pipeline/preparePages';
+export { renderFirstPage } from './pipeline/renderFirstPage';
+export { assertHasOriginal } from './pipeline/renderFromOriginal';
+export { type LightPreviews, renderLightPreviews } from './pipeline/renderLightPreviews';
+export { renderIfOutdated, renderOutdatedPages } from './pipeline/renderOutdatedPages';
+export { runBetweenImageTasks, runImageTask } from './pipeline/runImageTask';
+export { saveDrawing } from './pipeline/saveDrawing';
+export {
+  editPage,
+  importPageImage,
+  recropDrawing,
+  RENDERED_FIELDS,
+  rotateDrawing,
+} from './pipeline/updateImage';
 export {
   appendToSketchbook,
   createDrawingFields,

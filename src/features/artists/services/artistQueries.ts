@@ -1,5 +1,6 @@
 import { and, eq } from 'drizzle-orm';
 
+import { canEditArtist, readAccess } from '@/features/premium';
 import { findRecord } from '@/lib/database/records';
 import { type Artist, artists, drawings } from '@/lib/database/schema/records';
 import { readSettings } from '@/lib/database/settings';
@@ -43,4 +44,19 @@ export async function findDeletionBlocker(
     and(eq(drawings.deleted, false), eq(drawings.artistId, artistId)),
   );
   return drawingCount > 0 ? 'hasDrawings' : null;
+}
+
+/**
+ * Returns `ownerId`, or an editable artist's id if that artist has been deleted or merged. No screen
+ * shows the sketchbook of a deleted artist, so a drawing must never be added to it.
+ */
+export async function getReceivingArtistId(context: ReadContext, ownerId: string): Promise<string> {
+  const owner = await findRecord(context, 'artists', ownerId);
+  if (owner && !owner.deleted) return ownerId;
+
+  const access = await readAccess(context);
+  const activeArtist = await findActiveArtist(context);
+  if (activeArtist && canEditArtist(access, activeArtist.id)) return activeArtist.id;
+  if (access.firstArtistId !== null) return access.firstArtistId;
+  throw new Error(`no artist exists to receive the drawings of ownerId ${ownerId}`);
 }

@@ -1,5 +1,6 @@
 import { groupBy } from 'es-toolkit/array';
 
+import { getReceivingArtistId } from '@/features/artists';
 import { getRemainingDrawingCount, PremiumRequiredError, readAccess } from '@/features/premium';
 import { updateRecords } from '@/lib/database/records';
 import type { Drawing } from '@/lib/database/schema/records';
@@ -7,7 +8,6 @@ import type { Transaction } from '@/lib/database/types';
 import type { Services } from '@/lib/services/types';
 
 import { getDrawings, getNextPosition } from '../services/drawingQueries';
-import { getReceivingArtistId } from './getReceivingArtistId';
 import { endFreeUndeletion, isRecentlyDeleted } from './recentlyDeleted';
 
 /**

@@ -1,3 +1,4 @@
+import { getReceivingArtistId } from '@/features/artists';
 import { assertCanAddDrawing, readAccess } from '@/features/premium';
 import type { Drawing } from '@/lib/database/schema/records';
 import { commitWithFiles } from '@/lib/files/commitWithFiles';
@@ -5,7 +6,6 @@ import type { Services } from '@/lib/services/types';
 import type { Rotation, Size } from '@/shared/types/geometry';
 
 import type { DrawnDate } from '../dates/drawnDate';
-import { getReceivingArtistId } from '../deletion/getReceivingArtistId';
 import { insertDrawing } from '../services/drawingMutations';
 import { MAX_IMAGE_DIMENSION } from './pageFiles';
 import { renderFirstPage } from './renderFirstPage';

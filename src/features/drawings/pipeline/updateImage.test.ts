@@ -10,7 +10,8 @@ import type { Sharp } from 'sharp';
 import { FULL_FRAME_CORNERS } from '@/features/scanner';
 import type { Drawing } from '@/lib/database/schema/records';
 
-import { deleteDrawings, purgeDrawings } from '../deletion';
+import { deleteDrawings } from '../deletion/deleteDrawings';
+import { purgeDrawings } from '../deletion/purgeDrawings';
 import { editDrawings } from '../services/drawingMutations';
 import { saveDrawing } from './saveDrawing';
 import { recropDrawing, renderDrawing, rotateDrawing } from './updateImage';
