@@ -1,9 +1,14 @@
 import { setTestPremium } from '@dev/stand-ins/billing/nodeBilling';
 import { createTestServices } from '@dev/testing/createTestServices';
-import { addTestArtist, addTestDrawings, setRecordFields } from '@dev/testing/fixtures';
+import {
+  addTestArtist,
+  addTestDrawings,
+  setPhotoAvatar,
+  setRecordFields,
+} from '@dev/testing/fixtures';
 import { runUntilTermination } from '@dev/testing/injectFailure';
 import { createSaveFixture } from '@dev/testing/photoFixtures';
-import { listPageIds, readDrawing } from '@dev/testing/queries';
+import { getToastMessage, listPageIds, readDrawing } from '@dev/testing/queries';
 import { createPhotoFile, renderBlankImage } from '@dev/testing/testPhotos';
 import { uniqWith, xor } from 'es-toolkit/array';
 import { isEqual } from 'es-toolkit/predicate';
@@ -11,7 +16,7 @@ import { isEqual } from 'es-toolkit/predicate';
 import { completeSave, createExactDate, enqueueSave, rotateDrawing } from '@/features/drawings';
 import { importPhotos } from '@/features/photo-import';
 import { checkStorage } from '@/features/recovery/services/checkStorage';
-import { dismissToast, toastStore } from '@/shared/feedback/toast';
+import { dismissToast } from '@/shared/feedback/toast';
 
 import { runStartupTasks } from './runStartupTasks';
 
@@ -115,11 +120,7 @@ test('deletes only the avatar that no artist uses', async () => {
   const services = createTestServices();
   const { files } = services;
   const { id } = await addTestArtist(services);
-  await setRecordFields(services, 'artists', id, {
-    avatarKind: 'photo',
-    avatarRef: 'avatars/used.jpg',
-  });
-  await files.writeBytes(files.getDocumentUri('avatars/used.jpg'), Uint8Array.of(1));
+  await setPhotoAvatar(services, id, 'avatars/used.jpg');
   await files.writeBytes(files.getDocumentUri('avatars/unused.jpg'), Uint8Array.of(1));
 
   await launchApp(services);
@@ -134,9 +135,7 @@ describe('a shot in the queue', () => {
 
     await launchApp(services);
 
-    expect(toastStore.getState().toast.message).toBe(
-      'Added 1 drawing that hadn’t finished saving.',
-    );
+    expect(getToastMessage()).toBe('Added 1 drawing that hadn’t finished saving.');
   });
 
   test('keeps its half-saved original from being recovered as an orphan', async () => {

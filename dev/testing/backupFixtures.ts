@@ -1,11 +1,11 @@
+import { runRestoreBackupFlow } from '@/features/backup/services/backupFlows';
 import { createBackup } from '@/features/backup/services/createBackup';
 import { editDrawings } from '@/features/drawings';
 import type { Drawing, VoiceNote } from '@/lib/database/schema/records';
 
-import type { TestServices } from './createTestServices';
-import { addTestArtist, addTestDrawing, setRecordFields } from './fixtures';
+import { createTestDevice, type TestServices } from './createTestServices';
+import { addTestArtist, addTestDrawing, setPhotoAvatar } from './fixtures';
 import { NOOP_TASK_CONTROL } from './progress';
-import { createTestDevice } from './syncFixtures';
 import { addTestVoiceNote } from './voiceNoteFixtures';
 
 export const PICKED_URI = 'file:///picked/';
@@ -20,9 +20,7 @@ interface BackupSource {
 export async function createBackupSource(): Promise<BackupSource> {
   const source = createTestDevice();
   const artist = await addTestArtist(source);
-  const avatarRef = 'avatars/mia.jpg';
-  await source.files.writeBytes(source.files.getDocumentUri(avatarRef), Buffer.from('avatar'));
-  await setRecordFields(source, 'artists', artist.id, { avatarKind: 'photo', avatarRef });
+  await setPhotoAvatar(source, artist.id, 'avatars/mia.jpg');
 
   const drawing = await addTestDrawing(source, artist.id, Buffer.from('photo'));
   await editDrawings(source, [drawing.id], { title: 'Our house 🏠', note: 'The door is blue' });
@@ -51,4 +49,29 @@ export async function prepareBackupRestore(
 ): Promise<PreparedBackupRestore> {
   const backupSource = await createBackupSource();
   return { ...backupSource, target, backupUri: await transferBackup(backupSource.source, target) };
+}
+
+/** The content of each file of a backup, by its path inside the backup's directory. */
+export type TestBackup = Record<string, Uint8Array>;
+
+export async function createTestBackup(device: TestServices): Promise<TestBackup> {
+  const { files } = device;
+  const { backupUri } = (await createBackup(device, 'file:///backups', NOOP_TASK_CONTROL))!;
+  const backup: TestBackup = {};
+  for (const uri of files.listAllFiles().filter((uri) => uri.startsWith(`${backupUri}/`))) {
+    backup[uri.slice(backupUri.length + 1)] = await files.readBytes(uri);
+  }
+  await files.deleteDirectory(backupUri);
+  return backup;
+}
+
+/** Restores as a parent does, answering each question with `device.system.confirmationResult`. */
+export async function restoreTestBackup(device: TestServices, backup: TestBackup): Promise<void> {
+  const backupUri = 'file:///backups/restored';
+  for (const [path, bytes] of Object.entries(backup)) {
+    await device.files.writeBytes(`${backupUri}/${path}`, bytes);
+  }
+  device.directoryPicker.pickedUri = backupUri;
+  await runRestoreBackupFlow(device);
+  await device.files.deleteDirectory(backupUri);
 }

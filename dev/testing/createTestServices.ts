@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-
 import { createNodeAudio } from '@dev/stand-ins/audio/nodeAudio';
 import { createNodeBilling } from '@dev/stand-ins/billing/nodeBilling';
 import { createNodeCamera } from '@dev/stand-ins/camera/nodeCamera';
@@ -21,6 +20,7 @@ import { createDatabase } from '@/lib/database/createDatabase';
 import type { Services } from '@/lib/services/types';
 
 import { createMemoryFileStore, type MemoryFileStore } from './memoryFileStore';
+import { createTextImageServices } from './textImageServices';
 
 /** `Services`, with each stand-in's own type so that a test can control and inspect it. */
 export interface TestServices extends Services {
@@ -71,4 +71,10 @@ export function createTestServices(): TestServices {
     viewCapture: createNodeViewCapture(),
     widgetStorage: createNodeWidgetStorage(),
   };
+}
+
+/** Creates a device that can render the drawings of `addTestDrawing`, whose files are not JPEGs. */
+export function createTestDevice(): TestServices {
+  const services = createTestServices();
+  return { ...services, ...createTextImageServices(services) };
 }

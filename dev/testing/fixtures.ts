@@ -1,7 +1,13 @@
 import { setTestPremium } from '@dev/stand-ins/billing/nodeBilling';
+import { millisecondsInDay } from 'date-fns/constants';
 
 import { createArtist } from '@/features/artists';
-import { insertDrawing } from '@/features/drawings';
+import {
+  deleteDrawings,
+  insertDrawing,
+  purgeDrawings,
+  purgeExpiredContent,
+} from '@/features/drawings';
 import { FULL_FRAME_CORNERS } from '@/features/scanner';
 import {
   findRecord,
@@ -88,4 +94,32 @@ export function setRecordFields<Table extends RecordTable>(
     if (!record) throw new Error(`no record in ${tableName} has id ${id}`);
     await updateRecord(transaction, tableName, record, fields);
   });
+}
+
+/** Opens the app once a day for `dayCount` days. */
+export async function advanceDays(device: TestServices, dayCount: number): Promise<void> {
+  for (let dayIndex = 0; dayIndex < dayCount; dayIndex++) {
+    device.clock.now += millisecondsInDay;
+    await purgeExpiredContent(device);
+  }
+}
+
+export async function deleteAndPurgeDrawing(services: Services, id: string): Promise<void> {
+  await deleteDrawings(services, [id]);
+  await purgeDrawings(services, [id]);
+}
+
+export function deleteDocument({ files }: Services, path: string): Promise<void> {
+  return files.deleteFile(files.getDocumentUri(path));
+}
+
+/** Gives the artist a photo avatar at `avatarRef`, whose file contains `text`. */
+export async function setPhotoAvatar(
+  services: Services,
+  artistId: string,
+  avatarRef: string,
+  text = 'avatar',
+): Promise<void> {
+  await services.files.writeBytes(services.files.getDocumentUri(avatarRef), Buffer.from(text));
+  await setRecordFields(services, 'artists', artistId, { avatarKind: 'photo', avatarRef });
 }

@@ -1,8 +1,11 @@
 import { listArtists } from '@/features/artists';
 import { getDrawing, listDrawingIds } from '@/features/drawings';
-import type { Drawing } from '@/lib/database/schema/records';
+import { listEarlierVersions } from '@/features/versions/services/earlierVersions';
+import type { EarlierVersion } from '@/features/versions/types';
+import { type Drawing, drawings, type VoiceNote, voiceNotes } from '@/lib/database/schema/records';
 import { hasDocumentFile } from '@/lib/files/documentFiles';
 import type { Services } from '@/lib/services/types';
+import { toastStore } from '@/shared/feedback/toast';
 
 import type { TestServices } from './createTestServices';
 
@@ -35,4 +38,36 @@ export function listCacheFiles({ files }: TestServices): string[] {
 
 export function getSharedFileNames({ shareSheet }: TestServices): string[] {
   return shareSheet.sharedFiles.map((file) => file.name);
+}
+
+export function listAllDrawings({ database }: Services): Promise<Drawing[]> {
+  return database.read(({ db }) =>
+    db.select().from(drawings).orderBy(drawings.savedAt, drawings.id),
+  );
+}
+
+export function listAllVoiceNotes({ database }: Services): Promise<VoiceNote[]> {
+  return database.read(({ db }) => db.select().from(voiceNotes));
+}
+
+export function listVersions(
+  { database, files }: Services,
+  drawingId: string,
+): Promise<EarlierVersion[]> {
+  return database.read((context) => listEarlierVersions(context, files, drawingId));
+}
+
+/** Returns the text of each earlier story, and the file content of each earlier recording. */
+export async function listVersionTexts(
+  device: Services,
+  drawingId: string,
+): Promise<(string | null)[]> {
+  const texts = (await listVersions(device, drawingId)).map((version) =>
+    version.kind === 'story' ? version.text : readDocumentText(device, version.path),
+  );
+  return Promise.all(texts);
+}
+
+export function getToastMessage(): string | undefined {
+  return toastStore.getState().toast?.message;
 }

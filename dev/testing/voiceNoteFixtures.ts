@@ -1,4 +1,5 @@
 import { getDrawing } from '@/features/drawings';
+import { saveVoiceNote } from '@/features/voice-notes/services/voiceNoteMutations';
 import { insertRecord, updateRecord } from '@/lib/database/records';
 import type { VoiceNote } from '@/lib/database/schema/records';
 import type { Services } from '@/lib/services/types';
@@ -25,4 +26,15 @@ export async function addTestVoiceNote(
       deleted: false,
     });
   });
+}
+
+/** Saves a 24-second recording that contains `text` as the app does, which requires Premium. */
+export async function saveTestRecording(
+  services: Services,
+  drawingId: string,
+  text: string,
+): Promise<void> {
+  const uri = services.files.getCacheUri('recording.m4a');
+  await services.files.writeBytes(uri, Buffer.from(text));
+  await saveVoiceNote(services, drawingId, { uri, durationMs: 24_000 });
 }

@@ -1,6 +1,5 @@
 import fs from 'node:fs';
 import path from 'node:path';
-
 import {
   createDatabaseFiles,
   openNodeSqliteConnection,
@@ -13,15 +12,11 @@ import { purgeExpiredContent } from '@/features/drawings';
 import { createDatabase } from '@/lib/database/createDatabase';
 import { hasDocumentFile } from '@/lib/files/documentFiles';
 
-import { readDocumentText } from '../queries';
-import {
-  advanceDays,
-  createSyncDevice,
-  createTestDevice,
-  listAllDrawings,
-  restoreTestBackup,
-  syncDevices,
-} from '../syncFixtures';
+import { restoreTestBackup } from '../backupFixtures';
+import { createTestDevice } from '../createTestServices';
+import { advanceDays } from '../fixtures';
+import { listAllDrawings, readDocumentText } from '../queries';
+import { createSyncDevice, syncDevices } from '../syncFixtures';
 
 // One device wrote the fixtures in version-1. After its last sync, it gave Rocket a story and added
 // Snowman. It had also purged a drawing and deleted the artist Noah.

@@ -1,8 +1,8 @@
-import { listAllDrawings, listAllVoiceNotes } from '@dev/testing/syncFixtures';
-
 import { storyVersions } from '@/lib/database/schema/local';
 import { hasDocumentFile } from '@/lib/files/documentFiles';
 import type { Services } from '@/lib/services/types';
+
+import { listAllDrawings, listAllVoiceNotes } from '../queries';
 
 const RETENTION_DAYS = 30;
 

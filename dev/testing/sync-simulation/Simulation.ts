@@ -1,13 +1,7 @@
 import { setTestPremium } from '@dev/stand-ins/billing/nodeBilling';
 import { FakeZone } from '@dev/stand-ins/sync-store/FakeZone';
 import { addTestArtist, addTestDrawing } from '@dev/testing/fixtures';
-import {
-  createTestBackup,
-  listAllDrawings,
-  restoreTestBackup,
-  syncDevices,
-  type TestBackup,
-} from '@dev/testing/syncFixtures';
+import { syncDevices } from '@dev/testing/syncFixtures';
 import { daysInWeek, millisecondsInDay } from 'date-fns/constants';
 import { clamp } from 'es-toolkit/math';
 
@@ -16,6 +10,8 @@ import { readAccess } from '@/features/premium';
 import { runSync } from '@/features/sync/engine/runSync';
 import type { Drawing } from '@/lib/database/schema/records';
 
+import { createTestBackup, restoreTestBackup, type TestBackup } from '../backupFixtures';
+import { listAllDrawings } from '../queries';
 import { applyEdit, isEditApplicable, isErasedByEdit } from './applyEdit';
 import { createSimulatedDevice, type SimulatedDevice } from './SimulatedDevice';
 import { DEVICE_COUNT, type Step } from './steps';

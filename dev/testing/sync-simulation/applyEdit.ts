@@ -1,5 +1,4 @@
-import { addTestDrawing } from '@dev/testing/fixtures';
-import { listVersions } from '@dev/testing/syncFixtures';
+import { addTestDrawing, deleteAndPurgeDrawing } from '@dev/testing/fixtures';
 
 import {
   deleteDrawings,
@@ -13,10 +12,12 @@ import {
 import { saveMoves } from '@/features/gallery/services/pageOrder';
 import { FULL_FRAME_CORNERS } from '@/features/scanner';
 import { revertToVersion } from '@/features/versions/services/earlierVersions';
-import { deleteVoiceNote, saveVoiceNote } from '@/features/voice-notes/services/voiceNoteMutations';
+import { deleteVoiceNote } from '@/features/voice-notes/services/voiceNoteMutations';
 import type { Drawing } from '@/lib/database/schema/records';
 import type { Services } from '@/lib/services/types';
 
+import { listVersions } from '../queries';
+import { saveTestRecording } from '../voiceNoteFixtures';
 import type { Content } from './ContentTracker';
 import type { EditKind } from './steps';
 
@@ -73,13 +74,9 @@ export async function applyEdit(
     case 'purge':
       return purgeDrawings(device, [id]);
     case 'deleteAndPurge':
-      await deleteDrawings(device, [id]);
-      return purgeDrawings(device, [id]);
-    case 'recordVoiceNote': {
-      const uri = device.files.getCacheUri('recording.m4a');
-      await device.files.writeBytes(uri, Buffer.from(`audio ${editNumber}`));
-      return saveVoiceNote(device, id, { uri, durationMs: 1000 });
-    }
+      return deleteAndPurgeDrawing(device, id);
+    case 'recordVoiceNote':
+      return saveTestRecording(device, id, `audio ${editNumber}`);
     case 'deleteVoiceNote':
       return deleteVoiceNote(device, id);
     case 'revertToVersion': {

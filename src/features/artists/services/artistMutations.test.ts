@@ -87,7 +87,7 @@ describe('deleteArtist', () => {
     await expect(deleteArtist(services, mia.id)).rejects.toThrow('lastArtist');
   });
 
-  test('leaves a drawing in Recently deleted restorable to another artist', async () => {
+  test('leaves a drawing in Recently deleted, to be undeleted to another artist', async () => {
     const { services, mia, leo } = await createTwoArtists();
     const drawing = await addTestDrawing(services, leo.id);
     await deleteDrawings(services, [drawing.id]);

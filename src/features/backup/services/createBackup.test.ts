@@ -1,5 +1,10 @@
 import { createBackupSource, PICKED_URI } from '@dev/testing/backupFixtures';
-import { addTestDrawings, createTwoArtists } from '@dev/testing/fixtures';
+import {
+  addTestDrawings,
+  createTwoArtists,
+  deleteAndPurgeDrawing,
+  deleteDocument,
+} from '@dev/testing/fixtures';
 import { NOOP_TASK_CONTROL } from '@dev/testing/progress';
 
 import { deleteArtist } from '@/features/artists/services/artistMutations';
@@ -50,8 +55,7 @@ test('lists each title, note and date in the manifest', async () => {
 
 test('omits a purged drawing and its voice note', async () => {
   const { source, drawing } = await createBackupSource();
-  await deleteDrawings(source, [drawing.id]);
-  await purgeDrawings(source, [drawing.id]);
+  await deleteAndPurgeDrawing(source, drawing.id);
 
   await createBackup(source, PICKED_URI, NOOP_TASK_CONTROL);
 
@@ -114,7 +118,7 @@ test('gives a second backup in the same minute its own directory', async () => {
 
 test('reports the count of files that have not arrived', async () => {
   const { source, drawing } = await createBackupSource();
-  await source.files.deleteFile(source.files.getDocumentUri(drawing.originalPath));
+  await deleteDocument(source, drawing.originalPath);
 
   await runBackupFlow(source);
 

@@ -4,35 +4,33 @@ import {
   prepareBackupRestore,
   transferBackup,
 } from '@dev/testing/backupFixtures';
+import { createTestDevice } from '@dev/testing/createTestServices';
 import {
   addTestArtist,
   addTestDrawing,
   addTestDrawings,
+  advanceDays,
+  deleteAndPurgeDrawing,
   setRecordFields,
 } from '@dev/testing/fixtures';
-import { listArtistNames, listPageIds, readDocumentText, readDrawing } from '@dev/testing/queries';
 import {
-  advanceDays,
-  createSyncDevice,
-  createSyncedPair,
-  createTestDevice,
-  syncDevices,
-} from '@dev/testing/syncFixtures';
+  getToastMessage,
+  listArtistNames,
+  listPageIds,
+  readDocumentText,
+  readDrawing,
+} from '@dev/testing/queries';
+import { createSyncDevice, createSyncedPair, syncDevices } from '@dev/testing/syncFixtures';
 import { addTestVoiceNote } from '@dev/testing/voiceNoteFixtures';
 import { millisecondsInDay } from 'date-fns/constants';
 
 import { findActiveArtist, listArtists } from '@/features/artists';
 import { deleteArtist } from '@/features/artists/services/artistMutations';
-import { deleteDrawings, editDrawings, purgeDrawings, undeleteDrawings } from '@/features/drawings';
+import { deleteDrawings, editDrawings, undeleteDrawings } from '@/features/drawings';
 import { storyVersions } from '@/lib/database/schema/local';
 import { StorageFullError } from '@/shared/errors';
-import { toastStore } from '@/shared/feedback/toast';
 
 import { runRestoreBackupFlow } from './backupFlows';
-
-function getToastMessage() {
-  return toastStore.getState().toast.message;
-}
 
 describe('an intact backup', () => {
   test('restores the text, the page, the audio and the avatar', async () => {
@@ -204,8 +202,7 @@ describe('content that only the backup has', () => {
     await transferBackup(source, source);
     await setTestPremium(source, true);
     await addTestArtist(source, 'Leo');
-    await deleteDrawings(source, [drawing.id]);
-    await purgeDrawings(source, [drawing.id]);
+    await deleteAndPurgeDrawing(source, drawing.id);
     await deleteArtist(source, drawing.artistId);
 
     await runRestoreBackupFlow(source);
@@ -308,8 +305,7 @@ describe('a drawing that was purged after the backup', () => {
   async function purgeAfterBackup() {
     const { source, drawing, voiceNote } = await createBackupSource();
     await transferBackup(source, source);
-    await deleteDrawings(source, [drawing.id]);
-    await purgeDrawings(source, [drawing.id]);
+    await deleteAndPurgeDrawing(source, drawing.id);
     return { source, drawing, voiceNote };
   }
 
@@ -348,8 +344,7 @@ describe('a drawing that was purged after the backup', () => {
     await editDrawings(phone, [drawing.id], { title: 'Cat' });
     const voiceNote = await addTestVoiceNote(phone, drawing.id, Buffer.from('audio'));
     await transferBackup(phone, phone);
-    await deleteDrawings(phone, [drawing.id]);
-    await purgeDrawings(phone, [drawing.id]);
+    await deleteAndPurgeDrawing(phone, drawing.id);
     await syncDevices(phone, tablet);
 
     await runRestoreBackupFlow(phone);

@@ -5,10 +5,10 @@ import {
   prepareBackupRestore,
   transferBackup,
 } from '@dev/testing/backupFixtures';
+import { createTestDevice } from '@dev/testing/createTestServices';
 import { addTestDrawings } from '@dev/testing/fixtures';
 import { cancelRunningTask } from '@dev/testing/progress';
 import { listArtistNames, listPageIds, readDocumentText, readDrawing } from '@dev/testing/queries';
-import { createTestDevice } from '@dev/testing/syncFixtures';
 
 import { editDrawings } from '@/features/drawings';
 import { drawings } from '@/lib/database/schema/records';

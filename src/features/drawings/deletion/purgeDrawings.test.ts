@@ -3,9 +3,10 @@ import {
   openNodeSqliteConnection,
 } from '@dev/stand-ins/database/nodeSqliteConnection';
 import { setTestPremium } from '@dev/stand-ins/billing/nodeBilling';
-import { addTestArtist, addTestDrawing } from '@dev/testing/fixtures';
+import { createTestDevice } from '@dev/testing/createTestServices';
+import { addTestArtist, addTestDrawing, advanceDays } from '@dev/testing/fixtures';
 import { readDrawing } from '@dev/testing/queries';
-import { advanceDays, createTestDevice, syncDevices } from '@dev/testing/syncFixtures';
+import { syncDevices } from '@dev/testing/syncFixtures';
 import { addTestVoiceNote } from '@dev/testing/voiceNoteFixtures';
 import { millisecondsInDay } from 'date-fns/constants';
 

@@ -1,4 +1,4 @@
-import { setRecordFields } from '@dev/testing/fixtures';
+import { deleteDocument, setRecordFields } from '@dev/testing/fixtures';
 import { createSaveFixture } from '@dev/testing/photoFixtures';
 import { readDocumentBytes } from '@dev/testing/queries';
 import { readSampleColors } from '@dev/testing/testPhotos';
@@ -16,10 +16,6 @@ beforeEach(async () => {
   services = fixture.services;
   drawing = await saveDrawing(services, fixture.request);
 });
-
-function deleteDocument(path) {
-  return services.files.deleteFile(services.files.getDocumentUri(path));
-}
 
 async function readPreparedColors(pathField = 'imagePath') {
   const { available } = await preparePages(services, [drawing.id]);
@@ -41,7 +37,7 @@ test('waits for a pending rotation', async () => {
 });
 
 test.each(['imagePath', 'thumbPath'])('renders a missing %s file again', async (pathField) => {
-  await deleteDocument(drawing[pathField]);
+  await deleteDocument(services, drawing[pathField]);
 
   expect(await readPreparedColors(pathField)).toEqual(['red', 'green', 'blue', 'yellow']);
 });
@@ -54,14 +50,14 @@ test('renders an outdated page again', async () => {
 
 test('keeps an outdated page whose original is missing', async () => {
   await setRecordFields(services, 'drawings', drawing.id, { needsRender: true });
-  await deleteDocument(drawing.originalPath);
+  await deleteDocument(services, drawing.originalPath);
 
   expect(await readPreparedColors()).toEqual(['red', 'green', 'blue', 'yellow']);
 });
 
 test('reports a drawing with no page and no original', async () => {
-  await deleteDocument(drawing.imagePath);
-  await deleteDocument(drawing.originalPath);
+  await deleteDocument(services, drawing.imagePath);
+  await deleteDocument(services, drawing.originalPath);
 
   const pages = await preparePages(services, [drawing.id]);
 
@@ -70,7 +66,7 @@ test('reports a drawing with no page and no original', async () => {
 
 test('reports a drawing with no page and a corrupt original', async () => {
   jest.spyOn(console, 'warn').mockImplementationOnce(noop);
-  await deleteDocument(drawing.imagePath);
+  await deleteDocument(services, drawing.imagePath);
   const originalUri = services.files.getDocumentUri(drawing.originalPath);
   await services.files.writeBytes(originalUri, Buffer.from('not an image'));
 

@@ -1,6 +1,6 @@
+import { createTestDevice } from '@dev/testing/createTestServices';
 import { addTestArtist, addTestDrawings, setRecordFields } from '@dev/testing/fixtures';
 import { readDrawing } from '@dev/testing/queries';
-import { createTestDevice } from '@dev/testing/syncFixtures';
 import { noop } from 'es-toolkit/function';
 
 import { renderOutdatedPages } from './renderOutdatedPages';

@@ -1,6 +1,11 @@
 import { setTestPremium } from '@dev/stand-ins/billing/nodeBilling';
 import type { TestServices } from '@dev/testing/createTestServices';
-import { addTestArtist, setRecordFields } from '@dev/testing/fixtures';
+import {
+  addTestArtist,
+  deleteAndPurgeDrawing,
+  deleteDocument,
+  setRecordFields,
+} from '@dev/testing/fixtures';
 import { collectStatesAfterFailures } from '@dev/testing/injectFailure';
 import { createSaveFixture } from '@dev/testing/photoFixtures';
 import { readDocumentBytes, readDrawing } from '@dev/testing/queries';
@@ -10,8 +15,6 @@ import type { Sharp } from 'sharp';
 import { FULL_FRAME_CORNERS } from '@/features/scanner';
 import type { Drawing } from '@/lib/database/schema/records';
 
-import { deleteDrawings } from '../deletion/deleteDrawings';
-import { purgeDrawings } from '../deletion/purgeDrawings';
 import { editDrawings } from '../services/drawingMutations';
 import { saveDrawing } from './saveDrawing';
 import { recropDrawing, renderDrawing, rotateDrawing } from './updateImage';
@@ -51,7 +54,7 @@ describe('rotateDrawing', () => {
     expect(colors).toEqual(['yellow', 'red', 'green', 'blue']);
   });
 
-  test('restores the exact page after four concurrent rotations', async () => {
+  test('reproduces the exact page after four concurrent rotations', async () => {
     const { services, id } = await createSavedDrawing();
     const firstPage = await readPage(services, id);
 
@@ -94,7 +97,7 @@ describe('rotateDrawing', () => {
 
   test('explains that the original has not been downloaded', async () => {
     const { services, id, drawing } = await createSavedDrawing();
-    await services.files.deleteFile(services.files.getDocumentUri(drawing.originalPath));
+    await deleteDocument(services, drawing.originalPath);
 
     await expect(rotateDrawing(services, id)).rejects.toMatchObject({
       userMessage:
@@ -113,7 +116,7 @@ describe('recropDrawing', () => {
     expect(await readDrawing(services, id)).toMatchObject({ imageWidth: 480, imageHeight: 640 });
   });
 
-  test('restores the exact first page from autoCorners', async () => {
+  test('reproduces the exact first page from autoCorners', async () => {
     const { services, id } = await createSavedDrawing();
     const firstPage = await readPage(services, id);
     await recropDrawing(services, id, FULL_FRAME_CORNERS);
@@ -193,8 +196,7 @@ describe('a change during a render', () => {
   test('a purge leaves no file', async () => {
     const { services, id } = await createSavedDrawing();
     runDuringNextRender(services, async () => {
-      await deleteDrawings(services, [id]);
-      await purgeDrawings(services, [id]);
+      await deleteAndPurgeDrawing(services, id);
     });
 
     await rotateDrawing(services, id);

@@ -1,5 +1,6 @@
 import { createTestServices } from '@dev/testing/createTestServices';
 import { addTestArtist, addTestDrawing, setRecordFields } from '@dev/testing/fixtures';
+import { getToastMessage } from '@dev/testing/queries';
 
 import { dismissToast, showToast, toastStore } from '@/shared/feedback/toast';
 
@@ -12,10 +13,6 @@ async function createUndoOffer() {
   const revert = jest.fn(async () => {});
   offerUndo(services, 'Sorted.', revert);
   return { services, drawing, revert };
-}
-
-function getToastMessage() {
-  return toastStore.getState().toast?.message;
 }
 
 afterEach(dismissToast);

@@ -1,7 +1,12 @@
-import { addTestArtist, addTestDrawing, addTestDrawings } from '@dev/testing/fixtures';
+import { createTestDevice } from '@dev/testing/createTestServices';
+import {
+  addTestArtist,
+  addTestDrawing,
+  addTestDrawings,
+  deleteDocument,
+} from '@dev/testing/fixtures';
 import { NOOP_TASK_CONTROL } from '@dev/testing/progress';
 import { readDrawing } from '@dev/testing/queries';
-import { createTestDevice } from '@dev/testing/syncFixtures';
 
 import { editDrawings, getDrawings } from '@/features/drawings';
 import { StorageFullError } from '@/shared/errors';
@@ -57,7 +62,7 @@ describe('rotateDrawings', () => {
     const artist = await addTestArtist(services);
     const first = await addTestDrawing(services, artist.id);
     const second = await addTestDrawing(services, artist.id);
-    await services.files.deleteFile(services.files.getDocumentUri(second.originalPath));
+    await deleteDocument(services, second.originalPath);
 
     await expect(
       rotateDrawings(services, [first.id, second.id], NOOP_TASK_CONTROL),

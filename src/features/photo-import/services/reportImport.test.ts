@@ -1,5 +1,6 @@
 import { createTestServices, type TestServices } from '@dev/testing/createTestServices';
 import { addTestArtist, addTestDrawing } from '@dev/testing/fixtures';
+import { getToastMessage } from '@dev/testing/queries';
 
 import { drawings } from '@/lib/database/schema/records';
 import { UnreadableImageError } from '@/lib/services/imageNormalizer';
@@ -111,7 +112,7 @@ test('says how many photos did not fit, and why', async () => {
 
   await reportImport(services, result);
 
-  expect(toastStore.getState().toast?.message).toBe(
+  expect(getToastMessage()).toBe(
     'Added 1 of 3 photos.\n2 didn’t fit. The free version holds 30 drawings.',
   );
 });
@@ -165,6 +166,6 @@ describe('an import with an older, uncropped photo and a failed photo', () => {
   test('has the saved and uncropped counts in its toast', async () => {
     await reportPartialImport();
 
-    expect(toastStore.getState().toast?.message).toBe('Added 1 of 2 photos.\n1 new page to check.');
+    expect(getToastMessage()).toBe('Added 1 of 2 photos.\n1 new page to check.');
   });
 });

@@ -44,10 +44,10 @@ describe('with a purged side', () => {
     title: ['', 90],
   });
 
-  test('keeps the text of a restore that precedes the purge', () => {
-    const restored = createRecord('drawings', { deleted: [false, 20], title: ['Cat', 1] });
+  test('keeps the text of an undeletion that precedes the purge', () => {
+    const undeleted = createRecord('drawings', { deleted: [false, 20], title: ['Cat', 1] });
 
-    expect(mergeRecords(purged, restored)).toEqual(restored);
+    expect(mergeRecords(purged, undeleted)).toEqual(undeleted);
   });
 
   test('discards a later edit from a device that missed the deletion', () => {

@@ -3,26 +3,32 @@ import {
   createDatabaseFiles,
   openNodeSqliteConnection,
 } from '@dev/stand-ins/database/nodeSqliteConnection';
+import { createTestBackup, restoreTestBackup } from '@dev/testing/backupFixtures';
 import { createTestServices } from '@dev/testing/createTestServices';
-import { addTestArtist, addTestDrawing } from '@dev/testing/fixtures';
-import { listArtistNames, listPageIds, readDrawing } from '@dev/testing/queries';
 import {
-  createTestBackup,
+  addTestArtist,
+  addTestDrawing,
+  deleteAndPurgeDrawing,
+  deleteDocument,
+} from '@dev/testing/fixtures';
+import {
+  getToastMessage,
   listAllVoiceNotes,
+  listArtistNames,
+  listPageIds,
   listVersionTexts,
-  restoreTestBackup,
-  syncDevices,
-} from '@dev/testing/syncFixtures';
+  readDrawing,
+} from '@dev/testing/queries';
+import { syncDevices } from '@dev/testing/syncFixtures';
 import { renderBlankImage } from '@dev/testing/testPhotos';
+import { saveTestRecording } from '@dev/testing/voiceNoteFixtures';
 
-import { deleteDrawings, editDrawings, purgeDrawings } from '@/features/drawings';
+import { editDrawings } from '@/features/drawings';
 import { enableSync } from '@/features/sync';
-import { saveVoiceNote } from '@/features/voice-notes/services/voiceNoteMutations';
 import { createDatabase } from '@/lib/database/createDatabase';
 import { DatabaseCorruptError } from '@/lib/database/sqliteErrors';
 import { hasDocumentFile } from '@/lib/files/documentFiles';
 import { DatabaseOpenError, StorageFullError } from '@/shared/errors';
-import { toastStore } from '@/shared/feedback/toast';
 
 import { checkStorage } from './checkStorage';
 import { deleteOrphanImages } from './orphanFiles';
@@ -143,8 +149,7 @@ describe('a recovery', () => {
     restartWithFault(overwriteHeader);
     await recoverDatabase(services);
 
-    await deleteDrawings(services, [older.id]);
-    await purgeDrawings(services, [older.id]);
+    await deleteAndPurgeDrawing(services, older.id);
 
     expect(databaseFiles.archives).toHaveLength(0);
   });
@@ -160,7 +165,7 @@ describe('a recovery', () => {
 
   test('renders a page whose file was replaced after the snapshot', async () => {
     const { services, older, restartWithFault } = await createDevice();
-    await services.files.deleteFile(services.files.getDocumentUri(older.imagePath));
+    await deleteDocument(services, older.imagePath);
     restartWithFault(overwriteHeader);
 
     await recoverDatabase(services);
@@ -239,10 +244,8 @@ describe('a recovery', () => {
 
 describe('a recording that the snapshot lacks', () => {
   async function saveRecording(services, drawingId, audio) {
-    const uri = services.files.getCacheUri('recording.m4a');
-    await services.files.writeBytes(uri, Buffer.from(audio));
     await setTestPremium(services, true);
-    await saveVoiceNote(services, drawingId, { uri, durationMs: 24_000 });
+    await saveTestRecording(services, drawingId, audio);
   }
 
   test('returns to its page with its duration', async () => {
@@ -297,6 +300,6 @@ describe('a drawing that was recovered from its original', () => {
 
     await restoreTestBackup(services, backup);
 
-    expect(toastStore.getState().toast.message).toBe('Backup restored. 1 drawing repaired.');
+    expect(getToastMessage()).toBe('Backup restored. 1 drawing repaired.');
   });
 });

@@ -4,6 +4,7 @@ import {
   addTestDrawing,
   addTestDrawings,
   createTwoArtists,
+  setPhotoAvatar,
   setRecordFields,
 } from '@dev/testing/fixtures';
 import { listArtistNames, listPageIds, readDocumentText, readDrawing } from '@dev/testing/queries';
@@ -13,12 +14,6 @@ import { listArtists } from '@/features/artists';
 import { deleteDrawings } from '@/features/drawings';
 
 import { mergeSketchbooks, undoSketchbookMerge } from './mergeSketchbooks';
-
-async function setPhotoAvatar(services, artistId, name) {
-  const avatarRef = `avatars/${name}.jpg`;
-  await services.files.writeBytes(services.files.getDocumentUri(avatarRef), Buffer.from(name));
-  await setRecordFields(services, 'artists', artistId, { avatarKind: 'photo', avatarRef });
-}
 
 test('appends a read-only artist’s drawings without Premium', async () => {
   const { services, mia, leo } = await createTwoArtists();
@@ -94,9 +89,9 @@ describe('two photo avatars, on another synced device', () => {
   beforeEach(async () => {
     const { drawing, ...devices } = await createSyncedPair();
     ({ phone, tablet } = devices);
-    await setPhotoAvatar(phone, drawing.artistId, 'older');
+    await setPhotoAvatar(phone, drawing.artistId, 'avatars/older.jpg', 'older');
     const duplicate = await addTestArtist(phone, 'Mia Rose');
-    await setPhotoAvatar(phone, duplicate.id, 'newer');
+    await setPhotoAvatar(phone, duplicate.id, 'avatars/newer.jpg', 'newer');
     await syncDevices(phone, tablet);
     merge = await mergeSketchbooks(phone, duplicate.id, drawing.artistId);
     await syncDevices(phone, tablet);

@@ -1,7 +1,13 @@
-import { listCacheFiles, readDocumentText, readDrawing } from '@dev/testing/queries';
+import {
+  listAllDrawings,
+  listAllVoiceNotes,
+  listCacheFiles,
+  readDocumentText,
+  readDrawing,
+} from '@dev/testing/queries';
 import { Simulation, type Write } from '@dev/testing/sync-simulation/Simulation';
 import { stepsArbitrary } from '@dev/testing/sync-simulation/steps';
-import { listAllDrawings, listAllVoiceNotes, readServerFields } from '@dev/testing/syncFixtures';
+import { readServerFields } from '@dev/testing/syncFixtures';
 import { compact, difference, partition } from 'es-toolkit/array';
 import { isEqual } from 'es-toolkit/predicate';
 import fc from 'fast-check';

@@ -1,22 +1,27 @@
 import { setTestPremium } from '@dev/stand-ins/billing/nodeBilling';
-import { addTestArtist, addTestDrawing, setRecordFields } from '@dev/testing/fixtures';
+import { createTestBackup, restoreTestBackup } from '@dev/testing/backupFixtures';
+import { createTestDevice } from '@dev/testing/createTestServices';
+import {
+  addTestArtist,
+  addTestDrawing,
+  advanceDays,
+  deleteAndPurgeDrawing,
+  setPhotoAvatar,
+  setRecordFields,
+} from '@dev/testing/fixtures';
 import { listArtistNames, readDocumentText, readDrawing } from '@dev/testing/queries';
 import {
-  advanceDays,
   createSyncDevice,
   createSyncedPair,
-  createTestBackup,
-  createTestDevice,
   editServerRecord,
   readServerFields,
-  restoreTestBackup,
   syncDevices,
 } from '@dev/testing/syncFixtures';
 import { addTestVoiceNote } from '@dev/testing/voiceNoteFixtures';
 import { millisecondsInDay } from 'date-fns/constants';
 
 import { deleteArtist } from '@/features/artists/services/artistMutations';
-import { deleteDrawings, editDrawings, purgeDrawings, undeleteDrawings } from '@/features/drawings';
+import { deleteDrawings, editDrawings, undeleteDrawings } from '@/features/drawings';
 import { importRecord, toSyncRecord } from '@/features/records';
 
 const CONTENT = { note: 'Purple', original: '\x01\x02\x03', audio: 'audio' };
@@ -34,11 +39,6 @@ async function createPairWithContent() {
   await addStoryAndRecording(phone, drawing.id);
   await syncDevices(phone, tablet);
   return { phone, tablet, id: drawing.id };
-}
-
-async function deleteAndPurge(device, id) {
-  await deleteDrawings(device, [id]);
-  await purgeDrawings(device, [id]);
 }
 
 async function readState(device, id) {
@@ -90,7 +90,7 @@ describe('a purge', () => {
   test('clears iCloud, although another device keeps its copy', async () => {
     const { phone, tablet, id } = await createPairWithContent();
 
-    await deleteAndPurge(phone, id);
+    await deleteAndPurgeDrawing(phone, id);
     await syncDevices(phone, tablet, tablet);
 
     expect(readServerFields(phone, `drawings/${id}`).note).toBe('');
@@ -99,7 +99,7 @@ describe('a purge', () => {
 
   test('spares a story and a recording made afterwards on another device', async () => {
     const { phone, tablet, drawing } = await createSyncedPair();
-    await deleteAndPurge(phone, drawing.id);
+    await deleteAndPurgeDrawing(phone, drawing.id);
     await addStoryAndRecording(tablet, drawing.id);
 
     await syncDevices(tablet, phone, tablet);
@@ -109,7 +109,7 @@ describe('a purge', () => {
 
   test('is not undone by an edit from a device that missed it', async () => {
     const { phone, tablet, drawing } = await createSyncedPair();
-    await deleteAndPurge(phone, drawing.id);
+    await deleteAndPurgeDrawing(phone, drawing.id);
     await syncDevices(phone);
     await phone.syncStore.zones.primary.expireTokens();
     await addStoryAndRecording(tablet, drawing.id);
@@ -121,7 +121,7 @@ describe('a purge', () => {
 
   test('is not undone by a later deletion on a device that missed it', async () => {
     const { phone, tablet, id } = await createPairWithContent();
-    await deleteAndPurge(phone, id);
+    await deleteAndPurgeDrawing(phone, id);
     await advanceDays(tablet, 1);
     await deleteDrawings(tablet, [id]);
 
@@ -146,7 +146,7 @@ describe('a purge', () => {
   test('gives a new device nothing to put in Recently deleted', async () => {
     const { phone, id } = await createPairWithContent();
     const newDevice = await createSyncDevice(phone);
-    await deleteAndPurge(phone, id);
+    await deleteAndPurgeDrawing(phone, id);
 
     await syncDevices(phone, newDevice);
 
@@ -189,7 +189,7 @@ describe('a backup', () => {
 
   test('that holds a tombstone leaves the drawing on its page', async () => {
     const { phone, tablet, id } = await createPairWithContent();
-    await deleteAndPurge(phone, id);
+    await deleteAndPurgeDrawing(phone, id);
     const tombstone = toSyncRecord('drawings', await readDrawing(phone, id));
 
     await tablet.database.write((transaction) => importRecord(transaction, tombstone));
@@ -202,7 +202,7 @@ describe('a backup', () => {
     const { phone, id } = await createPairWithContent();
     const newDevice = await createSyncDevice(phone);
     const backup = await createTestBackup(phone);
-    await deleteAndPurge(phone, id);
+    await deleteAndPurgeDrawing(phone, id);
     const { deleteFile } = phone.syncStore;
     jest.spyOn(phone.syncStore, 'deleteFile').mockImplementationOnce(async (path) => {
       await restoreTestBackup(phone, backup);
@@ -255,8 +255,7 @@ describe('artists', () => {
     const { phone, tablet, drawing } = await createSyncedPair();
 
     for (const avatarRef of ['avatars/first.jpg', 'avatars/second.jpg']) {
-      await phone.files.writeBytes(phone.files.getDocumentUri(avatarRef), Buffer.from('photo'));
-      await setRecordFields(phone, 'artists', drawing.artistId, { avatarKind: 'photo', avatarRef });
+      await setPhotoAvatar(phone, drawing.artistId, avatarRef);
       await syncDevices(phone, tablet);
     }
 
@@ -270,8 +269,7 @@ describe('artists', () => {
     const { phone, tablet } = await createSyncedPair();
     const leo = await addTestArtist(phone, 'Leo');
     const avatarRef = 'avatars/leo.jpg';
-    await phone.files.writeBytes(phone.files.getDocumentUri(avatarRef), Buffer.from('photo'));
-    await setRecordFields(phone, 'artists', leo.id, { avatarKind: 'photo', avatarRef });
+    await setPhotoAvatar(phone, leo.id, avatarRef);
     await syncDevices(phone, tablet);
 
     await deleteArtist(phone, leo.id);

@@ -1,36 +1,28 @@
-import { addTestArtist, addTestDrawing, addTestDrawings } from '@dev/testing/fixtures';
+import { createTestBackup, restoreTestBackup } from '@dev/testing/backupFixtures';
+import {
+  addTestArtist,
+  addTestDrawing,
+  addTestDrawings,
+  deleteAndPurgeDrawing,
+  deleteDocument,
+} from '@dev/testing/fixtures';
 import { readDocumentText, readDrawing } from '@dev/testing/queries';
 import {
   createSyncDevice,
   createSyncedPair,
-  createTestBackup,
   editServerRecord,
-  restoreTestBackup,
+  interceptNextPush,
+  readServerFields,
   syncDevices,
 } from '@dev/testing/syncFixtures';
 import { addTestVoiceNote } from '@dev/testing/voiceNoteFixtures';
 import { millisecondsInDay } from 'date-fns/constants';
 
-import {
-  deleteDrawings,
-  editDrawings,
-  purgeDrawings,
-  renderOutdatedPages,
-  rotateDrawing,
-} from '@/features/drawings';
+import { editDrawings, renderOutdatedPages, rotateDrawing } from '@/features/drawings';
 import { syncFiles } from '@/lib/database/schema/sync';
 
 import { readSyncStatus } from '../services/syncStatus';
 import { runSync } from './runSync';
-
-/** Runs `callback` after the device has built its next push, and before the server receives it. */
-function interceptNextPush({ syncStore }, callback) {
-  const { pushChanges } = syncStore;
-  jest.spyOn(syncStore, 'pushChanges').mockImplementationOnce(async (changes) => {
-    await callback();
-    return pushChanges(changes);
-  });
-}
 
 describe('records', () => {
   test('a star on one device and a note on the other both survive', async () => {
@@ -160,8 +152,8 @@ describe('records from a newer app version', () => {
     await editDrawings(phone, [drawing.id], { title: 'Cat' });
     await syncDevices(phone);
 
-    const { payload } = phone.syncStore.zones.primary.findRecord(`drawings/${drawing.id}`);
-    expect(JSON.parse(payload).fields).toMatchObject({ title: 'Cat', medium: 'crayon' });
+    const fields = readServerFields(phone, `drawings/${drawing.id}`);
+    expect(fields).toMatchObject({ title: 'Cat', medium: 'crayon' });
   });
 
   test('an unreadable record is not overwritten', async () => {
@@ -171,8 +163,8 @@ describe('records from a newer app version', () => {
     await editDrawings(phone, [drawing.id], { title: 'Cat' });
     await syncDevices(phone);
 
-    const { payload } = phone.syncStore.zones.primary.findRecord(`drawings/${drawing.id}`);
-    expect(JSON.parse(payload).fields).toMatchObject({ title: '', rotation: 45 });
+    const fields = readServerFields(phone, `drawings/${drawing.id}`);
+    expect(fields).toMatchObject({ title: '', rotation: 45 });
     expect((await phone.database.read(readSyncStatus)).kind).toBe('updateRequired');
   });
 
@@ -198,7 +190,7 @@ describe('files', () => {
 
   test('a missing original is downloaded again', async () => {
     const { phone, drawing } = await createSyncedPair();
-    await phone.files.deleteFile(phone.files.getDocumentUri(drawing.originalPath));
+    await deleteDocument(phone, drawing.originalPath);
 
     await syncDevices(phone);
 
@@ -289,8 +281,7 @@ describe('files', () => {
     await addTestVoiceNote(phone, drawing.id);
     const { uploadFile } = phone.syncStore;
     phone.syncStore.uploadFile = async (path, sourceUri) => {
-      await deleteDrawings(phone, [drawing.id]);
-      await purgeDrawings(phone, [drawing.id]);
+      await deleteAndPurgeDrawing(phone, drawing.id);
       return uploadFile(path, sourceUri);
     };
 

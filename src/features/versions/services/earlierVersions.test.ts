@@ -1,17 +1,17 @@
 import { setTestPremium } from '@dev/stand-ins/billing/nodeBilling';
-import { readDocumentText, readDrawing } from '@dev/testing/queries';
+import { createTestBackup, restoreTestBackup } from '@dev/testing/backupFixtures';
+import { advanceDays } from '@dev/testing/fixtures';
 import {
-  advanceDays,
-  createSyncedPair,
-  createTestBackup,
   listVersions,
   listVersionTexts,
-  restoreTestBackup,
-  syncDevices,
-} from '@dev/testing/syncFixtures';
+  readDocumentText,
+  readDrawing,
+} from '@dev/testing/queries';
+import { createSyncedPair, interceptNextPush, syncDevices } from '@dev/testing/syncFixtures';
+import { saveTestRecording } from '@dev/testing/voiceNoteFixtures';
 
 import { editDrawings } from '@/features/drawings';
-import { deleteVoiceNote, saveVoiceNote } from '@/features/voice-notes/services/voiceNoteMutations';
+import { deleteVoiceNote } from '@/features/voice-notes/services/voiceNoteMutations';
 
 import { purgeVersion, revertToVersion } from './earlierVersions';
 
@@ -28,12 +28,6 @@ beforeEach(async () => {
 
 function writeStory(device, note) {
   return editDrawings(device, [id], { note });
-}
-
-async function recordAudio(device, content) {
-  const uri = device.files.getCacheUri('recording.m4a');
-  await device.files.writeBytes(uri, Buffer.from(content));
-  await saveVoiceNote(device, id, { uri, durationMs: 1000 });
 }
 
 async function readPageAudio(device) {
@@ -107,11 +101,7 @@ describe('there is no earlier story', () => {
 
   test('when this device corrected it during a push', async () => {
     await writeStory(phone, 'A dgo');
-    const { pushChanges } = phone.syncStore;
-    jest.spyOn(phone.syncStore, 'pushChanges').mockImplementationOnce(async (changes) => {
-      await writeStory(phone, 'A dog');
-      return pushChanges(changes);
-    });
+    interceptNextPush(phone, () => writeStory(phone, 'A dog'));
 
     await syncDevices(phone);
 
@@ -121,12 +111,12 @@ describe('there is no earlier story', () => {
 
 describe('a recording', () => {
   beforeEach(async () => {
-    await recordAudio(phone, 'first');
+    await saveTestRecording(phone, id, 'first');
     await syncDevices(phone, tablet);
   });
 
   test('that was replaced is offered on both devices', async () => {
-    await recordAudio(tablet, 'second');
+    await saveTestRecording(tablet, id, 'second');
 
     await syncDevices(tablet, phone);
 
@@ -155,7 +145,7 @@ describe('a recording', () => {
   });
 
   test('is exchanged with the recording on the page', async () => {
-    await recordAudio(phone, 'second');
+    await saveTestRecording(phone, id, 'second');
 
     await revertToVersion(phone, await getFirstVersion(phone));
 
@@ -173,8 +163,8 @@ describe('a recording', () => {
 
 describe('with recordings made on both devices at once', () => {
   beforeEach(async () => {
-    await recordAudio(phone, 'earlier');
-    await recordAudio(tablet, 'later');
+    await saveTestRecording(phone, id, 'earlier');
+    await saveTestRecording(tablet, id, 'later');
     await syncDevices(phone, tablet, phone);
   });
 
@@ -201,7 +191,7 @@ describe('a restored backup offers', () => {
   });
 
   test('a recording that has expired on the device', async () => {
-    await recordAudio(phone, 'first');
+    await saveTestRecording(phone, id, 'first');
     const backup = await createTestBackup(phone);
     await deleteVoiceNote(phone, id);
     await syncDevices(phone);
