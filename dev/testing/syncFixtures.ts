@@ -5,7 +5,7 @@ import { runSync } from '@/features/sync/engine/runSync';
 import type { Drawing } from '@/lib/database/schema/records';
 import type { Services } from '@/lib/services/types';
 
-import type { TestServices } from './createTestServices';
+import { createTestDevice, type TestServices } from './createTestServices';
 import { addTestArtist, addTestDrawing } from './fixtures';
 
 /** Creates a Premium device with sync on. It shares the iCloud account of `otherDevice`. */
@@ -69,8 +69,9 @@ export function interceptNextPush(
   callback: () => Promise<void>,
 ): void {
   const { pushChanges } = syncStore;
-  jest.spyOn(syncStore, 'pushChanges').mockImplementationOnce(async (changes) => {
+  syncStore.pushChanges = async (changes) => {
+    syncStore.pushChanges = pushChanges;
     await callback();
     return pushChanges(changes);
-  });
+  };
 }

@@ -1,6 +1,5 @@
 import type { FileStore } from '@/lib/services/fileStore';
-
-import type { Services } from '../services/types';
+import type { Services } from '@/lib/services/types';
 
 /** The one cache directory that the app writes to. */
 const STAGING_DIRECTORY_NAME = 'staging';

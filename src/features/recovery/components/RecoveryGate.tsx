@@ -4,7 +4,7 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { useServices } from '@/lib/services/context';
 
 import { RecoveryScreen } from '../screens/RecoveryScreen';
-import { type DatabaseFault, findDatabaseFault } from '../services/recoverDatabase';
+import { type DatabaseFault, findDatabaseFault } from '../services/findDatabaseFault';
 
 type Check = { fault: DatabaseFault | null } | { error: unknown };
 

@@ -13,7 +13,8 @@ import { recoveryStrings } from '@/shared/strings/recovery';
 
 import { RecoveryLayout } from '../components/RecoveryLayout';
 import { RecoverySummary } from '../components/RecoverySummary';
-import { type DatabaseFault, recoverDatabase } from '../services/recoverDatabase';
+import type { DatabaseFault } from '../services/findDatabaseFault';
+import { recoverDatabase } from '../services/recoverDatabase';
 
 interface RecoveryScreenProps {
   fault: DatabaseFault;

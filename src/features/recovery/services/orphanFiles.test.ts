@@ -1,0 +1,89 @@
+import { setTestPremium } from '@dev/stand-ins/billing/nodeBilling';
+import { createTestBackup, restoreTestBackup } from '@dev/testing/backupFixtures';
+import {
+  getToastMessage,
+  listAllVoiceNotes,
+  listVersionTexts,
+  readDrawing,
+} from '@dev/testing/queries';
+import { createRecoveryFixture, deleteFile, overwriteHeader } from '@dev/testing/recoveryFixtures';
+import { syncDevices } from '@dev/testing/syncFixtures';
+import { saveTestRecording } from '@dev/testing/voiceNoteFixtures';
+
+import { editDrawings } from '@/features/drawings';
+import { enableSync } from '@/features/sync';
+import { hasDocumentFile } from '@/lib/files/documentFiles';
+
+import { deleteOrphanImages } from './orphanFiles';
+import { recoverDatabase } from './recoverDatabase';
+
+test('the cleanup keeps the original of a lost row', async () => {
+  const { services, newer, restartWithFault } = await createRecoveryFixture();
+  restartWithFault(deleteFile);
+
+  await deleteOrphanImages(services);
+
+  expect(await hasDocumentFile(services.files, newer.originalPath)).toBe(true);
+});
+
+describe('a recording that the snapshot lacks', () => {
+  async function saveRecording(services, drawingId, audio) {
+    await setTestPremium(services, true);
+    await saveTestRecording(services, drawingId, audio);
+  }
+
+  test('returns to its page with its duration', async () => {
+    const { services, newer, restartWithFault } = await createRecoveryFixture();
+    await saveRecording(services, newer.id, 'audio');
+    restartWithFault(overwriteHeader);
+
+    await recoverDatabase(services);
+
+    const { voiceNoteId } = await readDrawing(services, newer.id);
+    expect(await listAllVoiceNotes(services)).toMatchObject([
+      { id: voiceNoteId, durationMs: 24_000 },
+    ]);
+  });
+
+  test('becomes an earlier version if the page has another one', async () => {
+    const { services, older, restartWithFault } = await createRecoveryFixture();
+    await saveRecording(services, older.id, 'first');
+    await services.database.saveSnapshot();
+    await saveRecording(services, older.id, 'second');
+    restartWithFault(overwriteHeader);
+
+    await recoverDatabase(services);
+
+    expect(await listVersionTexts(services, older.id)).toEqual(['second']);
+  });
+});
+
+describe('a drawing that was recovered from its original', () => {
+  test('gets its story back from iCloud', async () => {
+    const { services, newer, restartWithFault } = await createRecoveryFixture();
+    async function syncWithPremium() {
+      await setTestPremium(services, true);
+      await enableSync(services);
+      await syncDevices(services);
+    }
+    await editDrawings(services, [newer.id], { note: 'He eats flowers' });
+    await syncWithPremium();
+    restartWithFault(deleteFile);
+    await recoverDatabase(services);
+
+    await syncWithPremium();
+
+    expect((await readDrawing(services, newer.id)).note).toBe('He eats flowers');
+  });
+
+  test('is reported as repaired by a backup', async () => {
+    const { services, restartWithFault } = await createRecoveryFixture();
+    const backup = await createTestBackup(services);
+    restartWithFault(deleteFile);
+    await recoverDatabase(services);
+
+    await restoreTestBackup(services, backup);
+
+    expect(getToastMessage()).toBe('Backup restored. 1 drawing repaired.');
+  });
+});
