@@ -1,3 +1,4 @@
+import { type ImageFile, UnreadableImageError } from '@/lib/services/imageNormalizer';
 import { UserFacingError } from '@/shared/errors';
 import { photoStrings } from '@/shared/strings/photos';
 import type { Rotation, Size } from '@/shared/types/geometry';
@@ -6,13 +7,8 @@ import type { Rotation, Size } from '@/shared/types/geometry';
 const MAX_MEGAPIXELS = 50;
 
 /** Throws a `UserFacingError` for an image that is empty or too large to decode. */
-export function assertDecodableSize({ width, height }: Size): void {
-  if (width * height === 0) {
-    throw new UserFacingError(
-      `image must not be empty, received ${width} × ${height}`,
-      photoStrings.unreadable,
-    );
-  }
+export function assertDecodableSize({ uri, width, height }: ImageFile): void {
+  if (width * height === 0) throw new UnreadableImageError(uri);
   // Rounding accepts the 8192 × 6144 photos of "50 MP" cameras.
   const megapixels = Math.round((width * height) / 1e6);
   if (megapixels > MAX_MEGAPIXELS) {

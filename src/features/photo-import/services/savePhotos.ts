@@ -50,8 +50,9 @@ async function savePhoto(
   allowsDuplicates: boolean,
 ): Promise<Drawing | null> {
   const { database, files } = services;
-  assertDecodableSize(save.sourceSize);
-  const sourceChecksum = await files.getFileChecksum(getQueuedPhotoUri(files, save.id));
+  const uri = getQueuedPhotoUri(files, save.id);
+  assertDecodableSize({ ...save.sourceSize, uri });
+  const sourceChecksum = await files.getFileChecksum(uri);
   const condition = and(
     matchSketchbook(save.artistId),
     eq(drawings.sourceChecksum, sourceChecksum),
