@@ -14,8 +14,7 @@ import {
 import { sumBy } from 'es-toolkit/math';
 
 import type { FileStore } from '@/lib/services/fileStore';
-
-import { readIccProfile } from './readIccProfile';
+import { readIccProfile } from '@/shared/utils/jpegSegments';
 
 /** PDF syntax in ASCII, the contents of a stream, or a pdf-lib structure. */
 type FilePart = string | Uint8Array | Pick<PDFObject, 'sizeInBytes' | 'copyBytesInto'>;
