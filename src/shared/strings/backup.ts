@@ -75,11 +75,11 @@ export const backupStrings = {
   formatReadOnly: (name: string) =>
     `Without Premium, ${name}’s sketchbook is read-only. If two sketchbooks belong to one child, you can merge them for free in Edit artist.`,
 
-  formatRecoveryTitle: (count: number) => `Bring back ${formatCount(count, 'deleted drawing')}?`,
-  formatRecoveryMessage: (count: number) =>
+  formatPurgedTitle: (count: number) => `Bring back ${formatCount(count, 'deleted drawing')}?`,
+  formatPurgedMessage: (count: number) =>
     count === 1
       ? 'It was deleted for good, but this backup still has it. You’ll find it in Recently deleted for 30 days.'
       : 'They were deleted for good, but this backup still has them. You’ll find them in Recently deleted for 30 days.',
-  recover: 'Bring Back',
-  declineRecovery: 'Leave Deleted',
+  revertPurges: 'Bring Back',
+  keepPurges: 'Leave Deleted',
 };

@@ -66,7 +66,7 @@ function createFigure(drawing: Drawing, birthday: CalendarDate | null): Figure {
   return { drawing, caption };
 }
 
-/** Returns `pair` side by side or one above the other, if both drawings are large enough so. */
+/** Returns `pair` side by side or one above the other, unless that makes a drawing too small. */
 function findSharedPage(pair: Figure[], area: Frame): PageLayout | undefined {
   const needsOwnPage = ({ drawing }: Figure): boolean =>
     drawing.favorite || drawing.note.trim() !== '';

@@ -5,7 +5,7 @@ const PORTRAIT = { imageWidth: 3000, imageHeight: 4000 };
 const LANDSCAPE = { imageWidth: 4000, imageHeight: 3000 };
 const SAFE_MARGIN = 36;
 
-function layOut(drawingFields, options = {}) {
+function layOutDrawings(drawingFields, options = {}) {
   const drawings = drawingFields.map((fields, index) => ({
     ...PORTRAIT,
     id: `${index}`,
@@ -47,17 +47,18 @@ describe('pages', () => {
     const dates = ['2026-03-01', '2026-10-01', '2026-01-01', '2026-03-01'];
     const drawings = dates.map((drawnAt) => ({ drawnAt }));
 
-    expect(listPageIds(layOut(drawings, { order })).flat()).toEqual(expectedIds);
+    expect(listPageIds(layOutDrawings(drawings, { order })).flat()).toEqual(expectedIds);
   });
 
   test('two portrait drawings share a square page side by side', () => {
-    const [first, second] = layOut([PORTRAIT, PORTRAIT]).pages[0].images;
+    const [first, second] = layOutDrawings([PORTRAIT, PORTRAIT]).pages[0].images;
 
     expect(second.frame.top).toBe(first.frame.top);
   });
 
   test('two landscape drawings share a portrait page one above the other', () => {
-    const [first, second] = layOut([LANDSCAPE, LANDSCAPE], { shape: 'portrait' }).pages[0].images;
+    const [first, second] = layOutDrawings([LANDSCAPE, LANDSCAPE], { shape: 'portrait' }).pages[0]
+      .images;
 
     expect(second.frame.left).toBe(first.frame.left);
   });
@@ -67,18 +68,18 @@ describe('pages', () => {
     ['a drawing with a story', { note: 'He eats flowers.' }],
     ['a drawing of another shape', LANDSCAPE],
   ])('%s gets a page of its own', (_, fields) => {
-    expect(listPageIds(layOut([{}, fields, {}]))).toEqual([['0'], ['1'], ['2']]);
+    expect(listPageIds(layOutDrawings([{}, fields, {}]))).toEqual([['0'], ['1'], ['2']]);
   });
 
   test.each([
     ['sending', 1],
     ['printShop', 2],
   ])('one drawing for %s has %i pages', (purpose, expectedCount) => {
-    expect(layOut([{}], { purpose }).pages).toHaveLength(expectedCount);
+    expect(layOutDrawings([{}], { purpose }).pages).toHaveLength(expectedCount);
   });
 
   test('the dedication is the first page', () => {
-    const { pages } = layOut([{}], { dedication: ' For Grandma \n' });
+    const { pages } = layOutDrawings([{}], { dedication: ' For Grandma \n' });
 
     expect(listTexts(pages[0])).toEqual(['For Grandma']);
   });
@@ -86,7 +87,7 @@ describe('pages', () => {
 
 describe('captions', () => {
   test('have the title, age, date and story', () => {
-    const { pages } = layOut([{ title: 'Spotty', note: 'He eats flowers.' }]);
+    const { pages } = layOutDrawings([{ title: 'Spotty', note: 'He eats flowers.' }]);
 
     expect(listTexts(pages[0])).toEqual([
       'Spotty',
@@ -96,17 +97,19 @@ describe('captions', () => {
   });
 
   test('show no day for an approximate date', () => {
-    expect(listTexts(layOut([{ drawnPrecision: 'age' }]).pages[0])).toEqual(['About age 5']);
+    expect(listTexts(layOutDrawings([{ drawnPrecision: 'age' }]).pages[0])).toEqual([
+      'About age 5',
+    ]);
   });
 
   test('collapse a run of empty lines', () => {
-    const { pages } = layOut([{ note: `Start${'\n'.repeat(500)}end` }]);
+    const { pages } = layOutDrawings([{ note: `Start${'\n'.repeat(500)}end` }]);
 
     expect(listTexts(pages[0]).at(-1)).toBe('“Start\n\nend”');
   });
 
   test('a story that spans pages is split between graphemes', () => {
-    const { pages } = layOut([{ note: '👍🏽'.repeat(1000) }]);
+    const { pages } = layOutDrawings([{ note: '👍🏽'.repeat(1000) }]);
 
     const storyParts = pages.slice(1).flatMap(listTexts);
 
@@ -123,23 +126,31 @@ describe('the cover', () => {
     ['2024–26 · Age 3 to 5', [{}, { drawnAt: '2024-01-01' }]],
     ['2026 · Age 6', [{ drawnAt: '2026-09-20', drawnPrecision: 'age' }]],
   ])('reads "%s" for %j', (expectedDetails, drawings) => {
-    expect(listTexts(layOut(drawings).cover)).toEqual(['Mia’s drawings', expectedDetails]);
+    expect(listTexts(layOutDrawings(drawings).cover)).toEqual(['Mia’s drawings', expectedDetails]);
   });
 
   test('has no age without a birthday', () => {
-    const { cover } = layOut([{}], { artist: { name: 'Mia', birthday: null }, title: 'For Papa' });
+    const { cover } = layOutDrawings([{}], {
+      artist: { name: 'Mia', birthday: null },
+      title: 'For Papa',
+    });
 
     expect(listTexts(cover)).toEqual(['For Papa', '2026']);
   });
 
   test('shows the last favorite whose crop is trusted', () => {
-    const { cover } = layOut([{}, { favorite: true }, { favorite: true, needsReview: true }, {}]);
+    const { cover } = layOutDrawings([
+      {},
+      { favorite: true },
+      { favorite: true, needsReview: true },
+      {},
+    ]);
 
     expect(cover.images[0].drawing.id).toBe('1');
   });
 
   test('shows the drawing with coverId', () => {
-    const { cover } = layOut([{}, { favorite: true }], { coverId: '0' });
+    const { cover } = layOutDrawings([{}, { favorite: true }], { coverId: '0' });
 
     expect(cover.images[0].drawing.id).toBe('0');
   });
@@ -162,7 +173,7 @@ describe.each(['square', 'portrait', 'landscape'])('a %s album with extreme cont
   ];
   const drawings = sizes.flatMap((size) => texts.map((text) => ({ ...size, ...text })));
   const options = { shape, title: '👨‍👩‍👧‍👦'.repeat(80), dedication: 'a\n'.repeat(150) };
-  const { cover, pages, trimSize } = layOut(drawings, options);
+  const { cover, pages, trimSize } = layOutDrawings(drawings, options);
   const pageFrames = [cover, ...pages].map((page) =>
     [...page.images, ...page.texts].map(({ frame }) => frame),
   );

@@ -21,7 +21,7 @@ type FilePart = string | Uint8Array | Pick<PDFObject, 'sizeInBytes' | 'copyBytes
 
 /**
  * Writes `pdf` to a file without holding its images. A PDF's objects can be in any order, so each
- * image is appended when it is embedded. `finish` appends the rest and the table of offsets.
+ * image is appended when it is embedded. `finishFile` appends the rest and the table of offsets.
  */
 export class PdfFileWriter {
   private byteCount = 0;
@@ -61,7 +61,7 @@ export class PdfFileWriter {
     return image;
   }
 
-  async finish(): Promise<void> {
+  async finishFile(): Promise<void> {
     const { context } = this.pdf;
     await this.appendObjects(context.enumerateIndirectObjects());
 

@@ -58,7 +58,7 @@ export async function writeAlbumFile(
       onPageWritten(page);
     }
   }
-  await writer.finish();
+  await writer.finishFile();
 }
 
 async function encodeImage(

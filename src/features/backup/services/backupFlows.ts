@@ -55,7 +55,7 @@ export async function runRestoreBackupFlow(services: Services): Promise<void> {
     const problems = describeProblems(backup);
     if (problems.length > 0 && !(await confirmProblems(services, backup, problems))) return;
     const purgedCount = backup.purgedIds.size;
-    const revertsPurges = purgedCount > 0 && (await confirmRecovery(services, purgedCount));
+    const revertsPurges = purgedCount > 0 && (await confirmRevertingPurges(services, purgedCount));
 
     const summary = await runWithProgress(backupStrings.restoringBackup, (control) =>
       restoreBackup(services, { ...backup, revertsPurges }, control),
@@ -134,12 +134,12 @@ async function reportRestoredBackup(
 }
 
 /** A backup is the only remedy for a deletion that the parent notices after the purge. */
-function confirmRecovery({ system }: Services, purgedCount: number): Promise<boolean> {
+function confirmRevertingPurges({ system }: Services, purgedCount: number): Promise<boolean> {
   return system.requestConfirmation({
-    title: backupStrings.formatRecoveryTitle(purgedCount),
-    message: backupStrings.formatRecoveryMessage(purgedCount),
-    confirmLabel: backupStrings.recover,
-    cancelLabel: backupStrings.declineRecovery,
+    title: backupStrings.formatPurgedTitle(purgedCount),
+    message: backupStrings.formatPurgedMessage(purgedCount),
+    confirmLabel: backupStrings.revertPurges,
+    cancelLabel: backupStrings.keepPurges,
     isDestructive: false,
   });
 }

@@ -7,10 +7,9 @@ import { useServices } from '@/lib/services/context';
 import { getUserMessage } from '@/shared/errors';
 import { photoStrings } from '@/shared/strings/photos';
 
+import { photoImportQueryKeys } from '../queryKeys';
 import { importPhotos } from '../services/importPhotos';
 import { reportImport } from '../services/reportImport';
-
-const MUTATION_KEY = ['importPhotos'];
 
 interface ImportOptions {
   /** Defaults to the saved date. */
@@ -34,12 +33,12 @@ export function useImportPhotos(): (options?: ImportOptions) => void {
   }
 
   const { mutate } = useMutation({
-    mutationKey: MUTATION_KEY,
+    mutationKey: photoImportQueryKeys.import,
     mutationFn: runImport,
     onError: (error) => services.system.showAlert(photoStrings.importFailed, getUserMessage(error)),
   });
 
   return (options = {}) => {
-    if (queryClient.isMutating({ mutationKey: MUTATION_KEY }) === 0) mutate(options);
+    if (queryClient.isMutating({ mutationKey: photoImportQueryKeys.import }) === 0) mutate(options);
   };
 }
