@@ -1,10 +1,11 @@
 export { CardText } from './card/CardFrame';
 export { CardImage } from './card/CardImage';
 export { CardPreview } from './card/CardPreview';
-export { useCardCapture } from './card/useCardCapture';
+export type { CaptureCard } from './card/useCardCapture';
 export { ExportSheet } from './components/ExportSheet';
 export { PreviewArea } from './components/PreviewArea';
 export { SharePageSheet } from './components/SharePageSheet';
+export { SharePreviewSheet } from './components/SharePreviewSheet';
 export { useShareDrawings } from './hooks/useShareDrawings';
 export { confirmMissingImages } from './services/confirmMissingImages';
 export { resetStagingDirectory } from './services/stagingDirectory';

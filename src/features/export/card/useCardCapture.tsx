@@ -7,9 +7,11 @@ import { useLayoutSize } from '@/shared/hooks/useLayoutSize';
 import { CARD_SIZE, CardFrame } from './CardFrame';
 import { ImageObserverContext } from './CardImage';
 
+/** Resolves to the URI of a temporary JPEG. `content` must have a `CardImage` for each id. */
+export type CaptureCard = (content: ReactNode, drawingIds: string[]) => Promise<string>;
+
 interface CardCapture {
-  /** Resolves to the URI of a temporary JPEG. `content` must have a `CardImage` for each id. */
-  captureCard: (content: ReactNode, drawingIds: string[]) => Promise<string>;
+  captureCard: CaptureCard;
   /** The caller must render this. It is null except during a capture. */
   offscreenCard: ReactElement | null;
 }

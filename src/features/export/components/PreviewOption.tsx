@@ -36,7 +36,7 @@ export function PreviewOption({
           {bounds && renderPreview(bounds)}
         </View>
       </View>
-      <AppText weight="semibold" isCentered>
+      <AppText weight="semibold" isCentered style={styles.title}>
         {title}
       </AppText>
       <AppText variant="caption" color="textSecondary" isCentered>
@@ -51,7 +51,6 @@ const useStyles = createThemedStyles((colors) => ({
   option: { flex: 1, marginVertical: spacing.sm },
   frame: {
     aspectRatio: 0.84,
-    marginBottom: spacing.sm,
     borderRadius: radii.md,
     backgroundColor: colors.surfaceInset,
   },
@@ -61,5 +60,6 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  title: { marginTop: spacing.sm },
   badge: { position: 'absolute', top: spacing.sm, left: spacing.sm },
 }));

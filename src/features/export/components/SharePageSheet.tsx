@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import AudioLines from 'lucide-react-native/icons/audio-lines';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, Switch, View } from 'react-native';
@@ -8,12 +7,8 @@ import { DrawingImage } from '@/features/drawings';
 import { useVoiceNote } from '@/features/voice-notes';
 import type { Drawing } from '@/lib/database/schema/records';
 import { useServices } from '@/lib/services/context';
-import { BottomSheet } from '@/shared/components/BottomSheet';
-import { Button } from '@/shared/components/Button';
 import { ListItem } from '@/shared/components/ListItem';
 import { SegmentedControl } from '@/shared/components/SegmentedControl';
-import { useActionAfterClose } from '@/shared/hooks/useActionAfterClose';
-import { commonStrings } from '@/shared/strings/common';
 import { exportStrings } from '@/shared/strings/export';
 import { spacing } from '@/shared/theme/tokens';
 import { useColors } from '@/shared/theme/useColors';
@@ -21,10 +16,11 @@ import type { Size } from '@/shared/types/geometry';
 
 import { CardPreview } from '../card/CardPreview';
 import { DrawingCard } from '../card/DrawingCard';
-import { useCardCapture } from '../card/useCardCapture';
+import type { CaptureCard } from '../card/useCardCapture';
 import { sharePage } from '../services/sharePage';
 import type { ExportImage } from '../types';
 import { PreviewArea } from './PreviewArea';
+import { SharePreviewSheet } from './SharePreviewSheet';
 
 interface SharePageSheetProps {
   drawing: Drawing;
@@ -40,20 +36,15 @@ export function SharePageSheet({ drawing, isOpen, onClose }: SharePageSheetProps
   const { voiceNote } = useVoiceNote(drawing.voiceNoteId);
   const [format, setFormat] = useState<'card' | 'image'>('card');
   const [includesVoiceNote, setIncludesVoiceNote] = useState(true);
-  const { captureCard, offscreenCard } = useCardCapture();
-  const { closeAndRun, handleClosed } = useActionAfterClose(onClose);
 
-  function captureDrawingCard(image: ExportImage): Promise<string> {
-    return captureCard(<DrawingCard drawing={image.drawing} artist={image.artist} />, [drawing.id]);
+  function handleShare(captureCard: CaptureCard): Promise<void> {
+    const captureDrawingCard = (image: ExportImage): Promise<string> =>
+      captureCard(<DrawingCard drawing={image.drawing} artist={image.artist} />, [drawing.id]);
+    return sharePage(services, drawing.id, {
+      captureCard: format === 'card' ? captureDrawingCard : undefined,
+      voiceNote: includesVoiceNote ? voiceNote : undefined,
+    });
   }
-
-  const { mutate, isPending } = useMutation({
-    mutationFn: () =>
-      sharePage(services, drawing.id, {
-        captureCard: format === 'card' ? captureDrawingCard : undefined,
-        voiceNote: includesVoiceNote ? voiceNote : undefined,
-      }),
-  });
 
   function renderPreview(bounds: Size): ReactElement {
     return format === 'card' ? (
@@ -66,41 +57,33 @@ export function SharePageSheet({ drawing, isOpen, onClose }: SharePageSheetProps
   }
 
   return (
-    <>
-      <BottomSheet
-        isOpen={isOpen}
-        title={exportStrings.sharePageTitle}
-        onDismiss={onClose}
-        onClosed={handleClosed}
-      >
-        <SegmentedControl labels={exportStrings.shareFormats} value={format} onChange={setFormat} />
-        <PreviewArea renderPreview={renderPreview} />
-        {voiceNote && (
-          <View style={styles.voiceNote}>
-            <ListItem
-              icon={AudioLines}
-              title={exportStrings.includeVoiceNote}
-              hasSeparator={false}
-              trailing={
-                <Switch
-                  accessibilityLabel={exportStrings.includeVoiceNote}
-                  value={includesVoiceNote}
-                  trackColor={{ true: colors.controlActive, false: colors.separator }}
-                  onValueChange={setIncludesVoiceNote}
-                  style={styles.switch}
-                />
-              }
-            />
-          </View>
-        )}
-        <Button
-          label={commonStrings.share}
-          isBusy={isPending}
-          onPress={() => closeAndRun(mutate)}
-        />
-      </BottomSheet>
-      {offscreenCard}
-    </>
+    <SharePreviewSheet
+      isOpen={isOpen}
+      title={exportStrings.sharePageTitle}
+      onClose={onClose}
+      onShare={handleShare}
+    >
+      <SegmentedControl labels={exportStrings.shareFormats} value={format} onChange={setFormat} />
+      <PreviewArea renderPreview={renderPreview} />
+      {voiceNote && (
+        <View style={styles.voiceNote}>
+          <ListItem
+            icon={AudioLines}
+            title={exportStrings.includeVoiceNote}
+            hasSeparator={false}
+            trailing={
+              <Switch
+                accessibilityLabel={exportStrings.includeVoiceNote}
+                value={includesVoiceNote}
+                trackColor={{ true: colors.controlActive, false: colors.separator }}
+                onValueChange={setIncludesVoiceNote}
+                style={styles.switch}
+              />
+            }
+          />
+        </View>
+      )}
+    </SharePreviewSheet>
   );
 }
 

@@ -1,15 +1,9 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
 import { getDrawings } from '@/features/drawings';
-import { CardPreview, PreviewArea, useCardCapture } from '@/features/export';
-import type { Drawing } from '@/lib/database/schema/records';
+import { type CaptureCard, CardPreview, PreviewArea, SharePreviewSheet } from '@/features/export';
 import { useDatabaseQuery } from '@/lib/query/useDatabaseQuery';
 import { useServices } from '@/lib/services/context';
-import { BottomSheet } from '@/shared/components/BottomSheet';
-import { Button } from '@/shared/components/Button';
-import { useActionAfterClose } from '@/shared/hooks/useActionAfterClose';
-import { commonStrings } from '@/shared/strings/common';
 import { yearInReviewStrings } from '@/shared/strings/yearInReview';
 
 import { yearInReviewQueryKeys } from '../queryKeys';
@@ -26,35 +20,23 @@ interface PosterSheetProps extends YearReview {
 /** Must stay mounted while closed, because sharing starts when the sheet has closed. */
 export function PosterSheet({ isOpen, onClose, ...review }: PosterSheetProps): ReactElement {
   const services = useServices();
-  const { captureCard, offscreenCard } = useCardCapture();
-  const { closeAndRun, handleClosed } = useActionAfterClose(onClose);
 
-  function capturePoster(covers: Drawing[]): Promise<string> {
-    const coverIds = covers.map(({ id }) => id);
-    return captureCard(<Poster {...review} covers={covers} />, coverIds);
+  function handleShare(captureCard: CaptureCard): Promise<void> {
+    return sharePoster(services, review.artistName, review.summary, (covers) => {
+      const coverIds = covers.map(({ id }) => id);
+      return captureCard(<Poster {...review} covers={covers} />, coverIds);
+    });
   }
 
-  const { mutate, isPending } = useMutation({
-    mutationFn: () => sharePoster(services, review.artistName, review.summary, capturePoster),
-  });
-
   return (
-    <>
-      <BottomSheet
-        isOpen={isOpen}
-        title={yearInReviewStrings.sharePoster}
-        onDismiss={onClose}
-        onClosed={handleClosed}
-      >
-        <PosterPreview {...review} />
-        <Button
-          label={commonStrings.share}
-          isBusy={isPending}
-          onPress={() => closeAndRun(mutate)}
-        />
-      </BottomSheet>
-      {offscreenCard}
-    </>
+    <SharePreviewSheet
+      isOpen={isOpen}
+      title={yearInReviewStrings.sharePoster}
+      onClose={onClose}
+      onShare={handleShare}
+    >
+      <PosterPreview {...review} />
+    </SharePreviewSheet>
   );
 }
 
