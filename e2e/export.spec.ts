@@ -5,7 +5,7 @@ import { getExportSheet, openSharePageSheet, selectExportOption } from './suppor
 import { openGallery, selectThumbnails } from './support/gallery';
 import { getPaywallHeading } from './support/paywall';
 import { getSharedFiles, getShareSheet, readSharedFile } from './support/shareSheet';
-import { dragSliderToEnd, getCurrentPage, getPageCounter, tapCapture } from './support/sketchbook';
+import { getPageCounter, getPageImage, tapCapture, turnPage } from './support/sketchbook';
 import { expect, test } from './support/test';
 import { openRecordablePage, recordVoiceNote } from './support/voiceNotes';
 
@@ -19,11 +19,13 @@ test(
     await app.loadSketchbook({ drawings: 40 });
 
     await app.setControl('Store outcome', 'expired');
-    await expect(app.getText('No free pages left')).toBeVisible();
+    await expect(app.getButton(/^No free pages left/)).toBeVisible();
 
-    await dragSliderToEnd(app);
-    await expect(getPageCounter(app)).toHaveText('40 of 40');
-    await expect(getCurrentPage(app).getByAltText('Butterfly').last()).toBeVisible();
+    for (let pageNumber = 1; pageNumber <= 40; pageNumber++) {
+      if (pageNumber > 1) await turnPage(app);
+      await expect(getPageCounter(app)).toHaveText(`${pageNumber} of 40`);
+      await expect(getPageImage(app)).toBeVisible();
+    }
     await tapCapture(app);
     await expect(getPaywallHeading(app)).toBeVisible();
     await app.getButton('Close').tap();
