@@ -3,8 +3,7 @@ import { dump as dumpExif, ExifIFD, ImageIFD } from 'piexifjs';
 
 import { type DrawnDate, formatDrawnDate } from '@/features/drawings';
 import type { Artist, Drawing } from '@/lib/database/schema/records';
-
-import { replaceMetadataSegments } from './jpegSegments';
+import { replaceMetadataSegments } from '@/shared/utils/jpegSegments';
 
 const XMP_HEADER =
   'http://ns.adobe.com/xap/1.0/\0<?xpacket begin="\ufeff" id="W5M0MpCehiHzreSzNTczkc9d"?>';
