@@ -221,7 +221,7 @@ test('Rotate turns a landscape page to portrait', async ({ app }) => {
     .toBeCloseTo(0.75, 1);
 });
 
-test('Undo after Delete turns back to the restored page', async ({ app }) => {
+test('Undo after Delete turns back to the undeleted page', async ({ app }) => {
   await app.loadSketchbook({ drawings: 3 });
   await openPageDetail(app);
   await app.getButton('Delete').tap();

@@ -19,7 +19,7 @@ test('Retry opens the stored sketchbook after the database failed to open', asyn
   await expect(getPageCounter(app)).toHaveText('1 of 2');
 });
 
-test('the repair of a corrupt database restores the titles from the snapshot', async ({ app }) => {
+test('the repair of a corrupt database recovers the titles from the snapshot', async ({ app }) => {
   await app.loadSketchbook({ drawings: 2 });
   await app.runControl('Save a snapshot now');
   await restartWithDatabaseFault(app, 'Corrupt the database');
@@ -30,7 +30,7 @@ test('the repair of a corrupt database restores the titles from the snapshot', a
   await expect(app.getText('Our house')).toBeVisible();
 });
 
-test('the repair of a missing database restores the pages from the originals', async ({ app }) => {
+test('the repair of a missing database recovers the pages from the originals', async ({ app }) => {
   await app.loadSketchbook({ drawings: 2 });
   await restartWithDatabaseFault(app, 'Delete the database and its snapshot');
 

@@ -1,4 +1,4 @@
-import { openCapture, SINGLE_SHEET } from './support/capture';
+import { openCapture, NO_PAPER_SWAP } from './support/capture';
 import { getNoteField } from './support/editor';
 import { buyPremium, getPaywallHeading } from './support/paywall';
 import { getCurrentPage, openPageDetail, turnPage } from './support/sketchbook';
@@ -142,7 +142,7 @@ test.describe('after a shot', () => {
     app,
   }) => {
     await app.setPremium(true);
-    await openCapture(app, { ...SINGLE_SHEET, 'Microphone permission': 'granted' });
+    await openCapture(app, { ...NO_PAPER_SWAP, 'Microphone permission': 'granted' });
 
     await app.getButton('Tell me about it').tap();
     await expect(app.getText(/^0:5[0-8] left$/)).toBeVisible();
@@ -153,7 +153,7 @@ test.describe('after a shot', () => {
   });
 
   test('Add the story focuses the story without Premium', async ({ app }) => {
-    await openCapture(app, SINGLE_SHEET);
+    await openCapture(app, NO_PAPER_SWAP);
 
     await app.getButton('Add the story').tap();
 

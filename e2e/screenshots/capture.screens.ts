@@ -1,7 +1,7 @@
 import {
   getShotCounter,
   openCapture,
-  SINGLE_SHEET,
+  NO_PAPER_SWAP,
   waitForFrames,
   waitForShotCount,
 } from '../support/capture';
@@ -11,11 +11,11 @@ test('capture during the hold', async ({ app, saveScreenshot }) => {
   await app.page.clock.install();
   await app.restart();
   await app.loadSketchbook({ drawings: 0 });
-  await openCapture(app, SINGLE_SHEET);
+  await openCapture(app, NO_PAPER_SWAP);
   await waitForShotCount(app, 1);
 
   await app.page.clock.pauseAt(Date.now() + 60_000);
-  await app.runControl('Lay the next sheet exactly on top');
+  await app.runControl('Lay the next paper exactly on top');
   await app.page.clock.runFor(750);
   await expect(app.getText('Hold still…')).toBeVisible();
   await saveScreenshot('capture-holding');
@@ -23,7 +23,7 @@ test('capture during the hold', async ({ app, saveScreenshot }) => {
 
 test('capture session', async ({ app, saveScreenshot }) => {
   await app.loadSketchbook({ drawings: 0 });
-  await openCapture(app, SINGLE_SHEET);
+  await openCapture(app, NO_PAPER_SWAP);
   await waitForShotCount(app, 1);
   await waitForFrames(app, 5);
   await saveScreenshot('capture-saved');
@@ -46,7 +46,7 @@ test('capture session', async ({ app, saveScreenshot }) => {
   await saveScreenshot('capture-no-paper');
 
   await app.setControl('Camera fault', 'no frames');
-  await app.setControl('Camera scene', 'still sheet');
+  await app.setControl('Camera scene', 'still paper');
   await expect(app.getText(/^Can’t auto capture/)).toBeVisible();
   await saveScreenshot('capture-no-frames');
 
@@ -70,7 +70,7 @@ test('capture with Premium', async ({ app, saveScreenshot }) => {
   await app.setPremium(true);
   await app.loadSketchbook({ artistName: 'Maximiliana-Josephine', drawings: 0 });
   await app.loadSketchbook({ drawings: 0 });
-  await openCapture(app, SINGLE_SHEET);
+  await openCapture(app, NO_PAPER_SWAP);
   await expect(app.getButton('Tell me about it')).toBeVisible();
   await waitForFrames(app, 5);
   await saveScreenshot('capture-tell-me');
@@ -83,7 +83,7 @@ test('capture with Premium', async ({ app, saveScreenshot }) => {
   await saveScreenshot('capture-similar');
 
   await app.setControl('Camera fault', 'photo is blurred');
-  await app.runControl('Next sheet');
+  await app.runControl('Next paper');
   await waitForShotCount(app, 2);
   await waitForFrames(app, 5);
   await saveScreenshot('capture-blurred');
@@ -121,12 +121,12 @@ test('capture without a camera', async ({ app, saveScreenshot }) => {
 
 test('capture near the free limit', async ({ app, saveScreenshot }) => {
   await app.loadSketchbook({ drawings: 28 });
-  await openCapture(app, SINGLE_SHEET);
+  await openCapture(app, NO_PAPER_SWAP);
   await waitForShotCount(app, 1);
   await waitForFrames(app, 5);
   await saveScreenshot('capture-last-free-page');
 
-  await app.runControl('Next sheet');
+  await app.runControl('Next paper');
   await app.getButton('Close').tap();
   await expect(app.getButton('Get Premium')).toBeVisible();
   await saveScreenshot('capture-limit');

@@ -6,8 +6,8 @@ import { tapCapture } from './sketchbook';
 /** Detection is CPU-bound, so only the test's own timeout limits a wait for it. */
 const NO_TIMEOUT = { timeout: 0 };
 
-/** Control panel settings that keep one sheet on the table. */
-export const SINGLE_SHEET = { 'Swap sheets after each shot': false };
+/** Control panel settings that keep one piece of paper on the table. */
+export const NO_PAPER_SWAP = { 'Swap paper after each shot': false };
 
 /** Grants the camera permission, applies control panel settings and opens Capture. */
 export async function openCapture(app: App, controls: Record<string, boolean | string> = {}) {

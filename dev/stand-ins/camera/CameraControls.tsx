@@ -7,15 +7,15 @@ import {
 import type { ReactElement } from 'react';
 
 import { cameraSwitches, FAULTS, SCENES, STATES } from './cameraSwitches';
-import { coverSheet, passHand, swapSheet } from './scene';
+import { coverPaper, passHand, swapPaper } from './scene';
 
 export function CameraControls(): ReactElement {
   return (
     <ControlGroup title="Camera">
       <ToggleControl
-        label="Swap sheets after each shot"
+        label="Swap paper after each shot"
         switches={cameraSwitches}
-        field="swapsSheets"
+        field="swapsPaper"
       />
       <OptionControl
         label="Camera scene"
@@ -35,9 +35,9 @@ export function CameraControls(): ReactElement {
         field="state"
         options={STATES}
       />
-      <ActionControl label="Next sheet" onRun={swapSheet} />
-      <ActionControl label="Lay the next sheet exactly on top" onRun={coverSheet} />
-      <ActionControl label="Pass a hand over the sheet" onRun={passHand} />
+      <ActionControl label="Next paper" onRun={swapPaper} />
+      <ActionControl label="Lay the next paper exactly on top" onRun={coverPaper} />
+      <ActionControl label="Pass a hand over the paper" onRun={passHand} />
     </ControlGroup>
   );
 }

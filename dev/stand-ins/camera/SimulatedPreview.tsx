@@ -8,7 +8,7 @@ import type { FileStore } from '@/lib/services/fileStore';
 import { cameraSwitches } from './cameraSwitches';
 import { createSimulatedFeed, getImageSize, getPreviewRotation } from './createSimulatedFeed';
 import { drawScene } from './drawScene';
-import { ensureSheet } from './scene';
+import { ensurePaper } from './scene';
 
 const PREVIEW_MAX_DIMENSION = 720;
 const MIN_FRAME_INTERVAL_MS = 33;
@@ -52,7 +52,7 @@ export function SimulatedPreview({
     }
 
     drawPreview();
-    void ensureSheet();
+    void ensurePaper();
     handleReady(
       createSimulatedFeed(
         files,

@@ -4,8 +4,8 @@ import type { CameraState } from '@/lib/services/camera';
 
 export const STATES: CameraState[] = ['running', 'multitasking', 'inUse', 'overheated', 'stopped'];
 export const SCENES = [
-  'still sheet',
-  'moving sheet',
+  'still paper',
+  'moving paper',
   'resting hand',
   'out of focus',
   'no paper',
@@ -22,14 +22,14 @@ export const FAULTS = [
 
 interface CameraSwitches {
   state: CameraState;
-  swapsSheets: boolean;
+  swapsPaper: boolean;
   scene: (typeof SCENES)[number];
   fault: (typeof FAULTS)[number];
 }
 
 export const cameraSwitches = createSwitches<CameraSwitches>('camera', {
   state: 'running',
-  swapsSheets: true,
-  scene: 'still sheet',
+  swapsPaper: true,
+  scene: 'still paper',
   fault: 'none',
 });

@@ -15,7 +15,7 @@ import { applyDefocus } from './drawScene';
 import { advanceStack } from './scene';
 
 const PHOTO_MAX_DIMENSION = 1600;
-const SHEET_SWAP_DELAY_MS = 1200;
+const PAPER_SWAP_DELAY_MS = 1200;
 /** A device held flat tags its photos as portrait, whatever the orientation of the interface. */
 const FLAT_EXIF_ROTATION = 90;
 
@@ -65,9 +65,9 @@ export function createSimulatedFeed(
     const uri = files.getCacheUri(`Camera/${crypto.randomUUID()}.jpg`);
     await files.writeBytes(uri, await encodeJpeg(context.canvas));
 
-    const { fault, swapsSheets } = cameraSwitches.getState();
+    const { fault, swapsPaper } = cameraSwitches.getState();
     if (fault === 'photo fills the disk') diskSwitches.setState({ isFull: true });
-    if (swapsSheets) setTimeout(advanceStack, SHEET_SWAP_DELAY_MS);
+    if (swapsPaper) setTimeout(advanceStack, PAPER_SWAP_DELAY_MS);
     const { width, height } = context.canvas;
     return { uri, width, height, exifRotation: FLAT_EXIF_ROTATION, focalLength: null };
   }

@@ -11,9 +11,9 @@ type Context = CanvasRenderingContext2D | OffscreenCanvasRenderingContext2D;
 /** A fraction of the view's longer side. */
 const DEFOCUS_RADIUS = 0.004;
 const SHAKE_AMPLITUDE = 0.004;
-const SHEET_ANGLE_RADIANS = 0.045;
-/** The sheet image's share of the view, including the image's transparent margin. */
-const SHEET_COVERAGE = 0.84;
+const PAPER_ANGLE_RADIANS = 0.045;
+/** The paper image's share of the view, including the image's transparent margin. */
+const PAPER_COVERAGE = 0.84;
 /** Line segments as [startX, startY, endX, endY, width]: the arm, the palm and five fingers. */
 const HAND_SEGMENTS = [
   [0.02, 0.2, 0.25, 1.2, 0.24],
@@ -35,13 +35,13 @@ export function drawScene(context: Context, timeMs: number, isTorchOn: boolean):
   applyShake(context, timeMs);
   context.drawImage(getTableImage(), -0.7, -0.7, 1.4, 1.4);
 
-  if (scene.sheet && cameraSwitches.getState().scene !== 'no paper') {
-    const scale = SHEET_COVERAGE / unit;
-    const size = fitSize(scene.sheet, { width: width * scale, height: height * scale });
-    const left = getSheetOffset(timeMs) - size.width / 2;
-    context.rotate(SHEET_ANGLE_RADIANS);
+  if (scene.paper && cameraSwitches.getState().scene !== 'no paper') {
+    const scale = PAPER_COVERAGE / unit;
+    const size = fitSize(scene.paper, { width: width * scale, height: height * scale });
+    const left = getPaperOffset(timeMs) - size.width / 2;
+    context.rotate(PAPER_ANGLE_RADIANS);
     context.imageSmoothingQuality = 'medium';
-    context.drawImage(scene.sheet, left, -size.height * 0.54, size.width, size.height);
+    context.drawImage(scene.paper, left, -size.height * 0.54, size.width, size.height);
   }
 
   const handProgress = getAnimationProgress('handPass', timeMs);
@@ -71,11 +71,11 @@ function applyShake(context: Context, timeMs: number): void {
   context.rotate(getOffset(790));
 }
 
-/** Returns the sheet's horizontal distance from the center. */
-function getSheetOffset(timeMs: number): number {
-  const exitProgress = getAnimationProgress('sheetExit', timeMs) ?? 0;
-  const entryProgress = getAnimationProgress('sheetEntry', timeMs) ?? 1;
-  const isMoving = cameraSwitches.getState().scene === 'moving sheet';
+/** Returns the paper's horizontal distance from the center. */
+function getPaperOffset(timeMs: number): number {
+  const exitProgress = getAnimationProgress('paperExit', timeMs) ?? 0;
+  const entryProgress = getAnimationProgress('paperEntry', timeMs) ?? 1;
+  const isMoving = cameraSwitches.getState().scene === 'moving paper';
   // A triangle wave, because a sine wave is nearly still at its peaks.
   const motion = isMoving ? 0.06 * Math.asin(Math.sin(timeMs / 400)) : 0;
   return 1.2 * ((1 - entryProgress) ** 3 - exitProgress ** 2) + motion;

@@ -1,20 +1,20 @@
 import { Mutex } from 'async-mutex';
 import { delay } from 'es-toolkit/promise';
 
-import { loadSheetImage, SHEET_COUNT } from './sceneImages';
+import { loadPaperImage, PAPER_COUNT } from './sceneImages';
 
-const ANIMATION_DURATIONS_MS = { sheetExit: 450, sheetEntry: 650, handPass: 1400 };
+const ANIMATION_DURATIONS_MS = { paperExit: 450, paperEntry: 650, handPass: 1400 };
 
 export type AnimationName = keyof typeof ANIMATION_DURATIONS_MS;
 
 interface Scene {
-  /** The sheet on the table, if any. */
-  sheet: ImageBitmap | null;
-  nextSheetIndex: number;
+  /** The paper on the table, if any. */
+  paper: ImageBitmap | null;
+  nextPaperIndex: number;
   animation: { name: AnimationName; startedAt: number } | null;
 }
 
-export const scene: Scene = { sheet: null, nextSheetIndex: 0, animation: null };
+export const scene: Scene = { paper: null, nextPaperIndex: 0, animation: null };
 
 const actionMutex = new Mutex();
 
@@ -30,42 +30,42 @@ async function playAnimation(name: AnimationName): Promise<void> {
   scene.animation = null;
 }
 
-async function removeSheet(): Promise<void> {
-  if (scene.sheet) await playAnimation('sheetExit');
-  scene.sheet = null;
+async function removePaper(): Promise<void> {
+  if (scene.paper) await playAnimation('paperExit');
+  scene.paper = null;
 }
 
-async function loadNextSheet(): Promise<void> {
-  scene.sheet = await loadSheetImage(scene.nextSheetIndex++);
+async function loadNextPaper(): Promise<void> {
+  scene.paper = await loadPaperImage(scene.nextPaperIndex++);
 }
 
-async function addSheet(): Promise<void> {
-  await loadNextSheet();
-  await playAnimation('sheetEntry');
+async function addPaper(): Promise<void> {
+  await loadNextPaper();
+  await playAnimation('paperEntry');
 }
 
-export function ensureSheet(): Promise<void> {
+export function ensurePaper(): Promise<void> {
   return actionMutex.runExclusive(async () => {
-    if (!scene.sheet) await addSheet();
+    if (!scene.paper) await addPaper();
   });
 }
 
-export function swapSheet(): Promise<void> {
+export function swapPaper(): Promise<void> {
   return actionMutex.runExclusive(async () => {
-    await removeSheet();
-    await addSheet();
+    await removePaper();
+    await addPaper();
   });
 }
 
-/** Swaps the sheet, but leaves the table empty after the last sample. */
+/** Swaps the paper, but leaves the table empty after the last sample. */
 export function advanceStack(): Promise<void> {
-  const isLastSheet = scene.nextSheetIndex % SHEET_COUNT === 0;
-  return isLastSheet ? actionMutex.runExclusive(removeSheet) : swapSheet();
+  const isLastPaper = scene.nextPaperIndex % PAPER_COUNT === 0;
+  return isLastPaper ? actionMutex.runExclusive(removePaper) : swapPaper();
 }
 
-/** Replaces the sheet between two frames, so that only its content changes. */
-export function coverSheet(): Promise<void> {
-  return actionMutex.runExclusive(loadNextSheet);
+/** Replaces the paper between two frames, so that only its content changes. */
+export function coverPaper(): Promise<void> {
+  return actionMutex.runExclusive(loadNextPaper);
 }
 
 export function passHand(): Promise<void> {

@@ -1,4 +1,4 @@
-export const artistKeys = {
+export const artistQueryKeys = {
   list: ['artists', 'list'],
   active: ['artists', 'active'],
   record: (id: string) => ['artists', 'record', id] as const,

@@ -23,7 +23,7 @@ export const deletionStrings = {
   emptyMessage: 'Drawings you delete wait here for 30 days, in case you change your mind.',
   formatRemainingDays: (dayCount: number) => `${formatCount(dayCount, 'day')} left`,
   formatArtist: (name: string) => `By ${name}`,
-  restore: 'Restore',
+  undelete: 'Restore',
   formatUndeleted: (count: number, artistName?: string) =>
     `${formatSubject(count)} restored${artistName ? ` to ${artistName}’s sketchbook` : ''}.`,
   purge: 'Delete now',

@@ -9,10 +9,11 @@ function formatAllDrawings(artistName: string | null): string {
 export const premiumStrings = {
   title: 'Premium',
   getPremium: 'Get Premium',
-  restore: 'Restore purchases',
-  restored: 'Premium is restored.',
-  nothingToRestore: 'No Premium purchase was found for this Apple Account.',
-  restoreFailed: 'Your purchases couldn’t be restored. Check your connection and try again.',
+  restorePurchases: 'Restore purchases',
+  purchasesRestored: 'Premium is restored.',
+  noPurchaseFound: 'No Premium purchase was found for this Apple Account.',
+  restorePurchasesFailed:
+    'Your purchases couldn’t be restored. Check your connection and try again.',
   purchaseFailed: 'The purchase didn’t go through. Check your connection and try again.',
   purchaseUnconfirmed: 'The App Store hasn’t confirmed Premium yet. Try Restore purchases.',
   paymentFailed: 'Your Premium payment failed',

@@ -8,7 +8,7 @@ import { sizes, spacing } from '@/shared/theme/tokens';
 
 import { AlbumFooter } from '../components/AlbumFooter';
 import { AlbumForm, type AlbumFormProps } from '../components/AlbumForm';
-import { SpreadPager } from '../components/SpreadPager';
+import { AlbumPager } from '../components/AlbumPager';
 import { layOutAlbum } from '../layout/layOutAlbum';
 
 const SIDEBAR_WIDTH = 390;
@@ -22,7 +22,7 @@ export function AlbumOverview(formProps: AlbumFormProps): ReactElement {
   const pagerSize = hasSidebar
     ? { width: width - SIDEBAR_WIDTH, height: height * 0.7 }
     : { width, height: Math.min(width * 0.58, height * 0.42) };
-  const pager = <SpreadPager layout={layout} size={pagerSize} />;
+  const pager = <AlbumPager layout={layout} size={pagerSize} />;
 
   return (
     <Screen>

@@ -15,7 +15,7 @@ import { radii, shadows, sizes, spacing, typefaces } from '@/shared/theme/tokens
 import { fitSize } from '@/shared/utils/fitSize';
 
 import { CoverDrawingList } from '../components/CoverDrawingList';
-import { PagePreview } from '../components/PagePreview';
+import { AlbumPage } from '../components/AlbumPage';
 import { getCoverDrawing, layOutCover } from '../layout/cover';
 import type { Album, AlbumOptions } from '../types';
 import { getTrimSize, MAX_DEDICATION_LENGTH } from '../utils/formats';
@@ -42,7 +42,7 @@ export function CoverEditor({ album, onChange, onDone }: CoverEditorProps): Reac
       <ScrollContent>
         <View style={styles.preview}>
           <View style={styles.cover}>
-            <PagePreview
+            <AlbumPage
               page={layOutCover(album, trimSize)}
               trimSize={trimSize}
               width={fitSize(trimSize, PREVIEW_BOUNDS).width}

@@ -2,7 +2,7 @@ import { findRecord } from '@/lib/database/records';
 import type { Artist } from '@/lib/database/schema/records';
 import { useDatabaseQuery } from '@/lib/query/useDatabaseQuery';
 
-import { artistKeys } from '../queryKeys';
+import { artistQueryKeys } from '../queryKeys';
 import {
   type DeletionBlocker,
   findActiveArtist,
@@ -12,7 +12,7 @@ import {
 
 export function useArtists(): Artist[] | undefined {
   return useDatabaseQuery({
-    queryKey: artistKeys.list,
+    queryKey: artistQueryKeys.list,
     dependencies: [{ table: 'artists' }],
     read: listArtists,
   });
@@ -20,7 +20,7 @@ export function useArtists(): Artist[] | undefined {
 
 export function useArtist(id: string): Artist | null | undefined {
   return useDatabaseQuery({
-    queryKey: artistKeys.record(id),
+    queryKey: artistQueryKeys.record(id),
     dependencies: [{ table: 'artists', id }],
     read: (context) => findRecord(context, 'artists', id),
   });
@@ -28,7 +28,7 @@ export function useArtist(id: string): Artist | null | undefined {
 
 export function useActiveArtist(): Artist | null | undefined {
   return useDatabaseQuery({
-    queryKey: artistKeys.active,
+    queryKey: artistQueryKeys.active,
     dependencies: [{ table: 'artists' }, { table: 'settings', fields: ['activeArtistId'] }],
     read: findActiveArtist,
   });
@@ -36,7 +36,7 @@ export function useActiveArtist(): Artist | null | undefined {
 
 export function useDeletionBlocker(artistId: string): DeletionBlocker | null | undefined {
   return useDatabaseQuery({
-    queryKey: artistKeys.deletionBlocker(artistId),
+    queryKey: artistQueryKeys.deletionBlocker(artistId),
     dependencies: [{ table: 'artists' }, { table: 'drawings', fields: ['artistId', 'deleted'] }],
     read: (context) => findDeletionBlocker(context, artistId),
   });

@@ -17,12 +17,12 @@ interface MissingDrawingScreenProps {
 }
 
 export function MissingDrawingScreen({ drawing }: MissingDrawingScreenProps): ReactElement {
-  const isRestorable = drawing !== null && isRecentlyDeleted(drawing);
+  const canUndelete = drawing !== null && isRecentlyDeleted(drawing);
 
   return (
     <Screen>
       <NavigationHeader />
-      {isRestorable ? (
+      {canUndelete ? (
         <EmptyState icon={Trash} title={strings.deletedTitle} message={strings.deletedMessage}>
           <Button
             label={strings.openRecentlyDeleted}

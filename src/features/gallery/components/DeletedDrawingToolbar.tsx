@@ -12,7 +12,7 @@ import { useDeletedDrawingActions } from '../hooks/useDeletedDrawingActions';
 
 interface DeletedDrawingToolbarProps {
   ids: string[];
-  /** Called when the drawings have been restored or purged. */
+  /** Called when the drawings have been undeleted or purged. */
   onRemoved: () => void;
 }
 
@@ -28,7 +28,7 @@ export function DeletedDrawingToolbar({
     <Toolbar>
       <ToolbarButton
         icon={Undo2}
-        label={deletionStrings.restore}
+        label={deletionStrings.undelete}
         disabled={isDisabled}
         onPress={() => undeleteDrawings(ids)}
       />

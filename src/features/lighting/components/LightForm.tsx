@@ -13,7 +13,7 @@ import { getUserMessage } from '@/shared/errors';
 import { lightStrings } from '@/shared/strings/lighting';
 import { spacing } from '@/shared/theme/tokens';
 
-import { lightingKeys } from '../queryKeys';
+import { lightingQueryKeys } from '../queryKeys';
 import { LightPreview } from './LightPreview';
 
 interface LightFormProps {
@@ -39,7 +39,7 @@ export function LightForm({
     error,
     isPending,
   } = useQuery({
-    queryKey: lightingKeys.previews(drawing),
+    queryKey: lightingQueryKeys.previews(drawing),
     queryFn: () => renderLightPreviews(services, drawing.id),
     // The next drawing's previews replace these files.
     gcTime: 0,

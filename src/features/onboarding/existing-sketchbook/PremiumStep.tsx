@@ -36,7 +36,7 @@ export function PremiumStep({
       message={strings.premiumMessage}
     >
       <Button
-        label={premiumStrings.restore}
+        label={premiumStrings.restorePurchases}
         isBusy={restorePurchasesMutation.isPending}
         onPress={handleRestorePurchasesPress}
       />

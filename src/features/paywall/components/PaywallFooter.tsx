@@ -42,9 +42,9 @@ export function PaywallFooter({ checkout, productId, children }: PaywallFooterPr
       <View style={styles.mainButton}>{children}</View>
       <View style={styles.links}>
         <FooterLink
-          label={premiumStrings.restore}
+          label={premiumStrings.restorePurchases}
           weight="semibold"
-          disabled={checkout.isPurchasing || checkout.isRestoring}
+          disabled={checkout.isPurchasing || checkout.isRestoringPurchases}
           onPress={checkout.restorePurchases}
         />
         <FooterLink label={paywallStrings.terms} onPress={() => openStorePage(system, 'terms')} />

@@ -63,7 +63,7 @@ export function PaywallOffer({
   function renderMainButton(): ReactElement {
     if (isLoading) return <Button label={paywallStrings.loadingPrices} isBusy />;
     if (!product) return <Button label={commonStrings.retry} onPress={() => refetch()} />;
-    if (checkout.isPurchasing || checkout.isRestoring) {
+    if (checkout.isPurchasing || checkout.isRestoringPurchases) {
       return <Button label={paywallStrings.waitingForStore} isBusy />;
     }
     return (

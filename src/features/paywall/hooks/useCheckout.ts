@@ -12,7 +12,7 @@ export interface Checkout {
   purchaseProduct: (productId: ProductId) => void;
   restorePurchases: () => void;
   isPurchasing: boolean;
-  isRestoring: boolean;
+  isRestoringPurchases: boolean;
   /** Why no request has granted Premium yet. A cancelled request leaves no message. */
   message: string | null;
 }
@@ -39,19 +39,19 @@ export function useCheckout(): Checkout {
       if (outcome === 'pending') showMessage(paywallStrings.pending);
     },
   });
-  const restoreMutation = useMutation({
+  const restorePurchasesMutation = useMutation({
     ...sharedOptions,
     mutationFn: () => restorePurchases(services),
     onSuccess(outcome) {
-      if (outcome === 'nothingToRestore') showMessage(premiumStrings.nothingToRestore);
+      if (outcome === 'noPurchaseFound') showMessage(premiumStrings.noPurchaseFound);
     },
   });
 
   return {
     purchaseProduct: purchaseMutation.mutate,
-    restorePurchases: () => restoreMutation.mutate(),
+    restorePurchases: () => restorePurchasesMutation.mutate(),
     isPurchasing: purchaseMutation.isPending,
-    isRestoring: restoreMutation.isPending,
+    isRestoringPurchases: restorePurchasesMutation.isPending,
     message: message ?? (isApprovalPending ? paywallStrings.pending : null),
   };
 }

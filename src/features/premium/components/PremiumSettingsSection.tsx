@@ -22,7 +22,7 @@ export function PremiumSettingsSection(): ReactElement {
   const access = useAccess();
   const status = usePremiumStatus();
   const rows = status && access ? describePremiumStatus(status, access) : [];
-  const { mutate: restorePurchases, isPending: isRestoring } = useRestorePurchases();
+  const { mutate: restorePurchases, isPending: isRestoringPurchases } = useRestorePurchases();
 
   return (
     <ListSection title={premiumStrings.title}>
@@ -30,9 +30,9 @@ export function PremiumSettingsSection(): ReactElement {
         <StatusListItem key={row.title} row={row} />
       ))}
       <ListItem
-        title={premiumStrings.restore}
-        trailing={isRestoring && <Spinner />}
-        disabled={isRestoring}
+        title={premiumStrings.restorePurchases}
+        trailing={isRestoringPurchases && <Spinner />}
+        disabled={isRestoringPurchases}
         onPress={restorePurchases}
       />
     </ListSection>

@@ -13,8 +13,8 @@ export function useRestorePurchases(): UseMutationResult<RestorePurchasesOutcome
   return useMutation({
     mutationFn: () => restorePurchases(services),
     onSuccess(outcome) {
-      if (outcome === 'success') showToast(premiumStrings.restored);
-      if (outcome === 'nothingToRestore') showToast(premiumStrings.nothingToRestore);
+      if (outcome === 'success') showToast(premiumStrings.purchasesRestored);
+      if (outcome === 'noPurchaseFound') showToast(premiumStrings.noPurchaseFound);
     },
   });
 }

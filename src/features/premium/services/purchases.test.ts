@@ -69,7 +69,7 @@ describe('restorePurchases', () => {
   });
 
   test('reports an account that has no purchase', async () => {
-    expect(await restorePurchases(services)).toBe('nothingToRestore');
+    expect(await restorePurchases(services)).toBe('noPurchaseFound');
   });
 
   test('keeps Premium if the store is unreachable', async () => {

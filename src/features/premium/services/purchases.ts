@@ -6,7 +6,7 @@ import { premiumStrings } from '@/shared/strings/premium';
 
 import { type BillingServices, refreshEntitlement } from './entitlement';
 
-export type RestorePurchasesOutcome = 'success' | 'cancelled' | 'nothingToRestore';
+export type RestorePurchasesOutcome = 'success' | 'cancelled' | 'noPurchaseFound';
 
 /** Resolves to `success` only after an active entitlement is stored. */
 export async function purchasePremium(
@@ -45,9 +45,13 @@ export async function restorePurchases(
   services: BillingServices,
 ): Promise<RestorePurchasesOutcome> {
   const outcome = await services.billing.restorePurchases().catch((error: unknown) => {
-    throw new UserFacingError('failed to restore purchases', premiumStrings.restoreFailed, error);
+    throw new UserFacingError(
+      'failed to restore purchases',
+      premiumStrings.restorePurchasesFailed,
+      error,
+    );
   });
 
   if (outcome === 'cancelled') return 'cancelled';
-  return (await refreshEntitlement(services)) ? 'success' : 'nothingToRestore';
+  return (await refreshEntitlement(services)) ? 'success' : 'noPurchaseFound';
 }

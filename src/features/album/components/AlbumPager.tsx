@@ -14,16 +14,16 @@ import { fitSize } from '@/shared/utils/fitSize';
 
 import { BLANK_PAGE } from '../layout/layOutAlbum';
 import type { AlbumLayout, PageLayout } from '../types';
-import { PagePreview } from './PagePreview';
+import { AlbumPage } from './AlbumPage';
 
-interface SpreadPagerProps {
+interface AlbumPagerProps {
   layout: AlbumLayout;
   /** The area above the controls. It is the same for every shape, so the form does not move. */
   size: Size;
 }
 
 /** Spread 0 is the cover. Spread 1 is the inside of the cover and page 1. */
-export function SpreadPager({ layout, size }: SpreadPagerProps): ReactElement {
+export function AlbumPager({ layout, size }: AlbumPagerProps): ReactElement {
   const styles = useStyles();
   const pagerRef = useRef<PagerHandle>(null);
   const [selectedIndex, setSelectedIndex] = useState(0);
@@ -42,7 +42,7 @@ export function SpreadPager({ layout, size }: SpreadPagerProps): ReactElement {
       >
         <View style={styles.spread}>
           {getSpreadPages(layout, index).map((page, side) => (
-            <PagePreview key={side} page={page} trimSize={layout.trimSize} width={pageSize.width} />
+            <AlbumPage key={side} page={page} trimSize={layout.trimSize} width={pageSize.width} />
           ))}
           {index > 0 && <View style={[styles.gutter, { left: pageSize.width }]} />}
         </View>

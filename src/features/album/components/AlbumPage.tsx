@@ -12,7 +12,7 @@ import type { Frame, PageLayout, TextBox } from '../types';
 /** On a wider page, a thumbnail is visibly blurred. */
 const MAX_THUMBNAIL_PAGE_WIDTH = 200;
 
-interface PagePreviewProps {
+interface AlbumPageProps {
   page: PageLayout;
   trimSize: Size;
   /** The width on screen. */
@@ -20,7 +20,7 @@ interface PagePreviewProps {
 }
 
 /** Draws `page` to scale, in its printed colors in both appearances. */
-export function PagePreview({ page, trimSize, width }: PagePreviewProps): ReactElement {
+export function AlbumPage({ page, trimSize, width }: AlbumPageProps): ReactElement {
   const scale = width / trimSize.width;
 
   return (
