@@ -3,7 +3,7 @@ export { ArtistPickerSheet } from './components/ArtistPickerSheet';
 export { Avatar } from './components/Avatar';
 export { getTypicalBirthday } from './components/BirthdayField';
 export { useArtistForm } from './hooks/useArtistForm';
-export { useActiveArtist, useArtist, useArtists } from './hooks/useArtists';
+export { useActiveArtist, useArtist, useArtists, useOtherArtists } from './hooks/useArtists';
 export { useDiscardConfirmation } from './hooks/useDiscardConfirmation';
 export { DEFAULT_AVATAR_REF } from './schema';
 export { EditArtistScreen } from './screens/EditArtistScreen';

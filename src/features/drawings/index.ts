@@ -1,3 +1,4 @@
+export { CoverThumbnail } from './components/CoverThumbnail';
 export { DrawingDates } from './components/DrawingDates';
 export { DrawingImage } from './components/DrawingImage';
 export { FavoriteButton } from './components/FavoriteButton';

@@ -1,3 +1,4 @@
+import { useStore } from 'zustand';
 import { createStore } from 'zustand/vanilla';
 
 /** What a long operation needs to report progress and to stop early. */
@@ -17,6 +18,10 @@ export interface RunningTask {
 }
 
 export const progressStore = createStore<{ tasks: RunningTask[] }>(() => ({ tasks: [] }));
+
+export function useIsTaskRunning(): boolean {
+  return useStore(progressStore, ({ tasks }) => tasks.length > 0);
+}
 
 /** Runs `runTask` behind the progress sheet, whose Cancel button aborts `signal`. */
 export async function runWithProgress<Result>(

@@ -13,7 +13,6 @@ export const pageDetailStrings = {
   viewFullScreen: 'View full screen',
   recrop: 'Re-crop',
   unsavedTitles: { title: 'The title couldn’t be saved', note: 'The story couldn’t be saved' },
-  checkFreeSpace: 'Check that this device has free space.',
   premiumEnded: 'Premium has ended, so this sketchbook is read-only.',
 };
 

@@ -19,12 +19,11 @@ const [DEVICE_LOCALE] = new Intl.DateTimeFormat().resolvedOptions().locale.split
 export const GREGORIAN_LOCALE = `${DEVICE_LOCALE}-u-ca-gregory-nu-latn`;
 
 const MONTH_OPTIONS = { timeZone: 'UTC', year: 'numeric', month: 'long' } as const;
+const SHORT_MONTH_OPTIONS = { ...MONTH_OPTIONS, month: 'short' } as const;
+const DATE_OPTIONS = { ...SHORT_MONTH_OPTIONS, day: 'numeric' } as const;
 const monthFormat = new Intl.DateTimeFormat(GREGORIAN_LOCALE, MONTH_OPTIONS);
-const dateFormat = new Intl.DateTimeFormat(GREGORIAN_LOCALE, {
-  ...MONTH_OPTIONS,
-  month: 'short',
-  day: 'numeric',
-});
+const shortMonthFormat = new Intl.DateTimeFormat(GREGORIAN_LOCALE, SHORT_MONTH_OPTIONS);
+const dateFormat = new Intl.DateTimeFormat(GREGORIAN_LOCALE, DATE_OPTIONS);
 
 /** Returns the local day that contains `time`, a Date or epoch milliseconds. */
 export function toCalendarDate(time: Date | number): CalendarDate {
@@ -44,6 +43,11 @@ export function formatCalendarDate(date: CalendarDate): string {
 /** Returns the month of `date` in the device's regional format, such as "March 2024". */
 export function formatCalendarMonth(date: CalendarDate): string {
   return monthFormat.format(new Date(`${date}T00:00:00Z`));
+}
+
+/** Like `formatCalendarMonth`, for a narrow space: "Sep 2024". */
+export function formatShortCalendarMonth(date: CalendarDate): string {
+  return shortMonthFormat.format(new Date(`${date}T00:00:00Z`));
 }
 
 export function getCalendarYear(date: CalendarDate): number {

@@ -18,6 +18,11 @@ export function useArtists(): Artist[] | undefined {
   });
 }
 
+/** Returns every artist except the one with `artistId`, and none while loading. */
+export function useOtherArtists(artistId: string): Artist[] {
+  return useArtists()?.filter(({ id }) => id !== artistId) ?? [];
+}
+
 export function useArtist(id: string): Artist | null | undefined {
   return useDatabaseQuery({
     queryKey: artistQueryKeys.record(id),

@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { type ComponentType, type ReactElement, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AccessNotice, canEditArtist, useAccess } from '@/features/premium';
+import { AccessNotice, useIsArtistReadOnly } from '@/features/premium';
 import type { Artist } from '@/lib/database/schema/records';
 import { Screen } from '@/shared/components/Screen';
 import { artistStrings } from '@/shared/strings/artists';
@@ -38,8 +38,7 @@ interface EditArtistFormProps extends EditArtistScreenProps {
 
 function EditArtistForm({ artist, MergeRow }: EditArtistFormProps): ReactElement {
   const form = useArtistForm({ artist });
-  const access = useAccess();
-  const isReadOnly = access !== undefined && !canEditArtist(access, artist.id);
+  const isReadOnly = useIsArtistReadOnly(artist.id);
 
   return (
     <ArtistFormLayout

@@ -7,7 +7,7 @@ import { createExactDate, type DrawnDate, DrawnDateSheet } from '@/features/draw
 import { useImportPhotos } from '@/features/photo-import';
 import { useAccess } from '@/features/premium';
 import type { Artist } from '@/lib/database/schema/records';
-import { progressStore } from '@/shared/feedback/progress';
+import { useIsTaskRunning } from '@/shared/feedback/progress';
 import { useToday } from '@/shared/hooks/useToday';
 import { captureStrings } from '@/shared/strings/capture';
 
@@ -38,7 +38,7 @@ export function CaptureContent({ artist }: CaptureContentProps): ReactElement {
   const today = useToday();
   const isFocused = useIsFocused();
   const importPhotos = useImportPhotos();
-  const isImporting = useStore(progressStore, ({ tasks }) => tasks.length > 0);
+  const isImporting = useIsTaskRunning();
   const { permission, requestPermission } = useCameraPermission();
   const {
     session,

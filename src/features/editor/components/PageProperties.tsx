@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
-import { ArtistPickerSheet, Avatar, useArtists } from '@/features/artists';
+import { ArtistPickerSheet, Avatar, useOtherArtists } from '@/features/artists';
 import {
   DrawnDateSheet,
   formatDrawnAge,
@@ -73,7 +73,7 @@ function DrawnDateRow({ drawing, artist, isEditable }: PagePropertiesProps): Rea
 }
 
 function ArtistRow({ drawing, artist, isEditable }: PagePropertiesProps): ReactElement {
-  const otherArtists = useArtists()?.filter(({ id }) => id !== artist.id) ?? [];
+  const otherArtists = useOtherArtists(artist.id);
   const moveMutation = useMoveDrawing(drawing.id);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const canMove = isEditable && otherArtists.length > 0;

@@ -7,11 +7,11 @@ import {
   setRecordFields,
 } from '@dev/testing/fixtures';
 import { cancelTaskAtCount } from '@dev/testing/progress';
-import { getSharedFileNames } from '@dev/testing/queries';
+import { getSharedFileNames, getToastMessage } from '@dev/testing/queries';
 
 import { deleteDrawings } from '@/features/drawings';
 import { StorageFullError } from '@/shared/errors';
-import { dismissToast, toastStore } from '@/shared/feedback/toast';
+import { dismissToast } from '@/shared/feedback/toast';
 
 import { exportImages } from './exportImages';
 
@@ -29,10 +29,6 @@ function listFilePaths({ files }, directoryUri) {
     .listAllFiles()
     .filter((uri) => uri.startsWith(directoryUri))
     .map((uri) => decodeURIComponent(uri.slice(directoryUri.length)));
-}
-
-function getToastMessage() {
-  return toastStore.getState().toast?.message;
 }
 
 beforeEach(() => dismissToast());

@@ -1,4 +1,4 @@
-import { setRecordFields } from '@dev/testing/fixtures';
+import { deleteDocument, setRecordFields } from '@dev/testing/fixtures';
 import { createSaveFixture } from '@dev/testing/photoFixtures';
 import { getSharedFileNames } from '@dev/testing/queries';
 import { readSampleColors } from '@dev/testing/testPhotos';
@@ -57,7 +57,7 @@ test('captures the card after a pending rotation', async () => {
 });
 
 test('renders a missing page again', async () => {
-  await services.files.deleteFile(services.files.getDocumentUri(drawing.imagePath));
+  await deleteDocument(services, drawing.imagePath);
 
   await sharePage(services, drawing.id, {});
 

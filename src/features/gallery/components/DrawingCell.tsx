@@ -11,19 +11,12 @@ import { drawingStrings } from '@/shared/strings/drawings';
 import { galleryStrings } from '@/shared/strings/gallery';
 import { createThemedStyles } from '@/shared/theme/createThemedStyles';
 import { maxFontScales, radii, shadows } from '@/shared/theme/tokens';
-import { type CalendarDate, GREGORIAN_LOCALE } from '@/shared/utils/calendarDate';
+import { type CalendarDate, formatShortCalendarMonth } from '@/shared/utils/calendarDate';
 
 import type { CellBehavior } from '../utils/cellBehavior';
 import { Thumbnail } from './Thumbnail';
 
 const BADGE_SIZE = 20;
-
-/** "September 2024" is wider than a cell. */
-const shortMonthFormat = new Intl.DateTimeFormat(GREGORIAN_LOCALE, {
-  timeZone: 'UTC',
-  year: 'numeric',
-  month: 'short',
-});
 
 interface DrawingCellProps extends CellBehavior {
   id: string;
@@ -103,7 +96,7 @@ function DateCaption({
       style={styles.caption}
     >
       {drawnPrecision === 'month'
-        ? shortMonthFormat.format(new Date(drawnAt))
+        ? formatShortCalendarMonth(drawnAt)
         : formatDrawnDate(drawing, birthday)}
     </AppText>
   );

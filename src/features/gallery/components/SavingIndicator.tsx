@@ -2,11 +2,10 @@ import { useIsMutating } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Animated, { FadeIn, ReduceMotion } from 'react-native-reanimated';
-import { useStore } from 'zustand';
 
 import { AppText } from '@/shared/components/AppText';
 import { Spinner } from '@/shared/components/Spinner';
-import { progressStore } from '@/shared/feedback/progress';
+import { useIsTaskRunning } from '@/shared/feedback/progress';
 import { commonStrings } from '@/shared/strings/common';
 import { createThemedStyles } from '@/shared/theme/createThemedStyles';
 import { radii, shadows, spacing } from '@/shared/theme/tokens';
@@ -20,7 +19,7 @@ const DELAYED_FADE_IN = FadeIn.delay(500).reduceMotion(ReduceMotion.Never);
 export function SavingIndicator(): ReactElement | null {
   const styles = useStyles();
   const isSaving = useIsMutating({ mutationKey: galleryQueryKeys.bulkWrite }) > 0;
-  const hasProgressSheet = useStore(progressStore, ({ tasks }) => tasks.length > 0);
+  const hasProgressSheet = useIsTaskRunning();
   if (!isSaving || hasProgressSheet) return null;
 
   return (

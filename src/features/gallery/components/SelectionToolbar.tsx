@@ -11,7 +11,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Avatar, useArtists } from '@/features/artists';
+import { Avatar, useOtherArtists } from '@/features/artists';
 import { openAlbumBuilder, useShareDrawings } from '@/features/export';
 import { BulkLightSheet } from '@/features/lighting';
 import { assertCanEditArtist, useAccessGuard } from '@/features/premium';
@@ -41,7 +41,7 @@ export function SelectionToolbar({ artist, selection }: SelectionToolbarProps): 
   const actions = useBulkActions(artist, selection);
   const shareDrawings = useShareDrawings();
   const checkAccess = useAccessGuard();
-  const otherArtists = useArtists()?.filter(({ id }) => id !== artist.id) ?? [];
+  const otherArtists = useOtherArtists(artist.id);
   const favoriteIds =
     useGalleryResults(artist, { ...ALL_DRAWINGS_QUERY, filter: 'favorites' })?.ids ?? [];
   const areAllFavorites = selectedIds.length > 0 && isSubset(favoriteIds, selectedIds);

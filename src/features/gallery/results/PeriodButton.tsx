@@ -1,9 +1,7 @@
-import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { useDrawing } from '@/features/drawings';
-import { useServices } from '@/lib/services/context';
+import { CoverThumbnail } from '@/features/drawings';
 import { AppText } from '@/shared/components/AppText';
 import { Touchable, type TouchableProps } from '@/shared/components/Touchable';
 import { galleryStrings } from '@/shared/strings/gallery';
@@ -45,7 +43,7 @@ export function PeriodButton({
     >
       {coverId !== null && (
         <View style={[styles.ring, isSelected && styles.selected, isDimmed && styles.dimmed]}>
-          <Cover id={coverId} />
+          <CoverThumbnail drawingId={coverId} style={styles.cover} />
         </View>
       )}
       <View style={[styles.text, coverId === null && [styles.chip, isSelected && styles.selected]]}>
@@ -63,22 +61,6 @@ export function PeriodButton({
         </AppText>
       </View>
     </Touchable>
-  );
-}
-
-function Cover({ id }: { id: string }): ReactElement {
-  const styles = useStyles();
-  const { files } = useServices();
-  const thumbPath = useDrawing(id)?.thumbPath;
-
-  return (
-    <Image
-      source={thumbPath ? { uri: files.getDocumentUri(thumbPath) } : null}
-      contentFit="cover"
-      cachePolicy="memory"
-      accessibilityIgnoresInvertColors
-      style={styles.cover}
-    />
   );
 }
 

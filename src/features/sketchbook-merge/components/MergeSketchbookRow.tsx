@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import Merge from 'lucide-react-native/icons/merge';
 import { type ReactElement, useState } from 'react';
 
-import { ArtistPickerSheet, useArtists } from '@/features/artists';
+import { ArtistPickerSheet, useOtherArtists } from '@/features/artists';
 import { listDrawingIds, offerUndo } from '@/features/drawings';
 import type { Artist } from '@/lib/database/schema/records';
 import { useServices } from '@/lib/services/context';
@@ -19,7 +19,7 @@ interface MergeSketchbookRowProps {
 
 export function MergeSketchbookRow({ artist }: MergeSketchbookRowProps): ReactElement | null {
   const services = useServices();
-  const otherArtists = useArtists()?.filter(({ id }) => id !== artist.id) ?? [];
+  const otherArtists = useOtherArtists(artist.id);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const mergeMutation = useMutation({
     mutationFn: (target: Artist) => confirmAndMerge(services, artist, target),

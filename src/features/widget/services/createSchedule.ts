@@ -9,6 +9,7 @@ import {
 } from '@/features/drawings';
 import { type Artist, type Drawing, drawings } from '@/lib/database/schema/records';
 import type { ReadContext } from '@/lib/database/types';
+import { getFileName } from '@/lib/files/documentFiles';
 import type { WidgetEntry, WidgetSchedule } from '@/lib/services/widgetStorage';
 import { widgetStrings } from '@/shared/strings/widget';
 import { toCalendarDate } from '@/shared/utils/calendarDate';
@@ -43,10 +44,6 @@ export async function createSchedule(
     },
     imagePaths: rows.map((drawing) => drawing.imagePath!),
   };
-}
-
-export function getFileName(path: string): string {
-  return path.slice(path.lastIndexOf('/') + 1);
 }
 
 /** A "Check crop" photo can show the room, and so can the old image of a page with a new crop. */

@@ -1,6 +1,11 @@
 import { setTestPremium } from '@dev/stand-ins/billing/nodeBilling';
 import { createTestServices, type TestServices } from '@dev/testing/createTestServices';
-import { addTestArtist, addTestDrawing, setRecordFields } from '@dev/testing/fixtures';
+import {
+  addTestArtist,
+  addTestDrawing,
+  deleteDocument,
+  setRecordFields,
+} from '@dev/testing/fixtures';
 import { millisecondsInDay } from 'date-fns/constants';
 import { range } from 'es-toolkit/math';
 
@@ -162,7 +167,7 @@ describe('the schedule', () => {
 
   test('omits a deleted drawing even if another image cannot be copied', async () => {
     const whale = await addDrawing('Whale');
-    await services.files.deleteFile(services.files.getDocumentUri(whale.imagePath!));
+    await deleteDocument(services, whale.imagePath!);
     await deleteDrawings(services, [house.id]);
 
     await updateWidget(services);

@@ -1,10 +1,11 @@
 import { Mutex } from 'async-mutex';
 import { difference } from 'es-toolkit/array';
 
+import { getFileName } from '@/lib/files/documentFiles';
 import { joinUri } from '@/lib/files/fileUris';
 import type { Services } from '@/lib/services/types';
 
-import { createSchedule, getFileName } from './createSchedule';
+import { createSchedule } from './createSchedule';
 
 export type WidgetServices = Pick<Services, 'database' | 'files' | 'widgetStorage'>;
 

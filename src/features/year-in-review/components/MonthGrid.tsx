@@ -1,13 +1,11 @@
 import { chunk } from 'es-toolkit/array';
 import { range } from 'es-toolkit/math';
-import { Image } from 'expo-image';
 import { router } from 'expo-router';
 import Images from 'lucide-react-native/icons/images';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useDrawing } from '@/features/drawings';
-import { useServices } from '@/lib/services/context';
+import { CoverThumbnail } from '@/features/drawings';
 import { AppText } from '@/shared/components/AppText';
 import { Icon } from '@/shared/components/Icon';
 import { Touchable } from '@/shared/components/Touchable';
@@ -55,7 +53,7 @@ function MonthTile({ summary, monthIndex }: MonthTileProps): ReactElement {
   const content = (
     <>
       <View style={styles.cover}>
-        {coverId !== null && <CoverImage id={coverId} />}
+        {coverId !== null && <CoverThumbnail drawingId={coverId} style={StyleSheet.absoluteFill} />}
         {coverId === null && drawingCount > 0 && <Icon icon={Images} color="textSecondary" />}
       </View>
       <AppText variant="caption" weight="semibold" color="textSecondary">
@@ -76,21 +74,6 @@ function MonthTile({ summary, monthIndex }: MonthTileProps): ReactElement {
     <View accessible aria-label={label} style={styles.tile}>
       {content}
     </View>
-  );
-}
-
-function CoverImage({ id }: { id: string }): ReactElement {
-  const { files } = useServices();
-  const thumbPath = useDrawing(id)?.thumbPath;
-
-  return (
-    <Image
-      source={thumbPath ? { uri: files.getDocumentUri(thumbPath) } : null}
-      contentFit="cover"
-      cachePolicy="memory"
-      accessibilityIgnoresInvertColors
-      style={StyleSheet.absoluteFill}
-    />
   );
 }
 
