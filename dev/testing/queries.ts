@@ -1,7 +1,9 @@
 import { listArtists } from '@/features/artists';
 import { getDrawing, listDrawingIds } from '@/features/drawings';
-import { listEarlierVersions } from '@/features/versions/services/earlierVersions';
-import type { EarlierVersion } from '@/features/versions/types';
+import {
+  type EarlierVersion,
+  listEarlierVersions,
+} from '@/features/versions/services/earlierVersions';
 import { type Drawing, drawings, type VoiceNote, voiceNotes } from '@/lib/database/schema/records';
 import { hasDocumentFile } from '@/lib/files/documentFiles';
 import type { Services } from '@/lib/services/types';

@@ -1,6 +1,6 @@
 import type { Audio, Player, Recorder } from '@/lib/services/audio';
 import type { FileStore } from '@/lib/services/fileStore';
-import type { PermissionStatus } from '@/lib/services/permission';
+import type { PermissionStatus } from '@/lib/services/system';
 
 import { getAmplitude, readWavDurationMs, synthesizeWav } from './synthesizeWav';
 

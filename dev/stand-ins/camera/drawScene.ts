@@ -1,6 +1,6 @@
 import { applyLampLight } from '@dev/samples/lampLight';
 
-import { fitSize } from '@/shared/utils/fitSize';
+import { fitSize } from '@/shared/utils/imageSize';
 
 import { cameraSwitches } from './cameraSwitches';
 import { getAnimationProgress, scene } from './scene';

@@ -1,6 +1,6 @@
 import { createSwitches } from '@dev/control-panel/createSwitches';
 
-import type { PermissionStatus } from '@/lib/services/permission';
+import type { PermissionStatus } from '@/lib/services/system';
 
 import { presentAlert } from './browserSystem';
 

@@ -40,3 +40,11 @@ export interface ReferenceShot {
   /** `last` and `retake` are shots of this session, and `previous` ended the session before it. */
   role: 'last' | 'retake' | 'previous';
 }
+
+export interface SessionState {
+  shots: Shot[];
+  /** The shot that the next one replaces. */
+  retakeShot: SavedShot | null;
+  /** The last shot of the previous session, whose paper can still be under the camera. */
+  previousShot: Shot | null;
+}

@@ -1,4 +1,4 @@
-import type { PermissionStatus } from './permission';
+import type { PermissionStatus } from './system';
 
 interface RecorderStatus {
   /** False after the duration limit, and while an interruption has paused the recorder. */

@@ -2,7 +2,7 @@ import type { ComponentType } from 'react';
 
 import type { Rotation, Size } from '@/shared/types/geometry';
 
-import type { PermissionStatus } from './permission';
+import type { PermissionStatus } from './system';
 
 export const FRAME_MAX_DIMENSION = 480;
 

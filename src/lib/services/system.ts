@@ -3,6 +3,8 @@ import type { View } from 'react-native';
 
 import type { CalendarDate } from '@/shared/utils/calendarDate';
 
+export type PermissionStatus = 'undetermined' | 'granted' | 'denied';
+
 export interface Confirmation {
   title: string;
   message: string;

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
-import { cornerSun } from '@/shared/theme/cornerSun';
+import { cornerSun } from '@/shared/theme/tokens';
 import { useColors } from '@/shared/theme/useColors';
 
 interface CornerSunProps {

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useServices } from '@/lib/services/context';
 import type { DatePickerProps } from '@/lib/services/system';
-import { useToday } from '@/shared/hooks/useToday';
+import { useToday } from '@/shared/hooks/appState';
 import { spacing } from '@/shared/theme/tokens';
 import { useColors } from '@/shared/theme/useColors';
 

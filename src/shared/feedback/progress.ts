@@ -48,3 +48,8 @@ export async function runWithProgress<Result>(
     progressStore.setState({ tasks: getOtherTasks() });
   }
 }
+
+/** Resolves to null when `signal` aborts. `signal` must not have aborted yet. */
+export function waitForAbort(signal: AbortSignal): Promise<null> {
+  return new Promise((resolve) => signal.addEventListener('abort', () => resolve(null)));
+}

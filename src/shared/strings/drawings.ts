@@ -25,3 +25,8 @@ export const drawnDateStrings = {
   formatBeforeBirthday: (name: string, birthday: string) =>
     `That’s before ${name}’s birthday, ${birthday}.`,
 };
+
+// The widget's fixed text is in targets/widget, because it shows before the app has ever run.
+export const widgetStrings = {
+  formatByline: (name: string, age: string | null) => (age ? `${name} · ${age}` : name),
+};

@@ -124,3 +124,12 @@ export const shadows = {
   image: '0 2px 6px rgba(23, 30, 39, 0.14)',
   raised: '0 6px 18px rgba(23, 30, 39, 0.18)',
 };
+
+/** The shape of the corner sun on screen and in the album, in a square of side 100. */
+export const cornerSun = {
+  x: 95,
+  y: 5,
+  radius: 45,
+  rayWidth: 4.5,
+  raysPath: 'M37 11 L13 14 M43 35 L21 46 M57 53 L43 72 M78 62 L74 87',
+};

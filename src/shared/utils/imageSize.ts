@@ -37,3 +37,9 @@ export function rotateSize({ width, height }: Size, degrees: number): Size {
 export function addRotation(rotation: Rotation, degrees: number): Rotation {
   return ((rotation + degrees + 360) % 360) as Rotation;
 }
+
+/** Returns the largest size with the aspect ratio of `content` that fits inside `bounds`. */
+export function fitSize(content: Size, bounds: Size): Size {
+  const scale = Math.min(bounds.width / content.width, bounds.height / content.height);
+  return { width: content.width * scale, height: content.height * scale };
+}

@@ -10,7 +10,7 @@ import { ListItem } from '@/shared/components/ListItem';
 import { ListSection } from '@/shared/components/ListSection';
 import { Menu } from '@/shared/components/Menu';
 import { SegmentedControl } from '@/shared/components/SegmentedControl';
-import { useHasLargeText } from '@/shared/hooks/useHasLargeText';
+import { useHasLargeText } from '@/shared/hooks/accessibility';
 import { albumStrings } from '@/shared/strings/album';
 import { commonStrings } from '@/shared/strings/common';
 import { spacing } from '@/shared/theme/tokens';

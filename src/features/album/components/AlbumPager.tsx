@@ -10,7 +10,7 @@ import { albumStrings } from '@/shared/strings/album';
 import { createThemedStyles } from '@/shared/theme/createThemedStyles';
 import { lightColors, maxFontScales, shadows, spacing } from '@/shared/theme/tokens';
 import type { Size } from '@/shared/types/geometry';
-import { fitSize } from '@/shared/utils/fitSize';
+import { fitSize } from '@/shared/utils/imageSize';
 
 import { BLANK_PAGE } from '../layout/layOutAlbum';
 import type { AlbumLayout, PageLayout } from '../types';

@@ -11,7 +11,7 @@ import { albumStrings } from '@/shared/strings/album';
 import { drawingStrings } from '@/shared/strings/drawings';
 import type { Size } from '@/shared/types/geometry';
 import { type CalendarDate, getCalendarYear } from '@/shared/utils/calendarDate';
-import { fitSize } from '@/shared/utils/fitSize';
+import { fitSize } from '@/shared/utils/imageSize';
 
 import type { Album, PageLayout, StyledText } from '../types';
 import { PAGE_MARGIN } from '../utils/formats';

@@ -5,8 +5,8 @@ import { formatDrawnAge, formatDrawnCalendarDate, getImageSize } from '@/feature
 import type { Drawing } from '@/lib/database/schema/records';
 import type { Size } from '@/shared/types/geometry';
 import type { CalendarDate } from '@/shared/utils/calendarDate';
-import { fitSize } from '@/shared/utils/fitSize';
 import { formatStory } from '@/shared/utils/formatStory';
+import { fitSize } from '@/shared/utils/imageSize';
 
 import type { Frame, PageLayout, StyledText } from '../types';
 import {

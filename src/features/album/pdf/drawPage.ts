@@ -1,7 +1,6 @@
 import { colorString, LineCapStyle, type PDFImage, type PDFPage } from '@cantoo/pdf-lib';
 
-import { cornerSun } from '@/shared/theme/cornerSun';
-import { lightColors } from '@/shared/theme/tokens';
+import { cornerSun, lightColors } from '@/shared/theme/tokens';
 import type { Size } from '@/shared/types/geometry';
 
 import type { Banner, Frame } from '../types';

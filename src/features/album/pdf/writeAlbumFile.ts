@@ -2,8 +2,8 @@ import { chunk, zip } from 'es-toolkit/array';
 
 import { getImageSize } from '@/features/drawings';
 import type { Services } from '@/lib/services/types';
+import { waitForAbort } from '@/shared/feedback/progress';
 import type { Size } from '@/shared/types/geometry';
-import { waitForAbort } from '@/shared/utils/waitForAbort';
 
 import type { AlbumPurpose, ImageBox, PageLayout } from '../types';
 import { OUTPUT_FORMATS } from '../utils/formats';

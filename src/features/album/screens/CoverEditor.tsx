@@ -12,7 +12,7 @@ import { albumStrings } from '@/shared/strings/album';
 import { commonStrings } from '@/shared/strings/common';
 import { createThemedStyles } from '@/shared/theme/createThemedStyles';
 import { radii, shadows, sizes, spacing, typefaces } from '@/shared/theme/tokens';
-import { fitSize } from '@/shared/utils/fitSize';
+import { fitSize } from '@/shared/utils/imageSize';
 
 import { CoverDrawingList } from '../components/CoverDrawingList';
 import { AlbumPage } from '../components/AlbumPage';

@@ -7,7 +7,7 @@ import { AppText } from '@/shared/components/AppText';
 import { DateSheet } from '@/shared/components/DateSheet';
 import { IconButton } from '@/shared/components/IconButton';
 import { Touchable } from '@/shared/components/Touchable';
-import { useToday } from '@/shared/hooks/useToday';
+import { useToday } from '@/shared/hooks/appState';
 import { artistStrings } from '@/shared/strings/artists';
 import { createThemedStyles } from '@/shared/theme/createThemedStyles';
 import { maxFontScales, sizes, spacing } from '@/shared/theme/tokens';

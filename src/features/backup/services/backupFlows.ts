@@ -1,11 +1,10 @@
 import type { Services } from '@/lib/services/types';
 import { getUserMessage } from '@/shared/errors';
-import { runWithProgress, type TaskControl } from '@/shared/feedback/progress';
+import { runWithProgress, type TaskControl, waitForAbort } from '@/shared/feedback/progress';
 import { showToast } from '@/shared/feedback/toast';
 import { backupStrings } from '@/shared/strings/backup';
 import { commonStrings } from '@/shared/strings/common';
 import { formatCalendarDate, toCalendarDate } from '@/shared/utils/calendarDate';
-import { waitForAbort } from '@/shared/utils/waitForAbort';
 
 import type { RestoredBackupSummary, VerifiedBackup } from '../types';
 import { describeGains, describeLosses, describeProblems } from '../utils/describeBackup';

@@ -8,7 +8,7 @@ import { useImportPhotos } from '@/features/photo-import';
 import { useAccess } from '@/features/premium';
 import type { Artist } from '@/lib/database/schema/records';
 import { useIsTaskRunning } from '@/shared/feedback/progress';
-import { useToday } from '@/shared/hooks/useToday';
+import { useToday } from '@/shared/hooks/appState';
 import { captureStrings } from '@/shared/strings/capture';
 
 import { useCameraPermission } from '../hooks/useCamera';

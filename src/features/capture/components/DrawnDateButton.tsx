@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { type DrawnDate, formatDrawnDate } from '@/features/drawings';
-import { useToday } from '@/shared/hooks/useToday';
+import { useToday } from '@/shared/hooks/appState';
 import { captureStrings } from '@/shared/strings/capture';
 import type { CalendarDate } from '@/shared/utils/calendarDate';
 

@@ -7,7 +7,7 @@ import { AppText } from '@/shared/components/AppText';
 import { Button } from '@/shared/components/Button';
 import { Icon } from '@/shared/components/Icon';
 import { UserFacingError } from '@/shared/errors';
-import { useAnnouncement } from '@/shared/hooks/useAnnouncement';
+import { useAnnouncement } from '@/shared/hooks/accessibility';
 import { captureStrings } from '@/shared/strings/capture';
 import { premiumStrings } from '@/shared/strings/premium';
 import { createThemedStyles } from '@/shared/theme/createThemedStyles';

@@ -6,7 +6,7 @@ import { DrawingImage } from '@/features/drawings';
 import { AppText } from '@/shared/components/AppText';
 import { Spinner } from '@/shared/components/Spinner';
 import { Touchable } from '@/shared/components/Touchable';
-import { useAnnouncement } from '@/shared/hooks/useAnnouncement';
+import { useAnnouncement } from '@/shared/hooks/accessibility';
 import { captureStrings } from '@/shared/strings/capture';
 import { createThemedStyles } from '@/shared/theme/createThemedStyles';
 import { maxFontScales, radii } from '@/shared/theme/tokens';

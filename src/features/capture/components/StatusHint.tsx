@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { AppText } from '@/shared/components/AppText';
 import { Icon } from '@/shared/components/Icon';
 import { Touchable } from '@/shared/components/Touchable';
-import { useAnnouncement } from '@/shared/hooks/useAnnouncement';
+import { useAnnouncement } from '@/shared/hooks/accessibility';
 import { captureStrings } from '@/shared/strings/capture';
 import { createThemedStyles } from '@/shared/theme/createThemedStyles';
 import { maxFontScales, radii, sizes, spacing } from '@/shared/theme/tokens';

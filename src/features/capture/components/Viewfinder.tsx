@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import type { CameraInterruption } from '@/lib/services/camera';
 import { EmptyState } from '@/shared/components/EmptyState';
-import { useAnnouncement } from '@/shared/hooks/useAnnouncement';
+import { useAnnouncement } from '@/shared/hooks/accessibility';
 import { useLayoutSize } from '@/shared/hooks/useLayoutSize';
 import { captureStrings } from '@/shared/strings/capture';
 import { createThemedStyles } from '@/shared/theme/createThemedStyles';

@@ -2,8 +2,8 @@ import { skipToken, useMutation, useQuery } from '@tanstack/react-query';
 
 import type { CameraFeed, CameraState } from '@/lib/services/camera';
 import { useServices } from '@/lib/services/context';
-import type { PermissionStatus } from '@/lib/services/permission';
-import { useAppStateChange } from '@/shared/hooks/useAppStateChange';
+import type { PermissionStatus } from '@/lib/services/system';
+import { useAppStateChange } from '@/shared/hooks/appState';
 import type { Rotation } from '@/shared/types/geometry';
 
 import { captureQueryKeys } from '../queryKeys';

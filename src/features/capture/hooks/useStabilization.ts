@@ -3,8 +3,9 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import type { CameraFeed } from '@/lib/services/camera';
 import { useServices } from '@/lib/services/context';
 
-import { type CaptureSession, getReferenceShot } from '../services/createCaptureSession';
+import type { CaptureSession } from '../services/createCaptureSession';
 import { watchFrames } from '../services/watchFrames';
+import { getReferenceShot } from '../utils/shots';
 import { INITIAL_STABILIZATION, type Stabilization } from '../utils/stabilization';
 
 /** Tracks the paper in `feed`. A null `feed` pauses tracking, which then starts from zero. */

@@ -8,7 +8,8 @@ import { addTestVoiceNote } from '@dev/testing/voiceNoteFixtures';
 import { collectInterruptedSaves, deleteDrawings, editDrawings } from '@/features/drawings';
 import { StorageFullError } from '@/shared/errors';
 
-import { createCaptureSession, getReferenceShot } from './createCaptureSession';
+import { getReferenceShot } from '../utils/shots';
+import { createCaptureSession } from './createCaptureSession';
 
 let services;
 let artist;

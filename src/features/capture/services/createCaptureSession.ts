@@ -18,27 +18,19 @@ import { captureStrings } from '@/shared/strings/capture';
 import type {
   FailedShot,
   PaperView,
-  ReferenceShot,
   SavedShot,
+  SessionState,
   Shot,
   ShotDestination,
   ShotState,
 } from '../types';
 import { getPhotoRotation } from '../utils/previewGeometry';
-import { isKeptShot, isPendingShot } from '../utils/shots';
+import { isPendingShot } from '../utils/shots';
 import { replaceDrawing } from './replaceDrawing';
 
 interface ShotRequest extends ShotDestination {
   feed: CameraFeed;
   paper: PaperView | null;
-}
-
-interface SessionState {
-  shots: Shot[];
-  /** The shot that the next one replaces. */
-  retakeShot: SavedShot | null;
-  /** The last shot of the previous session, whose paper can still be under the camera. */
-  previousShot: Shot | null;
 }
 
 /** The shots of one mount of the Capture screen. Saves continue after the screen has closed. */
@@ -194,14 +186,6 @@ export function createCaptureSession(services: Services): CaptureSession {
     waitForShots,
     closeSession,
   };
-}
-
-export function getReferenceShot(state: SessionState): ReferenceShot | null {
-  const { shots, retakeShot, previousShot } = state;
-  const lastShot = shots.at(-1);
-  if (retakeShot) return { shot: retakeShot, role: 'retake' };
-  if (lastShot) return { shot: lastShot, role: 'last' };
-  return previousShot && isKeptShot(previousShot) ? { shot: previousShot, role: 'previous' } : null;
 }
 
 /** Measures blur on the photo itself, because the camera can move after the last frame. */

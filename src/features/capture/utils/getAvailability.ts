@@ -1,5 +1,5 @@
 import { type Access, canEditArtist, getRemainingDrawingCount } from '@/features/premium';
-import type { PermissionStatus } from '@/lib/services/permission';
+import type { PermissionStatus } from '@/lib/services/system';
 
 export type AccessBlocker = 'readOnlyArtist' | 'drawingLimit';
 

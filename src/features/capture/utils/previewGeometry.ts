@@ -1,6 +1,5 @@
 import type { Point, Quadrilateral, Rotation, Size } from '@/shared/types/geometry';
-import { fitSize } from '@/shared/utils/fitSize';
-import { addRotation } from '@/shared/utils/imageSize';
+import { addRotation, fitSize } from '@/shared/utils/imageSize';
 
 const PORTRAIT_ASPECT = { width: 3, height: 4 };
 const LANDSCAPE_ASPECT = { width: 4, height: 3 };

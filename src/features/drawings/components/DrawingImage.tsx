@@ -11,7 +11,7 @@ import { drawingStrings } from '@/shared/strings/drawings';
 import { createThemedStyles } from '@/shared/theme/createThemedStyles';
 import { shadows, spacing } from '@/shared/theme/tokens';
 import type { Size } from '@/shared/types/geometry';
-import { fitSize } from '@/shared/utils/fitSize';
+import { fitSize } from '@/shared/utils/imageSize';
 
 import { preparePages } from '../pipeline/preparePages';
 import { getDisplayTitle, getImageSize } from '../utils/drawingFields';

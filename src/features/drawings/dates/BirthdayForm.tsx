@@ -7,7 +7,7 @@ import { useServices } from '@/lib/services/context';
 import { AppText } from '@/shared/components/AppText';
 import { Button } from '@/shared/components/Button';
 import { DayPicker } from '@/shared/components/DayPicker';
-import { useToday } from '@/shared/hooks/useToday';
+import { useToday } from '@/shared/hooks/appState';
 import { drawnDateStrings } from '@/shared/strings/drawings';
 
 interface BirthdayFormProps {

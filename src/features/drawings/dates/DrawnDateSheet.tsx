@@ -8,7 +8,7 @@ import { BottomSheet } from '@/shared/components/BottomSheet';
 import { Button } from '@/shared/components/Button';
 import { SegmentedControl } from '@/shared/components/SegmentedControl';
 import { TextButton } from '@/shared/components/TextButton';
-import { useToday } from '@/shared/hooks/useToday';
+import { useToday } from '@/shared/hooks/appState';
 import { drawnDateStrings } from '@/shared/strings/drawings';
 import { maxFontScales, sizes, spacing } from '@/shared/theme/tokens';
 import { formatCalendarDate } from '@/shared/utils/calendarDate';

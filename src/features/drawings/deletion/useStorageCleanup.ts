@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 
 import { useServices } from '@/lib/services/context';
 import type { Services } from '@/lib/services/types';
-import { useAppStateChange } from '@/shared/hooks/useAppStateChange';
+import { useAppStateChange } from '@/shared/hooks/appState';
 
 import { purgeExpiredContent } from './purgeExpiredContent';
 

@@ -5,7 +5,7 @@ import { ScrollContent } from '@/shared/components/ScrollContent';
 import { useKeyboardHeight } from '@/shared/hooks/useKeyboardHeight';
 import { sizes, spacing } from '@/shared/theme/tokens';
 import type { Size } from '@/shared/types/geometry';
-import { fitSize } from '@/shared/utils/fitSize';
+import { fitSize } from '@/shared/utils/imageSize';
 
 import { PREVIEW_INSET } from './PagePreview';
 

@@ -9,7 +9,7 @@ import { AppText } from '@/shared/components/AppText';
 import { IconButton } from '@/shared/components/IconButton';
 import { NavigationHeader } from '@/shared/components/NavigationHeader';
 import { TextButton } from '@/shared/components/TextButton';
-import { useAnnouncement } from '@/shared/hooks/useAnnouncement';
+import { useAnnouncement } from '@/shared/hooks/accessibility';
 import { useKeyboardHeight } from '@/shared/hooks/useKeyboardHeight';
 import { commonStrings } from '@/shared/strings/common';
 import { pageDetailStrings } from '@/shared/strings/editor';

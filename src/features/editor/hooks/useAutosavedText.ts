@@ -11,7 +11,7 @@ import {
   offerSaveRetry,
   type SaveFailureText,
 } from '@/shared/feedback/saveFailure';
-import { useAppStateChange } from '@/shared/hooks/useAppStateChange';
+import { useAppStateChange } from '@/shared/hooks/appState';
 import { pageDetailStrings } from '@/shared/strings/editor';
 
 import type { TextField } from '../types';

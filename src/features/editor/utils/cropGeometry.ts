@@ -1,6 +1,6 @@
 import { FULL_FRAME_CORNERS, isValidCrop } from '@/features/scanner';
 import type { Point, Quadrilateral, Size } from '@/shared/types/geometry';
-import { fitSize } from '@/shared/utils/fitSize';
+import { fitSize } from '@/shared/utils/imageSize';
 
 const BISECTION_STEP_COUNT = 12;
 

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { createThemedStyles } from '@/shared/theme/createThemedStyles';
 import { shadows } from '@/shared/theme/tokens';
 import type { Size } from '@/shared/types/geometry';
-import { fitSize } from '@/shared/utils/fitSize';
+import { fitSize } from '@/shared/utils/imageSize';
 
 import { CARD_SIZE, CardFrame } from './CardFrame';
 

@@ -7,8 +7,8 @@ import type { Artist, Drawing } from '@/lib/database/schema/records';
 import { useLayoutSize } from '@/shared/hooks/useLayoutSize';
 import { exportStrings, isolateText } from '@/shared/strings/export';
 import { spacing } from '@/shared/theme/tokens';
-import { fitSize } from '@/shared/utils/fitSize';
 import { formatStoryParagraph } from '@/shared/utils/formatStory';
+import { fitSize } from '@/shared/utils/imageSize';
 
 import { CardText } from './CardFrame';
 import { CardImage } from './CardImage';

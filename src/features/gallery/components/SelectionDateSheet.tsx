@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
 import { createExactDate, type DrawnDate, DrawnDateSheet, useDrawing } from '@/features/drawings';
-import { useToday } from '@/shared/hooks/useToday';
+import { useToday } from '@/shared/hooks/appState';
 
 interface SelectionDateSheetProps {
   isOpen: boolean;

@@ -5,7 +5,7 @@ import { useDrawing } from '@/features/drawings';
 import { countRemainingDays } from '@/lib/database/retention';
 import type { Artist, Drawing } from '@/lib/database/schema/records';
 import { useServices } from '@/lib/services/context';
-import { useAppStateChange } from '@/shared/hooks/useAppStateChange';
+import { useAppStateChange } from '@/shared/hooks/appState';
 
 interface DeletedDrawing {
   drawing: Drawing;

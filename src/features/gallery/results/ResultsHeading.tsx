@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/shared/components/AppText';
 import { Icon } from '@/shared/components/Icon';
 import { Touchable } from '@/shared/components/Touchable';
-import { useAnnouncement } from '@/shared/hooks/useAnnouncement';
+import { useAnnouncement } from '@/shared/hooks/accessibility';
 import { galleryStrings } from '@/shared/strings/gallery';
 import { maxFontScales, sizes, spacing } from '@/shared/theme/tokens';
 import type { CalendarDate } from '@/shared/utils/calendarDate';

@@ -9,8 +9,8 @@ import { useLayoutSize } from '@/shared/hooks/useLayoutSize';
 import { MIN_SWIPE_DISTANCE } from '@/shared/pager/Pager';
 import { spacing } from '@/shared/theme/tokens';
 import type { Size } from '@/shared/types/geometry';
-import { fitSize } from '@/shared/utils/fitSize';
 import { formatStory } from '@/shared/utils/formatStory';
+import { fitSize } from '@/shared/utils/imageSize';
 
 /** A tap in this fraction of the width, from the left edge, turns back. */
 const BACKWARD_TAP_FRACTION = 0.25;

@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { getDisplayTitle, useDrawing } from '@/features/drawings';
 import { IconButton } from '@/shared/components/IconButton';
-import { useAnnouncement } from '@/shared/hooks/useAnnouncement';
+import { useAnnouncement } from '@/shared/hooks/accessibility';
 import { useLayoutSize } from '@/shared/hooks/useLayoutSize';
 import { Pager, type PagerHandle } from '@/shared/pager/Pager';
 import { usePageIndex } from '@/shared/pager/usePageIndex';

@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent } from 'react';
 
 import { useServices } from '@/lib/services/context';
 import { presentError } from '@/shared/feedback/presentError';
-import { useIsScreenActive } from '@/shared/hooks/useIsScreenActive';
+import { useIsScreenActive } from '@/shared/hooks/appState';
 import { useWakeLock } from '@/shared/hooks/useWakeLock';
 
 import { playSlide } from '../services/playSlide';

@@ -5,7 +5,7 @@ import { describeSyncStatus, SyncStatusIcon, useSyncStatus } from '@/features/sy
 import { Button } from '@/shared/components/Button';
 import { Icon } from '@/shared/components/Icon';
 import { TextButton } from '@/shared/components/TextButton';
-import { useToday } from '@/shared/hooks/useToday';
+import { useToday } from '@/shared/hooks/appState';
 import { commonStrings } from '@/shared/strings/common';
 import { existingSketchbookStrings as strings } from '@/shared/strings/existingSketchbook';
 

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/shared/components/AppText';
-import { useAnnouncement } from '@/shared/hooks/useAnnouncement';
+import { useAnnouncement } from '@/shared/hooks/accessibility';
 import { createThemedStyles } from '@/shared/theme/createThemedStyles';
 import { radii, spacing } from '@/shared/theme/tokens';
 

@@ -7,7 +7,7 @@ import { AppText } from '@/shared/components/AppText';
 import { Button } from '@/shared/components/Button';
 import { ScrollContent } from '@/shared/components/ScrollContent';
 import { ToastSlot } from '@/shared/feedback/ToastSlot';
-import { useHasLargeText } from '@/shared/hooks/useHasLargeText';
+import { useHasLargeText } from '@/shared/hooks/accessibility';
 import { commonStrings } from '@/shared/strings/common';
 import { paywallStrings } from '@/shared/strings/premium';
 import { sizes, spacing } from '@/shared/theme/tokens';

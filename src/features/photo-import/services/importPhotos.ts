@@ -5,10 +5,9 @@ import type { PaywallReason } from '@/features/premium';
 import { deleteUnusedFiles } from '@/lib/files/fileUris';
 import type { PickedPhoto } from '@/lib/services/photoPicker';
 import type { Services } from '@/lib/services/types';
-import { runWithProgress } from '@/shared/feedback/progress';
+import { runWithProgress, waitForAbort } from '@/shared/feedback/progress';
 import { photoStrings } from '@/shared/strings/photos';
 import { toCalendarDate } from '@/shared/utils/calendarDate';
-import { waitForAbort } from '@/shared/utils/waitForAbort';
 
 import type { ImportResult, PhotoSave } from '../types';
 import { findPhotoDate } from '../utils/findPhotoDate';

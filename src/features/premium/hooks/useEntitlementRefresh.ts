@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 
 import { useServices } from '@/lib/services/context';
-import { useAppStateChange } from '@/shared/hooks/useAppStateChange';
+import { useAppStateChange } from '@/shared/hooks/appState';
 
 import { type BillingServices, refreshEntitlement } from '../services/entitlement';
 import { usePremiumStatus } from './useAccess';

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { Button } from '@/shared/components/Button';
 import { CornerSun } from '@/shared/components/CornerSun';
 import { EmptyState } from '@/shared/components/EmptyState';
-import { useHasLargeText } from '@/shared/hooks/useHasLargeText';
+import { useHasLargeText } from '@/shared/hooks/accessibility';
 import { commonStrings } from '@/shared/strings/common';
 import { sketchbookStrings } from '@/shared/strings/sketchbook';
 

@@ -9,7 +9,7 @@ import { usePageIndex } from '@/shared/pager/usePageIndex';
 import { sketchbookStrings } from '@/shared/strings/sketchbook';
 
 import { useSaveLastViewedPage } from '../hooks/useLastViewedPage';
-import type { BookLayout } from '../types';
+import type { BookLayout } from '../utils/bookLayout';
 import { BlankPage } from './BlankPage';
 import { BookFrame } from './BookFrame';
 import { DrawingPage } from './DrawingPage';

@@ -5,8 +5,7 @@ import { useLayoutSize } from '@/shared/hooks/useLayoutSize';
 import { darkPageColors, lightColors, shadows, sizes, spacing } from '@/shared/theme/tokens';
 import { ColorsContext } from '@/shared/theme/useColors';
 
-import type { BookLayout, PageSide } from '../types';
-import { calculateBookLayout } from '../utils/bookLayout';
+import { type BookLayout, calculateBookLayout, type PageSide } from '../utils/bookLayout';
 import { PageSurface } from './PageSurface';
 import { SpiralBinding } from './SpiralBinding';
 

@@ -19,9 +19,9 @@ import { sketchbookStrings } from '@/shared/strings/sketchbook';
 import { sizes, spacing } from '@/shared/theme/tokens';
 import type { Size } from '@/shared/types/geometry';
 import type { CalendarDate } from '@/shared/utils/calendarDate';
-import { fitSize } from '@/shared/utils/fitSize';
+import { fitSize } from '@/shared/utils/imageSize';
 
-import type { PageSide } from '../types';
+import type { PageSide } from '../utils/bookLayout';
 import { PageCaption } from './PageCaption';
 
 /** Keeps the start of a swipe from showing the pressed appearance. */

@@ -9,7 +9,7 @@ import { useIsArtistReadOnly } from '@/features/premium';
 import type { Drawing } from '@/lib/database/schema/records';
 import { AppText } from '@/shared/components/AppText';
 import { Chip } from '@/shared/components/Chip';
-import { useHasLargeText } from '@/shared/hooks/useHasLargeText';
+import { useHasLargeText } from '@/shared/hooks/accessibility';
 import { useLayoutSize } from '@/shared/hooks/useLayoutSize';
 import { drawingStrings } from '@/shared/strings/drawings';
 import { highlightColors, maxFontScales, sizes, spacing, typography } from '@/shared/theme/tokens';

@@ -4,7 +4,7 @@ import { type StyleProp, View, type ViewStyle } from 'react-native';
 import { createThemedStyles } from '@/shared/theme/createThemedStyles';
 import { radii } from '@/shared/theme/tokens';
 
-import type { PageSide } from '../types';
+import type { PageSide } from '../utils/bookLayout';
 
 export const PAGE_CORNERS: Record<PageSide, ViewStyle> = {
   left: { borderRadius: 3, borderTopLeftRadius: radii.lg, borderBottomLeftRadius: radii.lg },

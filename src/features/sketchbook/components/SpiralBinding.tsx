@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { createThemedStyles } from '@/shared/theme/createThemedStyles';
 import { radii, shadows } from '@/shared/theme/tokens';
 
-import type { BookLayout } from '../types';
+import type { BookLayout } from '../utils/bookLayout';
 
 const RING_SPACING = 36;
 /** How far a ring extends over a page, and beyond the edge of a single page. */

@@ -4,7 +4,7 @@ import { type SharedValue, useReducedMotion } from 'react-native-reanimated';
 
 import { Pager } from '@/shared/pager/Pager';
 
-import type { BookLayout, PageSide } from '../types';
+import type { BookLayout, PageSide } from '../utils/bookLayout';
 import { PAGE_CORNERS, PageSurface } from './PageSurface';
 import { TurningPage } from './TurningPage';
 

@@ -9,7 +9,7 @@ import Animated, {
 import { createThemedStyles } from '@/shared/theme/createThemedStyles';
 import { useColors } from '@/shared/theme/useColors';
 
-import type { BookLayout, PageSide } from '../types';
+import type { BookLayout, PageSide } from '../utils/bookLayout';
 import { PageSurface } from './PageSurface';
 
 /** The viewer's distance from the book, in page widths. */

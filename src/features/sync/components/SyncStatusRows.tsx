@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { useServices } from '@/lib/services/context';
 import { ListItem } from '@/shared/components/ListItem';
-import { useToday } from '@/shared/hooks/useToday';
+import { useToday } from '@/shared/hooks/appState';
 import { useWakeLock } from '@/shared/hooks/useWakeLock';
 
 import { findStatusAction, type StatusAction } from '../services/statusActions';

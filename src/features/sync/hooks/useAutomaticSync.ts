@@ -1,7 +1,7 @@
 import { useEffect, useRef } from 'react';
 
 import { useServices } from '@/lib/services/context';
-import { useAppStateChange } from '@/shared/hooks/useAppStateChange';
+import { useAppStateChange } from '@/shared/hooks/appState';
 
 import { startSyncScheduler, type SyncScheduler } from '../services/syncScheduler';
 

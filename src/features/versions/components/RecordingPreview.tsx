@@ -3,13 +3,13 @@ import Square from 'lucide-react-native/icons/square';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { formatDuration } from '@/features/voice-notes';
 import type { VoiceNote } from '@/lib/database/schema/records';
 import { AppText } from '@/shared/components/AppText';
 import { Icon } from '@/shared/components/Icon';
 import { ProgressBar } from '@/shared/components/ProgressBar';
 import { Touchable } from '@/shared/components/Touchable';
 import { versionStrings } from '@/shared/strings/versions';
+import { formatDuration } from '@/shared/strings/voiceNotes';
 import { createThemedStyles } from '@/shared/theme/createThemedStyles';
 import { radii, sizes, spacing } from '@/shared/theme/tokens';
 

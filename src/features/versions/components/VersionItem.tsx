@@ -16,7 +16,7 @@ import { spacing } from '@/shared/theme/tokens';
 import { formatCalendarDate, toCalendarDate } from '@/shared/utils/calendarDate';
 
 import { useVersionActions } from '../hooks/useEarlierVersions';
-import type { EarlierVersion } from '../types';
+import type { EarlierVersion } from '../services/earlierVersions';
 
 interface VersionItemProps {
   version: EarlierVersion;

@@ -7,7 +7,7 @@ import { spacing } from '@/shared/theme/tokens';
 import { formatStory } from '@/shared/utils/formatStory';
 
 import { usePreviewPlayback } from '../hooks/usePreviewPlayback';
-import type { EarlierVersion } from '../types';
+import type { EarlierVersion } from '../services/earlierVersions';
 import { RecordingPreview } from './RecordingPreview';
 import { VersionItem } from './VersionItem';
 

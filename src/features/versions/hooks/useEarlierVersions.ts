@@ -8,8 +8,12 @@ import { commonStrings } from '@/shared/strings/common';
 import { versionStrings } from '@/shared/strings/versions';
 
 import { versionQueryKeys } from '../queryKeys';
-import { listEarlierVersions, purgeVersion, revertToVersion } from '../services/earlierVersions';
-import type { EarlierVersion } from '../types';
+import {
+  type EarlierVersion,
+  listEarlierVersions,
+  purgeVersion,
+  revertToVersion,
+} from '../services/earlierVersions';
 
 const PURGE_CONFIRMATION: Confirmation = {
   title: versionStrings.purgeTitle,

@@ -4,7 +4,7 @@ import { playVoiceNote } from '@/features/voice-notes';
 import type { VoiceNote } from '@/lib/database/schema/records';
 import { useServices } from '@/lib/services/context';
 import { presentError } from '@/shared/feedback/presentError';
-import { useAppStateChange } from '@/shared/hooks/useAppStateChange';
+import { useAppStateChange } from '@/shared/hooks/appState';
 
 export interface PreviewPlayback {
   playingId: string | undefined;

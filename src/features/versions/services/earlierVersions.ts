@@ -11,7 +11,9 @@ import { hasDocumentFile } from '@/lib/files/documentFiles';
 import type { FileStore } from '@/lib/services/fileStore';
 import type { Services } from '@/lib/services/types';
 
-import type { EarlierVersion } from '../types';
+/** A story or recording of a drawing that this device has and the page does not show. */
+export type EarlierVersion =
+  ({ kind: 'story' } & StoryVersion) | ({ kind: 'voiceNote' } & VoiceNote);
 
 /** Returns the stories and then the recordings, each with the latest first. */
 export async function listEarlierVersions(

@@ -8,13 +8,12 @@ import { AppText } from '@/shared/components/AppText';
 import { Icon } from '@/shared/components/Icon';
 import { Touchable } from '@/shared/components/Touchable';
 import { showToast } from '@/shared/feedback/toast';
-import { voiceNoteStrings } from '@/shared/strings/voiceNotes';
+import { formatDuration, voiceNoteStrings } from '@/shared/strings/voiceNotes';
 import { createThemedStyles } from '@/shared/theme/createThemedStyles';
 import { maxFontScales, radii, sizes, spacing } from '@/shared/theme/tokens';
 
 import { usePlayback } from '../hooks/usePlayback';
 import { useVoiceNote } from '../hooks/useVoiceNote';
-import { formatDuration } from '../utils/formatDuration';
 import { RowTime } from './RowFrame';
 
 interface ListenButtonProps {

@@ -16,11 +16,10 @@ import { Menu, type MenuItem } from '@/shared/components/Menu';
 import { ProgressBar } from '@/shared/components/ProgressBar';
 import { Touchable } from '@/shared/components/Touchable';
 import { commonStrings } from '@/shared/strings/common';
-import { voiceNoteStrings } from '@/shared/strings/voiceNotes';
+import { formatDuration, voiceNoteStrings } from '@/shared/strings/voiceNotes';
 
 import { useDeleteVoiceNote } from '../hooks/useDeleteVoiceNote';
 import { usePlayback } from '../hooks/usePlayback';
-import { formatDuration } from '../utils/formatDuration';
 import { RowFrame, RowIcon, RowTime } from './RowFrame';
 
 const REPLACE_CONFIRMATION: Confirmation = {

@@ -4,10 +4,9 @@ import type { ReactElement } from 'react';
 
 import { IconButton } from '@/shared/components/IconButton';
 import { Touchable } from '@/shared/components/Touchable';
-import { voiceNoteStrings } from '@/shared/strings/voiceNotes';
+import { formatDuration, voiceNoteStrings } from '@/shared/strings/voiceNotes';
 
 import { MAX_DURATION_MS, type RecordingProgress } from '../services/recordAudio';
-import { formatDuration } from '../utils/formatDuration';
 import { LevelMeter } from './LevelMeter';
 import { RowFrame, RowIcon, RowTime } from './RowFrame';
 

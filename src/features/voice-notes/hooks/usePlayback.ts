@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import type { VoiceNote } from '@/lib/database/schema/records';
 import { useServices } from '@/lib/services/context';
 import { presentError } from '@/shared/feedback/presentError';
-import { useIsScreenActive } from '@/shared/hooks/useIsScreenActive';
+import { useIsScreenActive } from '@/shared/hooks/appState';
 
 import { playVoiceNote } from '../services/playVoiceNote';
 

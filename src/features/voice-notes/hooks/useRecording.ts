@@ -3,7 +3,7 @@ import { useFocusEffect } from 'expo-router';
 import { useCallback, useRef, useState } from 'react';
 
 import { useServices } from '@/lib/services/context';
-import { useAppStateChange } from '@/shared/hooks/useAppStateChange';
+import { useAppStateChange } from '@/shared/hooks/appState';
 import { useWakeLock } from '@/shared/hooks/useWakeLock';
 
 import type { RecordingProgress } from '../services/recordAudio';

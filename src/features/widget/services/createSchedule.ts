@@ -11,7 +11,7 @@ import { type Artist, type Drawing, drawings } from '@/lib/database/schema/recor
 import type { ReadContext } from '@/lib/database/types';
 import { getFileName } from '@/lib/files/documentFiles';
 import type { WidgetEntry, WidgetSchedule } from '@/lib/services/widgetStorage';
-import { widgetStrings } from '@/shared/strings/widget';
+import { widgetStrings } from '@/shared/strings/drawings';
 import { toCalendarDate } from '@/shared/utils/calendarDate';
 
 import { getDayNumber, getShownIds, selectDailyIds } from '../utils/dailySelection';

@@ -11,7 +11,7 @@ import { exportStrings } from '@/shared/strings/export';
 import { yearInReviewStrings } from '@/shared/strings/yearInReview';
 import { spacing, typography } from '@/shared/theme/tokens';
 import type { Size } from '@/shared/types/geometry';
-import { fitSize } from '@/shared/utils/fitSize';
+import { fitSize } from '@/shared/utils/imageSize';
 
 import type { YearReview, YearSummary } from '../types';
 import { findBusiestMonthIndex } from '../utils/yearSummary';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View, type ViewStyle } from 'react-native';
 
 import { AppText } from '@/shared/components/AppText';
-import { useHasLargeText } from '@/shared/hooks/useHasLargeText';
+import { useHasLargeText } from '@/shared/hooks/accessibility';
 import { commonStrings } from '@/shared/strings/common';
 import { yearInReviewStrings } from '@/shared/strings/yearInReview';
 import { createThemedStyles } from '@/shared/theme/createThemedStyles';

@@ -1,5 +1,0 @@
-/** Returns `durationMs` as "m:ss", rounded to the nearest second. */
-export function formatDuration(durationMs: number): string {
-  const seconds = Math.round(durationMs / 1000);
-  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
-}
