@@ -1,8 +1,7 @@
-import { getNameField } from './support/artists';
+import { getNameField, openArtistSwitcher } from './support/artists';
 import { pickSamplePhotos, RECENT_PHOTOS, selectSamplePhotos } from './support/photoImport';
-import { getCurrentPage, openArtistSwitcher, turnPage } from './support/sketchbook';
-import { expect, test } from './support/test';
-import { TIME_ZONE_IDS } from './support/timeZones';
+import { getCurrentPage, turnPage } from './support/sketchbook';
+import { expect, test, TIME_ZONE_IDS } from './support/test';
 
 test(
   'setup without a birthday gives an empty sketchbook and no age line',

@@ -1,3 +1,4 @@
+import { switchArtist } from './support/artists';
 import {
   chooseGalleryOption,
   chooseSelectionOption,
@@ -13,7 +14,7 @@ import {
   startThumbnailDrag,
   swipeThumbnails,
 } from './support/gallery';
-import { getCurrentPage, getPageCounter, switchArtist, turnPage } from './support/sketchbook';
+import { getCurrentPage, getPageCounter, turnPage } from './support/sketchbook';
 import { expect, test } from './support/test';
 import { getCenter, startTouch } from './support/touch';
 

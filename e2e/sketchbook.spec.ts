@@ -1,10 +1,10 @@
+import { switchArtist } from './support/artists';
 import {
   dragSliderToEnd,
   getCurrentPage,
   getPageCounter,
   openPageDetail,
   swipePage,
-  switchArtist,
   turnPage,
 } from './support/sketchbook';
 import {

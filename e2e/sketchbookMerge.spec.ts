@@ -1,5 +1,4 @@
-import { getNameField } from './support/artists';
-import { openArtistSwitcher } from './support/sketchbook';
+import { getNameField, openArtistSwitcher } from './support/artists';
 import { expect, test } from './support/test';
 
 test('a read-only artist is merged without Premium', async ({ app }) => {

@@ -1,14 +1,8 @@
 import type { App } from './support/App';
-import { getNameField } from './support/artists';
+import { getNameField, openArtistSwitcher } from './support/artists';
 import { getTitleField } from './support/editor';
 import { buyPremium } from './support/paywall';
-import {
-  getCurrentPage,
-  getPageImage,
-  openArtistSwitcher,
-  openMenuItem,
-  openPageDetail,
-} from './support/sketchbook';
+import { getCurrentPage, getPageImage, openMenuItem, openPageDetail } from './support/sketchbook';
 import {
   assignCloudAccount,
   deleteCloudAccounts,

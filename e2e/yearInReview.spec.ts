@@ -3,8 +3,7 @@ import sharp from 'sharp';
 import { getThumbnails } from './support/gallery';
 import { getSharedFiles, readSharedFile } from './support/shareSheet';
 import { openMenuItem } from './support/sketchbook';
-import { expect, test } from './support/test';
-import { TIME_ZONE_IDS } from './support/timeZones';
+import { expect, test, TIME_ZONE_IDS } from './support/test';
 
 async function openYearInReview(app, drawnDates) {
   await app.restartAtTime('2025-08-15T12:00:00Z');

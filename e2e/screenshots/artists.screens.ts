@@ -1,6 +1,5 @@
-import { getNameField } from '../support/artists';
+import { getNameField, openArtistSwitcher } from '../support/artists';
 import { RECENT_PHOTOS, selectSamplePhotos } from '../support/photoImport';
-import { openArtistSwitcher } from '../support/sketchbook';
 import { expect, test } from './test';
 
 test('artist setup', async ({ app, page, saveScreenshot }) => {

@@ -1,9 +1,5 @@
-import {
-  getCurrentPage,
-  getPageCounter,
-  openArtistSwitcher,
-  turnPage,
-} from '../support/sketchbook';
+import { openArtistSwitcher } from '../support/artists';
+import { getCurrentPage, getPageCounter, turnPage } from '../support/sketchbook';
 import { startTouch } from '../support/touch';
 import { expect, test } from './test';
 

@@ -1,5 +1,5 @@
-import { getNameField } from '../support/artists';
-import { getPageImage, openArtistSwitcher } from '../support/sketchbook';
+import { getNameField, openArtistSwitcher } from '../support/artists';
+import { getPageImage } from '../support/sketchbook';
 import { expect, test } from './test';
 
 test('merge sketchbooks', async ({ app, page, saveScreenshot }) => {

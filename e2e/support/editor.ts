@@ -1,4 +1,7 @@
+import { expect } from '@playwright/test';
+
 import type { App } from './App';
+import { openPageDetail } from './sketchbook';
 import { dragTouch, getCenter } from './touch';
 
 export function getTitleField(app: App) {
@@ -31,4 +34,10 @@ export async function openReadOnlyPage(app: App) {
   const { drawingIds } = await app.loadSketchbook({ artistName: 'Leo', drawings: 1 });
   await app.setPremium(false);
   await app.openLink(`/drawings/${drawingIds[0]}`);
+}
+
+export async function openFirstPage(app: App) {
+  await app.loadSketchbook({ drawings: 1 });
+  await openPageDetail(app);
+  await expect(getTitleField(app)).toBeVisible();
 }

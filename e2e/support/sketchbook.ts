@@ -62,16 +62,3 @@ export async function openMenuItem(app: App, label: string) {
   await menu.locator(app.getButton(label)).tap();
   await expect(menu).toHaveCount(0);
 }
-
-/** Opens the Artist switcher and returns it. */
-export async function openArtistSwitcher(app: App) {
-  await app.getButton(/, switch artist$/).tap();
-  return app.page.getByRole('dialog', { name: 'Sketchbooks' });
-}
-
-export async function switchArtist(app: App, name: string) {
-  const switcher = await openArtistSwitcher(app);
-  await switcher.getByRole('radio', { name }).tap();
-  await expect(switcher).toHaveCount(0);
-  await expect(app.getButton(`${name}, switch artist`)).toBeVisible();
-}

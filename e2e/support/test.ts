@@ -2,6 +2,9 @@ import { test as baseTest, type BrowserContext, expect } from '@playwright/test'
 
 import { App } from './App';
 
+/** IANA ids by UTC offset. The sign in an Etc/GMT id is the opposite of the offset's. */
+export const TIME_ZONE_IDS = { 'UTC−8': 'Etc/GMT+8', 'UTC+13': 'Etc/GMT-13' };
+
 interface Fixtures {
   /** The app after a fresh install. */
   app: App;
