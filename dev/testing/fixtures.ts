@@ -67,6 +67,19 @@ export async function addTestDrawings(
   return ids;
 }
 
+/** Adds one drawing per entry of `fieldSets`, and returns their ids in that order. */
+export async function addDrawingsWithFields(
+  services: Services,
+  artistId: string,
+  fieldSets: Partial<Drawing>[],
+): Promise<string[]> {
+  const ids = await addTestDrawings(services, artistId, fieldSets.length);
+  for (const [index, fields] of fieldSets.entries()) {
+    await setRecordFields(services, 'drawings', ids[index], fields);
+  }
+  return ids;
+}
+
 interface TwoArtists {
   services: TestServices;
   mia: Artist;

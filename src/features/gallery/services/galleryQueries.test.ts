@@ -1,10 +1,9 @@
 import { createTestServices } from '@dev/testing/createTestServices';
 import {
+  addDrawingsWithFields,
   addTestArtist,
   addTestDrawing,
-  addTestDrawings,
   createTwoArtists,
-  setRecordFields,
 } from '@dev/testing/fixtures';
 
 import { createSearchText, deleteDrawings } from '@/features/drawings';
@@ -20,10 +19,7 @@ describe('readGalleryResults', () => {
   async function createSketchbook(birthday: string | null, pages: Partial<Drawing>[]) {
     const services = createTestServices();
     const artist = { ...(await addTestArtist(services)), birthday };
-    const ids = await addTestDrawings(services, artist.id, pages.length);
-    for (const [index, fields] of pages.entries()) {
-      await setRecordFields(services, 'drawings', ids[index], fields);
-    }
+    const ids = await addDrawingsWithFields(services, artist.id, pages);
     const readResults = (query: Partial<GalleryQuery> = {}) =>
       services.database.read((context) =>
         readGalleryResults(context, artist, { ...ALL_DRAWINGS_QUERY, ...query }),

@@ -1,6 +1,7 @@
 import { setTestPremium } from '@dev/stand-ins/billing/nodeBilling';
 import { createTestServices } from '@dev/testing/createTestServices';
 import {
+  addDrawingsWithFields,
   addTestArtist,
   addTestDrawing,
   addTestDrawings,
@@ -10,7 +11,6 @@ import { listPageIds } from '@dev/testing/queries';
 import fc from 'fast-check';
 
 import { deleteDrawings, editDrawings, getDrawings, undeleteDrawings } from '@/features/drawings';
-import { updateRecord } from '@/lib/database/records';
 
 import { undoChanges } from './bulkActions';
 import { saveMoves, sortByDrawnDate } from './pageOrder';
@@ -19,12 +19,8 @@ import { saveMoves, sortByDrawnDate } from './pageOrder';
 async function createSketchbook(positions: number[]) {
   const services = createTestServices();
   const { id: artistId } = await addTestArtist(services);
-  const ids = await addTestDrawings(services, artistId, positions.length);
-  await services.database.write(async (transaction) => {
-    for (const [index, drawing] of (await getDrawings(transaction, ids)).entries()) {
-      await updateRecord(transaction, 'drawings', drawing, { position: positions[index] });
-    }
-  });
+  const fieldSets = positions.map((position) => ({ position }));
+  const ids = await addDrawingsWithFields(services, artistId, fieldSets);
 
   return {
     services,

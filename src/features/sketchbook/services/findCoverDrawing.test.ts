@@ -1,5 +1,5 @@
 import { createTestServices } from '@dev/testing/createTestServices';
-import { addTestArtist, addTestDrawings, setRecordFields } from '@dev/testing/fixtures';
+import { addDrawingsWithFields, addTestArtist } from '@dev/testing/fixtures';
 
 import { findCoverDrawing } from './findCoverDrawing';
 
@@ -12,10 +12,11 @@ test.each([
 ])('returns %s', async (_description, pages, expectedIndex) => {
   const services = createTestServices();
   const artist = await addTestArtist(services);
-  const ids = await addTestDrawings(services, artist.id, pages.length);
-  for (const [index, fields] of pages.entries()) {
-    await setRecordFields(services, 'drawings', ids[index], { favorite: false, ...fields });
-  }
+  const ids = await addDrawingsWithFields(
+    services,
+    artist.id,
+    pages.map((fields) => ({ favorite: false, ...fields })),
+  );
 
   const drawing = await services.database.read((context) => findCoverDrawing(context, artist.id));
 

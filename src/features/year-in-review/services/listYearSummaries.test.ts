@@ -1,5 +1,5 @@
 import { createTestServices } from '@dev/testing/createTestServices';
-import { addTestArtist, addTestDrawing, setRecordFields } from '@dev/testing/fixtures';
+import { addDrawingsWithFields, addTestArtist } from '@dev/testing/fixtures';
 
 import { listYearSummaries } from './listYearSummaries';
 
@@ -7,12 +7,11 @@ import { listYearSummaries } from './listYearSummaries';
 async function summarizeDrawings(fieldSets) {
   const services = createTestServices();
   const artist = await addTestArtist(services);
-  const ids = [];
-  for (const fields of fieldSets) {
-    const { id } = await addTestDrawing(services, artist.id);
-    await setRecordFields(services, 'drawings', id, { drawnAt: '2024-01-05', ...fields });
-    ids.push(id);
-  }
+  const ids = await addDrawingsWithFields(
+    services,
+    artist.id,
+    fieldSets.map((fields) => ({ drawnAt: '2024-01-05', ...fields })),
+  );
   const summaries = await services.database.read((context) =>
     listYearSummaries(context, artist.id),
   );
