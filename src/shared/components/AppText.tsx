@@ -4,7 +4,7 @@ import { Text, type TextProps } from 'react-native';
 import {
   type ColorName,
   fontWeights,
-  maxFontScales,
+  getMaxFontScale,
   typefaces,
   typography,
 } from '@/shared/theme/tokens';
@@ -32,7 +32,7 @@ export function AppText({
 
   return (
     <Text
-      maxFontSizeMultiplier={maxFontScales.content}
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
       style={[
         typography[variant],
         { color: colors[color] },

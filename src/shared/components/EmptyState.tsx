@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
+import { useHasLargeText } from '@/shared/hooks/accessibility';
 import { createThemedStyles } from '@/shared/theme/createThemedStyles';
 import { radii, spacing } from '@/shared/theme/tokens';
 
@@ -19,6 +20,7 @@ interface EmptyStateProps {
 /** Fills its parent with an empty, denied, locked or failed state. */
 export function EmptyState({ icon, title, message, children }: EmptyStateProps): ReactElement {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
 
   return (
     <ScrollView
@@ -27,7 +29,7 @@ export function EmptyState({ icon, title, message, children }: EmptyStateProps):
       contentContainerStyle={styles.container}
     >
       <View style={styles.column}>
-        {icon && (
+        {icon && !hasLargeText && (
           <View style={styles.iconCircle}>
             <Icon icon={icon} size={30} />
           </View>
@@ -45,7 +47,13 @@ export function EmptyState({ icon, title, message, children }: EmptyStateProps):
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.xl },
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xl,
+  },
   column: { width: '100%', maxWidth: 320, gap: spacing.sm },
   iconCircle: {
     width: 72,

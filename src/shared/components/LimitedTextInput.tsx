@@ -1,7 +1,7 @@
 import type { ReactElement, Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 
-import { maxFontScales, typefaces, typography } from '@/shared/theme/tokens';
+import { getMaxFontScale, typefaces, typography } from '@/shared/theme/tokens';
 import { useColors } from '@/shared/theme/useColors';
 import { limitTextEdit } from '@/shared/utils/limitTextEdit';
 
@@ -35,7 +35,7 @@ export function LimitedTextInput({
       onChangeText={(text) => onChangeText(limitTextEdit(value, text, maxLength))}
       placeholderTextColor={colors.textSecondary}
       selectionColor={colors.controlBorder}
-      maxFontSizeMultiplier={maxFontScales.content}
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
       style={[
         { ...typography[variant], lineHeight, color: colors.textPrimary },
         typeface && typefaces[typeface],

@@ -3,6 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useHasLargeText } from '@/shared/hooks/accessibility';
 import { createThemedStyles } from '@/shared/theme/createThemedStyles';
 import { type ColorName, sizes, spacing } from '@/shared/theme/tokens';
 
@@ -17,7 +18,7 @@ interface ListItemProps {
   color?: ColorName;
   leading?: ReactNode;
   trailing?: ReactNode;
-  /** The current value of the property that `title` names, after `trailing`. */
+  /** The property's current value. It follows `trailing`, or goes under `title` with large text. */
   value?: string;
   hasChevron?: boolean;
   hasSeparator?: boolean;
@@ -39,16 +40,18 @@ export function ListItem({
   onPress,
 }: ListItemProps): ReactElement {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
+  const hasInlineValue = value !== undefined && !hasLargeText;
   const rowStyle = [
     styles.row,
-    value !== undefined && styles.valueRow,
+    hasInlineValue && styles.valueRow,
     hasSeparator && styles.separator,
   ];
   const content = (
     <>
       {leading}
       {icon && <Icon icon={icon} color={color} />}
-      <View style={value === undefined ? styles.text : styles.valueLabel}>
+      <View style={hasInlineValue ? styles.valueLabel : styles.text}>
         <AppText weight="medium" color={color}>
           {title}
         </AppText>
@@ -57,9 +60,10 @@ export function ListItem({
             {subtitle}
           </AppText>
         )}
+        {value !== undefined && hasLargeText && <AppText color="textSecondary">{value}</AppText>}
       </View>
       {trailing}
-      {value !== undefined && (
+      {hasInlineValue && (
         <AppText color="textSecondary" style={styles.value}>
           {value}
         </AppText>

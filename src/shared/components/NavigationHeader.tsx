@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { ToastSlot } from '@/shared/feedback/ToastSlot';
 import { useKeyboardHeight } from '@/shared/hooks/useKeyboardHeight';
 import { commonStrings } from '@/shared/strings/common';
-import { maxFontScales, sizes, spacing } from '@/shared/theme/tokens';
+import { sizes, spacing } from '@/shared/theme/tokens';
 import { navigateBack } from '@/shared/utils/navigation';
 
 import { AppText } from './AppText';
@@ -38,7 +38,7 @@ export function NavigationHeader({
             role="heading"
             variant="heading"
             numberOfLines={1}
-            maxFontSizeMultiplier={maxFontScales.bar}
+            allowFontScaling={false}
             style={styles.title}
           >
             {title}

@@ -26,14 +26,20 @@ export function Notice({ icon, message, actionLabel, style, onPress }: NoticePro
     <View style={style}>
       <Touchable onPress={() => onPress()} style={styles.notice}>
         {icon && <Icon icon={icon} size={sizes.smallIcon} />}
-        <AppText variant="caption" maxFontSizeMultiplier={maxFontScales.bar} style={styles.message}>
-          {message}
-        </AppText>
-        <View style={styles.action}>
-          <AppText variant="caption" weight="semibold" maxFontSizeMultiplier={maxFontScales.bar}>
-            {actionLabel}
+        <View style={styles.content}>
+          <AppText
+            variant="caption"
+            maxFontSizeMultiplier={maxFontScales.bar}
+            style={styles.message}
+          >
+            {message}
           </AppText>
-          <Icon icon={ChevronRight} size={16} />
+          <View style={styles.action}>
+            <AppText variant="caption" weight="semibold" maxFontSizeMultiplier={maxFontScales.bar}>
+              {actionLabel}
+            </AppText>
+            <Icon icon={ChevronRight} size={16} />
+          </View>
         </View>
       </Touchable>
     </View>
@@ -55,6 +61,14 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radii.md,
     backgroundColor: colors.surfaceInset,
   },
-  message: { flex: 1 },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: 2,
+  },
+  message: { flexGrow: 1, flexShrink: 1 },
   action: { flexDirection: 'row', alignItems: 'center', gap: 2 },
 }));

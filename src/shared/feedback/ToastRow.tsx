@@ -4,9 +4,10 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { AppText } from '@/shared/components/AppText';
 import { TextButton } from '@/shared/components/TextButton';
+import { useHasLargeText } from '@/shared/hooks/accessibility';
 import { commonStrings } from '@/shared/strings/common';
 import { createThemedStyles } from '@/shared/theme/createThemedStyles';
-import { sizes, spacing } from '@/shared/theme/tokens';
+import { maxFontScales, sizes, spacing } from '@/shared/theme/tokens';
 
 import { dismissToast, type Toast } from './toast';
 
@@ -20,6 +21,7 @@ interface ToastRowProps {
 
 export function ToastRow({ toast: { message, action }, style }: ToastRowProps): ReactElement {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const [acceptsInput, setAcceptsInput] = useState(false);
 
   useEffect(() => {
@@ -34,7 +36,11 @@ export function ToastRow({ toast: { message, action }, style }: ToastRowProps): 
 
   return (
     <View style={[styles.row, style]}>
-      <Animated.View role="alert" entering={FadeIn} style={styles.pill}>
+      <Animated.View
+        role="alert"
+        entering={FadeIn}
+        style={[styles.pill, !hasLargeText && styles.horizontalPill]}
+      >
         <Pressable
           role="button"
           accessibilityHint={commonStrings.dismissHint}
@@ -42,7 +48,7 @@ export function ToastRow({ toast: { message, action }, style }: ToastRowProps): 
           onPress={dismissToast}
           style={styles.message}
         >
-          <AppText weight="medium" color="textInverse">
+          <AppText weight="medium" color="textInverse" maxFontSizeMultiplier={maxFontScales.bar}>
             {message}
           </AppText>
         </Pressable>
@@ -52,7 +58,7 @@ export function ToastRow({ toast: { message, action }, style }: ToastRowProps): 
             color="textInverse"
             disabled={!acceptsInput}
             onPress={handleActionPress}
-            style={styles.action}
+            style={hasLargeText ? styles.actionBelow : styles.actionBeside}
           />
         )}
       </Animated.View>
@@ -72,13 +78,17 @@ const useStyles = createThemedStyles((colors) => ({
   pill: {
     flexShrink: 1,
     maxWidth: sizes.maxContentWidth,
-    flexDirection: 'row',
-    alignItems: 'center',
     borderRadius: 24,
     backgroundColor: colors.textPrimary,
   },
+  horizontalPill: { flexDirection: 'row', alignItems: 'center' },
   message: { flexShrink: 1, paddingHorizontal: 20, paddingVertical: 12 },
-  action: {
+  actionBelow: {
+    justifyContent: 'center',
+    borderTopWidth: 1,
+    borderTopColor: colors.controlBorder,
+  },
+  actionBeside: {
     alignSelf: 'stretch',
     paddingLeft: spacing.md,
     paddingRight: 20,

@@ -14,6 +14,7 @@ export const yearInReviewStrings = {
   formatShortMonth: (monthName: string) => monthName.slice(0, 3),
   formatUnknownMonthCount: (drawingCount: number) =>
     `The total includes ${formatCount(drawingCount, 'drawing')} with no month.`,
+  noMonths: 'Give a drawing a month to see this year month by month.',
   formatMakeAlbum: (year: number) => `Make the ${year} album`,
 
   sharePoster: 'Share this year',

@@ -117,8 +117,14 @@ export const fontWeights = {
   bold: '700',
 } as const;
 
-/** Dynamic Type limits: for text that can wrap, and for text in bars of fixed width. */
-export const maxFontScales = { content: 2, bar: 1.3 };
+/** Dynamic Type limits: for text that can wrap, for headings, and for text in a fixed space. */
+export const maxFontScales = { content: 2, heading: 1.6, bar: 1.3 };
+
+/** As in iOS's own text styles, text that is already large grows less than body text. */
+export function getMaxFontScale(variant: keyof typeof typography): number {
+  const isLarge = typography[variant].fontSize >= typography.heading.fontSize;
+  return isLarge ? maxFontScales.heading : maxFontScales.content;
+}
 
 export const shadows = {
   image: '0 2px 6px rgba(23, 30, 39, 0.14)',

@@ -4,13 +4,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { DrawingImage } from '@/features/drawings';
 import type { Drawing } from '@/lib/database/schema/records';
-import { AppText } from '@/shared/components/AppText';
 import { Icon } from '@/shared/components/Icon';
 import { ListItem } from '@/shared/components/ListItem';
 import { ListSection } from '@/shared/components/ListSection';
 import { Menu } from '@/shared/components/Menu';
 import { SegmentedControl } from '@/shared/components/SegmentedControl';
-import { useHasLargeText } from '@/shared/hooks/accessibility';
 import { albumStrings } from '@/shared/strings/album';
 import { commonStrings } from '@/shared/strings/common';
 import { spacing } from '@/shared/theme/tokens';
@@ -40,15 +38,17 @@ export function AlbumForm({
 }: AlbumFormProps): ReactElement {
   return (
     <>
-      <ValueRow
+      <ListItem
         title={albumStrings.drawings}
         value={commonStrings.formatProgress(selection.ids.length, selection.sketchbookCount)}
-        thumbnails={album.drawings.slice(-THUMBNAIL_COUNT)}
+        trailing={<Thumbnails drawings={album.drawings.slice(-THUMBNAIL_COUNT)} />}
+        hasChevron
         onPress={onEditDrawings}
       />
-      <ValueRow
+      <ListItem
         title={albumStrings.coverAndDedication}
         value={getAlbumTitle(album)}
+        hasChevron
         onPress={onEditCover}
       />
       <Menu
@@ -59,9 +59,10 @@ export function AlbumForm({
           onPress: () => onChange({ order }),
         }))}
         renderButton={(openMenu) => (
-          <ValueRow
+          <ListItem
             title={albumStrings.order}
             value={albumStrings.orders[album.order]}
+            hasChevron
             onPress={openMenu}
           />
         )}
@@ -94,39 +95,22 @@ export function AlbumForm({
   );
 }
 
-interface ValueRowProps {
-  title: string;
-  value: string;
-  thumbnails?: Drawing[];
-  onPress: () => void;
-}
-
-function ValueRow({ title, value, thumbnails = [], onPress }: ValueRowProps): ReactElement {
-  const hasLargeText = useHasLargeText();
-  if (hasLargeText) return <ListItem title={title} subtitle={value} hasChevron onPress={onPress} />;
-
-  const trailing = (
-    <>
-      <View aria-hidden style={styles.thumbnails}>
-        {thumbnails.map((drawing) => (
-          <DrawingImage
-            key={drawing.id}
-            drawing={drawing}
-            resolution="thumbnail"
-            bounds={THUMBNAIL_BOUNDS}
-          />
-        ))}
-      </View>
-      <AppText color="textSecondary" numberOfLines={1} style={styles.value}>
-        {value}
-      </AppText>
-    </>
+function Thumbnails({ drawings }: { drawings: Drawing[] }): ReactElement {
+  return (
+    <View aria-hidden style={styles.thumbnails}>
+      {drawings.map((drawing) => (
+        <DrawingImage
+          key={drawing.id}
+          drawing={drawing}
+          resolution="thumbnail"
+          bounds={THUMBNAIL_BOUNDS}
+        />
+      ))}
+    </View>
   );
-  return <ListItem title={title} trailing={trailing} hasChevron onPress={onPress} />;
 }
 
 const styles = StyleSheet.create({
   control: { marginTop: spacing.xs },
   thumbnails: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  value: { maxWidth: '45%' },
 });

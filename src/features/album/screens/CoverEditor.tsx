@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { MAX_TITLE_LENGTH } from '@/lib/database/syncedFields';
 import { LimitedTextInput } from '@/shared/components/LimitedTextInput';
@@ -20,7 +20,9 @@ import { getCoverDrawing, layOutCover } from '../layout/cover';
 import type { Album, AlbumOptions } from '../types';
 import { getTrimSize, MAX_DEDICATION_LENGTH } from '../utils/formats';
 
-const PREVIEW_BOUNDS = { width: 270, height: 230 };
+/** The header and the fields. The preview can take the rest of the window. */
+const RESERVED_HEIGHT = 580;
+const MIN_PREVIEW_HEIGHT = 230;
 
 interface CoverEditorProps {
   album: Album;
@@ -30,6 +32,11 @@ interface CoverEditorProps {
 
 export function CoverEditor({ album, onChange, onDone }: CoverEditorProps): ReactElement {
   const styles = useStyles();
+  const { width, height } = useWindowDimensions();
+  const previewBounds = {
+    width: Math.min(width, sizes.maxContentWidth) - 2 * (sizes.screenMargin + spacing.lg),
+    height: Math.max(height - RESERVED_HEIGHT, MIN_PREVIEW_HEIGHT),
+  };
   const trimSize = getTrimSize(album.shape, album.paperFormat);
 
   return (
@@ -45,7 +52,7 @@ export function CoverEditor({ album, onChange, onDone }: CoverEditorProps): Reac
             <AlbumPage
               page={layOutCover(album, trimSize)}
               trimSize={trimSize}
-              width={fitSize(trimSize, PREVIEW_BOUNDS).width}
+              width={fitSize(trimSize, previewBounds).width}
             />
           </View>
         </View>

@@ -1,12 +1,12 @@
 import { type ReactElement, type ReactNode, useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { NavigationHeader } from '@/shared/components/NavigationHeader';
 import { Screen } from '@/shared/components/Screen';
 import { ScrollContent } from '@/shared/components/ScrollContent';
 import { TextButton } from '@/shared/components/TextButton';
 import { commonStrings } from '@/shared/strings/common';
-import { spacing } from '@/shared/theme/tokens';
+import { sizes, spacing } from '@/shared/theme/tokens';
 import { navigateBack } from '@/shared/utils/navigation';
 
 import type { ArtistForm } from '../hooks/useArtistForm';
@@ -30,6 +30,7 @@ export function ArtistFormLayout({
   notice,
   children,
 }: ArtistFormLayoutProps): ReactElement {
+  const isWindowWide = useWindowDimensions().width > sizes.maxContentWidth;
   useDiscardConfirmation(form.hasUnsavedChanges);
 
   useEffect(() => {
@@ -49,10 +50,10 @@ export function ArtistFormLayout({
           />
         }
       />
-      <ScrollContent>
+      <ScrollContent contentContainerStyle={isWindowWide && styles.centered}>
         {notice}
         <View style={styles.preview}>
-          <AvatarPreview form={form} size={104} />
+          <AvatarPreview form={form} size={isWindowWide ? 176 : 104} />
         </View>
         <ArtistFields form={form} />
         {children}
@@ -62,5 +63,6 @@ export function ArtistFormLayout({
 }
 
 const styles = StyleSheet.create({
+  centered: { justifyContent: 'center' },
   preview: { alignItems: 'center', marginTop: spacing.md },
 });

@@ -70,5 +70,5 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surfaceInset,
   },
   chipWithAvatar: { gap: 6, paddingLeft: spacing.xs },
-  label: { flexShrink: 1, maxWidth: 124 },
+  label: { flexShrink: 1, maxWidth: 100 },
 }));

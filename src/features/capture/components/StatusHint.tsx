@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { AppText } from '@/shared/components/AppText';
 import { Icon } from '@/shared/components/Icon';
 import { Touchable } from '@/shared/components/Touchable';
-import { useAnnouncement } from '@/shared/hooks/accessibility';
+import { useAnnouncement, useHasLargeText } from '@/shared/hooks/accessibility';
 import { captureStrings } from '@/shared/strings/capture';
 import { createThemedStyles } from '@/shared/theme/createThemedStyles';
 import { maxFontScales, radii, sizes, spacing } from '@/shared/theme/tokens';
@@ -32,18 +32,34 @@ interface StatusHintProps {
 export function StatusHint({ status, action }: StatusHintProps): ReactElement {
   const styles = useStyles();
   const { title, detail }: { title: string; detail?: string } = captureStrings.hints[status];
+  const isActionBelow = useHasLargeText() && action !== null && detail !== undefined;
+  const isActionBeside = action !== null && !isActionBelow;
   useAnnouncement(SILENT_STATUSES.includes(status) ? null : `${title}. ${detail ?? ''}`);
 
   return (
-    <View style={[styles.bar, action && styles.barWithAction]}>
+    <View
+      style={[
+        styles.bar,
+        isActionBeside && styles.barWithAction,
+        isActionBelow && styles.verticalBar,
+      ]}
+    >
       {status === 'saved' && <Icon icon={CircleCheck} size={20} color="highlight" />}
       {isDefectiveShot(status) && <Icon icon={TriangleAlert} size={20} color="highlight" />}
-      <View style={[styles.text, action && styles.textWithAction]}>
-        <AppText weight="semibold" isCentered={!action} maxFontSizeMultiplier={maxFontScales.bar}>
+      <View style={[styles.text, isActionBeside && styles.textWithAction]}>
+        <AppText
+          weight="semibold"
+          isCentered={!isActionBeside}
+          maxFontSizeMultiplier={maxFontScales.bar}
+        >
           {title}
         </AppText>
         {detail !== undefined && (
-          <AppText variant="caption" isCentered={!action} maxFontSizeMultiplier={maxFontScales.bar}>
+          <AppText
+            variant="caption"
+            isCentered={!isActionBeside}
+            maxFontSizeMultiplier={maxFontScales.bar}
+          >
             {detail}
           </AppText>
         )}
@@ -76,6 +92,7 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.background,
   },
   barWithAction: { width: '100%', paddingRight: ACTION_INSET },
+  verticalBar: { flexDirection: 'column', paddingVertical: spacing.sm },
   text: { flexShrink: 1 },
   textWithAction: { flexGrow: 1 },
   action: {

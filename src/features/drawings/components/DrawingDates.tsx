@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import type { Drawing } from '@/lib/database/schema/records';
 import { AppText } from '@/shared/components/AppText';
 import { drawingStrings } from '@/shared/strings/drawings';
+import { maxFontScales } from '@/shared/theme/tokens';
 import { type CalendarDate, formatCalendarDate } from '@/shared/utils/calendarDate';
 
 import { formatDrawnAge, formatDrawnCalendarDate } from '../dates/drawnDate';
@@ -23,10 +24,10 @@ export function DrawingDates({ drawing, birthday }: DrawingDatesProps): ReactEle
   const drawnDate = formatDrawnCalendarDate(drawing, birthday);
 
   return (
-    <AppText variant="caption" color="textSecondary">
+    <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={maxFontScales.bar}>
       {age !== null && (
         <>
-          <AppText variant="caption" weight="semibold">
+          <AppText variant="caption" weight="semibold" maxFontSizeMultiplier={maxFontScales.bar}>
             {age}
           </AppText>
           {SEPARATOR}

@@ -5,6 +5,7 @@ import { Avatar, useArtists } from '@/features/artists';
 import { getDisplayTitle } from '@/features/drawings';
 import { AppText } from '@/shared/components/AppText';
 import { deletionStrings } from '@/shared/strings/deletion';
+import { maxFontScales } from '@/shared/theme/tokens';
 
 import { useDeletedDrawing } from '../hooks/useDeletedDrawing';
 import type { CellBehavior } from '../utils/cellBehavior';
@@ -47,6 +48,7 @@ export function DeletedDrawingCell({
         weight="medium"
         color={remainingDayCount <= WARNING_DAY_COUNT ? 'destructive' : 'textSecondary'}
         numberOfLines={1}
+        maxFontSizeMultiplier={maxFontScales.bar}
         style={styles.caption}
       >
         {remainingDays}

@@ -11,7 +11,7 @@ import { Button } from '@/shared/components/Button';
 import { SegmentedControl } from '@/shared/components/SegmentedControl';
 import { getUserMessage } from '@/shared/errors';
 import { lightStrings } from '@/shared/strings/lighting';
-import { spacing } from '@/shared/theme/tokens';
+import { maxFontScales, spacing } from '@/shared/theme/tokens';
 
 import { lightingQueryKeys } from '../queryKeys';
 import { LightPreview } from './LightPreview';
@@ -63,7 +63,11 @@ export function LightForm({
         onChange={selectMode}
         style={styles.modes}
       />
-      <AppText variant="label" color={error ? 'destructive' : 'textSecondary'} isCentered>
+      <AppText
+        color={error ? 'destructive' : 'textSecondary'}
+        isCentered
+        maxFontSizeMultiplier={maxFontScales.bar}
+      >
         {error ? getUserMessage(error) : lightStrings.modeHints[lightMode]}
       </AppText>
       <Button

@@ -1,3 +1,4 @@
+import { clamp } from 'es-toolkit/math';
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
@@ -9,7 +10,7 @@ import type { Drawing } from '@/lib/database/schema/records';
 import { Spinner } from '@/shared/components/Spinner';
 import { commonStrings } from '@/shared/strings/common';
 import { createThemedStyles } from '@/shared/theme/createThemedStyles';
-import { radii, shadows, sizes, spacing } from '@/shared/theme/tokens';
+import { maxFontScales, radii, shadows, sizes, spacing } from '@/shared/theme/tokens';
 
 /** The sheet's title, controls and margins. The preview can take the rest of the safe area. */
 const RESERVED_HEIGHT = 300;
@@ -30,11 +31,12 @@ export function LightPreview({
   isLoading,
 }: LightPreviewProps): ReactElement {
   const styles = useStyles();
-  const { width, height } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const insets = useSafeAreaInsets();
+  const reservedHeight = RESERVED_HEIGHT * clamp(fontScale, 1, maxFontScales.bar);
   const bounds = {
     width: Math.min(width, sizes.maxContentWidth) - 2 * sizes.screenMargin,
-    height: Math.max(height - insets.top - insets.bottom - RESERVED_HEIGHT, MIN_PREVIEW_HEIGHT),
+    height: Math.max(height - insets.top - insets.bottom - reservedHeight, MIN_PREVIEW_HEIGHT),
   };
 
   return (

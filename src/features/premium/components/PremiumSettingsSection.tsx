@@ -9,6 +9,7 @@ import { ListItem } from '@/shared/components/ListItem';
 import { ListSection } from '@/shared/components/ListSection';
 import { Spinner } from '@/shared/components/Spinner';
 import { premiumStrings } from '@/shared/strings/premium';
+import { maxFontScales } from '@/shared/theme/tokens';
 
 import { useAccess, usePremiumStatus } from '../hooks/useAccess';
 import { useRestorePurchases } from '../hooks/useRestorePurchases';
@@ -60,7 +61,11 @@ function StatusListItem({ row }: StatusListItemProps): ReactElement {
       trailing={
         <>
           {badge && <Icon icon={BADGE_ICONS[badge]} />}
-          {actionLabel !== undefined && <AppText color="textSecondary">{actionLabel}</AppText>}
+          {actionLabel !== undefined && (
+            <AppText color="textSecondary" maxFontSizeMultiplier={maxFontScales.bar}>
+              {actionLabel}
+            </AppText>
+          )}
         </>
       }
       hasChevron={destination !== undefined}

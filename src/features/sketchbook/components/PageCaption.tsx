@@ -27,7 +27,7 @@ interface PageCaptionProps {
 export function PageCaption({ drawing, birthday, maxHeight }: PageCaptionProps): ReactElement {
   const { fontScale } = useWindowDimensions();
   const [headerSize, handleHeaderLayout] = useLayoutSize();
-  const titleLineCount = useHasLargeText() ? 1 : 2;
+  const hasLargeText = useHasLargeText();
   const isReadOnly = useIsArtistReadOnly(drawing.artistId);
   const title = drawing.title.trim();
   const story = formatStoryParagraph(drawing.note);
@@ -46,7 +46,7 @@ export function PageCaption({ drawing, birthday, maxHeight }: PageCaptionProps):
     <View style={styles.caption}>
       <View onLayout={handleHeaderLayout} style={styles.header}>
         {title !== '' && (
-          <AppText variant="heading" typeface="title" numberOfLines={titleLineCount}>
+          <AppText variant="heading" typeface="title" numberOfLines={hasLargeText ? 1 : 2}>
             {title}
           </AppText>
         )}
@@ -61,7 +61,7 @@ export function PageCaption({ drawing, birthday, maxHeight }: PageCaptionProps):
         <View style={styles.prompts}>
           {title === '' && (
             <Chip
-              icon={Pencil}
+              icon={hasLargeText ? undefined : Pencil}
               label={drawingStrings.addTitle}
               onPress={openTitleField}
               style={styles.prompt}
@@ -70,7 +70,7 @@ export function PageCaption({ drawing, birthday, maxHeight }: PageCaptionProps):
           {drawing.needsReview && (
             <ColorsContext value={highlightColors}>
               <Chip
-                icon={Crop}
+                icon={hasLargeText ? undefined : Crop}
                 label={drawingStrings.checkCrop}
                 onPress={() => openCropEditor(drawing.id)}
                 style={styles.prompt}

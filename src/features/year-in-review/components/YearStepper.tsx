@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/shared/components/AppText';
 import { IconButton } from '@/shared/components/IconButton';
 import { commonStrings } from '@/shared/strings/common';
-import { maxFontScales, spacing } from '@/shared/theme/tokens';
+import { spacing } from '@/shared/theme/tokens';
 
 interface YearStepperProps {
   year: number;
@@ -27,12 +27,7 @@ export function YearStepper({ year, years, onChange }: YearStepperProps): ReactE
         disabled={earlierYears.length === 0}
         onPress={() => onChange(Math.max(...earlierYears))}
       />
-      <AppText
-        role="heading"
-        variant="heading"
-        maxFontSizeMultiplier={maxFontScales.bar}
-        style={styles.year}
-      >
+      <AppText role="heading" variant="heading" allowFontScaling={false} style={styles.year}>
         {year}
       </AppText>
       <IconButton

@@ -40,7 +40,9 @@ export function YearTotals({ summary }: YearTotalsProps): ReactElement {
       {busiestIndex !== null && <MonthlyChart months={months} busiestIndex={busiestIndex} />}
       {unknownMonth.drawingCount > 0 && (
         <AppText variant="caption" color="textSecondary">
-          {yearInReviewStrings.formatUnknownMonthCount(unknownMonth.drawingCount)}
+          {busiestIndex === null
+            ? yearInReviewStrings.noMonths
+            : yearInReviewStrings.formatUnknownMonthCount(unknownMonth.drawingCount)}
         </AppText>
       )}
     </View>
