@@ -30,6 +30,15 @@ test('settles equal timestamps the same way in both argument orders', () => {
   expect(mergeRecords(second, first).fields.title).toBe('Dog');
 });
 
+test.each(['age', 'year', 'month'])('prefers precision %s to day in a tie', (precision) => {
+  const drawnAt = ['2026-09-05', 5];
+  const chosen = createRecord('drawings', { drawnAt, drawnPrecision: [precision, 5] });
+  const upgraded = createRecord('drawings', { drawnAt, drawnPrecision: ['day', 5] });
+
+  expect(mergeRecords(chosen, upgraded).fields.drawnPrecision).toBe(precision);
+  expect(mergeRecords(upgraded, chosen).fields.drawnPrecision).toBe(precision);
+});
+
 test('takes avatarKind and avatarRef from the same side', () => {
   const photo = createRecord('artists', { avatarKind: ['photo', 5], avatarRef: ['a.jpg', 5] });
   const preset = createRecord('artists', { avatarKind: ['preset', 1], avatarRef: ['cat', 9] });

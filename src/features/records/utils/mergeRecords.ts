@@ -65,6 +65,13 @@ function selectLaterRecord(first: SyncRecord, second: SyncRecord, fieldName: str
   return serializeValues(first, group) >= serializeValues(second, group) ? first : second;
 }
 
-function serializeValues(record: SyncRecord, fieldNames: string[]): string {
-  return fieldNames.map((fieldName) => JSON.stringify(record.fields[fieldName])).join();
+/**
+ * Version 1 stores a received `drawnAt` without its precision, which reads as 'day' after an
+ * upgrade. Omitting that value makes it lose the tie against the precision that was chosen.
+ */
+function serializeValues({ fields }: SyncRecord, fieldNames: string[]): string {
+  return fieldNames
+    .filter((fieldName) => fieldName !== 'drawnPrecision' || fields[fieldName] !== 'day')
+    .map((fieldName) => JSON.stringify(fields[fieldName]))
+    .join();
 }
