@@ -51,7 +51,7 @@ export const artistStrings = {
     return `${result} The ${formatCount(drawingCount, 'drawing')} from this one will be at the end.`;
   },
   merge: 'Merge',
-  merged: 'Sketchbooks merged',
+  merged: 'Sketchbooks merged.',
 
   deleteArtist: 'Delete artist',
   formatDeleteTitle: (name: string) => `Delete ${name}?`,

@@ -27,7 +27,7 @@ export const photoStrings = {
       ? `Added ${formatCount(savedCount, 'drawing')}.`
       : `Added ${savedCount} of ${formatCount(pickedCount, 'photo')}.`,
   formatBlocked: (photoCount: number, cause: string) => `${photoCount} didn’t fit. ${cause}`,
-  formatDrawingLimit: (drawingLimit: number) => `The free version holds ${drawingLimit} drawings.`,
+  formatDrawingLimit: (drawingLimit: number) => `The free plan holds ${drawingLimit} drawings.`,
   readOnlySketchbook: 'Adding to this sketchbook needs Premium.',
   formatSkipped: (photoCount: number) =>
     `${photoCount} ${photoCount === 1 ? 'was' : 'were'} already here.`,

@@ -12,7 +12,7 @@ export const voiceNoteStrings = {
   pauseLabel: 'Pause voice note',
   record: 'Record a voice note',
   recordHint: 'Up to a minute, in their own voice',
-  lockedHint: 'Keep their own voice with Premium',
+  lockedHint: 'Keep their voice with Premium',
   stopRecording: 'Stop recording',
   cancelRecording: 'Cancel and keep the earlier voice note',
   formatRemainingTime: (time: string) => `${time} left`,

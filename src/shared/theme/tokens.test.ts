@@ -1,4 +1,11 @@
-import { avatarColors, darkColors, darkPageColors, lightColors, viewerColors } from './tokens';
+import {
+  avatarColors,
+  darkColors,
+  darkPageColors,
+  getMaxFontScale,
+  lightColors,
+  viewerColors,
+} from './tokens';
 
 function calculateLuminance(hexColor) {
   const [red, green, blue] = [1, 3, 5].map((offset) => {
@@ -42,3 +49,12 @@ test.each(['surface', 'surfaceInset'])(
     ).toBeGreaterThanOrEqual(4.5);
   },
 );
+
+test.each([
+  ['body', 2],
+  ['story', 2],
+  ['heading', 1.6],
+  ['display', 1.6],
+])('limits the font scale of %s to %s', (variant, expected) => {
+  expect(getMaxFontScale(variant)).toBe(expected);
+});

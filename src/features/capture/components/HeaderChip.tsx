@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { AppText } from '@/shared/components/AppText';
 import { Icon } from '@/shared/components/Icon';
 import { Touchable } from '@/shared/components/Touchable';
+import { useHasLargeText } from '@/shared/hooks/accessibility';
 import { createThemedStyles } from '@/shared/theme/createThemedStyles';
 import { maxFontScales, radii, sizes, spacing } from '@/shared/theme/tokens';
 
@@ -25,6 +26,7 @@ export function HeaderChip({
   onPress,
 }: HeaderChipProps): ReactElement {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const targetStyle = [styles.target, avatar && styles.shrinkable];
   const chip = (
     <View style={[styles.chip, avatar && styles.chipWithAvatar]}>
@@ -38,7 +40,7 @@ export function HeaderChip({
       >
         {label}
       </AppText>
-      {!avatar && <Icon icon={ChevronDown} size={16} />}
+      {!avatar && !hasLargeText && <Icon icon={ChevronDown} size={16} />}
     </View>
   );
 

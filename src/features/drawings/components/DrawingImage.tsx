@@ -9,7 +9,7 @@ import { AppText } from '@/shared/components/AppText';
 import { Icon } from '@/shared/components/Icon';
 import { drawingStrings } from '@/shared/strings/drawings';
 import { createThemedStyles } from '@/shared/theme/createThemedStyles';
-import { shadows, spacing } from '@/shared/theme/tokens';
+import { maxFontScales, shadows, spacing } from '@/shared/theme/tokens';
 import type { Size } from '@/shared/types/geometry';
 import { fitSize } from '@/shared/utils/imageSize';
 
@@ -44,7 +44,12 @@ export function DrawingImage({
       <View style={[styles.placeholder, size, style]}>
         <Icon icon={CloudDownload} color="textSecondary" />
         {resolution === 'full' && (
-          <AppText variant="caption" color="textSecondary" isCentered>
+          <AppText
+            variant="caption"
+            color="textSecondary"
+            isCentered
+            maxFontSizeMultiplier={maxFontScales.bar}
+          >
             {drawingStrings.imagePending}
           </AppText>
         )}
@@ -88,6 +93,7 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: 'center',
     gap: spacing.sm,
     padding: spacing.sm,
+    overflow: 'hidden',
     borderRadius: 2,
     borderWidth: 1,
     borderColor: colors.separator,

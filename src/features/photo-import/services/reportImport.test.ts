@@ -113,7 +113,7 @@ test('says how many photos did not fit, and why', async () => {
   await reportImport(services, result);
 
   expect(getToastMessage()).toBe(
-    'Added 1 of 3 photos.\n2 didn’t fit. The free version holds 30 drawings.',
+    'Added 1 of 3 photos.\n2 didn’t fit. The free plan holds 30 drawings.',
   );
 });
 

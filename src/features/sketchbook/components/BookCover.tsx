@@ -8,7 +8,7 @@ import type { Artist } from '@/lib/database/schema/records';
 import { useDatabaseQuery } from '@/lib/query/useDatabaseQuery';
 import { AppText } from '@/shared/components/AppText';
 import { useLayoutSize } from '@/shared/hooks/useLayoutSize';
-import { lightColors, maxFontScales, radii, shadows, spacing } from '@/shared/theme/tokens';
+import { lightColors, radii, shadows, spacing } from '@/shared/theme/tokens';
 import { ColorsContext, useColors } from '@/shared/theme/useColors';
 
 import { sketchbookQueryKeys } from '../queryKeys';
@@ -57,12 +57,7 @@ export function BookCover({ artist, color }: BookCoverProps): ReactElement {
             )}
           </View>
           <View style={styles.label}>
-            <AppText
-              typeface="title"
-              isCentered
-              numberOfLines={2}
-              maxFontSizeMultiplier={maxFontScales.bar}
-            >
+            <AppText typeface="title" isCentered numberOfLines={2} allowFontScaling={false}>
               {artist.name}
             </AppText>
           </View>

@@ -12,7 +12,7 @@ import { Touchable } from '@/shared/components/Touchable';
 import { commonStrings } from '@/shared/strings/common';
 import { yearInReviewStrings } from '@/shared/strings/yearInReview';
 import { createThemedStyles } from '@/shared/theme/createThemedStyles';
-import { radii, spacing } from '@/shared/theme/tokens';
+import { maxFontScales, radii, spacing } from '@/shared/theme/tokens';
 
 import type { YearSummary } from '../types';
 import { formatIsoMonth } from '../utils/yearSummary';
@@ -56,7 +56,12 @@ function MonthTile({ summary, monthIndex }: MonthTileProps): ReactElement {
         {coverId !== null && <CoverThumbnail drawingId={coverId} style={StyleSheet.absoluteFill} />}
         {coverId === null && drawingCount > 0 && <Icon icon={Images} color="textSecondary" />}
       </View>
-      <AppText variant="caption" weight="semibold" color="textSecondary">
+      <AppText
+        variant="caption"
+        weight="semibold"
+        color="textSecondary"
+        maxFontSizeMultiplier={maxFontScales.bar}
+      >
         {yearInReviewStrings.formatShortMonth(monthName)}
       </AppText>
     </>
