@@ -1,6 +1,7 @@
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ArtistFields, useArtistForm } from '@/features/artists';
 import { AppText } from '@/shared/components/AppText';
@@ -8,6 +9,7 @@ import { Button } from '@/shared/components/Button';
 import { Icon } from '@/shared/components/Icon';
 import { Screen } from '@/shared/components/Screen';
 import { ScrollContent } from '@/shared/components/ScrollContent';
+import { ToastSlot } from '@/shared/feedback/ToastSlot';
 import { artistStrings } from '@/shared/strings/artists';
 import { spacing } from '@/shared/theme/tokens';
 
@@ -15,6 +17,7 @@ import { SetupIllustration } from '../components/SetupIllustration';
 import { ExistingSketchbookButton } from '../existing-sketchbook/ExistingSketchbookButton';
 
 export function SetupScreen(): ReactElement {
+  const insets = useSafeAreaInsets();
   const form = useArtistForm();
 
   return (
@@ -42,6 +45,8 @@ export function SetupScreen(): ReactElement {
         />
         <ExistingSketchbookButton />
       </ScrollContent>
+      {/* Over the illustration, because a row would push the Start button off a small phone. */}
+      <ToastSlot style={[styles.toast, { top: insets.top }]} />
     </Screen>
   );
 }
@@ -57,4 +62,5 @@ const styles = StyleSheet.create({
     marginBottom: 10,
   },
   privacyText: { flexShrink: 1 },
+  toast: { position: 'absolute', left: 0, right: 0 },
 });
