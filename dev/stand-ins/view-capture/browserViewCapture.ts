@@ -50,7 +50,8 @@ function inlineFontFaces(): Promise<string[]> {
   return Promise.all(
     rules.map(async ({ cssText }) => {
       const [, uri] = /url\("(.+?)"\)/.exec(cssText)!;
-      return cssText.replace(uri, await fetchDataUri(uri));
+      // By default, text is invisible while its font is still loading.
+      return cssText.replace('{', '{ font-display: swap;').replace(uri, await fetchDataUri(uri));
     }),
   );
 }
