@@ -65,3 +65,16 @@ export async function analyzePaperFrame(
   const imageJobs = createNodeImageJobs(createMemoryFileStore());
   return analyzeFrame({ imageJobs }, await createFrame(jpeg, FRAME_MAX_DIMENSION));
 }
+
+/** Analyzes the frames of one cycle of camera shake. */
+export function analyzeShakenFrames(paper: string): Promise<(FrameAnalysis | null)[]> {
+  const phases = range(6).map((index) => (index * Math.PI) / 3);
+  return Promise.all(
+    phases.map((phase) =>
+      analyzePaperFrame(paper, {
+        target: { x: 1.5 * Math.cos(phase), y: 1.5 * Math.sin(phase) },
+        rotationDegrees: 4 + 0.3 * Math.sin(2 * phase),
+      }),
+    ),
+  );
+}

@@ -1,11 +1,18 @@
 import {
   analyzePaperFrame,
+  analyzeShakenFrames,
   drawHand,
   FLOWER_PATH,
   PERSON_PATH,
   WORKSHEET,
 } from '@dev/testing/scenes/captureScenes';
-import { A4_SIZE, drawSampleSheet, drawStroke } from '@dev/testing/scenes/layers';
+import {
+  A4_SIZE,
+  drawSampleSheet,
+  drawShadow,
+  drawStroke,
+  WOOD_COLOR,
+} from '@dev/testing/scenes/layers';
 import { range } from 'es-toolkit';
 
 import { getCaptureStatus, getHoldProgress, shouldTakeShot } from './autoCapture';
@@ -204,6 +211,92 @@ describe.each([
     const samples = createSamples(repeatFrame(views[viewName], 100), repeatFrame(views.cat, 20));
 
     expect(runCapture(samples)).toMatchObject({ shotTimesMs: [4000], status: expectedStatus });
+  });
+});
+
+describe.each([
+  ['a pale hand', drawHand('#f1c9b0')],
+  ['a hand with the color of the table', drawHand(WOOD_COLOR)],
+  [
+    'a hand that a shadow darkens to the color of the table',
+    drawHand('#d08c56') + drawShadow('M5 60H200V300H5Z'),
+  ],
+])('%s that rests on the paper for 30 s under a shaking camera', (_, handLayer) => {
+  let shakenViews;
+
+  beforeAll(async () => {
+    shakenViews = await analyzeShakenFrames(CAT_LAYER + handLayer);
+  });
+
+  describe.each([10, 4, 1, 0.5])('at %d frames per second', (frameRate) => {
+    function countShots(...papers) {
+      const samples = papers
+        .flat()
+        .map((paper, index) => ({ paper, timestampMs: (index * 1000) / frameRate }));
+      return runCapture(samples).shotTimesMs.length;
+    }
+
+    function listHandFrames() {
+      return range(30 * frameRate).map((index) => shakenViews[index % shakenViews.length]);
+    }
+
+    test('gives one shot if it arrives after the shot', () => {
+      const uncoveredFrames = repeatFrame(views.cat, 20);
+
+      expect(countShots(uncoveredFrames, listHandFrames(), uncoveredFrames)).toBe(1);
+    });
+
+    test('gives one shot if it arrives with the paper', () => {
+      expect(countShots(listHandFrames(), repeatFrame(views.cat, 20))).toBe(1);
+    });
+  });
+});
+
+test('a resting hand that is not detected for 2 s gives no further shot', () => {
+  const fingerprint = { ...views.coveredCat.fingerprint, handMask: views.cat.fingerprint.handMask };
+  const samples = createSamples(
+    repeatFrame(views.cat, 20),
+    views.coveredCat,
+    repeatFrame({ ...views.coveredCat, fingerprint, defect: null }, 20),
+    repeatFrame(views.cat, 20),
+  );
+
+  expect(runCapture(samples).shotTimesMs).toEqual([800]);
+});
+
+describe('the next worksheet, if it differs only where a hand covered the last shot', () => {
+  let coveredView;
+  let nextView;
+
+  beforeAll(async () => {
+    coveredView = await analyzePaperFrame(WORKSHEET + drawHand('#d8a283'));
+    nextView = await analyzePaperFrame(WORKSHEET + drawStroke('M15 30L35 5L55 30Z', '#25b', 1));
+  });
+
+  test('is shot after an empty table', () => {
+    const samples = createSamples(
+      repeatFrame(coveredView, 50),
+      repeatFrame(null, 10),
+      repeatFrame(nextView, 20),
+    );
+
+    expect(runCapture(samples).shotTimesMs).toEqual([4000, 6800]);
+  });
+
+  test('is shot after the hand has moved the paper', () => {
+    const samples = createSamples(
+      repeatFrame(coveredView, 50),
+      repeatFrame(movePaper(coveredView, 0.1), 10),
+      repeatFrame(nextView, 20),
+    );
+
+    expect(runCapture(samples).shotTimesMs).toEqual([4000, 6800]);
+  });
+
+  test('is similar while a hand covers it too', () => {
+    const samples = createSamples(repeatFrame(coveredView, 50), repeatFrame(null, 10), coveredView);
+
+    expect(runCapture(samples).status).toBe('similar');
   });
 });
 

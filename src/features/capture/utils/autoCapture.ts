@@ -35,7 +35,7 @@ export function getCaptureStatus(
 
   if (needsShot(stabilization)) return paper?.defect ?? (mode === 'auto' ? 'holding' : 'manual');
   if (reference?.role === 'retake') return 'awaitingRetake';
-  if (shotStatus && isDefectiveShot(shotStatus)) return shotStatus;
+  if (shotStatus && isDefectiveShot(shotStatus) && match !== 'similar') return shotStatus;
   if (!paper) return missingDurationMs >= NO_PAPER_TIMEOUT_MS ? 'noPaper' : 'searching';
   if (shotStatus === 'discarded') return shotStatus;
 

@@ -75,7 +75,7 @@ export function updateStabilization(
       : { ...state, timestampMs, stalePollCount: 0, missingDurationMs };
   }
 
-  const paper = { ...sample.paper, timestampMs };
+  const paper = { ...keepUndetectedHand(sample.paper, state.paper), timestampMs };
   const { anchor } = state;
   const isUnchanged = anchor !== null && hasSameSurface(paper, anchor);
   const trackingStartMs = isUnchanged ? state.trackingStartMs : timestampMs;
@@ -98,6 +98,16 @@ export function updateStabilization(
   return { ...nextState, anchor, stableDurationMs };
 }
 
+/** A hand that `previous` had is still there if the paper looks the same with no cell masked. */
+function keepUndetectedHand(paper: FrameAnalysis, previous: FrameAnalysis | null): FrameAnalysis {
+  if (paper.defect === 'covered' || previous?.defect !== 'covered') return paper;
+
+  const unmaskedFingerprint = { ...previous.fingerprint, handMask: paper.fingerprint.handMask };
+  return isSameContent(paper.fingerprint, unmaskedFingerprint)
+    ? { ...previous, corners: paper.corners }
+    : paper;
+}
+
 function hasSameCorners(paper: PaperView, anchor: PaperView): boolean {
   return paper.corners.every(({ x, y }, index) => {
     const anchorCorner = anchor.corners[index];
@@ -105,10 +115,11 @@ function hasSameCorners(paper: PaperView, anchor: PaperView): boolean {
   });
 }
 
-/** A hand or the next drawing can cover the paper without moving its corners. */
+/** A hand that arrives or moves the paper can bring the next drawing, even in the same colors. */
 function hasSameSurface(paper: PaperView, anchor: PaperView): boolean {
-  const hasNewHand = paper.defect === 'covered' && anchor.defect !== 'covered';
-  return !hasNewHand && hasSameColors(paper.fingerprint, anchor.fingerprint);
+  const isHandResting = anchor.defect === 'covered' && hasSameCorners(paper, anchor);
+  if (paper.defect === 'covered' && !isHandResting) return false;
+  return hasSameColors(paper.fingerprint, anchor.fingerprint);
 }
 
 function matchPaper(
@@ -124,5 +135,8 @@ function matchPaper(
   if (isBlurred) return isTracked ? 'tracked' : 'different';
 
   if (!isSameContent(paper.fingerprint, shotPaper.fingerprint)) return 'different';
-  return isTracked ? 'tracked' : 'similar';
+  if (isTracked) return 'tracked';
+  // The part that a hand hid in the shot can be the only difference between two drawings.
+  const hasUncomparedPart = shotPaper.defect === 'covered' && paper.defect !== 'covered';
+  return hasUncomparedPart ? 'different' : 'similar';
 }

@@ -7,9 +7,12 @@ import { COLOR_GRID_LENGTH, getCellPosition, listNeighborIndexes } from './grid'
 export const MARGIN_CELL_COUNT = 3;
 export const PADDED_GRID_LENGTH = COLOR_GRID_LENGTH + 2 * MARGIN_CELL_COUNT;
 
-/** The color distances within one hand, and between a hand and the table. */
+/** The color distance between nearby cells of one hand. */
 const MAX_HAND_COLOR_DISTANCE = 30;
-const MIN_TABLE_COLOR_DISTANCE = 16;
+/** Two cells within this distance have the same color. */
+const MAX_SAME_COLOR_DISTANCE = 16;
+/** A wider gap in one side is not an arm, but paper with the color of the table. */
+const MAX_CROSSING_CELL_COUNT = 20;
 /** Shading changes a hand's brightness, but changes its ratio of green to red by less than this. */
 const MAX_HAND_TINT_DIFFERENCE = 0.08;
 /** A hand covers from one fingertip to half of the paper. */
@@ -59,14 +62,17 @@ function findCrossingCells(paddedColors: Uint8Array, sideIndex: number): Point[]
     getMedian(outsideColors.map((color) => color[channel])),
   ) as Color;
 
-  return outsideColors.flatMap((outsideColor, position) => {
-    if (getColorDistance(outsideColor, tableColor) < MIN_TABLE_COLOR_DISTANCE) return [];
+  const crossingCells = outsideColors.flatMap((outsideColor, position) => {
+    // An arm can have the color of a wooden table. The lower limit rejects brown paint beside wood.
+    const hasTableColor = getColorDistance(outsideColor, tableColor) <= MAX_SAME_COLOR_DISTANCE;
+    const maxDistance = hasTableColor ? MAX_SAME_COLOR_DISTANCE : MAX_HAND_COLOR_DISTANCE;
     const isContinuous = [-2, -1, 0, 1].every((depth) => {
       const color = readCellColor(paddedColors, getSideCell(sideIndex, position, depth));
-      return isSkinColor(color) && getColorDistance(color, outsideColor) <= MAX_HAND_COLOR_DISTANCE;
+      return isSkinColor(color) && getColorDistance(color, outsideColor) <= maxDistance;
     });
     return isContinuous ? [getSideCell(sideIndex, position, 0)] : [];
   });
+  return crossingCells.length <= MAX_CROSSING_CELL_COUNT ? crossingCells : [];
 }
 
 /** Returns the indexes of the skin-colored cells that connect to `startCells` with no edge. */
