@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { AppText } from '@/shared/components/AppText';
 import { Icon } from '@/shared/components/Icon';
 import { Touchable } from '@/shared/components/Touchable';
-import { useAnnouncement, useHasLargeText } from '@/shared/hooks/accessibility';
+import { useAnnouncement } from '@/shared/hooks/accessibility';
 import { captureStrings } from '@/shared/strings/capture';
 import { createThemedStyles } from '@/shared/theme/createThemedStyles';
 import { maxFontScales, radii, sizes, spacing } from '@/shared/theme/tokens';
@@ -32,8 +32,8 @@ interface StatusHintProps {
 export function StatusHint({ status, action }: StatusHintProps): ReactElement {
   const styles = useStyles();
   const { title, detail }: { title: string; detail?: string } = captureStrings.hints[status];
-  const isActionBelow = useHasLargeText() && action !== null && detail !== undefined;
-  const isActionBeside = action !== null && !isActionBelow;
+  const isActionBelow = action !== null && detail !== undefined;
+  const isActionBeside = action !== null && detail === undefined;
   useAnnouncement(SILENT_STATUSES.includes(status) ? null : `${title}. ${detail ?? ''}`);
 
   return (
