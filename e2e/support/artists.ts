@@ -6,10 +6,12 @@ export function getNameField(app: App) {
   return app.page.getByRole('textbox', { name: 'Name' });
 }
 
-/** Opens the Artist switcher and returns it. */
+/** Opens the Artist switcher and returns it when it has slid into view. */
 export async function openArtistSwitcher(app: App) {
   await app.getButton(/, switch artist$/).tap();
-  return app.page.getByRole('dialog', { name: 'Sketchbooks' });
+  const switcher = app.page.getByRole('dialog', { name: 'Sketchbooks' });
+  await expect(switcher).toBeInViewport({ ratio: 0.99 });
+  return switcher;
 }
 
 export async function switchArtist(app: App, name: string) {
