@@ -19,6 +19,8 @@ export interface Fingerprint {
   colors: Uint8Array;
   /** 1 for each cell of `colors` that a hand covers. */
   handMask: Uint8Array;
+  /** `handMask`, and skin color that reaches the frame's border, which can also be paint. */
+  possibleHandMask: Uint8Array;
   /** How much darker each pixel is than its surroundings. */
   strokes: Uint8Array;
   /** True if a side is on the frame's border. The content then moves with the camera. */

@@ -300,6 +300,38 @@ describe('the next worksheet, if it differs only where a hand covered the last s
   });
 });
 
+describe('paper whose bottom side is out of the frame', () => {
+  const cameraOptions = { distance: 235, target: { x: 0, y: -14 }, rotationDegrees: 1 };
+  let uncoveredView;
+
+  beforeAll(async () => {
+    uncoveredView = await analyzePaperFrame(WORKSHEET, cameraOptions);
+  });
+
+  test('gives no further shot under a resting hand', async () => {
+    const coveredView = await analyzePaperFrame(WORKSHEET + drawHand('#d8a283'), cameraOptions);
+    const samples = createSamples(
+      repeatFrame(uncoveredView, 20),
+      repeatFrame(coveredView, 60),
+      repeatFrame(uncoveredView, 20),
+    );
+
+    expect(coveredView.fingerprint.isPartial).toBe(true);
+    expect(runCapture(samples).shotTimesMs).toEqual([800]);
+  });
+
+  test('does not hide the next worksheet, which has skin-colored paint at that side', async () => {
+    const paint = drawStroke('M0 40V148', '#d8a283', 40);
+    const samples = createSamples(
+      repeatFrame(uncoveredView, 20),
+      repeatFrame(null, 10),
+      repeatFrame(await analyzePaperFrame(WORKSHEET + paint, cameraOptions), 20),
+    );
+
+    expect(runCapture(samples).shotTimesMs).toEqual([800, 3800]);
+  });
+});
+
 describe('a retake', () => {
   test('shoots the same drawing again', () => {
     const reference = createReference(views.cat, 'retake');

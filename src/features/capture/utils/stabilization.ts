@@ -75,7 +75,8 @@ export function updateStabilization(
       : { ...state, timestampMs, stalePollCount: 0, missingDurationMs };
   }
 
-  const paper = { ...keepUndetectedHand(sample.paper, state.paper), timestampMs };
+  const shotPaper = reference?.shot.paper ?? null;
+  const paper = { ...trackHand(sample.paper, state, shotPaper), timestampMs };
   const { anchor } = state;
   const isUnchanged = anchor !== null && hasSameSurface(paper, anchor);
   const trackingStartMs = isUnchanged ? state.trackingStartMs : timestampMs;
@@ -84,7 +85,7 @@ export function updateStabilization(
     paper,
     anchor: paper,
     trackingStartMs,
-    match: matchPaper(paper, reference?.shot.paper ?? null, trackingStartMs),
+    match: matchPaper(paper, shotPaper, trackingStartMs),
     referenceShotId: reference?.shot.id,
     isRetake: reference?.role === 'retake',
   };
@@ -98,14 +99,32 @@ export function updateStabilization(
   return { ...nextState, anchor, stableDurationMs };
 }
 
-/** A hand that `previous` had is still there if the paper looks the same with no cell masked. */
-function keepUndetectedHand(paper: FrameAnalysis, previous: FrameAnalysis | null): FrameAnalysis {
-  if (paper.defect === 'covered' || previous?.defect !== 'covered') return paper;
+/** Returns `paper` with any hand that only the earlier frames reveal. */
+function trackHand(
+  paper: FrameAnalysis,
+  state: Stabilization,
+  shotPaper: PaperView | null,
+): FrameAnalysis {
+  if (paper.defect === 'covered' || !state.paper) return paper;
+  if (hasUnchangedHand(paper, state.paper)) return { ...state.paper, corners: paper.corners };
+  if (!shotPaper || state.match === 'different') return paper;
 
-  const unmaskedFingerprint = { ...previous.fingerprint, handMask: paper.fingerprint.handMask };
-  return isSameContent(paper.fingerprint, unmaskedFingerprint)
-    ? { ...previous, corners: paper.corners }
-    : paper;
+  // Skin color at the frame's border is a hand if it is all that has changed on the captured paper.
+  const { fingerprint } = paper;
+  const maskedFingerprint = { ...fingerprint, handMask: fingerprint.possibleHandMask };
+  const hasHand =
+    fingerprint.possibleHandMask.includes(1) &&
+    !isSameContent(fingerprint, shotPaper.fingerprint) &&
+    isSameContent(maskedFingerprint, shotPaper.fingerprint);
+  return hasHand ? { ...paper, fingerprint: maskedFingerprint, defect: 'covered' } : paper;
+}
+
+/** A hand in `previous` is still there if the paper looks the same without that hand's mask. */
+function hasUnchangedHand({ fingerprint }: FrameAnalysis, previous: FrameAnalysis): boolean {
+  return (
+    previous.defect === 'covered' &&
+    isSameContent(fingerprint, { ...previous.fingerprint, handMask: fingerprint.handMask })
+  );
 }
 
 function hasSameCorners(paper: PaperView, anchor: PaperView): boolean {

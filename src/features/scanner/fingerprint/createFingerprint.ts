@@ -21,6 +21,7 @@ const ANTIALIAS_KERNEL_WIDTH = 3;
 const BACKGROUND_KERNEL_WIDTH = 9;
 /** A side closer to the frame's border than this fraction has no table beside it. */
 const MIN_FRAME_MARGIN = 0.02;
+const SIDE_INDEXES = [0, 1, 2, 3];
 
 function hasTableBesideSide(corners: Quadrilateral, sideIndex: number): boolean {
   'worklet';
@@ -80,11 +81,14 @@ export function createFingerprint(
 ): Fingerprint {
   'worklet';
   const paddedColors = readPaddedColors(openCv, image, corners);
-  const sideIndexes = [0, 1, 2, 3].filter((index) => hasTableBesideSide(corners, index));
+  const sideIndexes = SIDE_INDEXES.filter((index) => hasTableBesideSide(corners, index));
+  const isPartial = sideIndexes.length < SIDE_INDEXES.length;
+  const handMask = findHandCells(paddedColors, sideIndexes);
   return {
     colors: removeMargin(paddedColors),
-    handMask: findHandCells(paddedColors, sideIndexes),
+    handMask,
+    possibleHandMask: isPartial ? findHandCells(paddedColors, SIDE_INDEXES) : handMask,
     strokes: readStrokes(openCv, image, corners),
-    isPartial: sideIndexes.length < 4,
+    isPartial,
   };
 }

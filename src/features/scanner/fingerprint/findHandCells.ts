@@ -100,7 +100,7 @@ function fillSkinRegion(paddedColors: Uint8Array, startCells: Point[]): number[]
 
 /**
  * Returns a grid with 1 for each cell of the paper that a hand covers, and 0 for the others.
- * `sideIndexes` are the sides that have table beside them.
+ * `sideIndexes` are the sides that a hand may cross.
  */
 export function findHandCells(paddedColors: Uint8Array, sideIndexes: number[]): Uint8Array {
   'worklet';

@@ -5,7 +5,7 @@ import type { Point } from '@/shared/types/geometry';
 // A grid is a square array in row-major order, and `length` is the length of its side.
 
 export const COLOR_GRID_LENGTH = 32;
-export const STROKE_GRID_LENGTH = 160;
+export const STROKE_GRID_LENGTH = 224;
 /** The side of a color cell, in pixels of the stroke grid. */
 export const PIXELS_PER_CELL = STROKE_GRID_LENGTH / COLOR_GRID_LENGTH;
 

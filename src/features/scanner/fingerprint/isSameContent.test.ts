@@ -108,8 +108,12 @@ function drawColoringPage(color) {
   );
 }
 
-function drawTwoDrawings(paper, color, width) {
-  return [FLOWER_PATH, PERSON_PATH].map((path) => paper + drawStroke(path, color, width));
+/** Each drawing is about 100 mm tall at a `scale` of 1. */
+function drawTwoDrawings(paper, color, width, scale = 1) {
+  return [FLOWER_PATH, PERSON_PATH].map(
+    (path) =>
+      `${paper}<g transform="scale(${scale})">${drawStroke(path, color, width / scale)}</g>`,
+  );
 }
 
 test.each([
@@ -117,6 +121,10 @@ test.each([
   ['two yellow drawings on a worksheet', ...drawTwoDrawings(WORKSHEET, '#f5dc50', 1)],
   ['two pencil drawings on lined paper', ...drawTwoDrawings(LINED_PAPER, '#999', 0.5)],
   ['two pencil drawings on graph paper', ...drawTwoDrawings(GRAPH_PAPER, '#777', 0.5)],
+  ['two faint drawings on lined paper', ...drawTwoDrawings(LINED_PAPER, '#ccc', 0.5)],
+  ['two faint drawings on graph paper', ...drawTwoDrawings(GRAPH_PAPER, '#bbb', 0.5)],
+  ['two 20 mm drawings on a worksheet', ...drawTwoDrawings(WORKSHEET, '#777', 0.5, 0.2)],
+  ['two 20 mm drawings on lined paper', ...drawTwoDrawings(LINED_PAPER, '#777', 0.5, 0.2)],
   [
     'one shape in two colors',
     ...['#d33', '#25b'].map((color) => WORKSHEET + drawStroke(FLOWER_PATH, color, 1.5)),

@@ -20,11 +20,11 @@ const COLOR_FEATURES: ColorFeature[] = [
 ];
 
 /** Noise and the edge of a shadow stay below this contrast, and faint pencil is above it. */
-const STROKE_NOISE_LEVEL = 5;
+const STROKE_NOISE_LEVEL = 2;
 /** Exposure, distance and hand shake change a stroke's contrast by less than this factor. */
-const MAX_CONTRAST_RATIO = 2;
-/** The sampled pixels of one block that may differ: about 8 mm of a thin line on A4 paper. */
-const MAX_UNMATCHED_PIXEL_COUNT = 2;
+const MAX_CONTRAST_RATIO = 2.5;
+/** The sampled pixels of one block that may differ: about 3 mm of a thin line on A4 paper. */
+const MAX_UNMATCHED_PIXEL_COUNT = 1;
 
 interface ColorFeature {
   tolerance: number;
@@ -44,7 +44,7 @@ export function isSameContent(fingerprint: Fingerprint, reference: Fingerprint):
 /** Returns whether no area has changed color. Blur does not affect it, and neither do thin lines. */
 export function hasSameColors(first: Fingerprint, second: Fingerprint): boolean {
   const alignment = getAlignment(first, second);
-  const cellIndexes = alignment.blocks.flat();
+  const { cellIndexes } = alignment;
 
   return COLOR_FEATURES.every((feature) => {
     const firstValues = readFeature(first.colors, feature);
@@ -107,12 +107,14 @@ function containsStrokes(
   cellIndexes: number[],
   shifts: number[],
 ): boolean {
-  const pixelIndexes = listStrokePixels(expected, cellIndexes);
+  // The grain of crayon and paint differs from frame to frame, so dense content counts as noisier.
+  const noiseLevel = STROKE_NOISE_LEVEL + getMeanContrast(expected, cellIndexes);
+  const pixelIndexes = listStrokePixels(expected, cellIndexes, noiseLevel);
   return shifts.some((shift) => {
     let unmatchedCount = 0;
     for (let position = 0; position < pixelIndexes.length; position++) {
       const index = pixelIndexes[position];
-      const minContrast = (expected[index] - STROKE_NOISE_LEVEL) / MAX_CONTRAST_RATIO;
+      const minContrast = (expected[index] - noiseLevel) / MAX_CONTRAST_RATIO;
       if (!hasContrast(strokes, index + shift, minContrast)) unmatchedCount++;
       if (unmatchedCount > MAX_UNMATCHED_PIXEL_COUNT) return false;
     }
@@ -120,13 +122,30 @@ function containsStrokes(
   });
 }
 
-function listStrokePixels(strokes: Uint8Array, cellIndexes: number[]): number[] {
+function getMeanContrast(strokes: Uint8Array, cellIndexes: number[]): number {
+  let totalContrast = 0;
+  let sampleCount = 0;
+  for (const cellIndex of cellIndexes) {
+    const sampleIndexes = SAMPLE_INDEXES_BY_CELL[cellIndex];
+    for (let position = 0; position < sampleIndexes.length; position++) {
+      totalContrast += strokes[sampleIndexes[position]];
+    }
+    sampleCount += sampleIndexes.length;
+  }
+  return totalContrast / Math.max(sampleCount, 1);
+}
+
+function listStrokePixels(
+  strokes: Uint8Array,
+  cellIndexes: number[],
+  noiseLevel: number,
+): number[] {
   const pixelIndexes: number[] = [];
   for (const cellIndex of cellIndexes) {
     const sampleIndexes = SAMPLE_INDEXES_BY_CELL[cellIndex];
     for (let position = 0; position < sampleIndexes.length; position++) {
       const index = sampleIndexes[position];
-      if (strokes[index] > STROKE_NOISE_LEVEL) pixelIndexes.push(index);
+      if (strokes[index] > noiseLevel) pixelIndexes.push(index);
     }
   }
   return pixelIndexes;
@@ -149,10 +168,12 @@ function getRotations(fingerprint: Fingerprint): Fingerprint[] {
   return rotations;
 }
 
-function rotateFingerprint({ colors, handMask, strokes, isPartial }: Fingerprint): Fingerprint {
+function rotateFingerprint(fingerprint: Fingerprint): Fingerprint {
+  const { colors, handMask, possibleHandMask, strokes, isPartial } = fingerprint;
   return {
     colors: rotateGrid(colors, COLOR_GRID_LENGTH),
     handMask: rotateGrid(handMask, COLOR_GRID_LENGTH),
+    possibleHandMask: rotateGrid(possibleHandMask, COLOR_GRID_LENGTH),
     strokes: rotateGrid(strokes, STROKE_GRID_LENGTH),
     isPartial,
   };
