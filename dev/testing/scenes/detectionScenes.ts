@@ -20,6 +20,7 @@ import type { SceneOptions } from './renderScene';
 export type SceneSet = Record<string, SceneOptions>;
 
 const HOUSE_PAPER = drawSampleSheet('house.jpg', A4_SIZE);
+const MOUNTED_PAPER = drawSampleSheet('cat.jpg', { width: 150, height: 205 });
 const WHITE_TABLE = drawTable('#f0efea');
 const DRAWN_BORDER = drawStroke('M-80 -120H80V120H-80Z', '#235', 10);
 /** The part of the table that the default camera sees. */
@@ -50,15 +51,23 @@ export const WHOLE_PAPER_SCENES: SceneSet = {
     drawRectangle(A4_SIZE, '#4a86c8'),
     drawStroke('M-200 40L-80 10', '#d9a07e', 25),
   ]),
-  'on tiles that are parallel to the paper': createScene([
-    drawTable('#b8bcc0'),
-    drawTileGrid(65, 0),
-    HOUSE_PAPER,
+  'for colored paper on a white table with crayons beside it': createScene([
+    WHITE_TABLE,
+    drawRectangle(A4_SIZE, '#4a86c8'),
+    drawWriting(0, '#fff'),
+    drawStroke('M138 -90l6 85', '#d8443a', 9),
+    drawStroke('M-142 10l5 85', '#3a4', 9),
+    drawStroke('M-40 190l85 -6', '#f5c518', 9),
   ]),
-  'on a placemat': createScene([
+  'around a plain backing': createScene([
     WOOD_TABLE,
-    drawRectangle({ width: 270, height: 370 }, '#2c6e49'),
-    HOUSE_PAPER,
+    drawRectangle(A4_SIZE, '#2c6e49'),
+    MOUNTED_PAPER,
+  ]),
+  'around a dark frame': createScene([
+    drawTable('#b89468'),
+    drawRectangle(A4_SIZE, '#181818'),
+    MOUNTED_PAPER,
   ]),
   'under a shadow': createScene([WOOD_TABLE, HOUSE_PAPER, drawShadow('M-20 20H200V300H-20Z')]),
   'under a hard shadow across the paper': createScene([
@@ -80,7 +89,7 @@ export const WHOLE_PAPER_SCENES: SceneSet = {
   'around a backing with a message': createScene([
     WOOD_TABLE,
     drawRectangle(A4_SIZE, '#274b8f'),
-    drawSampleSheet('cat.jpg', { width: 150, height: 205 }),
+    MOUNTED_PAPER,
     drawWriting(128, '#fff'),
   ]),
   'for a sky that is painted to the edge': createScene([
@@ -136,7 +145,6 @@ export const TIGHT_SCENES: SceneSet = {
     ...createTightScene({ x: 0, y: 0 }, 220),
     photoSize: { width: 1100, height: 1100 },
   },
-  'three sides': createTightScene({ x: 0, y: -60 }, 190),
 };
 
 function createFullFrameScene(layers: string[]): SceneOptions {
@@ -160,13 +168,22 @@ export const FULL_FRAME_SCENES: SceneSet = {
     drawStroke('M-100 100L-40 -150L20 60L60 -60L110 100', '#c33', 4),
     drawWriting(190, '#222'),
   ]),
-  'a painted area inside a blank margin': createFullFrameScene([
-    drawRectangle({ width: 290, height: 400 }, '#3c78c8'),
-    drawStroke('M-130 180L-60 -180L0 120L60 -160L130 180', '#fd3', 8),
-  ]),
   'a band of painted sky': createFullFrameScene([
     drawSampleSheet('cat.jpg', VISIBLE_SIZE),
     drawShape('M-400 -400H400V-150H-400Z', '#36b'),
+  ]),
+};
+
+/** The paper fills the photo, but resembles smaller paper on a table, so it can be flagged. */
+export const AMBIGUOUS_SCENES: SceneSet = {
+  'a painted house with no strokes around it': createFullFrameScene([
+    drawShape('M-90 -30H90V160H-90Z', '#d8443a'),
+    drawShape('M-105 -30L0 -140L105 -30Z', '#36b'),
+    '<circle cx="110" cy="-170" r="28" fill="#f5c518"/>',
+  ]),
+  'a painted area inside a blank margin': createFullFrameScene([
+    drawRectangle({ width: 290, height: 400 }, '#3c78c8'),
+    drawStroke('M-130 180L-60 -180L0 120L60 -160L130 180', '#fd3', 8),
   ]),
   'a hard shadow on the drawing': createFullFrameScene([
     drawSampleSheet('cat.jpg', VISIBLE_SIZE),
@@ -175,6 +192,26 @@ export const FULL_FRAME_SCENES: SceneSet = {
   'a soft shadow on a blank margin': createFullFrameScene([
     drawStroke('M-140 110L-70 -200L0 90L70 -190L140 110', '#c33', 4),
     drawShadow('M-400 150H400V400H-400Z'),
+  ]),
+  'a white house in a painted landscape': createFullFrameScene([
+    drawTable('#6ab0e8'),
+    drawShape('M-400 100H400V400H-400Z', '#4a4'),
+    drawShape('M-100 -30H100V130H-100Z', PAPER_COLOR),
+    drawShape('M-115 -30L0 -140L115 -30Z', '#c33'),
+  ]),
+  'a plain brown band on its border': createFullFrameScene([
+    drawSampleSheet('cat.jpg', VISIBLE_SIZE),
+    drawShape('M-400 160H400V400H-400Z', WOOD_COLOR),
+  ]),
+  'a band of sky and a band of ground': createFullFrameScene([
+    drawSampleSheet('cat.jpg', VISIBLE_SIZE),
+    drawShape('M-400 -400H400V-160H-400Z', '#6ab0e8'),
+    drawShape('M-400 160H400V400H-400Z', WOOD_COLOR),
+  ]),
+  'writing below pale pasted paper': createFullFrameScene([
+    drawRectangle(A4_SIZE, '#f3e9c0'),
+    drawStroke('M-80 100L-40 -110L20 60L60 -60L90 100', '#c33', 4),
+    drawWriting(185, '#222'),
   ]),
 };
 

@@ -104,6 +104,7 @@ export const INTER_AREA = 3;
 export const MORPH_CLOSE = 3;
 export const MORPH_DILATE = 1;
 export const MORPH_GRADIENT = 4;
+export const MORPH_OPEN = 2;
 export const MORPH_RECT = 0;
 export const THRESH_TOZERO = 3;
 export const THRESH_TRUNC = 2;

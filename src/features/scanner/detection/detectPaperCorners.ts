@@ -12,24 +12,20 @@ import {
 } from '../geometry/quadrilateral';
 import { removeStrokes, resizeImage } from '../imaging/matOperations';
 import type { MatImage } from '../types';
-import { type Cell, classifyCells } from './cells';
-import { enhanceImage } from './enhanceImage';
+import { type Cell, classifyCells, STROKE_KERNEL_WIDTH } from './cells';
+import { normalizeExposure, separateTints } from './enhanceImage';
 import { findCandidates } from './findCandidates';
-import { type EdgeSegment, findSegments } from './findSegments';
+import { EDGE_RADIUS, type EdgeSegment, findSegments } from './findSegments';
 import { groupIntoLines } from './groupIntoLines';
 import { includeProtrusions } from './includeProtrusions';
-import type { Content } from './inspectContent';
-import { attachSupport, createBorderLine, type SupportedLine } from './lineSupport';
+import { attachSupport, createBorderLine } from './lineSupport';
+import { rankCandidates, type ScoredCandidate } from './rankCandidates';
 import { refineCorners } from './refineCorners';
-import { getHysteresisBonus, scoreCandidate, type ScoredCandidate } from './scoreCandidate';
-import { isFilledByPaper, selectOutline } from './selectOutline';
+import { isFilledByPaper, selectLiveOutline, selectPhotoOutline } from './selectOutline';
 import { traceEdges } from './traceEdges';
 
 /** The long side of the working image. Lengths in every stage before refinement are its pixels. */
 const WORKING_LENGTH = 240;
-const STROKE_KERNEL_WIDTH = 5;
-/** The maximum error of an unrefined side, in pixels of the working image. */
-const REFINEMENT_RADIUS = 2.5;
 
 interface DetectionSettings {
   /** Whether the result triggers the shutter instead of cropping a photo. */
@@ -37,6 +33,8 @@ interface DetectionSettings {
   /** The long side of a second image that keeps thin edges, or null to skip it. */
   detailLength: number | null;
   lineCount: number;
+  /** The number of candidates that get a full score. */
+  candidateCount: number;
   /** The long side of the image on which the corners are refined. */
   refinementLength: number;
   /** The number of positions at which each side is refined. */
@@ -47,6 +45,7 @@ export const PHOTO_SETTINGS: DetectionSettings = {
   isLive: false,
   detailLength: 360,
   lineCount: 40,
+  candidateCount: 20,
   refinementLength: 960,
   probeCount: 24,
 };
@@ -55,71 +54,92 @@ export const FRAME_SETTINGS: DetectionSettings = {
   isLive: true,
   detailLength: null,
   lineCount: 16,
+  candidateCount: 4,
   refinementLength: 480,
   probeCount: 10,
 };
 
-function findEdgeSegments(
+/** Copies of the input with normal exposure. */
+interface WorkingImages {
+  workingImage: MatImage;
+  strokeFreeImage: MatImage;
+  detailImage: MatImage | null;
+}
+
+function prepareImages(
   openCv: OpenCv,
   image: MatImage,
-  strokeFreeMat: Mat,
   detailLength: number | null,
+): WorkingImages {
+  'worklet';
+  const createCopy = (longSide: number): MatImage =>
+    normalizeExposure(openCv, resizeImage(openCv, image, longSide));
+  const workingImage = createCopy(WORKING_LENGTH);
+  const strokeFreeMat = removeStrokes(openCv, workingImage.mat, STROKE_KERNEL_WIDTH);
+  return {
+    workingImage,
+    strokeFreeImage: { ...workingImage, mat: strokeFreeMat },
+    detailImage: detailLength ? createCopy(detailLength) : null,
+  };
+}
+
+function findEdgeSegments(
+  openCv: OpenCv,
+  { strokeFreeImage, detailImage }: WorkingImages,
 ): EdgeSegment[] {
   'worklet';
-  const surfaceMat = enhanceImage(openCv, strokeFreeMat);
+  const surfaceMat = separateTints(openCv, strokeFreeImage.mat);
   let chains = traceEdges(openCv, surfaceMat, 1);
-  if (detailLength) {
+  if (detailImage) {
     // Removing strokes also removes the thin shadow that outlines white paper on a white surface.
-    const detailMat = enhanceImage(openCv, resizeImage(openCv, image, detailLength).mat);
-    chains = chains.concat(traceEdges(openCv, detailMat, WORKING_LENGTH / detailLength));
+    const scale = WORKING_LENGTH / Math.max(detailImage.width, detailImage.height);
+    chains = chains.concat(traceEdges(openCv, separateTints(openCv, detailImage.mat), scale));
   }
   return findSegments(chains, openCv.matToBuffer(surfaceMat, 'uint8'));
 }
 
-/** Returns the outlines that each of `lineSets` forms with the image's borders, best first. */
-function rankCandidates(
-  lineSets: SupportedLine[][],
-  size: Size,
-  previousOutline?: Quadrilateral,
+/** Returns the most probable outlines of the paper, best first. */
+function findOutlines(
+  openCv: OpenCv,
+  images: WorkingImages,
+  { lineCount, candidateCount }: DetectionSettings,
+  previousCorners?: Quadrilateral,
 ): ScoredCandidate[] {
   'worklet';
-  const borderLines = getBorders(size).map(createBorderLine);
-  return lineSets
-    .flatMap((lines) => findCandidates([...lines, ...borderLines], size))
-    .flatMap((candidate) => {
-      const bonus = previousOutline ? getHysteresisBonus(candidate.corners, previousOutline) : 0;
-      return scoreCandidate(candidate, size, bonus) ?? [];
-    })
-    .sort((first, second) => second.score - first.score);
+  const { workingImage, strokeFreeImage } = images;
+  const segments = findEdgeSegments(openCv, images);
+  const previousOutline = previousCorners && denormalizeCorners(previousCorners, workingImage);
+  const previousLines = previousOutline ? getSides(previousOutline) : [];
+  const borderLines = getBorders(workingImage).map(createBorderLine);
+  const candidates = [groupIntoLines(segments, lineCount), previousLines]
+    .map((lines) => lines.map((line) => attachSupport(line, segments)))
+    .flatMap((lines) => findCandidates([...lines, ...borderLines], workingImage));
+  const strokeFreePixels = openCv.matToBuffer(strokeFreeImage.mat, 'uint8');
+  return rankCandidates(candidates, strokeFreePixels, candidateCount, previousOutline);
 }
 
 /** Returns the approximate normalized corners of the paper. ../ARCHITECTURE.md has the stages. */
 function locatePaper(
   openCv: OpenCv,
   image: MatImage,
-  { isLive, detailLength, lineCount }: DetectionSettings,
+  settings: DetectionSettings,
   previousCorners?: Quadrilateral,
 ): Quadrilateral | null {
   'worklet';
-  const workingImage = resizeImage(openCv, image, WORKING_LENGTH);
-  const strokeFreeMat = removeStrokes(openCv, workingImage.mat, STROKE_KERNEL_WIDTH);
-  const segments = findEdgeSegments(openCv, image, strokeFreeMat, detailLength);
-  const previousOutline = previousCorners && denormalizeCorners(previousCorners, workingImage);
-  const [lines, previousLines] = [
-    groupIntoLines(segments, lineCount),
-    previousOutline ? getSides(previousOutline) : [],
-  ].map((lineSet) => lineSet.map((line) => attachSupport(line, segments)));
-  const ranking = rankCandidates([lines, previousLines], workingImage, previousOutline);
+  const images = prepareImages(openCv, image, settings.detailLength);
+  const { workingImage, strokeFreeImage, detailImage } = images;
+  const ranking = findOutlines(openCv, images, settings, previousCorners);
+  const getCells = (): Cell[] =>
+    classifyCells(openCv, strokeFreeImage, detailImage ?? workingImage);
+  if (settings.isLive) {
+    const outline = selectLiveOutline(ranking, getCells);
+    return outline && normalizeCorners(outline.corners, workingImage);
+  }
 
-  let cells: Cell[] | undefined;
-  const content: Content = {
-    pixels: openCv.matToBuffer(workingImage.mat, 'uint8'),
-    getCells: () => (cells ??= classifyCells(openCv, workingImage, strokeFreeMat, lines)),
-  };
-  const outline = selectOutline(ranking, content, isLive);
-  if (isLive) return outline && normalizeCorners(outline.corners, workingImage);
-  if (!outline) return isFilledByPaper(ranking, content) ? FULL_FRAME_CORNERS : null;
-  return normalizeCorners(includeProtrusions(outline.corners, content.getCells()), workingImage);
+  const cells = getCells();
+  const outline = selectPhotoOutline(ranking, cells, openCv.matToBuffer(workingImage.mat, 'uint8'));
+  if (!outline) return isFilledByPaper(ranking, cells) ? FULL_FRAME_CORNERS : null;
+  return normalizeCorners(includeProtrusions(outline, cells), workingImage);
 }
 
 /**
@@ -142,7 +162,7 @@ export function detectPaperCorners(
   const pixelCorners = refineCorners(
     openCv.matToBuffer(reducedImage.mat, 'uint8'),
     denormalizeCorners(approximateCorners, reducedImage),
-    Math.round((REFINEMENT_RADIUS * settings.refinementLength) / WORKING_LENGTH),
+    Math.round((EDGE_RADIUS * settings.refinementLength) / WORKING_LENGTH),
     settings.probeCount,
   );
   const corners = normalizeCorners(orderFromTopLeft(pixelCorners), reducedImage);

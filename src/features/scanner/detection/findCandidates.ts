@@ -1,63 +1,81 @@
 import type { Quadrilateral, Size } from '@/shared/types/geometry';
 
-import { getPoint, getPosition, getSine, intersectLines } from '../geometry/line';
-import { getSupport, type SupportedLine } from './lineSupport';
+import { getPosition, getSine, intersectLines, type Line } from '../geometry/line';
+import { getArea, intersectSides } from '../geometry/quadrilateral';
+import { clamp } from '../geometry/statistics';
+import { getSupport, MAX_COLLINEAR_OFFSET, type SupportedLine } from './lineSupport';
 
-/** Adjacent sides meet at 45° to 135°. */
+/** Lines that meet at 45° to 135° can be adjacent sides. Any others can be opposite sides. */
 const MIN_CORNER_SINE = 0.7;
-/** Opposite sides converge by at most 37°. */
-const MAX_OPPOSITE_SINE = 0.6;
 /** The distance that a corner can lie outside the image, as a fraction of the image's size. */
-const MAX_CORNER_OVERFLOW = 0.15;
-const MIN_SIDE_LENGTH = 45;
+const MAX_CORNER_OVERFLOW = 0.2;
+const MIN_SIDE_LENGTH = 40;
 const MIN_SIDE_SUPPORT = 0.2;
-// The mean support of the visible sides.
-const MIN_CLOSED_SUPPORT = 0.4;
-const MIN_OPEN_SUPPORT = 0.7;
-/** Lower than the minimum for a crop, so that small paper outranks a larger false outline. */
-const MIN_CANDIDATE_AREA_RATIO = 0.15;
+const MIN_MEAN_SUPPORT = 0.5;
 
-/** The part of `line` between two positions. */
+/** The part of `line` that is between two corners and inside the image. */
 export interface Side {
   line: SupportedLine;
   start: number;
   end: number;
-  /** From 0 to 1. A side on the border of the image counts as 1. */
+  /** From 0 to 1. A side on the border of the image has 0. */
   support: number;
 }
 
-/** Clockwise. The side at each index starts at the corner with that index. */
+/** Clockwise. The side at each index follows the corner with that index. */
 export interface Candidate {
   corners: Quadrilateral;
   sides: Side[];
   /** The number of sides on the border of the image. An outline with none is closed. */
   borderCount: number;
-  /** The mean support of the other sides, from 0 to 1. */
+  /** The support of the whole outline, including its sides on the border. */
   support: number;
-  /** The area as a fraction of the image's area. */
+  /** The length of the sides as a fraction of the image's perimeter. */
+  perimeterRatio: number;
+  /** The approximate fraction of the image that is inside the outline. */
   areaRatio: number;
 }
 
 interface LineNode {
   line: SupportedLine;
   index: number;
-  /** The result of `findCornerPosition` for the line at each index. */
-  cornerPositions: (number | null)[];
+  /** The result of `findSideEnds`. */
+  sideEnds: (number | null)[];
 }
 
-/** Returns the position on `line` of its corner with `other`, or null if they cannot form one. */
-function findCornerPosition(line: SupportedLine, other: SupportedLine, size: Size): number | null {
+function canBeAdjacent(line: Line, other: Line): boolean {
   'worklet';
-  if (Math.abs(getSine(line, other)) < MIN_CORNER_SINE) return null;
-  const point = intersectLines(line, other);
-  const overflow =
-    Math.max(Math.abs(point.x / size.width - 0.5), Math.abs(point.y / size.height - 0.5)) - 0.5;
-  return overflow > MAX_CORNER_OVERFLOW ? null : getPosition(line, point);
+  return Math.abs(getSine(line, other)) >= MIN_CORNER_SINE;
 }
 
-function canBeOpposite(line: SupportedLine, other: SupportedLine): boolean {
+/** Returns the positions between which `line` is inside the image and distinct from its border. */
+function getVisibleRange({ x, y, dx, dy }: Line, { width, height }: Size): [number, number] {
   'worklet';
-  return Math.abs(getSine(line, other)) <= MAX_OPPOSITE_SINE;
+  const inset = MAX_COLLINEAR_OFFSET;
+  const horizontalLimits = [(inset - x) / dx, (width - inset - x) / dx];
+  const verticalLimits = [(inset - y) / dy, (height - inset - y) / dy];
+  return [
+    Math.max(Math.min(...horizontalLimits), Math.min(...verticalLimits)),
+    Math.min(Math.max(...horizontalLimits), Math.max(...verticalLimits)),
+  ];
+}
+
+/**
+ * For each of `lines`, returns the position at which a side on `line` meets it or leaves the image,
+ * or null if the two cannot form a corner.
+ */
+function findSideEnds(line: SupportedLine, lines: Line[], size: Size): (number | null)[] {
+  'worklet';
+  const [minPosition, maxPosition] = getVisibleRange(line, size);
+  return lines.map((other) => {
+    if (!canBeAdjacent(line, other)) return null;
+    const corner = intersectLines(line, other);
+    const overflow =
+      Math.max(Math.abs(corner.x / size.width - 0.5), Math.abs(corner.y / size.height - 0.5)) - 0.5;
+    if (overflow > MAX_CORNER_OVERFLOW) return null;
+    const position = getPosition(line, corner);
+    return line.isBorder ? position : clamp(position, minPosition, maxPosition);
+  });
 }
 
 function reverseSide({ line, start, end, support }: Side): Side {
@@ -65,55 +83,60 @@ function reverseSide({ line, start, end, support }: Side): Side {
   return { line, start: end, end: start, support };
 }
 
-/** Returns the area of the triangle on two consecutive sides, positive for a clockwise turn. */
-function getCornerArea(side: Side, next: Side): number {
+function isClockwiseTurn(side: Side, next: Side): boolean {
   'worklet';
-  return ((side.end - side.start) * (next.end - next.start) * getSine(side.line, next.line)) / 2;
+  return (side.end - side.start) * (next.end - next.start) * getSine(side.line, next.line) > 0;
 }
 
-/** Returns null unless `sides` have enough support and enclose a large convex region. */
-function createCandidate(sides: Side[], imageArea: number): Candidate | null {
+/** Returns null unless `sides` have `MIN_MEAN_SUPPORT` and enclose a convex region. */
+function createCandidate(sides: Side[], { width, height }: Size): Candidate | null {
   'worklet';
   let borderCount = 0;
-  let supportSum = 0;
+  let perimeter = 0;
+  let visibleLength = 0;
+  let edgeLength = 0;
   for (let index = 0; index < 4; index++) {
-    if (sides[index].line.isBorder) borderCount++;
-    else supportSum += sides[index].support;
+    const { line, start, end, support } = sides[index];
+    const length = Math.abs(end - start);
+    perimeter += length;
+    edgeLength += support * length;
+    if (line.isBorder) borderCount++;
+    else visibleLength += length;
   }
-  const support = supportSum / (4 - borderCount);
-  const minSupport = borderCount === 0 ? MIN_CLOSED_SUPPORT : MIN_OPEN_SUPPORT;
-  if (borderCount === 4 || support < minSupport) return null;
-  const area = getCornerArea(sides[0], sides[1]) + getCornerArea(sides[2], sides[3]);
-  const areaRatio = Math.abs(area) / imageArea;
-  if (areaRatio < MIN_CANDIDATE_AREA_RATIO) return null;
-  const isConvex = sides.every(
-    (side, index) => getCornerArea(side, sides[(index + 1) % 4]) * area > 0,
-  );
-  if (!isConvex) return null;
+  if (edgeLength <= MIN_MEAN_SUPPORT * visibleLength) return null;
 
-  const clockwiseSides = area > 0 ? sides : sides.map(reverseSide).reverse();
-  const corners = clockwiseSides.map(({ line, start }) => getPoint(line, start, 0));
+  const turns = sides.map((side, index) => isClockwiseTurn(side, sides[(index + 1) % 4]));
+  const [isClockwise] = turns;
+  if (turns.includes(!isClockwise)) return null;
+
+  const clockwiseSides = isClockwise ? sides : sides.map(reverseSide).reverse();
+  const corners = intersectSides(clockwiseSides.map(({ line }) => line));
+  const visibleCorners = corners.map(({ x, y }) => ({
+    x: clamp(x / width, 0, 1),
+    y: clamp(y / height, 0, 1),
+  }));
   return {
-    corners: corners as Quadrilateral,
+    corners,
     sides: clockwiseSides,
     borderCount,
-    support,
-    areaRatio,
+    support: edgeLength / perimeter,
+    perimeterRatio: perimeter / (2 * (width + height)),
+    areaRatio: getArea(visibleCorners as Quadrilateral),
   };
 }
 
 /** Returns null without both corners, or below `MIN_SIDE_LENGTH` or `MIN_SIDE_SUPPORT`. */
 function createSide(
-  { line, cornerPositions }: LineNode,
+  { line, sideEnds }: LineNode,
   previousIndex: number,
   nextIndex: number,
 ): Side | null {
   'worklet';
-  const start = cornerPositions[previousIndex];
-  const end = cornerPositions[nextIndex];
+  const start = sideEnds[previousIndex];
+  const end = sideEnds[nextIndex];
   if (start === null || end === null || Math.abs(end - start) < MIN_SIDE_LENGTH) return null;
-  const support = line.isBorder ? 1 : getSupport(line, start, end);
-  return support < MIN_SIDE_SUPPORT ? null : { line, start, end, support };
+  const support = getSupport(line, start, end);
+  return line.isBorder || support >= MIN_SIDE_SUPPORT ? { line, start, end, support } : null;
 }
 
 /** Returns the four sides of each quadrilateral in which `left` and `right` are opposite. */
@@ -121,7 +144,7 @@ function connectOppositeLines(nodes: LineNode[], left: LineNode, right: LineNode
   'worklet';
   const connectors: { index: number; side: Side }[] = [];
   for (let index = 0; index < nodes.length; index++) {
-    if (left.cornerPositions[index] === null || right.cornerPositions[index] === null) continue;
+    if (left.sideEnds[index] === null || right.sideEnds[index] === null) continue;
     const side = createSide(nodes[index], left.index, right.index);
     if (side) connectors.push({ index, side });
   }
@@ -134,26 +157,26 @@ function connectOppositeLines(nodes: LineNode[], left: LineNode, right: LineNode
       const rightSide = createSide(right, top.index, bottom.index);
       if (!rightSide) continue;
       const leftSide = createSide(left, bottom.index, top.index);
-      if (!leftSide || !canBeOpposite(top.side.line, bottom.side.line)) continue;
+      if (!leftSide || canBeAdjacent(top.side.line, bottom.side.line)) continue;
       quadrilaterals.push([top.side, rightSide, reverseSide(bottom.side), leftSide]);
     }
   }
   return quadrilaterals;
 }
 
-/** Returns every large convex quadrilateral that has part of an edge on each of four `lines`. */
+/** Returns every convex quadrilateral that has part of an edge on each of four `lines`. */
 export function findCandidates(lines: SupportedLine[], size: Size): Candidate[] {
   'worklet';
   const nodes = lines.map((line, index) => ({
     line,
     index,
-    cornerPositions: lines.map((other) => findCornerPosition(line, other, size)),
+    sideEnds: findSideEnds(line, lines, size),
   }));
   const quadrilaterals = nodes.flatMap((right) =>
     nodes
       .slice(right.index + 1)
-      .filter((left) => canBeOpposite(left.line, right.line))
+      .filter((left) => !canBeAdjacent(left.line, right.line))
       .flatMap((left) => connectOppositeLines(nodes, left, right)),
   );
-  return quadrilaterals.flatMap((sides) => createCandidate(sides, size.width * size.height) ?? []);
+  return quadrilaterals.flatMap((sides) => createCandidate(sides, size) ?? []);
 }

@@ -5,23 +5,18 @@ import { fitLine, getDistance, type Segment } from '../geometry/line';
 import { addScaledColor, type Color, getColorDistance, sampleColor } from '../imaging/color';
 import { MIN_POINT_COUNT } from './traceEdges';
 
+/** Within this distance of an edge, blur mixes the colors of its two sides. */
+export const EDGE_RADIUS = 2.5;
 const MAX_DEVIATION = 1.2;
-const MIN_LENGTH = 6;
-/** The distance from a segment at which the color on each side is sampled. */
-const SAMPLE_OFFSET = 2.5;
 const SAMPLE_COUNT = 4;
-/** A color distance that compression artifacts alone can produce. */
-const NOISE_CONTRAST = 4;
-const FULL_WEIGHT_CONTRAST = 15;
+const FULL_WEIGHT_CONTRAST = 9;
 const FULL_WEIGHT_LENGTH = 14;
-/** The weight with the same color on both sides: a stroke, or the shadow of paper on paper. */
-const MIN_CONTRAST_WEIGHT = 0.15;
 
 export interface EdgeSegment extends Segment {
   points: Point[];
   /** The strength of the evidence for a boundary between two surfaces, from 0 to 1. */
   weight: number;
-  /** The direction of the color change from left to right. Its norm approaches 1 with contrast. */
+  /** The direction of the color change from left to right. Its norm is 1 at full contrast. */
   polarity: Color;
 }
 
@@ -44,16 +39,21 @@ function findSplitIndex(points: Point[]): number | null {
   return splitIndex;
 }
 
-function measureSegment(points: Point[], length: number, surfaces: MatBuffer): EdgeSegment {
+function measureSegment(points: Point[], surfaces: MatBuffer): EdgeSegment {
   'worklet';
   const { x, y, dx, dy } = fitLine(points);
+  const length = getDistance(points[0], points[points.length - 1]);
   const segment = { x, y, dx, dy, length };
-  const leftColor = sampleColor(surfaces, segment, -SAMPLE_OFFSET, SAMPLE_COUNT);
-  const rightColor = sampleColor(surfaces, segment, SAMPLE_OFFSET, SAMPLE_COUNT);
+  const leftColor = sampleColor(surfaces, segment, -EDGE_RADIUS, SAMPLE_COUNT);
+  const rightColor = sampleColor(surfaces, segment, EDGE_RADIUS, SAMPLE_COUNT);
   const contrast = getColorDistance(leftColor, rightColor);
   const colorChange = addScaledColor(rightColor, leftColor, -1);
-  const polarity = addScaledColor([0, 0, 0], colorChange, 1 / (contrast + NOISE_CONTRAST));
-  const contrastWeight = Math.min(MIN_CONTRAST_WEIGHT + contrast / FULL_WEIGHT_CONTRAST, 1);
+  const polarity = addScaledColor(
+    [0, 0, 0],
+    colorChange,
+    1 / Math.max(contrast, FULL_WEIGHT_CONTRAST),
+  );
+  const contrastWeight = Math.min(contrast / FULL_WEIGHT_CONTRAST, 1);
   const weight = contrastWeight * Math.min(length / FULL_WEIGHT_LENGTH, 1);
   return { x, y, dx, dy, length, points, weight, polarity };
 }
@@ -67,8 +67,7 @@ export function findSegments(chains: Point[][], surfaces: MatBuffer): EdgeSegmen
     if (points.length < MIN_POINT_COUNT) continue;
     const splitIndex = findSplitIndex(points);
     if (splitIndex === null) {
-      const length = getDistance(points[0], points[points.length - 1]);
-      if (length >= MIN_LENGTH) segments.push(measureSegment(points, length, surfaces));
+      segments.push(measureSegment(points, surfaces));
     } else {
       pendingParts.push(points.slice(0, splitIndex + 1), points.slice(splitIndex));
     }

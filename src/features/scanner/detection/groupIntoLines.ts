@@ -3,15 +3,11 @@ import type { Point } from '@/shared/types/geometry';
 import { fitLine, getMaxOffset, getPosition, getCosine, type Line } from '../geometry/line';
 import { getDotProduct } from '../imaging/color';
 import type { EdgeSegment } from './findSegments';
+import { MAX_COLLINEAR_OFFSET, MAX_COLLINEAR_SINE } from './lineSupport';
 
 const SEGMENTS_PER_LINE = 5;
-/** Texture produces many segments of this length, so only the excess counts toward a rank. */
-const NOISE_LENGTH = 4;
-const MAX_SINE = 0.2;
-const MAX_OFFSET = 2;
 /** The additional offset allowed per group length of extrapolation. */
 const EXTRAPOLATION_TOLERANCE = 1.5;
-const MIN_POLARITY_SIMILARITY = 0.4;
 
 interface SegmentGroup {
   firstSegment: EdgeSegment;
@@ -21,14 +17,9 @@ interface SegmentGroup {
   rank: number;
 }
 
-function getRank(segment: EdgeSegment): number {
-  'worklet';
-  return (segment.length - NOISE_LENGTH) * segment.weight;
-}
-
 function isNearLine({ firstSegment, line, length }: SegmentGroup, segment: EdgeSegment): boolean {
   'worklet';
-  const excessOffset = getMaxOffset(line, segment) - MAX_OFFSET;
+  const excessOffset = getMaxOffset(line, segment) - MAX_COLLINEAR_OFFSET;
   if (excessOffset <= 0) return true;
   // The direction of a short group is imprecise. A distant segment with the same polarity, such as
   // the other end of an occluded side, is therefore allowed a larger offset.
@@ -36,7 +27,7 @@ function isNearLine({ firstSegment, line, length }: SegmentGroup, segment: EdgeS
   if (excessOffset > EXTRAPOLATION_TOLERANCE * extrapolation) return false;
   const similarity =
     getDotProduct(firstSegment.polarity, segment.polarity) * getCosine(firstSegment, segment);
-  return similarity >= MIN_POLARITY_SIMILARITY;
+  return similarity > 0;
 }
 
 function findCollinearGroup(groups: SegmentGroup[], segment: EdgeSegment): SegmentGroup | null {
@@ -46,7 +37,8 @@ function findCollinearGroup(groups: SegmentGroup[], segment: EdgeSegment): Segme
     const group = groups[index];
     // `getSine`, inlined because it runs for every pair of a group and a segment.
     const sine = group.line.dx * dy - group.line.dy * dx;
-    if (sine <= MAX_SINE && sine >= -MAX_SINE && isNearLine(group, segment)) return group;
+    if (sine <= MAX_COLLINEAR_SINE && sine >= -MAX_COLLINEAR_SINE && isNearLine(group, segment))
+      return group;
   }
   return null;
 }
@@ -55,7 +47,7 @@ function findCollinearGroup(groups: SegmentGroup[], segment: EdgeSegment): Segme
 export function groupIntoLines(segments: EdgeSegment[], lineCount: number): Line[] {
   'worklet';
   const rankedSegments = segments
-    .map((segment) => ({ segment, rank: getRank(segment) }))
+    .map((segment) => ({ segment, rank: segment.length * segment.weight }))
     .sort((first, second) => second.rank - first.rank)
     .slice(0, lineCount * SEGMENTS_PER_LINE);
 

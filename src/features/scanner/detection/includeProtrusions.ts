@@ -2,28 +2,40 @@ import type { Quadrilateral } from '@/shared/types/geometry';
 
 import { getOffset, getPoint } from '../geometry/line';
 import { getInset, getSides, intersectSides } from '../geometry/quadrilateral';
-import { type Cell, CELL_LENGTH, findInteriorRegions, getMaterialFraction } from './cells';
-import { MAX_TABLE_PAINT_FRACTION } from './inspectContent';
+import { getColorDistance, getMedianColor } from '../imaging/color';
+import { type Cell, CELL_LENGTH, findIsolatedRegions, getCellsOutside } from './cells';
+import type { ScoredCandidate } from './rankCandidates';
+import { isComplete } from './selectOutline';
 
-/** A narrower object across the paper's edge is more likely a crayon. */
-const MIN_CROSSING_CELL_COUNT = 3;
+/** The color distance from the table at which a cell belongs to an object. */
+const MIN_OBJECT_CONTRAST = 110;
 
-/** Moves the sides of `corners` outward past the colored parts of a collage that cross them. */
-export function includeProtrusions(corners: Quadrilateral, cells: Cell[]): Quadrilateral {
+/** Returns the cells of the objects that extend from `corners` onto an otherwise clear table. */
+function findProtrudingCells(corners: Quadrilateral, cells: Cell[]): Cell[] {
   'worklet';
+  const tableCells = getCellsOutside(cells, corners);
+  const tableColor = getMedianColor(tableCells.map(({ color }) => color));
+  const objectCells = tableCells.filter(
+    ({ color, strokeContrast }) =>
+      Math.max(strokeContrast, getColorDistance(color, tableColor)) >= MIN_OBJECT_CONTRAST,
+  );
   const sides = getSides(corners);
-  const isOnEdge = (cell: Cell): boolean => Math.abs(getInset(sides, cell)) <= CELL_LENGTH / 2;
-  const isOutside = (cell: Cell): boolean => getInset(sides, cell) < -CELL_LENGTH / 2;
-  const paintFraction = getMaterialFraction(cells.filter(isOutside), 'paint');
-  // A protrusion cannot be distinguished from a colorful placemat or tablecloth.
-  if (paintFraction === 0 || paintFraction > MAX_TABLE_PAINT_FRACTION) return corners;
+  const touchesPaper = (cell: Cell): boolean => getInset(sides, cell) >= -2 * CELL_LENGTH;
+  // A spiral binding, a shadow or the next paper of a stack lies mostly along the edge.
+  const protrudingCells = findIsolatedRegions(objectCells)
+    .filter((region) => region.some(touchesPaper))
+    .filter((region) => region.filter(touchesPaper).length <= region.length / 2)
+    .flat();
+  return protrudingCells.length > objectCells.length / 2 ? protrudingCells : [];
+}
 
-  const protrudingCells = findInteriorRegions(cells.filter(({ material }) => material === 'paint'))
-    .filter((region) => region.filter(isOnEdge).length >= MIN_CROSSING_CELL_COUNT)
-    .filter((region) => region.some((cell) => getInset(sides, cell) > CELL_LENGTH))
-    .flatMap((region) => region.filter(isOutside));
+/** Moves the sides of `outline` outward past the parts of a collage that extend beyond them. */
+export function includeProtrusions(outline: ScoredCandidate, cells: Cell[]): Quadrilateral {
+  'worklet';
+  if (!isComplete(outline)) return outline.corners;
+  const protrudingCells = findProtrudingCells(outline.corners, cells);
   return intersectSides(
-    sides.map((side) => {
+    getSides(outline.corners).map((side) => {
       const offset = Math.min(...protrudingCells.map((cell) => getOffset(side, cell)));
       return offset < 0 ? { ...side, ...getPoint(side, 0, offset - CELL_LENGTH) } : side;
     }),

@@ -1,31 +1,26 @@
-import { getCosine, getMaxOffset, getPosition, getSine, type Line } from '../geometry/line';
-import { addScaledColor, type Color } from '../imaging/color';
+import { getMaxOffset, getPosition, getSine, type Line } from '../geometry/line';
 import type { EdgeSegment } from './findSegments';
 
-const MAX_SINE = 0.25;
-const MAX_OFFSET = 2;
+// A segment lies on a line if its direction and both of its ends are within these tolerances.
+export const MAX_COLLINEAR_SINE = 0.22;
+export const MAX_COLLINEAR_OFFSET = 2;
 const BIN_LENGTH = 2;
 
-/** An edge segment, projected onto the line that it lies on. */
-interface EdgeInterval {
-  start: number;
-  end: number;
-  weight: number;
-  /** The color change from the left of the line to its right. */
-  polarity: Color;
-}
-
-/** A line with the edges that lie on it. */
+/** A line with the weights of the edge segments that lie on it. */
 export interface SupportedLine extends Line {
   /** Whether the line is a border of the image, which stands in for a side that is out of view. */
   isBorder: boolean;
-  intervals: EdgeInterval[];
-  /** The total length that has an edge of any weight. */
-  edgeLength: number;
   /** The position of the first entry of `cumulativeWeights`, in bins. */
   firstBin: number;
   /** For each bin from `firstBin`, the sum of the weights in all earlier bins. */
   cumulativeWeights: number[];
+}
+
+/** The bins of a line that an edge segment covers. `endBin` is exclusive. */
+interface EdgeInterval {
+  startBin: number;
+  endBin: number;
+  weight: number;
 }
 
 function getBin(position: number): number {
@@ -41,16 +36,16 @@ function projectSegments(line: Line, segments: EdgeSegment[]): EdgeInterval[] {
     const segment = segments[index];
     // `getOffset`, inlined because it runs for every pair of a line and a segment.
     const offset = (segment.y - y) * dx - (segment.x - x) * dy;
-    if (offset > MAX_OFFSET || offset < -MAX_OFFSET) continue;
-    if (Math.abs(getSine(line, segment)) > MAX_SINE) continue;
-    if (getMaxOffset(line, segment) > MAX_OFFSET) continue;
+    if (offset > MAX_COLLINEAR_OFFSET || offset < -MAX_COLLINEAR_OFFSET) continue;
+    if (Math.abs(getSine(line, segment)) > MAX_COLLINEAR_SINE) continue;
+    if (getMaxOffset(line, segment) > MAX_COLLINEAR_OFFSET) continue;
 
     const center = getPosition(line, segment);
+    const radius = (segment.length + BIN_LENGTH) / 2;
     intervals.push({
-      start: center - segment.length / 2,
-      end: center + segment.length / 2,
+      startBin: getBin(center - radius),
+      endBin: getBin(center + radius),
       weight: segment.weight,
-      polarity: addScaledColor([0, 0, 0], segment.polarity, getCosine(line, segment)),
     });
   }
   return intervals;
@@ -60,24 +55,21 @@ function projectSegments(line: Line, segments: EdgeSegment[]): EdgeInterval[] {
 export function attachSupport(line: Line, segments: EdgeSegment[]): SupportedLine {
   'worklet';
   const intervals = projectSegments(line, segments);
-  const firstBin = getBin(Math.min(0, ...intervals.map(({ start }) => start))) - 1;
-  const lastBin = getBin(Math.max(0, ...intervals.map(({ end }) => end))) + 1;
+  const firstBin = Math.min(0, ...intervals.map(({ startBin }) => startBin));
+  const binCount = Math.max(0, ...intervals.map(({ endBin }) => endBin)) - firstBin;
 
-  const weights = new Array<number>(lastBin - firstBin).fill(0);
-  for (const { start, end, weight } of intervals) {
-    const endIndex = getBin(end + BIN_LENGTH / 2) - firstBin;
-    for (let index = getBin(start - BIN_LENGTH / 2) - firstBin; index < endIndex; index++) {
+  const weights = new Array<number>(binCount).fill(0);
+  for (const { startBin, endBin, weight } of intervals) {
+    for (let index = startBin - firstBin; index < endBin - firstBin; index++) {
       if (weight > weights[index]) weights[index] = weight;
     }
   }
   const cumulativeWeights = [0];
-  let edgeLength = 0;
-  for (let index = 0; index < weights.length; index++) {
+  for (let index = 0; index < binCount; index++) {
     cumulativeWeights.push(cumulativeWeights[index] + weights[index]);
-    if (weights[index] > 0) edgeLength += BIN_LENGTH;
   }
   const { x, y, dx, dy } = line;
-  return { x, y, dx, dy, isBorder: false, intervals, edgeLength, firstBin, cumulativeWeights };
+  return { x, y, dx, dy, isBorder: false, firstBin, cumulativeWeights };
 }
 
 export function createBorderLine(border: Line): SupportedLine {
@@ -98,24 +90,4 @@ export function getSupport(line: SupportedLine, start: number, end: number): num
   'worklet';
   const weight = getCumulativeWeight(line, end) - getCumulativeWeight(line, start);
   return (weight * BIN_LENGTH) / (end - start);
-}
-
-/** Returns the mean direction of the color change from left to right, going from `start` to `end`. */
-export function getPolarity({ intervals }: SupportedLine, start: number, end: number): Color {
-  'worklet';
-  const minPosition = Math.min(start, end);
-  const maxPosition = Math.max(start, end);
-  const polaritySum: Color = [0, 0, 0];
-  let weightSum = Number.EPSILON;
-  for (let index = 0; index < intervals.length; index++) {
-    const interval = intervals[index];
-    if (interval.end <= minPosition || interval.start >= maxPosition) continue;
-    const overlap = Math.min(interval.end, maxPosition) - Math.max(interval.start, minPosition);
-    const weight = overlap * interval.weight;
-    polaritySum[0] += interval.polarity[0] * weight;
-    polaritySum[1] += interval.polarity[1] * weight;
-    polaritySum[2] += interval.polarity[2] * weight;
-    weightSum += weight;
-  }
-  return addScaledColor([0, 0, 0], polaritySum, Math.sign(end - start) / weightSum);
 }

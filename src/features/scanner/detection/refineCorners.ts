@@ -3,15 +3,9 @@ import type { Quadrilateral } from '@/shared/types/geometry';
 
 import { createSegment, getPoint, getPosition, splitSegment, type Segment } from '../geometry/line';
 import { getBorders, getInset, getSides, intersectSides } from '../geometry/quadrilateral';
-import { getMedian, getQuantile } from '../geometry/statistics';
+import { getMedian } from '../geometry/statistics';
 import { type Color, getColorDistance, sampleColor } from '../imaging/color';
 
-const PROBE_LENGTH = 6;
-const PROBE_SAMPLE_COUNT = 2;
-/** As a fraction of the search radius. A larger median residual means that no edge was found. */
-const MAX_RESIDUAL_RATIO = 0.3;
-/** A curved edge is cut on the inner side of this fraction of its probes. */
-const INSET_QUANTILE = 0.6;
 /** Removes the pixels in which blur mixes the paper and the table. */
 const BLUR_INSET = 1.5;
 
@@ -20,7 +14,7 @@ function findEdgeOffset(pixels: MatBuffer, probe: Segment, searchRadius: number)
   'worklet';
   const colors: Color[] = [];
   for (let offset = -searchRadius - 1; offset <= searchRadius + 1; offset++) {
-    colors.push(sampleColor(pixels, probe, offset, PROBE_SAMPLE_COUNT));
+    colors.push(sampleColor(pixels, probe, offset, 1));
   }
   const contrasts = colors.slice(2).map((color, index) => getColorDistance(color, colors[index]));
   return contrasts.indexOf(Math.max(...contrasts)) - searchRadius;
@@ -33,7 +27,7 @@ function refineSide(
   probeCount: number,
 ): Segment {
   'worklet';
-  const probes = splitSegment(side, probeCount).map((part) => ({ ...part, length: PROBE_LENGTH }));
+  const probes = splitSegment(side, probeCount);
   const positions = probes.map((probe) => getPosition(side, probe));
   const offsets = probes.map((probe) => findEdgeOffset(pixels, probe, searchRadius));
 
@@ -45,12 +39,7 @@ function refineSide(
   );
   const slope = getMedian(slopes);
   const intercepts = offsets.map((offset, index) => offset - slope * positions[index]);
-  const intercept = getMedian(intercepts);
-
-  const maxResidual = MAX_RESIDUAL_RATIO * searchRadius;
-  const inliers = intercepts.filter((value) => Math.abs(value - intercept) <= maxResidual);
-  if (inliers.length < probeCount / 2) return side;
-  const inset = getQuantile(inliers, INSET_QUANTILE) + BLUR_INSET;
+  const inset = getMedian(intercepts) + BLUR_INSET;
   return createSegment(getPoint(side, 0, inset), getPoint(side, 1, inset + slope));
 }
 

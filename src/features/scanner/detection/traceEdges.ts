@@ -3,9 +3,8 @@ import type { Point } from '@/shared/types/geometry';
 
 import { createEmptyMat } from '../imaging/matOperations';
 
-// Low enough to find a step of about five gray levels.
-const CANNY_LOW_THRESHOLD = 12;
-const CANNY_HIGH_THRESHOLD = 24;
+/** An edge starts at a step of about five gray levels, and continues at half of that. */
+const CANNY_THRESHOLD = 24;
 const EDGE_VALUE = 255;
 /** A chain with fewer points has no reliable direction. */
 export const MIN_POINT_COUNT = 4;
@@ -24,7 +23,7 @@ interface EdgeMap {
 function createEdgeMap(openCv: OpenCv, image: Mat, scale: number): EdgeMap {
   'worklet';
   const edges = createEmptyMat(openCv);
-  openCv.invoke('Canny', image, edges, CANNY_LOW_THRESHOLD, CANNY_HIGH_THRESHOLD);
+  openCv.invoke('Canny', image, edges, CANNY_THRESHOLD / 2, CANNY_THRESHOLD);
   const { buffer: pixels, cols: width } = openCv.matToBuffer(edges, 'uint8');
 
   // With an empty border, every neighbor of an edge pixel is inside the map.

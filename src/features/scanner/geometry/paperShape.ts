@@ -10,13 +10,6 @@ const EXPECTED_FOCAL_LENGTH_WEIGHT = 0.002;
 /** The diagonal of a 35 mm film frame, in millimeters. */
 const FILM_DIAGONAL = 43.27;
 
-interface PaperShape {
-  /** Width divided by height. */
-  aspectRatio: number;
-  /** The deviation of the paper's corners from a right angle, in radians. */
-  skewAngle: number;
-}
-
 /** A side of the paper in camera space. `z` is in focal lengths. */
 interface SideVector {
   x: number;
@@ -61,24 +54,6 @@ function solveFocalLength([top, left]: SideVector[], expectedLength: number): nu
   return Math.min(Math.sqrt(Math.max(squaredLength, minLength ** 2)), maxLength);
 }
 
-function measureShape([top, left]: SideVector[], focalLength: number): PaperShape {
-  'worklet';
-  const width = Math.hypot(top.x, top.y, top.z * focalLength);
-  const height = Math.hypot(left.x, left.y, left.z * focalLength);
-  const dotProduct = top.x * left.x + top.y * left.y + top.z * left.z * focalLength ** 2;
-  return {
-    aspectRatio: width / height,
-    skewAngle: Math.abs(Math.asin(dotProduct / (width * height))),
-  };
-}
-
-/** Recovers the physical shape of paper from its `corners` in pixels, with a pinhole camera. */
-export function estimatePaperShape(corners: Quadrilateral, imageSize: Size): PaperShape {
-  'worklet';
-  const sides = unprojectSides(corners, imageSize);
-  return measureShape(sides, solveFocalLength(sides, TYPICAL_FOCAL_LENGTH));
-}
-
 /**
  * Returns the physical aspect ratio of the area inside `corners`, which are in pixels.
  * `exifFocalLength` is a 35 mm equivalent. It is only an expectation, because cropping a photo
@@ -97,5 +72,6 @@ export function estimateAspectRatio(
     ({ x, y }) => Math.abs(Math.min(x, y, imageSize.width - x, imageSize.height - y)) < 0.5,
   );
   const focalLength = isCutOff ? expectedLength : solveFocalLength(sides, expectedLength);
-  return measureShape(sides, focalLength).aspectRatio;
+  const [width, height] = sides.map(({ x, y, z }) => Math.hypot(x, y, z * focalLength));
+  return width / height;
 }

@@ -1,5 +1,10 @@
 // es-toolkit has these functions, but a worklet cannot call them.
 
+export function clamp(value: number, minimum: number, maximum: number): number {
+  'worklet';
+  return Math.min(Math.max(value, minimum), maximum);
+}
+
 export function getMean(values: number[]): number {
   'worklet';
   return values.reduce((total, value) => total + value, 0) / values.length;

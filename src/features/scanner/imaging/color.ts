@@ -1,9 +1,7 @@
 import type { MatBuffer } from '@/lib/services/openCv';
 
-import { type Segment, splitSegment } from '../geometry/line';
+import type { Segment } from '../geometry/line';
 import { getMedian } from '../geometry/statistics';
-
-const MEDIAN_SAMPLES_PER_SEGMENT = 8;
 
 /** Three channel values, or the difference between two colors. */
 export type Color = [number, number, number];
@@ -57,11 +55,8 @@ export function sampleColor(
   return [firstSum / sampleCount, secondSum / sampleCount, thirdSum / sampleCount];
 }
 
-/** Returns the median color along `segments`, `offset` pixels to their right. */
-export function sampleMedianColor(pixels: MatBuffer, segments: Segment[], offset: number): Color {
+/** Returns the median of each channel. */
+export function getMedianColor(colors: Color[]): Color {
   'worklet';
-  const colors = segments
-    .flatMap((segment) => splitSegment(segment, MEDIAN_SAMPLES_PER_SEGMENT))
-    .map((part) => sampleColor(pixels, part, offset, 1));
   return [0, 1, 2].map((channel) => getMedian(colors.map((color) => color[channel]))) as Color;
 }

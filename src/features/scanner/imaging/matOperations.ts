@@ -5,7 +5,7 @@ import {
   DECOMP_LU,
   INTER_LINEAR,
   MORPH_CLOSE,
-  MORPH_GRADIENT,
+  MORPH_OPEN,
   MORPH_RECT,
   type Mat,
   type OpenCv,
@@ -98,10 +98,14 @@ export function removeStrokes(openCv: OpenCv, source: Mat, kernelWidth: number):
   return applyMorphology(openCv, source, MORPH_CLOSE, kernelWidth);
 }
 
-/** Returns the range of each channel in the square of `kernelWidth` pixels around each pixel. */
-export function measureLocalContrast(openCv: OpenCv, source: Mat, kernelWidth: number): Mat {
+/** Returns the contrast of dark and light strokes narrower than `kernelWidth` pixels. */
+export function measureStrokeContrast(openCv: OpenCv, source: Mat, kernelWidth: number): Mat {
   'worklet';
-  return applyMorphology(openCv, source, MORPH_GRADIENT, kernelWidth);
+  const withoutDarkStrokes = removeStrokes(openCv, source, kernelWidth);
+  const withoutLightStrokes = applyMorphology(openCv, source, MORPH_OPEN, kernelWidth);
+  const contrast = createEmptyMat(openCv);
+  openCv.invoke('subtract', withoutDarkStrokes, withoutLightStrokes, contrast);
+  return contrast;
 }
 
 /** Maps the normalized `corners` of `image` onto a rectangle of `outputSize`. */

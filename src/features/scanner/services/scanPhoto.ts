@@ -1,11 +1,11 @@
 import type { ImageJob } from '@/lib/services/imageJobs';
 import type { OpenCv } from '@/lib/services/openCv';
 import type { Quadrilateral, Size } from '@/shared/types/geometry';
+import { copyIccProfile } from '@/shared/utils/jpegSegments';
 
 import { detectPaperCorners, PHOTO_SETTINGS } from '../detection/detectPaperCorners';
 import { FULL_FRAME_CORNERS, isValidCrop } from '../geometry/quadrilateral';
 import { decodePhoto } from '../imaging/decodeImage';
-import { copyIccProfile } from '../rendering/iccProfile';
 import { DEFAULT_LIGHT_MODE, type PageSettings, renderPage } from '../rendering/renderPage';
 import type { ScannerServices } from '../types';
 
