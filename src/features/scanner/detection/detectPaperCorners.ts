@@ -53,7 +53,7 @@ export const PHOTO_SETTINGS: DetectionSettings = {
 export const FRAME_SETTINGS: DetectionSettings = {
   isLive: true,
   detailLength: null,
-  lineCount: 16,
+  lineCount: 12,
   candidateCount: 4,
   refinementLength: 480,
   probeCount: 10,
