@@ -1,5 +1,5 @@
-import type { Mat, OpenCv } from '@/lib/services/openCv';
-import type { Quadrilateral, Size } from '@/shared/types/geometry';
+import type { OpenCv } from '@/lib/services/openCv';
+import type { Quadrilateral } from '@/shared/types/geometry';
 
 import {
   denormalizeCorners,
