@@ -66,7 +66,7 @@ function findCrossingCells(paddedColors: Uint8Array, sideIndex: number): Point[]
     // An arm can have the color of a wooden table. The lower limit rejects brown paint beside wood.
     const hasTableColor = getColorDistance(outsideColor, tableColor) <= MAX_SAME_COLOR_DISTANCE;
     const maxDistance = hasTableColor ? MAX_SAME_COLOR_DISTANCE : MAX_HAND_COLOR_DISTANCE;
-    const isContinuous = [-2, -1, 0, 1].every((depth) => {
+    const isContinuous = [1, 0, -1, -2].every((depth) => {
       const color = readCellColor(paddedColors, getSideCell(sideIndex, position, depth));
       return isSkinColor(color) && getColorDistance(color, outsideColor) <= maxDistance;
     });
