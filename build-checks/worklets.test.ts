@@ -13,7 +13,7 @@ import {
 import { createNodeImageJobs } from '@dev/stand-ins/opencv/nodeImageJobs';
 import { createMemoryFileStore } from '@dev/testing/memoryFileStore';
 import { createFrame } from '@dev/testing/scenes/createFrame';
-import { A4_SIZE, drawSampleSheet, drawShadow, WOOD_TABLE } from '@dev/testing/scenes/layers';
+import { A4_SIZE, drawSamplePaper, drawShadow, WOOD_TABLE } from '@dev/testing/scenes/layers';
 import { renderScene } from '@dev/testing/scenes/renderScene';
 
 const files = createMemoryFileStore();
@@ -50,8 +50,8 @@ function copyToContext(worklet, context) {
 }
 
 beforeAll(async () => {
-  const layers = [WOOD_TABLE, drawSampleSheet('cat.jpg', A4_SIZE), drawShadow('M0 0H400V400H0Z')];
-  const { jpeg } = await renderScene({ layers, sheetSize: A4_SIZE });
+  const layers = [WOOD_TABLE, drawSamplePaper('cat.jpg', A4_SIZE), drawShadow('M0 0H400V400H0Z')];
+  const { jpeg } = await renderScene({ layers, paperSize: A4_SIZE });
   await files.writeBytes(request.sourceUri, jpeg);
   frame = await createFrame(jpeg, 480);
 });

@@ -7,7 +7,7 @@ import { analyzeFrame, type FrameAnalysis } from '@/features/scanner';
 import { FRAME_MAX_DIMENSION } from '@/lib/services/camera';
 
 import { createFrame } from './createFrame';
-import { A4_SIZE, drawStroke, WHITE_SHEET, WOOD_TABLE } from './layers';
+import { A4_SIZE, drawStroke, WHITE_PAPER, WOOD_TABLE } from './layers';
 import { renderScene, type Scene, type SceneOptions } from './renderScene';
 
 export const FLOWER_PATH =
@@ -15,12 +15,12 @@ export const FLOWER_PATH =
 export const PERSON_PATH = 'M-18 30L0 0L18 30M0 0V-45a15 15 0 1 0 -0.1 0M-25 -35L0 -28L25 -37';
 
 export const WORKSHEET =
-  WHITE_SHEET +
+  WHITE_PAPER +
   drawStroke('M-70 -125H70', '#111', 6) +
   drawStroke('M-85 -105H85V40H-85ZM-85 60H85M-85 80H85M-85 100H85M-85 120H85', '#222', 1);
 
 export const LINED_PAPER =
-  WHITE_SHEET +
+  WHITE_PAPER +
   range(-120, 140, 8)
     .map((y) => drawStroke(`M-105 ${y}H105`, '#9ab4dc', 0.4))
     .join('');
@@ -38,7 +38,7 @@ export function drawHand(skinColor: string): string {
   return fingers + palm + drawStroke('M36 100L50 400', skinColor, 50);
 }
 
-interface ViewOptions extends Omit<SceneOptions, 'layers' | 'sheetSize'> {
+interface ViewOptions extends Omit<SceneOptions, 'layers' | 'paperSize'> {
   /** Multiplies the brightness. */
   exposure?: number;
   /** The standard deviation of the defocus, in pixels of the 1280 px photo. */
@@ -46,22 +46,22 @@ interface ViewOptions extends Omit<SceneOptions, 'layers' | 'sheetSize'> {
 }
 
 /** Renders a photo of the A4 `paper` layer on a table. */
-export async function renderPaperPhoto(
+export async function renderPaperScene(
   paper: string,
   { exposure = 1, blurSigma, ...cameraOptions }: ViewOptions = {},
 ): Promise<Scene> {
   const layers = [WOOD_TABLE, paper];
-  const scene = await renderScene({ layers, sheetSize: A4_SIZE, ...cameraOptions });
+  const scene = await renderScene({ layers, paperSize: A4_SIZE, ...cameraOptions });
   const image = sharp(scene.jpeg).linear(exposure);
   return { ...scene, jpeg: await (blurSigma ? image.blur(blurSigma) : image).toBuffer() };
 }
 
-/** Analyzes the live frame that shows the same view as `renderPaperPhoto`. */
+/** Analyzes the live frame that shows the same view as `renderPaperScene`. */
 export async function analyzePaperFrame(
   paper: string,
   options?: ViewOptions,
 ): Promise<FrameAnalysis | null> {
-  const { jpeg } = await renderPaperPhoto(paper, options);
+  const { jpeg } = await renderPaperScene(paper, options);
   const imageJobs = createNodeImageJobs(createMemoryFileStore());
   return analyzeFrame({ imageJobs }, await createFrame(jpeg, FRAME_MAX_DIMENSION));
 }

@@ -3,14 +3,14 @@ import type { Point } from '@/shared/types/geometry';
 import {
   A4_SIZE,
   drawRectangle,
-  drawSampleSheet,
+  drawSamplePaper,
   drawShadow,
   drawShape,
   drawStroke,
   drawTable,
   drawTileGrid,
   PAPER_COLOR,
-  WHITE_SHEET,
+  WHITE_PAPER,
   WOOD_COLOR,
   WOOD_TABLE,
 } from './layers';
@@ -19,8 +19,8 @@ import type { SceneOptions } from './renderScene';
 /** Scenes by title. The detector's tests and its benchmark share them. */
 export type SceneSet = Record<string, SceneOptions>;
 
-const HOUSE_PAPER = drawSampleSheet('house.jpg', A4_SIZE);
-const MOUNTED_PAPER = drawSampleSheet('cat.jpg', { width: 150, height: 205 });
+const HOUSE_PAPER = drawSamplePaper('house.jpg', A4_SIZE);
+const MOUNTED_PAPER = drawSamplePaper('cat.jpg', { width: 150, height: 205 });
 const WHITE_TABLE = drawTable('#f0efea');
 const DRAWN_BORDER = drawStroke('M-80 -120H80V120H-80Z', '#235', 10);
 /** The part of the table that the default camera sees. */
@@ -34,13 +34,13 @@ function drawWriting(y: number, color: string): string {
 }
 
 function createScene(layers: string[], options: Partial<SceneOptions> = {}): SceneOptions {
-  return { layers, sheetSize: A4_SIZE, ...options };
+  return { layers, paperSize: A4_SIZE, ...options };
 }
 
 /** All four sides of the paper are in view. */
 export const WHOLE_PAPER_SCENES: SceneSet = {
   'on a wooden table': createScene([WOOD_TABLE, HOUSE_PAPER]),
-  'for white paper on a light table': createScene([drawTable('#e6e3dc'), WHITE_SHEET]),
+  'for white paper on a light table': createScene([drawTable('#e6e3dc'), WHITE_PAPER]),
   'for colored paper on a white table': createScene([
     WHITE_TABLE,
     drawRectangle(A4_SIZE, '#4a86c8'),
@@ -80,10 +80,10 @@ export const WHOLE_PAPER_SCENES: SceneSet = {
     HOUSE_PAPER,
     drawStroke('M-200 40L-80 10', '#d9a07e', 25),
   ]),
-  'around a drawn border': createScene([WOOD_TABLE, WHITE_SHEET, DRAWN_BORDER]),
+  'around a drawn border': createScene([WOOD_TABLE, WHITE_PAPER, DRAWN_BORDER]),
   'around the margin of a painted area': createScene([
     drawTable('#d8d2c6'),
-    WHITE_SHEET,
+    WHITE_PAPER,
     drawRectangle({ width: 180, height: 260 }, '#27508f'),
   ]),
   'around a backing with a message': createScene([
@@ -94,7 +94,7 @@ export const WHOLE_PAPER_SCENES: SceneSet = {
   ]),
   'for a sky that is painted to the edge': createScene([
     WOOD_TABLE,
-    WHITE_SHEET,
+    WHITE_PAPER,
     drawStroke('M-105 -123.5H105', '#36b', 50),
   ]),
   'for a torn corner': createScene([
@@ -125,11 +125,11 @@ export const WHOLE_PAPER_SCENES: SceneSet = {
     rotationDegrees: 20,
     distance: 280,
   }),
-  'for square paper': createScene([WOOD_TABLE, drawSampleSheet('cat.jpg', SQUARE_SIZE)], {
-    sheetSize: SQUARE_SIZE,
+  'for square paper': createScene([WOOD_TABLE, drawSamplePaper('cat.jpg', SQUARE_SIZE)], {
+    paperSize: SQUARE_SIZE,
   }),
-  'for narrow paper': createScene([WOOD_TABLE, drawSampleSheet('cat.jpg', NARROW_SIZE)], {
-    sheetSize: NARROW_SIZE,
+  'for narrow paper': createScene([WOOD_TABLE, drawSamplePaper('cat.jpg', NARROW_SIZE)], {
+    paperSize: NARROW_SIZE,
   }),
 };
 
@@ -150,7 +150,7 @@ export const TIGHT_SCENES: SceneSet = {
 function createFullFrameScene(layers: string[]): SceneOptions {
   return {
     layers: [drawTable(PAPER_COLOR), ...layers],
-    sheetSize: VISIBLE_SIZE,
+    paperSize: VISIBLE_SIZE,
     rotationDegrees: 0,
   };
 }
@@ -169,7 +169,7 @@ export const FULL_FRAME_SCENES: SceneSet = {
     drawWriting(190, '#222'),
   ]),
   'a band of painted sky': createFullFrameScene([
-    drawSampleSheet('cat.jpg', VISIBLE_SIZE),
+    drawSamplePaper('cat.jpg', VISIBLE_SIZE),
     drawShape('M-400 -400H400V-150H-400Z', '#36b'),
   ]),
 };
@@ -186,7 +186,7 @@ export const AMBIGUOUS_SCENES: SceneSet = {
     drawStroke('M-130 180L-60 -180L0 120L60 -160L130 180', '#fd3', 8),
   ]),
   'a hard shadow on the drawing': createFullFrameScene([
-    drawSampleSheet('cat.jpg', VISIBLE_SIZE),
+    drawSamplePaper('cat.jpg', VISIBLE_SIZE),
     drawShape('M-400 120H400V400H-400Z', '#0007'),
   ]),
   'a soft shadow on a blank margin': createFullFrameScene([
@@ -200,11 +200,11 @@ export const AMBIGUOUS_SCENES: SceneSet = {
     drawShape('M-115 -30L0 -140L115 -30Z', '#c33'),
   ]),
   'a plain brown band on its border': createFullFrameScene([
-    drawSampleSheet('cat.jpg', VISIBLE_SIZE),
+    drawSamplePaper('cat.jpg', VISIBLE_SIZE),
     drawShape('M-400 160H400V400H-400Z', WOOD_COLOR),
   ]),
   'a band of sky and a band of ground': createFullFrameScene([
-    drawSampleSheet('cat.jpg', VISIBLE_SIZE),
+    drawSamplePaper('cat.jpg', VISIBLE_SIZE),
     drawShape('M-400 -400H400V-160H-400Z', '#6ab0e8'),
     drawShape('M-400 160H400V400H-400Z', WOOD_COLOR),
   ]),

@@ -31,7 +31,7 @@ export function drawTable(color: string): string {
 export const WOOD_COLOR = '#8a5a33';
 export const WOOD_TABLE = drawTable(WOOD_COLOR);
 export const PAPER_COLOR = '#f4f2ec';
-export const WHITE_SHEET = drawRectangle(A4_SIZE, PAPER_COLOR);
+export const WHITE_PAPER = drawRectangle(A4_SIZE, PAPER_COLOR);
 
 /** Draws the grout lines of a tiled floor. */
 export function drawTileGrid(tileLength: number, rotationDegrees: number): string {
@@ -42,7 +42,7 @@ export function drawTileGrid(tileLength: number, rotationDegrees: number): strin
   return `<path d="${commands.join('')}" stroke="#0006" stroke-width="3" transform="rotate(${rotationDegrees})"/>`;
 }
 
-export function drawSampleSheet(fileName: string, size: Size): string {
+export function drawSamplePaper(fileName: string, size: Size): string {
   const uri = `data:image/jpeg;base64,${readDrawing(fileName).toString('base64')}`;
   return `<image ${formatCenteredBounds(size)} preserveAspectRatio="none" href="${uri}"/>`;
 }

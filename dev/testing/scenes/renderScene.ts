@@ -10,10 +10,10 @@ const PIXELS_PER_MILLIMETER = 2;
 const FOCAL_LENGTH = 0.6;
 
 export interface SceneOptions {
-  /** SVG elements from bottom to top, in millimeters from the center of the sheet. */
+  /** SVG elements from bottom to top, in millimeters from the center of the paper. */
   layers: string[];
   /** In millimeters. */
-  sheetSize: Size;
+  paperSize: Size;
   photoSize?: Size;
   /** The point on the table at the center of the photo. It defaults to the paper's center. */
   target?: Point;
@@ -21,14 +21,14 @@ export interface SceneOptions {
   distance?: number;
   /** The camera's angle from vertical. */
   tiltDegrees?: number;
-  /** The sheet's clockwise angle in the photo. */
+  /** The paper's clockwise angle in the photo. */
   rotationDegrees?: number;
 }
 
 export interface Scene {
   jpeg: Buffer;
   size: Size;
-  /** The exact normalized corners of the sheet. */
+  /** The exact normalized corners of the paper. */
   corners: Quadrilateral;
 }
 
@@ -55,18 +55,18 @@ function rasterizeTable(layers: string[], pixelLength: number): Promise<Buffer> 
 
 /** Renders a photo of a tabletop. It shares no geometry code with the scanner under test. */
 export async function renderScene(options: SceneOptions): Promise<Scene> {
-  const { layers, sheetSize, photoSize = { width: 960, height: 1280 } } = options;
-  const sheetCorners = [
+  const { layers, paperSize, photoSize = { width: 960, height: 1280 } } = options;
+  const paperCorners = [
     [-1, -1],
     [1, -1],
     [1, 1],
     [-1, 1],
   ].map(([signX, signY]) => ({
-    x: (signX * sheetSize.width) / 2,
-    y: (signY * sheetSize.height) / 2,
+    x: (signX * paperSize.width) / 2,
+    y: (signY * paperSize.height) / 2,
   }));
-  const photoCorners = sheetCorners.map((corner) => projectPoint(corner, photoSize, options));
-  const tableCorners = sheetCorners.map(({ x, y }) => ({
+  const photoCorners = paperCorners.map((corner) => projectPoint(corner, photoSize, options));
+  const tableCorners = paperCorners.map(({ x, y }) => ({
     x: (x + TABLE_LENGTH / 2) * PIXELS_PER_MILLIMETER,
     y: (y + TABLE_LENGTH / 2) * PIXELS_PER_MILLIMETER,
   }));

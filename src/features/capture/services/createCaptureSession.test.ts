@@ -2,7 +2,7 @@ import { setTestPremium } from '@dev/stand-ins/billing/nodeBilling';
 import { createTestServices } from '@dev/testing/createTestServices';
 import { addTestArtist, addTestDrawings } from '@dev/testing/fixtures';
 import { listCacheFiles, listPageIds, readDrawing } from '@dev/testing/queries';
-import { renderPaperPhoto, WORKSHEET } from '@dev/testing/scenes/captureScenes';
+import { renderPaperScene, WORKSHEET } from '@dev/testing/scenes/captureScenes';
 import { addTestVoiceNote } from '@dev/testing/voiceNoteFixtures';
 
 import { collectInterruptedSaves, deleteDrawings, editDrawings } from '@/features/drawings';
@@ -104,7 +104,7 @@ test.each([
   ['a sharp photo', undefined, null],
   ['a blurred photo', 4, 'blurred'],
 ])('finds the defect of %s', async (_, blurSigma, expectedDefect) => {
-  const { jpeg, size } = await renderPaperPhoto(WORKSHEET, { blurSigma });
+  const { jpeg, size } = await renderPaperScene(WORKSHEET, { blurSigma });
   services.camera.photo = { jpeg, size };
 
   await takeShot();

@@ -8,7 +8,7 @@ import {
 } from '@dev/testing/scenes/captureScenes';
 import {
   A4_SIZE,
-  drawSampleSheet,
+  drawSamplePaper,
   drawShadow,
   drawStroke,
   WOOD_COLOR,
@@ -18,7 +18,7 @@ import { range } from 'es-toolkit';
 import { getCaptureStatus, getHoldProgress, shouldTakeShot } from './autoCapture';
 import { INITIAL_STABILIZATION, updateStabilization } from './stabilization';
 
-const CAT_LAYER = drawSampleSheet('cat.jpg', A4_SIZE);
+const CAT_LAYER = drawSamplePaper('cat.jpg', A4_SIZE);
 
 /** The scanner's analysis of each view. */
 const views = {};
@@ -28,7 +28,7 @@ beforeAll(async () => {
   views.blurredCat = await analyzePaperFrame(CAT_LAYER, { blurSigma: 5 });
   views.rotatedCat = await analyzePaperFrame(CAT_LAYER, { rotationDegrees: 184 });
   views.coveredCat = await analyzePaperFrame(CAT_LAYER + drawHand('#d8a283'));
-  views.rocket = await analyzePaperFrame(drawSampleSheet('rocket.jpg', A4_SIZE));
+  views.rocket = await analyzePaperFrame(drawSamplePaper('rocket.jpg', A4_SIZE));
   views.flowerWorksheet = await analyzePaperFrame(WORKSHEET + drawStroke(FLOWER_PATH, '#c34', 1));
   views.personWorksheet = await analyzePaperFrame(WORKSHEET + drawStroke(PERSON_PATH, '#25b', 1));
 });

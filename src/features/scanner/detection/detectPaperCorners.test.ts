@@ -15,14 +15,14 @@ import {
   A4_SIZE,
   DRAWING_FILE_NAMES,
   drawRectangle,
-  drawSampleSheet,
+  drawSamplePaper,
   drawShape,
   drawStroke,
   drawTable,
   drawTileGrid,
   PAPER_COLOR,
   readDrawing,
-  WHITE_SHEET,
+  WHITE_PAPER,
   WOOD_TABLE,
 } from '@dev/testing/scenes/layers';
 import { renderScene } from '@dev/testing/scenes/renderScene';
@@ -56,7 +56,7 @@ function clampToPhoto(corners) {
 }
 
 function renderA4Scene(layers, options) {
-  return renderScene({ layers, sheetSize: A4_SIZE, ...options });
+  return renderScene({ layers, paperSize: A4_SIZE, ...options });
 }
 
 describe('in a photo', () => {
@@ -74,7 +74,7 @@ describe('in a photo', () => {
       WOOD_TABLE,
       drawRectangle(A4_SIZE, '#e8c8cc', -7),
       drawRectangle(A4_SIZE, '#c8d8e8', 5),
-      WHITE_SHEET,
+      WHITE_PAPER,
     ]);
 
     expect(measureCornerError(await detectCorners(jpeg), corners)).toBeLessThan(0.02);
@@ -84,7 +84,7 @@ describe('in a photo', () => {
     const { jpeg, corners } = await renderA4Scene([
       drawTable('#b8bcc0'),
       drawTileGrid(65, 0),
-      drawSampleSheet('house.jpg', A4_SIZE),
+      drawSamplePaper('house.jpg', A4_SIZE),
     ]);
 
     expect(measureCornerError(await detectCorners(jpeg), corners)).toBeLessThan(0.02);
@@ -92,7 +92,7 @@ describe('in a photo', () => {
 
   test('trims a sliver of table beyond the only edge in view', async () => {
     const { jpeg, corners } = await renderA4Scene(
-      [WOOD_TABLE, WHITE_SHEET, drawStroke('M-80 100L-40 -90L20 60L60 -60L80 100', '#c33', 2)],
+      [WOOD_TABLE, WHITE_PAPER, drawStroke('M-80 100L-40 -90L20 60L60 -60L80 100', '#c33', 2)],
       { target: { x: 0, y: -28 }, distance: 190, rotationDegrees: 0 },
     );
 
@@ -106,7 +106,7 @@ describe('in a photo', () => {
   ])('includes a %s part of a collage that extends past the paper', async (_, color, width) => {
     // The paper ends at x = 0.76, and the strip at x = 0.87.
     const { jpeg } = await renderA4Scene(
-      [WOOD_TABLE, WHITE_SHEET, drawStroke('M40 0H148', color, width)],
+      [WOOD_TABLE, WHITE_PAPER, drawStroke('M40 0H148', color, width)],
       { rotationDegrees: 0, distance: 400 },
     );
 
@@ -168,7 +168,7 @@ describe('in a photo', () => {
   });
 
   test('returns null for paper that covers 17% of the photo', async () => {
-    const { jpeg } = await renderA4Scene([WOOD_TABLE, WHITE_SHEET], { distance: 525 });
+    const { jpeg } = await renderA4Scene([WOOD_TABLE, WHITE_PAPER], { distance: 525 });
 
     expect(await detectCorners(jpeg)).toBeNull();
   });
@@ -210,7 +210,7 @@ describe.each([
 
 test('uses the border for three sides that are out of view in a live frame', async () => {
   const { jpeg, corners } = await renderA4Scene(
-    [WOOD_TABLE, drawSampleSheet('house.jpg', A4_SIZE)],
+    [WOOD_TABLE, drawSamplePaper('house.jpg', A4_SIZE)],
     {
       target: { x: 0, y: -60 },
       distance: 190,
@@ -228,7 +228,7 @@ test('does not return the full frame for a live frame that the paper fills', asy
 });
 
 test('returns null for a live frame in which half of the paper is out of view', async () => {
-  const { jpeg } = await renderA4Scene([WOOD_TABLE, WHITE_SHEET], { target: { x: 0, y: -190 } });
+  const { jpeg } = await renderA4Scene([WOOD_TABLE, WHITE_PAPER], { target: { x: 0, y: -190 } });
 
   expect(await detectCorners(jpeg, FRAME_SETTINGS)).toBeNull();
 });

@@ -7,17 +7,17 @@ import {
   GRAPH_PAPER,
   LINED_PAPER,
   PERSON_PATH,
-  renderPaperPhoto,
+  renderPaperScene,
   WORKSHEET,
 } from '@dev/testing/scenes/captureScenes';
 import { createFrame } from '@dev/testing/scenes/createFrame';
 import {
   A4_SIZE,
   drawRectangle,
-  drawSampleSheet,
+  drawSamplePaper,
   drawShadow,
   drawStroke,
-  WHITE_SHEET,
+  WHITE_PAPER,
 } from '@dev/testing/scenes/layers';
 
 import { FULL_FRAME_CORNERS } from '../geometry/quadrilateral';
@@ -25,9 +25,9 @@ import { decodeFrame } from '../imaging/decodeImage';
 import { createFingerprint } from './createFingerprint';
 import { isSameContent } from './isSameContent';
 
-const CAT_PAPER = drawSampleSheet('cat.jpg', A4_SIZE);
-const PALE_ZIGZAG_PAPER = WHITE_SHEET + drawStroke('M-40 -50L30 -20L-30 10L40 50', '#bbb', 1);
-const PALE_ARC_PAPER = WHITE_SHEET + drawStroke('M-40 40Q0 -120 40 40', '#bbb', 1);
+const CAT_PAPER = drawSamplePaper('cat.jpg', A4_SIZE);
+const PALE_ZIGZAG_PAPER = WHITE_PAPER + drawStroke('M-40 -50L30 -20L-30 10L40 50', '#bbb', 1);
+const PALE_ARC_PAPER = WHITE_PAPER + drawStroke('M-40 40Q0 -120 40 40', '#bbb', 1);
 
 async function getFingerprint(paper, options) {
   return (await analyzePaperFrame(paper, options)).fingerprint;
@@ -37,7 +37,7 @@ describe.each([
   ['a dense drawing', CAT_PAPER],
   ['a sparse, pale drawing', PALE_ZIGZAG_PAPER],
   ['pencil on lined paper', LINED_PAPER + drawStroke(FLOWER_PATH, '#888', 0.5)],
-  ['a blank sheet', WHITE_SHEET],
+  ['blank paper', WHITE_PAPER],
 ])('for %s', (_, paper) => {
   let fingerprint;
 
@@ -79,7 +79,7 @@ describe.each([
 describe('for paper that fills the frame', () => {
   async function getPartialFingerprint(paper, offsetY) {
     const layer = `<g transform="translate(0 ${offsetY})">${paper}</g>`;
-    const { jpeg } = await renderPaperPhoto(layer, { distance: 180 });
+    const { jpeg } = await renderPaperScene(layer, { distance: 180 });
     return createNodeImageJobs(createMemoryFileStore()).runJob(
       (openCv, frame) => createFingerprint(openCv, decodeFrame(openCv, frame), FULL_FRAME_CORNERS),
       await createFrame(jpeg, 480),
@@ -102,7 +102,7 @@ describe('for paper that fills the frame', () => {
 
 function drawColoringPage(color) {
   return (
-    WHITE_SHEET +
+    WHITE_PAPER +
     drawRectangle({ width: 100, height: 100 }, color) +
     drawStroke('M-50 -50H50V50H-50Z', '#000', 2)
   );
@@ -134,9 +134,9 @@ test.each([
     CAT_PAPER,
     CAT_PAPER + drawStroke('M-90 60v-12l5 8l5 -8v12m5 0v-12', '#555', 0.8),
   ],
-  ['two dense drawings', CAT_PAPER, drawSampleSheet('monster.jpg', A4_SIZE)],
+  ['two dense drawings', CAT_PAPER, drawSamplePaper('monster.jpg', A4_SIZE)],
   ['two sparse, pale drawings', PALE_ZIGZAG_PAPER, PALE_ARC_PAPER],
-  ['a pale drawing and a blank sheet', PALE_ARC_PAPER, WHITE_SHEET],
+  ['a pale drawing and blank paper', PALE_ARC_PAPER, WHITE_PAPER],
   ['one outline filled with two colors', drawColoringPage('#e77'), drawColoringPage('#7ae')],
 ])('returns false for %s at the same position', async (_, firstPaper, secondPaper) => {
   expect(isSameContent(await getFingerprint(firstPaper), await getFingerprint(secondPaper))).toBe(

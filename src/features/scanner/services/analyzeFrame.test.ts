@@ -2,16 +2,16 @@ import { createNodeImageJobs, loadWasmModule } from '@dev/stand-ins/opencv/nodeI
 import { createWasmImageJobs } from '@dev/stand-ins/opencv/wasmImageJobs';
 import { createMemoryFileStore } from '@dev/testing/memoryFileStore';
 import { createFrame } from '@dev/testing/scenes/createFrame';
-import { A4_SIZE, drawSampleSheet, WHITE_SHEET, WOOD_TABLE } from '@dev/testing/scenes/layers';
+import { A4_SIZE, drawSamplePaper, WHITE_PAPER, WOOD_TABLE } from '@dev/testing/scenes/layers';
 import { renderScene } from '@dev/testing/scenes/renderScene';
 
 import { getDistance } from '../geometry/line';
 import { analyzeFrame } from './analyzeFrame';
 
 const services = { imageJobs: createNodeImageJobs(createMemoryFileStore()) };
-const SHEET_SCENE = {
-  layers: [WOOD_TABLE, drawSampleSheet('whale.jpg', A4_SIZE)],
-  sheetSize: A4_SIZE,
+const PAPER_SCENE = {
+  layers: [WOOD_TABLE, drawSamplePaper('whale.jpg', A4_SIZE)],
+  paperSize: A4_SIZE,
 };
 
 /** Returns `wasm` with every Mat that it constructs or returns appended to `mats`. */
@@ -31,7 +31,7 @@ function recordMats(wasm, mats) {
 }
 
 test.each([320, 480])('locates every corner within 1.5%% of a %d px frame', async (frameLength) => {
-  const scene = await renderScene(SHEET_SCENE);
+  const scene = await renderScene(PAPER_SCENE);
 
   const { corners } = await analyzeFrame(services, await createFrame(scene.jpeg, frameLength));
 
@@ -39,8 +39,8 @@ test.each([320, 480])('locates every corner within 1.5%% of a %d px frame', asyn
   expect(Math.max(...errors)).toBeLessThan(0.015);
 });
 
-test('returns null for a frame with no sheet', async () => {
-  const { jpeg } = await renderScene({ layers: [WOOD_TABLE], sheetSize: A4_SIZE });
+test('returns null for a frame with no paper', async () => {
+  const { jpeg } = await renderScene({ layers: [WOOD_TABLE], paperSize: A4_SIZE });
 
   expect(await analyzeFrame(services, await createFrame(jpeg, 480))).toBeNull();
 });
@@ -48,25 +48,28 @@ test('returns null for a frame with no sheet', async () => {
 test.each([
   ['left', -1],
   ['right', 1],
-])('keeps the %s of two equal sheets when previousCorners outlines it', async (_, sign) => {
-  const sheets = [-125, 125].map((x) => `<g transform="translate(${x})">${WHITE_SHEET}</g>`);
-  // At this distance one millimeter is 2.4 pixels.
-  const { jpeg, corners: centeredCorners } = await renderScene({
-    layers: [WOOD_TABLE, ...sheets],
-    sheetSize: A4_SIZE,
-    photoSize: { width: 1280, height: 960 },
-    distance: 400,
-    rotationDegrees: 0,
-  });
-  const previousCorners = centeredCorners.map(({ x, y }) => ({ x: x + (sign * 300) / 1280, y }));
+])(
+  'keeps the %s of two equal pieces of paper when previousCorners outlines it',
+  async (_, sign) => {
+    const paperLayers = [-125, 125].map((x) => `<g transform="translate(${x})">${WHITE_PAPER}</g>`);
+    // At this distance one millimeter is 2.4 pixels.
+    const { jpeg, corners: centeredCorners } = await renderScene({
+      layers: [WOOD_TABLE, ...paperLayers],
+      paperSize: A4_SIZE,
+      photoSize: { width: 1280, height: 960 },
+      distance: 400,
+      rotationDegrees: 0,
+    });
+    const previousCorners = centeredCorners.map(({ x, y }) => ({ x: x + (sign * 300) / 1280, y }));
 
-  const { corners } = await analyzeFrame(services, await createFrame(jpeg, 480), previousCorners);
+    const { corners } = await analyzeFrame(services, await createFrame(jpeg, 480), previousCorners);
 
-  expect(getDistance(corners[0], previousCorners[0])).toBeLessThan(0.015);
-});
+    expect(getDistance(corners[0], previousCorners[0])).toBeLessThan(0.015);
+  },
+);
 
-test('returns null when the sheet at previousCorners was removed', async () => {
-  const { jpeg, corners } = await renderScene({ layers: [WOOD_TABLE], sheetSize: A4_SIZE });
+test('returns null when the paper at previousCorners was removed', async () => {
+  const { jpeg, corners } = await renderScene({ layers: [WOOD_TABLE], paperSize: A4_SIZE });
 
   expect(await analyzeFrame(services, await createFrame(jpeg, 480), corners)).toBeNull();
 });
@@ -86,7 +89,7 @@ test('releases every Mat that 200 detections allocate', async () => {
     { loadWasmModule: async () => wasm },
     createMemoryFileStore(),
   );
-  const frame = await createFrame((await renderScene(SHEET_SCENE)).jpeg, 320);
+  const frame = await createFrame((await renderScene(PAPER_SCENE)).jpeg, 320);
 
   for (let index = 0; index < 200; index++) await analyzeFrame({ imageJobs }, frame);
 

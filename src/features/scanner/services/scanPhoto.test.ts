@@ -2,7 +2,7 @@ import sharp from 'sharp';
 
 import { createNodeImageJobs } from '@dev/stand-ins/opencv/nodeImageJobs';
 import { createMemoryFileStore } from '@dev/testing/memoryFileStore';
-import { A4_SIZE, drawRectangle, WHITE_SHEET, WOOD_TABLE } from '@dev/testing/scenes/layers';
+import { A4_SIZE, drawRectangle, WHITE_PAPER, WOOD_TABLE } from '@dev/testing/scenes/layers';
 import { renderScene } from '@dev/testing/scenes/renderScene';
 
 import { FULL_FRAME_CORNERS } from '../geometry/quadrilateral';
@@ -20,7 +20,7 @@ const REQUEST = {
 async function renderPhoto(paper, cameraOptions) {
   const scene = await renderScene({
     layers: [WOOD_TABLE, paper],
-    sheetSize: A4_SIZE,
+    paperSize: A4_SIZE,
     ...cameraOptions,
   });
   return scene.jpeg;
@@ -46,7 +46,7 @@ describe('scanPhoto', () => {
   test.each([0, 4, 25])(
     'keeps a circle round within 3%% at a 30° tilt and a %d° rotation',
     async (rotationDegrees) => {
-      const photo = await renderPhoto(`${WHITE_SHEET}<circle r="60"/>`, {
+      const photo = await renderPhoto(`${WHITE_PAPER}<circle r="60"/>`, {
         tiltDegrees: 30,
         rotationDegrees,
         distance: 380,
@@ -62,7 +62,7 @@ describe('scanPhoto', () => {
   );
 
   test.each([0, 30])('leaves no pixel of table in the page at a %d° tilt', async (tiltDegrees) => {
-    const page = await scanToPage(await renderPhoto(WHITE_SHEET, { tiltDegrees }));
+    const page = await scanToPage(await renderPhoto(WHITE_PAPER, { tiltDegrees }));
 
     const [, , blue] = (await page.stats()).channels;
     expect(blue.min).toBeGreaterThan(200);
@@ -75,7 +75,7 @@ describe('scanPhoto', () => {
   });
 
   test('copies the Display P3 profile of the photo', async () => {
-    const photo = await sharp(await renderPhoto(WHITE_SHEET))
+    const photo = await sharp(await renderPhoto(WHITE_PAPER))
       .withIccProfile('p3')
       .toBuffer();
     const { icc: expectedProfile } = await sharp(photo).metadata();
@@ -86,7 +86,7 @@ describe('scanPhoto', () => {
   });
 
   test('crops a single-channel JPEG', async () => {
-    const photo = await sharp(await renderPhoto(WHITE_SHEET))
+    const photo = await sharp(await renderPhoto(WHITE_PAPER))
       .toColorspace('b-w')
       .toBuffer();
 
@@ -119,7 +119,7 @@ describe('scanPhoto', () => {
 
 describe('straightenPhoto', () => {
   test('writes the same bytes as scanPhoto for the same corners', async () => {
-    const photo = await renderPhoto(`${WHITE_SHEET}<circle r="60"/>`, { tiltDegrees: 20 });
+    const photo = await renderPhoto(`${WHITE_PAPER}<circle r="60"/>`, { tiltDegrees: 20 });
     const scanServices = await createServices(photo);
     const straightenServices = await createServices(photo);
     const { corners } = await scanPhoto(scanServices, REQUEST);
@@ -131,7 +131,7 @@ describe('straightenPhoto', () => {
   });
 
   test('keeps the size of the photo for FULL_FRAME_CORNERS', async () => {
-    const services = await createServices(await renderPhoto(WHITE_SHEET));
+    const services = await createServices(await renderPhoto(WHITE_PAPER));
 
     const size = await straightenPhoto(services, { ...REQUEST, corners: FULL_FRAME_CORNERS });
 
@@ -139,7 +139,7 @@ describe('straightenPhoto', () => {
   });
 
   test('rejects counterclockwise corners', async () => {
-    const services = await createServices(await renderPhoto(WHITE_SHEET));
+    const services = await createServices(await renderPhoto(WHITE_PAPER));
     const corners = [...FULL_FRAME_CORNERS].reverse();
 
     await expect(straightenPhoto(services, { ...REQUEST, corners })).rejects.toThrow(
