@@ -90,6 +90,8 @@ export const sizes = {
   maxContentWidth: 560,
   /** From this window width, a menu opens at its button. */
   minPopoverWindowWidth: 600,
+  /** From this width, a landscape window shows a screen's picture beside its controls. */
+  minTwoColumnWindowWidth: 800,
 };
 
 export const typography = {

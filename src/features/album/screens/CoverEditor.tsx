@@ -7,6 +7,7 @@ import { ListSection } from '@/shared/components/ListSection';
 import { NavigationHeader } from '@/shared/components/NavigationHeader';
 import { Screen } from '@/shared/components/Screen';
 import { ScrollContent } from '@/shared/components/ScrollContent';
+import { SidePanelLayout, useHasTwoColumns } from '@/shared/components/SidePanelLayout';
 import { TextButton } from '@/shared/components/TextButton';
 import { albumStrings } from '@/shared/strings/album';
 import { commonStrings } from '@/shared/strings/common';
@@ -33,11 +34,22 @@ interface CoverEditorProps {
 export function CoverEditor({ album, onChange, onDone }: CoverEditorProps): ReactElement {
   const styles = useStyles();
   const { width, height } = useWindowDimensions();
+  const hasTwoColumns = useHasTwoColumns();
+  const columnWidth = hasTwoColumns ? width / 2 : Math.min(width, sizes.maxContentWidth);
   const previewBounds = {
-    width: Math.min(width, sizes.maxContentWidth) - 2 * (sizes.screenMargin + spacing.lg),
-    height: Math.max(height - RESERVED_HEIGHT, MIN_PREVIEW_HEIGHT),
+    width: columnWidth - 2 * (sizes.screenMargin + spacing.lg),
+    height: hasTwoColumns ? height * 0.7 : Math.max(height - RESERVED_HEIGHT, MIN_PREVIEW_HEIGHT),
   };
   const trimSize = getTrimSize(album.shape, album.paperFormat);
+  const cover = (
+    <View style={styles.cover}>
+      <AlbumPage
+        page={layOutCover(album, trimSize)}
+        trimSize={trimSize}
+        width={fitSize(trimSize, previewBounds).width}
+      />
+    </View>
+  );
 
   return (
     <Screen>
@@ -46,51 +58,46 @@ export function CoverEditor({ album, onChange, onDone }: CoverEditorProps): Reac
         leading={null}
         trailing={<TextButton label={commonStrings.done} onPress={onDone} />}
       />
-      <ScrollContent>
-        <View style={styles.preview}>
-          <View style={styles.cover}>
-            <AlbumPage
-              page={layOutCover(album, trimSize)}
-              trimSize={trimSize}
-              width={fitSize(trimSize, previewBounds).width}
+      <SidePanelLayout panel={cover}>
+        <ScrollContent contentContainerStyle={hasTwoColumns && styles.centered}>
+          {!hasTwoColumns && <View style={styles.preview}>{cover}</View>}
+          <ListSection title={albumStrings.coverDrawing}>
+            <CoverDrawingList
+              drawings={album.drawings}
+              selectedDrawing={getCoverDrawing(album)}
+              onSelect={(coverId) => onChange({ coverId })}
             />
-          </View>
-        </View>
-        <ListSection title={albumStrings.coverDrawing}>
-          <CoverDrawingList
-            drawings={album.drawings}
-            selectedDrawing={getCoverDrawing(album)}
-            onSelect={(coverId) => onChange({ coverId })}
-          />
-        </ListSection>
-        <ListSection title={albumStrings.coverTitle}>
-          <LimitedTextInput
-            aria-label={albumStrings.coverTitle}
-            placeholder={albumStrings.formatDefaultTitle(album.artist.name)}
-            value={album.title}
-            maxLength={MAX_TITLE_LENGTH}
-            returnKeyType="done"
-            onChangeText={(title) => onChange({ title })}
-            style={[styles.input, typefaces.title]}
-          />
-        </ListSection>
-        <ListSection title={albumStrings.dedication}>
-          <LimitedTextInput
-            aria-label={albumStrings.dedication}
-            placeholder={albumStrings.dedicationPlaceholder}
-            value={album.dedication}
-            maxLength={MAX_DEDICATION_LENGTH}
-            multiline
-            onChangeText={(dedication) => onChange({ dedication })}
-            style={[styles.input, styles.dedication, typefaces.story]}
-          />
-        </ListSection>
-      </ScrollContent>
+          </ListSection>
+          <ListSection title={albumStrings.coverTitle}>
+            <LimitedTextInput
+              aria-label={albumStrings.coverTitle}
+              placeholder={albumStrings.formatDefaultTitle(album.artist.name)}
+              value={album.title}
+              maxLength={MAX_TITLE_LENGTH}
+              returnKeyType="done"
+              onChangeText={(title) => onChange({ title })}
+              style={[styles.input, typefaces.title]}
+            />
+          </ListSection>
+          <ListSection title={albumStrings.dedication}>
+            <LimitedTextInput
+              aria-label={albumStrings.dedication}
+              placeholder={albumStrings.dedicationPlaceholder}
+              value={album.dedication}
+              maxLength={MAX_DEDICATION_LENGTH}
+              multiline
+              onChangeText={(dedication) => onChange({ dedication })}
+              style={[styles.input, styles.dedication, typefaces.story]}
+            />
+          </ListSection>
+        </ScrollContent>
+      </SidePanelLayout>
     </Screen>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  centered: { justifyContent: 'center' },
   preview: {
     alignItems: 'center',
     paddingVertical: spacing.lg,

@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { NavigationHeader } from '@/shared/components/NavigationHeader';
 import { Screen } from '@/shared/components/Screen';
 import { ScrollContent } from '@/shared/components/ScrollContent';
+import { SidePanelLayout, useHasTwoColumns } from '@/shared/components/SidePanelLayout';
 import { TextButton } from '@/shared/components/TextButton';
 import { commonStrings } from '@/shared/strings/common';
 import { sizes, spacing } from '@/shared/theme/tokens';
@@ -17,7 +18,7 @@ import { AvatarPreview } from './AvatarPreview';
 interface ArtistFormLayoutProps {
   title: string;
   form: ArtistForm;
-  /** Shown above the avatar. */
+  /** Shown above the form. */
   notice?: ReactNode;
   /** Shown below the fields. */
   children?: ReactNode;
@@ -31,6 +32,7 @@ export function ArtistFormLayout({
   children,
 }: ArtistFormLayoutProps): ReactElement {
   const isWindowWide = useWindowDimensions().width > sizes.maxContentWidth;
+  const hasTwoColumns = useHasTwoColumns();
   useDiscardConfirmation(form.hasUnsavedChanges);
 
   useEffect(() => {
@@ -50,14 +52,18 @@ export function ArtistFormLayout({
           />
         }
       />
-      <ScrollContent contentContainerStyle={isWindowWide && styles.centered}>
-        {notice}
-        <View style={styles.preview}>
-          <AvatarPreview form={form} size={isWindowWide ? 176 : 104} />
-        </View>
-        <ArtistFields form={form} />
-        {children}
-      </ScrollContent>
+      <SidePanelLayout panel={<AvatarPreview form={form} size={280} />}>
+        <ScrollContent contentContainerStyle={isWindowWide && styles.centered}>
+          {notice}
+          {!hasTwoColumns && (
+            <View style={styles.preview}>
+              <AvatarPreview form={form} size={isWindowWide ? 176 : 104} />
+            </View>
+          )}
+          <ArtistFields form={form} />
+          {children}
+        </ScrollContent>
+      </SidePanelLayout>
     </Screen>
   );
 }

@@ -2,6 +2,7 @@ import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { type ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { ScrollContent } from '@/shared/components/ScrollContent';
+import { useHasTwoColumns } from '@/shared/components/SidePanelLayout';
 import { useKeyboardHeight } from '@/shared/hooks/useKeyboardHeight';
 import { sizes, spacing } from '@/shared/theme/tokens';
 import type { Size } from '@/shared/types/geometry';
@@ -9,7 +10,6 @@ import { fitSize } from '@/shared/utils/imageSize';
 
 import { PREVIEW_INSET } from './PagePreview';
 
-const MIN_TWO_COLUMN_WIDTH = 800;
 const FIELD_COLUMN_WIDTH = 400;
 const MAX_SINGLE_COLUMN_WIDTH = 760;
 /** The header, the toolbar and typical fields. The preview gets the rest of the window's height. */
@@ -44,7 +44,7 @@ export function PageDetailLayout({
   const { width, height } = useWindowDimensions();
   const keyboardHeight = useKeyboardHeight();
   const scrollViewRef = useRef<ScrollView>(null);
-  const hasTwoColumns = width > height && width >= MIN_TWO_COLUMN_WIDTH;
+  const hasTwoColumns = useHasTwoColumns();
   const previewSize = fitSize(imageSize, {
     width: Math.min(width, MAX_SINGLE_COLUMN_WIDTH) - 2 * sizes.screenMargin,
     height: Math.max(height - RESERVED_HEIGHT, MIN_PREVIEW_HEIGHT),

@@ -7,8 +7,10 @@ import { ArtistFields, useArtistForm } from '@/features/artists';
 import { AppText } from '@/shared/components/AppText';
 import { Button } from '@/shared/components/Button';
 import { Icon } from '@/shared/components/Icon';
+import { PanelIllustration } from '@/shared/components/Illustration';
 import { Screen } from '@/shared/components/Screen';
 import { ScrollContent } from '@/shared/components/ScrollContent';
+import { SidePanelLayout, useHasTwoColumns } from '@/shared/components/SidePanelLayout';
 import { ToastSlot } from '@/shared/feedback/ToastSlot';
 import { artistStrings } from '@/shared/strings/artists';
 import { spacing } from '@/shared/theme/tokens';
@@ -18,33 +20,36 @@ import { ExistingSketchbookButton } from '../existing-sketchbook/ExistingSketchb
 
 export function SetupScreen(): ReactElement {
   const insets = useSafeAreaInsets();
+  const hasTwoColumns = useHasTwoColumns();
   const form = useArtistForm();
 
   return (
     <Screen>
-      <ScrollContent contentContainerStyle={styles.content}>
-        <SetupIllustration />
-        <AppText variant="title" weight="light">
-          {artistStrings.setupTagline}
-        </AppText>
-        <AppText role="heading" variant="title">
-          {artistStrings.setupQuestion}
-        </AppText>
-        <ArtistFields form={form} />
-        <View style={styles.spacer} />
-        <View style={styles.privacyNote}>
-          <Icon icon={Lock} size={14} color="textSecondary" />
-          <AppText variant="caption" color="textSecondary" style={styles.privacyText}>
-            {artistStrings.setupPrivacy}
+      <SidePanelLayout panel={<PanelIllustration />}>
+        <ScrollContent contentContainerStyle={styles.content}>
+          {!hasTwoColumns && <SetupIllustration />}
+          <AppText variant="title" weight="light">
+            {artistStrings.setupTagline}
           </AppText>
-        </View>
-        <Button
-          label={artistStrings.formatStartLabel(form.profile.name.trim())}
-          isBusy={form.isSubmitting}
-          onPress={form.submitForm}
-        />
-        <ExistingSketchbookButton />
-      </ScrollContent>
+          <AppText role="heading" variant="title">
+            {artistStrings.setupQuestion}
+          </AppText>
+          <ArtistFields form={form} />
+          <View style={styles.spacer} />
+          <View style={styles.privacyNote}>
+            <Icon icon={Lock} size={14} color="textSecondary" />
+            <AppText variant="caption" color="textSecondary" style={styles.privacyText}>
+              {artistStrings.setupPrivacy}
+            </AppText>
+          </View>
+          <Button
+            label={artistStrings.formatStartLabel(form.profile.name.trim())}
+            isBusy={form.isSubmitting}
+            onPress={form.submitForm}
+          />
+          <ExistingSketchbookButton />
+        </ScrollContent>
+      </SidePanelLayout>
       {/* Over the illustration, because a row would push the Start button off a small phone. */}
       <ToastSlot style={[styles.toast, { top: insets.top }]} />
     </Screen>

@@ -1,3 +1,4 @@
+import { clamp } from 'es-toolkit/math';
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
@@ -19,7 +20,8 @@ const STEPS_BY_COUNT = [
 /** The horizontal distance of one step, as a fraction of the front drawing's bounds. */
 const STEP_FRACTION = 0.38;
 
-const MAX_ICON_SIZE = 104;
+/** The icon has this size where it fits, and grows to half of a larger card on an iPad. */
+const BASE_ICON_SIZE = 104;
 
 /** A thumbnail is sharp up to this size. */
 const MAX_THUMBNAIL_SIZE = 170;
@@ -35,7 +37,7 @@ export function DrawingFan({ drawings }: DrawingFanProps): ReactElement {
   const steps = STEPS_BY_COUNT[drawings.length];
   const widthInCards = 1 + 2 * STEP_FRACTION * Math.max(0, ...steps);
   const cardSize = size ? Math.min(size.height, size.width / widthInCards) : 0;
-  const iconSize = Math.min(cardSize, MAX_ICON_SIZE);
+  const iconSize = clamp(BASE_ICON_SIZE, cardSize / 2, cardSize);
 
   const cards = drawings.map((drawing, index) => (
     <DrawingImage

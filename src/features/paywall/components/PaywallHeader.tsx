@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Drawing } from '@/lib/database/schema/records';
 import { CornerSun } from '@/shared/components/CornerSun';
 import { IconButton } from '@/shared/components/IconButton';
+import { useHasTwoColumns } from '@/shared/components/SidePanelLayout';
 import { commonStrings } from '@/shared/strings/common';
 import { createThemedStyles } from '@/shared/theme/createThemedStyles';
 import { spacing } from '@/shared/theme/tokens';
@@ -19,20 +20,22 @@ interface PaywallHeaderProps {
   drawings: Drawing[];
 }
 
-/** Takes the height that the offer leaves, and extends its background under the status bar. */
+/** Takes the space that the offer leaves, and extends its background to the window's edges. */
 export function PaywallHeader({ drawings }: PaywallHeaderProps): ReactElement {
   const styles = useStyles();
-  const { top } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
+  const hasTwoColumns = useHasTwoColumns();
 
   return (
     <View
       style={[
         styles.header,
         { marginTop: -top, paddingTop: top, flexBasis: top + MIN_CONTENT_HEIGHT },
+        hasTwoColumns && { marginBottom: -bottom, paddingBottom: bottom },
       ]}
     >
       {drawings.length > 0 && <CornerSun size={76} />}
-      <View style={styles.content}>
+      <View style={[styles.content, hasTwoColumns && styles.columnContent]}>
         <IconButton
           icon={X}
           label={commonStrings.close}
@@ -53,5 +56,6 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: spacing.sm,
     paddingVertical: 12,
   },
+  columnContent: { paddingHorizontal: spacing.xl },
   closeButton: { position: 'absolute', top: 0, left: spacing.sm, zIndex: 1 },
 }));

@@ -6,6 +6,7 @@ import type { ProductId } from '@/lib/services/billing';
 import { AppText } from '@/shared/components/AppText';
 import { Button } from '@/shared/components/Button';
 import { ScrollContent } from '@/shared/components/ScrollContent';
+import { useHasTwoColumns } from '@/shared/components/SidePanelLayout';
 import { ToastSlot } from '@/shared/feedback/ToastSlot';
 import { useHasLargeText } from '@/shared/hooks/accessibility';
 import { commonStrings } from '@/shared/strings/common';
@@ -36,6 +37,7 @@ export function PaywallOffer({
   isUpgrade,
 }: PaywallOfferProps): ReactElement {
   const checkout = useCheckout();
+  const hasTwoColumns = useHasTwoColumns();
   // With large text, a fixed footer would hide the benefits and the plans behind it.
   const isFooterFixed = !useHasLargeText();
   const { data: allProducts = [], isFetching: isLoading, refetch } = useProducts();
@@ -81,24 +83,26 @@ export function PaywallOffer({
   );
 
   return (
-    <>
+    <View style={[styles.container, hasTwoColumns && styles.row]}>
       <PaywallHeader drawings={showcase.drawings} />
-      <ScrollContent
-        alwaysBounceVertical={false}
-        style={styles.scrollView}
-        contentContainerStyle={styles.content}
-      >
-        <AppText role="heading" variant="title">
-          {paywallStrings.formatHeading(showcase.artistName)}
-        </AppText>
-        {introduction !== undefined && <AppText color="textSecondary">{introduction}</AppText>}
-        <BenefitList />
-        {renderProducts()}
-        {!isFooterFixed && footer}
-      </ScrollContent>
-      <ToastSlot />
-      {isFooterFixed && <View style={styles.fixedFooter}>{footer}</View>}
-    </>
+      <View style={[styles.offer, hasTwoColumns && styles.offerColumn]}>
+        <ScrollContent
+          alwaysBounceVertical={false}
+          style={styles.scrollView}
+          contentContainerStyle={styles.content}
+        >
+          <AppText role="heading" variant="title">
+            {paywallStrings.formatHeading(showcase.artistName)}
+          </AppText>
+          {introduction !== undefined && <AppText color="textSecondary">{introduction}</AppText>}
+          <BenefitList />
+          {renderProducts()}
+          {!isFooterFixed && footer}
+        </ScrollContent>
+        <ToastSlot />
+        {isFooterFixed && <View style={styles.fixedFooter}>{footer}</View>}
+      </View>
+    </View>
   );
 }
 
@@ -110,6 +114,10 @@ function getIntroduction(reason: PaywallReason, artistCount: number): string {
 }
 
 const styles = StyleSheet.create({
+  container: { flex: 1 },
+  row: { flexDirection: 'row' },
+  offer: { flexShrink: 1 },
+  offerColumn: { width: '45%', justifyContent: 'center' },
   scrollView: { flexGrow: 0 },
   // On iOS, content that can grow stretches the scroll view and leaves the header no spare height.
   content: { flexGrow: 0, gap: 2, paddingTop: 14, paddingBottom: spacing.sm },

@@ -9,27 +9,20 @@ import { SyncSettingsSection, useSyncStatus } from '@/features/sync';
 import { AppText } from '@/shared/components/AppText';
 import { ListItem } from '@/shared/components/ListItem';
 import { ListSection } from '@/shared/components/ListSection';
-import { NavigationHeader } from '@/shared/components/NavigationHeader';
-import { Screen } from '@/shared/components/Screen';
-import { ScrollContent } from '@/shared/components/ScrollContent';
 import { deletionStrings } from '@/shared/strings/deletion';
 import { settingsStrings } from '@/shared/strings/settings';
 import { spacing } from '@/shared/theme/tokens';
+
+import { SettingsLayout } from '../components/SettingsLayout';
 
 export function SettingsScreen(): ReactElement {
   // These queries decide which rows exist. A row that appeared later would move the rows below it.
   const isLoaded = ![useAccess(), usePremiumStatus(), useSyncStatus()].includes(undefined);
 
   return (
-    <Screen hasBottomInset={false}>
-      <NavigationHeader />
-      <ScrollContent>
-        <AppText role="heading" variant="display">
-          {settingsStrings.title}
-        </AppText>
-        {isLoaded && <SettingsSections />}
-      </ScrollContent>
-    </Screen>
+    <SettingsLayout title={settingsStrings.title}>
+      {isLoaded && <SettingsSections />}
+    </SettingsLayout>
   );
 }
 
