@@ -19,6 +19,14 @@ const OUTLINE = '<circle cx="140" cy="180" r="70" fill="none" stroke="#222" stro
 const LIT_POINT = { x: 30, y: 30 };
 const SHADOW_POINT = { x: 440, y: 320 };
 const CENTER = { x: 240, y: 180 };
+const LIT_PATCH_POINT = { x: 220, y: 100 };
+const SHADOWED_PATCH_POINT = { x: 320, y: 180 };
+const HARD_SHADOW = WARM_LAMP + drawCornerShadow(3);
+
+/** Returns a patch of paint that contains the corner of `drawCornerShadow`. */
+function drawPatch(color) {
+  return `<rect x="180" y="60" width="220" height="200" fill="rgb(${color})"/>`;
+}
 
 async function correctPage(artwork, light, settings) {
   return renderWholePhoto(await renderLitPage(artwork, light), settings);
@@ -47,7 +55,7 @@ describe('white paper', () => {
     ['cool daylight', COOL_DAYLIGHT],
     ['a lamp on one side and daylight on the other', LAMP_AND_DAYLIGHT],
     ['a soft shadow', WARM_LAMP + drawCornerShadow(20)],
-    ['a hard shadow', WARM_LAMP + drawCornerShadow(3)],
+    ['a hard shadow', HARD_SHADOW],
   ])('becomes white everywhere under %s', async (_, light) => {
     const page = await correctPage(WHITE_PAPER + OUTLINE, light);
 
@@ -93,6 +101,24 @@ describe('artwork', () => {
     const page = await correctPage(WHITE_PAPER + line, WARM_LAMP + drawCornerShadow(20));
 
     expect(await measureError(page, SHADOW_POINT, [225, 225, 225])).toBeLessThan(6);
+  });
+
+  test.each([
+    ['yellow crayon', [244, 230, 130]],
+    ['a pink wash', [245, 200, 220]],
+  ])('loses a shadow that continues from the paper onto %s', async (_, color) => {
+    const page = await correctPage(WHITE_PAPER + drawPatch(color), HARD_SHADOW);
+
+    expect(await measureError(page, SHADOWED_PATCH_POINT, color)).toBeLessThan(15);
+  });
+
+  test.each([
+    ['gray', [190, 190, 190]],
+    ['brown', [150, 100, 60]],
+  ])('does not treat %s paint that touches a shadow as part of it', async (_, color) => {
+    const page = await correctPage(WHITE_PAPER + drawPatch(color), HARD_SHADOW);
+
+    expect(await measureError(page, LIT_PATCH_POINT, color)).toBeLessThan(8);
   });
 
   test('does not overexpose a painting with no bare paper', async () => {

@@ -17,10 +17,10 @@ import {
   resizeMat,
 } from '../imaging/matOperations';
 import type { MatImage } from '../types';
-import { GAMMA, PIXEL_OFFSET, PIXEL_RANGE, TO_OPPONENT, UNBOUNDED } from './logColor';
+import { GAMMA, PIXEL_OFFSET, PIXEL_RANGE, TO_OPPONENT } from './logColor';
 import {
   combineMats,
-  createRangeMask,
+  createThresholdMask,
   intersectMasks,
   mapMat,
   scaleMat,
@@ -35,7 +35,7 @@ const THIN_STROKE_WIDTH = 3;
 const WIDE_STROKE_WIDTH = 7;
 /** A dark area narrower than this many cells is shading if it has grain, which a shadow lacks. */
 const SHADING_WIDTH = 15;
-const MIN_MARK_CONTRAST = 0.07;
+export const MIN_MARK_CONTRAST = 0.07;
 const MIN_GRAIN_CONTRAST = 0.08;
 const SAMPLE_SPACING = 4;
 
@@ -43,8 +43,12 @@ const SAMPLE_SPACING = 4;
 export interface Grid extends Size {
   /** The log color of each cell. */
   colors: Mat;
+  /** The log colors before their reduction to cells. */
+  pixelColors: Mat;
   /** The sharpest change of log color around any pixel of each cell. */
   steps: Mat;
+  /** How much the removed strokes darkened each cell, in one channel. */
+  grain: Mat;
   /** The cells that are not part of a wide stroke or of shading. */
   unmarkedMask: Mat;
   /** Evenly spaced cell indices. Statistics use only these, because Hermes has no JIT. */
@@ -57,32 +61,28 @@ function convertToLogColors(openCv: OpenCv, pixels: Mat): Mat {
   return scaleMat(openCv, mapMat(openCv, 'log', normalized), GAMMA, 0);
 }
 
-function measureSteps(openCv: OpenCv, pixelColors: Mat, gridSize: Size): Mat {
+/** Returns the sharpest change of `pixelColors` around any pixel of each cell. */
+export function measureSteps(openCv: OpenCv, pixelColors: Mat, gridSize: Size): Mat {
   'worklet';
   const pixelSteps = applyMorphology(openCv, pixelColors, MORPH_GRADIENT, 3);
   const maxSteps = applyMorphology(openCv, pixelSteps, MORPH_DILATE, PIXELS_PER_CELL);
   return resizeMat(openCv, maxSteps, gridSize, INTER_LINEAR);
 }
 
-/** Returns the mask of the cells that are at most `maxContrast` darker than `reference`. */
-function findLowContrastCells(
-  openCv: OpenCv,
-  colors: Mat,
-  reference: Mat,
-  maxContrast: number,
-): Mat {
+/** Returns how much darker each cell of `colors` is than `reference`, in one channel. */
+function measureContrast(openCv: OpenCv, colors: Mat, reference: Mat): Mat {
   'worklet';
   const difference = combineMats(openCv, 'subtract', reference, colors);
-  const contrast = mixChannels(openCv, difference, [TO_OPPONENT[0]]);
-  return createRangeMask(openCv, contrast, [-UNBOUNDED, 0, 0], [maxContrast, 0, 0]);
+  return mixChannels(openCv, difference, [TO_OPPONENT[0]]);
 }
 
-function findUnmarkedCells(openCv: OpenCv, colors: Mat, colorsWithStrokes: Mat): Mat {
+function findUnmarkedCells(openCv: OpenCv, colors: Mat, grain: Mat): Mat {
   'worklet';
-  const [outsideStrokes, outsidePatches] = [WIDE_STROKE_WIDTH, SHADING_WIDTH].map((width) =>
-    findLowContrastCells(openCv, colors, removeStrokes(openCv, colors, width), MIN_MARK_CONTRAST),
-  );
-  const withoutGrain = findLowContrastCells(openCv, colorsWithStrokes, colors, MIN_GRAIN_CONTRAST);
+  const [outsideStrokes, outsidePatches] = [WIDE_STROKE_WIDTH, SHADING_WIDTH].map((width) => {
+    const contrast = measureContrast(openCv, colors, removeStrokes(openCv, colors, width));
+    return createThresholdMask(openCv, contrast, MIN_MARK_CONTRAST);
+  });
+  const withoutGrain = createThresholdMask(openCv, grain, MIN_GRAIN_CONTRAST);
   return intersectMasks(openCv, outsideStrokes, uniteMasks(openCv, outsidePatches, withoutGrain));
 }
 
@@ -111,11 +111,14 @@ export function createGrid(openCv: OpenCv, page: MatImage): Grid {
     openCv,
     resizeMat(openCv, reduced.mat, size, INTER_AREA),
   );
+  const grain = measureContrast(openCv, colorsWithStrokes, colors);
   return {
     ...size,
     colors,
+    pixelColors,
     steps: measureSteps(openCv, pixelColors, size),
-    unmarkedMask: findUnmarkedCells(openCv, colors, colorsWithStrokes),
+    grain,
+    unmarkedMask: findUnmarkedCells(openCv, colors, grain),
     sampleIndices: listSampleIndices(size),
   };
 }

@@ -44,7 +44,7 @@ function createFalloffTerms(openCv: OpenCv, size: Size): Mat {
 }
 
 /** Fits a slope and a vignette to the lightness of the paper, by ridge regression. */
-function fitFalloff(openCv: OpenCv, grid: Grid, paperMask: Mat): Mat {
+export function fitFalloff(openCv: OpenCv, grid: Grid, paperMask: Mat): Mat {
   'worklet';
   const indices = listSamplesInMask(openCv, grid, paperMask);
   const terms = createFalloffTerms(openCv, grid);
@@ -70,7 +70,7 @@ function fitFalloff(openCv: OpenCv, grid: Grid, paperMask: Mat): Mat {
 }
 
 /** Pull-push interpolation: keeps `values` inside `mask` and fills the rest from coarser copies. */
-function fillOutsideMask(openCv: OpenCv, values: Mat, mask: Mat, size: Size): Mat {
+export function fillOutsideMask(openCv: OpenCv, values: Mat, mask: Mat, size: Size): Mat {
   'worklet';
   const weights = scaleMat(openCv, convertColor(openCv, mask, COLOR_GRAY2BGR), 1 / 255, 0);
   const finerLevels = [];

@@ -20,7 +20,7 @@ const GROWTH_STEP_COUNT = 4;
 const MIN_DEVIATION: Color = [-0.18, -0.07, -0.035];
 const MAX_DEVIATION: Color = [UNBOUNDED, 0.07, 0.035];
 /** The paper's color is taken at this quantile of its lightness, which is outside the shadows. */
-const LIT_QUANTILE = 0.8;
+export const LIT_QUANTILE = 0.8;
 /** Below this coverage of the brightest area, the largest smooth region is also a candidate. */
 const CONCLUSIVE_COVERAGE = 0.35;
 const MIN_REGION_COVERAGE = 0.25;
@@ -31,6 +31,7 @@ const MAX_LIGHTNESS_DEFICIT = 0.25;
 
 /** The part of the page that has nothing drawn on it. */
 export interface Paper {
+  mask: Mat;
   sampleIndices: number[];
   /** Its fraction of the page. */
   coverage: number;
@@ -81,6 +82,7 @@ function growPaper(openCv: OpenCv, grid: Grid, regions: SmoothRegions, seedMask:
 
   const sampleIndices = listSamplesInMask(openCv, grid, mask);
   return {
+    mask,
     sampleIndices,
     coverage: sampleIndices.length / grid.sampleIndices.length,
     color: getLitColor(readColors(openCv, grid.colors, sampleIndices)),

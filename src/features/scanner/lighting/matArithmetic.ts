@@ -2,6 +2,7 @@ import { CV_32F, THRESH_TOZERO, THRESH_TRUNC, type Mat, type OpenCv } from '@/li
 
 import type { Color } from '../imaging/color';
 import { createEmptyMat, mixChannels } from '../imaging/matOperations';
+import { UNBOUNDED } from './logColor';
 
 // Every function here returns a new Mat. A mask has one 8-bit channel with the values 0 and 255.
 
@@ -78,6 +79,12 @@ export function createRangeMask(openCv: OpenCv, source: Mat, lower: Color, upper
   const upperScalar = openCv.createObject('scalar', upper[0], upper[1], upper[2]);
   openCv.invoke('inRange', source, lowerScalar, upperScalar, mask);
   return mask;
+}
+
+/** Returns the mask of the pixels of the one-channel `source` that are at most `maxValue`. */
+export function createThresholdMask(openCv: OpenCv, source: Mat, maxValue: number): Mat {
+  'worklet';
+  return createRangeMask(openCv, source, [-UNBOUNDED, 0, 0], [maxValue, 0, 0]);
 }
 
 export function intersectMasks(openCv: OpenCv, first: Mat, second: Mat): Mat {

@@ -52,10 +52,10 @@ function findSmoothCells(openCv: OpenCv, grid: Grid): Mat {
   );
 }
 
-export function findSmoothRegions(openCv: OpenCv, grid: Grid): SmoothRegions {
+/** Makes a region of each connected area of `regionMask`. */
+export function labelRegions(openCv: OpenCv, regionMask: Mat): SmoothRegions {
   'worklet';
   const labelMat = createEmptyMat(openCv);
-  const regionMask = intersectMasks(openCv, findSmoothCells(openCv, grid), grid.unmarkedMask);
   openCv.invoke('connectedComponents', regionMask, labelMat);
 
   const labels = openCv.matToBuffer(labelMat, 'int32').buffer;
@@ -64,6 +64,12 @@ export function findSmoothRegions(openCv: OpenCv, grid: Grid): SmoothRegions {
   for (let index = 0; index < cellCount; index++) cellCounts[labels[index]]++;
   cellCounts[NO_REGION] = 0;
   return { labels, cellCounts };
+}
+
+export function findSmoothRegions(openCv: OpenCv, grid: Grid): SmoothRegions {
+  'worklet';
+  const regionMask = intersectMasks(openCv, findSmoothCells(openCv, grid), grid.unmarkedMask);
+  return labelRegions(openCv, regionMask);
 }
 
 /** Returns `mask` with the whole of each region that it overlaps enough. */
