@@ -35,7 +35,7 @@ export { renderFirstPage } from './pipeline/renderFirstPage';
 export { assertHasOriginal } from './pipeline/renderFromOriginal';
 export { type LightPreviews, renderLightPreviews } from './pipeline/renderLightPreviews';
 export { renderIfOutdated, renderOutdatedPages } from './pipeline/renderOutdatedPages';
-export { runBetweenImageTasks, runImageTask } from './pipeline/runImageTask';
+export { runImageTask } from './pipeline/runImageTask';
 export { saveDrawing } from './pipeline/saveDrawing';
 export {
   editPage,

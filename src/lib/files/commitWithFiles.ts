@@ -1,7 +1,11 @@
+import { Mutex } from 'async-mutex';
+
 import type { Transaction } from '@/lib/database/types';
 import type { Services } from '@/lib/services/types';
 
 import { deleteUnusedFiles } from './fileUris';
+
+const mutex = new Mutex();
 
 export interface StagedFile {
   /** The complete file, in the cache directory. */
@@ -14,21 +18,28 @@ export interface StagedFile {
  * Moves `stagedFiles` to the documents directory, then commits `writeRows`. A failure at any step
  * deletes all of them, so no row refers to a missing file and no file is left without a row.
  */
-export async function commitWithFiles<Result>(
+export function commitWithFiles<Result>(
   { database, files }: Pick<Services, 'database' | 'files'>,
   stagedFiles: StagedFile[],
   writeRows: (transaction: Transaction) => Promise<Result>,
 ): Promise<Result> {
-  const movedUris: string[] = [];
-  try {
-    for (const { stagedUri, path } of stagedFiles) {
-      await files.moveFile(stagedUri, files.getDocumentUri(path));
-      movedUris.push(files.getDocumentUri(path));
+  return mutex.runExclusive(async () => {
+    const movedUris: string[] = [];
+    try {
+      for (const { stagedUri, path } of stagedFiles) {
+        await files.moveFile(stagedUri, files.getDocumentUri(path));
+        movedUris.push(files.getDocumentUri(path));
+      }
+      return await database.write(writeRows);
+    } catch (error) {
+      const createdUris = [...movedUris, ...stagedFiles.map((file) => file.stagedUri)];
+      await deleteUnusedFiles(files, createdUris);
+      throw error;
     }
-    return await database.write(writeRows);
-  } catch (error) {
-    const createdUris = [...movedUris, ...stagedFiles.map((file) => file.stagedUri)];
-    await deleteUnusedFiles(files, createdUris);
-    throw error;
-  }
+  });
+}
+
+/** Runs `task` while no `commitWithFiles` call has a file in place whose row is not committed. */
+export function runBetweenFileCommits<Result>(task: () => Promise<Result>): Promise<Result> {
+  return mutex.runExclusive(task);
 }

@@ -57,8 +57,3 @@ export function runImageTask<Result>(
 export function waitForImageTasks(): Promise<void> {
   return mutex.runExclusive(noop);
 }
-
-/** Runs `callback` while no task has files without a row. It needs no free space. */
-export function runBetweenImageTasks<Result>(callback: () => Promise<Result>): Promise<Result> {
-  return mutex.runExclusive(callback);
-}

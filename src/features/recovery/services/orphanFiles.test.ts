@@ -1,5 +1,8 @@
+import { setImmediate } from 'node:timers/promises';
+
 import { setTestPremium } from '@dev/stand-ins/billing/nodeBilling';
 import { createTestBackup, restoreTestBackup } from '@dev/testing/backupFixtures';
+import { createTestServices } from '@dev/testing/createTestServices';
 import {
   getToastMessage,
   listAllVoiceNotes,
@@ -10,6 +13,7 @@ import { createRecoveryFixture, deleteFile, overwriteHeader } from '@dev/testing
 import { syncDevices } from '@dev/testing/syncFixtures';
 import { saveTestRecording } from '@dev/testing/voiceNoteFixtures';
 
+import { createArtist } from '@/features/artists';
 import { editDrawings } from '@/features/drawings';
 import { enableSync } from '@/features/sync';
 import { hasDocumentFile } from '@/lib/files/documentFiles';
@@ -24,6 +28,25 @@ test('the cleanup keeps the original of a lost row', async () => {
   await deleteOrphanImages(services);
 
   expect(await hasDocumentFile(services.files, newer.originalPath)).toBe(true);
+});
+
+test('the cleanup keeps an avatar whose row has not been committed yet', async () => {
+  const services = createTestServices();
+  const { files } = services;
+  const photo = { uri: files.getCacheUri('photo.jpg'), avatarRef: 'avatars/photo.jpg' };
+  const profile = { name: 'Mia', birthday: null, avatarKind: 'photo', avatarRef: photo.avatarRef };
+  await files.writeBytes(photo.uri, Uint8Array.of(1));
+  let cleanup;
+  async function moveFile(sourceUri, destinationUri) {
+    await files.moveFile(sourceUri, destinationUri);
+    cleanup = deleteOrphanImages(services);
+    await setImmediate();
+  }
+
+  await createArtist({ ...services, files: { ...files, moveFile } }, profile, photo);
+  await cleanup;
+
+  expect(await hasDocumentFile(files, photo.avatarRef)).toBe(true);
 });
 
 describe('a recording that the snapshot lacks', () => {

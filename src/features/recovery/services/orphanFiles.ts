@@ -7,14 +7,13 @@ import {
   createDrawingFields,
   getQueuedPhotoUri,
   renderFirstPage,
-  runBetweenImageTasks,
   runImageTask,
 } from '@/features/drawings';
 import { findRecord, insertRecord, updateRecord } from '@/lib/database/records';
 import { artists, drawings, voiceNotes } from '@/lib/database/schema/records';
 import { getFieldTimestamp } from '@/lib/database/syncedFields';
 import { parseVoiceNoteId } from '@/lib/database/voiceNoteIds';
-import { commitWithFiles } from '@/lib/files/commitWithFiles';
+import { commitWithFiles, runBetweenFileCommits } from '@/lib/files/commitWithFiles';
 import { hasFile } from '@/lib/files/fileUris';
 import { deleteUnusedDocuments, getFileStem, listDocumentPaths } from '@/lib/files/documentFiles';
 import { UnreadableImageError } from '@/lib/services/imageNormalizer';
@@ -90,7 +89,7 @@ function listOrphans(
   directoryName: keyof typeof PATH_COLUMNS,
 ): Promise<string[]> {
   const column = PATH_COLUMNS[directoryName];
-  return runBetweenImageTasks(async () => {
+  return runBetweenFileCommits(async () => {
     const paths = await listDocumentPaths(files, directoryName);
     const rows = await database.read(({ db }) => db.select({ path: column }).from(column.table));
     return difference(paths, compact(rows.map(({ path }) => path)));
