@@ -2,8 +2,9 @@ import { subDays } from 'date-fns/subDays';
 import { subYears } from 'date-fns/subYears';
 
 import { createArtist, listArtists } from '@/features/artists';
-import { createSearchText, getNextPosition, runImageTask } from '@/features/drawings';
+import { createSearchText, getNextPosition } from '@/features/drawings';
 import { insertRecord } from '@/lib/database/records';
+import { runBetweenFileCommits } from '@/lib/files/commitWithFiles';
 import type { Services } from '@/lib/services/types';
 import { toCalendarDate } from '@/shared/utils/calendarDate';
 
@@ -15,21 +16,21 @@ import type { SampleSketchbook, SampleSketchbookOptions } from './types';
 const DATE_RANGE_DAYS = 400;
 
 /** Adds sample drawings without applying the free limit. A second artist requires Premium. */
-export function loadSampleSketchbook(
+export async function loadSampleSketchbook(
   services: Services,
   options: SampleSketchbookOptions,
 ): Promise<SampleSketchbook> {
-  // Outside an image task, the launch cleanup would treat the files as orphans until their commit.
-  return runImageTask(services, () => insertSampleDrawings(services, options));
+  const artistId = await findOrCreateArtist(services, options);
+  // The launch cleanup would otherwise treat the files as orphans until their commit.
+  return runBetweenFileCommits(() => insertSampleDrawings(services, artistId, options));
 }
 
 async function insertSampleDrawings(
   services: Services,
-  options: SampleSketchbookOptions,
+  artistId: string,
+  { drawings }: SampleSketchbookOptions,
 ): Promise<SampleSketchbook> {
-  const { drawings } = options;
   const overrides = Array.isArray(drawings) ? drawings : Array(drawings).fill({});
-  const artistId = await findOrCreateArtist(services, options);
   const fileFields = await writeSampleFiles(services, overrides.length);
 
   await services.database.write(async (transaction) => {

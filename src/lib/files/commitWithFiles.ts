@@ -39,7 +39,10 @@ export function commitWithFiles<Result>(
   });
 }
 
-/** Runs `task` while no `commitWithFiles` call has a file in place whose row is not committed. */
+/**
+ * Runs `task` while no `commitWithFiles` call is between its move and its commit. `task` must not
+ * call `commitWithFiles`, which would wait for `task` itself.
+ */
 export function runBetweenFileCommits<Result>(task: () => Promise<Result>): Promise<Result> {
   return mutex.runExclusive(task);
 }
