@@ -1,6 +1,7 @@
 import type { Point } from '@/shared/types/geometry';
 
 import { getMedian } from '../geometry/statistics';
+import { type Color, getColorDistance } from '../imaging/color';
 import { COLOR_GRID_LENGTH, getCellPosition, listNeighborIndexes } from './grid';
 
 /** The cells of table around the paper in the grid that `findHandCells` reads. */
@@ -20,18 +21,11 @@ const HAND_CELL_COUNT_RANGE = { min: 6, max: COLOR_GRID_LENGTH ** 2 / 2 };
 /** The mask extends this many cells beyond the hand, to its outline and its shadow. */
 const OUTLINE_CELL_COUNT = 3;
 
-type Color = [blue: number, green: number, red: number];
-
 /** `cell` is relative to the paper, so a cell of the table is outside 0 to `COLOR_GRID_LENGTH`. */
 function readCellColor(paddedColors: Uint8Array, { x, y }: Point): Color {
   'worklet';
   const index = ((y + MARGIN_CELL_COUNT) * PADDED_GRID_LENGTH + x + MARGIN_CELL_COUNT) * 3;
   return [paddedColors[index], paddedColors[index + 1], paddedColors[index + 2]];
-}
-
-function getColorDistance(first: Color, second: Color): number {
-  'worklet';
-  return Math.hypot(first[0] - second[0], first[1] - second[1], first[2] - second[2]);
 }
 
 function getTint([, green, red]: Color): number {
