@@ -7,6 +7,7 @@ import { getPaywallHeading } from './support/paywall';
 import { getSharedFiles, getShareSheet, readSharedFile } from './support/shareSheet';
 import { getPageCounter, getPageImage, tapCapture, turnPage } from './support/sketchbook';
 import { expect, test } from './support/test';
+import { toggleSwitch } from './support/touch';
 import { openRecordablePage, recordVoiceNote } from './support/voiceNotes';
 
 const HOUSE = { title: 'Our house', drawnAt: '2024-04-15' };
@@ -126,6 +127,14 @@ for (const [isChecked, expectedNames] of [
     await expect(getSharedFiles(app)).toHaveText(expectedNames);
   });
 }
+
+test('the voice note switch does not slide back after a tap', async ({ app }) => {
+  await openRecordablePage(app);
+  await recordVoiceNote(app, 3);
+  await app.getButton('Share').tap();
+
+  expect(await toggleSwitch(app.page.getByRole('switch'))).toBe(false);
+});
 
 test('shares a card that contains the drawing', async ({ app }) => {
   await app.loadSketchbook({ drawings: [HOUSE] });

@@ -12,6 +12,7 @@ import {
   selectExistingSketchbook,
 } from './support/sync';
 import { expect, test } from './support/test';
+import { toggleSwitch } from './support/touch';
 
 test.afterAll(deleteCloudAccounts);
 
@@ -88,6 +89,14 @@ test.describe('on one device', () => {
     await openMenuItem(app, 'Settings');
 
     await expect(getSyncToggle(app)).not.toBeChecked();
+  });
+
+  test('the toggle does not slide back while sync starts', async ({ app }) => {
+    await app.loadSketchbook({ drawings: 1 });
+    await app.setPremium(true);
+    await openMenuItem(app, 'Settings');
+
+    expect(await toggleSwitch(getSyncToggle(app))).toBe(true);
   });
 
   test('the toggle opens the Paywall, and a purchase turns sync on', async ({ app }) => {

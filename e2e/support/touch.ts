@@ -52,3 +52,11 @@ export async function startMultiTouch(page: Page, frames: Point[][]) {
     release: () => session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] }),
   };
 }
+
+/** Toggles a switch and returns its state after the render that the toggle caused. */
+export function toggleSwitch(toggle: Locator) {
+  return toggle.evaluate((input: HTMLInputElement) => {
+    input.click();
+    return input.checked;
+  });
+}

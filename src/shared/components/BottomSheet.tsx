@@ -26,7 +26,10 @@ interface BottomSheetProps {
   onDismiss?: () => void;
   /** Called when the closing animation has ended. */
   onClosed?: () => void;
-  /** Rendered at the app's root, outside the current screen's navigation context. */
+  /**
+   * Rendered at the app's root, outside the current screen's navigation context and one render
+   * after the parent. The state of a switch, picker or text field must therefore be inside them.
+   */
   children: ReactNode;
 }
 

@@ -11,7 +11,7 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
-interface ListItemProps {
+export interface ListItemProps {
   title: string;
   subtitle?: string;
   icon?: LucideIcon;

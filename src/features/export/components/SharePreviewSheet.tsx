@@ -8,36 +8,45 @@ import { commonStrings } from '@/shared/strings/common';
 
 import { type CaptureCard, useCardCapture } from '../card/useCardCapture';
 
+type ShareHandler = (captureCard: CaptureCard) => Promise<void>;
+
+/** Returns the button that closes the sheet and then calls `onShare`. */
+export type RenderShareButton = (onShare: ShareHandler) => ReactElement;
+
 interface SharePreviewSheetProps {
   title: string;
   isOpen: boolean;
   onClose: () => void;
-  /** Called when the sheet has closed, so the sheet must stay mounted while closed. */
-  onShare: (captureCard: CaptureCard) => Promise<void>;
-  /** The preview and options above the Share button. */
-  children: ReactNode;
+  renderContent: (renderShareButton: RenderShareButton) => ReactNode;
 }
 
+/** Must stay mounted while closed, because sharing starts when the sheet has closed. */
 export function SharePreviewSheet({
   title,
   isOpen,
   onClose,
-  onShare,
-  children,
+  renderContent,
 }: SharePreviewSheetProps): ReactElement {
   const { captureCard, offscreenCard } = useCardCapture();
   const { closeAndRun, handleClosed } = useActionAfterClose(onClose);
-  const { mutate, isPending } = useMutation({ mutationFn: () => onShare(captureCard) });
+  const { mutate, isPending } = useMutation({
+    mutationFn: (onShare: ShareHandler) => onShare(captureCard),
+  });
+
+  function renderShareButton(onShare: ShareHandler): ReactElement {
+    return (
+      <Button
+        label={commonStrings.share}
+        isBusy={isPending}
+        onPress={() => closeAndRun(() => mutate(onShare))}
+      />
+    );
+  }
 
   return (
     <>
       <BottomSheet isOpen={isOpen} title={title} onDismiss={onClose} onClosed={handleClosed}>
-        {children}
-        <Button
-          label={commonStrings.share}
-          isBusy={isPending}
-          onPress={() => closeAndRun(mutate)}
-        />
+        {renderContent(renderShareButton)}
       </BottomSheet>
       {offscreenCard}
     </>

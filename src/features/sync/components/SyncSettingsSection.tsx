@@ -1,24 +1,22 @@
 import { useMutation } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
-import { Switch } from 'react-native';
+import { type ReactElement, useState } from 'react';
 
 import { assertPremium, useAccess, useAccessGuard } from '@/features/premium';
 import { useServices } from '@/lib/services/context';
-import { ListItem } from '@/shared/components/ListItem';
 import { ListSection } from '@/shared/components/ListSection';
+import { SwitchItem } from '@/shared/components/SwitchItem';
 import { syncStrings } from '@/shared/strings/sync';
-import { useColors } from '@/shared/theme/useColors';
 
 import { useSyncStatus } from '../hooks/useSyncStatus';
 import { disableSync, enableSync } from '../services/syncSettings';
 import { SyncStatusRows } from './SyncStatusRows';
 
 export function SyncSettingsSection(): ReactElement | null {
-  const colors = useColors();
   const services = useServices();
   const access = useAccess();
   const checkAccess = useAccessGuard();
   const status = useSyncStatus();
+  const [requestedValue, setRequestedValue] = useState<boolean | null>(null);
 
   const toggleMutation = useMutation({
     async mutationFn(isEnabled: boolean) {
@@ -26,24 +24,24 @@ export function SyncSettingsSection(): ReactElement | null {
       if (await checkAccess((current) => assertPremium(current, 'sync')))
         await enableSync(services);
     },
+    onSettled: () => setRequestedValue(null),
   });
+
+  function handleToggle(isEnabled: boolean): void {
+    setRequestedValue(isEnabled);
+    toggleMutation.mutate(isEnabled);
+  }
 
   if (status === undefined || access === undefined) return null;
   const hint = access.isPremium ? syncStrings.toggleHint : syncStrings.togglePremiumHint;
 
   return (
     <ListSection title={syncStrings.sectionTitle}>
-      <ListItem
+      <SwitchItem
         title={syncStrings.toggle}
         subtitle={status ? undefined : hint}
-        trailing={
-          <Switch
-            accessibilityLabel={syncStrings.toggle}
-            value={toggleMutation.isPending ? toggleMutation.variables : status !== null}
-            trackColor={{ true: colors.controlActive, false: colors.separator }}
-            onValueChange={(isEnabled) => toggleMutation.mutate(isEnabled)}
-          />
-        }
+        value={requestedValue ?? status !== null}
+        onChange={handleToggle}
       />
       {status && <SyncStatusRows status={status} />}
     </ListSection>

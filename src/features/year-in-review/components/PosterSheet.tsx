@@ -33,10 +33,13 @@ export function PosterSheet({ isOpen, onClose, ...review }: PosterSheetProps): R
       isOpen={isOpen}
       title={yearInReviewStrings.sharePoster}
       onClose={onClose}
-      onShare={handleShare}
-    >
-      <PosterPreview {...review} />
-    </SharePreviewSheet>
+      renderContent={(renderShareButton) => (
+        <>
+          <PosterPreview {...review} />
+          {renderShareButton(handleShare)}
+        </>
+      )}
+    />
   );
 }
 
