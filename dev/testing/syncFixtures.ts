@@ -3,6 +3,7 @@ import { setTestPremium } from '@dev/stand-ins/billing/nodeBilling';
 import { enableSync } from '@/features/sync';
 import { runSync } from '@/features/sync/engine/runSync';
 import type { Drawing } from '@/lib/database/schema/records';
+import type { SyncStore } from '@/lib/services/syncStore';
 import type { Services } from '@/lib/services/types';
 
 import { createTestDevice, type TestServices } from './createTestServices';
@@ -23,6 +24,16 @@ export async function syncDevices(...devices: Services[]): Promise<void> {
     const { outcome, error } = await runSync(device);
     if (outcome !== 'success') throw error ?? new Error(`sync ended with outcome ${outcome}`);
   }
+}
+
+/** Runs a sync that is aborted after the first page of its pull. */
+export async function syncFirstPage(device: Services): Promise<void> {
+  const controller = new AbortController();
+  const syncStore: SyncStore = {
+    ...device.syncStore,
+    pullChanges: (token) => device.syncStore.pullChanges(token).finally(() => controller.abort()),
+  };
+  await runSync({ ...device, syncStore }, controller.signal);
 }
 
 interface SyncedPair {

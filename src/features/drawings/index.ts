@@ -21,7 +21,7 @@ export { useDeleteDrawings } from './deletion/useDeleteDrawings';
 export { useStorageCleanup } from './deletion/useStorageCleanup';
 export { useDrawing, useDrawingIds, useEditDrawing } from './hooks/useDrawings';
 export { listUnpurgedDrawings, movePage, renumberPages } from './order/positions';
-export { separateConcurrentBatches } from './order/separateConcurrentBatches';
+export { markAsReceived, separateConcurrentBatches } from './order/separateConcurrentBatches';
 export {
   collectInterruptedSaves,
   completeSave,

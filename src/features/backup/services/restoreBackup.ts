@@ -25,7 +25,6 @@ export async function restoreBackup(
   const { database } = services;
   const previousReadOnlyArtists = await database.read(listReadOnlyArtists);
   const undeletedArtistNames: string[] = [];
-  const insertedIds: string[] = [];
   const repairedIds = new Set<string>();
   let addedCount = 0;
   let deletedCount = 0;
@@ -46,7 +45,6 @@ export async function restoreBackup(
     if (wasPresent && isRepaired) repairedIds.add(drawingId);
     if (merged.table !== 'drawings') continue;
 
-    if (isNew) insertedIds.push(drawingId);
     const hasPicture = await importPage(services, backup, entry);
     const isDeletedSinceBackup = merged.fields.deleted && !entry.record.fields.deleted;
     if (hasPicture && (!wasPresent || isDeletedSinceBackup)) {
@@ -58,7 +56,7 @@ export async function restoreBackup(
 
   const artistIds = backup.artistEntries.map(({ record }) => record.id);
   await database.write(async (transaction) => {
-    await separateConcurrentBatches(transaction, insertedIds);
+    await separateConcurrentBatches(transaction, 'backup');
     await mergeDuplicateArtists(transaction, artistIds);
   });
   const readOnlyArtists = await database.read(listReadOnlyArtists);

@@ -1,7 +1,10 @@
+import { createTestBackup, restoreTestBackup } from '@dev/testing/backupFixtures';
 import { addTestDrawings, setRecordFields } from '@dev/testing/fixtures';
 import { listPageIds } from '@dev/testing/queries';
-import { createSyncedPair, syncDevices } from '@dev/testing/syncFixtures';
+import { createSyncedPair, syncDevices, syncFirstPage } from '@dev/testing/syncFixtures';
 import { millisecondsInHour } from 'date-fns/constants';
+
+import { StorageFullError } from '@/shared/errors';
 
 /** The phone adds its batch an hour before the tablet. */
 async function createOfflineBatches(phoneCount: number, tabletCount: number) {
@@ -53,5 +56,34 @@ test('keeps two new drawings that were both dragged to the start', async () => {
     ...phoneIds,
     ...tabletIds,
     drawing.id,
+  ]);
+});
+
+test('separates a batch whose pull was interrupted after its first page', async () => {
+  const { phone, tablet, drawing, phoneIds, tabletIds } = await createOfflineBatches(120, 3);
+  await syncDevices(phone);
+  await syncFirstPage(tablet);
+
+  await syncDevices(tablet);
+
+  expect(await listPageIds(tablet, drawing.artistId)).toEqual([
+    drawing.id,
+    ...phoneIds,
+    ...tabletIds,
+  ]);
+});
+
+test('separates a batch whose restore was interrupted after its first drawing', async () => {
+  const { phone, tablet, drawing, phoneIds, tabletIds } = await createOfflineBatches(3, 3);
+  const backup = await createTestBackup(phone);
+  jest.spyOn(tablet.imageNormalizer, 'createJpeg').mockRejectedValueOnce(new StorageFullError());
+  await Promise.allSettled([restoreTestBackup(tablet, backup)]);
+
+  await restoreTestBackup(tablet, backup);
+
+  expect(await listPageIds(tablet, drawing.artistId)).toEqual([
+    drawing.id,
+    ...phoneIds,
+    ...tabletIds,
   ]);
 });

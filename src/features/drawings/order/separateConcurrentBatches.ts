@@ -1,6 +1,7 @@
-import { gte } from 'drizzle-orm';
+import { eq, gte } from 'drizzle-orm';
 import { groupBy } from 'es-toolkit/array';
 
+import { type ReceivedDrawing, receivedDrawings } from '@/lib/database/schema/local';
 import { type Drawing, drawings } from '@/lib/database/schema/records';
 import { getFieldTimestamp } from '@/lib/database/syncedFields';
 import type { Transaction } from '@/lib/database/types';
@@ -9,15 +10,25 @@ import { getDrawings, getNextPosition } from '../services/drawingQueries';
 import { updateDrawings } from '../services/undo';
 import { listUnpurgedDrawings } from './positions';
 
+/** Adds a newly inserted drawing to the batch that `separateConcurrentBatches` examines next. */
+export async function markAsReceived({ db }: Transaction, entry: ReceivedDrawing): Promise<void> {
+  await db.insert(receivedDrawings).values(entry);
+}
+
 /**
  * Two devices that add drawings offline give them the same positions, which interleaves the two
- * batches. This moves the batch that started later after the other. `receivedIds` are the drawings
- * that one complete pull has inserted.
+ * batches. This moves the batch that started later after the other. Call it once `source` has
+ * delivered all of its drawings.
  */
 export async function separateConcurrentBatches(
   transaction: Transaction,
-  receivedIds: string[],
+  source: ReceivedDrawing['source'],
 ): Promise<void> {
+  const entries = await transaction.db
+    .delete(receivedDrawings)
+    .where(eq(receivedDrawings.source, source))
+    .returning();
+  const receivedIds = entries.map(({ drawingId }) => drawingId);
   const receivedIdSet = new Set(receivedIds);
   const isReceived = ({ id }: Drawing): boolean => receivedIdSet.has(id);
   const batches = groupBy(await getDrawings(transaction, receivedIds), ({ artistId }) => artistId);

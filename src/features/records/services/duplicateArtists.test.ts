@@ -1,8 +1,11 @@
 import { addTestArtist, addTestDrawings } from '@dev/testing/fixtures';
 import { listArtistNames, listPageIds } from '@dev/testing/queries';
-import { createSyncDevice, createSyncedPair, syncDevices } from '@dev/testing/syncFixtures';
-
-import { runSync } from '@/features/sync/engine/runSync';
+import {
+  createSyncDevice,
+  createSyncedPair,
+  syncDevices,
+  syncFirstPage,
+} from '@dev/testing/syncFixtures';
 
 /** iCloud has Mia with `drawingCount` drawings. The unsynced `newDevice` has `name` with one. */
 async function startOnNewDevice(name, drawingCount = 1) {
@@ -30,12 +33,7 @@ test.each([
 
 test('the new device’s pages come last, even if its first pull is interrupted', async () => {
   const { phone, newDevice, mia, pageIds } = await startOnNewDevice('Mia', 120);
-  const { pullChanges } = newDevice.syncStore;
-  jest
-    .spyOn(newDevice.syncStore, 'pullChanges')
-    .mockImplementationOnce(pullChanges)
-    .mockRejectedValueOnce(new Error('injected'));
-  await runSync(newDevice);
+  await syncFirstPage(newDevice);
 
   await syncDevices(newDevice, phone);
 

@@ -1,4 +1,4 @@
-import { getDrawing } from '@/features/drawings';
+import { getDrawing, markAsReceived } from '@/features/drawings';
 import { findRecord, updateRecord } from '@/lib/database/records';
 import { startRetention } from '@/lib/database/retention';
 import { DELETION_FIELDS, getFieldTimestamp } from '@/lib/database/syncedFields';
@@ -25,6 +25,9 @@ export async function importRecord(
   await saveMergedRecord(transaction, local, merged);
   await keepLosingStory(transaction, record, merged);
   if (merged.fields.deleted && !isPurged(merged)) await restartRetention(transaction, merged);
+  if (!local && merged.table === 'drawings') {
+    await markAsReceived(transaction, { drawingId: merged.id, source: 'backup' });
+  }
 
   const path = await findRequiredPath(transaction, merged);
   if (path !== null) await requestFileCheck(transaction, path);

@@ -1,6 +1,7 @@
 import { and, eq } from 'drizzle-orm';
 import { isEqual } from 'es-toolkit/predicate';
 
+import { markAsReceived } from '@/features/drawings';
 import {
   findSyncRecord,
   isPurged,
@@ -21,20 +22,18 @@ import { readServerRecords, saveServerRecord } from './serverRecords';
 
 /**
  * Merges the server's current state of `records` into the database. A pulled record, a conflict
- * and the acknowledgement of one of `sentChanges` are all handled alike. Returns the ids of the
- * drawings that are new to this device.
+ * and the acknowledgement of one of `sentChanges` are all handled alike.
  */
 export async function applyServerRecords(
   transaction: Transaction,
   records: ServerRecord[],
   sentChanges: RecordChange[] = [],
-): Promise<string[]> {
+): Promise<void> {
   const knownRecords = await readServerRecords(
     transaction,
     records.map(({ key }) => key),
   );
   const seenRecords = [...knownRecords.values(), ...sentChanges];
-  const addedDrawingIds: string[] = [];
 
   for (const serverRecord of records) {
     const remote = parsePayload(serverRecord.key, serverRecord.payload);
@@ -48,9 +47,10 @@ export async function applyServerRecords(
     if (isPurged(merged) && !isPurged(remote)) await purgeStoredPayloads(transaction, [remote.id]);
     await scheduleTransfers(transaction, merged, remote);
 
-    if (!local && merged.table === 'drawings') addedDrawingIds.push(merged.id);
+    if (!local && merged.table === 'drawings') {
+      await markAsReceived(transaction, { drawingId: merged.id, source: 'sync' });
+    }
   }
-  return addedDrawingIds;
 }
 
 /** If this device has had the story of `remote`, a different one here is an edit and no conflict. */

@@ -26,18 +26,17 @@ export async function pullRecords(session: SyncSession): Promise<void> {
 
 async function pullPages(session: SyncSession): Promise<void> {
   const { database } = session.services;
-  const addedDrawingIds: string[] = [];
 
   let hasMore = true;
   while (hasMore) {
     const { changeToken, outcome } = await database.read(readSyncState);
     const page = await sendRequest(session, (syncStore) => syncStore.pullChanges(changeToken));
     await database.write(async (transaction) => {
-      addedDrawingIds.push(...(await applyPage(transaction, page)));
+      await applyPage(transaction, page);
       // These rules span several records, and the pages of a pull are unordered.
       if (!page.hasMore) {
         await undeleteArtistsWithDrawings(transaction);
-        await separateConcurrentBatches(transaction, addedDrawingIds);
+        await separateConcurrentBatches(transaction, 'sync');
         await mergeDuplicateArtists(transaction, await listSyncedArtistIds(transaction));
       }
       // iCloud has answered, so the status must stop showing the previous run's failure.
@@ -47,8 +46,8 @@ async function pullPages(session: SyncSession): Promise<void> {
   }
 }
 
-/** Returns the added drawings' ids. The token commits with the rows, so a crash skips no page. */
-async function applyPage(transaction: Transaction, page: ChangePage): Promise<string[]> {
+/** The token commits with the rows, so a crash skips no page. */
+async function applyPage(transaction: Transaction, page: ChangePage): Promise<void> {
   const keys = page.records.map(({ key }) => key);
   const knownRecords = await readServerRecords(transaction, keys);
   // A skipped record can have a newer version. The conflict at its next push then stores that.
@@ -56,11 +55,10 @@ async function applyPage(transaction: Transaction, page: ChangePage): Promise<st
     ({ key, payload }) => knownRecords.get(key)?.payload !== payload,
   );
 
-  const addedDrawingIds = await applyServerRecords(transaction, changedRecords);
+  await applyServerRecords(transaction, changedRecords);
   await setCloudPresence(transaction, page.uploadedPaths, true);
   await setCloudPresence(transaction, page.deletedPaths, false);
   await updateSyncState(transaction, { changeToken: page.token });
-  return addedDrawingIds;
 }
 
 async function setCloudPresence(

@@ -4,8 +4,7 @@ import journal from './meta/_journal.json';
 import m0000 from './0000_create_tables.sql';
 import m0001 from './0001_insert_single_rows.sql';
 import m0002 from './0002_create_sync_triggers.sql';
-import m0003 from './0003_add_columns.sql';
-import m0004 from './0004_upgrade_version_1_data.sql';
+import m0003 from './0003_upgrade_version_1.sql';
 
   export default {
     journal,
@@ -13,8 +12,7 @@ import m0004 from './0004_upgrade_version_1_data.sql';
       m0000,
 m0001,
 m0002,
-m0003,
-m0004
+m0003
     }
   }
   

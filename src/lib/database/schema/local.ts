@@ -44,6 +44,16 @@ export const storyVersions = sqliteTable(
   (table) => [uniqueIndex('story_versions_text').on(table.drawingId, table.text)],
 );
 
+/**
+ * The drawings that an unfinished pull or restore has inserted. `separateConcurrentBatches` needs
+ * the whole batch, which can take several runs to arrive.
+ */
+export const receivedDrawings = sqliteTable('received_drawings', {
+  drawingId: text().primaryKey(),
+  source: text({ enum: ['sync', 'backup'] }).notNull(),
+});
+
+export type ReceivedDrawing = typeof receivedDrawings.$inferSelect;
 export type StoryVersion = typeof storyVersions.$inferSelect;
 export type Settings = typeof settings.$inferSelect;
 export type Entitlement = typeof entitlement.$inferSelect;

@@ -90,7 +90,6 @@ export const drawings = sqliteTable(
       table.id,
     ),
     index('drawings_drawn_date').on(table.deleted, table.artistId, table.drawnAt),
-    index('drawings_favorite').on(table.favorite, table.deleted, table.artistId, table.drawnAt),
     index('drawings_needs_review').on(table.needsReview, table.deleted, table.artistId),
     index('drawings_needs_render').on(table.needsRender, table.deleted),
     // Covers search, the filters and the lists of rendered pages, so that they read no table rows.
