@@ -6,7 +6,7 @@ import { appendToSketchbook, type DrawingChange, listUnpurgedDrawings } from '@/
 import { updateRecord, writeArtistTombstone } from '@/lib/database/records';
 import { type Artist, artists } from '@/lib/database/schema/records';
 import { readSettings, updateSettings } from '@/lib/database/settings';
-import { getFieldTimestamp } from '@/lib/database/syncedFields';
+import { getFieldTimestamp, getLatestTimestamp, SYNCED_FIELDS } from '@/lib/database/syncedFields';
 import type { ReadContext, Transaction } from '@/lib/database/types';
 
 export interface ArtistMerge {
@@ -21,7 +21,7 @@ export interface ArtistMerge {
 /**
  * Merges each artist that iCloud or a backup lacks into the same child among its `importedIds`.
  * That child must have reached this device later: an artist who was added beside an existing one of
- * the same name is another child.
+ * the same name is another child. An emptied placeholder is merged into any such artist.
  */
 export async function mergeDuplicateArtists(
   transaction: Transaction,
@@ -35,9 +35,10 @@ export async function mergeDuplicateArtists(
 
   for (const [index, artist] of artistsByArrival.entries()) {
     if (importedIds.includes(artist.id)) continue;
+    const isUnused = await isEmptyPlaceholder(transaction, artist);
     const target = artistsByArrival
       .slice(index + 1)
-      .find((later) => importedIds.includes(later.id) && isSameChild(artist, later));
+      .find((later) => importedIds.includes(later.id) && (isUnused || isSameChild(artist, later)));
     if (target) await mergeArtists(transaction, artist.id, target.id);
   }
 }
@@ -75,6 +76,12 @@ async function getUndeletedArtist(context: ReadContext, id: string): Promise<Art
   const artist = await getArtist(context, id);
   if (artist.deleted) throw new Error(`artist ${id} is deleted`);
   return artist;
+}
+
+/** A placeholder is an artist that a recovery has created and that the user has not edited. */
+async function isEmptyPlaceholder(context: ReadContext, artist: Artist): Promise<boolean> {
+  if (getLatestTimestamp(artist, SYNCED_FIELDS.artists) > 0) return false;
+  return (await listUnpurgedDrawings(context, artist.id)).length === 0;
 }
 
 /** Ignores only case. In some languages an accent alone distinguishes two siblings' names. */

@@ -3,9 +3,11 @@ import { setImmediate } from 'node:timers/promises';
 import { setTestPremium } from '@dev/stand-ins/billing/nodeBilling';
 import { createTestBackup, restoreTestBackup } from '@dev/testing/backupFixtures';
 import { createTestServices } from '@dev/testing/createTestServices';
+import { addTestDrawing } from '@dev/testing/fixtures';
 import {
   getToastMessage,
   listAllVoiceNotes,
+  listArtistNames,
   listVersionTexts,
   readDrawing,
 } from '@dev/testing/queries';
@@ -13,13 +15,19 @@ import { createRecoveryFixture, deleteFile, overwriteHeader } from '@dev/testing
 import { syncDevices } from '@dev/testing/syncFixtures';
 import { saveTestRecording } from '@dev/testing/voiceNoteFixtures';
 
-import { createArtist } from '@/features/artists';
+import { createArtist, findActiveArtist, updateArtist } from '@/features/artists';
 import { editDrawings } from '@/features/drawings';
 import { enableSync } from '@/features/sync';
 import { hasDocumentFile } from '@/lib/files/documentFiles';
 
 import { deleteOrphanImages } from './orphanFiles';
 import { recoverDatabase } from './recoverDatabase';
+
+async function syncWithPremium(services) {
+  await setTestPremium(services, true);
+  await enableSync(services);
+  await syncDevices(services);
+}
 
 test('the cleanup keeps the original of a lost row', async () => {
   const { services, newer, restartWithFault } = await createRecoveryFixture();
@@ -84,17 +92,12 @@ describe('a recording that the snapshot lacks', () => {
 describe('a drawing that was recovered from its original', () => {
   test('gets its story back from iCloud', async () => {
     const { services, newer, restartWithFault } = await createRecoveryFixture();
-    async function syncWithPremium() {
-      await setTestPremium(services, true);
-      await enableSync(services);
-      await syncDevices(services);
-    }
     await editDrawings(services, [newer.id], { note: 'He eats flowers' });
-    await syncWithPremium();
+    await syncWithPremium(services);
     restartWithFault(deleteFile);
     await recoverDatabase(services);
 
-    await syncWithPremium();
+    await syncWithPremium(services);
 
     expect((await readDrawing(services, newer.id)).note).toBe('He eats flowers');
   });
@@ -108,5 +111,58 @@ describe('a drawing that was recovered from its original', () => {
     await restoreTestBackup(services, backup);
 
     expect(getToastMessage()).toBe('Backup restored. 1 drawing repaired.');
+  });
+});
+
+describe('the Recovered sketchbook', () => {
+  async function recoverWithoutSnapshot({ services, databaseFiles, restartWithFault }) {
+    databaseFiles.snapshot = null;
+    restartWithFault(deleteFile);
+    await recoverDatabase(services);
+  }
+
+  test('is removed once iCloud has taken back all its drawings', async () => {
+    const fixture = await createRecoveryFixture();
+    await syncWithPremium(fixture.services);
+    await recoverWithoutSnapshot(fixture);
+
+    await syncWithPremium(fixture.services);
+
+    expect(await listArtistNames(fixture.services)).toEqual(['Mia']);
+  });
+
+  test('is no longer active once a backup has taken back all its drawings', async () => {
+    const fixture = await createRecoveryFixture();
+    const backup = await createTestBackup(fixture.services);
+    await recoverWithoutSnapshot(fixture);
+
+    await restoreTestBackup(fixture.services, backup);
+
+    expect((await fixture.services.database.read(findActiveArtist)).name).toBe('Mia');
+  });
+
+  test('stays if it has a drawing that the backup lacks', async () => {
+    const fixture = await createRecoveryFixture();
+    const { services, artist, jpeg } = fixture;
+    const backup = await createTestBackup(services);
+    await addTestDrawing(services, artist.id, jpeg);
+    await recoverWithoutSnapshot(fixture);
+
+    await restoreTestBackup(services, backup);
+
+    expect(await listArtistNames(services)).toEqual(['Mia', 'Recovered']);
+  });
+
+  test('stays if the user has renamed it', async () => {
+    const fixture = await createRecoveryFixture();
+    const { services } = fixture;
+    const backup = await createTestBackup(services);
+    await recoverWithoutSnapshot(fixture);
+    const { id } = await services.database.read(findActiveArtist);
+    await updateArtist(services, id, { name: 'Leo' });
+
+    await restoreTestBackup(services, backup);
+
+    expect(await listArtistNames(services)).toEqual(['Mia', 'Leo']);
   });
 });

@@ -2,7 +2,7 @@
 // their orphans are deleted. Originals and recordings cannot be replaced, so they get new rows.
 import { compact, difference, sortBy } from 'es-toolkit/array';
 
-import { createArtist, DEFAULT_AVATAR_REF, findActiveArtist } from '@/features/artists';
+import { DEFAULT_AVATAR_REF, findActiveArtist } from '@/features/artists';
 import {
   createDrawingFields,
   getQueuedPhotoUri,
@@ -10,7 +10,7 @@ import {
   runImageTask,
 } from '@/features/drawings';
 import { findRecord, insertRecord, updateRecord } from '@/lib/database/records';
-import { artists, drawings, voiceNotes } from '@/lib/database/schema/records';
+import { type Artist, artists, drawings, voiceNotes } from '@/lib/database/schema/records';
 import { getFieldTimestamp } from '@/lib/database/syncedFields';
 import { parseVoiceNoteId } from '@/lib/database/voiceNoteIds';
 import { commitWithFiles, runBetweenFileCommits } from '@/lib/files/commitWithFiles';
@@ -61,7 +61,7 @@ export async function recoverOrphanOriginals(
   }
   if (originals.length === 0) return result;
 
-  const artistId = await findOrCreateArtist(services);
+  const { id: artistId } = await findOrCreateArtist(services);
   for (const [index, original] of sortBy(originals, ['savedAt']).entries()) {
     reportProgress?.(index + 1, originals.length);
     try {
@@ -96,16 +96,21 @@ function listOrphans(
   });
 }
 
-async function findOrCreateArtist(services: Services): Promise<string> {
-  const artist =
-    (await services.database.read(findActiveArtist)) ??
-    (await createArtist(services, {
+function findOrCreateArtist({ createId, database }: Services): Promise<Artist> {
+  return database.write(async (transaction) => {
+    const activeArtist = await findActiveArtist(transaction);
+    if (activeArtist) return activeArtist;
+
+    // The timestamps of 0 tell `mergeDuplicateArtists` that this artist is a placeholder.
+    return insertRecord({ ...transaction, now: 0 }, 'artists', {
+      id: createId(),
       name: recoveryStrings.artistName,
-      birthday: null,
       avatarKind: 'preset',
       avatarRef: DEFAULT_AVATAR_REF,
-    }));
-  return artist.id;
+      createdAt: transaction.now,
+      deleted: false,
+    });
+  });
 }
 
 function recoverOriginal(
