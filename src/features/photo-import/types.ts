@@ -5,6 +5,8 @@ import type { Drawing } from '@/lib/database/schema/records';
 /** The queued save of a photo from the picker. */
 export type PhotoSave = PendingSave & Required<Pick<PendingSave, 'libraryPhoto' | 'sourceSize'>>;
 
+export type ImportDestination = Pick<PendingSave, 'artistId' | 'drawnDate'>;
+
 export interface ImportedPhoto {
   save: PhotoSave;
   drawing: Drawing;

@@ -8,10 +8,15 @@ export const photoStrings = {
     `This photo is too large. Cornersun opens photos of up to ${maxMegapixels} megapixels.`,
   loadFailed:
     'A photo couldn’t be loaded, and may still be in iCloud. Check your connection, or open it in Photos first, then try again.',
+  damagedOriginal:
+    'This page can’t be changed, because its original photo is damaged. Sync or a backup with a good copy will repair it.',
   repeatedlyInterrupted: 'Cornersun closed several times while saving this photo.',
 
   importing: 'Importing photos',
   resumingImport: 'Finishing your import',
+  interruptedTitle: 'Your last import didn’t finish',
+  interruptedMessage:
+    'Cornersun closed before it could save your photos. If any are missing, import them again. Those that are already here will be skipped.',
   formatHiddenCount: (drawingCount: number) => `+${drawingCount}`,
   importFailed: 'None of your photos were imported',
   formatFailureTitle: (photoCount: number) =>

@@ -217,12 +217,20 @@ describe('Cancel', () => {
 
   test('does not wait for the picker to finish its downloads', async () => {
     const { services, request } = await createImportFixture([]);
-    services.photoPicker.pickPhotos = () => new Promise(() => {});
+    services.photoPicker.pickPhotos = () => new Promise(() => setImmediate(cancelRunningTask));
+
+    expect(await importPhotos(services, request)).toMatchObject({ pickedCount: 0, imported: [] });
+  });
+
+  test('before the picker has opened does not open it', async () => {
+    const { services, request } = await createImportFixture([]);
+    const pickPhotos = jest.spyOn(services.photoPicker, 'pickPhotos');
 
     const result = importPhotos(services, request);
     cancelRunningTask();
+    await result;
 
-    expect(await result).toMatchObject({ pickedCount: 0, imported: [] });
+    expect(pickPhotos).not.toHaveBeenCalled();
   });
 });
 

@@ -1,21 +1,14 @@
-import { noop } from 'es-toolkit/function';
-
-import { discardSave, type DrawnDate, enqueueSave } from '@/features/drawings';
+import { discardSave } from '@/features/drawings';
 import type { PaywallReason } from '@/features/premium';
-import { deleteUnusedFiles } from '@/lib/files/fileUris';
-import type { PickedPhoto } from '@/lib/services/photoPicker';
 import type { Services } from '@/lib/services/types';
-import { runWithProgress, waitForAbort } from '@/shared/feedback/progress';
+import { runWithProgress } from '@/shared/feedback/progress';
 import { photoStrings } from '@/shared/strings/photos';
-import { toCalendarDate } from '@/shared/utils/calendarDate';
 
-import type { ImportResult, PhotoSave } from '../types';
-import { findPhotoDate } from '../utils/findPhotoDate';
+import type { ImportDestination, ImportResult, PhotoSave } from '../types';
+import { enqueueSelection } from './enqueueSelection';
 import { type SavePass, savePhotos } from './savePhotos';
 
-interface ImportRequest {
-  artistId: string;
-  drawnDate?: DrawnDate;
+interface ImportRequest extends ImportDestination {
   /** Called when an access rule stops the import, which continues if this resolves to true. */
   requestPremium: (reason: PaywallReason) => Promise<boolean>;
 }
@@ -30,11 +23,11 @@ export function importPhotos(services: Services, request: ImportRequest): Promis
   return runImport(services, {
     title: photoStrings.importing,
     requestPremium: request.requestPremium,
-    loadSaves: async (signal) => createSaves(services, await pickPhotos(services, signal), request),
+    loadSaves: (signal) => enqueueSelection(services, request, signal),
   });
 }
 
-/** Enqueues and saves the photos of `loadSaves`. None is left in the queue when it has ended. */
+/** Saves the queued photos of `loadSaves`. None is left in the queue when it has ended. */
 export async function runImport(
   services: Services,
   { title, loadSaves, requestPremium }: ImportTask,
@@ -62,7 +55,6 @@ export async function runImport(
     await runWithProgress(title, async (control) => {
       saves = await loadSaves(control.signal);
       result.pickedCount = saves.length;
-      for (const save of saves) await enqueueSave(services, save);
       await savePhotos(services, { saves, allowsDuplicates: false }, result, control);
     });
     await continueAfterPurchase(false);
@@ -75,46 +67,6 @@ export async function runImport(
   } finally {
     for (const save of saves) await discardSave(services, save);
   }
-}
-
-/**
- * The picker downloads iCloud photos after it has closed, and cannot be stopped. If `signal` aborts
- * first, this resolves to no photos at once and deletes the copies when they arrive.
- */
-async function pickPhotos(
-  { files, photoPicker }: Services,
-  signal: AbortSignal,
-): Promise<PickedPhoto[]> {
-  const pendingPhotos = photoPicker.pickPhotos({ allowsMultiple: true });
-  const photos = await Promise.race([waitForAbort(signal), pendingPhotos]);
-  if (photos !== null) return photos;
-
-  void pendingPhotos.then((unusedPhotos) => {
-    const uris = unusedPhotos.map(({ uri }) => uri);
-    return deleteUnusedFiles(files, uris);
-  }, noop);
-  return [];
-}
-
-function createSaves(
-  { createId, getCurrentTime }: Services,
-  photos: PickedPhoto[],
-  { artistId, drawnDate }: ImportRequest,
-): PhotoSave[] {
-  const today = toCalendarDate(getCurrentTime());
-  return photos.map((photo, index) => ({
-    id: createId(),
-    artistId,
-    drawnDate,
-    sourceUri: photo.uri,
-    sourceSize: { width: photo.width, height: photo.height },
-    // EXIF uses 0 for an unknown focal length.
-    focalLength: photo.exif.focalLength || null,
-    libraryPhoto: {
-      name: photo.fileName ?? photoStrings.formatPhotoName(index + 1),
-      takenOn: findPhotoDate(photo, today),
-    },
-  }));
 }
 
 /** Resolves to true if the user adds the skipped photos anyway. */

@@ -9,6 +9,7 @@ import { commonStrings } from '@/shared/strings/common';
 import { photoStrings } from '@/shared/strings/photos';
 
 import type { PhotoSave } from '../types';
+import { reportInterruptedSelection } from './enqueueSelection';
 import { runImport } from './importPhotos';
 import { describeAccessRule, reportImport } from './reportImport';
 
@@ -22,6 +23,7 @@ export async function resumeInterruptedSaves(
   services: Services,
   saves: PendingSave[],
 ): Promise<void> {
+  await reportInterruptedSelection(services);
   const shots = saves.filter((save) => !isPhotoSave(save));
   const photos = saves.filter(isPhotoSave);
   if (shots.length > 0) await resumeShots(services, shots);
