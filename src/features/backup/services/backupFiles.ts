@@ -1,3 +1,4 @@
+import { isCompleteFile } from '@/lib/files/completeFiles';
 import { joinUri } from '@/lib/files/fileUris';
 import { runWithStagedFile } from '@/lib/files/staging';
 import { FileDownloadError } from '@/lib/services/directoryPicker';
@@ -21,7 +22,7 @@ export function readBackupFile<Result>(
   });
 }
 
-/** Resolves to null if the backup's copy of `file` has the listed size and checksum. */
+/** Resolves to null if the backup's copy of `file` is complete and has the listed size and checksum. */
 export async function findFileFault(
   services: Services,
   backupUri: string,
@@ -35,7 +36,9 @@ export async function findFileFault(
       path,
       async (uri) =>
         (await files.getFileSize(uri)) === byteCount &&
-        (await files.getFileChecksum(uri)) === sha256,
+        (await files.getFileChecksum(uri)) === sha256 &&
+        // Version 1 listed a truncated file with the checksum of what was left.
+        (await isCompleteFile(files, uri)),
     );
     return isIntact ? null : 'damaged';
   } catch (error) {

@@ -5,6 +5,7 @@ import {
   deleteAndPurgeDrawing,
   deleteDocument,
 } from '@dev/testing/fixtures';
+import { createMinimalMp4 } from '@dev/testing/mediaFixtures';
 import { NOOP_TASK_CONTROL } from '@dev/testing/progress';
 
 import { deleteArtist } from '@/features/artists/services/artistMutations';
@@ -77,6 +78,16 @@ test('omits a drawing that is purged while the backup runs', async () => {
   await createBackup(source, PICKED_URI, NOOP_TASK_CONTROL);
 
   expect((await readEntries(source)).map(({ record }) => record.table)).toEqual(['artists']);
+});
+
+test('counts a truncated recording as missing', async () => {
+  const { source, voiceNote } = await createBackupSource();
+  const { files } = source;
+  await files.writeBytes(files.getDocumentUri(voiceNote.path), createMinimalMp4(['ftyp', 'mdat']));
+
+  const summary = await createBackup(source, PICKED_URI, NOOP_TASK_CONTROL);
+
+  expect(summary.missingFileCount).toBe(1);
 });
 
 test('omits a deleted artist', async () => {

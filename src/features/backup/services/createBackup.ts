@@ -2,7 +2,7 @@ import { lightFormat } from 'date-fns/lightFormat';
 
 import { findRequiredPath, toSyncRecord } from '@/features/records';
 import { findRecord } from '@/lib/database/records';
-import { hasDocumentFile } from '@/lib/files/documentFiles';
+import { hasCompleteDocument } from '@/lib/files/completeFiles';
 import { joinUri } from '@/lib/files/fileUris';
 import type { Services } from '@/lib/services/types';
 import type { TaskControl } from '@/shared/feedback/progress';
@@ -30,7 +30,7 @@ export interface BackupSummary {
   backupUri: string;
   /** Excludes the drawings in Recently deleted, which the backup also has. */
   drawingCount: number;
-  /** The files that a record needs and that this device lacks. */
+  /** The files that a record needs and that are missing or truncated on this device. */
   missingFileCount: number;
 }
 
@@ -171,7 +171,7 @@ async function copyDocumentFile(
   backupUri: string,
   path: string | null,
 ): Promise<BackupFile | null> {
-  if (path === null || !(await hasDocumentFile(services.files, path))) return null;
+  if (path === null || !(await hasCompleteDocument(services.files, path))) return null;
   return writeBackupFile(services, backupUri, path, services.files.getDocumentUri(path));
 }
 

@@ -7,6 +7,7 @@ import {
 } from '@dev/testing/backupFixtures';
 import { createTestDevice } from '@dev/testing/createTestServices';
 import { addTestDrawings } from '@dev/testing/fixtures';
+import { MINIMAL_JPEG } from '@dev/testing/mediaFixtures';
 import { cancelRunningTask } from '@dev/testing/progress';
 import { listArtistNames, listPageIds, readDocumentText, readDrawing } from '@dev/testing/queries';
 
@@ -14,6 +15,7 @@ import { editDrawings } from '@/features/drawings';
 import { drawings } from '@/lib/database/schema/records';
 import { joinUri } from '@/lib/files/fileUris';
 
+import { findFileFault } from './backupFiles';
 import { runRestoreBackupFlow } from './backupFlows';
 
 async function replaceText({ files }, uri, pattern, replacement) {
@@ -266,6 +268,16 @@ describe('a backup with a damaged or missing file', () => {
     const { imagePath } = await readDrawing(target, drawing.id);
     expect(await readDocumentText(target, imagePath)).toBe('photo');
   });
+});
+
+test('a truncated file is damaged even if it has the listed checksum', async () => {
+  const { target, drawing, backupUri } = await prepareBackupRestore();
+  const uri = `${backupUri}/${drawing.originalPath}`;
+  await target.files.writeBytes(uri, MINIMAL_JPEG.slice(0, 3));
+  const sha256 = await target.files.getFileChecksum(uri);
+  const file = { path: drawing.originalPath, byteCount: 3, sha256 };
+
+  expect(await findFileFault(target, backupUri, file)).toBe('damaged');
 });
 
 describe('a backup with a missing manifest part', () => {

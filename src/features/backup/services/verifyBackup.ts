@@ -1,6 +1,6 @@
 import type { SyncRecord } from '@/features/records';
 import { findRecord } from '@/lib/database/records';
-import { hasDocumentFile } from '@/lib/files/documentFiles';
+import { hasCompleteDocument } from '@/lib/files/completeFiles';
 import type { Services } from '@/lib/services/types';
 import { StorageFullError } from '@/shared/errors';
 import type { TaskControl } from '@/shared/feedback/progress';
@@ -45,7 +45,7 @@ export async function verifyBackup(
       await classifyDrawing(services, result, record, { hasFile, hasPage });
       const { voiceNoteId, title } = record.fields;
       if (voiceNoteId !== null) titlesByVoiceNoteId.set(voiceNoteId, title.trim());
-    } else if (hasFile || (await hasDocumentFile(files, record.fields.path))) {
+    } else if (hasFile || (await hasCompleteDocument(files, record.fields.path))) {
       titlesByVoiceNoteId.delete(record.id);
     }
   }
@@ -110,7 +110,7 @@ async function classifyDrawing(
   { hasFile, hasPage }: { hasFile: boolean; hasPage: boolean },
 ): Promise<void> {
   const local = await database.read((context) => findRecord(context, 'drawings', id));
-  const hasOriginal = hasFile || (await hasDocumentFile(files, fields.originalPath));
+  const hasOriginal = hasFile || (await hasCompleteDocument(files, fields.originalPath));
   if (!hasOriginal && !hasPage && !local?.imagePath) {
     result.losses.titlesWithoutPicture.push(fields.title.trim());
     return;

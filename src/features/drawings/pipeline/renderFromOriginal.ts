@@ -2,11 +2,13 @@ import { isEqual } from 'es-toolkit/predicate';
 
 import { FULL_FRAME_CORNERS, straightenPhoto } from '@/features/scanner';
 import type { Drawing } from '@/lib/database/schema/records';
+import { isCompleteFile } from '@/lib/files/completeFiles';
 import { hasDocumentFile } from '@/lib/files/documentFiles';
 import type { ImageFile } from '@/lib/services/imageNormalizer';
 import type { Services } from '@/lib/services/types';
 import { UserFacingError } from '@/shared/errors';
 import { drawingStrings } from '@/shared/strings/drawings';
+import { photoStrings } from '@/shared/strings/photos';
 
 import { copyWholePhoto, MAX_IMAGE_DIMENSION } from './pageFiles';
 import type { Staging } from './runImageTask';
@@ -31,6 +33,10 @@ export async function renderFromOriginal(
 export async function getOriginal(services: Services, drawing: Drawing): Promise<ImageFile> {
   await assertHasOriginal(services, drawing);
   const uri = services.files.getDocumentUri(drawing.originalPath);
+  // A decoder can accept a truncated file, and its partial image would replace the intact page.
+  if (!(await isCompleteFile(services.files, uri))) {
+    throw new UserFacingError(`uri ${uri} is truncated`, photoStrings.damagedOriginal);
+  }
   return { uri, width: drawing.originalWidth, height: drawing.originalHeight };
 }
 

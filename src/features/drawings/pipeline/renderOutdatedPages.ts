@@ -2,18 +2,19 @@ import { and, eq } from 'drizzle-orm';
 
 import { findRecord } from '@/lib/database/records';
 import { drawings } from '@/lib/database/schema/records';
-import { hasDocumentFile } from '@/lib/files/documentFiles';
+import { hasCompleteDocument } from '@/lib/files/completeFiles';
 import type { Services } from '@/lib/services/types';
 
 import { preparePages } from './preparePages';
 import { renderDrawing } from './updateImage';
 
-/** Renders the record with `id` if it is a drawing with an outdated page and a local original. */
+/** Renders the record with `id` if it is a drawing with an outdated page and a whole original. */
 export async function renderIfOutdated(services: Services, id: string): Promise<void> {
   const drawing = await services.database.read((context) => findRecord(context, 'drawings', id));
   if (!drawing?.needsRender || drawing.purgedAt !== null) return;
-  if (await hasDocumentFile(services.files, drawing.originalPath))
+  if (await hasCompleteDocument(services.files, drawing.originalPath)) {
     await renderDrawing(services, id);
+  }
 }
 
 /** Completes the rendering that an interrupted sync or restore left. It needs no connection. */

@@ -7,6 +7,7 @@ import {
   setRecordFields,
 } from '@dev/testing/fixtures';
 import { collectStatesAfterFailures } from '@dev/testing/injectFailure';
+import { truncateDocument } from '@dev/testing/mediaFixtures';
 import { createSaveFixture } from '@dev/testing/photoFixtures';
 import { readDocumentBytes, readDrawing } from '@dev/testing/queries';
 import { readSampleColors, renderTablePhoto } from '@dev/testing/testPhotos';
@@ -52,6 +53,15 @@ describe('rotateDrawing', () => {
 
     const colors = await readSampleColors(await readPage(services, id));
     expect(colors).toEqual(['yellow', 'red', 'green', 'blue']);
+  });
+
+  test('keeps the intact page of a truncated original', async () => {
+    const { services, drawing, id } = await createSavedDrawing();
+    await truncateDocument(services, drawing.originalPath);
+
+    await expect(rotateDrawing(services, id)).rejects.toThrow('is truncated');
+
+    expect(await readDrawing(services, id)).toEqual(drawing);
   });
 
   test('reproduces the exact page after four concurrent rotations', async () => {

@@ -2,6 +2,7 @@ import { and, eq, gt } from 'drizzle-orm';
 
 import { syncFiles } from '@/lib/database/schema/sync';
 import { requestFileCheck } from '@/lib/database/syncTables';
+import { hasCompleteDocument } from '@/lib/files/completeFiles';
 import type { FileStore } from '@/lib/services/fileStore';
 
 import type { SyncSession } from './syncSession';
@@ -9,11 +10,6 @@ import { readSyncState, updateSyncState } from './syncState';
 
 /** Keeps a run short however many drawings there are. */
 const FILES_PER_RUN = 100;
-
-const JPEG_START_MARKER = 0xd8;
-const JPEG_END_MARKER = 0xd9;
-/** An encoder may pad a file after its end marker. */
-const JPEG_TAIL_BYTE_COUNT = 4096;
 
 /**
  * Files never change, so one that is shorter than `byteCount` has been truncated. Until `byteCount`
@@ -24,21 +20,9 @@ export async function hasCompleteFile(
   path: string,
   byteCount: number | null,
 ): Promise<boolean> {
-  const uri = files.getDocumentUri(path);
-  const fileSize = await files.getFileSize(uri);
-  if (!fileSize) return false;
-  return byteCount === null ? !isTruncatedJpeg(await files.readBytes(uri)) : fileSize >= byteCount;
-}
-
-function isTruncatedJpeg(bytes: Uint8Array): boolean {
-  return (
-    hasMarker(bytes.subarray(0, 2), JPEG_START_MARKER) &&
-    !hasMarker(bytes.subarray(-JPEG_TAIL_BYTE_COUNT), JPEG_END_MARKER)
-  );
-}
-
-function hasMarker(bytes: Uint8Array, marker: number): boolean {
-  return bytes.some((byte, index) => byte === 0xff && bytes[index + 1] === marker);
+  if (byteCount === null) return hasCompleteDocument(files, path);
+  const fileSize = await files.getFileSize(files.getDocumentUri(path));
+  return fileSize !== null && fileSize >= byteCount;
 }
 
 /**

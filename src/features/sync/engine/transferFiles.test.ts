@@ -6,7 +6,8 @@ import {
   deleteAndPurgeDrawing,
   deleteDocument,
 } from '@dev/testing/fixtures';
-import { readDocumentText, readDrawing } from '@dev/testing/queries';
+import { createMinimalMp4, MINIMAL_JPEG, truncateDocument } from '@dev/testing/mediaFixtures';
+import { readDocumentBytes, readDocumentText, readDrawing } from '@dev/testing/queries';
 import { createSyncDevice, createSyncedPair, syncDevices } from '@dev/testing/syncFixtures';
 import { addTestVoiceNote } from '@dev/testing/voiceNoteFixtures';
 
@@ -155,36 +156,39 @@ test('downloads stop before they fill the device', async () => {
   expect(await readDocumentText(tablet, originalPath)).toBeNull();
 });
 
-describe('an original that is truncated before sync has stored its size', () => {
-  const JPEG = Uint8Array.of(0xff, 0xd8, 1, 2, 0xff, 0xd9);
-
-  async function createDeviceWithJpeg() {
+describe.each([
+  ['an original', ({ drawing }) => drawing.originalPath],
+  ['a recording', ({ voiceNote }) => voiceNote.path],
+])('%s that is truncated before sync has stored its size', (_name, getPath) => {
+  async function createDeviceWithFile() {
     const phone = await createSyncDevice();
-    const { originalPath } = await addTestDrawing(phone, (await addTestArtist(phone)).id, JPEG);
-    return { phone, uri: phone.files.getDocumentUri(originalPath) };
+    const drawing = await addTestDrawing(phone, (await addTestArtist(phone)).id, MINIMAL_JPEG);
+    const voiceNote = await addTestVoiceNote(phone, drawing.id, createMinimalMp4());
+    const path = getPath({ drawing, voiceNote });
+    return { phone, path, expectedBytes: await readDocumentBytes(phone, path) };
   }
 
   test('is replaced from iCloud after an upgrade from version 1', async () => {
-    const { phone, uri } = await createDeviceWithJpeg();
+    const { phone, path, expectedBytes } = await createDeviceWithFile();
     await syncDevices(phone);
     await phone.database.write(({ db }) => db.update(syncFiles).set({ byteCount: null }));
-    await phone.files.writeBytes(uri, JPEG.slice(0, 3));
+    await truncateDocument(phone, path);
 
     await syncDevices(phone);
 
-    expect(await phone.files.readBytes(uri)).toEqual(JPEG);
+    expect(await readDocumentBytes(phone, path)).toEqual(expectedBytes);
   });
 
   test('reaches another device whole once a backup has repaired it', async () => {
-    const { phone, uri } = await createDeviceWithJpeg();
+    const { phone, path, expectedBytes } = await createDeviceWithFile();
     const tablet = await createSyncDevice(phone);
     const backup = await createTestBackup(phone);
-    await phone.files.writeBytes(uri, JPEG.slice(0, 3));
+    await truncateDocument(phone, path);
     await syncDevices(phone, phone);
 
     await restoreTestBackup(phone, backup);
     await syncDevices(phone, tablet);
 
-    expect(await tablet.files.readBytes(uri)).toEqual(JPEG);
+    expect(await readDocumentBytes(tablet, path)).toEqual(expectedBytes);
   });
 });

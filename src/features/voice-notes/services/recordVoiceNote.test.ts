@@ -1,6 +1,7 @@
 import { setTestPremium } from '@dev/stand-ins/billing/nodeBilling';
 import { createTestServices } from '@dev/testing/createTestServices';
 import { addTestArtist, addTestDrawing } from '@dev/testing/fixtures';
+import { createMinimalMp4 } from '@dev/testing/mediaFixtures';
 import { listCacheFiles } from '@dev/testing/queries';
 import { addTestVoiceNote } from '@dev/testing/voiceNoteFixtures';
 
@@ -121,6 +122,18 @@ test('keeps the earlier note when the new recording is too short', async () => {
   await addTestVoiceNote(services, drawing.id);
 
   await expect(recordForDuration(300)).rejects.toThrow('durationMs must be at least 500');
+
+  expect(await listSavedDurations()).toEqual([24_000]);
+});
+
+test('keeps the earlier note when the recorder could not finish its file', async () => {
+  await addTestVoiceNote(services, drawing.id);
+  const { writeBytes } = services.files;
+  jest
+    .spyOn(services.files, 'writeBytes')
+    .mockImplementationOnce((uri) => writeBytes(uri, createMinimalMp4(['ftyp', 'mdat'])));
+
+  await expect(recordForDuration(2000)).rejects.toThrow('is missing or truncated');
 
   expect(await listSavedDurations()).toEqual([24_000]);
 });

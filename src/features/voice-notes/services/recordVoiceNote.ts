@@ -1,3 +1,4 @@
+import { isCompleteFile } from '@/lib/files/completeFiles';
 import { deleteUnusedFiles } from '@/lib/files/fileUris';
 import type { Services } from '@/lib/services/types';
 import { StorageFullError, UserFacingError } from '@/shared/errors';
@@ -48,8 +49,8 @@ async function assertHasAudio({ files }: Services, { uri, durationMs }: Recordin
     const message = `durationMs must be at least ${MIN_DURATION_MS}, received ${durationMs}`;
     throw new UserFacingError(message, voiceNoteStrings.tooShort);
   }
-  if (!(await files.getFileSize(uri))) {
-    throw new UserFacingError(`${uri} is missing or empty`, voiceNoteStrings.emptyRecording);
+  if (!(await isCompleteFile(files, uri))) {
+    throw new UserFacingError(`${uri} is missing or truncated`, voiceNoteStrings.emptyRecording);
   }
 }
 
