@@ -14,13 +14,14 @@ test('adds the date of a sync made on an earlier day', () => {
   expect(text.summary).toMatch(/^Last synced Jun 15, 2025, 8:14\sAM$/);
 });
 
-test('gives the reason for waiting when iCloud is full', () => {
-  const status = { kind: 'quotaExceeded', itemCount: 1, lastSyncAt };
-
-  expect(describeSyncStatus(status, '2025-06-15')).toMatchObject({
-    title: 'Waiting for connection',
-    reason: 'Your iCloud storage is full. Free up some space in the Settings app.',
-  });
+test.each([
+  ['offline', 'Waiting for connection'],
+  ['unavailable', 'Waiting for connection'],
+  ['throttled', 'Waiting for connection'],
+  ['quotaExceeded', 'iCloud is full'],
+  ['awaitingFiles', 'Waiting for photos or voice notes'],
+])('the title for %s is %s', (kind, expected) => {
+  expect(describeSyncStatus({ kind, itemCount: 1, lastSyncAt }, '2025-06-15').title).toBe(expected);
 });
 
 test('makes no claim about what a different account has received before', () => {
