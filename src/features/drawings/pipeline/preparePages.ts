@@ -3,7 +3,7 @@ import type { Services } from '@/lib/services/types';
 import { StorageFullError } from '@/shared/errors';
 import type { TaskControl } from '@/shared/feedback/progress';
 
-import { getDrawing } from '../services/drawingQueries';
+import { getDrawing, getDrawings } from '../services/drawingQueries';
 import { waitForImageTasks } from './runImageTask';
 import { renderDrawing } from './updateImage';
 
@@ -27,36 +27,39 @@ export async function preparePages(
   control?: TaskControl,
 ): Promise<PreparedPages> {
   await waitForImageTasks();
+  const drawings = await services.database.read((context) => getDrawings(context, ids));
   const pages: PreparedPages = { available: [], unavailable: [] };
-  for (const [index, id] of ids.entries()) {
+  for (const [index, storedDrawing] of drawings.entries()) {
     if (control?.signal.aborted) break;
     control?.reportProgress(index, ids.length);
-    const drawing = await repairPage(services, id);
-    if (await hasImage(services, drawing.imagePath))
+    const isCurrent = await hasCurrentPage(services, storedDrawing);
+    const drawing = isCurrent ? storedDrawing : await repairPage(services, storedDrawing);
+    if (isCurrent || (await hasImage(services, drawing.imagePath)))
       pages.available.push(drawing as RenderedDrawing);
     else pages.unavailable.push(drawing);
   }
   return pages;
 }
 
-/** Returns the current row. If the render fails, the drawing keeps any page that it has. */
-async function repairPage(services: Services, id: string): Promise<Drawing> {
-  const readDrawing = (): Promise<Drawing> =>
-    services.database.read((context) => getDrawing(context, id));
-  const drawing = await readDrawing();
-  const isCurrent =
+async function hasCurrentPage(services: Services, drawing: Drawing): Promise<boolean> {
+  return (
     !drawing.needsRender &&
     (await hasImage(services, drawing.imagePath)) &&
-    (await hasImage(services, drawing.thumbPath));
-  if (isCurrent || !(await hasImage(services, drawing.originalPath))) return drawing;
+    (await hasImage(services, drawing.thumbPath))
+  );
+}
+
+/** Returns the current row. If the render fails, the drawing keeps any page that it has. */
+async function repairPage(services: Services, drawing: Drawing): Promise<Drawing> {
+  if (!(await hasImage(services, drawing.originalPath))) return drawing;
 
   try {
-    await renderDrawing(services, id);
+    await renderDrawing(services, drawing.id);
   } catch (error) {
     if (error instanceof StorageFullError) throw error;
-    console.warn(`rendering failed for drawing ${id}`, error);
+    console.warn(`rendering failed for drawing ${drawing.id}`, error);
   }
-  return readDrawing();
+  return services.database.read((context) => getDrawing(context, drawing.id));
 }
 
 /** An empty file counts as missing. */
