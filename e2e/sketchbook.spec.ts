@@ -85,6 +85,20 @@ test('a double tap on Delete opens one alert', async ({ app, page }) => {
   await expect(page.locator('dialog.system-alert')).toHaveCount(0);
 });
 
+test('a sheet that is sliding in ignores a tap outside it', async ({ app, page }) => {
+  await app.restartAtTime('2026-03-02T12:00:00Z');
+  await app.loadSketchbook({ drawings: 1 });
+  await expect(getCurrentPage(app)).toBeVisible();
+  await page.clock.pauseAt('2026-03-02T13:00:00Z');
+  await app.getButton('Menu').tap();
+  await expect(page.getByRole('dialog')).toBeAttached();
+
+  await page.touchscreen.tap(195, 100);
+  await page.clock.runFor(1000);
+
+  await expect(page.getByRole('dialog')).toBeInViewport();
+});
+
 test('a widget link opens its page at a cold start, in any artist’s book', async ({ app }) => {
   await app.setPremium(true);
   const { drawingIds } = await app.loadSketchbook({ drawings: 3 });

@@ -5,7 +5,9 @@ import type { Point } from '../../src/shared/types/geometry';
 const FRAME_INTERVAL_SECONDS = 0.016;
 const MOVE_STEP_COUNT = 12;
 
+/** Returns the center of `locator` once it has stopped moving. */
 export async function getCenter(locator: Locator): Promise<Point> {
+  await (await locator.elementHandle())!.waitForElementState('stable');
   const { x, y, width, height } = (await locator.boundingBox())!;
   return { x: x + width / 2, y: y + height / 2 };
 }

@@ -37,7 +37,7 @@ export function SheetPanel({
 }: PanelProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { panelRef, openFraction } = usePanelTransition(isOpen, onClosed);
+  const { panelRef, openFraction, isOpening } = usePanelTransition(isOpen, onClosed);
   const windowHeight = useWindowDimensions().height;
   const [panelSize, handlePanelLayout] = useLayoutSize();
   const [viewportSize, handleViewportLayout] = useLayoutSize();
@@ -69,7 +69,11 @@ export function SheetPanel({
     <View
       accessibilityViewIsModal
       onAccessibilityEscape={onDismiss}
-      style={[styles.container, { paddingTop: insets.top + spacing.lg }]}
+      style={[
+        styles.container,
+        isOpening && styles.opening,
+        { paddingTop: insets.top + spacing.lg },
+      ]}
     >
       <Animated.View style={[styles.backdrop, backdropStyle]}>
         {onDismiss && (
@@ -123,6 +127,8 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: 'flex-end',
     overflow: 'hidden',
   },
+  // The second tap of a double tap must neither dismiss the sheet nor press a moving row.
+  opening: { pointerEvents: 'box-only' },
   backdrop: { position: 'absolute', inset: 0, backgroundColor: colors.backdrop },
   panel: {
     flexShrink: 1,

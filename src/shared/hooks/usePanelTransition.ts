@@ -1,4 +1,4 @@
-import { type RefObject, useEffect, useEffectEvent, useRef } from 'react';
+import { type RefObject, useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { View } from 'react-native';
 import { Easing, type SharedValue, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -11,6 +11,8 @@ interface PanelTransition {
   /** VoiceOver moves to this view when it has opened. */
   panelRef: RefObject<View | null>;
   openFraction: SharedValue<number>;
+  /** True until the opening animation has ended. */
+  isOpening: boolean;
 }
 
 /** Animates a sheet or popover between closed and open, and calls `onClosed` when it has closed. */
@@ -18,8 +20,10 @@ export function usePanelTransition(isOpen: boolean, onClosed: () => void): Panel
   const { system } = useServices();
   const panelRef = useRef<View>(null);
   const openFraction = useSharedValue(0);
+  const [isOpening, setIsOpening] = useState(true);
 
   const handleTransitionEnd = useEffectEvent((hasOpened: boolean) => {
+    setIsOpening(false);
     if (!hasOpened) onClosed();
     else if (panelRef.current) system.moveAccessibilityFocus(panelRef.current);
   });
@@ -33,5 +37,5 @@ export function usePanelTransition(isOpen: boolean, onClosed: () => void): Panel
     );
   }, [isOpen, openFraction]);
 
-  return { panelRef, openFraction };
+  return { panelRef, openFraction, isOpening };
 }
