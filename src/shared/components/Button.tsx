@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 
+import { useHasLargeText } from '@/shared/hooks/accessibility';
 import { createThemedStyles } from '@/shared/theme/createThemedStyles';
 import { radii, sizes, spacing } from '@/shared/theme/tokens';
 
@@ -12,6 +13,7 @@ import { Touchable, type TouchableProps } from './Touchable';
 interface ButtonProps extends TouchableProps {
   label: string;
   variant?: 'filled' | 'outlined';
+  /** Omitted with large text, which needs the space. */
   icon?: LucideIcon;
   /** Shows a spinner and ignores presses. */
   isBusy?: boolean;
@@ -27,6 +29,7 @@ export function Button({
   ...touchableProps
 }: ButtonProps): ReactElement {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const contentColor = variant === 'filled' ? 'textInverse' : 'textPrimary';
 
   return (
@@ -37,7 +40,7 @@ export function Button({
       {...touchableProps}
     >
       {isBusy && <Spinner color={contentColor} />}
-      {icon && !isBusy && <Icon icon={icon} size={20} color={contentColor} />}
+      {icon && !isBusy && !hasLargeText && <Icon icon={icon} size={20} color={contentColor} />}
       <AppText weight="bold" color={contentColor} isCentered style={styles.label}>
         {label}
       </AppText>

@@ -18,7 +18,7 @@ export interface ListItemProps {
   color?: ColorName;
   leading?: ReactNode;
   trailing?: ReactNode;
-  /** The property's current value. It follows `trailing`, or goes under `title` with large text. */
+  /** A current value or an action's name. It follows `trailing`, or goes under `title` with large text. */
   value?: string;
   hasChevron?: boolean;
   hasSeparator?: boolean;
@@ -51,7 +51,7 @@ export function ListItem({
     <>
       {leading}
       {icon && <Icon icon={icon} color={color} />}
-      <View style={hasInlineValue ? styles.valueLabel : styles.text}>
+      <View style={hasInlineValue && subtitle === undefined ? styles.valueLabel : styles.text}>
         <AppText weight="medium" color={color}>
           {title}
         </AppText>

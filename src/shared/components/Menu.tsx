@@ -1,7 +1,7 @@
 import { type ComponentProps, type ReactElement, useRef, useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
-import { sizes } from '@/shared/theme/tokens';
+import { useIsWindowWide } from '@/shared/hooks/windowSize';
 
 import { BottomSheet } from './BottomSheet';
 import { ListItem } from './ListItem';
@@ -20,7 +20,7 @@ interface MenuProps {
 export function Menu({ title, items, renderButton }: MenuProps): ReactElement {
   const buttonRef = useRef<View>(null);
   const [isOpen, setIsOpen] = useState(false);
-  const isWindowWide = useWindowDimensions().width >= sizes.minPopoverWindowWidth;
+  const isWindowWide = useIsWindowWide();
 
   function selectItem(item: MenuItem): void {
     setIsOpen(false);

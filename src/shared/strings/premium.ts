@@ -63,6 +63,7 @@ export const paywallStrings = {
   renewalTerms:
     'Subscriptions renew until you cancel.\nIf Premium ends, every drawing stays yours.',
   lifetimeTerms: 'One payment. Nothing renews.',
+  upgradeTerms: 'Buying Lifetime doesn’t cancel a subscription.',
   terms: 'Terms',
   successHeading: 'Welcome to Premium',
   formatSuccessMessage: (name: string | null) =>

@@ -16,7 +16,8 @@ export const lightColors = {
   destructive: '#B3362F',
   controlActive: '#33475B',
   paper: '#FFFFFF',
-  imageOutline: 'rgba(51, 71, 91, 0.14)',
+  /** A middle tone, which shows the edge of both white and black paper. */
+  imageOutline: 'rgba(111, 126, 142, 0.4)',
   backdrop: 'rgba(23, 30, 39, 0.45)',
 };
 
@@ -35,7 +36,6 @@ export const darkColors: Colors = {
   separator: '#3A414A',
   destructive: '#F0857C',
   controlActive: '#6F869C',
-  imageOutline: 'rgba(232, 234, 237, 0.14)',
   backdrop: 'rgba(0, 0, 0, 0.6)',
 };
 
@@ -74,6 +74,9 @@ export const avatarColors = {
 /** The sketchbooks' covers, in the order of their artists. */
 export const coverColors = ['#E2926B', '#7FA6C6', '#9BB58B', '#D9A0B8', '#E3BC62', '#A79BCB'];
 
+/** The album's printed colors. White and cream paper both contrast with `banner`. */
+export const albumColors = { banner: '#C5D6E6', imageOutline: '#B4BCC4' };
+
 export const spacing = { xs: 4, sm: 8, md: 16, lg: 24, xl: 40 };
 
 export const radii = { sm: 10, md: 14, lg: 20, full: 999 };
@@ -88,8 +91,8 @@ export const sizes = {
   smallIcon: 18,
   /** The widest column of text and controls on an iPad. */
   maxContentWidth: 560,
-  /** From this window width, a menu opens at its button. */
-  minPopoverWindowWidth: 600,
+  /** From this width, a window has the iPad's layouts. */
+  minWideWindowWidth: 600,
   /** From this width, a landscape window shows a screen's picture beside its controls. */
   minTwoColumnWindowWidth: 800,
 };
@@ -128,9 +131,15 @@ export function getMaxFontScale(variant: keyof typeof typography): number {
   return isLarge ? maxFontScales.heading : maxFontScales.content;
 }
 
+const SOFT_SHADOW = '0 2px 6px rgba(23, 30, 39, 0.14)';
+
 export const shadows = {
-  image: '0 2px 6px rgba(23, 30, 39, 0.14)',
+  image: SOFT_SHADOW,
+  /** A drawing's outline and shadow. */
+  paper: `0 0 0 0.5px ${lightColors.imageOutline}, ${SOFT_SHADOW}`,
   raised: '0 6px 18px rgba(23, 30, 39, 0.18)',
+  /** Where the two pages of an album meet. */
+  gutter: '0 0 10px 4px rgba(23, 30, 39, 0.12)',
 };
 
 /** The shape of the corner sun on screen and in the album, in a square of side 100. */

@@ -112,8 +112,8 @@ const useStyles = createThemedStyles((colors) => ({
     top: 0,
     bottom: 0,
     width: 1,
-    backgroundColor: lightColors.imageOutline,
-    boxShadow: `0 0 10px 4px ${lightColors.imageOutline}`,
+    backgroundColor: lightColors.separator,
+    boxShadow: shadows.gutter,
   },
   controls: {
     flexDirection: 'row',

@@ -1,13 +1,12 @@
 import { type ReactElement, type ReactNode, useEffect } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { NavigationHeader } from '@/shared/components/NavigationHeader';
+import { PictureLayout } from '@/shared/components/PictureLayout';
 import { Screen } from '@/shared/components/Screen';
-import { ScrollContent } from '@/shared/components/ScrollContent';
-import { SidePanelLayout, useHasTwoColumns } from '@/shared/components/SidePanelLayout';
 import { TextButton } from '@/shared/components/TextButton';
 import { commonStrings } from '@/shared/strings/common';
-import { sizes, spacing } from '@/shared/theme/tokens';
+import { spacing } from '@/shared/theme/tokens';
 import { navigateBack } from '@/shared/utils/navigation';
 
 import type { ArtistForm } from '../hooks/useArtistForm';
@@ -15,10 +14,12 @@ import { useDiscardConfirmation } from '../hooks/useDiscardConfirmation';
 import { ArtistFields } from './ArtistFields';
 import { AvatarPreview } from './AvatarPreview';
 
+const MAX_AVATAR_SIZE = 360;
+
 interface ArtistFormLayoutProps {
   title: string;
   form: ArtistForm;
-  /** Shown above the form. */
+  /** Shown above the fields. */
   notice?: ReactNode;
   /** Shown below the fields. */
   children?: ReactNode;
@@ -31,8 +32,6 @@ export function ArtistFormLayout({
   notice,
   children,
 }: ArtistFormLayoutProps): ReactElement {
-  const isWindowWide = useWindowDimensions().width > sizes.maxContentWidth;
-  const hasTwoColumns = useHasTwoColumns();
   useDiscardConfirmation(form.hasUnsavedChanges);
 
   useEffect(() => {
@@ -52,23 +51,21 @@ export function ArtistFormLayout({
           />
         }
       />
-      <SidePanelLayout panel={<AvatarPreview form={form} size={280} />}>
-        <ScrollContent contentContainerStyle={isWindowWide && styles.centered}>
-          {notice}
-          {!hasTwoColumns && (
-            <View style={styles.preview}>
-              <AvatarPreview form={form} size={isWindowWide ? 176 : 104} />
-            </View>
-          )}
-          <ArtistFields form={form} />
-          {children}
-        </ScrollContent>
-      </SidePanelLayout>
+      <PictureLayout
+        hasSun
+        heightFractions={{ narrow: 0.18, wide: 0.48 }}
+        renderPicture={({ width, height }) => (
+          <AvatarPreview form={form} size={Math.min(width, height, MAX_AVATAR_SIZE)} />
+        )}
+      >
+        {notice}
+        <ArtistFields form={form} />
+        <View style={styles.footer}>{children}</View>
+      </PictureLayout>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  centered: { justifyContent: 'center' },
-  preview: { alignItems: 'center', marginTop: spacing.md },
+  footer: { paddingTop: spacing.lg, paddingBottom: spacing.xl },
 });

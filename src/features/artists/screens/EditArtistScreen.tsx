@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import { type ComponentType, type ReactElement, useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AccessNotice, useIsArtistReadOnly } from '@/features/premium';
 import type { Artist } from '@/lib/database/schema/records';
@@ -44,16 +44,14 @@ function EditArtistForm({ artist, MergeRow }: EditArtistFormProps): ReactElement
     <ArtistFormLayout
       title={artistStrings.editArtist}
       form={form}
-      notice={isReadOnly && <AccessNotice artistId={artist.id} />}
+      notice={isReadOnly && <AccessNotice artistId={artist.id} style={styles.notice} />}
     >
-      <View style={styles.actions}>
-        <MergeRow artist={artist} />
-        <DeleteArtistRow artist={artist} />
-      </View>
+      <MergeRow artist={artist} />
+      <DeleteArtistRow artist={artist} />
     </ArtistFormLayout>
   );
 }
 
 const styles = StyleSheet.create({
-  actions: { marginTop: spacing.lg },
+  notice: { marginTop: spacing.md },
 });

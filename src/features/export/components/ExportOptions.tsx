@@ -8,8 +8,8 @@ import { useArtists } from '@/features/artists';
 import { useDrawingIds } from '@/features/drawings';
 import { useAccess } from '@/features/premium';
 import type { Artist } from '@/lib/database/schema/records';
-import { EmptyState } from '@/shared/components/EmptyState';
 import { ListItem } from '@/shared/components/ListItem';
+import { StatusMessage } from '@/shared/components/StatusMessage';
 import { albumStrings } from '@/shared/strings/album';
 import { exportStrings } from '@/shared/strings/export';
 import { spacing } from '@/shared/theme/tokens';
@@ -41,7 +41,7 @@ export function ExportOptions({
 
   if (allImages?.drawingCount === 0) {
     return (
-      <EmptyState
+      <StatusMessage
         icon={Images}
         title={exportStrings.emptyTitle}
         message={exportStrings.emptyMessage}

@@ -1,15 +1,16 @@
 import Cloud from 'lucide-react-native/icons/cloud';
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import type { ReactElement } from 'react';
 
-import { describeSyncStatus, SyncStatusIcon, useSyncStatus } from '@/features/sync';
+import { describeSyncStatus, useSyncStatus } from '@/features/sync';
 import { Button } from '@/shared/components/Button';
-import { Icon } from '@/shared/components/Icon';
+import { Spinner } from '@/shared/components/Spinner';
+import { StatusMessage, type StatusMessageProps } from '@/shared/components/StatusMessage';
 import { TextButton } from '@/shared/components/TextButton';
+import { useAnnouncement } from '@/shared/hooks/accessibility';
 import { useToday } from '@/shared/hooks/appState';
 import { commonStrings } from '@/shared/strings/common';
 import { existingSketchbookStrings as strings } from '@/shared/strings/existingSketchbook';
-
-import { STEP_ICON_SIZE, StepLayout } from './StepLayout';
 
 interface CloudSearchStepProps {
   onRetry: () => void;
@@ -20,43 +21,31 @@ interface CloudSearchStepProps {
 export function CloudSearchStep({ onRetry, onBack }: CloudSearchStepProps): ReactElement {
   const status = useSyncStatus();
   const today = useToday();
-  const backButton = <TextButton label={commonStrings.back} onPress={() => onBack()} />;
-  const retryButton = <Button label={strings.checkAgain} onPress={() => onRetry()} />;
+  const isSearching = !status || status.kind === 'syncing';
 
-  if (!status || status.kind === 'syncing') {
-    return (
-      <StepLayout
-        icon={<SyncStatusIcon kind="syncing" />}
-        title={strings.searchingTitle}
-        message={strings.searchingMessage}
-      >
-        {backButton}
-      </StepLayout>
-    );
+  function describeSearch(): StatusMessageProps {
+    if (isSearching) {
+      return { icon: Cloud, title: strings.searchingTitle, message: strings.searchingMessage };
+    }
+    if (status.kind === 'upToDate') {
+      return { icon: Cloud, title: strings.notFoundTitle, message: strings.notFoundMessage };
+    }
+    const { title, reason = strings.offlineMessage } = describeSyncStatus(status, today);
+    const message = status.kind === 'signedOut' ? strings.signedOutMessage : reason;
+    return { icon: CloudAlert, title, message };
   }
 
-  if (status.kind === 'upToDate') {
-    return (
-      <StepLayout
-        icon={<Icon icon={Cloud} size={STEP_ICON_SIZE} />}
-        title={strings.notFoundTitle}
-        message={strings.notFoundMessage}
-      >
-        {retryButton}
-        {backButton}
-      </StepLayout>
-    );
-  }
+  const description = describeSearch();
+  useAnnouncement(description.title);
 
-  const { title, reason = strings.offlineMessage } = describeSyncStatus(status, today);
   return (
-    <StepLayout
-      icon={<SyncStatusIcon kind={status.kind} size={STEP_ICON_SIZE} />}
-      title={title}
-      message={status.kind === 'signedOut' ? strings.signedOutMessage : reason}
-    >
-      {retryButton}
-      {backButton}
-    </StepLayout>
+    <StatusMessage {...description}>
+      {isSearching ? (
+        <Spinner aria-hidden />
+      ) : (
+        <Button label={strings.checkAgain} onPress={() => onRetry()} />
+      )}
+      <TextButton label={commonStrings.back} onPress={() => onBack()} />
+    </StatusMessage>
   );
 }

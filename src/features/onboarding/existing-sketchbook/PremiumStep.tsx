@@ -3,12 +3,11 @@ import type { ReactElement } from 'react';
 
 import { useRestorePurchases } from '@/features/premium';
 import { Button } from '@/shared/components/Button';
-import { Icon } from '@/shared/components/Icon';
+import { StatusMessage } from '@/shared/components/StatusMessage';
 import { TextButton } from '@/shared/components/TextButton';
+import { useAnnouncement } from '@/shared/hooks/accessibility';
 import { existingSketchbookStrings as strings } from '@/shared/strings/existingSketchbook';
 import { premiumStrings } from '@/shared/strings/premium';
-
-import { STEP_ICON_SIZE, StepLayout } from './StepLayout';
 
 interface PremiumStepProps {
   onPurchasesRestored: () => void;
@@ -20,6 +19,7 @@ export function PremiumStep({
   onPaywallPress,
 }: PremiumStepProps): ReactElement {
   const restorePurchasesMutation = useRestorePurchases();
+  useAnnouncement(strings.premiumTitle);
 
   function handleRestorePurchasesPress(): void {
     restorePurchasesMutation.mutate(undefined, {
@@ -30,17 +30,13 @@ export function PremiumStep({
   }
 
   return (
-    <StepLayout
-      icon={<Icon icon={Cloud} size={STEP_ICON_SIZE} />}
-      title={strings.premiumTitle}
-      message={strings.premiumMessage}
-    >
+    <StatusMessage icon={Cloud} title={strings.premiumTitle} message={strings.premiumMessage}>
       <Button
         label={premiumStrings.restorePurchases}
         isBusy={restorePurchasesMutation.isPending}
         onPress={handleRestorePurchasesPress}
       />
       <TextButton label={strings.seePremium} onPress={() => onPaywallPress()} />
-    </StepLayout>
+    </StatusMessage>
   );
 }

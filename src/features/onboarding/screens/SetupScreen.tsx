@@ -7,49 +7,42 @@ import { ArtistFields, useArtistForm } from '@/features/artists';
 import { AppText } from '@/shared/components/AppText';
 import { Button } from '@/shared/components/Button';
 import { Icon } from '@/shared/components/Icon';
-import { PanelIllustration } from '@/shared/components/Illustration';
+import { Illustration } from '@/shared/components/Illustration';
+import { PictureLayout } from '@/shared/components/PictureLayout';
 import { Screen } from '@/shared/components/Screen';
-import { ScrollContent } from '@/shared/components/ScrollContent';
-import { SidePanelLayout, useHasTwoColumns } from '@/shared/components/SidePanelLayout';
 import { ToastSlot } from '@/shared/feedback/ToastSlot';
 import { artistStrings } from '@/shared/strings/artists';
 import { spacing } from '@/shared/theme/tokens';
 
-import { SetupIllustration } from '../components/SetupIllustration';
 import { ExistingSketchbookButton } from '../existing-sketchbook/ExistingSketchbookButton';
 
 export function SetupScreen(): ReactElement {
   const insets = useSafeAreaInsets();
-  const hasTwoColumns = useHasTwoColumns();
   const form = useArtistForm();
 
   return (
     <Screen>
-      <SidePanelLayout panel={<PanelIllustration />}>
-        <ScrollContent contentContainerStyle={styles.content}>
-          {!hasTwoColumns && <SetupIllustration />}
-          <AppText variant="title" weight="light">
-            {artistStrings.setupTagline}
+      <PictureLayout hasSun renderPicture={(bounds) => <Illustration bounds={bounds} />}>
+        <AppText variant="title" weight="light" style={styles.tagline}>
+          {artistStrings.setupTagline}
+        </AppText>
+        <AppText role="heading" variant="title">
+          {artistStrings.setupQuestion}
+        </AppText>
+        <ArtistFields form={form} />
+        <View style={styles.privacyNote}>
+          <Icon icon={Lock} size={14} color="textSecondary" />
+          <AppText variant="caption" color="textSecondary" style={styles.privacyText}>
+            {artistStrings.setupPrivacy}
           </AppText>
-          <AppText role="heading" variant="title">
-            {artistStrings.setupQuestion}
-          </AppText>
-          <ArtistFields form={form} />
-          <View style={styles.spacer} />
-          <View style={styles.privacyNote}>
-            <Icon icon={Lock} size={14} color="textSecondary" />
-            <AppText variant="caption" color="textSecondary" style={styles.privacyText}>
-              {artistStrings.setupPrivacy}
-            </AppText>
-          </View>
-          <Button
-            label={artistStrings.formatStartLabel(form.profile.name.trim())}
-            isBusy={form.isSubmitting}
-            onPress={form.submitForm}
-          />
-          <ExistingSketchbookButton />
-        </ScrollContent>
-      </SidePanelLayout>
+        </View>
+        <Button
+          label={artistStrings.formatStartLabel(form.profile.name.trim())}
+          isBusy={form.isSubmitting}
+          onPress={form.submitForm}
+        />
+        <ExistingSketchbookButton />
+      </PictureLayout>
       {/* Over the illustration, because a row would push the Start button off a small phone. */}
       <ToastSlot style={[styles.toast, { top: insets.top }]} />
     </Screen>
@@ -57,13 +50,13 @@ export function SetupScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: { justifyContent: 'center', paddingBottom: spacing.sm },
-  spacer: { flexGrow: 1, minHeight: spacing.md, maxHeight: 96 },
+  tagline: { marginTop: spacing.md },
   privacyNote: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
+    marginTop: spacing.md,
     marginBottom: 10,
   },
   privacyText: { flexShrink: 1 },

@@ -3,7 +3,6 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { openStorePage } from '@/features/premium';
-import type { ProductId } from '@/lib/services/billing';
 import { useServices } from '@/lib/services/context';
 import { AppText } from '@/shared/components/AppText';
 import { Touchable, type TouchableProps } from '@/shared/components/Touchable';
@@ -16,13 +15,13 @@ import { PaywallMessage } from './PaywallMessage';
 
 interface PaywallFooterProps {
   checkout: Checkout;
-  /** The selected product, if the products have loaded. */
-  productId: ProductId | undefined;
+  /** Shown unless `checkout` has a message. */
+  terms: string;
   /** The main button. */
   children: ReactNode;
 }
 
-export function PaywallFooter({ checkout, productId, children }: PaywallFooterProps): ReactElement {
+export function PaywallFooter({ checkout, terms, children }: PaywallFooterProps): ReactElement {
   const { system } = useServices();
 
   return (
@@ -36,7 +35,7 @@ export function PaywallFooter({ checkout, productId, children }: PaywallFooterPr
           isCentered
           maxFontSizeMultiplier={maxFontScales.bar}
         >
-          {productId === 'lifetime' ? paywallStrings.lifetimeTerms : paywallStrings.renewalTerms}
+          {terms}
         </AppText>
       )}
       <View style={styles.mainButton}>{children}</View>

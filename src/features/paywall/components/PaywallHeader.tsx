@@ -6,7 +6,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Drawing } from '@/lib/database/schema/records';
 import { CornerSun } from '@/shared/components/CornerSun';
 import { IconButton } from '@/shared/components/IconButton';
-import { useHasTwoColumns } from '@/shared/components/SidePanelLayout';
+import { useLayoutSize } from '@/shared/hooks/useLayoutSize';
+import { useHasTwoColumns } from '@/shared/hooks/windowSize';
 import { commonStrings } from '@/shared/strings/common';
 import { createThemedStyles } from '@/shared/theme/createThemedStyles';
 import { spacing } from '@/shared/theme/tokens';
@@ -25,6 +26,7 @@ export function PaywallHeader({ drawings }: PaywallHeaderProps): ReactElement {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const hasTwoColumns = useHasTwoColumns();
+  const [fanBounds, handleFanLayout] = useLayoutSize();
 
   return (
     <View
@@ -35,14 +37,16 @@ export function PaywallHeader({ drawings }: PaywallHeaderProps): ReactElement {
       ]}
     >
       {drawings.length > 0 && <CornerSun size={76} />}
-      <View style={[styles.content, hasTwoColumns && styles.columnContent]}>
+      <View style={styles.content}>
         <IconButton
           icon={X}
           label={commonStrings.close}
           onPress={navigateBack}
           style={styles.closeButton}
         />
-        <DrawingFan drawings={drawings} />
+        <View onLayout={handleFanLayout} style={[styles.fan, hasTwoColumns && styles.columnFan]}>
+          {fanBounds && <DrawingFan drawings={drawings} bounds={fanBounds} />}
+        </View>
       </View>
     </View>
   );
@@ -50,12 +54,8 @@ export function PaywallHeader({ drawings }: PaywallHeaderProps): ReactElement {
 
 const useStyles = createThemedStyles((colors) => ({
   header: { flexGrow: 1, backgroundColor: colors.surfaceInset },
-  content: {
-    flex: 1,
-    isolation: 'isolate',
-    paddingHorizontal: spacing.sm,
-    paddingVertical: 12,
-  },
-  columnContent: { paddingHorizontal: spacing.xl },
+  content: { flex: 1, isolation: 'isolate' },
+  fan: { position: 'absolute', inset: 12, alignItems: 'center', justifyContent: 'center' },
+  columnFan: { inset: spacing.lg },
   closeButton: { position: 'absolute', top: 0, left: spacing.sm, zIndex: 1 },
 }));

@@ -6,9 +6,9 @@ import type { ProductId } from '@/lib/services/billing';
 import { AppText } from '@/shared/components/AppText';
 import { Button } from '@/shared/components/Button';
 import { ScrollContent } from '@/shared/components/ScrollContent';
-import { useHasTwoColumns } from '@/shared/components/SidePanelLayout';
 import { ToastSlot } from '@/shared/feedback/ToastSlot';
 import { useHasLargeText } from '@/shared/hooks/accessibility';
+import { useHasTwoColumns } from '@/shared/hooks/windowSize';
 import { commonStrings } from '@/shared/strings/common';
 import { paywallStrings } from '@/shared/strings/premium';
 import { sizes, spacing } from '@/shared/theme/tokens';
@@ -77,7 +77,7 @@ export function PaywallOffer({
   }
 
   const footer = (
-    <PaywallFooter checkout={checkout} productId={product?.id}>
+    <PaywallFooter checkout={checkout} terms={getTerms(product?.id, isUpgrade)}>
       {renderMainButton()}
     </PaywallFooter>
   );
@@ -111,6 +111,11 @@ function getIntroduction(reason: PaywallReason, artistCount: number): string {
   return artistCount > 1
     ? paywallStrings.formatSharedLimitIntroduction(FREE_DRAWING_LIMIT)
     : paywallStrings.formatLimitIntroduction(FREE_DRAWING_LIMIT);
+}
+
+function getTerms(productId: ProductId | undefined, isUpgrade: boolean): string {
+  if (isUpgrade) return paywallStrings.upgradeTerms;
+  return productId === 'lifetime' ? paywallStrings.lifetimeTerms : paywallStrings.renewalTerms;
 }
 
 const styles = StyleSheet.create({

@@ -4,19 +4,23 @@ import { StyleSheet, View } from 'react-native';
 import { openStorePage } from '@/features/premium';
 import { SyncSettingsSection } from '@/features/sync';
 import { useServices } from '@/lib/services/context';
-import { AppText } from '@/shared/components/AppText';
 import { Button } from '@/shared/components/Button';
-import { ScrollContent } from '@/shared/components/ScrollContent';
+import { PictureLayout } from '@/shared/components/PictureLayout';
+import { StatusMessage } from '@/shared/components/StatusMessage';
 import { useAnnouncement } from '@/shared/hooks/accessibility';
 import { commonStrings } from '@/shared/strings/common';
 import { paywallStrings } from '@/shared/strings/premium';
-import { sizes, spacing } from '@/shared/theme/tokens';
+import { spacing } from '@/shared/theme/tokens';
+import type { Size } from '@/shared/types/geometry';
 import { navigateBack } from '@/shared/utils/navigation';
 
 import type { Showcase } from '../services/readShowcase';
 import { Confetti } from './Confetti';
 import { DrawingFan } from './DrawingFan';
 import { PaywallMessage } from './PaywallMessage';
+
+/** The drawing's share of the picture's width and height. The confetti surrounds it. */
+const DRAWING_FRACTION = 0.72;
 
 interface PaywallSuccessProps {
   showcase: Showcase;
@@ -37,24 +41,30 @@ export function PaywallSuccess({
     system.playHaptic('success');
   }, [system]);
 
-  return (
-    <View style={styles.column}>
-      <ScrollContent alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-        <View style={styles.artwork}>
-          <Confetti />
-          <View style={styles.tiltedDrawing}>
-            <DrawingFan drawings={showcase.drawings.slice(0, 1)} />
-          </View>
+  function renderPicture({ width, height }: Size): ReactElement {
+    const bounds = { width: DRAWING_FRACTION * width, height: DRAWING_FRACTION * height };
+    return (
+      <>
+        <Confetti />
+        <View style={styles.tiltedDrawing}>
+          <DrawingFan drawings={showcase.drawings.slice(0, 1)} bounds={bounds} />
         </View>
-        <AppText role="heading" variant="display" isCentered style={styles.heading}>
-          {paywallStrings.successHeading}
-        </AppText>
-        <AppText variant="body" color="textSecondary" isCentered>
-          {paywallStrings.formatSuccessMessage(showcase.artistName)}
-        </AppText>
-        {hasSyncSwitch && <SyncSettingsSection />}
-      </ScrollContent>
-      <View style={styles.footer}>
+      </>
+    );
+  }
+
+  return (
+    <PictureLayout renderPicture={renderPicture}>
+      <StatusMessage
+        size="large"
+        title={paywallStrings.successHeading}
+        message={paywallStrings.formatSuccessMessage(showcase.artistName)}
+      >
+        {hasSyncSwitch && (
+          <View style={styles.syncSection}>
+            <SyncSettingsSection />
+          </View>
+        )}
         {hasSubscriptionToCancel && (
           <>
             <PaywallMessage text={paywallStrings.cancelSubscription} />
@@ -69,38 +79,12 @@ export function PaywallSuccess({
           variant={hasSubscriptionToCancel ? 'outlined' : 'filled'}
           onPress={navigateBack}
         />
-      </View>
-    </View>
+      </StatusMessage>
+    </PictureLayout>
   );
 }
 
 const styles = StyleSheet.create({
-  column: {
-    flex: 1,
-    width: '100%',
-    maxWidth: sizes.maxContentWidth,
-    maxHeight: 900,
-    margin: 'auto',
-  },
-  content: {
-    justifyContent: 'center',
-    gap: spacing.sm,
-    paddingTop: spacing.md,
-    paddingBottom: spacing.md,
-  },
-  artwork: {
-    flexGrow: 1,
-    minHeight: 170,
-    maxHeight: 460,
-    justifyContent: 'center',
-    alignItems: 'center',
-  },
-  tiltedDrawing: {
-    position: 'absolute',
-    width: '72%',
-    height: '72%',
-    transform: [{ rotate: '-3deg' }],
-  },
-  heading: { marginTop: spacing.md },
-  footer: { gap: 10, paddingHorizontal: sizes.screenMargin, paddingVertical: spacing.md },
+  tiltedDrawing: { transform: [{ rotate: '-3deg' }] },
+  syncSection: { marginTop: -spacing.lg, marginBottom: spacing.md },
 });

@@ -3,13 +3,11 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactElement } from 'react';
 
 import { useServices } from '@/lib/services/context';
-import { AppText } from '@/shared/components/AppText';
 import { Icon } from '@/shared/components/Icon';
 import { ListItem } from '@/shared/components/ListItem';
 import { ListSection } from '@/shared/components/ListSection';
 import { Spinner } from '@/shared/components/Spinner';
 import { premiumStrings } from '@/shared/strings/premium';
-import { maxFontScales } from '@/shared/theme/tokens';
 
 import { useAccess, usePremiumStatus } from '../hooks/useAccess';
 import { useRestorePurchases } from '../hooks/useRestorePurchases';
@@ -58,16 +56,8 @@ function StatusListItem({ row }: StatusListItemProps): ReactElement {
       title={title}
       subtitle={subtitle}
       color={isWarning ? 'destructive' : 'textPrimary'}
-      trailing={
-        <>
-          {badge && <Icon icon={BADGE_ICONS[badge]} />}
-          {actionLabel !== undefined && (
-            <AppText color="textSecondary" maxFontSizeMultiplier={maxFontScales.bar}>
-              {actionLabel}
-            </AppText>
-          )}
-        </>
-      }
+      trailing={badge && <Icon icon={BADGE_ICONS[badge]} />}
+      value={actionLabel}
       hasChevron={destination !== undefined}
       onPress={destination && openDestination}
     />

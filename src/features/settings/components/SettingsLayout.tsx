@@ -1,13 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/shared/components/AppText';
-import { Illustration, PanelIllustration } from '@/shared/components/Illustration';
+import { Illustration } from '@/shared/components/Illustration';
 import { NavigationHeader } from '@/shared/components/NavigationHeader';
+import { PictureLayout } from '@/shared/components/PictureLayout';
 import { Screen } from '@/shared/components/Screen';
-import { ScrollContent } from '@/shared/components/ScrollContent';
-import { SidePanelLayout, useHasTwoColumns } from '@/shared/components/SidePanelLayout';
-import { sizes } from '@/shared/theme/tokens';
+import { spacing } from '@/shared/theme/tokens';
 
 interface SettingsLayoutProps {
   title: string;
@@ -16,21 +15,23 @@ interface SettingsLayoutProps {
 
 /** The screen that Settings and Privacy share. An iPad adds the illustration above or beside it. */
 export function SettingsLayout({ title, children }: SettingsLayoutProps): ReactElement {
-  const isWindowWide = useWindowDimensions().width > sizes.maxContentWidth;
-  const hasTwoColumns = useHasTwoColumns();
-
   return (
     <Screen hasBottomInset={false}>
       <NavigationHeader />
-      <SidePanelLayout panel={<PanelIllustration />}>
-        <ScrollContent>
-          {isWindowWide && !hasTwoColumns && <Illustration />}
-          <AppText role="heading" variant="display">
-            {title}
-          </AppText>
-          {children}
-        </ScrollContent>
-      </SidePanelLayout>
+      <PictureLayout
+        hasSun
+        heightFractions={{ narrow: 0, wide: 0.24 }}
+        renderPicture={(bounds) => <Illustration bounds={bounds} />}
+      >
+        <AppText role="heading" variant="display">
+          {title}
+        </AppText>
+        <View style={styles.content}>{children}</View>
+      </PictureLayout>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { paddingBottom: spacing.xl },
+});

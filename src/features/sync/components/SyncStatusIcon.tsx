@@ -30,10 +30,9 @@ const ICONS: Record<Exclude<SyncStatusKind, 'syncing'>, LucideIcon> = {
 
 interface SyncStatusIconProps {
   kind: SyncStatusKind;
-  size?: number;
 }
 
-export function SyncStatusIcon({ kind, size }: SyncStatusIconProps): ReactElement {
+export function SyncStatusIcon({ kind }: SyncStatusIconProps): ReactElement {
   if (kind === 'syncing') return <Spinner aria-hidden />;
-  return <Icon icon={ICONS[kind]} size={size} />;
+  return <Icon icon={ICONS[kind]} />;
 }

@@ -1,0 +1,57 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useHasLargeText } from '@/shared/hooks/accessibility';
+import { spacing } from '@/shared/theme/tokens';
+
+import { AppText } from './AppText';
+import { IconIllustration } from './IconIllustration';
+
+const ILLUSTRATION_BOUNDS = { width: 220, height: 104 };
+
+export interface StatusMessageProps {
+  /** Omitted with large text, which needs the space. */
+  icon?: LucideIcon;
+  title: string;
+  message?: string;
+  size?: 'regular' | 'large';
+  /** The controls that offer the next step. */
+  children?: ReactNode;
+}
+
+/** A centered title and message that say what happened. */
+export function StatusMessage({
+  icon,
+  title,
+  message,
+  size = 'regular',
+  children,
+}: StatusMessageProps): ReactElement {
+  const hasLargeText = useHasLargeText();
+
+  return (
+    <View style={styles.container}>
+      {icon && !hasLargeText && (
+        <View style={styles.illustration}>
+          <IconIllustration icon={icon} bounds={ILLUSTRATION_BOUNDS} />
+        </View>
+      )}
+      <AppText role="heading" variant={size === 'large' ? 'display' : 'heading'} isCentered>
+        {title}
+      </AppText>
+      {message !== undefined && (
+        <AppText variant={size === 'large' ? 'body' : 'label'} color="textSecondary" isCentered>
+          {message}
+        </AppText>
+      )}
+      <View style={styles.controls}>{children}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { gap: spacing.sm, paddingTop: spacing.md, paddingBottom: spacing.sm },
+  illustration: { alignItems: 'center', marginBottom: spacing.md },
+  controls: { gap: 10, marginTop: spacing.md },
+});
