@@ -4,7 +4,7 @@ import { StyleSheet, Text, type TextStyle, View } from 'react-native';
 
 import { DrawingImage } from '@/features/drawings';
 import { CornerSun } from '@/shared/components/CornerSun';
-import { lightColors, typefaces } from '@/shared/theme/tokens';
+import { albumColors, lightColors, typefaces } from '@/shared/theme/tokens';
 import type { Size } from '@/shared/types/geometry';
 
 import type { Frame, PageLayout, TextBox } from '../types';
@@ -70,6 +70,6 @@ function getTextStyle({ frame, style }: TextBox, scale: number): TextStyle {
 
 const styles = StyleSheet.create({
   page: { backgroundColor: lightColors.paper },
-  banner: { backgroundColor: lightColors.background },
-  image: { position: 'absolute', boxShadow: `0 0 0 0.5px ${lightColors.separator}` },
+  banner: { backgroundColor: albumColors.banner },
+  image: { position: 'absolute', boxShadow: `0 0 0 0.5px ${albumColors.imageOutline}` },
 });

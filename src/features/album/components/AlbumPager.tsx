@@ -1,7 +1,7 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { type ReactElement, useRef, useState } from 'react';
-import { View } from 'react-native';
+import { type ReactElement, useRef } from 'react';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
 
 import { AppText } from '@/shared/components/AppText';
 import { IconButton } from '@/shared/components/IconButton';
@@ -20,20 +20,32 @@ interface AlbumPagerProps {
   layout: AlbumLayout;
   /** The area above the controls. It is the same for every shape, so the form does not move. */
   size: Size;
+  /** The open spread. An index beyond the last spread opens the last one. */
+  selectedIndex: number;
+  onSelect: (spreadIndex: number) => void;
+  style?: StyleProp<ViewStyle>;
 }
 
 /** Spread 0 is the cover. Spread 1 is the inside of the cover and page 1. */
-export function AlbumPager({ layout, size }: AlbumPagerProps): ReactElement {
+export function AlbumPager({
+  layout,
+  size,
+  selectedIndex,
+  onSelect,
+  style,
+}: AlbumPagerProps): ReactElement {
   const styles = useStyles();
   const pagerRef = useRef<PagerHandle>(null);
-  const [selectedIndex, setSelectedIndex] = useState(0);
   const spreadCount = 2 + Math.floor(layout.pages.length / 2);
   const spreadIndex = Math.min(selectedIndex, spreadCount - 1);
-  const pageBounds = { width: size.width / 2 - spacing.lg, height: size.height - 2 * spacing.lg };
-  const pageSize = fitSize(layout.trimSize, pageBounds);
 
   function renderSpread(index: number): ReactElement {
     const isCurrent = index === spreadIndex;
+    const pages = getSpreadPages(layout, index);
+    const pageSize = fitSize(layout.trimSize, {
+      width: (size.width - 2 * spacing.lg) / pages.length,
+      height: size.height - 2 * spacing.lg,
+    });
     return (
       <View
         aria-hidden={!isCurrent}
@@ -41,7 +53,7 @@ export function AlbumPager({ layout, size }: AlbumPagerProps): ReactElement {
         style={styles.slide}
       >
         <View style={styles.spread}>
-          {getSpreadPages(layout, index).map((page, side) => (
+          {pages.map((page, side) => (
             <AlbumPage key={side} page={page} trimSize={layout.trimSize} width={pageSize.width} />
           ))}
           {index > 0 && <View style={[styles.gutter, { left: pageSize.width }]} />}
@@ -51,7 +63,7 @@ export function AlbumPager({ layout, size }: AlbumPagerProps): ReactElement {
   }
 
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, style]}>
       <Pager
         key={size.width}
         ref={pagerRef}
@@ -59,7 +71,7 @@ export function AlbumPager({ layout, size }: AlbumPagerProps): ReactElement {
         pageIndex={spreadIndex}
         pageCount={spreadCount}
         renderPage={renderSpread}
-        onPageChange={setSelectedIndex}
+        onPageChange={onSelect}
       />
       <View style={styles.controls}>
         <IconButton

@@ -1,6 +1,6 @@
 import { colorString, LineCapStyle, type PDFImage, type PDFPage } from '@cantoo/pdf-lib';
 
-import { cornerSun, lightColors } from '@/shared/theme/tokens';
+import { albumColors, cornerSun, lightColors } from '@/shared/theme/tokens';
 import type { Size } from '@/shared/types/geometry';
 
 import type { Banner, Frame } from '../types';
@@ -28,7 +28,7 @@ export function drawBanner(page: PDFPage, { height, sunSize }: Banner): void {
     y: trimTop - height,
     width: page.getWidth(),
     height: height + trimBox.y,
-    color: colorString(lightColors.background).rgb,
+    color: colorString(albumColors.banner).rgb,
   });
 
   const color = colorString(lightColors.highlight).rgb;
@@ -60,7 +60,7 @@ export function drawOutlinedImage(page: PDFPage, image: PDFImage, frame: Frame):
     width: frame.width,
     height: frame.height,
   };
-  const borderColor = colorString(lightColors.separator).rgb;
-  page.drawRectangle({ ...rectangle, borderColor, borderWidth: 1.5 });
+  const borderColor = colorString(albumColors.imageOutline).rgb;
+  page.drawRectangle({ ...rectangle, borderColor, borderWidth: 1 });
   page.drawImage(image, rectangle);
 }

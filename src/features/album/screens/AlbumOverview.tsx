@@ -1,10 +1,11 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { NavigationHeader } from '@/shared/components/NavigationHeader';
 import { Screen } from '@/shared/components/Screen';
+import { useHasTwoColumns } from '@/shared/hooks/windowSize';
 import { albumStrings } from '@/shared/strings/album';
-import { sizes, spacing } from '@/shared/theme/tokens';
+import { radii, sizes, spacing } from '@/shared/theme/tokens';
 
 import { AlbumFooter } from '../components/AlbumFooter';
 import { AlbumForm, type AlbumFormProps } from '../components/AlbumForm';
@@ -18,11 +19,21 @@ export function AlbumOverview(formProps: AlbumFormProps): ReactElement {
   const { album, selection, onEditDrawings } = formProps;
   const { width, height } = useWindowDimensions();
   const layout = layOutAlbum(album);
-  const hasSidebar = width > Math.max(height, 2 * SIDEBAR_WIDTH);
+  const hasSidebar = useHasTwoColumns();
+  // The index is kept here because a rotation remounts the pager.
+  const [spreadIndex, setSpreadIndex] = useState(0);
   const pagerSize = hasSidebar
-    ? { width: width - SIDEBAR_WIDTH, height: height * 0.7 }
+    ? { width: width - SIDEBAR_WIDTH - sizes.screenMargin, height: height * 0.7 }
     : { width, height: Math.min(width * 0.58, height * 0.42) };
-  const pager = <AlbumPager layout={layout} size={pagerSize} />;
+  const pager = (
+    <AlbumPager
+      layout={layout}
+      size={pagerSize}
+      selectedIndex={spreadIndex}
+      onSelect={setSpreadIndex}
+      style={hasSidebar && styles.previewPane}
+    />
+  );
 
   return (
     <Screen>
@@ -52,6 +63,11 @@ export function AlbumOverview(formProps: AlbumFormProps): ReactElement {
 
 const styles = StyleSheet.create({
   panes: { flex: 1, flexDirection: 'row' },
+  previewPane: {
+    marginLeft: sizes.screenMargin,
+    marginVertical: spacing.sm,
+    borderRadius: radii.lg,
+  },
   formPane: { flex: 1 },
   column: {
     alignSelf: 'center',

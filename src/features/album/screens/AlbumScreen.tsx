@@ -1,5 +1,5 @@
 import { useLocales } from 'expo-localization';
-import { Stack } from 'expo-router';
+import { router, Stack } from 'expo-router';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import { type ReactElement, useState } from 'react';
 
@@ -8,10 +8,12 @@ import type { AlbumSource } from '@/features/export';
 import { DrawingPicker } from '@/features/gallery';
 import type { Artist } from '@/lib/database/schema/records';
 import { useDatabaseQuery } from '@/lib/query/useDatabaseQuery';
+import { Button } from '@/shared/components/Button';
 import { EmptyState } from '@/shared/components/EmptyState';
 import { NavigationHeader } from '@/shared/components/NavigationHeader';
 import { Screen } from '@/shared/components/Screen';
 import { albumStrings } from '@/shared/strings/album';
+import { commonStrings } from '@/shared/strings/common';
 
 import { albumQueryKeys } from '../queryKeys';
 import { readAlbumSelection } from '../services/albumQueries';
@@ -69,7 +71,9 @@ function AlbumBuilder({ artist, initialSource }: AlbumBuilderProps): ReactElemen
           icon={BookOpen}
           title={albumStrings.emptyTitle}
           message={albumStrings.emptyMessage}
-        />
+        >
+          <Button label={commonStrings.backToSketchbook} onPress={() => router.dismissTo('/')} />
+        </EmptyState>
       </Screen>
     );
   }

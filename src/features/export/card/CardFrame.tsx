@@ -9,6 +9,9 @@ import { ColorsContext } from '@/shared/theme/useColors';
 /** In points. A capture is 1,080 × 1,350 pixels on a 2x screen. */
 export const CARD_SIZE = { width: 540, height: 675 };
 
+const PADDING = spacing.xl;
+export const CARD_CONTENT_WIDTH = CARD_SIZE.width - 2 * PADDING;
+
 const SUN_SIZE = 84;
 
 /** The background of an exported picture. It is light in both system appearances. */
@@ -34,8 +37,9 @@ export function CardText(textProps: ComponentProps<typeof AppText>): ReactElemen
 const styles = StyleSheet.create({
   frame: {
     ...CARD_SIZE,
+    justifyContent: 'center',
     gap: spacing.sm,
-    padding: spacing.xl,
+    padding: PADDING,
     backgroundColor: lightColors.background,
   },
 });

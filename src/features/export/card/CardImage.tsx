@@ -2,10 +2,12 @@ import { Image } from 'expo-image';
 import { createContext, type ReactElement, use } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { getImageSize } from '@/features/drawings';
 import type { Drawing } from '@/lib/database/schema/records';
 import { useServices } from '@/lib/services/context';
 import { lightColors, shadows } from '@/shared/theme/tokens';
 import type { Size } from '@/shared/types/geometry';
+import { fitSize } from '@/shared/utils/imageSize';
 
 /** In points. A thumbnail has too few pixels for a longer side. */
 const MAX_THUMBNAIL_LENGTH = 120;
@@ -20,13 +22,14 @@ export const ImageObserverContext = createContext<ImageObserver | null>(null);
 
 interface CardImageProps {
   drawing: Drawing;
-  /** The drawing fills this size, and is cropped if its aspect ratio differs. */
-  size: Size;
+  /** The drawing is shown whole, as large as fits in this size. */
+  bounds: Size;
 }
 
-export function CardImage({ drawing, size }: CardImageProps): ReactElement {
+export function CardImage({ drawing, bounds }: CardImageProps): ReactElement {
   const { files } = useServices();
   const observer = use(ImageObserverContext);
+  const size = fitSize(getImageSize(drawing), bounds);
   const isLarge = Math.max(size.width, size.height) > MAX_THUMBNAIL_LENGTH;
   const path = isLarge ? drawing.imagePath : drawing.thumbPath;
 
@@ -34,7 +37,7 @@ export function CardImage({ drawing, size }: CardImageProps): ReactElement {
     <View style={[styles.paper, size]}>
       <Image
         source={path === null ? null : { uri: files.getDocumentUri(path) }}
-        contentFit="cover"
+        contentFit="fill"
         cachePolicy="none"
         accessibilityIgnoresInvertColors
         onDisplay={() => observer?.onDisplay(drawing.id)}
@@ -46,8 +49,5 @@ export function CardImage({ drawing, size }: CardImageProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  paper: {
-    backgroundColor: lightColors.paper,
-    boxShadow: `0 0 0 1px ${lightColors.imageOutline}, ${shadows.image}`,
-  },
+  paper: { backgroundColor: lightColors.paper, boxShadow: shadows.paper },
 });

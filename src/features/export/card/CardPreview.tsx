@@ -1,7 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { createThemedStyles } from '@/shared/theme/createThemedStyles';
 import { shadows } from '@/shared/theme/tokens';
 import type { Size } from '@/shared/types/geometry';
 import { fitSize } from '@/shared/utils/imageSize';
@@ -15,7 +14,6 @@ interface CardPreviewProps {
 
 /** Lays a card out at full size and scales it to `bounds`, so its lines break as in the capture. */
 export function CardPreview({ bounds, children }: CardPreviewProps): ReactElement {
-  const styles = useStyles();
   const size = fitSize(CARD_SIZE, bounds);
 
   return (
@@ -27,7 +25,7 @@ export function CardPreview({ bounds, children }: CardPreviewProps): ReactElemen
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
-  outline: { boxShadow: `0 0 0 1px ${colors.imageOutline}, ${shadows.image}` },
+const styles = StyleSheet.create({
+  outline: { boxShadow: shadows.paper },
   card: { ...CARD_SIZE, position: 'absolute', transformOrigin: 'left top' },
-}));
+});

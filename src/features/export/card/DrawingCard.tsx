@@ -8,9 +8,8 @@ import { useLayoutSize } from '@/shared/hooks/useLayoutSize';
 import { exportStrings, isolateText } from '@/shared/strings/export';
 import { spacing } from '@/shared/theme/tokens';
 import { formatStoryParagraph } from '@/shared/utils/formatStory';
-import { fitSize } from '@/shared/utils/imageSize';
 
-import { CardText } from './CardFrame';
+import { CARD_CONTENT_WIDTH, CardText } from './CardFrame';
 import { CardImage } from './CardImage';
 
 const MAX_LARGE_TITLE_LENGTH = 40;
@@ -22,9 +21,11 @@ interface DrawingCardProps {
   artist?: Artist | null;
 }
 
-/** The content of a `CardFrame`. The drawing takes the height that its caption leaves. */
+/** The content of a `CardFrame`. The drawing shrinks to the height that its caption leaves. */
 export function DrawingCard({ drawing, artist }: DrawingCardProps): ReactElement {
   const [imageBounds, handleLayout] = useLayoutSize();
+  const { width, height } = getImageSize(drawing);
+  const maxHeight = (CARD_CONTENT_WIDTH * height) / width;
   const title = drawing.title.trim();
   const story = formatStoryParagraph(drawing.note);
   const birthday = artist?.birthday ?? null;
@@ -36,10 +37,8 @@ export function DrawingCard({ drawing, artist }: DrawingCardProps): ReactElement
 
   return (
     <>
-      <View onLayout={handleLayout} style={styles.imageArea}>
-        {imageBounds && (
-          <CardImage drawing={drawing} size={fitSize(getImageSize(drawing), imageBounds)} />
-        )}
+      <View onLayout={handleLayout} style={[styles.imageArea, { maxHeight }]}>
+        {imageBounds && <CardImage drawing={drawing} bounds={imageBounds} />}
       </View>
       {title !== '' && (
         <CardText

@@ -4,7 +4,7 @@ import { StyleSheet, Text, View } from 'react-native';
 import { DrawingImage, useDrawing } from '@/features/drawings';
 import { CornerSun } from '@/shared/components/CornerSun';
 import { albumStrings } from '@/shared/strings/album';
-import { lightColors, shadows, spacing, typefaces } from '@/shared/theme/tokens';
+import { albumColors, lightColors, shadows, spacing, typefaces } from '@/shared/theme/tokens';
 
 interface CoverPreviewProps {
   artistName: string;
@@ -40,7 +40,7 @@ const styles = StyleSheet.create({
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    backgroundColor: lightColors.background,
+    backgroundColor: albumColors.banner,
   },
   title: {
     ...typefaces.title,

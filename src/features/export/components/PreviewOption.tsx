@@ -61,5 +61,5 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: 'center',
   },
   title: { marginTop: spacing.sm },
-  badge: { position: 'absolute', top: spacing.sm, left: spacing.sm },
+  badge: { position: 'absolute', top: -spacing.sm, alignSelf: 'center' },
 }));

@@ -53,7 +53,7 @@ function MonthTile({ summary, monthIndex }: MonthTileProps): ReactElement {
   const content = (
     <>
       <View style={styles.cover}>
-        {coverId !== null && <CoverThumbnail drawingId={coverId} style={StyleSheet.absoluteFill} />}
+        {coverId !== null && <CoverThumbnail drawingId={coverId} style={styles.image} />}
         {coverId === null && drawingCount > 0 && <Icon icon={Images} color="textSecondary" />}
       </View>
       <AppText
@@ -91,10 +91,14 @@ const useStyles = createThemedStyles((colors) => ({
     minHeight: MIN_COVER_HEIGHT,
     alignItems: 'center',
     justifyContent: 'center',
-    overflow: 'hidden',
+    borderRadius: radii.sm,
+    backgroundColor: colors.surfaceInset,
+  },
+  image: {
+    position: 'absolute',
+    inset: 0,
     borderWidth: StyleSheet.hairlineWidth,
     borderColor: colors.imageOutline,
     borderRadius: radii.sm,
-    backgroundColor: colors.surfaceInset,
   },
 }));

@@ -2,7 +2,6 @@ import { chunk, compact } from 'es-toolkit/array';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getImageSize } from '@/features/drawings';
 import { CardImage, CardText } from '@/features/export';
 import type { Drawing } from '@/lib/database/schema/records';
 import { useLayoutSize } from '@/shared/hooks/useLayoutSize';
@@ -11,7 +10,6 @@ import { exportStrings } from '@/shared/strings/export';
 import { yearInReviewStrings } from '@/shared/strings/yearInReview';
 import { spacing, typography } from '@/shared/theme/tokens';
 import type { Size } from '@/shared/types/geometry';
-import { fitSize } from '@/shared/utils/imageSize';
 
 import type { YearReview, YearSummary } from '../types';
 import { findBusiestMonthIndex } from '../utils/yearSummary';
@@ -63,16 +61,13 @@ interface CoverRowsProps {
   bounds: Size;
 }
 
-/** Several covers are cropped to squares. A single one is shown whole. */
 function CoverRows({ summary, covers, bounds }: CoverRowsProps): ReactElement[] {
   const columnCount = Math.ceil(Math.sqrt(covers.length));
   const rows = chunk(covers, columnCount);
-  const length = Math.min(
-    (bounds.width + COVER_GAP) / columnCount - COVER_GAP,
-    (bounds.height + COVER_GAP) / rows.length - COVER_GAP - LABEL_HEIGHT,
-  );
-  const square = { width: length, height: length };
-  const size = covers.length > 1 ? square : fitSize(getImageSize(covers[0]), square);
+  const imageBounds = {
+    width: (bounds.width + COVER_GAP) / columnCount - COVER_GAP,
+    height: (bounds.height + COVER_GAP) / rows.length - COVER_GAP - LABEL_HEIGHT,
+  };
 
   function getMonthName({ id }: Drawing): string | undefined {
     return commonStrings.monthNames.find((_name, index) => summary.months[index].coverId === id);
@@ -81,8 +76,8 @@ function CoverRows({ summary, covers, bounds }: CoverRowsProps): ReactElement[] 
   return rows.map((row) => (
     <View key={row[0].id} style={styles.row}>
       {row.map((drawing) => (
-        <View key={drawing.id} style={styles.cover}>
-          <CardImage drawing={drawing} size={size} />
+        <View key={drawing.id} style={[styles.cover, { width: imageBounds.width }]}>
+          <CardImage drawing={drawing} bounds={imageBounds} />
           <CardText weight="medium" color="textSecondary">
             {getMonthName(drawing)}
           </CardText>
@@ -97,6 +92,6 @@ const styles = StyleSheet.create({
   title: { marginHorizontal: spacing.xl },
   largeTitle: { fontSize: 40, lineHeight: 52 },
   covers: { flex: 1, justifyContent: 'center', gap: COVER_GAP, marginVertical: spacing.sm },
-  row: { flexDirection: 'row', justifyContent: 'center', gap: COVER_GAP },
+  row: { flexDirection: 'row', alignItems: 'flex-end', justifyContent: 'center', gap: COVER_GAP },
   cover: { alignItems: 'center', gap: spacing.xs },
 });
