@@ -26,7 +26,7 @@ test('sync statuses', async ({ app, saveScreenshot }) => {
   await openMenuItem(app, 'Settings');
   await saveStatusScreenshot('off', /^One sketchbook on/);
   await getSyncToggle(app).tap();
-  await saveStatusScreenshot('quota-exceeded', /^Your iCloud storage is full/);
+  await saveStatusScreenshot('quota-exceeded', 'iCloud is full');
   await app.setControl('iCloud condition', 'slow');
   await app.getButton('Retry').tap();
   await saveStatusScreenshot('syncing', 'Syncing…');
@@ -91,7 +91,7 @@ test('a page whose file has not arrived', async ({ app, launchOtherDevice, saveS
   await expect(getCurrentPage(app)).toBeVisible();
   await saveScreenshot('sync-page-placeholder');
   await openMenuItem(app, 'Settings');
-  await expect(app.getText('Waiting for your other device')).toBeVisible();
+  await expect(app.getText('Waiting for photos or voice notes')).toBeVisible();
   await saveScreenshot('sync-awaiting-files');
 });
 

@@ -25,7 +25,7 @@ export function IconIllustration({ icon, bounds }: IconIllustrationProps): React
       items={[icon, null, null]}
       bounds={bounds}
       renderItem={(Glyph, { height }) => (
-        <View style={[styles.paper, { width: 0.8 * height, height }]}>
+        <View style={[styles.paper, !Glyph && styles.backPaper, { width: 0.8 * height, height }]}>
           {Glyph && (
             <>
               <CornerSun size={0.3 * height} />
@@ -45,4 +45,5 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surfaceRaised,
     boxShadow: shadows.paper,
   },
+  backPaper: { opacity: 0.6 },
 }));

@@ -12,6 +12,7 @@ import { ScrollContent } from './ScrollContent';
 
 const MIN_PICTURE_HEIGHT = 88;
 const MIN_PANEL_HEIGHT = 240;
+const MAX_HEIGHT_FRACTION = 0.6;
 const SUN_SIZE = 140;
 
 interface PictureLayoutProps {
@@ -44,7 +45,7 @@ export function PictureLayout({
   const heightFraction = heightFractions?.[isWindowWide ? 'wide' : 'narrow'];
   const heightStyle: ViewStyle = heightFraction
     ? { height: heightFraction * windowHeight }
-    : { flexGrow: 1 };
+    : { flexGrow: 1, maxHeight: MAX_HEIGHT_FRACTION * windowHeight };
 
   const picture = heightFraction !== 0 && (
     <View
@@ -60,10 +61,7 @@ export function PictureLayout({
   return (
     <View style={styles.row}>
       {hasTwoColumns && picture}
-      <ScrollContent
-        style={styles.scrollView}
-        contentContainerStyle={[styles.content, hasTwoColumns && styles.centered]}
-      >
+      <ScrollContent style={styles.scrollView} contentContainerStyle={styles.content}>
         {!hasTwoColumns && picture}
         <View style={[styles.column, isWindowWide && styles.wideColumn]}>{children}</View>
       </ScrollContent>
@@ -86,11 +84,10 @@ const useStyles = createThemedStyles((colors) => ({
   insetPicture: { inset: spacing.xl },
   scrollView: { flex: 1 },
   content: { maxWidth: '100%', paddingBottom: spacing.sm },
-  centered: { justifyContent: 'center' },
   column: {
     width: '100%',
     maxWidth: sizes.maxContentWidth - 2 * sizes.screenMargin,
     alignSelf: 'center',
   },
-  wideColumn: { paddingVertical: spacing.md },
+  wideColumn: { marginVertical: 'auto', paddingVertical: spacing.md },
 }));

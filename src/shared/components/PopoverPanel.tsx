@@ -81,9 +81,9 @@ const useStyles = createThemedStyles((colors) => ({
   panel: {
     position: 'absolute',
     width: PANEL_WIDTH,
-    borderWidth: 1,
+    borderWidth: StyleSheet.hairlineWidth,
     borderRadius: radii.md,
-    borderColor: colors.separator,
+    borderColor: colors.controlBorder,
     backgroundColor: colors.surface,
     boxShadow: shadows.raised,
   },

@@ -29,7 +29,7 @@ const useStyles = createThemedStyles((colors) => ({
   track: {
     height: 3,
     borderRadius: radii.full,
-    backgroundColor: colors.separator,
+    backgroundColor: colors.imageOutline,
     overflow: 'hidden',
   },
   fill: { height: '100%', backgroundColor: colors.textPrimary },

@@ -11,7 +11,6 @@ import { IconIllustration } from './IconIllustration';
 const ILLUSTRATION_BOUNDS = { width: 220, height: 104 };
 
 export interface StatusMessageProps {
-  /** Omitted with large text, which needs the space. */
   icon?: LucideIcon;
   title: string;
   message?: string;
@@ -20,7 +19,10 @@ export interface StatusMessageProps {
   children?: ReactNode;
 }
 
-/** A centered title and message that say what happened. */
+/**
+ * A centered title and message that say what happened. With large text, `icon` and `size` are
+ * ignored, so that `children` stay in view.
+ */
 export function StatusMessage({
   icon,
   title,
@@ -29,6 +31,7 @@ export function StatusMessage({
   children,
 }: StatusMessageProps): ReactElement {
   const hasLargeText = useHasLargeText();
+  const isLarge = size === 'large' && !hasLargeText;
 
   return (
     <View style={styles.container}>
@@ -37,11 +40,11 @@ export function StatusMessage({
           <IconIllustration icon={icon} bounds={ILLUSTRATION_BOUNDS} />
         </View>
       )}
-      <AppText role="heading" variant={size === 'large' ? 'display' : 'heading'} isCentered>
+      <AppText role="heading" variant={isLarge ? 'display' : 'heading'} isCentered>
         {title}
       </AppText>
       {message !== undefined && (
-        <AppText variant={size === 'large' ? 'body' : 'label'} color="textSecondary" isCentered>
+        <AppText variant={isLarge ? 'body' : 'label'} color="textSecondary" isCentered>
           {message}
         </AppText>
       )}

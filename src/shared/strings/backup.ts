@@ -20,7 +20,7 @@ export const backupStrings = {
   formatSaved: (drawingCount: number) => `Backed up ${formatCount(drawingCount, 'drawing')}.`,
   partialTitle: 'Backup saved without some files',
   formatPartial: (fileCount: number) =>
-    `Every title and story is in the backup, but this device is missing ${formatCount(fileCount, 'file')}. Keep your earlier backups. If sync is on, back up again when it has finished.`,
+    `Every title and story is in the backup, but ${formatCount(fileCount, 'file')} on this device ${fileCount === 1 ? 'is' : 'are'} missing or damaged. Keep your earlier backups. If sync is on, back up again when it has finished.`,
   failedTitle: 'Couldn’t back up',
   failed:
     'The backup couldn’t be saved there. Check that there’s enough space, or choose another folder.',

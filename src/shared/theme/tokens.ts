@@ -17,7 +17,7 @@ export const lightColors = {
   controlActive: '#33475B',
   paper: '#FFFFFF',
   /** A middle tone, which shows the edge of both white and black paper. */
-  imageOutline: 'rgba(111, 126, 142, 0.4)',
+  imageOutline: 'rgba(111, 126, 142, 0.3)',
   backdrop: 'rgba(23, 30, 39, 0.45)',
 };
 
@@ -136,7 +136,7 @@ const SOFT_SHADOW = '0 2px 6px rgba(23, 30, 39, 0.14)';
 export const shadows = {
   image: SOFT_SHADOW,
   /** A drawing's outline and shadow. */
-  paper: `0 0 0 0.5px ${lightColors.imageOutline}, ${SOFT_SHADOW}`,
+  paper: `0 0 0 1px ${lightColors.imageOutline}, ${SOFT_SHADOW}`,
   raised: '0 6px 18px rgba(23, 30, 39, 0.18)',
   /** Where the two pages of an album meet. */
   gutter: '0 0 10px 4px rgba(23, 30, 39, 0.12)',

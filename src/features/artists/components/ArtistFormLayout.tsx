@@ -14,7 +14,7 @@ import { useDiscardConfirmation } from '../hooks/useDiscardConfirmation';
 import { ArtistFields } from './ArtistFields';
 import { AvatarPreview } from './AvatarPreview';
 
-const MAX_AVATAR_SIZE = 360;
+const MAX_AVATAR_SIZE = 300;
 
 interface ArtistFormLayoutProps {
   title: string;
@@ -53,7 +53,7 @@ export function ArtistFormLayout({
       />
       <PictureLayout
         hasSun
-        heightFractions={{ narrow: 0.18, wide: 0.48 }}
+        heightFractions={{ narrow: 0.16, wide: 0.48 }}
         renderPicture={({ width, height }) => (
           <AvatarPreview form={form} size={Math.min(width, height, MAX_AVATAR_SIZE)} />
         )}

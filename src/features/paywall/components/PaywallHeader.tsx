@@ -7,7 +7,7 @@ import type { Drawing } from '@/lib/database/schema/records';
 import { CornerSun } from '@/shared/components/CornerSun';
 import { IconButton } from '@/shared/components/IconButton';
 import { useLayoutSize } from '@/shared/hooks/useLayoutSize';
-import { useHasTwoColumns } from '@/shared/hooks/windowSize';
+import { useHasTwoColumns, useIsWindowWide } from '@/shared/hooks/windowSize';
 import { commonStrings } from '@/shared/strings/common';
 import { createThemedStyles } from '@/shared/theme/createThemedStyles';
 import { spacing } from '@/shared/theme/tokens';
@@ -25,6 +25,7 @@ interface PaywallHeaderProps {
 export function PaywallHeader({ drawings }: PaywallHeaderProps): ReactElement {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
+  const isWindowWide = useIsWindowWide();
   const hasTwoColumns = useHasTwoColumns();
   const [fanBounds, handleFanLayout] = useLayoutSize();
 
@@ -44,7 +45,7 @@ export function PaywallHeader({ drawings }: PaywallHeaderProps): ReactElement {
           onPress={navigateBack}
           style={styles.closeButton}
         />
-        <View onLayout={handleFanLayout} style={[styles.fan, hasTwoColumns && styles.columnFan]}>
+        <View onLayout={handleFanLayout} style={[styles.fan, isWindowWide && styles.wideFan]}>
           {fanBounds && <DrawingFan drawings={drawings} bounds={fanBounds} />}
         </View>
       </View>
@@ -55,7 +56,7 @@ export function PaywallHeader({ drawings }: PaywallHeaderProps): ReactElement {
 const useStyles = createThemedStyles((colors) => ({
   header: { flexGrow: 1, backgroundColor: colors.surfaceInset },
   content: { flex: 1, isolation: 'isolate' },
-  fan: { position: 'absolute', inset: 12, alignItems: 'center', justifyContent: 'center' },
-  columnFan: { inset: spacing.lg },
+  fan: { position: 'absolute', inset: spacing.md, alignItems: 'center', justifyContent: 'center' },
+  wideFan: { inset: spacing.xl },
   closeButton: { position: 'absolute', top: 0, left: spacing.sm, zIndex: 1 },
 }));

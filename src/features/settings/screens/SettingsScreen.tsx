@@ -9,6 +9,7 @@ import { SyncSettingsSection, useSyncStatus } from '@/features/sync';
 import { AppText } from '@/shared/components/AppText';
 import { ListItem } from '@/shared/components/ListItem';
 import { ListSection } from '@/shared/components/ListSection';
+import { Screen } from '@/shared/components/Screen';
 import { deletionStrings } from '@/shared/strings/deletion';
 import { settingsStrings } from '@/shared/strings/settings';
 import { spacing } from '@/shared/theme/tokens';
@@ -18,17 +19,10 @@ import { SettingsLayout } from '../components/SettingsLayout';
 export function SettingsScreen(): ReactElement {
   // These queries decide which rows exist. A row that appeared later would move the rows below it.
   const isLoaded = ![useAccess(), usePremiumStatus(), useSyncStatus()].includes(undefined);
+  if (!isLoaded) return <Screen />;
 
   return (
     <SettingsLayout title={settingsStrings.title}>
-      {isLoaded && <SettingsSections />}
-    </SettingsLayout>
-  );
-}
-
-function SettingsSections(): ReactElement {
-  return (
-    <>
       <PremiumSettingsSection />
       <SyncSettingsSection />
       <ListSection title={settingsStrings.drawingsSection}>
@@ -53,7 +47,7 @@ function SettingsSections(): ReactElement {
       <AppText variant="caption" color="textSecondary" isCentered style={styles.version}>
         {settingsStrings.formatVersion(Constants.expoConfig?.version ?? '')}
       </AppText>
-    </>
+    </SettingsLayout>
   );
 }
 
