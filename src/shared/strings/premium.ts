@@ -108,5 +108,5 @@ export const accessNoticeStrings = {
   formatRemainingPages: (count: number) =>
     count > 0 ? `${formatCount(count, 'free page')} left` : NO_FREE_PAGES,
   premiumEnded: 'Premium ended. Nothing is lost.',
-  readOnly: 'Read-only. The free plan includes one sketchbook.',
+  readOnly: 'Read-only. Only one sketchbook is free.',
 };

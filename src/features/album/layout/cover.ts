@@ -15,7 +15,8 @@ import { fitSize } from '@/shared/utils/imageSize';
 
 import type { Album, PageLayout, StyledText } from '../types';
 import { PAGE_MARGIN } from '../utils/formats';
-import { estimateLines, joinLines, measureTexts, stackTexts, TEXT_STYLES } from './text';
+import { estimateLines } from './estimateLines';
+import { joinLines, measureTexts, stackTexts, TEXT_STYLES } from './text';
 
 const TITLE_GAP = 32;
 const SUN_SIZE = 96;

@@ -9,14 +9,8 @@ import { formatStory } from '@/shared/utils/formatStory';
 import { fitSize } from '@/shared/utils/imageSize';
 
 import type { Frame, PageLayout, StyledText } from '../types';
-import {
-  estimateLines,
-  joinLines,
-  measureTexts,
-  normalizeWhitespace,
-  stackTexts,
-  TEXT_STYLES,
-} from './text';
+import { estimateLines } from './estimateLines';
+import { joinLines, measureTexts, normalizeWhitespace, stackTexts, TEXT_STYLES } from './text';
 import { layOutTextPages } from './textPages';
 
 const FIGURE_GAP = 20;

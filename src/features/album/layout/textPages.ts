@@ -1,7 +1,7 @@
 import { chunk } from 'es-toolkit/array';
 
 import type { Frame, PageLayout, StyledText } from '../types';
-import { estimateLines } from './text';
+import { estimateLines } from './estimateLines';
 
 /** Longer lines are hard to read. */
 const MAX_COLUMN_WIDTH = 490;

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { NavigationHeader } from '@/shared/components/NavigationHeader';
@@ -18,6 +18,7 @@ const SIDEBAR_WIDTH = 390;
 export function AlbumOverview(formProps: AlbumFormProps): ReactElement {
   const { album, selection, onEditDrawings } = formProps;
   const { width, height } = useWindowDimensions();
+  const scrollViewRef = useRef<ScrollView>(null);
   const layout = layOutAlbum(album);
   const hasSidebar = useHasTwoColumns();
   // The index is kept here because a rotation remounts the pager.
@@ -41,7 +42,11 @@ export function AlbumOverview(formProps: AlbumFormProps): ReactElement {
       <View style={styles.panes}>
         {hasSidebar && pager}
         <View style={styles.formPane}>
-          <ScrollView>
+          {/* On a small phone, the indicator is the only sign that the form continues. */}
+          <ScrollView
+            ref={scrollViewRef}
+            onContentSizeChange={() => scrollViewRef.current?.flashScrollIndicators()}
+          >
             {!hasSidebar && pager}
             <View style={styles.column}>
               <AlbumForm {...formProps} />

@@ -11,7 +11,7 @@ import { TextButton } from '@/shared/components/TextButton';
 import { albumStrings } from '@/shared/strings/album';
 import { commonStrings } from '@/shared/strings/common';
 import { createThemedStyles } from '@/shared/theme/createThemedStyles';
-import { radii, shadows, sizes, spacing, typefaces } from '@/shared/theme/tokens';
+import { radii, shadows, sizes, spacing } from '@/shared/theme/tokens';
 import type { Size } from '@/shared/types/geometry';
 import { fitSize } from '@/shared/utils/imageSize';
 
@@ -64,9 +64,10 @@ export function CoverEditor({ album, onChange, onDone }: CoverEditorProps): Reac
             placeholder={albumStrings.formatDefaultTitle(album.artist.name)}
             value={album.title}
             maxLength={MAX_TITLE_LENGTH}
+            typeface="title"
             returnKeyType="done"
             onChangeText={(title) => onChange({ title })}
-            style={[styles.input, typefaces.title]}
+            style={styles.input}
           />
         </ListSection>
         <ListSection title={albumStrings.dedication}>
@@ -75,9 +76,10 @@ export function CoverEditor({ album, onChange, onDone }: CoverEditorProps): Reac
             placeholder={albumStrings.dedicationPlaceholder}
             value={album.dedication}
             maxLength={MAX_DEDICATION_LENGTH}
+            typeface="story"
             multiline
             onChangeText={(dedication) => onChange({ dedication })}
-            style={[styles.input, styles.dedication, typefaces.story]}
+            style={[styles.input, styles.dedication]}
           />
         </ListSection>
       </PictureLayout>

@@ -1,26 +1,26 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { useLayoutSize } from '@/shared/hooks/useLayoutSize';
+import { useSheetImageBounds } from '@/shared/hooks/useSheetImageBounds';
 import { spacing } from '@/shared/theme/tokens';
 import type { Size } from '@/shared/types/geometry';
+import { fitSize } from '@/shared/utils/imageSize';
 
-/** Leaves the smallest phone enough height for the sheet's controls. */
-const WINDOW_HEIGHT_FRACTION = 0.46;
+import { CARD_SIZE } from '../card/CardFrame';
+
+const RESERVED_HEIGHT = 320;
 
 interface PreviewAreaProps {
   renderPreview: (bounds: Size) => ReactNode;
 }
 
-/** The part of a sheet that shows the picture to be shared. */
+/** The part of a sheet that shows the picture to be shared. It has the height of a card. */
 export function PreviewArea({ renderPreview }: PreviewAreaProps): ReactElement {
-  const height = useWindowDimensions().height * WINDOW_HEIGHT_FRACTION;
-  const [bounds, handleLayout] = useLayoutSize();
+  const bounds = useSheetImageBounds(RESERVED_HEIGHT);
+  const { height } = fitSize(CARD_SIZE, bounds);
 
   return (
-    <View onLayout={handleLayout} style={[styles.area, { height }]}>
-      {bounds && renderPreview(bounds)}
-    </View>
+    <View style={[styles.area, { height }]}>{renderPreview({ width: bounds.width, height })}</View>
   );
 }
 

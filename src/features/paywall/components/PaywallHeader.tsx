@@ -34,6 +34,7 @@ export function PaywallHeader({ drawings }: PaywallHeaderProps): ReactElement {
       style={[
         styles.header,
         { marginTop: -top, paddingTop: top, flexBasis: top + MIN_CONTENT_HEIGHT },
+        isWindowWide && styles.wideHeader,
         hasTwoColumns && { marginBottom: -bottom, paddingBottom: bottom },
       ]}
     >
@@ -55,6 +56,7 @@ export function PaywallHeader({ drawings }: PaywallHeaderProps): ReactElement {
 
 const useStyles = createThemedStyles((colors) => ({
   header: { flexGrow: 1, backgroundColor: colors.surfaceInset },
+  wideHeader: { marginBottom: spacing.md },
   content: { flex: 1, isolation: 'isolate' },
   fan: { position: 'absolute', inset: spacing.md, alignItems: 'center', justifyContent: 'center' },
   wideFan: { inset: spacing.xl },
