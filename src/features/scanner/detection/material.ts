@@ -18,7 +18,7 @@ export function getBrightness(color: Color): number {
 }
 
 /** Returns about 1 for white, and 0 for black or a vivid color. */
-export function getWhiteness(color: Color): number {
+export function getWhiteComponent(color: Color): number {
   'worklet';
   return Math.min(color[0], color[1], color[2]) / WHITE_LEVEL;
 }
@@ -26,7 +26,7 @@ export function getWhiteness(color: Color): number {
 export function classifyMaterial(color: Color): Material {
   'worklet';
   const brightness = getBrightness(color);
-  const chroma = brightness - getWhiteness(color);
+  const chroma = brightness - getWhiteComponent(color);
   if (chroma <= MAX_PAPER_SATURATION * brightness) {
     return brightness >= MIN_PAPER_BRIGHTNESS ? 'paper' : 'background';
   }

@@ -12,7 +12,7 @@ import {
   getMaterialFraction,
   getOccupiedSize,
 } from './cells';
-import { classifyMaterial, getWhiteness } from './material';
+import { classifyMaterial, getWhiteComponent } from './material';
 import { getDissimilarity, type Probe } from './probes';
 import type { ScoredCandidate } from './rankCandidates';
 
@@ -36,7 +36,8 @@ const SURFACE_OFFSETS = [-9, 9];
 export function isWhiterOutside({ innerColor, outerColor }: Probe): boolean {
   'worklet';
   return (
-    classifyMaterial(outerColor) === 'paper' && getWhiteness(outerColor) > getWhiteness(innerColor)
+    classifyMaterial(outerColor) === 'paper' &&
+    getWhiteComponent(outerColor) > getWhiteComponent(innerColor)
   );
 }
 
@@ -87,7 +88,9 @@ function measureDrawnLine(probes: Probe[], pixels: MatBuffer): number {
   'worklet';
   const contrasts = probes.map(({ segment }) => {
     const [surfaceWhiteness, lineWhiteness] = [SURFACE_OFFSETS, LINE_OFFSETS].map((offsets) =>
-      Math.min(...offsets.map((offset) => getWhiteness(sampleColor(pixels, segment, offset, 1)))),
+      Math.min(
+        ...offsets.map((offset) => getWhiteComponent(sampleColor(pixels, segment, offset, 1))),
+      ),
     );
     return surfaceWhiteness - lineWhiteness;
   });

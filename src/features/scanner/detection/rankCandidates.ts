@@ -8,7 +8,7 @@ import { getColorDistance } from '../imaging/color';
 import type { Candidate, Side } from './findCandidates';
 import { EDGE_RADIUS } from './findSegments';
 import { getSupport } from './lineSupport';
-import { getBrightness, getWhiteness } from './material';
+import { getBrightness, getWhiteComponent } from './material';
 import { getDissimilarity, type Probe, sampleProbes, SURFACE_COLOR_TOLERANCE } from './probes';
 
 // ../ARCHITECTURE.md explains each term.
@@ -96,7 +96,7 @@ function scoreColors(probesBySide: Probe[][]): number {
   'worklet';
   const measureSides = (measureProbe: (probe: Probe) => number): number[] =>
     probesBySide.map((probes) => getMean(probes.map(measureProbe)));
-  const innerWhitenesses = measureSides(({ innerColor }) => getWhiteness(innerColor));
+  const innerWhitenesses = measureSides(({ innerColor }) => getWhiteComponent(innerColor));
   const outerBrightnesses = measureSides(({ outerColor }) => getBrightness(outerColor));
   const outerEdges = measureSides((probe) => getDissimilarity(probe.outerColor, probe.borderColor));
   return (
