@@ -89,6 +89,8 @@ export const sizes = {
   chipHeight: 36,
   icon: 22,
   smallIcon: 18,
+  /** A thumbnail is sharp up to this length of its longer side. */
+  maxThumbnailLength: 170,
   /** The widest column of text and controls on an iPad. */
   maxContentWidth: 560,
   /** From this width, a window has the iPad's layouts. */

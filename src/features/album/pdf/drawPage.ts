@@ -50,7 +50,7 @@ export function drawBanner(page: PDFPage, { height, sunSize }: Banner): void {
   });
 }
 
-/** Draws `image` with a thin outline behind it, because white paper is invisible on a white page. */
+/** Draws `image` with a thin outline, because white paper is invisible on a white page. */
 export function drawOutlinedImage(page: PDFPage, image: PDFImage, frame: Frame): void {
   const trimBox = page.getTrimBox();
   // The origin of a PDF page is its bottom-left corner.
@@ -60,7 +60,8 @@ export function drawOutlinedImage(page: PDFPage, image: PDFImage, frame: Frame):
     width: frame.width,
     height: frame.height,
   };
-  const borderColor = colorString(albumColors.imageOutline).rgb;
-  page.drawRectangle({ ...rectangle, borderColor, borderWidth: 1 });
   page.drawImage(image, rectangle);
+  // A viewer rounds an image outward to whole pixels, which would hide an outline behind it.
+  const borderColor = colorString(albumColors.imageOutline).rgb;
+  page.drawRectangle({ ...rectangle, borderColor, borderWidth: 0.5 });
 }

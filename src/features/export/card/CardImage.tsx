@@ -5,12 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import { getImageSize } from '@/features/drawings';
 import type { Drawing } from '@/lib/database/schema/records';
 import { useServices } from '@/lib/services/context';
-import { lightColors, shadows } from '@/shared/theme/tokens';
+import { lightColors, shadows, sizes } from '@/shared/theme/tokens';
 import type { Size } from '@/shared/types/geometry';
 import { fitSize } from '@/shared/utils/imageSize';
-
-/** In points. A thumbnail has too few pixels for a longer side. */
-const MAX_THUMBNAIL_LENGTH = 120;
 
 interface ImageObserver {
   onDisplay: (drawingId: string) => void;
@@ -30,7 +27,7 @@ export function CardImage({ drawing, bounds }: CardImageProps): ReactElement {
   const { files } = useServices();
   const observer = use(ImageObserverContext);
   const size = fitSize(getImageSize(drawing), bounds);
-  const isLarge = Math.max(size.width, size.height) > MAX_THUMBNAIL_LENGTH;
+  const isLarge = Math.max(size.width, size.height) > sizes.maxThumbnailLength;
   const path = isLarge ? drawing.imagePath : drawing.thumbPath;
 
   return (

@@ -5,10 +5,8 @@ import { DrawingImage } from '@/features/drawings';
 import type { Drawing } from '@/lib/database/schema/records';
 import { IconIllustration } from '@/shared/components/IconIllustration';
 import { PaperFan } from '@/shared/components/PaperFan';
+import { sizes } from '@/shared/theme/tokens';
 import type { Size } from '@/shared/types/geometry';
-
-/** A thumbnail is sharp up to this length. */
-const MAX_THUMBNAIL_LENGTH = 170;
 
 interface DrawingFanProps {
   drawings: Drawing[];
@@ -25,7 +23,7 @@ export function DrawingFan({ drawings, bounds }: DrawingFanProps): ReactElement 
       renderItem={(drawing, itemBounds) => (
         <DrawingImage
           drawing={drawing}
-          resolution={itemBounds.width > MAX_THUMBNAIL_LENGTH ? 'full' : 'thumbnail'}
+          resolution={itemBounds.width > sizes.maxThumbnailLength ? 'full' : 'thumbnail'}
           bounds={itemBounds}
         />
       )}
