@@ -1,2 +1,3 @@
+export { CaptionedDrawing } from './components/CaptionedDrawing';
 export { LookTogetherChip } from './components/LookTogetherChip';
 export { LookTogetherScreen } from './screens/LookTogetherScreen';

@@ -3,19 +3,18 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
-import { DrawingImage, formatDrawnDate, getDisplayTitle } from '@/features/drawings';
-import { AppText } from '@/shared/components/AppText';
+import { formatDrawnDate, getDisplayTitle } from '@/features/drawings';
+import { CaptionedDrawing } from '@/features/look-together';
 import { NavigationHeader } from '@/shared/components/NavigationHeader';
 import { Screen } from '@/shared/components/Screen';
 import { TextButton } from '@/shared/components/TextButton';
 import { useLayoutSize } from '@/shared/hooks/useLayoutSize';
 import { commonStrings } from '@/shared/strings/common';
 import { deletionStrings } from '@/shared/strings/deletion';
-import { sizes, spacing } from '@/shared/theme/tokens';
-import { formatStory } from '@/shared/utils/formatStory';
 
 import { useDeletedDrawing } from '../hooks/useDeletedDrawing';
 import { DeletedDrawingToolbar } from './DeletedDrawingToolbar';
+import { HintBar } from './HintBar';
 
 interface DeletedDrawingViewerProps {
   id: string;
@@ -28,11 +27,10 @@ export function DeletedDrawingViewer({
   onClose,
 }: DeletedDrawingViewerProps): ReactElement | null {
   const deletedDrawing = useDeletedDrawing(id);
-  const [bounds, handleLayout] = useLayoutSize();
+  const [size, handleLayout] = useLayoutSize();
   if (!deletedDrawing) return null;
 
   const { drawing, artist, remainingDayCount } = deletedDrawing;
-  const title = getDisplayTitle(drawing);
   const details = [
     artist && deletionStrings.formatArtist(artist.name),
     formatDrawnDate(drawing, artist?.birthday ?? null),
@@ -42,7 +40,7 @@ export function DeletedDrawingViewer({
     <Animated.View
       role="dialog"
       accessibilityViewIsModal
-      aria-label={title}
+      aria-label={getDisplayTitle(drawing)}
       onAccessibilityEscape={onClose}
       entering={FadeIn.duration(180)}
       style={StyleSheet.absoluteFill}
@@ -52,28 +50,9 @@ export function DeletedDrawingViewer({
           title={deletionStrings.formatRemainingDays(remainingDayCount)}
           leading={<TextButton label={commonStrings.close} weight="medium" onPress={onClose} />}
         />
-        <View onLayout={handleLayout} style={styles.imageArea}>
-          {bounds && (
-            <DrawingImage
-              drawing={drawing}
-              resolution="full"
-              bounds={bounds}
-              style={styles.image}
-            />
-          )}
-        </View>
-        <View style={styles.text}>
-          <AppText variant="heading" typeface="title" isCentered numberOfLines={2}>
-            {title}
-          </AppText>
-          <AppText variant="caption" color="textSecondary" isCentered numberOfLines={2}>
-            {compact(details).join(' · ')}
-          </AppText>
-          {drawing.note !== '' && (
-            <AppText typeface="story" isCentered numberOfLines={2}>
-              {formatStory(drawing.note)}
-            </AppText>
-          )}
+        <HintBar text={compact(details).join(' · ')} />
+        <View onLayout={handleLayout} style={styles.content}>
+          {size && <CaptionedDrawing drawing={drawing} size={size} />}
         </View>
         <DeletedDrawingToolbar ids={[id]} onRemoved={onClose} />
       </Screen>
@@ -82,13 +61,5 @@ export function DeletedDrawingViewer({
 }
 
 const styles = StyleSheet.create({
-  imageArea: { flex: 1, alignItems: 'center', justifyContent: 'center', margin: spacing.md },
-  image: { position: 'absolute' },
-  text: {
-    maxWidth: sizes.maxContentWidth,
-    alignSelf: 'center',
-    gap: spacing.xs,
-    paddingHorizontal: sizes.screenMargin,
-    paddingBottom: spacing.md,
-  },
+  content: { flex: 1, overflow: 'hidden' },
 });

@@ -31,5 +31,5 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: 'center',
     transform: [{ scale: 1.06 }, { rotate: '-3deg' }],
   },
-  image: { boxShadow: `0 0 0 0.5px ${colors.imageOutline}, ${shadows.raised}` },
+  image: { boxShadow: `0 0 0 1px ${colors.imageOutline}, ${shadows.raised}` },
 }));

@@ -10,7 +10,7 @@ import { Icon } from '@/shared/components/Icon';
 import { drawingStrings } from '@/shared/strings/drawings';
 import { galleryStrings } from '@/shared/strings/gallery';
 import { createThemedStyles } from '@/shared/theme/createThemedStyles';
-import { maxFontScales, radii, shadows } from '@/shared/theme/tokens';
+import { maxFontScales, radii } from '@/shared/theme/tokens';
 import { type CalendarDate, formatShortCalendarMonth } from '@/shared/utils/calendarDate';
 
 import type { CellBehavior } from '../utils/cellBehavior';
@@ -46,12 +46,12 @@ export function DrawingCell({
   ];
   const badges = (
     <>
+      {favorite && <Icon icon={Star} size={BADGE_SIZE} color="highlightOutline" fill="highlight" />}
       {needsReview && (
         <View style={styles.cropBadge}>
-          <Icon icon={Crop} size={13} />
+          <Icon icon={Crop} size={13} color="textOnHighlight" />
         </View>
       )}
-      {favorite && <Icon icon={Star} size={BADGE_SIZE} color="highlightOutline" fill="highlight" />}
     </>
   );
 
@@ -74,7 +74,7 @@ interface DateCaptionProps extends Pick<DrawingCellProps, 'previousId' | 'birthd
   drawing: Drawing;
 }
 
-/** Marks where the date changes, which shows in Select mode how far a box has been dated. */
+/** Shows the drawn date only where it differs from that of `previousId`. */
 function DateCaption({
   drawing,
   previousId = '',
@@ -109,8 +109,7 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.full,
-    backgroundColor: colors.surface,
-    boxShadow: shadows.image,
+    backgroundColor: colors.highlight,
   },
   caption: { flexShrink: 1 },
 }));

@@ -13,14 +13,17 @@ import { maxFontScales, radii, spacing, typography } from '@/shared/theme/tokens
 import type { CellBehavior } from '../utils/cellBehavior';
 
 const CHECKBOX_SIZE = 20;
-const SELECTION_OUTLINE_WIDTH = 2.5;
+const RING_WIDTH = 2;
+/** Holds the selection ring and a gap, which separates the ring from paper of the same color. */
+const RING_OFFSET = 2 * RING_WIDTH;
+const BADGE_OVERHANG = 7;
 
 interface ThumbnailProps extends CellBehavior {
   drawing: Drawing;
   tileSize: number;
   /** The strings among these form the accessibility label. */
   labelParts: (string | false | undefined)[];
-  /** Shown at the drawing's bottom right corner. */
+  /** The first is shown at the drawing's bottom right corner, and the second at its top right. */
   badges?: ReactNode;
   /** The caption. */
   children?: ReactNode;
@@ -40,12 +43,14 @@ export function Thumbnail({
   onLongPress,
 }: ThumbnailProps): ReactElement {
   const styles = useStyles();
-  const fontScale = Math.min(useWindowDimensions().fontScale, maxFontScales.content);
+  const fontScale = Math.min(useWindowDimensions().fontScale, maxFontScales.bar);
   const isSelectable = isSelected !== undefined;
   // The checkbox and the caption take their space from the drawing, so they never cover it.
   const hasCaption = isSelectable || Boolean(children);
   const captionHeight = Math.max(CHECKBOX_SIZE, typography.caption.lineHeight * fontScale);
-  const bounds = { width: tileSize, height: hasCaption ? tileSize - captionHeight : tileSize };
+  const areaHeight = hasCaption ? tileSize - captionHeight : tileSize;
+  const inset = isSelectable ? RING_OFFSET : 0;
+  const bounds = { width: tileSize - 2 * inset, height: areaHeight - inset };
 
   return (
     <Touchable
@@ -61,9 +66,11 @@ export function Thumbnail({
       onLongPress={onLongPress}
       style={isDragged && styles.dragged}
     >
-      <View style={[styles.imageArea, bounds, hasCaption && styles.captionedImageArea]}>
-        <View>
-          {isSelected && <View style={styles.selectionOutline} />}
+      <View
+        style={[styles.imageArea, { height: areaHeight }, hasCaption && styles.captionedImageArea]}
+      >
+        <View style={{ marginBottom: inset }}>
+          {isSelected && <View style={styles.selectionRing} />}
           <DrawingImage drawing={drawing} resolution="thumbnail" bounds={bounds} />
           <View style={styles.badges}>{badges}</View>
         </View>
@@ -86,13 +93,21 @@ const useStyles = createThemedStyles((colors) => ({
   dragged: { opacity: 0.2 },
   imageArea: { alignItems: 'center', justifyContent: 'center' },
   captionedImageArea: { justifyContent: 'flex-end' },
-  selectionOutline: {
+  selectionRing: {
     position: 'absolute',
-    inset: -SELECTION_OUTLINE_WIDTH,
-    borderRadius: 2 * SELECTION_OUTLINE_WIDTH,
-    backgroundColor: colors.controlActive,
+    inset: -RING_OFFSET,
+    borderWidth: RING_WIDTH,
+    borderRadius: RING_OFFSET + RING_WIDTH,
+    borderColor: colors.textPrimary,
   },
-  badges: { position: 'absolute', right: -spacing.xs, bottom: -spacing.xs, flexDirection: 'row' },
+  badges: {
+    position: 'absolute',
+    inset: -BADGE_OVERHANG,
+    flexDirection: 'column-reverse',
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
+    pointerEvents: 'none',
+  },
   caption: {
     flexDirection: 'row',
     alignItems: 'center',

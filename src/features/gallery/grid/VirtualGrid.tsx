@@ -57,8 +57,8 @@ function MeasuredGrid({
 }: VirtualGridProps & { size: Size }): ReactElement {
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const scrollOffset = useScrollOffset(scrollRef);
-  const { fontScale } = useWindowDimensions();
-  const layout = calculateGridLayout(width, fontScale, headerHeight);
+  const windowDimensions = useWindowDimensions();
+  const layout = calculateGridLayout({ ...windowDimensions, width }, ids.length, headerHeight);
   const contentHeight = getContentHeight(layout, ids.length) + bottomInset;
   const maxScrollOffset = Math.max(0, contentHeight - height);
   const viewport = {

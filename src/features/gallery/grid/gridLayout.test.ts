@@ -1,25 +1,36 @@
 import { calculateGridLayout, getCellIndex } from './gridLayout';
 
+const PHONE = { width: 390, height: 844, fontScale: 1 };
+const LANDSCAPE_IPAD = { width: 1180, height: 820, fontScale: 1 };
+
 describe('calculateGridLayout', () => {
+  test.each([1, 5000])('has 3 columns on a phone for %i items', (itemCount) => {
+    expect(calculateGridLayout(PHONE, itemCount).columnCount).toBe(3);
+  });
+
+  test('has 2 columns on a phone with large text', () => {
+    expect(calculateGridLayout({ ...PHONE, fontScale: 2 }, 50).columnCount).toBe(2);
+  });
+
   test.each([
-    [3, 375, 1],
-    [2, 375, 2],
-    [5, 820, 1],
-    [7, 1180, 1],
-  ])('has %i columns at width %i and font scale %i', (expectedCount, width, fontScale) => {
-    expect(calculateGridLayout(width, fontScale).columnCount).toBe(expectedCount);
+    [4, 1],
+    [5, 12],
+    [6, 20],
+    [7, 5000],
+  ])('has %i columns on an iPad for %i items', (expectedCount, itemCount) => {
+    expect(calculateGridLayout(LANDSCAPE_IPAD, itemCount).columnCount).toBe(expectedCount);
   });
 });
 
 describe('getCellIndex', () => {
-  const layout = calculateGridLayout(390, 1);
+  const layout = calculateGridLayout(PHONE, 50);
 
   test('returns the cell under the point', () => {
     expect(getCellIndex(layout, { x: 195, y: 200 })).toBe(4);
   });
 
   test('counts rows from below the header', () => {
-    expect(getCellIndex(calculateGridLayout(390, 1, 180), { x: 195, y: 200 })).toBe(1);
+    expect(getCellIndex(calculateGridLayout(PHONE, 50, 180), { x: 195, y: 200 })).toBe(1);
   });
 
   test('stays in the same row for a point in the right margin', () => {

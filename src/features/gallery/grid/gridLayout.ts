@@ -1,11 +1,16 @@
-import { maxFontScales, sizes, spacing } from '@/shared/theme/tokens';
-import type { Point } from '@/shared/types/geometry';
+import { clamp } from 'es-toolkit/math';
 
-const COLUMN_GAP = 10;
-const ROW_GAP = 14;
+import { maxFontScales, sizes, spacing } from '@/shared/theme/tokens';
+import type { Point, Size } from '@/shared/types/geometry';
+
 const TOP_PADDING = spacing.sm;
-/** Wide screens get as many columns of at least this width as fit. */
-const PREFERRED_COLUMN_WIDTH = 150;
+/** The fraction of a column's width that separates its tile from the next. */
+const GAP_FRACTION = 0.09;
+/** The columns of a short list widen until its items cover this fraction of the window. */
+const WINDOW_AREA_FRACTION = 0.6;
+const MIN_PREFERRED_COLUMN_WIDTH = 150;
+/** A wider column would upscale a thumbnail on an iPad. */
+const MAX_PREFERRED_COLUMN_WIDTH = 230;
 
 export interface GridLayout {
   columnCount: number;
@@ -18,17 +23,24 @@ export interface GridLayout {
   headerHeight: number;
 }
 
+/** `height` is the window's, because a toolbar or a toast changes the viewport's. */
 export function calculateGridLayout(
-  viewportWidth: number,
-  fontScale: number,
+  { width, height, fontScale }: Size & { fontScale: number },
+  itemCount: number,
   headerHeight = 0,
 ): GridLayout {
-  const availableWidth = viewportWidth - 2 * sizes.screenMargin + COLUMN_GAP;
+  const contentWidth = width - 2 * sizes.screenMargin;
+  const preferredColumnWidth = clamp(
+    Math.sqrt((width * height * WINDOW_AREA_FRACTION) / itemCount),
+    MIN_PREFERRED_COLUMN_WIDTH,
+    MAX_PREFERRED_COLUMN_WIDTH,
+  );
   const minColumnCount = fontScale > maxFontScales.bar ? 2 : 3;
-  const columnCount = Math.max(minColumnCount, Math.floor(availableWidth / PREFERRED_COLUMN_WIDTH));
-  const columnWidth = availableWidth / columnCount;
-  const tileSize = Math.round(columnWidth - COLUMN_GAP);
-  return { columnCount, tileSize, columnWidth, rowHeight: tileSize + ROW_GAP, headerHeight };
+  const columnCount = Math.max(minColumnCount, Math.floor(contentWidth / preferredColumnWidth));
+  const columnWidth = contentWidth / (columnCount - GAP_FRACTION);
+  const tileSize = Math.round(columnWidth * (1 - GAP_FRACTION));
+  const rowHeight = Math.round(columnWidth) + spacing.xs;
+  return { columnCount, tileSize, columnWidth, rowHeight, headerHeight };
 }
 
 export function getContentHeight(layout: GridLayout, itemCount: number): number {
@@ -56,7 +68,7 @@ export function getRowIndex(layout: GridLayout, y: number): number {
 /** Returns the index of the cell nearest to `point`. It can lie past the last item. */
 export function getCellIndex(layout: GridLayout, point: Point): number {
   'worklet';
-  const column = Math.floor((point.x - sizes.screenMargin + COLUMN_GAP / 2) / layout.columnWidth);
+  const column = Math.floor((point.x - sizes.screenMargin) / layout.columnWidth + GAP_FRACTION / 2);
   const row = getRowIndex(layout, point.y);
   return row * layout.columnCount + Math.min(Math.max(column, 0), layout.columnCount - 1);
 }

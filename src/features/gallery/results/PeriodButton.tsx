@@ -21,7 +21,6 @@ interface PeriodButtonProps extends TouchableProps {
   /** Null draws the button as a chip with no cover. */
   coverId: string | null;
   isSelected: boolean;
-  isDimmed: boolean;
 }
 
 export function PeriodButton({
@@ -29,7 +28,6 @@ export function PeriodButton({
   drawingCount,
   coverId,
   isSelected,
-  isDimmed,
   ...touchableProps
 }: PeriodButtonProps): ReactElement {
   const styles = useStyles();
@@ -42,14 +40,13 @@ export function PeriodButton({
       {...touchableProps}
     >
       {coverId !== null && (
-        <View style={[styles.ring, isSelected && styles.selected, isDimmed && styles.dimmed]}>
+        <View style={[styles.ring, isSelected && styles.selected]}>
           <CoverThumbnail drawingId={coverId} style={styles.cover} />
         </View>
       )}
       <View style={[styles.text, coverId === null && [styles.chip, isSelected && styles.selected]]}>
         <AppText
           weight="semibold"
-          color={isDimmed ? 'textSecondary' : 'textPrimary'}
           numberOfLines={1}
           adjustsFontSizeToFit
           maxFontSizeMultiplier={maxFontScales.bar}
@@ -73,11 +70,10 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radii.md,
   },
   selected: { borderColor: colors.textPrimary },
-  dimmed: { opacity: 0.55 },
   cover: {
     width: COVER_SIZE,
     height: COVER_SIZE,
-    borderWidth: 0.5,
+    borderWidth: 1,
     borderColor: colors.imageOutline,
     borderRadius: radii.sm,
     backgroundColor: colors.surfaceInset,

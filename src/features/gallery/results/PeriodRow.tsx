@@ -71,7 +71,6 @@ export function PeriodRow({
           drawingCount={matchCount}
           coverId={searchText === null ? coverId : null}
           isSelected={startYear === selectedYear}
-          isDimmed={dates !== null && startYear !== selectedYear}
           disabled={disabled}
           onPress={() =>
             onSelect(startYear === selectedYear ? null : { kind: 'period', startYear })

@@ -15,7 +15,7 @@ interface LargeButtonProps extends Omit<TouchableProps, 'style'> {
   isFilled?: boolean;
 }
 
-/** An icon button for a small child's aim. */
+/** An icon button with a touch target large enough for a toddler. */
 export function LargeButton({
   icon,
   label,

@@ -1,22 +1,15 @@
-import { Zoomable } from '@likashefqet/react-native-image-zoom';
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
+import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
-import { DrawingImage, getImageSize, useDrawing } from '@/features/drawings';
-import { AppText } from '@/shared/components/AppText';
-import { useLayoutSize } from '@/shared/hooks/useLayoutSize';
+import { useDrawing } from '@/features/drawings';
 import { MIN_SWIPE_DISTANCE } from '@/shared/pager/Pager';
-import { spacing } from '@/shared/theme/tokens';
 import type { Size } from '@/shared/types/geometry';
-import { formatStory } from '@/shared/utils/formatStory';
-import { fitSize } from '@/shared/utils/imageSize';
+
+import { CaptionedDrawing } from './CaptionedDrawing';
 
 /** A tap in this fraction of the width, from the left edge, turns back. */
 const BACKWARD_TAP_FRACTION = 0.25;
-/** A long story shrinks a tall drawing to this fraction of the height, and then scrolls. */
-const MIN_IMAGE_HEIGHT_FRACTION = 0.55;
-const SIDE_CAPTION_WIDTH_FRACTION = 0.3;
 
 interface SlideProps {
   drawingId: string;
@@ -24,19 +17,8 @@ interface SlideProps {
   onTurn: (step: 1 | -1) => void;
 }
 
-/** A drawing with its title and whole story. A pinch zooms the drawing until the fingers lift. */
-export function Slide({ drawingId, size, onTurn }: SlideProps): ReactElement | null {
+export function Slide({ drawingId, size, onTurn }: SlideProps): ReactElement {
   const drawing = useDrawing(drawingId);
-  const [imageBounds, handleImageLayout] = useLayoutSize();
-  if (!drawing) return null;
-
-  const title = drawing.title.trim();
-  const story = formatStory(drawing.note);
-  const hasCaption = title !== '' || story !== null;
-  const bounds = { width: size.width - 2 * spacing.md, height: size.height - 2 * spacing.sm };
-  const calculateLayout = hasCaption && size.width > size.height ? calculateRow : calculateColumn;
-  const layout = calculateLayout(getImageSize(drawing), bounds);
-
   const tapGesture = Gesture.Tap()
     .runOnJS(true)
     .maxDistance(MIN_SWIPE_DISTANCE)
@@ -44,76 +26,7 @@ export function Slide({ drawingId, size, onTurn }: SlideProps): ReactElement | n
 
   return (
     <GestureDetector gesture={tapGesture} touchAction="pan-y">
-      <View style={[styles.slide, layout.slide]}>
-        <View onLayout={handleImageLayout} style={[styles.imageArea, layout.image]}>
-          <Zoomable style={styles.zoomable}>
-            {imageBounds && (
-              <DrawingImage
-                drawing={drawing}
-                resolution="full"
-                bounds={imageBounds}
-                allowDownscaling={false}
-                style={styles.image}
-              />
-            )}
-          </Zoomable>
-        </View>
-        {hasCaption && (
-          <ScrollView
-            alwaysBounceVertical={false}
-            style={[styles.caption, layout.caption]}
-            contentContainerStyle={styles.captionContent}
-          >
-            {title !== '' && (
-              <AppText role="heading" variant="display" typeface="title" isCentered>
-                {title}
-              </AppText>
-            )}
-            {story !== null && (
-              <AppText variant="largeStory" typeface="story" isCentered>
-                {story}
-              </AppText>
-            )}
-          </ScrollView>
-        )}
-      </View>
+      <View style={size}>{drawing && <CaptionedDrawing drawing={drawing} size={size} />}</View>
     </GestureDetector>
   );
 }
-
-type SlideLayout = Record<'slide' | 'image' | 'caption', ViewStyle>;
-
-function calculateRow(imageSize: Size, { width, height }: Size): SlideLayout {
-  const captionWidth = width * SIDE_CAPTION_WIDTH_FRACTION;
-  return {
-    slide: { flexDirection: 'row', alignItems: 'center', gap: spacing.xl },
-    image: fitSize(imageSize, { width: width - captionWidth - spacing.xl, height }),
-    caption: { width: captionWidth, maxHeight: height },
-  };
-}
-
-function calculateColumn(imageSize: Size, bounds: Size): SlideLayout {
-  const { height } = fitSize(imageSize, bounds);
-  const minImageHeight = Math.min(height, bounds.height * MIN_IMAGE_HEIGHT_FRACTION);
-  return {
-    slide: { gap: spacing.md },
-    image: { height, flexShrink: 1 },
-    caption: { maxHeight: bounds.height - minImageHeight - spacing.md },
-  };
-}
-
-const styles = StyleSheet.create({
-  slide: {
-    flex: 1,
-    justifyContent: 'center',
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm,
-    isolation: 'isolate',
-  },
-  // A zoomed drawing passes over the caption.
-  imageArea: { zIndex: 1 },
-  zoomable: { alignItems: 'center', justifyContent: 'center' },
-  image: { position: 'absolute' },
-  caption: { flexGrow: 0, flexShrink: 0 },
-  captionContent: { gap: spacing.sm },
-});
