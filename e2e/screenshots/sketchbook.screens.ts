@@ -28,9 +28,10 @@ test('pages', async ({ app, page, saveScreenshot }) => {
         drawnAt: '2025-03-04',
       },
       { imagePath: null, thumbPath: null, voiceNoteId: 'not-synced', needsReview: true },
+      { title: '', note: '' },
     ],
   });
-  const names = ['landscape', 'portrait', 'check-crop', 'longest-text', 'downloading'];
+  const names = ['landscape', 'portrait', 'check-crop', 'longest-text', 'downloading', 'untitled'];
   for (const [index, name] of names.entries()) {
     await app.openLink(`/?drawingId=${drawingIds[index]}`);
     await expect(getPageCounter(app)).toHaveText(new RegExp(`${index + 1}.* of`));
@@ -74,6 +75,7 @@ test('read-only artist', async ({ app, saveScreenshot }) => {
   await expect(getCurrentPage(app).getByRole('img').first()).toBeVisible();
   await saveScreenshot('sketchbook-read-only');
 
-  await openArtistSwitcher(app);
+  const switcher = await openArtistSwitcher(app);
+  await expect(switcher.locator('img')).toHaveCount(2);
   await saveScreenshot('sketchbook-switcher-read-only');
 });

@@ -10,7 +10,7 @@ export const sketchbookStrings = {
   formatEmptyMessage: (name: string) =>
     `Lay one of ${name}’s drawings flat and hold the camera above it.`,
 
-  blankPageTitle: 'Room for the next one',
+  blankPageTitle: 'The next one goes here',
 
   pageSlider: 'Page',
   formatPageRange: (first: number, last: number, total: number) =>

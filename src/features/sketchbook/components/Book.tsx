@@ -51,7 +51,7 @@ export function Book({
         layout={layout}
         pageIndex={pageIndex}
         pageCount={drawingIds.length}
-        renderPage={(index, side, isOpen) => {
+        renderPage={(index, isOpen) => {
           if (isScrubbing && !isOpen) return null;
           if (index === drawingIds.length) {
             return (
@@ -69,7 +69,6 @@ export function Book({
               drawingId={drawingIds[index]}
               birthday={artist.birthday}
               size={layout.pageSize}
-              side={side}
               resolution={isScrubbing ? 'thumbnail' : 'full'}
               isOpen={isOpen}
               onPress={() => openPageDetail(index)}

@@ -21,13 +21,12 @@ import type { Size } from '@/shared/types/geometry';
 import type { CalendarDate } from '@/shared/utils/calendarDate';
 import { fitSize } from '@/shared/utils/imageSize';
 
-import type { PageSide } from '../utils/bookLayout';
 import { PageCaption } from './PageCaption';
+import { BINDING_MARGIN } from './PageSurface';
 
 /** Keeps the start of a swipe from showing the pressed appearance. */
 const PRESS_DELAY_MS = 90;
 const MARGIN_TO_WIDTH_RATIO = 0.045;
-const BINDING_MARGIN = 12;
 const FOOTER_HEIGHT = sizes.touchTarget + spacing.lg;
 /** A long story shrinks a tall drawing to this fraction of the height that they share. */
 const MIN_IMAGE_HEIGHT_FRACTION = 0.62;
@@ -36,7 +35,6 @@ interface DrawingPageProps {
   drawingId: string;
   birthday: CalendarDate | null;
   size: Size;
-  side: PageSide;
   resolution: 'full' | 'thumbnail';
   isOpen: boolean;
   onPress: () => void;
@@ -48,7 +46,6 @@ export function DrawingPage({
   drawingId,
   birthday,
   size,
-  side,
   resolution,
   isOpen,
   onPress,
@@ -88,7 +85,7 @@ export function DrawingPage({
       unstable_pressDelay={PRESS_DELAY_MS}
       onPressIn={handlePressIn}
       onPress={handlePress}
-      style={[styles[side], { paddingTop: margin, paddingHorizontal: margin }]}
+      style={{ paddingTop: margin, paddingHorizontal: margin }}
     >
       {({ pressed }) => (
         <>
@@ -112,7 +109,7 @@ export function DrawingPage({
             <PageCaption
               drawing={drawing}
               birthday={birthday}
-              maxHeight={bodySize.height - minImageHeight - spacing.md}
+              bounds={{ ...bodySize, height: bodySize.height - minImageHeight - spacing.md }}
             />
           </View>
           <View key={drawing.id} style={styles.footer}>
@@ -133,8 +130,6 @@ export function DrawingPage({
 }
 
 const styles = StyleSheet.create({
-  left: { marginRight: BINDING_MARGIN },
-  right: { marginLeft: BINDING_MARGIN },
   body: { justifyContent: 'center', gap: spacing.md },
   imageArea: { flexShrink: 1, alignItems: 'center', justifyContent: 'center' },
   image: { position: 'absolute' },

@@ -12,30 +12,47 @@ import { Chip } from '@/shared/components/Chip';
 import { useHasLargeText } from '@/shared/hooks/accessibility';
 import { useLayoutSize } from '@/shared/hooks/useLayoutSize';
 import { drawingStrings } from '@/shared/strings/drawings';
-import { highlightColors, maxFontScales, sizes, spacing, typography } from '@/shared/theme/tokens';
+import {
+  getMaxFontScale,
+  highlightColors,
+  sizes,
+  spacing,
+  typography,
+} from '@/shared/theme/tokens';
 import { ColorsContext } from '@/shared/theme/useColors';
+import type { Size } from '@/shared/types/geometry';
 import type { CalendarDate } from '@/shared/utils/calendarDate';
 import { formatStoryParagraph } from '@/shared/utils/formatStory';
+
+/** From this width, as on an iPad in portrait, the title and the story are in larger type. */
+const MIN_WIDE_CAPTION_WIDTH = 600;
 
 interface PageCaptionProps {
   drawing: Drawing;
   birthday: CalendarDate | null;
-  /** The story gets as many lines as keep the caption within this height, and at least one. */
-  maxHeight: number;
+  /** The story gets as many lines as keep the caption within this size, and at least one. */
+  bounds: Size;
 }
 
-export function PageCaption({ drawing, birthday, maxHeight }: PageCaptionProps): ReactElement {
+export function PageCaption({ drawing, birthday, bounds }: PageCaptionProps): ReactElement {
   const { fontScale } = useWindowDimensions();
   const [headerSize, handleHeaderLayout] = useLayoutSize();
   const hasLargeText = useHasLargeText();
   const isReadOnly = useIsArtistReadOnly(drawing.artistId);
   const title = drawing.title.trim();
   const story = formatStoryParagraph(drawing.note);
-  const hasPrompts = !isReadOnly && (title === '' || drawing.needsReview);
+  const canCheckCrop = drawing.needsReview && drawing.imagePath !== null;
+  const hasPrompts = !isReadOnly && (title === '' || canCheckCrop);
+  const isWide = bounds.width >= MIN_WIDE_CAPTION_WIDTH;
+  const titleVariant = isWide ? 'display' : 'heading';
+  const storyVariant = isWide ? 'largeStory' : 'story';
 
   const promptsHeight = hasPrompts ? sizes.touchTarget + spacing.sm : 0;
-  const storyHeight = headerSize ? maxHeight - headerSize.height - spacing.sm - promptsHeight : 0;
-  const lineHeight = typography.story.lineHeight * Math.min(fontScale, maxFontScales.content);
+  const storyHeight = headerSize
+    ? bounds.height - headerSize.height - spacing.sm - promptsHeight
+    : 0;
+  const lineHeight =
+    typography[storyVariant].lineHeight * Math.min(fontScale, getMaxFontScale(storyVariant));
   const storyLineCount = Math.max(1, Math.floor(storyHeight / lineHeight));
 
   function openTitleField(): void {
@@ -46,14 +63,14 @@ export function PageCaption({ drawing, birthday, maxHeight }: PageCaptionProps):
     <View style={styles.caption}>
       <View onLayout={handleHeaderLayout} style={styles.header}>
         {title !== '' && (
-          <AppText variant="heading" typeface="title" numberOfLines={hasLargeText ? 1 : 2}>
+          <AppText variant={titleVariant} typeface="title" numberOfLines={hasLargeText ? 1 : 3}>
             {title}
           </AppText>
         )}
         <DrawingDates drawing={drawing} birthday={birthday} />
       </View>
       {story !== null && (
-        <AppText variant="story" typeface="story" numberOfLines={storyLineCount}>
+        <AppText variant={storyVariant} typeface="story" numberOfLines={storyLineCount}>
           {story}
         </AppText>
       )}
@@ -67,7 +84,7 @@ export function PageCaption({ drawing, birthday, maxHeight }: PageCaptionProps):
               style={styles.prompt}
             />
           )}
-          {drawing.needsReview && (
+          {canCheckCrop && (
             <ColorsContext value={highlightColors}>
               <Chip
                 icon={hasLargeText ? undefined : Crop}

@@ -6,6 +6,9 @@ import { radii } from '@/shared/theme/tokens';
 
 import type { PageSide } from '../utils/bookLayout';
 
+/** The padding that keeps a page's content clear of the binding. */
+export const BINDING_MARGIN = 12;
+
 export const PAGE_CORNERS: Record<PageSide, ViewStyle> = {
   left: { borderRadius: 3, borderTopLeftRadius: radii.lg, borderBottomLeftRadius: radii.lg },
   right: { borderRadius: 3, borderTopRightRadius: radii.lg, borderBottomRightRadius: radii.lg },
@@ -23,7 +26,7 @@ export function PageSurface({ side, style, children }: PageSurfaceProps): ReactE
 
   return (
     <View style={[styles.page, PAGE_CORNERS[side], style]}>
-      <View style={[styles.content, PAGE_CORNERS[side]]}>{children}</View>
+      <View style={[styles.content, styles[side], PAGE_CORNERS[side]]}>{children}</View>
     </View>
   );
 }
@@ -37,4 +40,6 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   content: { position: 'absolute', inset: -1, overflow: 'hidden' },
+  left: { paddingRight: BINDING_MARGIN },
+  right: { paddingLeft: BINDING_MARGIN },
 }));

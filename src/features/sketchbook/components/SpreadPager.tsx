@@ -4,7 +4,7 @@ import { type SharedValue, useReducedMotion } from 'react-native-reanimated';
 
 import { Pager } from '@/shared/pager/Pager';
 
-import type { BookLayout, PageSide } from '../utils/bookLayout';
+import type { BookLayout } from '../utils/bookLayout';
 import { PAGE_CORNERS, PageSurface } from './PageSurface';
 import { TurningPage } from './TurningPage';
 
@@ -14,7 +14,7 @@ interface SpreadPagerProps {
   pageIndex: number;
   pageCount: number;
   /** `pageIndex` equals `pageCount` for the page that completes the last spread of an odd count. */
-  renderPage: (pageIndex: number, side: PageSide, isOpen: boolean) => ReactNode;
+  renderPage: (pageIndex: number, isOpen: boolean) => ReactNode;
   onPageChange: (pageIndex: number) => void;
 }
 
@@ -45,7 +45,7 @@ export function SpreadPager({
     return (
       <View style={styles.spread}>
         {sides.map((side, sideIndex) => {
-          const content = renderPage(spreadIndex * pagesPerSpread + sideIndex, side, isOpen);
+          const content = renderPage(spreadIndex * pagesPerSpread + sideIndex, isOpen);
           // iOS sorts sibling layers by depth. As the only child of a native view, the rotated
           // layer is flattened into that view and cannot intersect other pages or the binding.
           return (
