@@ -50,6 +50,7 @@ test('capture session', async ({ app, saveScreenshot }) => {
   await expect(app.getText(/^Can’t auto capture/)).toBeVisible();
   await saveScreenshot('capture-no-frames');
 
+  await app.page.getByRole('radio', { name: 'Manual' }).tap();
   await app.setControl('Camera fault', 'photo fails');
   await app.getButton('Take photo').tap();
   await expect(app.getText('This drawing wasn’t saved')).toBeVisible();

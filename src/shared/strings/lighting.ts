@@ -4,7 +4,7 @@ export const lightStrings = {
   title: 'Light',
   modeLabels: { original: 'Original', paperColor: 'Paper color', clean: 'Clean' },
   modeHints: {
-    original: 'The light as it was in your photo.',
+    original: 'Leaves the light as it was in your photo.',
     paperColor: 'Lifts shadows and keeps the paper’s color.',
     clean: 'Lifts shadows and makes white paper white.',
   },

@@ -12,7 +12,7 @@ import { createThemedStyles } from '@/shared/theme/createThemedStyles';
 import { maxFontScales, radii } from '@/shared/theme/tokens';
 
 import type { SavedShot } from '../types';
-import { DefectBadge } from './ShotStrip';
+import { DefectBadge } from './DefectBadge';
 
 const THUMBNAIL_BOUNDS = { width: 62, height: 62 };
 

@@ -1,15 +1,14 @@
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { FlatList, View } from 'react-native';
 
 import { DrawingImage } from '@/features/drawings';
-import { Icon } from '@/shared/components/Icon';
 import { Touchable } from '@/shared/components/Touchable';
 import { captureStrings } from '@/shared/strings/capture';
 import { createThemedStyles } from '@/shared/theme/createThemedStyles';
 import { radii, spacing } from '@/shared/theme/tokens';
 
 import type { SavedShot } from '../types';
+import { DefectBadge } from './DefectBadge';
 
 const THUMBNAIL_BOUNDS = { width: 54, height: 54 };
 
@@ -48,17 +47,6 @@ export function ShotStrip({ shots, selectedId, onSelect }: ShotStripProps): Reac
   );
 }
 
-/** Marks the bottom-left corner of its parent. */
-export function DefectBadge(): ReactElement {
-  const styles = useStyles();
-
-  return (
-    <View style={styles.badge}>
-      <Icon icon={TriangleAlert} size={14} color="textInverse" />
-    </View>
-  );
-}
-
 const useStyles = createThemedStyles((colors) => ({
   row: { flexGrow: 1, justifyContent: 'center', gap: spacing.xs },
   cell: {
@@ -71,12 +59,4 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: 'transparent',
   },
   selectedCell: { borderColor: colors.highlight },
-  badge: {
-    position: 'absolute',
-    bottom: 0,
-    left: 0,
-    padding: spacing.xs,
-    borderRadius: radii.full,
-    backgroundColor: colors.destructive,
-  },
 }));

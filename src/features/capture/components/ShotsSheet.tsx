@@ -3,23 +3,24 @@ import Camera from 'lucide-react-native/icons/camera';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { deleteDrawings, DrawingImage, rotateDrawing } from '@/features/drawings';
 import { useServices } from '@/lib/services/context';
 import { AppText } from '@/shared/components/AppText';
 import { BottomSheet } from '@/shared/components/BottomSheet';
 import { Toolbar, ToolbarButton } from '@/shared/components/Toolbar';
+import { useSheetImageBounds } from '@/shared/hooks/useSheetImageBounds';
 import { captureStrings } from '@/shared/strings/capture';
 import { commonStrings } from '@/shared/strings/common';
-import { spacing } from '@/shared/theme/tokens';
+import { maxFontScales, spacing } from '@/shared/theme/tokens';
 
 import type { SavedShot, Shot } from '../types';
 import { isKeptShot } from '../utils/shots';
 import { ShotStrip } from './ShotStrip';
 
-const MAX_IMAGE_LENGTH = 272;
-const MAX_IMAGE_HEIGHT_FRACTION = 0.34;
+/** The sheet's title, warning, thumbnails, toolbar and margins. */
+const RESERVED_HEIGHT = 330;
 
 interface ShotsSheetProps {
   shots: Shot[];
@@ -37,8 +38,7 @@ export function ShotsSheet({
   onClosed,
 }: ShotsSheetProps): ReactElement {
   const services = useServices();
-  const { height } = useWindowDimensions();
-  const imageLength = Math.min(MAX_IMAGE_LENGTH, height * MAX_IMAGE_HEIGHT_FRACTION);
+  const bounds = useSheetImageBounds(RESERVED_HEIGHT);
   const [isOpen, setIsOpen] = useState(true);
   const [selectedId, setSelectedId] = useState(initialShot.id);
   const savedShots = shots.filter((shot) => shot.status === 'saved');
@@ -68,14 +68,12 @@ export function ShotsSheet({
       onClosed={onClosed}
     >
       <View style={styles.content}>
-        {warning && <AppText color="textSecondary">{warning}</AppText>}
-        <View style={[styles.preview, { height: imageLength }]}>
-          <DrawingImage
-            drawing={drawing}
-            resolution="full"
-            bounds={{ width: imageLength, height: imageLength }}
-          />
-        </View>
+        {warning && (
+          <AppText color="highlight" maxFontSizeMultiplier={maxFontScales.bar}>
+            {warning}
+          </AppText>
+        )}
+        <DrawingImage drawing={drawing} resolution="full" bounds={bounds} style={styles.image} />
         {listedShots.length > 1 && (
           <ShotStrip shots={listedShots} selectedId={selectedId} onSelect={setSelectedId} />
         )}
@@ -108,5 +106,5 @@ function getWarning({ defect, drawing }: SavedShot): string | null {
 
 const styles = StyleSheet.create({
   content: { gap: spacing.md },
-  preview: { alignItems: 'center', justifyContent: 'center', marginVertical: spacing.sm },
+  image: { alignSelf: 'center' },
 });

@@ -69,6 +69,7 @@ const useStyles = createThemedStyles((colors) => ({
     minHeight: sizes.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',
+    paddingHorizontal: spacing.xs,
     paddingVertical: 12,
     borderRadius: radii.md,
     borderWidth: 1,

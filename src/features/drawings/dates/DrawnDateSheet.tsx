@@ -18,7 +18,7 @@ import { createDrawnDate, type DrawnDate, formatDrawnDate } from './drawnDate';
 import { DrawnDatePicker } from './DrawnDatePicker';
 
 /** One height for every precision, so that the segments stay under the finger. */
-const PICKER_HEIGHT = 268;
+const PICKER_HEIGHT = 280;
 
 interface DrawnDateSheetProps {
   isOpen: boolean;

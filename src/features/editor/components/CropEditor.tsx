@@ -4,7 +4,7 @@ import Maximize from 'lucide-react-native/icons/maximize';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { recropDrawing } from '@/features/drawings';
 import { FULL_FRAME_CORNERS } from '@/features/scanner';
@@ -16,11 +16,11 @@ import { EmptyState } from '@/shared/components/EmptyState';
 import { NavigationHeader } from '@/shared/components/NavigationHeader';
 import { Spinner } from '@/shared/components/Spinner';
 import { TextButton } from '@/shared/components/TextButton';
-import { ToolbarButton } from '@/shared/components/Toolbar';
+import { Toolbar, ToolbarButton } from '@/shared/components/Toolbar';
 import { commonStrings } from '@/shared/strings/common';
 import { drawingStrings } from '@/shared/strings/drawings';
 import { cropStrings } from '@/shared/strings/editor';
-import { sizes, spacing } from '@/shared/theme/tokens';
+import { maxFontScales, sizes, spacing } from '@/shared/theme/tokens';
 import { navigateBack } from '@/shared/utils/navigation';
 
 import { useCropState } from '../hooks/useCropState';
@@ -81,14 +81,26 @@ export function CropEditor({
         }
       />
       {subtitle !== undefined && (
-        <AppText variant="caption" color="textSecondary" isCentered style={styles.subtitle}>
+        <AppText
+          variant="caption"
+          color="textSecondary"
+          isCentered
+          maxFontSizeMultiplier={maxFontScales.bar}
+          style={styles.subtitle}
+        >
           {subtitle}
         </AppText>
       )}
       {hasPhoto ? (
         <>
           <CropCanvas drawing={drawing} crop={crop} />
-          <AppText variant="caption" color="textSecondary" isCentered style={styles.hint}>
+          <AppText
+            variant="caption"
+            color="textSecondary"
+            isCentered
+            maxFontSizeMultiplier={maxFontScales.bar}
+            style={styles.hint}
+          >
             {drawing.autoCorners ? cropStrings.hint : cropStrings.noPaperHint}
           </AppText>
         </>
@@ -99,20 +111,18 @@ export function CropEditor({
           message={drawingStrings.imagePending}
         />
       )}
-      <View style={styles.actions}>
+      <Toolbar>
         <ToolbarButton
           icon={WandSparkles}
           label={cropStrings.resetToAuto}
-          disabled={!hasPhoto || isSaving}
+          disabled={!hasPhoto || isSaving || drawing.autoCorners === null}
           onPress={() => crop.setCorners(crop.autoCorners)}
-          style={styles.action}
         />
         <ToolbarButton
           icon={Maximize}
           label={cropStrings.wholePhoto}
           disabled={!hasPhoto || isSaving}
           onPress={() => crop.setCorners(FULL_FRAME_CORNERS)}
-          style={styles.action}
         />
         {onSkip && (
           <ToolbarButton
@@ -120,10 +130,9 @@ export function CropEditor({
             label={cropStrings.skip}
             disabled={isSaving}
             onPress={onSkip}
-            style={styles.action}
           />
         )}
-      </View>
+      </Toolbar>
     </>
   );
 }
@@ -131,14 +140,5 @@ export function CropEditor({
 const styles = StyleSheet.create({
   spinner: { width: sizes.touchTarget },
   subtitle: { marginTop: -spacing.sm, pointerEvents: 'none' },
-  hint: { paddingHorizontal: sizes.screenMargin },
-  actions: {
-    width: '100%',
-    maxWidth: sizes.maxContentWidth,
-    alignSelf: 'center',
-    flexDirection: 'row',
-    paddingTop: spacing.md,
-    paddingBottom: spacing.sm,
-  },
-  action: { flex: 1 },
+  hint: { paddingHorizontal: sizes.screenMargin, paddingBottom: spacing.md },
 });

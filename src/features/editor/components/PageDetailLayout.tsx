@@ -14,7 +14,7 @@ const FIELD_COLUMN_WIDTH = 400;
 const MAX_SINGLE_COLUMN_WIDTH = 760;
 /** The header, the toolbar and typical fields. The preview gets the rest of the window's height. */
 const RESERVED_HEIGHT = 540;
-const MIN_PREVIEW_HEIGHT = 260;
+const MIN_PREVIEW_HEIGHT_FRACTION = 0.45;
 /** The header, the voice note, the title and two lines of the story, which stay above the keyboard. */
 const EDITING_RESERVED_HEIGHT = 300;
 const MIN_EDITING_PREVIEW_HEIGHT = 120;
@@ -47,7 +47,7 @@ export function PageDetailLayout({
   const hasTwoColumns = useHasTwoColumns();
   const previewSize = fitSize(imageSize, {
     width: Math.min(width, MAX_SINGLE_COLUMN_WIDTH) - 2 * sizes.screenMargin,
-    height: Math.max(height - RESERVED_HEIGHT, MIN_PREVIEW_HEIGHT),
+    height: Math.max(height - RESERVED_HEIGHT, height * MIN_PREVIEW_HEIGHT_FRACTION),
   });
   // Above the keyboard, every page has the same height, so the focused field does not move.
   const previewHeight =

@@ -1,20 +1,18 @@
-import { clamp } from 'es-toolkit/math';
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { View } from 'react-native';
 
 import { DrawingImage, type LightPreviews } from '@/features/drawings';
 import type { LightMode } from '@/features/scanner';
 import type { Drawing } from '@/lib/database/schema/records';
 import { Spinner } from '@/shared/components/Spinner';
+import { useSheetImageBounds } from '@/shared/hooks/useSheetImageBounds';
 import { commonStrings } from '@/shared/strings/common';
 import { createThemedStyles } from '@/shared/theme/createThemedStyles';
-import { maxFontScales, radii, shadows, sizes, spacing } from '@/shared/theme/tokens';
+import { radii, shadows, spacing } from '@/shared/theme/tokens';
 
-/** The sheet's title, controls and margins. The preview can take the rest of the safe area. */
+/** The sheet's title, controls and margins. */
 const RESERVED_HEIGHT = 300;
-const MIN_PREVIEW_HEIGHT = 200;
 
 interface LightPreviewProps {
   drawing: Drawing;
@@ -31,13 +29,7 @@ export function LightPreview({
   isLoading,
 }: LightPreviewProps): ReactElement {
   const styles = useStyles();
-  const { width, height, fontScale } = useWindowDimensions();
-  const insets = useSafeAreaInsets();
-  const reservedHeight = RESERVED_HEIGHT * clamp(fontScale, 1, maxFontScales.bar);
-  const bounds = {
-    width: Math.min(width, sizes.maxContentWidth) - 2 * sizes.screenMargin,
-    height: Math.max(height - insets.top - insets.bottom - reservedHeight, MIN_PREVIEW_HEIGHT),
-  };
+  const bounds = useSheetImageBounds(RESERVED_HEIGHT);
 
   return (
     <View style={styles.container}>

@@ -25,7 +25,7 @@ export function ImportedPages({ task }: TaskProgressProps): ReactElement {
   return (
     <View aria-hidden style={styles.container}>
       <View style={styles.latestPage}>
-        {latestId ? <Page id={latestId} bounds={LATEST_PAGE_BOUNDS} /> : <Spinner />}
+        {latestId ? <PageThumbnail id={latestId} bounds={LATEST_PAGE_BOUNDS} /> : <Spinner />}
       </View>
       <PageStrip drawingIds={resultIds} pendingCount={totalCount - completedCount + 1} />
     </View>
@@ -52,7 +52,7 @@ export function PageStrip({ drawingIds, pendingCount = 0 }: PageStripProps): Rea
       style={styles.strip}
     >
       {hiddenCount > 0 && (
-        <View style={[styles.slot, styles.filledSlot]}>
+        <View style={[styles.slot, styles.placeholderSlot]}>
           <AppText variant="caption" weight="semibold" maxFontSizeMultiplier={maxFontScales.bar}>
             {photoStrings.formatHiddenCount(hiddenCount)}
           </AppText>
@@ -60,22 +60,22 @@ export function PageStrip({ drawingIds, pendingCount = 0 }: PageStripProps): Rea
       )}
       {drawingIds.slice(hiddenCount).map((id) => (
         <View key={id} style={styles.slot}>
-          <Page id={id} bounds={SLOT_BOUNDS} />
+          <PageThumbnail id={id} bounds={SLOT_BOUNDS} />
         </View>
       ))}
       {range(emptySlotCount).map((index) => (
-        <View key={index} style={[styles.slot, styles.filledSlot]} />
+        <View key={index} style={[styles.slot, styles.placeholderSlot]} />
       ))}
     </View>
   );
 }
 
-interface PageProps {
+interface PageThumbnailProps {
   id: string;
   bounds: Size;
 }
 
-function Page({ id, bounds }: PageProps): ReactElement | null {
+function PageThumbnail({ id, bounds }: PageThumbnailProps): ReactElement | null {
   const drawing = useDrawing(id);
   return drawing ? <DrawingImage drawing={drawing} resolution="thumbnail" bounds={bounds} /> : null;
 }
@@ -85,5 +85,5 @@ const useStyles = createThemedStyles((colors) => ({
   latestPage: { height: LATEST_PAGE_BOUNDS.height, alignItems: 'center', justifyContent: 'center' },
   strip: { flexDirection: 'row', justifyContent: 'center', gap: spacing.sm },
   slot: { ...SLOT_BOUNDS, alignItems: 'center', justifyContent: 'center' },
-  filledSlot: { borderRadius: radii.sm, backgroundColor: colors.surfaceInset },
+  placeholderSlot: { borderRadius: radii.sm, backgroundColor: colors.surfaceInset },
 }));

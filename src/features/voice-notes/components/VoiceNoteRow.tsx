@@ -27,7 +27,7 @@ interface VoiceNoteRowProps {
   autoRecord: boolean;
 }
 
-export function VoiceNoteRow({ drawing, autoRecord }: VoiceNoteRowProps): ReactElement {
+export function VoiceNoteRow({ drawing, autoRecord }: VoiceNoteRowProps): ReactElement | null {
   const access = useAccess();
   const { status, voiceNote } = useVoiceNote(drawing.voiceNoteId);
   const recording = useRecording(drawing.id);
@@ -64,6 +64,7 @@ export function VoiceNoteRow({ drawing, autoRecord }: VoiceNoteRowProps): ReactE
     );
   }
   if (status === 'pending') return <PendingRow drawingId={drawing.id} isEditable={isEditable} />;
+  if (!isEditable) return null;
   if (!access.isPremium) {
     return (
       <PromptRow
