@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/shared/components/AppText';
 import { Button } from '@/shared/components/Button';
@@ -16,6 +16,8 @@ import { radii, sizes, spacing } from '@/shared/theme/tokens';
 import type { RecoveryAction } from '../hooks/useCaptureSession';
 import type { FailedShot } from '../types';
 import type { AccessBlocker } from '../utils/getAvailability';
+
+const PHOTO_TO_WINDOW_HEIGHT_RATIO = 0.33;
 
 interface FailedShotStateProps {
   shot: FailedShot;
@@ -33,33 +35,45 @@ export function FailedShotState({
   onRecover,
 }: FailedShotStateProps): ReactElement {
   const styles = useStyles();
+  const photoSize = useWindowDimensions().height * PHOTO_TO_WINDOW_HEIGHT_RATIO;
   const title = isRetry ? captureStrings.repeatedFailureTitle : captureStrings.failureTitle;
   useAnnouncement(pendingRecovery ? null : `${title}. ${captureStrings.keepPaper}`);
 
   return (
-    <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.container}>
-      <View style={styles.banner}>
-        <Icon icon={TriangleAlert} size={32} color="textInverse" />
-        <AppText role="heading" variant="heading" color="textInverse" isCentered>
-          {title}
+    <View style={styles.container}>
+      <ScrollView
+        alwaysBounceVertical={false}
+        style={styles.scrollView}
+        contentContainerStyle={styles.details}
+      >
+        <View style={styles.banner}>
+          <Icon icon={TriangleAlert} size={32} color="textInverse" />
+          <AppText role="heading" variant="heading" color="textInverse" isCentered>
+            {title}
+          </AppText>
+          <AppText variant="body" weight="medium" color="textInverse" isCentered>
+            {captureStrings.keepPaper}
+          </AppText>
+        </View>
+        <AppText color="textSecondary" isCentered>
+          {accessBlocker ? captureStrings.accessFailures[accessBlocker] : getFailureReason(error)}
         </AppText>
-        <AppText variant="body" weight="medium" color="textInverse" isCentered>
-          {captureStrings.keepPaper}
-        </AppText>
-      </View>
-      {photo && (
-        <Image
-          source={{ uri: photo.sourceUri }}
-          contentFit="contain"
-          cachePolicy="none"
-          accessibilityLabel={captureStrings.failedPhoto}
-          accessibilityIgnoresInvertColors
-          style={[styles.photo, { transform: [{ rotate: `${photo.rotation}deg` }] }]}
-        />
-      )}
-      <AppText color="textSecondary" isCentered>
-        {accessBlocker ? captureStrings.accessFailures[accessBlocker] : getFailureReason(error)}
-      </AppText>
+        {photo && (
+          <Image
+            source={{ uri: photo.sourceUri }}
+            contentFit="contain"
+            cachePolicy="none"
+            accessibilityLabel={captureStrings.failedPhoto}
+            accessibilityIgnoresInvertColors
+            style={{
+              width: photoSize,
+              height: photoSize,
+              alignSelf: 'center',
+              transform: [{ rotate: `${photo.rotation}deg` }],
+            }}
+          />
+        )}
+      </ScrollView>
       <View style={styles.actions}>
         {(photo || accessBlocker) && (
           <Button
@@ -79,7 +93,7 @@ export function FailedShotState({
           />
         )}
       </View>
-    </ScrollView>
+    </View>
   );
 }
 
@@ -90,15 +104,17 @@ function getFailureReason(error: unknown): string {
 
 const useStyles = createThemedStyles((colors) => ({
   container: {
-    flexGrow: 1,
+    flex: 1,
     width: '100%',
-    maxWidth: 420,
+    maxWidth: sizes.maxContentWidth,
     alignSelf: 'center',
     justifyContent: 'center',
     gap: spacing.md,
     paddingHorizontal: sizes.screenMargin,
     paddingBottom: spacing.lg,
   },
+  scrollView: { flexGrow: 0 },
+  details: { gap: spacing.md },
   banner: {
     alignItems: 'center',
     gap: spacing.xs,
@@ -106,6 +122,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radii.lg,
     backgroundColor: colors.destructive,
   },
-  photo: { width: 220, height: 220, alignSelf: 'center' },
   actions: { gap: 10 },
 }));

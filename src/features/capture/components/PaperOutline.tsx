@@ -14,7 +14,7 @@ import type { Point, Size } from '@/shared/types/geometry';
 
 import { POLL_INTERVAL_MS } from '../services/watchFrames';
 
-/** Outlasts one poll and its analysis, so an animation is still running at the next frame. */
+/** Longer than one poll and its analysis, so an animation is still running at the next frame. */
 export const FRAME_TIMING = { duration: POLL_INTERVAL_MS * 1.5, easing: Easing.linear };
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);

@@ -84,7 +84,7 @@ const useStyles = createThemedStyles((colors) => ({
   paper: {
     borderRadius: 2,
     backgroundColor: colors.surfaceInset,
-    boxShadow: `0 0 0 1px ${colors.imageOutline}, ${shadows.image}`,
+    boxShadow: shadows.paper,
     pointerEvents: 'none',
   },
   image: { flex: 1, borderRadius: 2 },

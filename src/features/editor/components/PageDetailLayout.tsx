@@ -2,8 +2,8 @@ import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { type ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { ScrollContent } from '@/shared/components/ScrollContent';
-import { useHasTwoColumns } from '@/shared/components/SidePanelLayout';
 import { useKeyboardHeight } from '@/shared/hooks/useKeyboardHeight';
+import { useHasTwoColumns } from '@/shared/hooks/windowSize';
 import { sizes, spacing } from '@/shared/theme/tokens';
 import type { Size } from '@/shared/types/geometry';
 import { fitSize } from '@/shared/utils/imageSize';

@@ -13,7 +13,7 @@ import { ZoomableDrawing } from './ZoomableDrawing';
 /** Leaves room for the drawing's shadow inside the clipping viewport. */
 export const PREVIEW_INSET = 10;
 
-/** Greater than the distance at which a zoomed drawing starts to pan, so that its pan wins. */
+/** Exceeds the activation distance of a zoomed drawing's pan, which therefore takes priority. */
 const SWIPE_ACTIVATION_DISTANCE = 20;
 const PAGE_CHANGE_DISTANCE = 70;
 /** A swipe counts as far as it would travel in this time after its release. */

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { DrawingImage, useDrawing } from '@/features/drawings';
-import { createThemedStyles } from '@/shared/theme/createThemedStyles';
 import { shadows } from '@/shared/theme/tokens';
 
 interface DragPreviewProps {
@@ -12,7 +11,6 @@ interface DragPreviewProps {
 
 /** The copy of the dragged thumbnail that follows the pointer. */
 export function DragPreview({ id, tileSize }: DragPreviewProps): ReactElement {
-  const styles = useStyles();
   const drawing = useDrawing(id);
   const size = { width: tileSize, height: tileSize };
 
@@ -25,11 +23,11 @@ export function DragPreview({ id, tileSize }: DragPreviewProps): ReactElement {
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   preview: {
     alignItems: 'center',
     justifyContent: 'center',
     transform: [{ scale: 1.06 }, { rotate: '-3deg' }],
   },
-  image: { boxShadow: `0 0 0 1px ${colors.imageOutline}, ${shadows.raised}` },
-}));
+  image: { boxShadow: `${shadows.paper}, ${shadows.raised}` },
+});

@@ -47,7 +47,7 @@ export function useGridWindow(
     if (isUserScroll) setSettledListKey(listKey);
   }
 
-  // Rows off screen wait until the user scrolls or the list stops changing, so typing mounts none.
+  // Overscan rows mount after a scroll or once `listKey` is stable, so typing mounts none.
   useEffect(() => {
     const timer = setTimeout(() => setSettledListKey(listKey), OVERSCAN_DELAY_MS);
     return () => clearTimeout(timer);

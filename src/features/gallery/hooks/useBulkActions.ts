@@ -21,7 +21,7 @@ interface BulkActions {
   setFavorite: (favorite: boolean) => void;
   setLightMode: (lightMode: LightMode) => void;
   moveToArtist: (artist: Artist) => void;
-  /** Unlike the other actions, keeps the selection, because half a turn takes two taps. */
+  /** Unlike the other actions, keeps the selection, because a rotation of 180° takes two taps. */
   rotateSelection: () => void;
   deleteSelection: () => void;
 }

@@ -16,7 +16,7 @@ type GalleryParams = {
 
 const MONTH_PATTERN = /^\d{4}-(0[1-9]|1[0-2])$/;
 
-/** Opening a result closes the screen, so its query waits here, by artist id, for the next visit. */
+/** Opening a result unmounts the screen, so this keeps each artist's query for the next mount. */
 const suspendedQueryStore = createStore<Partial<Record<string, GalleryQuery>>>(() => ({}));
 
 interface GalleryRoute {

@@ -46,7 +46,7 @@ export function useReorder(artistId: string, storedIds: string[]): Reorder {
   }
 
   function enterMode(): void {
-    // An earlier edit's Undo would change the order underneath the unsaved moves.
+    // An earlier edit's Undo would change the `storedIds` that the unsaved moves refer to.
     dismissToast();
     setIsActive(true);
   }

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import Lock from 'lucide-react-native/icons/lock';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { setActiveArtist, useArtists } from '@/features/artists';
 import {
@@ -18,10 +18,11 @@ import { AppText } from '@/shared/components/AppText';
 import { BottomSheet } from '@/shared/components/BottomSheet';
 import { Icon } from '@/shared/components/Icon';
 import { Touchable } from '@/shared/components/Touchable';
+import { useIsWindowWide } from '@/shared/hooks/windowSize';
 import { artistStrings } from '@/shared/strings/artists';
 import { sketchbookStrings } from '@/shared/strings/sketchbook';
 import { createThemedStyles } from '@/shared/theme/createThemedStyles';
-import { coverColors, maxFontScales, sizes, spacing } from '@/shared/theme/tokens';
+import { coverColors, maxFontScales, spacing } from '@/shared/theme/tokens';
 
 import { COVER_SHAPE } from './BookCover';
 import { ShelfItem } from './ShelfItem';
@@ -38,7 +39,7 @@ export function ArtistSwitcherSheet({
   onClose,
 }: ArtistSwitcherSheetProps): ReactElement | null {
   const styles = useStyles();
-  const hasThreeColumns = useWindowDimensions().width >= sizes.maxContentWidth;
+  const hasThreeColumns = useIsWindowWide();
   const cellStyle = [styles.cell, hasThreeColumns && styles.narrowCell];
   const services = useServices();
   const artists = useArtists();
