@@ -78,7 +78,7 @@ async function getUndeletedArtist(context: ReadContext, id: string): Promise<Art
   return artist;
 }
 
-/** A placeholder is an artist that a recovery has created and that the user has not edited. */
+/** A placeholder, such as "Recovered", is an artist that the user neither created nor edited. */
 async function isEmptyPlaceholder(context: ReadContext, artist: Artist): Promise<boolean> {
   if (getLatestTimestamp(artist, SYNCED_FIELDS.artists) > 0) return false;
   return (await listUnpurgedDrawings(context, artist.id)).length === 0;

@@ -15,7 +15,7 @@ const FILES_PER_RUN = 100;
  * Files never change, so one that is shorter than `byteCount` has been truncated. Until `byteCount`
  * is known, only the content can show that.
  */
-export async function hasCompleteFile(
+export async function hasCompleteCopy(
   files: FileStore,
   path: string,
   byteCount: number | null,
@@ -44,7 +44,7 @@ export async function markChangedFiles({
 
   const changedPaths: string[] = [];
   for (const { path, byteCount, isInCloud } of batch.filter(({ isPending }) => !isPending)) {
-    if (isInCloud !== (await hasCompleteFile(files, path, byteCount))) changedPaths.push(path);
+    if (isInCloud !== (await hasCompleteCopy(files, path, byteCount))) changedPaths.push(path);
   }
   await database.write(async (transaction) => {
     for (const path of changedPaths) await requestFileCheck(transaction, path);

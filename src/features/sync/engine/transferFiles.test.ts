@@ -179,6 +179,20 @@ describe.each([
     expect(await readDocumentBytes(phone, path)).toEqual(expectedBytes);
   });
 
+  test('is replaced in iCloud if version 1 has uploaded it', async () => {
+    const { phone, path, expectedBytes } = await createDeviceWithFile();
+    const tablet = await createSyncDevice(phone);
+    const zone = phone.syncStore.zones.primary;
+    await syncDevices(phone);
+    await zone.writeFile(path, expectedBytes.slice(0, -1));
+    await syncDevices(tablet);
+
+    await restoreTestBackup(tablet, await createTestBackup(phone));
+    await syncDevices(tablet);
+
+    expect(await zone.readFile(path)).toEqual({ value: expectedBytes });
+  });
+
   test('reaches another device whole once a backup has repaired it', async () => {
     const { phone, path, expectedBytes } = await createDeviceWithFile();
     const tablet = await createSyncDevice(phone);

@@ -3,11 +3,12 @@ import { and, eq, getTableColumns, gt, type SQL, sql } from 'drizzle-orm';
 import { renderIfOutdated } from '@/features/drawings';
 import { isFileRequired } from '@/features/records';
 import { type SyncFile, syncFiles } from '@/lib/database/schema/sync';
+import { isCompleteFile } from '@/lib/files/completeFiles';
 import { addDocumentFile, hasDocumentFile } from '@/lib/files/documentFiles';
 import { hasErrorCode, SyncStoreError } from '@/lib/services/syncStore';
 import { StorageFullError } from '@/shared/errors';
 
-import { hasCompleteFile, markChangedFiles } from './fileChecks';
+import { hasCompleteCopy, markChangedFiles } from './fileChecks';
 import { matchRequiredFiles } from './fileUsage';
 import { assertNotAborted, sendRequest, SyncBlockedError, type SyncSession } from './syncSession';
 
@@ -46,7 +47,7 @@ async function deleteFile(session: SyncSession, { path, isInCloud }: SyncFile): 
 /** A file that this device lacks becomes pending again when another device uploads it. */
 async function uploadFile(session: SyncSession, { path, byteCount }: SyncFile): Promise<boolean> {
   const { files } = session.services;
-  if (!(await hasCompleteFile(files, path, byteCount))) return false;
+  if (!(await hasCompleteCopy(files, path, byteCount))) return false;
 
   const sourceUri = files.getDocumentUri(path);
   try {
@@ -59,16 +60,19 @@ async function uploadFile(session: SyncSession, { path, byteCount }: SyncFile): 
   }
 }
 
+/** Version 1 could upload a truncated file. That counts as absent, so a whole copy replaces it. */
 async function downloadFile(session: SyncSession, { path, byteCount }: SyncFile): Promise<boolean> {
   const { files } = session.services;
-  if (await hasCompleteFile(files, path, byteCount)) return true;
+  if (await hasCompleteCopy(files, path, byteCount)) return true;
   if ((await files.getFreeByteCount()) < RESERVED_BYTE_COUNT) throw new StorageFullError();
 
   try {
-    await addDocumentFile(session.services, path, (stagedUri) =>
-      sendRequest(session, (syncStore) => syncStore.downloadFile(path, stagedUri)),
-    );
-    return true;
+    let isComplete = false;
+    await addDocumentFile(session.services, path, async (stagedUri) => {
+      await sendRequest(session, (syncStore) => syncStore.downloadFile(path, stagedUri));
+      isComplete = await isCompleteFile(files, stagedUri);
+    });
+    return isComplete;
   } catch (error) {
     if (!hasErrorCode(error, 'notFound')) throw error;
     return false;
