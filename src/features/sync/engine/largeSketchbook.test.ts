@@ -42,7 +42,15 @@ test('neither a sync nor the status query scans a table that grows with the sket
     const plan = await connection.executeStatement(`EXPLAIN QUERY PLAN ${statement}`, parameters);
     for (const [, table] of plan.join().matchAll(/SCAN (\w+)/g)) scannedTables.add(table);
   }
+  // `received_drawings` and `sync_queue` hold only unfinished work.
   expect(scannedTables).toEqual(
-    new Set(['artists', 'entitlement', 'settings', 'sync_queue', 'sync_state']),
+    new Set([
+      'artists',
+      'entitlement',
+      'received_drawings',
+      'settings',
+      'sync_queue',
+      'sync_state',
+    ]),
   );
 });
