@@ -1,6 +1,5 @@
 export { SyncNotice } from './components/SyncNotice';
 export { SyncSettingsSection } from './components/SyncSettingsSection';
-export { SyncStatusIcon } from './components/SyncStatusIcon';
 export { useAutomaticSync } from './hooks/useAutomaticSync';
 export { useSyncStatus } from './hooks/useSyncStatus';
 export { disableSyncIfEmpty, enableSync } from './services/syncSettings';
