@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { FlatList, View } from 'react-native';
+import { FlatList } from 'react-native';
 
 import { DrawingImage } from '@/features/drawings';
 import { Touchable } from '@/shared/components/Touchable';
