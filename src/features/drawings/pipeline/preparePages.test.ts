@@ -42,6 +42,14 @@ test.each(['imagePath', 'thumbPath'])('renders a missing %s file again', async (
   expect(await readPreparedColors(pathField)).toEqual(['red', 'green', 'blue', 'yellow']);
 });
 
+test('renders a truncated page again', async () => {
+  const bytes = await readDocumentBytes(services, drawing.imagePath);
+  const pageUri = services.files.getDocumentUri(drawing.imagePath);
+  await services.files.writeBytes(pageUri, bytes.subarray(0, 1000));
+
+  expect(await readPreparedColors()).toEqual(['red', 'green', 'blue', 'yellow']);
+});
+
 test('renders an outdated page again', async () => {
   await setRecordFields(services, 'drawings', drawing.id, { rotation: 180, needsRender: true });
 

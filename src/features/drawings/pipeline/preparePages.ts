@@ -1,4 +1,5 @@
 import type { Drawing } from '@/lib/database/schema/records';
+import { hasCompleteDocument } from '@/lib/files/completeFiles';
 import type { Services } from '@/lib/services/types';
 import { StorageFullError } from '@/shared/errors';
 import type { TaskControl } from '@/shared/feedback/progress';
@@ -62,7 +63,7 @@ async function repairPage(services: Services, drawing: Drawing): Promise<Drawing
   return services.database.read((context) => getDrawing(context, drawing.id));
 }
 
-/** An empty file counts as missing. */
+/** An empty or truncated file counts as missing. */
 async function hasImage({ files }: Services, path: string | null): Promise<boolean> {
-  return path !== null && Boolean(await files.getFileSize(files.getDocumentUri(path)));
+  return path !== null && hasCompleteDocument(files, path);
 }
