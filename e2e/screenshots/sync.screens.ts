@@ -26,7 +26,7 @@ test('sync statuses', async ({ app, saveScreenshot }) => {
   await openMenuItem(app, 'Settings');
   await saveStatusScreenshot('off', /^One sketchbook on/);
   await getSyncToggle(app).tap();
-  await saveStatusScreenshot('quota-exceeded', 'iCloud is full');
+  await saveStatusScreenshot('quota-exceeded', /^iCloud is full/);
   await app.setControl('iCloud condition', 'slow');
   await app.getButton('Retry').tap();
   await saveStatusScreenshot('syncing', 'Syncing…');

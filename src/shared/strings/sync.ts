@@ -10,7 +10,6 @@ export const syncStrings = {
   syncing: 'Syncing…',
   waiting: 'Waiting for connection',
   paused: 'Sync is paused',
-  quotaExceeded: 'iCloud is full',
   signedOut: 'Signed out of iCloud',
   awaitingFiles: 'Waiting for photos or voice notes',
   updateRequired: 'Update Cornersun to finish syncing',
@@ -26,7 +25,8 @@ export const syncStrings = {
     premiumEnded: 'Premium has ended. Every drawing stays here.',
     unavailable: 'iCloud isn’t accepting changes right now.',
     throttled: 'iCloud is busy. Sync continues in a moment.',
-    quotaExceeded: 'Your drawings are still here. Free up iCloud storage in the Settings app.',
+    quotaExceeded:
+      'iCloud is full. Your drawings are still here. Free up space in the Settings app.',
     storageFull: 'This device is nearly full. Free up some space to get the rest of your drawings.',
     signedOut: 'Your drawings are still here. Sign in from the Settings app to keep syncing.',
     restricted: 'Screen Time or a device profile is blocking iCloud.',

@@ -18,10 +18,16 @@ test.each([
   ['offline', 'Waiting for connection'],
   ['unavailable', 'Waiting for connection'],
   ['throttled', 'Waiting for connection'],
-  ['quotaExceeded', 'iCloud is full'],
+  ['quotaExceeded', 'Waiting for connection'],
   ['awaitingFiles', 'Waiting for photos or voice notes'],
 ])('the title for %s is %s', (kind, expected) => {
   expect(describeSyncStatus({ kind, itemCount: 1, lastSyncAt }, '2025-06-15').title).toBe(expected);
+});
+
+test('gives the reason for waiting when iCloud is full', () => {
+  const status = { kind: 'quotaExceeded', itemCount: 1, lastSyncAt };
+
+  expect(describeSyncStatus(status, '2025-06-15').reason).toMatch(/^iCloud is full\./);
 });
 
 test('makes no claim about what a different account has received before', () => {

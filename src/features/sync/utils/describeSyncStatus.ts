@@ -21,7 +21,7 @@ const TITLES: Record<SyncStatusKind, string> = {
   offline: syncStrings.waiting,
   unavailable: syncStrings.waiting,
   throttled: syncStrings.waiting,
-  quotaExceeded: syncStrings.quotaExceeded,
+  quotaExceeded: syncStrings.waiting,
   signedOut: syncStrings.signedOut,
   premiumEnded: syncStrings.paused,
   restricted: syncStrings.paused,
