@@ -1,1 +1,0 @@
-export { useHasTwoColumns } from '@/shared/hooks/windowSize';
