@@ -46,7 +46,7 @@ export const artistStrings = {
   formatMergeTitle: (sourceName: string, targetName: string) =>
     `Merge ${sourceName} into ${targetName}?`,
   formatMergeMessage(drawingCount: number, targetName: string): string {
-    const result = `You’ll have one sketchbook, named ${targetName}.`;
+    const result = `The two become one sketchbook, named ${targetName}.`;
     if (drawingCount === 0) return result;
     return `${result} The ${formatCount(drawingCount, 'drawing')} from this one will be at the end.`;
   },
