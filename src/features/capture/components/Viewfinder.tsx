@@ -1,4 +1,3 @@
-import CameraOff from 'lucide-react-native/icons/camera-off';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -57,7 +56,7 @@ export function Viewfinder({
         )}
         {interruptionText ? (
           <View style={styles.interruption}>
-            <EmptyState icon={CameraOff} {...interruptionText} />
+            <EmptyState {...interruptionText} />
           </View>
         ) : (
           <View style={styles.overlay}>

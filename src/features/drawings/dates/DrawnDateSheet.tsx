@@ -63,9 +63,7 @@ export function DrawnDateSheet({
     >
       {children}
       <DrawnDateForm artist={artist} initialDate={initialDate} onSubmit={handleSubmit} />
-      {skipLabel !== undefined && (
-        <TextButton label={skipLabel} onPress={() => onClose()} style={styles.skipButton} />
-      )}
+      {skipLabel !== undefined && <TextButton label={skipLabel} onPress={() => onClose()} />}
     </BottomSheet>
   );
 }
@@ -133,5 +131,4 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
   },
   picker: { height: PICKER_HEIGHT },
-  skipButton: { marginTop: spacing.sm },
 });
