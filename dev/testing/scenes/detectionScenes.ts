@@ -25,6 +25,8 @@ const WHITE_TABLE = drawTable('#f0efea');
 const DRAWN_BORDER = drawStroke('M-80 -120H80V120H-80Z', '#235', 10);
 /** The part of the table that the default camera sees. */
 const VISIBLE_SIZE = { width: 330, height: 440 };
+const BLUE_SKY = drawShape('M-400 -400H400V-160H-400Z', '#6ab0e8');
+const BROWN_GROUND = drawShape('M-400 160H400V400H-400Z', WOOD_COLOR);
 const SQUARE_SIZE = { width: 220, height: 220 };
 const NARROW_SIZE = { width: 130, height: 340 };
 
@@ -63,6 +65,11 @@ export const WHOLE_PAPER_SCENES: SceneSet = {
     WOOD_TABLE,
     drawRectangle(A4_SIZE, '#2c6e49'),
     MOUNTED_PAPER,
+  ]),
+  'around a narrow dark backing': createScene([
+    drawTable('#4a3626'),
+    drawRectangle(A4_SIZE, '#2c4e39'),
+    drawSamplePaper('cat.jpg', { width: 194, height: 270 }),
   ]),
   'around a dark frame': createScene([
     drawTable('#b89468'),
@@ -185,6 +192,19 @@ export const AMBIGUOUS_SCENES: SceneSet = {
     drawRectangle({ width: 290, height: 400 }, '#3c78c8'),
     drawStroke('M-130 180L-60 -180L0 120L60 -160L130 180', '#fd3', 8),
   ]),
+  'a painted area inside a wide blank margin': createFullFrameScene([
+    drawRectangle(A4_SIZE, '#3c78c8'),
+    drawStroke('M-80 100L-40 -110L20 60L60 -60L90 100', '#fd3', 8),
+  ]),
+  'a black frame on its border': createFullFrameScene([
+    drawTable('#181818'),
+    drawSamplePaper('cat.jpg', { width: 280, height: 390 }),
+  ]),
+  'a decorated brown band on its border': createFullFrameScene([
+    WOOD_TABLE,
+    '<path d="M-152 -207H152V207H-152Z" fill="none" stroke="#fd3" stroke-width="16" stroke-dasharray="3 9"/>',
+    drawSamplePaper('cat.jpg', { width: 280, height: 390 }),
+  ]),
   'a hard shadow on the drawing': createFullFrameScene([
     drawSamplePaper('cat.jpg', VISIBLE_SIZE),
     drawShape('M-400 120H400V400H-400Z', '#0007'),
@@ -201,12 +221,21 @@ export const AMBIGUOUS_SCENES: SceneSet = {
   ]),
   'a plain brown band on its border': createFullFrameScene([
     drawSamplePaper('cat.jpg', VISIBLE_SIZE),
-    drawShape('M-400 160H400V400H-400Z', WOOD_COLOR),
+    BROWN_GROUND,
   ]),
   'a band of sky and a band of ground': createFullFrameScene([
     drawSamplePaper('cat.jpg', VISIBLE_SIZE),
-    drawShape('M-400 -400H400V-160H-400Z', '#6ab0e8'),
-    drawShape('M-400 160H400V400H-400Z', WOOD_COLOR),
+    BLUE_SKY,
+    BROWN_GROUND,
+  ]),
+  'slanted bands of sky and ground': createFullFrameScene([
+    drawSamplePaper('cat.jpg', VISIBLE_SIZE),
+    `<g transform="rotate(4)">${BLUE_SKY}${BROWN_GROUND}</g>`,
+  ]),
+  'writing on a narrow brown band': createFullFrameScene([
+    drawSamplePaper('cat.jpg', VISIBLE_SIZE),
+    drawShape('M-400 155L400 211V400H-400Z', WOOD_COLOR),
+    drawWriting(207, '#fff'),
   ]),
   'writing below pale pasted paper': createFullFrameScene([
     drawRectangle(A4_SIZE, '#f3e9c0'),

@@ -100,6 +100,27 @@ describe('in a photo', () => {
   });
 
   test.each([
+    ['dark paper', '#555', '#fff'],
+    ['a faint sketch', PAPER_COLOR, '#ccc'],
+  ])(
+    'uses the border for two sides of %s that are out of view',
+    async (_, paperColor, strokeColor) => {
+      const { jpeg, corners } = await renderA4Scene(
+        [
+          drawTable('#2b2420'),
+          drawRectangle(A4_SIZE, paperColor),
+          drawStroke('M-80 100L-40 -90L20 60L60 -60L80 100', strokeColor, 1),
+        ],
+        { target: { x: -35, y: -35 }, distance: 240, rotationDegrees: 2 },
+      );
+
+      expect(measureCornerError(await detectCorners(jpeg), clampToPhoto(corners))).toBeLessThan(
+        0.015,
+      );
+    },
+  );
+
+  test.each([
     ['colored', '#e0409a', 40],
     ['white', PAPER_COLOR, 40],
     ['thin', '#f5c518', 3],

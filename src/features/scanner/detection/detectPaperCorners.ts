@@ -45,7 +45,7 @@ export const PHOTO_SETTINGS: DetectionSettings = {
   isLive: false,
   detailLength: 360,
   lineCount: 40,
-  candidateCount: 20,
+  candidateCount: 40,
   refinementLength: 960,
   probeCount: 24,
 };
@@ -137,7 +137,7 @@ function locatePaper(
   }
 
   const cells = getCells();
-  const outline = selectPhotoOutline(ranking, cells, openCv.matToBuffer(workingImage.mat, 'uint8'));
+  const outline = selectPhotoOutline(ranking, cells, workingImage);
   if (!outline) return isFilledByPaper(ranking, cells) ? FULL_FRAME_CORNERS : null;
   return normalizeCorners(includeProtrusions(outline, cells), workingImage);
 }

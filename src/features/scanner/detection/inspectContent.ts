@@ -1,6 +1,7 @@
 import { getFraction } from '../geometry/statistics';
 import {
   type Cell,
+  findIsolatedRegions,
   getMarkFraction,
   getMarks,
   getMaterialFraction,
@@ -10,10 +11,18 @@ import {
 // Fractions of the cells of a drawing.
 const MAX_BACKGROUND_FRACTION = 0.55;
 const MIN_MARK_FRACTION = 0.02;
-const MIN_CLEAN_FRACTION = 0.25;
+const MIN_CLEAN_FRACTION = 0.2;
 const MIN_SPREAD_FRACTION = 0.25;
 /** The relative difference between the density of a texture's marks on the border and overall. */
 const MAX_TEXTURE_VARIATION = 0.2;
+const MIN_FAINT_STROKE_CONTRAST = 36;
+
+/** Returns whether `cells` lack even faint strokes. */
+export function isBlank(cells: Cell[]): boolean {
+  'worklet';
+  const hasStroke = (cell: Cell): boolean => cell.strokeContrast >= MIN_FAINT_STROKE_CONTRAST;
+  return getFraction(cells, hasStroke) < MIN_MARK_FRACTION;
+}
 
 export function isMostlyBackground(cells: Cell[]): boolean {
   'worklet';
@@ -40,7 +49,11 @@ function isTexture(cells: Cell[], borderCells: Cell[]): boolean {
     material === 'paint' || (material === 'paper' && !hasMark);
   if (getFraction(cells, isClean) < MIN_CLEAN_FRACTION) return true;
   const variation = Math.abs(getMarkFraction(borderCells) / getMarkFraction(cells) - 1);
-  return variation <= MAX_TEXTURE_VARIATION && getMaterialFraction(cells, 'paint') === 0;
+  return (
+    variation <= MAX_TEXTURE_VARIATION &&
+    getMaterialFraction(cells, 'paint') === 0 &&
+    findIsolatedRegions(getMarks(cells)).length === 0
+  );
 }
 
 /** Returns whether the `cells` of a whole image show a drawing with no table around it. */

@@ -5,7 +5,7 @@ import { WHITE_LEVEL } from './enhanceImage';
 
 const MAX_PAPER_SATURATION = 0.35;
 const MIN_PAPER_BRIGHTNESS = 0.7;
-const MIN_COOL_PAINT_BRIGHTNESS = 0.3;
+const MAX_BLACK_BRIGHTNESS = 0.3;
 const MIN_WARM_PAINT_CHROMA = 0.55;
 
 /** Paper is light and neutral, paint is colorful, and background is dark or brown. */
@@ -23,6 +23,11 @@ export function getWhiteComponent(color: Color): number {
   return Math.min(color[0], color[1], color[2]) / WHITE_LEVEL;
 }
 
+export function isBlack(color: Color): boolean {
+  'worklet';
+  return getBrightness(color) < MAX_BLACK_BRIGHTNESS;
+}
+
 export function classifyMaterial(color: Color): Material {
   'worklet';
   const brightness = getBrightness(color);
@@ -33,8 +38,6 @@ export function classifyMaterial(color: Color): Material {
   const [blue, green, red] = color;
   // Wood and skin are warm too, but not vivid.
   const isWarm = red >= green && green >= blue;
-  const isPaint = isWarm
-    ? chroma >= MIN_WARM_PAINT_CHROMA
-    : brightness >= MIN_COOL_PAINT_BRIGHTNESS;
+  const isPaint = isWarm ? chroma >= MIN_WARM_PAINT_CHROMA : !isBlack(color);
   return isPaint ? 'paint' : 'background';
 }

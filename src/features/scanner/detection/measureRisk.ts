@@ -1,49 +1,64 @@
-import type { MatBuffer } from '@/lib/services/openCv';
+import type { Size } from '@/shared/types/geometry';
 
-import { getBorders, getInset } from '../geometry/quadrilateral';
 import { getFraction, getMean } from '../geometry/statistics';
-import { sampleColor } from '../imaging/color';
 import {
   type Cell,
   findIsolatedRegions,
+  getCellsInside,
   getCellsOutside,
   getMarkFraction,
   getMarks,
   getMaterialFraction,
   getOccupiedSize,
 } from './cells';
-import { classifyMaterial, getWhiteComponent } from './material';
+import { classifyMaterial, getWhiteComponent, isBlack } from './material';
 import { getDissimilarity, type Probe } from './probes';
 import type { ScoredCandidate } from './rankCandidates';
 
 // In the units of the score. ../ARCHITECTURE.md explains each term.
-const ARTWORK_WEIGHT = 34;
-const MARK_DENSITY_WEIGHT = 25;
-const MARGIN_WEIGHT = 45;
-const PAGE_COLOR_WEIGHT = 10;
-const DRAWN_LINE_WEIGHT = 50;
-const PAINTING_WEIGHT = 55;
+const SHARED_COLOR_WEIGHT = 45;
+const ARTWORK_WEIGHT = 40;
+const MARK_DENSITY_WEIGHT = 35;
+const PAINTING_WEIGHT = 190;
+const MARGIN_WEIGHT = 40;
+const FRAME_WEIGHT = 60;
 
-/** An outline that covers less of the surface around it has more than a margin outside it. */
+/** The sine of the angle to the image's borders at which the alignment reaches 0. */
+const MAX_ALIGNED_SINE = 0.07;
+/** The range of channel values that count as one color. */
+const COLOR_BIN_WIDTH = 6;
+/** An outline that covers less of the image has more than a narrow margin outside it. */
 export const MIN_AREA_RATIO_INSIDE_MARGIN = 0.7;
+/** The narrowest part of a frame divided by its widest. Paper on a table is rarely so centered. */
+const MIN_FRAME_WIDTH_RATIO = 0.7;
 /** In cells. */
 const MAX_CRAYON_WIDTH = 2.5;
-/** The offsets from a side at which a drawn line can lie. */
-const LINE_OFFSETS = [-1.5, 0, 1.5];
-/** The offsets from a side that are clear of the widest drawn line. */
-const SURFACE_OFFSETS = [-9, 9];
 
-export function isWhiterOutside({ innerColor, outerColor }: Probe): boolean {
+/** Returns 1 if the sides are parallel to the image's borders, as lines in a scan tend to be. */
+function measureAlignment(probes: Probe[]): number {
+  'worklet';
+  const sines = probes.map(({ segment }) => Math.min(Math.abs(segment.dx), Math.abs(segment.dy)));
+  return Math.max(1 - getMean(sines) / MAX_ALIGNED_SINE, 0);
+}
+
+function getColorKey({ color }: Cell): string {
+  'worklet';
+  return color.map((value) => Math.floor(value / COLOR_BIN_WIDTH)).join();
+}
+
+/** Paper or paint that continues past the outline has a color that also occurs inside it. */
+function measureSharedColor(keptCells: Cell[], cutCells: Cell[]): number {
+  'worklet';
+  const keptColorKeys = new Set(keptCells.map(getColorKey));
+  return getFraction(cutCells, (cell) => keptColorKeys.has(getColorKey(cell)));
+}
+
+function isWhiterOutside({ innerColor, outerColor }: Probe): boolean {
   'worklet';
   return (
     classifyMaterial(outerColor) === 'paper' &&
     getWhiteComponent(outerColor) > getWhiteComponent(innerColor)
   );
-}
-
-function getPageFraction(cells: Cell[]): number {
-  'worklet';
-  return 1 - getMaterialFraction(cells, 'background');
 }
 
 function containsWideShape(cells: Cell[]): boolean {
@@ -61,68 +76,63 @@ function measureArtwork({ probes, support }: ScoredCandidate, cutCells: Cell[]):
   'worklet';
   const marks = getMarks(cutCells);
   const isolatedFraction = findIsolatedRegions(marks).flat().length / Math.max(marks.length, 1);
-  if (isolatedFraction === 0 && !containsWideShape(cutCells)) return 0;
-
-  // Around a painted area on white paper, one isolated mark or shape is enough.
-  const markEvidence = Math.max(isolatedFraction, getFraction(probes, isWhiterOutside));
+  // Around a painted area on white paper, one isolated shape is enough.
+  const shapeEvidence = containsWideShape(cutCells) ? getFraction(probes, isWhiterOutside) : 0;
+  const pageFraction = 1 - getMaterialFraction(cutCells, 'background');
   // Clutter has marks too, but it also hides edges. The square discounts such partial evidence.
-  return (markEvidence * getPageFraction(cutCells) * support) ** 2;
+  return (Math.max(isolatedFraction, shapeEvidence) * pageFraction * support) ** 2;
 }
 
-function hasPageColorOutside({ outerColor }: Probe): boolean {
-  'worklet';
-  return classifyMaterial(outerColor) !== 'background';
-}
-
-/** A narrow band of paper around the whole outline is more likely a margin than a white table. */
-function measureMargin({ corners, areaRatio, probes }: ScoredCandidate, pixels: MatBuffer): number {
-  'worklet';
-  const borders = getBorders({ width: pixels.cols, height: pixels.rows });
-  const isSurrounded = corners.every((corner) => getInset(borders, corner) >= 1);
-  if (!isSurrounded || areaRatio < MIN_AREA_RATIO_INSIDE_MARGIN) return 0;
-  return getFraction(probes, isWhiterOutside);
-}
-
-/** A drawn line is darker than the surfaces on both of its sides, and the edge of paper is not. */
-function measureDrawnLine(probes: Probe[], pixels: MatBuffer): number {
-  'worklet';
-  const contrasts = probes.map(({ segment }) => {
-    const [surfaceWhiteness, lineWhiteness] = [SURFACE_OFFSETS, LINE_OFFSETS].map((offsets) =>
-      Math.min(
-        ...offsets.map((offset) => getWhiteComponent(sampleColor(pixels, segment, offset, 1))),
-      ),
-    );
-    return surfaceWhiteness - lineWhiteness;
-  });
-  return Math.max(getMean(contrasts), 0);
-}
-
-/** A painting has different colors on opposite sides of a shape. A colored table has one. */
+/** Paint differs more between opposite sides than along a side. A tablecloth does not. */
 function measurePainting(probes: Probe[]): number {
   'worklet';
-  return getMean(
-    probes.map(({ outerColor }, index) => {
-      if (classifyMaterial(outerColor) !== 'paint') return 0;
-      const opposite = probes[(index + probes.length / 2) % probes.length];
-      return getDissimilarity(outerColor, opposite.outerColor);
-    }),
-  );
+  const colors = probes.map(({ outerColor }) => outerColor);
+  const excesses = colors.map((color, index) => {
+    if (classifyMaterial(color) !== 'paint') return 0;
+    const oppositeColor = colors[(index + colors.length / 2) % colors.length];
+    const nextColor = colors[(index + 1) % colors.length];
+    return Math.max(getDissimilarity(color, oppositeColor) - getDissimilarity(color, nextColor), 0);
+  });
+  // The square discounts a colored object beside one side.
+  return getMean(excesses) ** 2;
+}
+
+/** Returns the distances from each corner to its two nearest borders: negative outside them. */
+function getBorderDistances({ corners }: ScoredCandidate, { width, height }: Size): number[] {
+  'worklet';
+  return corners.flatMap(({ x, y }) => [Math.min(x, width - x), Math.min(y, height - y)]);
+}
+
+/** Whiter paper on all sides is a margin, not a white table, if it is narrow or aligned. */
+function measureMargin(outline: ScoredCandidate, size: Size): number {
+  'worklet';
+  const { areaRatio, probes } = outline;
+  if (Math.min(...getBorderDistances(outline, size)) < 1) return 0;
+  const isNarrow = areaRatio >= MIN_AREA_RATIO_INSIDE_MARGIN;
+  return getFraction(probes, isWhiterOutside) * (isNarrow ? 1 : measureAlignment(probes));
+}
+
+/** A black band is a frame, not a black table, if it has one width on all sides. */
+function measureFrame(outline: ScoredCandidate, size: Size): number {
+  'worklet';
+  const widths = getBorderDistances(outline, size);
+  if (Math.min(...widths) < MIN_FRAME_WIDTH_RATIO * Math.max(...widths)) return 0;
+  return getFraction(outline.probes, ({ outerColor }) => isBlack(outerColor));
 }
 
 /** Returns the evidence that cropping to `outline` would cut artwork, in the units of the score. */
-export function measureRisk(outline: ScoredCandidate, cells: Cell[], pixels: MatBuffer): number {
+export function measureRisk(outline: ScoredCandidate, cells: Cell[], size: Size): number {
   'worklet';
   const { corners, probes, areaRatio } = outline;
+  const keptCells = getCellsInside(cells, corners);
   const cutCells = getCellsOutside(cells, corners);
-  const surfaceRisk =
-    MARK_DENSITY_WEIGHT * getMarkFraction(cutCells) * getPageFraction(cutCells) +
-    PAGE_COLOR_WEIGHT * getFraction(probes, hasPageColorOutside);
   return (
     // A crop that keeps most of the image gains little, so a doubtful surface counts more.
-    areaRatio * surfaceRisk +
+    SHARED_COLOR_WEIGHT * measureSharedColor(keptCells, cutCells) * areaRatio +
     ARTWORK_WEIGHT * measureArtwork(outline, cutCells) +
-    MARGIN_WEIGHT * measureMargin(outline, pixels) +
-    DRAWN_LINE_WEIGHT * measureDrawnLine(probes, pixels) +
-    PAINTING_WEIGHT * measurePainting(probes)
+    MARK_DENSITY_WEIGHT * getMarkFraction(cutCells) * measureAlignment(probes) +
+    PAINTING_WEIGHT * measurePainting(probes) +
+    MARGIN_WEIGHT * measureMargin(outline, size) +
+    FRAME_WEIGHT * measureFrame(outline, size)
   );
 }
