@@ -19,9 +19,9 @@ export const COOL_DAYLIGHT = fillWithGradient('#c3c8e1', '#afb4cb');
 export const LAMP_AND_DAYLIGHT = fillWithGradient('#dcc8b0', '#b4bcd6');
 
 /** Returns a shadow over the part of the page where x > 300 and y > 160. */
-export function drawCornerShadow(penumbraRadius: number): string {
+export function drawCornerShadow(penumbraRadius: number, color: string = '#000'): string {
   const filter = `<filter id="penumbra"><feGaussianBlur stdDeviation="${penumbraRadius}"/></filter>`;
-  return `${filter}<rect x="300" y="160" width="600" height="600" opacity="0.3" filter="url(#penumbra)"/>`;
+  return `${filter}<rect x="300" y="160" width="600" height="600" fill="${color}" opacity="0.3" filter="url(#penumbra)"/>`;
 }
 
 /** Returns a JPEG of `artwork` multiplied by `light`. Both are SVG elements. */

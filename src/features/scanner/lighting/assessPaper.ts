@@ -1,7 +1,7 @@
 import type { OpenCv } from '@/lib/services/openCv';
 
-import { getQuantile } from '../geometry/statistics';
-import { type Grid, readColors } from './createGrid';
+import { getFraction, getQuantile } from '../geometry/statistics';
+import { getCenterDistance, type Grid, readColors } from './createGrid';
 import type { Paper } from './findPaper';
 import {
   convertToPixelValue,
@@ -23,6 +23,11 @@ const WHITE_LIGHTNESS_DEFICIT: Ramp = { zeroAt: 0.8, oneAt: 0.5 };
 const MAX_SCAN_UNEVENNESS = 4;
 /** A scanner renders white and cream paper with a channel at least this bright. */
 const MIN_SCANNED_WHITE = Math.log(0.88);
+// A backdrop, such as a table or a wall, has an object in front of its middle and no strokes on it.
+const MIDDLE_CENTER_DISTANCE = 1 / 3;
+const MAX_BACKDROP_MIDDLE_COVERAGE = 0.8;
+const MAX_BACKDROP_STROKE_FRACTION = 0.025;
+const MIN_STROKE_GRAIN = 0.06;
 
 /** How far the correction can rely on a `Paper`. Each confidence is from 0 to 1. */
 export interface Assessment {
@@ -46,6 +51,23 @@ function isCleanScan(openCv: OpenCv, paper: Paper, whiteConfidence: number): boo
   return brightest - darkest < MAX_SCAN_UNEVENNESS;
 }
 
+function isBackdrop(grid: Grid, paper: Paper): boolean {
+  'worklet';
+  const [paperCount, totalCount] = [paper, grid].map(
+    ({ sampleIndices }) =>
+      sampleIndices.filter((index) => getCenterDistance(grid, index) < MIDDLE_CENTER_DISTANCE)
+        .length,
+  );
+  const strokeFraction = getFraction(
+    paper.sampleIndices,
+    (index) => grid.grain[index] > MIN_STROKE_GRAIN,
+  );
+  return (
+    paperCount < MAX_BACKDROP_MIDDLE_COVERAGE * totalCount &&
+    strokeFraction < MAX_BACKDROP_STROKE_FRACTION
+  );
+}
+
 export function assessPaper(
   openCv: OpenCv,
   grid: Grid,
@@ -53,6 +75,10 @@ export function assessPaper(
   isKnownPaper: boolean,
 ): Assessment {
   'worklet';
+  if (!isKnownPaper && isBackdrop(grid, paper)) {
+    return { paperConfidence: 0, whiteConfidence: 0, isCleanScan: false };
+  }
+
   const lightness = getLightness(paper.color);
   const pageLightnesses = readColors(openCv, grid.colors, grid.sampleIndices).map(getLightness);
   const deficit = getQuantile(pageLightnesses, HIGHLIGHT_QUANTILE) - lightness;

@@ -13,9 +13,8 @@ import { addColor, clampToPositive, combineMats, getMaxChannel, scaleMat } from 
 const PAPER_WHITE = Math.log(0.925);
 /** No cell is raised above this. */
 const CLIPPING_LIMIT = Math.log(0.96);
-// Without white paper the true exposure is unknown, so the highlight is raised only this far.
-const HIGHLIGHT_TARGET = Math.log(0.88);
-const MAX_EXPOSURE_GAIN = Math.log(1.8);
+/** Without white paper the true exposure is unknown, so the page is raised by at most this. */
+const MAX_EXPOSURE_GAIN = Math.log(1.9);
 /** Artwork that is brighter than the paper by more than this limits the exposure of the page. */
 const BASE_HIGHLIGHT_EXCESS = 0.22;
 const TRUSTED_COVERAGE: Ramp = { zeroAt: 0.25, oneAt: 0.6 };
@@ -74,7 +73,7 @@ export function calculateGain(
   const evenColors = combineMats(openCv, 'add', grid.colors, shadowGain);
   const highlight = getHighlight(readColors(openCv, evenColors, grid.sampleIndices));
 
-  const headroom = Math.max(HIGHLIGHT_TARGET - Math.max(...highlight), 0);
+  const headroom = Math.max(PAPER_WHITE - Math.max(...highlight), 0);
   const exposureGain = isKnownPaper ? Math.min(headroom, MAX_EXPOSURE_GAIN) : 0;
   const uniformGain = getWhiteningGain(paper, highlight, keepsPaperColor).map(
     (gain) => whiteConfidence * gain + (1 - whiteConfidence) * exposureGain,

@@ -28,6 +28,13 @@ function drawPatch(color) {
   return `<rect x="180" y="60" width="220" height="200" fill="rgb(${color})"/>`;
 }
 
+/** Returns a spot at `CENTER` that fades into the paper. */
+function drawSmudge(color) {
+  const blur = '<feGaussianBlur stdDeviation="12"/>';
+  const filter = `<filter id="smudge" filterUnits="userSpaceOnUse">${blur}</filter>`;
+  return `${filter}<circle cx="240" cy="180" r="40" fill="rgb(${color})" filter="url(#smudge)"/>`;
+}
+
 async function correctPage(artwork, light, settings) {
   return renderWholePhoto(await renderLitPage(artwork, light), settings);
 }
@@ -56,6 +63,7 @@ describe('white paper', () => {
     ['a lamp on one side and daylight on the other', LAMP_AND_DAYLIGHT],
     ['a soft shadow', WARM_LAMP + drawCornerShadow(20)],
     ['a hard shadow', HARD_SHADOW],
+    ['a shadow that daylight makes blue', WARM_LAMP + drawCornerShadow(3, '#001024')],
   ])('becomes white everywhere under %s', async (_, light) => {
     const page = await correctPage(WHITE_PAPER + OUTLINE, light);
 
@@ -77,6 +85,16 @@ describe('white paper', () => {
     const page = await correctPage(fillPage('#8a5a33') + paper, WARM_LAMP, { isKnownPaper: false });
 
     expect(await measureError(page, CENTER, WHITE)).toBeLessThan(5);
+  });
+
+  test('becomes white around paint and strokes in a photo with no detected paper', async () => {
+    const grass =
+      '<path d="M0 290L120 340L240 290L360 340L480 290" fill="none" stroke="#383" stroke-width="4"/>';
+    const artwork = WHITE_PAPER + OUTLINE + grass + drawPatch([200, 40, 40]);
+
+    const page = await correctPage(artwork, WARM_LAMP, { isKnownPaper: false });
+
+    expect(await measureError(page, LIT_POINT, WHITE)).toBeLessThan(5);
   });
 });
 
@@ -101,6 +119,15 @@ describe('artwork', () => {
     const page = await correctPage(WHITE_PAPER + line, WARM_LAMP + drawCornerShadow(20));
 
     expect(await measureError(page, SHADOW_POINT, [225, 225, 225])).toBeLessThan(6);
+  });
+
+  test.each([
+    ['smudged pencil shading', [215, 215, 215]],
+    ['a pink wash', [246, 220, 236]],
+  ])('keeps most of %s that has no edge', async (_, color) => {
+    const page = await correctPage(WHITE_PAPER + drawSmudge(color), WARM_LAMP);
+
+    expect(await measureError(page, CENTER, color)).toBeLessThan(13);
   });
 
   test.each([
@@ -142,6 +169,15 @@ describe('colored paper', () => {
     expect(await measureError(page, SHADOW_POINT, [240, 130, 180])).toBeLessThan(8);
   });
 
+  test.each([
+    ['pink', [240, 208, 218]],
+    ['yellow', [240, 226, 180]],
+  ])('keeps a pale %s that no lamp casts', async (_, color) => {
+    const page = await correctPage(fillPage(`rgb(${color})`) + OUTLINE, DIM_LIGHT);
+
+    expect(await measureError(page, CENTER, color)).toBeLessThan(8);
+  });
+
   test('stays black around white chalk', async () => {
     const artwork = fillPage('rgb(40, 40, 40)') + OUTLINE.replace('#222', '#f0f0f0');
 
@@ -171,11 +207,15 @@ describe('a page that needs no correction', () => {
     expect(await isUnchanged(scan)).toBe(true);
   });
 
-  test('a photo of a clay model on a table is unchanged', async () => {
+  test.each([
+    ['wooden', '#8a5a33'],
+    ['white', '#f6f6f6'],
+    ['gray', '#b4b4b4'],
+  ])('a photo of a clay model on a %s table is unchanged', async (_, tableColor) => {
     const model =
       '<circle cx="240" cy="200" r="90" fill="#c84"/><circle cx="240" cy="90" r="50" fill="#eee"/>';
     const photo = await renderLitPage(
-      fillPage('#8a5a33') + model,
+      fillPage(tableColor) + model,
       WARM_LAMP + drawCornerShadow(20),
     );
 

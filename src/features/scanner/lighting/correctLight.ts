@@ -5,10 +5,10 @@ import type { MatImage } from '../types';
 import { assessPaper } from './assessPaper';
 import { calculateGain, type LightOptions } from './calculateGain';
 import { createGrid } from './createGrid';
-import { extendShadows } from './extendShadows';
 import { findPaper } from './findPaper';
 import { GAMMA, PIXEL_OFFSET, PIXEL_RANGE } from './logColor';
 import { mapMat, scaleMat } from './matArithmetic';
+import { refineBlankPage } from './refineBlankPage';
 
 /** The 8-bit divisor that leaves a pixel unchanged. Larger divisors darken. */
 const UNIT_DIVISOR = 224;
@@ -36,7 +36,7 @@ export function correctLight(openCv: OpenCv, page: MatImage, options: LightOptio
   const paper = findPaper(openCv, grid);
   const assessment = assessPaper(openCv, grid, paper, options.isKnownPaper);
   if (assessment.isCleanScan) return;
-  const blankPage = extendShadows(openCv, grid, paper);
+  const blankPage = refineBlankPage(openCv, grid, paper);
   const gain = calculateGain(openCv, grid, { ...paper, blankPage }, assessment, options);
   if (gain) applyGain(openCv, page, gain);
 }

@@ -47,8 +47,8 @@ export interface Grid extends Size {
   pixelColors: Mat;
   /** The sharpest change of log color around any pixel of each cell. */
   steps: Mat;
-  /** How much the removed strokes darkened each cell, in one channel. */
-  grain: Mat;
+  /** How much the removed strokes darkened each cell. */
+  grain: Float32Array;
   /** The cells that are not part of a wide stroke or of shading. */
   unmarkedMask: Mat;
   /** Evenly spaced cell indices. Statistics use only these, because Hermes has no JIT. */
@@ -117,10 +117,18 @@ export function createGrid(openCv: OpenCv, page: MatImage): Grid {
     colors,
     pixelColors,
     steps: measureSteps(openCv, pixelColors, size),
-    grain,
+    grain: openCv.matToBuffer(grain, 'float32').buffer,
     unmarkedMask: findUnmarkedCells(openCv, colors, grain),
     sampleIndices: listSampleIndices(size),
   };
+}
+
+/** Returns how far the cell at `index` is from the center: 0 there, and 1 on any side of the grid. */
+export function getCenterDistance({ width, height }: Size, index: number): number {
+  'worklet';
+  const x = ((index % width) + 0.5) / width;
+  const y = (Math.floor(index / width) + 0.5) / height;
+  return 2 * Math.max(Math.abs(x - 0.5), Math.abs(y - 0.5));
 }
 
 /** Returns the cells at `indices` of a grid-sized Mat with three float channels. */

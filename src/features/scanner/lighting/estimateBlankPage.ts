@@ -9,6 +9,7 @@ import {
 } from '@/lib/services/openCv';
 import type { Size } from '@/shared/types/geometry';
 
+import { addScaledColor, type Color } from '../imaging/color';
 import {
   blurMat,
   convertColor,
@@ -24,8 +25,12 @@ import { clampToMax, combineMats, scaleMat } from './matArithmetic';
 const FALLOFF_REGULARIZATION = 0.006;
 /** Above 1, a gap takes more from the paper beside it than from the whole page. */
 const COARSE_WEIGHT_SCALE = 2;
-/** In cells. The light's color is blurred this much so that it cannot follow a pale wash. */
-const CAST_BLUR_WIDTH = 31;
+/** Keeps the shadow color neutral when the paper has no shadow to determine it. */
+const SHADOW_COLOR_REGULARIZATION = 0.003;
+/** In cells. The light's warmth is blurred this much so that it cannot follow a pale wash. */
+const WARMTH_BLUR_WIDTH = 61;
+/** The log color that has a warmth of 1, and no lightness or tint. */
+const UNIT_WARMTH: Color = [-5 / 9, 1 / 9, 4 / 9];
 
 /** Returns x, y and x² + y² for each cell, with x and y from -0.5 to 0.5. */
 function createFalloffTerms(openCv: OpenCv, size: Size): Mat {
@@ -43,10 +48,9 @@ function createFalloffTerms(openCv: OpenCv, size: Size): Mat {
   return resizeMat(openCv, knots, size, INTER_LINEAR);
 }
 
-/** Fits a slope and a vignette to the lightness of the paper, by ridge regression. */
-export function fitFalloff(openCv: OpenCv, grid: Grid, paperMask: Mat): Mat {
+/** Fits a slope and a vignette to each channel of the cells at `indices`, by ridge regression. */
+export function fitFalloff(openCv: OpenCv, grid: Grid, indices: number[]): Mat {
   'worklet';
-  const indices = listSamplesInMask(openCv, grid, paperMask);
   const terms = createFalloffTerms(openCv, grid);
   const penalty = Math.sqrt(FALLOFF_REGULARIZATION * indices.length);
   const matrix = [
@@ -55,18 +59,23 @@ export function fitFalloff(openCv: OpenCv, grid: Grid, paperMask: Mat): Mat {
     [0, 0, penalty, 0],
   ].flat();
   for (const term of readColors(openCv, terms, indices)) matrix.push(term[0], term[1], term[2], 1);
-  const targets = [0, 0, 0].concat(readColors(openCv, grid.colors, indices).map(getLightness));
+  const penaltyTargets = new Array<number>(9).fill(0);
+  const targets = penaltyTargets.concat(...readColors(openCv, grid.colors, indices));
+  const rowCount = targets.length / 3;
 
   const solution = createEmptyMat(openCv);
   openCv.invoke(
     'solve',
-    openCv.createObject('mat', targets.length, 4, CV_32F, matrix),
-    openCv.createObject('mat', targets.length, 1, CV_32F, targets),
+    openCv.createObject('mat', rowCount, 4, CV_32F, matrix),
+    openCv.createObject('mat', rowCount, 3, CV_32F, targets),
     solution,
     DECOMP_NORMAL,
   );
-  const coefficients = Array.from(openCv.matToBuffer(solution, 'float32').buffer);
-  return mixChannels(openCv, terms, [coefficients, coefficients, coefficients]);
+  const values = openCv.matToBuffer(solution, 'float32').buffer;
+  const coefficients = [0, 1, 2].map((channel) =>
+    [0, 1, 2, 3].map((term) => values[3 * term + channel]),
+  );
+  return mixChannels(openCv, terms, coefficients);
 }
 
 /** Pull-push interpolation: keeps `values` inside `mask` and fills the rest from coarser copies. */
@@ -102,22 +111,45 @@ export function fillOutsideMask(openCv: OpenCv, values: Mat, mask: Mat, size: Si
   return filled;
 }
 
-/** Blurs the warmth and tint of `colors` and keeps their lightness. */
-function blurCast(openCv: OpenCv, colors: Mat): Mat {
+/**
+ * Returns how much each channel of `residuals` changes per unit of lightness, by ridge regression.
+ * A shadow is not neutral if a second light, such as a window, fills it.
+ */
+function fitShadowColor(residuals: Color[]): Color {
   'worklet';
-  const [toLightness] = TO_OPPONENT;
-  const blurred = blurMat(openCv, colors, CAST_BLUR_WIDTH);
-  const detail = combineMats(openCv, 'subtract', colors, blurred);
-  const lightnessDetail = mixChannels(openCv, detail, [toLightness, toLightness, toLightness]);
-  return combineMats(openCv, 'add', blurred, lightnessDetail);
+  const prior = SHADOW_COLOR_REGULARIZATION * residuals.length;
+  const sums = residuals.reduce(
+    (total, residual) => addScaledColor(total, residual, getLightness(residual)),
+    [prior, prior, prior],
+  );
+  return sums.map((sum) => sum / getLightness(sums)) as Color;
+}
+
+/** Returns, for each pixel of `colors`, `unitColor` times the pixel's dot product with `weights`. */
+function projectColors(openCv: OpenCv, colors: Mat, weights: Color, unitColor: Color): Mat {
+  'worklet';
+  const coefficients = unitColor.map((value) => weights.map((weight) => weight * value));
+  return mixChannels(openCv, colors, coefficients);
+}
+
+/** Returns the part of `residual` that light can cause: shadows, and gradual changes of warmth. */
+function extractLight(openCv: OpenCv, residual: Mat, paperIndices: number[]): Mat {
+  'worklet';
+  const [toLightness, toWarmth] = TO_OPPONENT;
+  const shadowColor = fitShadowColor(readColors(openCv, residual, paperIndices));
+  const shadows = projectColors(openCv, residual, toLightness, shadowColor);
+  const remainder = combineMats(openCv, 'subtract', residual, shadows);
+  const warmth = projectColors(openCv, remainder, toWarmth, UNIT_WARMTH);
+  return combineMats(openCv, 'add', shadows, blurMat(openCv, warmth, WARMTH_BLUR_WIDTH));
 }
 
 /** Returns the log colors that the grid would have under the same light with nothing drawn on it. */
 export function estimateBlankPage(openCv: OpenCv, grid: Grid, paperMask: Mat): Mat {
   'worklet';
+  const paperIndices = listSamplesInMask(openCv, grid, paperMask);
   // Interpolation alone would not continue the falloff under paint that reaches the page's edge.
-  const falloff = fitFalloff(openCv, grid, paperMask);
+  const falloff = fitFalloff(openCv, grid, paperIndices);
   const residual = combineMats(openCv, 'subtract', grid.colors, falloff);
   const filled = fillOutsideMask(openCv, residual, paperMask, grid);
-  return blurCast(openCv, combineMats(openCv, 'add', filled, falloff));
+  return combineMats(openCv, 'add', falloff, extractLight(openCv, filled, paperIndices));
 }

@@ -15,9 +15,9 @@ import {
 } from './smoothRegions';
 
 const SEED_FRACTION = 0.005;
-const GROWTH_STEP_COUNT = 4;
+const GROWTH_STEP_COUNT = 3;
 // How far a cell of paper can be from the blank page in lightness, warmth and tint.
-const MIN_DEVIATION: Color = [-0.18, -0.07, -0.035];
+const MIN_DEVIATION: Color = [-0.14, -0.07, -0.035];
 const MAX_DEVIATION: Color = [UNBOUNDED, 0.07, 0.035];
 /** The paper's color is taken at this quantile of its lightness, which is outside the shadows. */
 export const LIT_QUANTILE = 0.8;

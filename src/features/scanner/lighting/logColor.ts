@@ -22,9 +22,13 @@ export const TO_OPPONENT: Color[] = [
   [-1 / 3, 1, -2 / 3],
 ];
 
-// The casts that white paper has in phone photos. Whiteness fades to 0 over the margin beyond them.
-const CAST_WARMTH = { min: -0.56, max: 0.76, margin: 0.06 };
-const CAST_TINT = { min: -0.23, max: 0.09, margin: 0.025 };
+// The casts that white paper has in phone photos. The warmer or cooler a cast is, the more magenta
+// it is, whereas pale yellow and pale blue paper are greenish.
+const COOL_LIMIT: Ramp = { zeroAt: -0.62, oneAt: -0.56 };
+const WARM_LIMIT: Ramp = { zeroAt: 0.82, oneAt: 0.76 };
+const TINT_PER_WARMTH = { cool: 0.25, warm: -0.15 };
+const TINT_DEVIATION_LIMIT: Ramp = { zeroAt: 0.15, oneAt: 0.12 };
+
 export const HIGHLIGHT_QUANTILE = 0.98;
 
 /** A soft threshold, whose value changes linearly from 0 to 1. */
@@ -52,9 +56,12 @@ export function getLightness(color: Color): number {
 export function getWhiteness(color: Color): number {
   'worklet';
   const [, warmth, tint] = TO_OPPONENT.map((weights) => getDotProduct(weights, color));
-  const scoreRange = (value: number, { min, max, margin }: typeof CAST_TINT): number =>
-    getRampValue(Math.max(min - value, value - max), { zeroAt: margin, oneAt: 0 });
-  return Math.min(scoreRange(warmth, CAST_WARMTH), scoreRange(tint, CAST_TINT));
+  const expectedTint = warmth * (warmth < 0 ? TINT_PER_WARMTH.cool : TINT_PER_WARMTH.warm);
+  return Math.min(
+    getRampValue(warmth, COOL_LIMIT),
+    getRampValue(warmth, WARM_LIMIT),
+    getRampValue(Math.abs(tint - expectedTint), TINT_DEVIATION_LIMIT),
+  );
 }
 
 /** Returns the brightest value of each channel in `colors`, ignoring glints. */

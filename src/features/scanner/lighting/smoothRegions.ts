@@ -11,8 +11,8 @@ const MAX_WARMTH_RANGE = 0.06;
 const MAX_TINT_RANGE = 0.036;
 // The edge of a shadow raises those limits by these fractions of its range of lightness.
 const SHADOW_STEP_FRACTION = 0.55;
-const SHADOW_WARMTH_FRACTION = 0.5;
-const SHADOW_TINT_FRACTION = 0.3;
+const SHADOW_WARMTH_FRACTION = 0.3;
+const SHADOW_TINT_FRACTION = 0.15;
 // A mask takes in a region if it covers this fraction of the region or this many of its cells.
 const MIN_OVERLAP_FRACTION = 0.15;
 const SUFFICIENT_OVERLAP_CELL_COUNT = 90;
