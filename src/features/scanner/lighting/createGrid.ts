@@ -123,7 +123,7 @@ export function createGrid(openCv: OpenCv, page: MatImage): Grid {
   };
 }
 
-/** Returns how far the cell at `index` is from the center: 0 there, and 1 on any side of the grid. */
+/** Returns how far the cell at `index` is from the center: 0 there, and 1 at any side. */
 export function getCenterDistance({ width, height }: Size, index: number): number {
   'worklet';
   const x = ((index % width) + 0.5) / width;
