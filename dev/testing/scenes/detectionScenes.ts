@@ -247,6 +247,7 @@ export const AMBIGUOUS_SCENES: SceneSet = {
 export const NO_PAPER_SCENES: SceneSet = {
   'a wooden table': createScene([WOOD_TABLE]),
   'a white table': createScene([WHITE_TABLE]),
+  'a pencil on a white table': createScene([WHITE_TABLE, drawStroke('M0 -90L40 90', '#222', 4)]),
   'the corner of a white table': createScene([
     WOOD_TABLE,
     drawShape('M-130 -180H400V400H-130Z', '#f0efea'),

@@ -15,6 +15,7 @@ const MIN_CLEAN_FRACTION = 0.2;
 const MIN_SPREAD_FRACTION = 0.25;
 /** The relative difference between the density of a texture's marks on the border and overall. */
 const MAX_TEXTURE_VARIATION = 0.2;
+/** Half the contrast of a mark, so that light pencil counts. */
 const MIN_FAINT_STROKE_CONTRAST = 36;
 
 /** Returns whether `cells` lack even faint strokes. */
@@ -42,7 +43,7 @@ export function isFilledByDrawing(cells: Cell[]): boolean {
   return containsDrawing(cells) && width * height >= MIN_SPREAD_FRACTION * cells.length;
 }
 
-/** A carpet has marks everywhere. Tiles have no paint, and as many marks on the border as inside. */
+/** A carpet has marks everywhere. Tiles have no paint, and evenly spread, connected marks. */
 function isTexture(cells: Cell[], borderCells: Cell[]): boolean {
   'worklet';
   const isClean = ({ material, hasMark }: Cell): boolean =>

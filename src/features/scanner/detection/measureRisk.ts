@@ -19,7 +19,7 @@ import type { ScoredCandidate } from './rankCandidates';
 const SHARED_COLOR_WEIGHT = 45;
 const ARTWORK_WEIGHT = 40;
 const MARK_DENSITY_WEIGHT = 35;
-const PAINTING_WEIGHT = 190;
+const PAINTING_WEIGHT = 250;
 const MARGIN_WEIGHT = 40;
 const FRAME_WEIGHT = 60;
 

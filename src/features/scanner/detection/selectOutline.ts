@@ -21,13 +21,15 @@ const MIN_CLOSED_SCORE = -5;
 const MIN_OPEN_SCORE = -2;
 /** Higher than `MIN_OPEN_SCORE`, because no risk is subtracted. */
 const MIN_LIVE_OPEN_SCORE = 2;
-/** The corner or the edge of a table forms an outline too. Unless blank, it scores at most this. */
+/** The highest score of a table that has grain or objects on it. A blank one can score more. */
 const MAX_TABLE_SCORE = 5;
 /** An outline with a lower score is no reason to flag a scan. */
 const MIN_PLAUSIBLE_SCORE = -7;
+
 const MIN_AREA_RATIO = 0.2;
 /** Smaller paper that leaves a live frame is badly aimed, not tightly framed. */
 const MIN_LIVE_OPEN_AREA_RATIO = 0.6;
+/** An outline that covers this much of the photo only trims it. */
 const MIN_TRIM_AREA_RATIO = 0.9;
 /** All four edges are in view, except for a thumb or a corner. */
 const MIN_COMPLETE_SUPPORT = 0.9;
@@ -62,6 +64,7 @@ function includeBacking(best: ScoredCandidate, ranking: ScoredCandidate[]): Scor
   return ranking.filter(isComplete).find(enclosesBest) ?? best;
 }
 
+/** The corner or the edge of a table also forms an outline with the borders. */
 function mayBeTable({ corners, borderCount, score }: ScoredCandidate, cells: Cell[]): boolean {
   'worklet';
   return borderCount >= 2 && (score <= MAX_TABLE_SCORE || isBlank(getCellsInside(cells, corners)));
