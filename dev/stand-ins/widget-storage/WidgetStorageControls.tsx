@@ -64,10 +64,7 @@ function EntryContent({ entry, imageUri }: EntryContentProps): ReactElement {
 
   return (
     <>
-      <span className="image">
-        <img className="backdrop" src={imageUri} alt="" />
-        <img src={imageUri} alt={title} />
-      </span>
+      <EntryImage key={imageUri} uri={imageUri} title={title} />
       <span className={entry.title ? 'text' : 'text untitled'}>
         <strong>{title}</strong>
         <small>{entry.byline}</small>
@@ -77,11 +74,33 @@ function EntryContent({ entry, imageUri }: EntryContentProps): ReactElement {
   );
 }
 
+/** Like the Swift view, shows the sun if the image is missing, as it is after a full disk. */
+function EntryImage({ uri, title }: { uri: string; title: string }): ReactElement {
+  const [isMissing, setIsMissing] = useState(false);
+
+  return (
+    <span className="image">
+      {isMissing ? (
+        <SunIcon />
+      ) : (
+        <>
+          <img className="backdrop" src={uri} alt="" />
+          <img src={uri} alt={title} onError={() => setIsMissing(true)} />
+        </>
+      )}
+    </span>
+  );
+}
+
 function EmptyContent(): ReactElement {
   return (
     <span className="empty">
-      <Sun size={40} color={lightColors.highlight} fill={lightColors.highlight} />
+      <SunIcon />
       Add a drawing
     </span>
   );
+}
+
+function SunIcon(): ReactElement {
+  return <Sun size={40} color={lightColors.highlight} fill={lightColors.highlight} />;
 }
