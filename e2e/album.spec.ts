@@ -164,3 +164,16 @@ test.describe('the PDF', () => {
     expect(Math.max(...edges)).toBeLessThanOrEqual(9 + 576 - 36);
   });
 });
+
+test('the preview keeps its spread when an iPad rotates', async ({ app, page }) => {
+  await page.setViewportSize({ width: 820, height: 1180 });
+  await app.loadSketchbook(SKETCHBOOK);
+  await app.openLink('/album');
+  await app.getButton('Next pages').tap();
+  await expect(app.getText('Page 1 of 3')).toBeVisible();
+
+  await page.setViewportSize({ width: 1180, height: 820 });
+
+  await expect(app.getText('Made for')).toBeInViewport();
+  await expect(app.getText('Page 1 of 3')).toBeVisible();
+});
