@@ -136,7 +136,7 @@ test('reports the count of files that have not arrived', async () => {
   expect(source.system.alerts).toEqual([
     {
       title: 'Backup saved without some files',
-      message: expect.stringContaining('missing 1 file.'),
+      message: expect.stringContaining('1 file on this device is missing or damaged.'),
     },
   ]);
 });
