@@ -33,7 +33,7 @@ module.exports = {
   experiments: { typedRoutes: true, reactCompiler: true },
   ios: {
     bundleIdentifier: BUNDLE_IDENTIFIER,
-    buildNumber: '1',
+    buildNumber: '2',
     appleTeamId: process.env.APPLE_TEAM_ID,
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },

@@ -73,6 +73,8 @@ export function createDatabase(
       return () => listeners.delete(listener);
     },
 
+    assertIntegrity: () => runExclusive(assertIntegrity),
+
     saveSnapshot: () => runExclusive(saveSnapshot),
 
     eraseDeletedContent: () => runExclusive(eraseDeletedContent),

@@ -50,7 +50,9 @@ export interface Database {
   ): Promise<Result>;
   /** Returns the function that unsubscribes `listener`. */
   subscribeToChanges(listener: CommitListener): () => void;
-  /** Checks every page of the database, and replaces the snapshot with a copy if all are valid. */
+  /** Reads every page of the database. Rejects with `DatabaseCorruptError` if one is invalid. */
+  assertIntegrity(): Promise<void>;
+  /** Replaces the snapshot with a copy of the database, if that passes `assertIntegrity`. */
   saveSnapshot(): Promise<void>;
   /** Removes deleted content from the WAL and the snapshot, and deletes archived databases. */
   eraseDeletedContent(): Promise<void>;

@@ -11,7 +11,9 @@ export function useSnapshots(): void {
 
   useEffect(() => {
     const { flushSnapshot, stopScheduler } = scheduleSnapshots(database);
-    const subscription = AppState.addEventListener('change', flushSnapshot);
+    const subscription = AppState.addEventListener('change', (status) => {
+      if (status !== 'active') flushSnapshot();
+    });
     return () => {
       subscription.remove();
       stopScheduler();

@@ -5,8 +5,8 @@ import { ServicesContext } from '@/lib/services/context';
 
 import { useStorageCheck } from './useStorageCheck';
 
-function renderCheck(saveSnapshot) {
-  const services = { database: { saveSnapshot } } as never;
+function renderCheck(assertIntegrity) {
+  const services = { database: { assertIntegrity } } as never;
   renderHook(useStorageCheck, {
     wrapper: ({ children }) => <ServicesContext value={services}>{children}</ServicesContext>,
   });
@@ -16,12 +16,12 @@ beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
 test('leaves the database to the first screen for 2 s', async () => {
-  const saveSnapshot = jest.fn();
-  renderCheck(saveSnapshot);
+  const assertIntegrity = jest.fn();
+  renderCheck(assertIntegrity);
 
   jest.advanceTimersByTime(1999);
 
-  expect(saveSnapshot).not.toHaveBeenCalled();
+  expect(assertIntegrity).not.toHaveBeenCalled();
 });
 
 test('throws corruption to the error boundary', async () => {

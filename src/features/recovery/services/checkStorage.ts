@@ -10,7 +10,7 @@ import { deleteOrphanImages, recoverOrphanOriginals, recoverOrphanRecordings } f
  * `DatabaseCorruptError`. The next launch retries a step that fails for another reason.
  */
 export async function checkStorage(services: Services): Promise<void> {
-  await services.database.saveSnapshot().catch(rethrowCorruption);
+  await services.database.assertIntegrity().catch(rethrowCorruption);
   await deleteOrphanImages(services).catch(rethrowCorruption);
   const result = await recoverOrphanOriginals(services).catch(rethrowCorruption);
   await recoverOrphanRecordings(services).catch(rethrowCorruption);

@@ -31,13 +31,23 @@ test('saves one snapshot 10 s after the first of several commits', async () => {
   expect(saveSnapshot).toHaveBeenCalledTimes(1);
 });
 
-test('flushSnapshot saves a scheduled snapshot at once', async () => {
+test('without a commit, only the first flushSnapshot saves', async () => {
+  const { scheduler, saveSnapshot } = await startScheduler();
+
+  scheduler.flushSnapshot();
+  scheduler.flushSnapshot();
+
+  expect(saveSnapshot).toHaveBeenCalledTimes(1);
+});
+
+test('after a commit, flushSnapshot saves again at once', async () => {
   const { services, artist, scheduler, saveSnapshot } = await startScheduler();
+  scheduler.flushSnapshot();
   await addTestDrawing(services, artist.id);
 
   scheduler.flushSnapshot();
 
-  expect(saveSnapshot).toHaveBeenCalledTimes(1);
+  expect(saveSnapshot).toHaveBeenCalledTimes(2);
 });
 
 test('ignores a commit that changes no record', async () => {

@@ -12,7 +12,7 @@ const DEPENDENCIES: Dependency[] = [
 ];
 
 interface SnapshotScheduler {
-  /** Saves a scheduled snapshot now. */
+  /** Saves the snapshot now, unless it is known to be current. */
   flushSnapshot(): void;
   stopScheduler(): void;
 }
@@ -20,9 +20,12 @@ interface SnapshotScheduler {
 /** Saves a snapshot shortly after each commit to a record or the sync switch. */
 export function scheduleSnapshots(database: Database): SnapshotScheduler {
   let timer: ReturnType<typeof setTimeout> | undefined;
+  // The previous process can have ended between a commit and its snapshot.
+  let isCurrent = false;
 
   function flushSnapshot(): void {
-    if (timer === undefined) return;
+    if (isCurrent) return;
+    isCurrent = true;
     clearTimeout(timer);
     timer = undefined;
     database.saveSnapshot().catch((error) => console.warn('saveSnapshot failed', error));
@@ -30,6 +33,7 @@ export function scheduleSnapshots(database: Database): SnapshotScheduler {
 
   const unsubscribe = database.subscribeToChanges((changes) => {
     if (!isAffectedByChanges(DEPENDENCIES, changes)) return;
+    isCurrent = false;
     timer ??= setTimeout(flushSnapshot, SNAPSHOT_DELAY_MS);
   });
 
