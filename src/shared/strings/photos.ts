@@ -16,7 +16,7 @@ export const photoStrings = {
   resumingImport: 'Finishing your import',
   interruptedTitle: 'Your last import didn’t finish',
   interruptedMessage:
-    'Cornersun closed before it could save your photos. If any are missing, import them again. Those that are already here will be skipped.',
+    'Cornersun closed during the import. If any photos are missing, import them again. Those that are already here will be skipped.',
   formatHiddenCount: (drawingCount: number) => `+${drawingCount}`,
   importFailed: 'None of your photos were imported',
   formatFailureTitle: (photoCount: number) =>

@@ -29,7 +29,8 @@ export const voiceNoteStrings = {
   deniedTitle: 'The microphone is off',
   deniedMessage: 'Allow the microphone in Settings to record voice notes.',
   recordingFailed: 'The microphone isn’t available. If you’re on a call, try again afterwards.',
-  emptyRecording: 'Nothing was recorded. Check that this device has free space, then try again.',
+  emptyRecording:
+    'The recording didn’t work. Check that this device has free space, then try again.',
   tooShort: 'That recording was too short to keep.',
   playbackFailed: 'This voice note couldn’t be played.',
   premiumEnded: 'Premium ended while you were recording. Renew it to keep this voice note.',
