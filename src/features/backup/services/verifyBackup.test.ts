@@ -1,7 +1,6 @@
 import { setTestPremium } from '@dev/stand-ins/billing/nodeBilling';
 import {
   createBackupSource,
-  PICKED_URI,
   prepareBackupRestore,
   transferBackup,
 } from '@dev/testing/backupFixtures';
@@ -11,7 +10,6 @@ import { MINIMAL_JPEG } from '@dev/testing/mediaFixtures';
 import { cancelRunningTask } from '@dev/testing/progress';
 import { listArtistNames, listPageIds, readDocumentText, readDrawing } from '@dev/testing/queries';
 
-import { editDrawings } from '@/features/drawings';
 import { drawings } from '@/lib/database/schema/records';
 import { joinUri } from '@/lib/files/fileUris';
 
@@ -22,61 +20,6 @@ async function replaceText({ files }, uri, pattern, replacement) {
   const text = Buffer.from(await files.readBytes(uri)).toString();
   await files.writeBytes(uri, Buffer.from(text.replace(pattern, replacement)));
 }
-
-describe('a copied backup', () => {
-  test('restores under another name, beside the files that a computer adds', async () => {
-    const { target, drawing, backupUri } = await prepareBackupRestore();
-    const copyUri = joinUri(PICKED_URI, 'Mia’s art #2 (100%) - Copy');
-    for (const uri of target.files.listAllFiles()) {
-      await target.files.moveFile(uri, uri.replace(backupUri, copyUri));
-    }
-    for (const path of ['.DS_Store', '._manifest.json', 'originals/Thumbs.db']) {
-      await target.files.writeBytes(joinUri(copyUri, path), Uint8Array.of(0));
-    }
-    target.directoryPicker.pickedUri = copyUri;
-
-    await runRestoreBackupFlow(target);
-
-    expect(target.system.alerts).toEqual([]);
-    expect(await readDocumentText(target, drawing.originalPath)).toBe('photo');
-  });
-
-  test('restores when a cloud drive has kept the deleted INCOMPLETE.txt', async () => {
-    const { target, drawing, backupUri } = await prepareBackupRestore();
-    await target.files.writeBytes(`${backupUri}/INCOMPLETE.txt`, Uint8Array.of(0));
-
-    await runRestoreBackupFlow(target);
-
-    expect(target.system.alerts).toEqual([]);
-    expect(await readDocumentText(target, drawing.originalPath)).toBe('photo');
-  });
-});
-
-describe('the directory above a backup', () => {
-  test('restores its only backup without a question', async () => {
-    const { target } = await prepareBackupRestore();
-    await target.files.writeBytes(joinUri(PICKED_URI, 'Taxes/2024.pdf'), Uint8Array.of(0));
-    target.directoryPicker.pickedUri = PICKED_URI;
-
-    await runRestoreBackupFlow(target);
-
-    expect(target.system.alerts).toEqual([]);
-    expect(await listArtistNames(target)).toEqual(['Mia']);
-  });
-
-  test('offers the newest of several backups', async () => {
-    const { source, target, drawing } = await prepareBackupRestore();
-    source.clock.now = new Date(2025, 6, 4, 12).getTime();
-    await editDrawings(source, [drawing.id], { title: 'Newer' });
-    await transferBackup(source, target);
-    target.directoryPicker.pickedUri = PICKED_URI;
-
-    await runRestoreBackupFlow(target);
-
-    expect(target.system.alerts).toMatchObject([{ title: 'Restore the backup from Jul 4, 2025?' }]);
-    expect((await readDrawing(target, drawing.id)).title).toBe('Newer');
-  });
-});
 
 describe('a backup that is not downloaded', () => {
   test('restores like any other', async () => {

@@ -1,4 +1,5 @@
 import { deleteDocument, setRecordFields } from '@dev/testing/fixtures';
+import { truncateDocument } from '@dev/testing/mediaFixtures';
 import { createSaveFixture } from '@dev/testing/photoFixtures';
 import { readDocumentBytes } from '@dev/testing/queries';
 import { readSampleColors } from '@dev/testing/testPhotos';
@@ -43,9 +44,7 @@ test.each(['imagePath', 'thumbPath'])('renders a missing %s file again', async (
 });
 
 test('renders a truncated page again', async () => {
-  const bytes = await readDocumentBytes(services, drawing.imagePath);
-  const pageUri = services.files.getDocumentUri(drawing.imagePath);
-  await services.files.writeBytes(pageUri, bytes.subarray(0, 1000));
+  await truncateDocument(services, drawing.imagePath);
 
   expect(await readPreparedColors()).toEqual(['red', 'green', 'blue', 'yellow']);
 });
