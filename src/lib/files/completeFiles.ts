@@ -24,6 +24,20 @@ export function hasCompleteDocument(files: FileStore, path: string): Promise<boo
   return isCompleteFile(files, files.getDocumentUri(path));
 }
 
+/**
+ * Files never change, so a document that is shorter than `byteCount` has been truncated. If
+ * `byteCount` is null, only the content can show that.
+ */
+export async function hasCompleteCopy(
+  files: FileStore,
+  path: string,
+  byteCount: number | null,
+): Promise<boolean> {
+  if (byteCount === null) return hasCompleteDocument(files, path);
+  const fileSize = await files.getFileSize(files.getDocumentUri(path));
+  return fileSize !== null && fileSize >= byteCount;
+}
+
 function isTruncatedJpeg(bytes: Uint8Array): boolean {
   return (
     hasMarker(bytes.subarray(0, 2), JPEG_START_MARKER) &&

@@ -2,7 +2,6 @@ import { isCompleteFile } from '@/lib/files/completeFiles';
 import { joinUri } from '@/lib/files/fileUris';
 import { runWithStagedFile } from '@/lib/files/staging';
 import { FileDownloadError } from '@/lib/services/directoryPicker';
-import type { FileStore } from '@/lib/services/fileStore';
 import type { Services } from '@/lib/services/types';
 import { StorageFullError } from '@/shared/errors';
 
@@ -46,12 +45,6 @@ export async function findFileFault(
     // A file that cannot be read, as on a failing drive, counts as damaged.
     return error instanceof FileDownloadError ? 'notDownloaded' : 'damaged';
   }
-}
-
-/** A file never changes, so a local copy that is shorter than `file` is truncated. */
-export async function hasCompleteCopy(files: FileStore, file: BackupFile): Promise<boolean> {
-  const byteCount = await files.getFileSize(files.getDocumentUri(file.path));
-  return byteCount !== null && byteCount >= file.byteCount;
 }
 
 /** Describes the source and not the copy, so that verification detects a faulty copy. */

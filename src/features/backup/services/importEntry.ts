@@ -11,6 +11,7 @@ import {
 import { findRecord } from '@/lib/database/records';
 import { ERASED_PROFILE, getFieldTimestamp } from '@/lib/database/syncedFields';
 import type { Transaction } from '@/lib/database/types';
+import { hasCompleteCopy } from '@/lib/files/completeFiles';
 import { addDocumentFile } from '@/lib/files/documentFiles';
 import { joinUri } from '@/lib/files/fileUris';
 import type { Services } from '@/lib/services/types';
@@ -19,7 +20,7 @@ import { deletionStrings } from '@/shared/strings/deletion';
 
 import type { BackupEntry, BackupFile } from '../schema';
 import type { VerifiedBackup } from '../types';
-import { hasCompleteCopy, readBackupFile } from './backupFiles';
+import { readBackupFile } from './backupFiles';
 
 export interface ConfirmedBackup extends VerifiedBackup {
   /** Whether the drawings in `purgedIds` return to Recently deleted. */
@@ -101,7 +102,7 @@ async function copyFile(
   file: BackupFile | null,
 ): Promise<boolean> {
   if (!file || faultyPaths.has(file.path)) return false;
-  if (await hasCompleteCopy(services.files, file)) return false;
+  if (await hasCompleteCopy(services.files, file.path, file.byteCount)) return false;
 
   const sourceUri = joinUri(backupUri, file.path);
   await addDocumentFile(services, file.path, async (stagedUri) => {

@@ -1,13 +1,13 @@
 import type { SyncRecord } from '@/features/records';
 import { findRecord } from '@/lib/database/records';
-import { hasCompleteDocument } from '@/lib/files/completeFiles';
+import { hasCompleteCopy, hasCompleteDocument } from '@/lib/files/completeFiles';
 import type { Services } from '@/lib/services/types';
 import { StorageFullError } from '@/shared/errors';
 import type { TaskControl } from '@/shared/feedback/progress';
 
 import type { BackupFile } from '../schema';
 import type { Backup, VerifiedBackup } from '../types';
-import { findFileFault, hasCompleteCopy } from './backupFiles';
+import { findFileFault } from './backupFiles';
 import { isTombstone, iterateEntries, readContinuation } from './readManifest';
 
 /**
@@ -35,7 +35,7 @@ export async function verifyBackup(
 
     const hasFile = await verifyFile(services, result, file);
     const hasPage = await verifyFile(services, result, page);
-    if (file && !(await hasCompleteCopy(files, file))) {
+    if (file && !(await hasCompleteCopy(files, file.path, file.byteCount))) {
       requiredByteCount += file.byteCount + (page?.byteCount ?? 0);
     }
 

@@ -2,28 +2,13 @@ import { and, eq, gt } from 'drizzle-orm';
 
 import { syncFiles } from '@/lib/database/schema/sync';
 import { requestFileCheck } from '@/lib/database/syncTables';
-import { hasCompleteDocument } from '@/lib/files/completeFiles';
-import type { FileStore } from '@/lib/services/fileStore';
+import { hasCompleteCopy } from '@/lib/files/completeFiles';
 
 import type { SyncSession } from './syncSession';
 import { readSyncState, updateSyncState } from './syncState';
 
 /** Keeps a run short however many drawings there are. */
 const FILES_PER_RUN = 100;
-
-/**
- * Files never change, so one that is shorter than `byteCount` has been truncated. Until `byteCount`
- * is known, only the content can show that.
- */
-export async function hasCompleteCopy(
-  files: FileStore,
-  path: string,
-  byteCount: number | null,
-): Promise<boolean> {
-  if (byteCount === null) return hasCompleteDocument(files, path);
-  const fileSize = await files.getFileSize(files.getDocumentUri(path));
-  return fileSize !== null && fileSize >= byteCount;
-}
 
 /**
  * Schedules a transfer for each file that only one of this device and iCloud still has whole. Each

@@ -3,12 +3,12 @@ import { and, eq, getTableColumns, gt, type SQL, sql } from 'drizzle-orm';
 import { renderIfOutdated } from '@/features/drawings';
 import { isFileRequired } from '@/features/records';
 import { type SyncFile, syncFiles } from '@/lib/database/schema/sync';
-import { isCompleteFile } from '@/lib/files/completeFiles';
+import { hasCompleteCopy, isCompleteFile } from '@/lib/files/completeFiles';
 import { addDocumentFile, hasDocumentFile } from '@/lib/files/documentFiles';
 import { hasErrorCode, SyncStoreError } from '@/lib/services/syncStore';
 import { StorageFullError } from '@/shared/errors';
 
-import { hasCompleteCopy, markChangedFiles } from './fileChecks';
+import { markChangedFiles } from './fileChecks';
 import { matchRequiredFiles } from './fileUsage';
 import { assertNotAborted, sendRequest, SyncBlockedError, type SyncSession } from './syncSession';
 
